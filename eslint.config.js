@@ -1,0 +1,92 @@
+import eslint from '@eslint/js';
+import expoConfig from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import { configs as typescriptConfigs } from 'typescript-eslint';
+
+const TEST_FILES = ['**/*.test.{ts,tsx}', '**/test-support/**', 'e2e/**'];
+
+const FORBIDDEN_IMPORTS = {
+  dev: {
+    regex: '^@village-planner/(dev|tools)|^(\\.\\./)+(dev|tools|bench|e2e)/',
+    message: 'Production code must not import development tooling.',
+  },
+  catalog: {
+    regex: '^@village-planner/catalog|^(\\.\\./)+catalog/src/',
+    message: 'domain must not import another workspace.',
+  },
+  mobile: {
+    regex: '^@village-planner/mobile|^(\\.\\./)+(apps/)?mobile/',
+    message: 'Only dev/ may import the mobile app.',
+  },
+  server: {
+    regex: '^@village-planner/server|^(\\.\\./)+(apps/)?server/',
+    message: 'Only dev/ may import the server.',
+  },
+  features: { regex: '/features/', message: 'Shared modules must not import a feature.' },
+  featureInternals: {
+    regex: '^\\.\\./[a-z-]+/(?!index\\.ts$)',
+    message: 'Import another feature through its index.ts.',
+  },
+  node: { regex: '^node:', message: 'Node built-ins are unavailable on Hermes and in browsers.' },
+};
+
+function restrictImports(files, patternNames) {
+  const patterns = patternNames.map((name) => FORBIDDEN_IMPORTS[name]);
+  return {
+    files,
+    ignores: TEST_FILES,
+    rules: { 'no-restricted-imports': ['error', { patterns }] },
+  };
+}
+
+export default defineConfig(
+  globalIgnores(['**/dist/', '**/generated/', '**/.expo/', '**/.cache/', '**/test-results/']),
+  eslint.configs.recommended,
+  expoConfig,
+  {
+    rules: {
+      // These rules parse every dependency to repeat checks that the type checker makes.
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'import/no-unresolved': 'off',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    extends: [typescriptConfigs.strict],
+    rules: { '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }] },
+  },
+  {
+    files: ['{packages,apps,dev,tools,bench}/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    extends: [typescriptConfigs.recommendedTypeCheckedOnly],
+    languageOptions: {
+      parserOptions: {
+        project: ['tsconfig.json', 'apps/mobile/tsconfig.json'],
+        tsconfigRootDir: import.meta.dirname,
+      },
+    },
+  },
+  {
+    files: ['apps/mobile/**/*.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'JSXOpeningElement[name.name=/^(Pressable|TextInput|Switch)$/]:not(:has(JSXAttribute[name.name=/^(aria-label|accessibilityLabel|aria-hidden)$/]))',
+          message: 'Every control needs a translated aria-label.',
+        },
+      ],
+    },
+  },
+  restrictImports(['packages/domain/**'], ['dev', 'catalog', 'mobile', 'server', 'node']),
+  restrictImports(['packages/catalog/**'], ['dev', 'mobile', 'server']),
+  restrictImports(['apps/server/**'], ['dev', 'mobile']),
+  restrictImports(['apps/mobile/**'], ['dev', 'server']),
+  restrictImports(['apps/mobile/src/**'], ['dev', 'server', 'node', 'features']),
+  restrictImports(['apps/mobile/src/app/**'], ['dev', 'server', 'node']),
+  restrictImports(['apps/mobile/src/features/**'], ['dev', 'server', 'node']),
+  restrictImports(['apps/mobile/src/features/*/*'], ['dev', 'server', 'node', 'featureInternals']),
+);
