@@ -1,0 +1,20 @@
+import type { ItemIconSpriteProps } from './ItemIconSprite.tsx';
+
+/** One element with a CSS sprite: react-native-web's Image mounts three and renders again on load. */
+export function ItemIconSprite({ atlas, atlasSize, x, y, size }: ItemIconSpriteProps) {
+  const { uri } = atlas as { uri: string };
+  return (
+    <div
+      aria-hidden
+      style={{
+        width: size,
+        height: size,
+        flexShrink: 0,
+        backgroundImage: `url("${uri}")`,
+        backgroundPosition: `${-x}px ${-y}px`,
+        backgroundSize: atlasSize,
+        imageRendering: 'pixelated',
+      }}
+    />
+  );
+}

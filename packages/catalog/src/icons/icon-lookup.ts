@@ -1,0 +1,46 @@
+import { ICON_INDEX } from '../../generated/icons/icon-index.ts';
+import {
+  ATLAS_SCALE,
+  CUSTOM_ITEM_CELL_INDEX,
+  getAtlasFileName,
+  getCellLocation,
+  ICON_SIZE,
+  UNKNOWN_ITEM_CELL_INDEX,
+  type IconLocation,
+} from './atlas-layout.ts';
+
+/** Filled one namespace at a time, so that start-up pays only for the packs on screen. */
+const cellIndexesByNamespace = new Map<string, ReadonlyMap<string, number>>();
+
+function getCellIndexes(namespace: string): ReadonlyMap<string, number> | undefined {
+  const cachedIndexes = cellIndexesByNamespace.get(namespace);
+  if (cachedIndexes) return cachedIndexes;
+
+  const section = ICON_INDEX.find((candidate) => candidate.namespace === namespace);
+  if (!section) return undefined;
+
+  const cellIndexes = new Map<string, number>();
+  section.paths.split(' ').forEach((path, offset) => {
+    cellIndexes.set(path, section.firstCellIndex + offset);
+  });
+  cellIndexesByNamespace.set(namespace, cellIndexes);
+  return cellIndexes;
+}
+
+function getCellIndex(itemId: string): number {
+  const [namespace = '', path = ''] = itemId.split(':');
+  if (namespace === 'custom') return CUSTOM_ITEM_CELL_INDEX;
+  return getCellIndexes(namespace)?.get(path) ?? UNKNOWN_ITEM_CELL_INDEX;
+}
+
+/** Custom items and unknown ids each resolve to a generic icon. */
+export function getIconLocation(itemId: string): IconLocation {
+  return getCellLocation(getCellIndex(itemId));
+}
+
+/** Returns the atlas path, relative to this package, with the icon's region as a media fragment. */
+export function getIconRef(itemId: string): string {
+  const { atlasIndex, x, y } = getIconLocation(itemId);
+  const region = [x, y, ICON_SIZE, ICON_SIZE].map((value) => value * ATLAS_SCALE);
+  return `generated/icons/${getAtlasFileName(atlasIndex)}#xywh=${region.join(',')}`;
+}

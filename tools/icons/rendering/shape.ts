@@ -1,0 +1,36 @@
+import { ICON_SIZE } from '../../../packages/catalog/src/icons/atlas-layout.ts';
+import { scaleColor } from './color.ts';
+import { createPalette, type IconColors } from './palette.ts';
+
+export interface ShapePixel {
+  /** A palette symbol. */
+  readonly symbol: string;
+  /** Multiplies the symbol's colour. */
+  readonly brightness: number;
+}
+
+/** An icon without its colours: pixels in row-major order, undefined where transparent. */
+export type Shape = readonly (ShapePixel | undefined)[];
+
+export const RGBA_CHANNEL_COUNT = 4;
+
+export function createShape(getPixel: (x: number, y: number) => ShapePixel | undefined): Shape {
+  return Array.from({ length: ICON_SIZE * ICON_SIZE }, (_, index) =>
+    getPixel(index % ICON_SIZE, Math.floor(index / ICON_SIZE)),
+  );
+}
+
+/** Returns the icon's RGBA pixels. */
+export function renderShape(shape: Shape, colors: IconColors): Uint8Array {
+  const palette = createPalette(colors);
+  const pixels = new Uint8Array(shape.length * RGBA_CHANNEL_COUNT);
+  shape.forEach((pixel, index) => {
+    if (!pixel) return;
+    const color = palette.get(pixel.symbol);
+    if (!color) throw new Error(`Unknown palette symbol "${pixel.symbol}"`);
+    const offset = index * RGBA_CHANNEL_COUNT;
+    pixels.set(scaleColor(color, pixel.brightness), offset);
+    pixels[offset + 3] = 255;
+  });
+  return pixels;
+}
