@@ -1,0 +1,32 @@
+import { v5 as uuidv5 } from 'uuid';
+
+export const BASE_PACK_ID = 'minecraft';
+
+/** The member id of the device's player in a world that is not shared. */
+export const LOCAL_MEMBER_ID = 'local';
+
+/** A custom item's id is this prefix followed by the item's name. */
+export const CUSTOM_ITEM_PREFIX = 'custom:';
+
+// Derived ids make two devices that create the same thing offline create the same row.
+
+export function getLineId(listId: string, itemId: string): string {
+  return uuidv5(itemId, listId);
+}
+
+/** A namespace holds no space, so the hashed name cannot equal a line's item id. */
+export function getStockId(listId: string, itemId: string): string {
+  return uuidv5(`stock ${itemId}`, listId);
+}
+
+export function getPlanChoiceId(worldId: string, subject: string): string {
+  return uuidv5(`choice ${subject}`, worldId);
+}
+
+export function getMemberRowId(worldId: string, userId: string): string {
+  return uuidv5(`member ${userId}`, worldId);
+}
+
+export function getCompletionEventId(opId: string): string {
+  return uuidv5('completed', opId);
+}
