@@ -1,5 +1,8 @@
 export type Language = 'en' | 'es';
 
+/** A language setting of the game. */
+export type GameLocale = 'en_us' | 'en_gb' | 'es_es' | 'es_mx' | 'es_ar' | 'es_cl';
+
 /** The part of the catalog that a caller sees. A `World` is a valid scope. */
 export interface CatalogScope {
   /** Omitted: every game version. */
@@ -12,6 +15,8 @@ export interface Pack {
   readonly id: string;
   readonly nameEn: string;
   readonly nameEs: string;
+  /** The id namespaces of the pack's items. */
+  readonly namespaces: readonly string[];
   /** Oldest game version first. */
   readonly versions: readonly { readonly gameVersion: string; readonly modVersion: string }[];
 }
@@ -27,4 +32,26 @@ export interface CatalogItem {
   readonly stackSize: number;
   /** Oldest first. */
   readonly gameVersions: readonly string[];
+  /** How many of its pack's recipe files mention the item. Breaks ties in search. */
+  readonly mentionCount: number;
+  /**
+   * The names that the game shows, newest version first. A locale is omitted where it always shows
+   * `nameEn` or `nameEs`, or has no name of its own for the item.
+   */
+  readonly gameNames?: Readonly<Partial<Record<GameLocale, readonly string[]>>>;
+}
+
+export type ItemAvailability = 'available' | 'packDisabled' | 'notInVersion' | 'custom' | 'unknown';
+
+/** Every `itemId` parameter also takes an id from before a rename. */
+export interface ItemCatalog {
+  /** By pack, then by id. */
+  readonly items: readonly CatalogItem[];
+  readonly findItem: (itemId: string) => CatalogItem | undefined;
+  readonly listItems: (scope: CatalogScope) => readonly CatalogItem[];
+  /** A custom item's name is as it was typed. An unknown item's name is its id. */
+  readonly getName: (itemId: string, language: Language) => string;
+  /** 64 for a custom or unknown item. */
+  readonly getStackSize: (itemId: string) => number;
+  readonly getAvailability: (itemId: string, scope: CatalogScope) => ItemAvailability;
 }

@@ -1,0 +1,21 @@
+/**
+ * Results are ordered by the sum of these, lowest first. The costs below `nameWord` add up to less
+ * than it, so a name that equals the query ranks above any name that only contains it.
+ */
+export const COSTS = {
+  /** Per query term that matches only after a correction. */
+  typo: 20_000,
+  /** Per query term that matches only the start of a word. */
+  prefix: 1_200,
+  /** Per word of the matched name. */
+  nameWord: 1_000,
+  modItem: 350,
+  /** The matched name is not the one on screen: another language's, a regional one or the id. */
+  hiddenName: 200,
+  /** Per query term that matches as the plural of a word. */
+  plural: 180,
+  /** Per word of the id. The plain item has the short id: `quartz` against `quartz_block`. */
+  idWord: 50,
+  /** Falls by one for each recipe that mentions the item. */
+  neverMentioned: 49,
+};

@@ -1,0 +1,2 @@
+export { createItemSearch, type ItemSearch } from './item-search.ts';
+export { isStopWord, listSingularForms, splitWords } from './words.ts';

@@ -1,0 +1,127 @@
+import {
+  isItemInScope,
+  resolveItemId,
+  type CatalogItem,
+  type CatalogScope,
+  type Language,
+} from '../items/index.ts';
+import { COSTS } from './costs.ts';
+import { matchNames, type NameMatches } from './match-names.ts';
+import { buildNameIndex, type NameIndex } from './name-index.ts';
+import { listRespacings, parseQuery } from './query.ts';
+
+interface SearchOptions {
+  /** The language on screen. Names in both languages match; this one's rank higher. */
+  readonly language: Language;
+  readonly scope?: CatalogScope;
+  readonly limit?: number;
+}
+
+export interface ItemSearch {
+  /** Best match first. A blank query gives every item in scope, in catalog order. */
+  readonly search: (query: string, options: SearchOptions) => CatalogItem[];
+  /**
+   * Builds a few milliseconds' worth of the index, and returns whether it is complete. Optional:
+   * the first search builds whatever is left.
+   */
+  readonly advanceIndex: () => boolean;
+}
+
+/** With fewer prefix matches than this, the query may as well be a typo: "wol" for "wool". */
+const MIN_CONVINCING_MATCH_COUNT = 20;
+
+function findMatches(
+  index: NameIndex,
+  terms: readonly string[],
+  isIncluded: (item: CatalogItem) => boolean,
+): NameMatches[] {
+  const matches = matchNames(index, terms, false);
+  const isConvincing = matches.names.some(
+    (name, position) =>
+      (position >= MIN_CONVINCING_MATCH_COUNT || matches.termCosts[name.nameIndex] === 0) &&
+      isIncluded(name.item),
+  );
+  if (isConvincing) return [matches];
+  const respacings = listRespacings(terms, (word) => index.namesByWord.has(word));
+  return [
+    matchNames(index, terms, true),
+    ...respacings.map((respacedTerms) => {
+      const { names, termCosts } = matchNames(index, respacedTerms, false);
+      for (const { nameIndex } of names) {
+        termCosts[nameIndex] = (termCosts[nameIndex] ?? 0) + COSTS.typo;
+      }
+      return { names, termCosts };
+    }),
+  ];
+}
+
+/** The matched items in ascending order of their cheapest name. */
+function rankItems(
+  items: readonly CatalogItem[],
+  matchGroups: readonly NameMatches[],
+  language: Language,
+): CatalogItem[] {
+  const displayField = language === 'es' ? 'nameEs' : 'nameEn';
+  // Zero marks an unmatched item: every real cost is positive.
+  const itemCosts = new Uint32Array(items.length);
+  const itemIndexes: number[] = [];
+  for (const { names, termCosts } of matchGroups) {
+    names.forEach(({ nameIndex, itemIndex, item, text, baseCost }) => {
+      const nameCost = text === item[displayField] ? 0 : COSTS.hiddenName;
+      const cost = baseCost + nameCost + (termCosts[nameIndex] ?? 0);
+      const lowestCost = itemCosts[itemIndex];
+      if (!lowestCost) itemIndexes.push(itemIndex);
+      if (!lowestCost || cost < lowestCost) itemCosts[itemIndex] = cost;
+    });
+  }
+  // Cost and index share one number because, without a JIT, a comparator would dominate the search.
+  const sortKeys = new Float64Array(
+    itemIndexes.map((itemIndex) => (itemCosts[itemIndex] ?? 0) * items.length + itemIndex),
+  );
+  const rankedItems: CatalogItem[] = [];
+  sortKeys.sort().forEach((sortKey) => {
+    const item = items[sortKey % items.length];
+    if (item) rankedItems.push(item);
+  });
+  return rankedItems;
+}
+
+/** An exact id outranks another item whose name has the same words. */
+function moveExactIdFirst(results: CatalogItem[], query: string): CatalogItem[] {
+  if (!query.includes(':')) return results;
+  const itemId = resolveItemId(query.trim().toLowerCase());
+  return [
+    ...results.filter(({ id }) => id === itemId),
+    ...results.filter(({ id }) => id !== itemId),
+  ];
+}
+
+export function createItemSearch(items: readonly CatalogItem[]): ItemSearch {
+  const indexBuilder = buildNameIndex(items);
+  let index: NameIndex | undefined;
+
+  function advanceIndex(): boolean {
+    const step = index ? undefined : indexBuilder.next();
+    if (step?.done) index = step.value;
+    return index !== undefined;
+  }
+
+  function getIndex(): NameIndex {
+    while (!index) advanceIndex();
+    return index;
+  }
+
+  function search(query: string, { language, scope = {}, limit }: SearchOptions): CatalogItem[] {
+    const { terms, packId } = parseQuery(query);
+    const isIncluded = (item: CatalogItem) =>
+      (packId === undefined || item.packId === packId) && isItemInScope(item, scope);
+    if (terms.length === 0) {
+      const hasOnlySymbols = packId === undefined && query.trim() !== '';
+      return hasOnlySymbols ? [] : items.filter(isIncluded).slice(0, limit);
+    }
+    const rankedItems = rankItems(items, findMatches(getIndex(), terms, isIncluded), language);
+    return moveExactIdFirst(rankedItems.filter(isIncluded), query).slice(0, limit);
+  }
+
+  return { search, advanceIndex };
+}

@@ -1,0 +1,68 @@
+import { BASE_PACK_ID, findFormerItemId, getItemPath, type CatalogItem } from '../items/index.ts';
+import { COSTS } from './costs.ts';
+import { isStopWord, splitWords } from './words.ts';
+
+/** One of an item's names, or its id. */
+export interface IndexedName {
+  /** The position among all indexed names. */
+  readonly nameIndex: number;
+  readonly itemIndex: number;
+  readonly item: CatalogItem;
+  readonly text: string;
+  /** The part of the ranking cost that does not depend on the query. */
+  readonly baseCost: number;
+}
+
+export interface NameIndex {
+  readonly nameCount: number;
+  readonly namesByWord: ReadonlyMap<string, readonly IndexedName[]>;
+  readonly sortedWords: readonly string[];
+}
+
+const ITEMS_PER_STEP = 200;
+const MAX_COUNTED_ID_WORDS = 3;
+
+function listSearchableTexts(item: CatalogItem): Set<string> {
+  return new Set([
+    item.nameEn,
+    item.nameEs,
+    ...Object.values(item.gameNames ?? {}).flat(),
+    ...[item.id, findFormerItemId(item.id) ?? item.id]
+      .map(getItemPath)
+      // Most ids only repeat the English name.
+      .filter((path) => path.replaceAll('_', ' ') !== item.nameEn.toLowerCase()),
+  ]);
+}
+
+function getItemCost(item: CatalogItem): number {
+  const idWordCount = Math.min(item.id.split('_').length, MAX_COUNTED_ID_WORDS);
+  return (
+    (item.packId === BASE_PACK_ID ? 0 : COSTS.modItem) +
+    idWordCount * COSTS.idWord +
+    Math.max(COSTS.neverMentioned - item.mentionCount, 0)
+  );
+}
+
+/** Yields after each short step of work, so that the caller can spread the build over frames. */
+export function* buildNameIndex(items: readonly CatalogItem[]): Generator<void, NameIndex> {
+  const namesByWord = new Map<string, IndexedName[]>();
+  let nameCount = 0;
+  for (const [itemIndex, item] of items.entries()) {
+    const itemCost = getItemCost(item);
+    // A storage block is not the plain item, even where Spanish calls it just "Cuarzo".
+    const minWordCount = item.nameEn.startsWith('Block of ') ? 2 : 1;
+    for (const text of listSearchableTexts(item)) {
+      const words = splitWords(text);
+      const wordCount = words.filter((word) => !isStopWord(word)).length;
+      const baseCost = itemCost + Math.max(wordCount, minWordCount) * COSTS.nameWord;
+      const name = { nameIndex: nameCount++, itemIndex, item, text, baseCost };
+      for (const word of words) {
+        const names = namesByWord.get(word);
+        if (names) names.push(name);
+        else namesByWord.set(word, [name]);
+      }
+    }
+    if ((itemIndex + 1) % ITEMS_PER_STEP === 0) yield;
+  }
+  return { nameCount, namesByWord, sortedWords: [...namesByWord.keys()].sort() };
+}

@@ -1,0 +1,39 @@
+import { PACKS } from '../items/index.ts';
+import { isStopWord, splitWords } from './words.ts';
+
+// Well above the longest name; bounds the work that pasted text can cause.
+const MAX_QUERY_LENGTH = 120;
+
+interface ParsedQuery {
+  readonly terms: readonly string[];
+  /** Set when a word is a pack's namespace, as in "create pipe" or "create:fluid_pipe". */
+  readonly packId: string | undefined;
+}
+
+export function parseQuery(query: string): ParsedQuery {
+  const words = splitWords(query.trim().slice(0, MAX_QUERY_LENGTH));
+  const pack = PACKS.find(({ namespaces }) => namespaces.some((name) => words.includes(name)));
+  const terms = words
+    .filter((word) => !pack?.namespaces.includes(word))
+    // The last word may be unfinished: "de" also starts "deepslate".
+    .filter((word, index, { length }) => index === length - 1 || !isStopWord(word));
+  return { terms, packId: pack?.id };
+}
+
+/** `terms` with one space removed ("cobble stone") or inserted after a known word ("ironingot"). */
+export function listRespacings(
+  terms: readonly string[],
+  isKnownWord: (word: string) => boolean,
+): string[][] {
+  return terms.flatMap((term, index) => {
+    const before = terms.slice(0, index);
+    const after = terms.slice(index + 1);
+    const respacings =
+      after[0] === undefined ? [] : [[...before, term + after[0], ...after.slice(1)]];
+    for (let length = 2; length < term.length - 1; length++) {
+      const head = term.slice(0, length);
+      if (isKnownWord(head)) respacings.push([...before, head, term.slice(length), ...after]);
+    }
+    return respacings;
+  });
+}
