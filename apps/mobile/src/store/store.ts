@@ -1,0 +1,56 @@
+import { Database, Model } from '@nozbe/watermelondb';
+import { v4 as uuidv4 } from 'uuid';
+import { migrateDatabase } from './database/migrate.ts';
+import { RecordTable, type RecordTables } from './database/record-table.ts';
+import { migrations, schema, STORED_TABLES } from './database/schema.ts';
+import type { SqlConnection } from './database/sql-connection.ts';
+import { createSqliteAdapter } from './database/sqlite-adapter.ts';
+import { Transaction } from './database/transaction.ts';
+
+interface StoreEnvironment {
+  getTime: () => number;
+  createId: () => string;
+}
+
+export interface Store extends StoreEnvironment {
+  tables: RecordTables;
+  /** Runs `action` alone, then stores what it staged in one batch. If it throws, nothing is stored. */
+  write<Result>(action: (transaction: Transaction) => Result | Promise<Result>): Promise<Result>;
+}
+
+// The web build has no shared memory, so its write-ahead log needs the exclusive locking mode.
+const CONNECTION_PRAGMAS = `pragma locking_mode = exclusive; pragma journal_mode = wal;
+  pragma synchronous = full; pragma temp_store = memory;`;
+
+/** Rejects, and leaves the file as it is, when the database cannot be opened or migrated. */
+export async function openStore(
+  connection: SqlConnection,
+  environment: StoreEnvironment = { getTime: () => Date.now(), createId: () => uuidv4() },
+): Promise<Store> {
+  await connection.executeScript(CONNECTION_PRAGMAS);
+  await migrateDatabase(connection, schema, migrations);
+  const database = new Database({
+    adapter: createSqliteAdapter(connection, schema),
+    modelClasses: STORED_TABLES.map(
+      (table) =>
+        class extends Model {
+          static override table = table;
+        },
+    ),
+  });
+  const tables = Object.fromEntries(
+    STORED_TABLES.map((table) => [table, new RecordTable(table, database.get(table))]),
+  ) as RecordTables;
+
+  return {
+    ...environment,
+    tables,
+    write: (action) =>
+      database.write(async () => {
+        const transaction = new Transaction(tables);
+        const result = await action(transaction);
+        await transaction.commit(database);
+        return result;
+      }),
+  };
+}
