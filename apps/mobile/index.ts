@@ -1,0 +1,4 @@
+import { registerRootComponent } from 'expo';
+import { createApp } from './src/app/create-app.tsx';
+
+registerRootComponent(createApp({ reportCrash: console.error }));

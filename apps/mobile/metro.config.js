@@ -1,0 +1,3 @@
+const { createMetroConfig } = require('./create-metro-config.js');
+
+module.exports = createMetroConfig(__dirname);

@@ -1,0 +1,42 @@
+import { NavigationContext } from '@react-navigation/native';
+import { use, type ReactNode } from 'react';
+import { useTranslation } from '../i18n/index.ts';
+import { useServices } from '../platform/services.ts';
+import { Button, ErrorState, Screen } from '../ui/index.ts';
+import { ErrorBoundary } from './ErrorBoundary.tsx';
+
+function CrashScreen({ onRetry }: { onRetry: () => void }) {
+  const { t } = useTranslation('common');
+  const navigation = use(NavigationContext);
+  return (
+    <Screen>
+      <ErrorState
+        headingLevel={1}
+        title={t('screenFailed.title')}
+        message={t('screenFailed.message')}
+        onRetry={onRetry}
+      >
+        {navigation?.canGoBack() && (
+          <Button
+            variant="plain"
+            label={t('screenFailed.goBack')}
+            onPress={() => navigation.goBack()}
+          />
+        )}
+      </ErrorState>
+    </Screen>
+  );
+}
+
+/** Reports a render error in its subtree and offers a retry and a way back. */
+export function CrashGuard({ children }: { children: ReactNode }) {
+  const { reportCrash } = useServices();
+  return (
+    <ErrorBoundary
+      onError={reportCrash}
+      renderFallback={(retry) => <CrashScreen onRetry={retry} />}
+    >
+      {children}
+    </ErrorBoundary>
+  );
+}

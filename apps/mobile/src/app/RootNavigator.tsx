@@ -1,0 +1,88 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, NavigationContainer, useIsFocused } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { WorldListScreen } from '../features/worlds/WorldListScreen.tsx';
+import type { StackParamList } from '../navigation/index.ts';
+import { ToastHost, useIsWide, useTheme } from '../ui/index.ts';
+import { CrashGuard } from './CrashGuard.tsx';
+import { createLazyScreen } from './create-lazy-screen.tsx';
+import { FEATURE_ROUTES } from './feature-routes.ts';
+import { linking } from './linking.ts';
+import { TabBar } from './TabBar.tsx';
+import { TABS, type Tab, type TabParamList } from './tabs.ts';
+
+const Tabs = createBottomTabNavigator<TabParamList>();
+const Stack = createNativeStackNavigator<StackParamList>();
+
+const FIRST_SCREENS = {
+  WorldList: WorldListScreen,
+  Catalog: createLazyScreen(
+    async () => (await import('../features/catalog/CatalogScreen.tsx')).CatalogScreen,
+  ),
+  Favorites: createLazyScreen(
+    async () => (await import('../features/favorites/FavoritesScreen.tsx')).FavoritesScreen,
+  ),
+  Settings: createLazyScreen(
+    async () => (await import('../features/settings/SettingsScreen.tsx')).SettingsScreen,
+  ),
+};
+
+// FeatureRoute has already checked each screen's props against its route name.
+const FEATURE_SCREENS = FEATURE_ROUTES.map(({ name, loadScreen }) => ({
+  name,
+  component: createLazyScreen(loadScreen as () => Promise<ComponentType>),
+}));
+
+function TabStack({ firstRouteName }: Pick<Tab, 'firstRouteName'>) {
+  // Browsers keep an unfocused tab in the focus order unless it is removed from layout.
+  const isHidden = !useIsFocused() && Platform.OS === 'web';
+  return (
+    <View style={isHidden ? styles.hidden : styles.visible}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <CrashGuard>{children}</CrashGuard>}
+      >
+        <Stack.Screen name={firstRouteName} component={FIRST_SCREENS[firstRouteName]} />
+        {FEATURE_SCREENS.map((screen) => (
+          <Stack.Screen key={screen.name} {...screen} />
+        ))}
+      </Stack.Navigator>
+    </View>
+  );
+}
+
+export function RootNavigator() {
+  const { appearance, colors } = useTheme();
+  const isWide = useIsWide();
+  const navigationTheme = {
+    ...DefaultTheme,
+    dark: appearance === 'dark',
+    colors: { ...DefaultTheme.colors, background: colors.background },
+  };
+
+  return (
+    <NavigationContainer
+      linking={linking}
+      theme={navigationTheme}
+      // Header names the browser tab.
+      documentTitle={{ enabled: false }}
+    >
+      <Tabs.Navigator
+        backBehavior="history"
+        screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
+        tabBar={(props) => <TabBar {...props} />}
+      >
+        {TABS.map(({ name, firstRouteName }) => (
+          <Tabs.Screen key={name} name={name}>
+            {() => <TabStack firstRouteName={firstRouteName} />}
+          </Tabs.Screen>
+        ))}
+      </Tabs.Navigator>
+      <ToastHost />
+    </NavigationContainer>
+  );
+}
+
+const styles = StyleSheet.create({ visible: { flex: 1 }, hidden: { display: 'none' } });

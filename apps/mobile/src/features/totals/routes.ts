@@ -1,0 +1,3 @@
+import type { FeatureRoute } from '../../navigation/index.ts';
+
+export const totalsRoutes: FeatureRoute[] = [];

@@ -1,0 +1,29 @@
+import { activity } from './activity.ts';
+import { catalog } from './catalog.ts';
+import { common } from './common.ts';
+import { favorites } from './favorites.ts';
+import { guides } from './guides.ts';
+import { itemDetail } from './item-detail.ts';
+import { lists } from './lists.ts';
+import { plan } from './plan.ts';
+import { settings } from './settings.ts';
+import { sharing } from './sharing.ts';
+import { totals } from './totals.ts';
+import { transfer } from './transfer.ts';
+import { worlds } from './worlds.ts';
+
+export const en = {
+  activity,
+  catalog,
+  common,
+  favorites,
+  guides,
+  itemDetail,
+  lists,
+  plan,
+  settings,
+  sharing,
+  totals,
+  transfer,
+  worlds,
+};

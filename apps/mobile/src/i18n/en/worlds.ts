@@ -1,0 +1,1 @@
+export const worlds = {} as const;

@@ -1,0 +1,8 @@
+export {
+  getRouteWorldId,
+  type FeatureRoute,
+  type RouteName,
+  type ScreenProps,
+  type StackParamList,
+} from './routes.ts';
+export { useAppNavigation } from './use-app-navigation.ts';

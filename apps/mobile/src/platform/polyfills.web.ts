@@ -1,0 +1,2 @@
+// Browsers need no polyfills.
+export {};

@@ -1,0 +1,124 @@
+import { ActivityIndicator } from 'react-native';
+import { Icon, type IconComponent } from '../Icon.tsx';
+import { Text } from '../Text.tsx';
+import type { ColorName } from '../theme/palettes.ts';
+import { createStyles, useTheme } from '../theme/ThemeScope.tsx';
+import { radii, sizes, spacing } from '../theme/tokens.ts';
+import { Touchable, type TouchableProps } from './Touchable.tsx';
+
+const CONTENT_COLORS = {
+  primary: 'onAccent',
+  tinted: 'accent',
+  outline: 'text',
+  plain: 'accent',
+  danger: 'danger',
+} satisfies Record<string, ColorName>;
+
+interface ButtonProps extends Omit<TouchableProps, 'children'> {
+  label: string;
+  variant?: keyof typeof CONTENT_COLORS;
+  /** `compact` is 44 points high with narrow padding, for rows of buttons. */
+  size?: 'regular' | 'compact';
+  icon?: IconComponent;
+  /** Shows a spinner and ignores presses. */
+  isLoading?: boolean;
+}
+
+export function Button({
+  label,
+  variant = 'primary',
+  size = 'regular',
+  icon,
+  isLoading = false,
+  onPress,
+  style,
+  ...props
+}: ButtonProps) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const color = CONTENT_COLORS[variant];
+  return (
+    <Touchable
+      aria-busy={isLoading}
+      {...props}
+      aria-label={props['aria-label'] ?? label}
+      onPress={isLoading ? undefined : onPress}
+      style={[styles.button, styles[size], styles[variant], style]}
+    >
+      {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
+      {!isLoading && icon && <Icon icon={icon} size={size === 'compact' ? 17 : 20} color={color} />}
+      <Text
+        variant="headline"
+        color={color}
+        align="center"
+        style={[styles.label, size === 'compact' && styles.compactLabel]}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+interface IconButtonProps extends Omit<TouchableProps, 'children' | 'aria-label'> {
+  icon: IconComponent;
+  label: string;
+  color?: ColorName;
+  fill?: ColorName;
+}
+
+export function IconButton({ icon, label, color, fill, style, ...props }: IconButtonProps) {
+  const styles = useStyles();
+  return (
+    <Touchable aria-label={label} {...props} style={[styles.iconButton, style]}>
+      <Icon icon={icon} color={color} fill={fill} />
+    </Touchable>
+  );
+}
+
+interface FloatingActionProps {
+  icon: IconComponent;
+  label: string;
+  onPress: () => void;
+}
+
+/** A screen's main action. Render it as the last child of `Screen`. */
+export function FloatingAction(props: FloatingActionProps) {
+  const styles = useStyles();
+  return <Button {...props} style={styles.floatingAction} />;
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: sizes.touchTarget,
+    maxWidth: '100%',
+    paddingVertical: spacing.xs,
+    borderRadius: radii.md,
+  },
+  regular: { minHeight: 50, paddingHorizontal: spacing.lg, gap: spacing.sm },
+  compact: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md, gap: spacing.xs },
+  primary: { backgroundColor: colors.accent },
+  tinted: { backgroundColor: colors.accentTint },
+  outline: { borderWidth: 1, borderColor: colors.line, backgroundColor: colors.card },
+  plain: { paddingHorizontal: spacing.sm },
+  danger: { backgroundColor: colors.dangerTint },
+  label: { flexShrink: 1 },
+  compactLabel: { fontSize: 15 },
+  iconButton: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.md,
+  },
+  floatingAction: {
+    position: 'absolute',
+    right: spacing.lg,
+    bottom: spacing.lg,
+    maxWidth: '90%',
+    borderRadius: radii.lg,
+    boxShadow: '0 4px 14px rgba(0, 0, 0, 0.24)',
+  },
+}));

@@ -1,0 +1,206 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import {
+  use,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import {
+  Platform,
+  TextInput,
+  View,
+  type StyleProp,
+  type TextInputInstance,
+  type TextInputProps,
+  type ViewStyle,
+} from 'react-native';
+import { useTranslation } from '../../i18n/index.ts';
+import { Icon } from '../Icon.tsx';
+import { IsInsideSheetContext } from '../overlays/sheet-context.ts';
+import { SYSTEM_FONT_FAMILY, Text } from '../Text.tsx';
+import { createStyles, useTheme } from '../theme/ThemeScope.tsx';
+import { radii, sizes, spacing } from '../theme/tokens.ts';
+import { IconButton } from './Button.tsx';
+import { SheetTextInput } from './SheetTextInput';
+
+export interface TextFieldHandle {
+  focus: () => void;
+}
+
+interface InputBoxProps extends Omit<TextInputProps, 'style'> {
+  label: string;
+  ref?: Ref<TextFieldHandle>;
+  /** `large` shows a number that reads at arm's length. */
+  size?: 'regular' | 'large';
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  isInvalid?: boolean;
+  style?: StyleProp<ViewStyle>;
+  inputStyle?: TextInputProps['style'];
+}
+
+function focusInput(input: TextInputInstance | null) {
+  if (Platform.OS === 'web') {
+    // Scrolling to an input in a sheet that is still off screen would displace the sheet.
+    (input as unknown as HTMLElement | null)?.focus({ preventScroll: true });
+  } else {
+    input?.focus();
+  }
+}
+
+function InputBox({
+  label,
+  ref,
+  size = 'regular',
+  leading,
+  trailing,
+  isInvalid = false,
+  autoFocus = false,
+  style,
+  inputStyle,
+  onFocus,
+  onBlur,
+  ...props
+}: InputBoxProps) {
+  const styles = useStyles();
+  const { colors, appearance } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const inputRef = useRef<TextInputInstance>(null);
+  const Input = use(IsInsideSheetContext) ? SheetTextInput : TextInput;
+
+  useImperativeHandle(ref, () => ({ focus: () => focusInput(inputRef.current) }), []);
+
+  // Deferred by a frame, so that an enclosing sheet first records where to return focus.
+  useEffect(() => {
+    if (!autoFocus) return undefined;
+    const frameId = requestAnimationFrame(() => focusInput(inputRef.current));
+    return () => cancelAnimationFrame(frameId);
+  }, [autoFocus]);
+
+  return (
+    <View
+      style={[styles.box, style, isFocused && styles.focusedBox, isInvalid && styles.invalidBox]}
+    >
+      {leading}
+      <Input
+        ref={inputRef}
+        aria-label={label}
+        aria-invalid={isInvalid}
+        placeholderTextColor={colors.muted}
+        cursorColor={colors.accent}
+        keyboardAppearance={appearance}
+        {...props}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[
+          styles.input,
+          size === 'large' && styles.largeInput,
+          props.multiline && styles.multilineInput,
+          inputStyle,
+        ]}
+      />
+      {trailing}
+    </View>
+  );
+}
+
+interface TextFieldProps extends Omit<InputBoxProps, 'isInvalid'> {
+  /** Keeps `label` for screen readers only. */
+  isLabelHidden?: boolean;
+  hint?: string;
+  error?: string | null;
+}
+
+export function TextField({ isLabelHidden = false, hint, error, style, ...props }: TextFieldProps) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.field, style]}>
+      {!isLabelHidden && (
+        <Text aria-hidden variant="label" color="muted">
+          {props.label}
+        </Text>
+      )}
+      <InputBox {...props} isInvalid={Boolean(error)} />
+      {error ? (
+        <Text role="alert" aria-live="assertive" variant="label" color="danger">
+          {error}
+        </Text>
+      ) : null}
+      {hint && !error ? (
+        <Text variant="caption" color="muted">
+          {hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+interface SearchFieldProps extends Omit<InputBoxProps, 'leading' | 'trailing' | 'isInvalid'> {
+  value: string;
+  onChangeText: (text: string) => void;
+}
+
+/** `label` is also the placeholder. */
+export function SearchField({ style, ...props }: SearchFieldProps) {
+  const styles = useStyles();
+  const { t } = useTranslation('common');
+  return (
+    <InputBox
+      role="searchbox"
+      placeholder={props.label}
+      autoCapitalize="none"
+      autoComplete="off"
+      autoCorrect={false}
+      enterKeyHint="search"
+      {...props}
+      style={[styles.searchBox, style]}
+      leading={<Icon icon={Search} size={20} color="muted" />}
+      trailing={
+        props.value !== '' && (
+          <IconButton icon={X} label={t('clearSearch')} onPress={() => props.onChangeText('')} />
+        )
+      }
+    />
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  field: { gap: 6 },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: radii.md,
+    backgroundColor: colors.card,
+  },
+  searchBox: { paddingRight: 0, borderColor: colors.line },
+  focusedBox: { borderColor: colors.accent, boxShadow: `inset 0 0 0 1px ${colors.accent}` },
+  invalidBox: { borderColor: colors.danger, boxShadow: `inset 0 0 0 1px ${colors.danger}` },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.touchTarget + 2,
+    padding: 0,
+    fontFamily: SYSTEM_FONT_FAMILY,
+    fontSize: 16,
+    color: colors.text,
+    // The box draws the focus ring.
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  largeInput: { minHeight: 62, fontSize: 32, fontWeight: '700', fontVariant: ['tabular-nums'] },
+  multilineInput: { minHeight: 120, paddingVertical: spacing.md, textAlignVertical: 'top' },
+}));

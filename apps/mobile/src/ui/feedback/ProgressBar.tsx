@@ -1,0 +1,47 @@
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { useTheme } from '../theme/ThemeScope.tsx';
+
+const SEGMENT_COUNT = 10;
+const SEGMENT_LENGTH = 32;
+const GAP_LENGTH = 2;
+const TRACK_LENGTH = SEGMENT_COUNT * (SEGMENT_LENGTH + GAP_LENGTH) - GAP_LENGTH;
+const DASH_PATTERN = [SEGMENT_LENGTH, GAP_LENGTH];
+const BAR_HEIGHT = 8;
+/** Keeps a barely started bar visibly started, and a nearly full one visibly unfinished. */
+const MIN_VISIBLE_LENGTH = 3;
+
+function getFillLength(fraction: number) {
+  if (!(fraction > 0)) return 0;
+  if (fraction >= 1) return TRACK_LENGTH;
+  return MIN_VISIBLE_LENGTH + fraction * (TRACK_LENGTH - 2 * MIN_VISIBLE_LENGTH);
+}
+
+function renderSegments(length: number, color: string) {
+  return (
+    <Path
+      d={`M0 ${BAR_HEIGHT / 2}H${length}`}
+      stroke={color}
+      strokeWidth={BAR_HEIGHT}
+      strokeDasharray={DASH_PATTERN}
+    />
+  );
+}
+
+/** `fraction` runs from 0 to 1. Hidden from screen readers: state the figure in text beside it. */
+export function ProgressBar({ fraction }: { fraction: number }) {
+  const { colors } = useTheme();
+  return (
+    <View aria-hidden>
+      <Svg
+        width="100%"
+        height={BAR_HEIGHT}
+        viewBox={`0 0 ${TRACK_LENGTH} ${BAR_HEIGHT}`}
+        preserveAspectRatio="none"
+      >
+        {renderSegments(TRACK_LENGTH, colors.line)}
+        {renderSegments(getFillLength(fraction), colors.accent)}
+      </Svg>
+    </View>
+  );
+}

@@ -1,0 +1,103 @@
+import { LegendList, type LegendListProps, type LegendListRef } from '@legendapp/list/react-native';
+import type { ReactNode, Ref } from 'react';
+import {
+  KeyboardAvoidingView,
+  Platform,
+  ScrollView,
+  View,
+  type ScrollViewProps,
+  type ViewProps,
+} from 'react-native';
+import { createStyles } from '../theme/ThemeScope.tsx';
+import { sizes, spacing } from '../theme/tokens.ts';
+import { useIsWide } from '../theme/use-is-wide.ts';
+
+interface ScreenProps {
+  /** Shown left of the content in a wide window, and not mounted otherwise. */
+  sidePane?: ReactNode;
+  /** Lifts the `sizes.contentMaxWidth` limit, for grids and multi-column layouts. */
+  isFullWidth?: boolean;
+  children: ReactNode;
+}
+
+/** The root of every screen: a `Header`, then content, then an optional `FloatingAction`. */
+export function Screen({ sidePane, isFullWidth = false, children }: ScreenProps) {
+  const styles = useStyles();
+  const isWide = useIsWide();
+  return (
+    <View role="main" style={styles.screen}>
+      {isWide && sidePane}
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <View style={[styles.fill, !isFullWidth && styles.column]}>{children}</View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+/** Controls that stay in place between the header and the scrolling content. */
+export function Toolbar({ style, ...props }: ViewProps) {
+  const styles = useStyles();
+  return <View {...props} style={[styles.toolbar, style]} />;
+}
+
+// In browsers "on-drag" blurs the input on any scroll, including one caused by typing.
+export const KEYBOARD_SCROLL_PROPS = {
+  keyboardShouldPersistTaps: 'handled',
+  keyboardDismissMode: Platform.OS === 'web' ? 'none' : 'on-drag',
+} as const;
+
+interface FloatingActionClearanceProps {
+  hasFloatingAction?: boolean;
+}
+
+function getContentPadding(hasFloatingAction: boolean) {
+  return {
+    paddingHorizontal: spacing.lg,
+    paddingBottom: hasFloatingAction ? sizes.floatingActionClearance : spacing.xl,
+  };
+}
+
+export function ScreenScrollView({
+  hasFloatingAction = false,
+  contentContainerStyle,
+  ...props
+}: ScrollViewProps & FloatingActionClearanceProps) {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      {...KEYBOARD_SCROLL_PROPS}
+      {...props}
+      contentContainerStyle={[
+        styles.scrollContent,
+        getContentPadding(hasFloatingAction),
+        contentContainerStyle,
+      ]}
+    />
+  );
+}
+
+export type VirtualizedListProps<Item> = LegendListProps<Item> & { ref?: Ref<LegendListRef> };
+
+/** A `LegendList` with the screen's gutters. */
+export function ScreenList<Item>({
+  hasFloatingAction = false,
+  ...props
+}: VirtualizedListProps<Item> & FloatingActionClearanceProps) {
+  const styles = useStyles();
+  return (
+    <LegendList
+      {...KEYBOARD_SCROLL_PROPS}
+      style={styles.fill}
+      {...props}
+      contentContainerStyle={[getContentPadding(hasFloatingAction), props.contentContainerStyle]}
+    />
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  screen: { flex: 1, flexDirection: 'row', backgroundColor: colors.background },
+  fill: { flex: 1 },
+  column: { width: '100%', maxWidth: sizes.contentMaxWidth, alignSelf: 'center' },
+  toolbar: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  scrollContent: { flexGrow: 1 },
+}));

@@ -1,0 +1,116 @@
+import { useEffect } from 'react';
+import { Platform, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { Touchable } from '../controls/Touchable.tsx';
+import { announceMessage } from '../feedback/announce';
+import { Text } from '../Text.tsx';
+import { getTheme } from '../theme/palettes.ts';
+import { createStyles } from '../theme/ThemeScope.tsx';
+import { radii, sizes, spacing } from '../theme/tokens.ts';
+import { hideToast, restoreToast, type ToastContent } from './toast.ts';
+
+const AVERAGE_CHARACTER_WIDTH = 7;
+const MAX_ANCHORED_LINE_COUNT = 3;
+
+/** A message too long for the title area takes the window's width and lets touches through. */
+function getAnchoredStyle({ anchorFrame, message, action }: ToastContent) {
+  if (!anchorFrame) return undefined;
+  const actionWidth = action ? action.label.length * AVERAGE_CHARACTER_WIDTH + spacing.xl : 0;
+  const lineWidth = anchorFrame.width - actionWidth - spacing.md;
+  const isFitting = message.length * AVERAGE_CHARACTER_WIDTH <= lineWidth * MAX_ANCHORED_LINE_COUNT;
+  return isFitting
+    ? ({ alignSelf: 'flex-start', marginLeft: anchorFrame.x, width: anchorFrame.width } as const)
+    : undefined;
+}
+
+function ToastCard({ content }: { content: ToastContent }) {
+  const styles = useStyles();
+  const { message, tone, action } = content;
+
+  // VoiceOver has no live regions.
+  useEffect(() => {
+    if (Platform.OS === 'ios') announceMessage(content.message);
+  }, [content]);
+
+  return (
+    <View
+      testID="toast"
+      style={[styles.card, tone === 'error' && styles.errorCard, getAnchoredStyle(content)]}
+    >
+      <View style={[styles.messageArea, !action && styles.messageAreaWithoutAction]}>
+        <Text variant="caption" color="background" style={styles.message}>
+          {message}
+        </Text>
+      </View>
+      {action && (
+        <Touchable
+          aria-label={action.label}
+          style={styles.action}
+          onPress={() => {
+            hideToast();
+            action.onPress();
+          }}
+        >
+          <Text variant="label" color="background" style={tone !== 'error' && styles.actionLabel}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+function ToastRegion({ content }: { content?: ToastContent }) {
+  const styles = useStyles();
+  return (
+    <View aria-live="polite" style={styles.region}>
+      {content && <ToastCard content={content} />}
+    </View>
+  );
+}
+
+const TOAST_CONFIG: ToastConfig = {
+  notice: ({ isVisible, props }: ToastConfigParams<ToastContent>) => (
+    <ToastRegion content={isVisible ? props : undefined} />
+  ),
+};
+
+/** One host is mounted at the root and one in each open sheet; the topmost shows the toast. */
+export function ToastHost() {
+  const insets = useSafeAreaInsets();
+  useEffect(() => restoreToast, []);
+  return <Toast type="notice" config={TOAST_CONFIG} topOffset={insets.top + spacing.md - 2} />;
+}
+
+const useStyles = createStyles(({ colors, biomeId, appearance }) => ({
+  region: { width: '100%', minHeight: sizes.touchTarget + 4, pointerEvents: 'box-none' },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'center',
+    width: '94%',
+    maxWidth: sizes.sheetMaxWidth,
+    minHeight: sizes.touchTarget + 4,
+    borderRadius: radii.md,
+    backgroundColor: colors.text,
+    pointerEvents: 'box-none',
+  },
+  errorCard: { backgroundColor: colors.danger },
+  messageArea: {
+    flex: 1,
+    paddingVertical: spacing.xs,
+    paddingLeft: spacing.md,
+    pointerEvents: 'none',
+  },
+  messageAreaWithoutAction: { paddingRight: spacing.md },
+  message: { fontWeight: '600', lineHeight: 16 },
+  action: {
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.md,
+  },
+  // The card inverts the appearance, so the action takes the opposite appearance's accent.
+  actionLabel: { color: getTheme(biomeId, appearance === 'dark' ? 'light' : 'dark').colors.accent },
+}));

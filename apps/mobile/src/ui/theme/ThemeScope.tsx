@@ -1,0 +1,44 @@
+import { createContext, use, type ReactNode } from 'react';
+import {
+  StyleSheet,
+  useColorScheme,
+  type ImageStyle,
+  type TextStyle,
+  type ViewStyle,
+} from 'react-native';
+import { getTheme, type Theme } from './palettes.ts';
+
+const ThemeContext = createContext(getTheme(undefined, 'light'));
+
+interface ThemeScopeProps {
+  /** A world's `theme`. Omitted: Plains. */
+  themeId?: string;
+  children: ReactNode;
+}
+
+/** Gives its subtree a biome's accent in the system's appearance. */
+export function ThemeScope({ themeId, children }: ThemeScopeProps) {
+  const appearance = useColorScheme() === 'dark' ? 'dark' : 'light';
+  return <ThemeContext value={getTheme(themeId, appearance)}>{children}</ThemeContext>;
+}
+
+export function useTheme(): Theme {
+  return use(ThemeContext);
+}
+
+/** Returns a hook whose style sheet is built once per theme. */
+export function createStyles<Styles extends Record<string, ViewStyle | TextStyle | ImageStyle>>(
+  buildStyles: (theme: Theme) => Styles,
+): () => Readonly<Styles> {
+  const stylesByTheme = new Map<Theme, Readonly<Styles>>();
+
+  function getStyles(theme: Theme) {
+    const styles = stylesByTheme.get(theme) ?? StyleSheet.create(buildStyles(theme));
+    stylesByTheme.set(theme, styles);
+    return styles;
+  }
+
+  return function useStyles() {
+    return getStyles(useTheme());
+  };
+}

@@ -1,0 +1,24 @@
+export const spacing = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+
+export const radii = { sm: 8, md: 12, lg: 16, xl: 24, pill: 999 } as const;
+
+export const sizes = {
+  touchTarget: 44,
+  /** Window width from which the side rail and the lists pane appear. */
+  wideBreakpoint: 900,
+  contentMaxWidth: 840,
+  sheetMaxWidth: 560,
+  /** Bottom padding that lets the last row scroll clear of a floating action. */
+  floatingActionClearance: 96,
+} as const;
+
+export const typography = {
+  display: { fontSize: 30, lineHeight: 36, fontWeight: '800', letterSpacing: -0.6 },
+  title: { fontSize: 19, lineHeight: 24, fontWeight: '600', letterSpacing: -0.2 },
+  number: { fontSize: 18, lineHeight: 24, fontWeight: '700', fontVariant: ['tabular-nums'] },
+  headline: { fontSize: 16, lineHeight: 21, fontWeight: '600' },
+  body: { fontSize: 16, lineHeight: 23, fontWeight: '400' },
+  label: { fontSize: 14, lineHeight: 19, fontWeight: '600' },
+  caption: { fontSize: 13, lineHeight: 18, fontWeight: '400' },
+  micro: { fontSize: 11, lineHeight: 14, fontWeight: '600' },
+} as const;

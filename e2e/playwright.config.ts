@@ -1,0 +1,19 @@
+import { defineConfig } from '@playwright/test';
+import { findChromium, PHONE_VIEWPORT } from './support/chromium.ts';
+
+export default defineConfig({
+  testMatch: '*.spec.ts',
+  globalSetup: './support/global-setup.ts',
+  fullyParallel: true,
+  forbidOnly: true,
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: {
+    viewport: PHONE_VIEWPORT,
+    locale: 'en-US',
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findChromium() },
+  },
+});
