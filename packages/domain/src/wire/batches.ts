@@ -1,0 +1,42 @@
+import { TABLE_NAMES } from '../rows/tables.ts';
+import { compareActivityEvents } from '../rules/activity.ts';
+import type { WorldSnapshot } from '../snapshot/schema.ts';
+import { convertSnapshotToRowSet } from '../snapshot/transform.ts';
+import { WIRE_LIMITS } from './limits.ts';
+import type { SnapshotRows } from './sync-schemas.ts';
+
+/** Returns the longest prefix of `items` that fits in one request, and at least one item. */
+function takeBatch<Item>(items: readonly Item[]): Item[] {
+  const batch: Item[] = [];
+  let jsonLength = 0;
+  for (const item of items) {
+    jsonLength += JSON.stringify(item).length;
+    if (jsonLength > WIRE_LIMITS.batchJsonLength && batch.length > 0) break;
+    batch.push(item);
+  }
+  return batch;
+}
+
+/** Returns the ops at the head of `outbox` that fit in one exchange. */
+export function takeOpBatch<QueuedOp>(outbox: readonly QueuedOp[]): QueuedOp[] {
+  return takeBatch(outbox.slice(0, WIRE_LIMITS.opsPerExchange));
+}
+
+/** Splits a snapshot in the order that the server requires: parents first, oldest event first. */
+export function splitSnapshot(snapshot: WorldSnapshot): SnapshotRows[] {
+  const activityEvents = [...snapshot.activityEvents].sort(compareActivityEvents).reverse();
+  const rowSet = convertSnapshotToRowSet({ ...snapshot, activityEvents });
+  const tableRows = TABLE_NAMES.flatMap((table) => rowSet[table].map((row) => ({ table, row })));
+
+  const chunks: SnapshotRows[] = [];
+  let startIndex = 0;
+  while (startIndex < tableRows.length) {
+    const endIndex = startIndex + WIRE_LIMITS.rowsPerSnapshotChunk;
+    const batch = takeBatch(tableRows.slice(startIndex, endIndex));
+    const chunk: Record<string, object[]> = {};
+    for (const { table, row } of batch) (chunk[table] ??= []).push(row);
+    chunks.push(chunk);
+    startIndex += batch.length;
+  }
+  return chunks;
+}

@@ -1,0 +1,28 @@
+// This entry builds arktype schemas. The app imports its values lazily, after start-up.
+export type {
+  Account,
+  AppleCredential,
+  BrowserSignIn,
+  Invite,
+  Session,
+} from './account-schemas.ts';
+export { splitSnapshot, takeOpBatch } from './batches.ts';
+export * from './endpoints.ts';
+export * from './errors.ts';
+export * from './invite-code.ts';
+export { WIRE_LIMITS } from './limits.ts';
+export {
+  LIVE_PATH,
+  LIVE_UNAUTHENTICATED_CLOSE_CODE,
+  liveAuthenticationSchema,
+  liveMessageSchema,
+} from './sync-schemas.ts';
+export type {
+  LiveMessage,
+  OpResult,
+  SnapshotChunk,
+  SnapshotProgress,
+  SnapshotRows,
+  SyncRequest,
+  SyncResponse,
+} from './sync-schemas.ts';
