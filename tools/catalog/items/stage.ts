@@ -27,6 +27,7 @@ export function buildStage(sources: CatalogSources): StageOutput {
 
     const translator = createTranslator(pack.id, readDictionary(pack.id));
     const items = parseItemFile(compileItems(pack.id, archives.flatMap(readItems), translator));
+    translator.assertComplete();
 
     packs.push(pack);
     files[`${pack.id}.json`] = formatJsonRows(items);
