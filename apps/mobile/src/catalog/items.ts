@@ -1,4 +1,5 @@
 import { createItemCatalog, type ItemCatalog } from '@village-planner/catalog/items';
+import { useLanguage } from '../i18n/index.ts';
 import { createLazyResource, useLazyResource } from './lazy-resource.ts';
 
 const itemCatalogResource = createLazyResource(async () => {
@@ -22,4 +23,10 @@ export const loadItemCatalog = itemCatalogResource.load;
 /** Undefined while the items load. */
 export function useItemCatalog(): ItemCatalog | undefined {
   return useLazyResource(itemCatalogResource);
+}
+
+/** The name of any item id in the current language. Empty while the items load. */
+export function useItemName(itemId: string): string {
+  const language = useLanguage();
+  return useItemCatalog()?.getName(itemId, language) ?? '';
 }
