@@ -1,3 +1,3 @@
-const { createMetroConfig } = require('@village-planner/mobile/create-metro-config.js');
+const { createMetroConfig } = require('@village-planner/mobile/create-metro-config.cjs');
 
 module.exports = createMetroConfig(module.path);

@@ -1,4 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { createApp } from './src/app/create-app.tsx';
+import { openExpoSqlConnection } from './src/store/database/expo-sql-connection.ts';
 
-registerRootComponent(createApp({ reportCrash: console.error }));
+registerRootComponent(
+  createApp({ openSqlConnection: openExpoSqlConnection, reportCrash: console.error }),
+);

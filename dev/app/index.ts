@@ -1,4 +1,7 @@
 import { createApp } from '@village-planner/mobile/src/app/create-app.tsx';
+import { openExpoSqlConnection } from '@village-planner/mobile/src/store/database/expo-sql-connection.ts';
 import { registerRootComponent } from 'expo';
 
-registerRootComponent(createApp({ reportCrash: console.error }));
+registerRootComponent(
+  createApp({ openSqlConnection: openExpoSqlConnection, reportCrash: console.error }),
+);

@@ -4,7 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { WorldListScreen } from '../features/worlds/WorldListScreen.tsx';
-import type { StackParamList } from '../navigation/index.ts';
+import { getRouteWorldId, type StackParamList } from '../navigation/index.ts';
 import { ToastHost, useIsWide, useTheme } from '../ui/index.ts';
 import { CrashGuard } from './CrashGuard.tsx';
 import { createLazyScreen } from './create-lazy-screen.tsx';
@@ -12,6 +12,7 @@ import { FEATURE_ROUTES } from './feature-routes.ts';
 import { linking } from './linking.ts';
 import { TabBar } from './TabBar.tsx';
 import { TABS, type Tab, type TabParamList } from './tabs.ts';
+import { FocusedWorldThemeScope, WorldThemeScope } from './WorldThemeScope.tsx';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 const Stack = createNativeStackNavigator<StackParamList>();
@@ -42,7 +43,11 @@ function TabStack({ firstRouteName }: Pick<Tab, 'firstRouteName'>) {
     <View style={isHidden ? styles.hidden : styles.visible}>
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
-        screenLayout={({ children }) => <CrashGuard>{children}</CrashGuard>}
+        screenLayout={({ route, children }) => (
+          <WorldThemeScope worldId={getRouteWorldId(route)}>
+            <CrashGuard>{children}</CrashGuard>
+          </WorldThemeScope>
+        )}
       >
         <Stack.Screen name={firstRouteName} component={FIRST_SCREENS[firstRouteName]} />
         {FEATURE_SCREENS.map((screen) => (
@@ -72,7 +77,11 @@ export function RootNavigator() {
       <Tabs.Navigator
         backBehavior="history"
         screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
-        tabBar={(props) => <TabBar {...props} />}
+        tabBar={(props) => (
+          <FocusedWorldThemeScope>
+            <TabBar {...props} />
+          </FocusedWorldThemeScope>
+        )}
       >
         {TABS.map(({ name, firstRouteName }) => (
           <Tabs.Screen key={name} name={name}>
@@ -80,7 +89,9 @@ export function RootNavigator() {
           </Tabs.Screen>
         ))}
       </Tabs.Navigator>
-      <ToastHost />
+      <FocusedWorldThemeScope>
+        <ToastHost />
+      </FocusedWorldThemeScope>
     </NavigationContainer>
   );
 }

@@ -1,4 +1,5 @@
 import '../platform/polyfills';
+import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import type { ComponentType } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -8,8 +9,12 @@ import { ServicesContext, type Services } from '../platform/services.ts';
 import { ThemeScope } from '../ui/index.ts';
 import { CrashGuard } from './CrashGuard.tsx';
 import { RootNavigator } from './RootNavigator.tsx';
+import { beginStartup } from './startup.ts';
+import { StartupGate } from './StartupGate.tsx';
 
 export function createApp(services: Services): ComponentType {
+  void SplashScreen.preventAutoHideAsync();
+  const startup = beginStartup(services);
   initializeI18n(getSystemLanguage());
 
   return function App() {
@@ -20,7 +25,9 @@ export function createApp(services: Services): ComponentType {
             <ThemeScope>
               <StatusBar />
               <CrashGuard>
-                <RootNavigator />
+                <StartupGate startup={startup}>
+                  <RootNavigator />
+                </StartupGate>
               </CrashGuard>
             </ThemeScope>
           </SafeAreaProvider>

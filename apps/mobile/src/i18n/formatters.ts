@@ -1,10 +1,10 @@
 import type { Language } from '@village-planner/catalog/items';
+import { splitAmount } from '@village-planner/domain';
 import { i18n } from './instance.ts';
 
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
 const DAY_MS = 24 * HOUR_MS;
-const SHULKER_BOX_SLOT_COUNT = 27;
 
 function countCalendarDays(from: number, to: number) {
   // Rounding absorbs the 23- and 25-hour days of daylight saving time.
@@ -40,10 +40,7 @@ function createFormatters(language: Language) {
 
   /** "1 shulker box + 2 stacks + 5". Null when that would say no more than the plain number. */
   function formatStacks(amount: number, stackSize: number): string | null {
-    const boxSize = stackSize * SHULKER_BOX_SLOT_COUNT;
-    const shulkerBoxes = Math.floor(amount / boxSize);
-    const stacks = stackSize > 1 ? Math.floor((amount % boxSize) / stackSize) : 0;
-    const items = (amount % boxSize) - stacks * stackSize;
+    const { shulkerBoxes, stacks, items } = splitAmount(amount, stackSize);
     if (shulkerBoxes === 0 && stacks === 0) return null;
     return [
       shulkerBoxes > 0 && t('amounts.shulkerBoxes', { count: shulkerBoxes }),

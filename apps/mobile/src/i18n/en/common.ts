@@ -35,6 +35,30 @@ export const common = {
     message: 'Everything you saved is still there.',
     goBack: 'Go back',
   },
+  openElsewhere: {
+    title: 'Village Planner is open in another tab',
+    message:
+      'It runs in one tab at a time, so that no amount is lost. Close the other tab, or continue in this one.',
+    takeOver: 'Continue here',
+  },
+  databaseFailed: {
+    title: 'Your worlds could not be opened',
+    message:
+      'Nothing was deleted. Check that the app is up to date, that there is free space and, in a browser, that the window is not private.',
+  },
+  amountErrors: {
+    empty: 'Enter an amount.',
+    negative: 'The amount can’t be negative.',
+    fractional: 'Enter a whole number.',
+    notNumeric: 'Enter a number, such as 64.',
+    tooLarge: 'The most you can enter is {{max, number}}.',
+    zero: 'Enter at least 1.',
+  },
+  textErrors: {
+    emptyName: 'Enter a name.',
+    emptyTask: 'Say what needs doing.',
+    tooLong: 'Use {{max, number}} characters or fewer.',
+  },
   amounts: {
     percent: '{{value}}%',
     stacks_one: '{{count, number}} stack',

@@ -38,6 +38,30 @@ export const common: Translation<typeof english> = {
     message: 'Todo lo que guardaste sigue ahí.',
     goBack: 'Volver',
   },
+  openElsewhere: {
+    title: 'Village Planner está abierto en otra pestaña',
+    message:
+      'Funciona en una sola pestaña a la vez, para que no se pierda ninguna cantidad. Cierra la otra o continúa en esta.',
+    takeOver: 'Continuar aquí',
+  },
+  databaseFailed: {
+    title: 'No se pudieron abrir tus mundos',
+    message:
+      'No se ha borrado nada. Comprueba que la app está actualizada, que queda espacio libre y, en un navegador, que la ventana no es privada.',
+  },
+  amountErrors: {
+    empty: 'Escribe una cantidad.',
+    negative: 'La cantidad no puede ser negativa.',
+    fractional: 'Escribe un número entero.',
+    notNumeric: 'Escribe un número, como 64.',
+    tooLarge: 'El máximo es {{max, number}}.',
+    zero: 'El mínimo es 1.',
+  },
+  textErrors: {
+    emptyName: 'Escribe un nombre.',
+    emptyTask: 'Escribe qué hay que hacer.',
+    tooLong: 'Usa {{max, number}} caracteres como máximo.',
+  },
   amounts: {
     percent: '{{value}}\u00a0%',
     stacks_one: '{{count, number}} stack',

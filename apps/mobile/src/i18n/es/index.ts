@@ -5,9 +5,11 @@ import { favorites } from './favorites.ts';
 import { guides } from './guides.ts';
 import { itemDetail } from './item-detail.ts';
 import { lists } from './lists.ts';
+import { logging } from './logging.ts';
 import { plan } from './plan.ts';
 import { settings } from './settings.ts';
 import { sharing } from './sharing.ts';
+import { store } from './store.ts';
 import { totals } from './totals.ts';
 import { transfer } from './transfer.ts';
 import { worlds } from './worlds.ts';
@@ -20,9 +22,11 @@ export const es = {
   guides,
   itemDetail,
   lists,
+  logging,
   plan,
   settings,
   sharing,
+  store,
   totals,
   transfer,
   worlds,

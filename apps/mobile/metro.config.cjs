@@ -1,0 +1,3 @@
+const { createMetroConfig } = require('./create-metro-config.cjs');
+
+module.exports = createMetroConfig(module.path);

@@ -1,3 +1,0 @@
-const { createMetroConfig } = require('./create-metro-config.js');
-
-module.exports = createMetroConfig(__dirname);

@@ -1,0 +1,63 @@
+import { databaseLock } from '../platform/database-lock';
+import type { Services } from '../platform/services.ts';
+import { observeSettings } from '../store/queries/device.ts';
+import { fetchQueryValue, type LiveQuery } from '../store/queries/live-query.ts';
+import { observeAllLists, observeAllListTotals, observeWorlds } from '../store/queries/worlds.ts';
+import { openStore, type Store } from '../store/store.ts';
+import { followLanguageSetting } from './follow-language-setting.ts';
+
+export type StartupState =
+  | { status: 'opening' }
+  | { status: 'blocked' }
+  | { status: 'failed'; error: unknown }
+  | { status: 'ready'; store: Store };
+
+export interface Startup {
+  getState: () => StartupState;
+  subscribe: (listener: () => void) => () => void;
+}
+
+/** Loads what World List shows, so that the first frame is complete, and keeps it loaded. */
+async function preloadOverview(store: Store) {
+  const queries: LiveQuery<unknown>[] = [
+    observeSettings(store),
+    observeWorlds(store),
+    observeAllLists(store),
+    observeAllListTotals(store),
+  ];
+  for (const query of queries) query.subscribe(() => undefined);
+  await Promise.all(queries.map(fetchQueryValue));
+}
+
+/** Starts to open the database at once, before React renders. */
+export function beginStartup(services: Services): Startup {
+  let state: StartupState = { status: 'opening' };
+  const listeners = new Set<() => void>();
+
+  function setState(nextState: StartupState) {
+    state = nextState;
+    listeners.forEach((listener) => listener());
+  }
+
+  async function openDatabase() {
+    await databaseLock.acquire(() => setState({ status: 'blocked' }));
+    setState({ status: 'opening' });
+    const store = await openStore(await services.openSqlConnection());
+    await preloadOverview(store);
+    followLanguageSetting(store);
+    setState({ status: 'ready', store });
+  }
+
+  openDatabase().catch((error: unknown) => {
+    setState({ status: 'failed', error });
+    services.reportCrash(error);
+  });
+
+  return {
+    getState: () => state,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}

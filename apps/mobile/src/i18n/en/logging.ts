@@ -1,0 +1,1 @@
+export const logging = {} as const;
