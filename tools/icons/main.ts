@@ -1,7 +1,9 @@
 import path from 'node:path';
-import { loadBaseGameIcons } from './base-game-icons.ts';
+import { PACKS } from '@village-planner/catalog/items';
+import { loadPackIcons } from './pack-icons.ts';
 import { writeAtlases } from './write-atlases.ts';
 
 const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../../packages/catalog/generated/icons');
 
-await writeAtlases(await loadBaseGameIcons(), OUTPUT_DIRECTORY);
+const packIcons = await Promise.all(PACKS.map((pack) => loadPackIcons(pack.id)));
+await writeAtlases(packIcons.flat(), OUTPUT_DIRECTORY);

@@ -6,6 +6,9 @@ export type IconColors = readonly [primary: string, secondary: string, accent: s
 /** Maps each symbol that a drawing may use to its colour. */
 export type Palette = ReadonlyMap<string, Rgb>;
 
+/** The primary colour as tinted glass. */
+export const TRANSLUCENT_SYMBOL = '~';
+
 const HIGHLIGHT_COLOR: Rgb = [255, 253, 240];
 
 /** Weak channels darken faster than strong ones, so shadows gain saturation as painted ones do. */
@@ -53,6 +56,7 @@ const FIXED_ENTRIES = Object.values(FIXED_COLORS)
 export function createPalette([primary, secondary, accent]: IconColors): Palette {
   return new Map([
     ...FIXED_ENTRIES,
+    [TRANSLUCENT_SYMBOL, parseHexColor(primary)],
     ...createRamp('12345', primary),
     ...createRamp('abcde', secondary),
     ...createRamp('ABCDE', accent),

@@ -1,6 +1,6 @@
 import { ICON_SIZE } from '../../../packages/catalog/src/icons/atlas-layout.ts';
 import { scaleColor } from './color.ts';
-import { createPalette, type IconColors } from './palette.ts';
+import { createPalette, TRANSLUCENT_SYMBOL, type IconColors } from './palette.ts';
 
 export interface ShapePixel {
   /** A palette symbol. */
@@ -13,6 +13,7 @@ export interface ShapePixel {
 export type Shape = readonly (ShapePixel | undefined)[];
 
 export const RGBA_CHANNEL_COUNT = 4;
+const TRANSLUCENT_ALPHA = 110;
 
 export function createShape(getPixel: (x: number, y: number) => ShapePixel | undefined): Shape {
   return Array.from({ length: ICON_SIZE * ICON_SIZE }, (_, index) =>
@@ -30,7 +31,7 @@ export function renderShape(shape: Shape, colors: IconColors): Uint8Array {
     if (!color) throw new Error(`Unknown palette symbol "${pixel.symbol}"`);
     const offset = index * RGBA_CHANNEL_COUNT;
     pixels.set(scaleColor(color, pixel.brightness), offset);
-    pixels[offset + 3] = 255;
+    pixels[offset + 3] = pixel.symbol === TRANSLUCENT_SYMBOL ? TRANSLUCENT_ALPHA : 255;
   });
   return pixels;
 }

@@ -1,0 +1,227 @@
+import { drawSprite } from '../../rendering/sprite.ts';
+
+export const MAGIC_SHAPES = {
+  rune: drawSprite(`
+    ..mmmmmmm..
+    .mnmmDmmll.
+    mnmmDlCmlll
+    mmmDlllCllk
+    mmDllEllCll
+    mmmClllBllk
+    mmllClBlllk
+    mllllBlllkk
+    .lllllllkk.
+    ..lkkkkkk..
+  `),
+  focus: drawSprite(`
+    .....dc.....
+    ....dccb....
+    ...d5543b...
+    ..d55*443b..
+    .dc5*4433cb.
+    dcc544332cba
+    .cb443322ba.
+    ..b33222a...
+    ...b221a....
+    ....bba.....
+    .....a......
+  `),
+  book: drawSprite(`
+    ..5444444443
+    .a4333333332
+    .a433DDC3332
+    .a43D333C332
+    .a43D3E3C332
+    .a43C333B332
+    .a433CBB3332
+    .a4333333332
+    .a3222222221
+    .asssssssrq.
+    .a222222221.
+  `),
+  scroll: drawSprite(`
+    ..sssssssrr.
+    .srqrrrrrqqq
+    .rq.ssssrr..
+    ....skkksr..
+    ....ssssrr..
+    ....sCCDsr..
+    ....sCBCrr..
+    ....ssssrr..
+    ....skkrrr..
+    .sssssssrq..
+    srqrrrrrq...
+    .qqqqqqq....
+  `),
+  note: drawSprite(`
+    55544444...
+    5444444334.
+    4aaaaa43333
+    44444333332
+    4aaa3aaa332
+    44333333332
+    4aaaaa3a332
+    43333333332
+    4aaa333CC22
+    4333333CB22
+    32222222221
+  `),
+  blueprint: drawSprite(`
+    554444444443
+    433333333332
+    43****3**332
+    43*33*33*332
+    43*33****332
+    43*33333*332
+    43***3***332
+    433333333322
+    322222222221
+  `),
+  clipboard: drawSprite(`
+    ...onnm...
+    wwwnmmlvvu
+    wssssssrru
+    wskskkkrru
+    wssssssrru
+    wsgskkkrru
+    wssssssrru
+    wsgskkrrru
+    wsssssrrru
+    vrrrrrrqqu
+    vuuuuuuuut
+  `),
+  quill_and_ink: drawSprite(`
+    ..........pp
+    ........ppp*
+    .......pp*o.
+    ......pp*o..
+    ......p*o...
+    .....no.....
+    ...jin......
+    ..jiiii.....
+    .j54433i....
+    .j43332i....
+    .i33221i....
+    ..iiiii.....
+  `),
+  stone_tablet: drawSprite(`
+    ..554444..
+    .54433333.
+    5431131132
+    4433333332
+    4311311132
+    4333333322
+    4311131322
+    4333333322
+    4313111322
+    3333332221
+    2222222111
+  `),
+  totem: drawSprite(`
+    ...554443...
+    ...4kC3Ck...
+    ...443332...
+    ...43kk32...
+    554443333332
+    .3243DC3221.
+    ...43CB32...
+    ...433322...
+    ....4332....
+    ....3221....
+  `),
+  pouch: drawSprite(`
+    ...54.443..
+    ....4433...
+    ....yyxx...
+    ...443332y.
+    ..54433332.
+    .5443333332
+    .4433333332
+    .4433333322
+    .3333333222
+    ..22222211.
+  `),
+  pixie: drawSprite(`
+    .jj.......jj.
+    j*ji.....jiji
+    jjjii.55.jiii
+    .jiii5*54iii.
+    ...ii5443i...
+    ..jii.43.iii.
+    ..ii.4432.ii.
+    .....4332....
+    ......32.....
+    ....4....3...
+  `),
+  shackles: drawSprite(`
+    .5443.......
+    54..32......
+    4....2......
+    43..32......
+    .3322on.....
+    .....n.o....
+    ......no443.
+    ......54..32
+    ......4....2
+    ......43..22
+    .......3221.
+  `),
+  mirror: drawSprite(`
+    ...5544..
+    ..5jjii3.
+    .5j*jiii3
+    .4jjiiVi2
+    .4jiiVii2
+    ..3iiii2.
+    ...3322..
+    ....wv...
+    ....wv...
+    ....vu...
+  `),
+  hourglass: drawSprite(`
+    yyyyyyyxx
+    .j.....i.
+    .jrrrrqi.
+    ..jrrqi..
+    ...jqi...
+    ...jqi...
+    ..j.r.i..
+    .j.rrq.i.
+    .jrrrqqi.
+    yyyyxxxxx
+  `),
+  dice: drawSprite(`
+    .55444443.
+    54k4433k32
+    4444333332
+    4443kk3332
+    4433kk3332
+    4333333322
+    43k3333k22
+    .22222221.
+  `),
+  wave_rune: drawSprite(`
+    ..mmmmmmm..
+    .mnmmmmmll.
+    mnmDDmlllll
+    mmDllCllCll
+    mmmlllCCllk
+    mmlDDlllllk
+    mmCllCllBlk
+    mlllllBBlkk
+    .lllllllkk.
+    ..lkkkkkk..
+  `),
+  peak_rune: drawSprite(`
+    ..mmmmmmm..
+    .mnmmmmmll.
+    mnmmmElllll
+    mmmmDDClllk
+    mmmDDlCCllk
+    mmDDlllCBlk
+    mmlllDllllk
+    mlCCCCBBBkk
+    .lllllllkk.
+    ..lkkkkkk..
+  `),
+};
