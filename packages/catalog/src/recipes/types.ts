@@ -3,6 +3,8 @@ import type { Fraction } from './fraction.ts';
 export interface LocalizedName {
   readonly nameEn: string;
   readonly nameEs: string;
+  /** True when `nameEs` is model-translated and the game itself shows `nameEn`. */
+  readonly isModelTranslated?: boolean;
 }
 
 /** Recipes differ by game version, so a recipe scope names one. A `World` is a valid scope. */
@@ -30,7 +32,10 @@ export interface Substance extends LocalizedName {
 export interface Process extends LocalizedName {
   /** For example `minecraft:crafting`, `minecraft:stonecutting` or `create:mixing`. */
   readonly id: string;
-  /** Every block that the process needs, the main one first. Empty for work done in the world. */
+  /**
+   * Every block that the process needs, the main one first; empty for work done in the world.
+   * Processes with one id may differ here, as heated mixing adds a burner.
+   */
   readonly stationItemIds: readonly string[];
   /** The main station, or an item that represents work done in the world. */
   readonly iconItemId: string;

@@ -1,0 +1,32 @@
+import {
+  findLoadedRecipeBook,
+  loadRecipeBook,
+  type RecipeBook,
+  type RecipeScope,
+} from '@village-planner/catalog/recipes';
+import { useEffect, useState, useSyncExternalStore } from 'react';
+
+const listeners = new Set<() => void>();
+
+function subscribeToLoads(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+function notifyListeners(): void {
+  for (const listener of listeners) listener();
+}
+
+/**
+ * The recipes of `scope`, which may be a `World`. Undefined while they load or `scope` is
+ * undefined. A failed load goes to the nearest error boundary.
+ */
+export function useRecipeBook(scope: RecipeScope | undefined): RecipeBook | undefined {
+  const book = useSyncExternalStore(subscribeToLoads, () => scope && findLoadedRecipeBook(scope));
+  const [loadError, setLoadError] = useState<Error>();
+  useEffect(() => {
+    if (scope && !book) loadRecipeBook(scope).then(notifyListeners, setLoadError);
+  }, [scope, book]);
+  if (loadError) throw loadError;
+  return book;
+}

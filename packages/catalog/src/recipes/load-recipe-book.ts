@@ -1,0 +1,42 @@
+import { PACK_IMPORTERS } from '../../data/recipes/pack-importers.ts';
+import { BASE_PACK_ID } from '../items/index.ts';
+import { memoize } from './memoize.ts';
+import { packFileSchema } from './pack-file.ts';
+import { createRecipeBook } from './recipe-book.ts';
+import type { RecipeBook, RecipeScope } from './types.ts';
+
+const bookByScopeKey = new Map<string, RecipeBook>();
+const validatePackFile = memoize((content: unknown) => packFileSchema.assert(content));
+
+function listImporters({ gameVersion, enabledPacks }: RecipeScope) {
+  return PACK_IMPORTERS.filter(
+    (importer) =>
+      importer.gameVersion === gameVersion &&
+      (importer.packId === BASE_PACK_ID || !enabledPacks || enabledPacks.includes(importer.packId)),
+  );
+}
+
+/** Equal for scopes that see the same recipes. */
+export function getRecipeScopeKey(scope: RecipeScope): string {
+  return [scope.gameVersion, ...listImporters(scope).map((importer) => importer.packId)].join();
+}
+
+/** The book of `scope` if `loadRecipeBook` has already resolved for it. */
+export function findLoadedRecipeBook(scope: RecipeScope): RecipeBook | undefined {
+  return bookByScopeKey.get(getRecipeScopeKey(scope));
+}
+
+/**
+ * Imports only the packs of `scope`. A game version or pack that this build lacks adds no recipes,
+ * so a world that was made by a newer app still opens.
+ */
+export async function loadRecipeBook(scope: RecipeScope): Promise<RecipeBook> {
+  const files = await Promise.all(
+    listImporters(scope).map(async ({ importFile }) =>
+      validatePackFile((await importFile()).default),
+    ),
+  );
+  const book = findLoadedRecipeBook(scope) ?? createRecipeBook(scope.gameVersion, files);
+  bookByScopeKey.set(getRecipeScopeKey(scope), book);
+  return book;
+}

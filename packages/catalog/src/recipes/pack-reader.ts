@@ -1,0 +1,146 @@
+import { memoize } from './memoize.ts';
+import {
+  ingredientRowSchema,
+  recipeRowSchema,
+  resourceRowSchema,
+  type PackFile,
+  type ResourceRow,
+} from './pack-file.ts';
+import type { DynamicRecipe, Ingredient, Process, Recipe, Substance } from './types.ts';
+
+/**
+ * Decodes the rows of one pack file on demand, as seen by a world with `enabledPackIds`.
+ * `ingredientByKey` is shared by the readers of one book.
+ */
+export function createPackReader(
+  file: PackFile,
+  enabledPackIds: readonly string[],
+  ingredientByKey: Map<string, Ingredient>,
+) {
+  function getRow<Row>(table: readonly Row[], index: number): Row {
+    const row = table[index];
+    if (row === undefined) throw new Error(`Recipes of ${file.packId}: invalid index ${index}.`);
+    return row;
+  }
+
+  const conditionResults = file.conditions.map((clauses) =>
+    clauses.some((clause) =>
+      Object.keys(clause).every((packId) => enabledPackIds.includes(packId) === clause[packId]),
+    ),
+  );
+  const resourceIndexById = new Map<string, number>();
+  file.resourceIds.forEach((resourceId, index) => resourceIndexById.set(resourceId, index));
+
+  function readResourceRow(resourceId: string): ResourceRow {
+    const index = resourceIndexById.get(resourceId);
+    if (index === undefined) return [[], []];
+    return resourceRowSchema.assert(JSON.parse(getRow(file.resourceRows, index)));
+  }
+
+  const readIngredientRow = memoize((index: number) =>
+    ingredientRowSchema.assert(JSON.parse(getRow(file.ingredientRows, index))),
+  );
+
+  const readIngredient = memoize((index: number): Ingredient => {
+    const [resources, conditions, , explicitKey] = readIngredientRow(index);
+    const resourceIds = resources.map((resource) => getRow(file.resourceIds, resource));
+    const key = explicitKey ?? getRow(resourceIds, 0);
+    const members = resourceIds.filter((_, member) => conditionResults[getRow(conditions, member)]);
+    const ingredient = ingredientByKey.get(key) ?? {
+      key,
+      members: [getRow(members, 0), ...members.slice(1)],
+    };
+    ingredientByKey.set(key, ingredient);
+    return ingredient;
+  });
+
+  const readProcess = memoize((index: number): Process => {
+    const { name, ...process } = getRow(file.processes, index);
+    return { ...process, ...getRow(file.names, name) };
+  });
+
+  function readVariant(index: number | undefined) {
+    return index === undefined ? null : getRow(file.names, index);
+  }
+
+  const readRecipe = memoize((index: number): Recipe => {
+    const [process, inputs, outputs, returnsContainers, details] = recipeRowSchema.assert(
+      JSON.parse(getRow(file.recipeRows, index)),
+    );
+    const { grid = null, sequence = null, requirements = [], durationTicks = null } = details;
+    return {
+      id: getRow(file.recipeIds, index),
+      packId: file.packId,
+      process: readProcess(process),
+      inputs: inputs.map(([ingredient, amount, isKept, variant]) => ({
+        ingredient: readIngredient(ingredient),
+        amount,
+        isKept: isKept === 1,
+        variant: readVariant(variant),
+      })),
+      outputs: outputs.map(([resource, amount, numerator, denominator, variant]) => ({
+        resourceId: getRow(file.resourceIds, resource),
+        amount,
+        chance: { numerator, denominator },
+        variant: readVariant(variant),
+      })),
+      grid,
+      sequence: sequence && {
+        loopCount: sequence.loopCount,
+        steps: sequence.steps.map((step) => ({
+          process: readProcess(step.process),
+          input: step.input ?? null,
+        })),
+      },
+      requirements: requirements.map((name) => getRow(file.names, name)),
+      durationTicks,
+      returnsContainers: returnsContainers === 1,
+    };
+  });
+
+  function readRecipesInScope(indexes: readonly number[]): Recipe[] {
+    return indexes
+      .filter((index) => conditionResults[getRow(file.recipeConditions, index)])
+      .map(readRecipe);
+  }
+
+  function readDynamicRecipesInScope(rows: PackFile['dynamicRecipes']): DynamicRecipe[] {
+    return rows
+      .filter((row) => conditionResults[row.condition])
+      .map(({ id, process, note }) => ({
+        id,
+        packId: file.packId,
+        process: readProcess(process),
+        note: getRow(file.names, note),
+      }));
+  }
+
+  return {
+    getRecipe(recipeId: string): Recipe | undefined {
+      const index = file.recipeIds.indexOf(recipeId);
+      return index < 0 ? undefined : readRecipesInScope([index])[0];
+    },
+    getRecipesByOutput(resourceId: string): Recipe[] {
+      const [recipes] = readResourceRow(resourceId);
+      return readRecipesInScope(recipes);
+    },
+    getRecipesByInput(resourceId: string): Recipe[] {
+      const [, ingredients] = readResourceRow(resourceId);
+      const recipes = new Set(ingredients.flatMap((index) => readIngredientRow(index)[2]));
+      // A disabled pack may be the one that adds the resource to a tag.
+      return readRecipesInScope([...recipes].sort((left, right) => left - right)).filter((recipe) =>
+        recipe.inputs.some((input) => input.ingredient.members.includes(resourceId)),
+      );
+    },
+    getDynamicRecipes(itemId: string): DynamicRecipe[] {
+      const [, ingredients] = readResourceRow(itemId);
+      return readDynamicRecipesInScope(
+        file.dynamicRecipes.filter((row) => ingredients.includes(row.subject)),
+      );
+    },
+    listRecipes: () => readRecipesInScope(file.recipeIds.map((_, index) => index)),
+    listDynamicRecipes: () => readDynamicRecipesInScope(file.dynamicRecipes),
+    listSubstances: (): Substance[] =>
+      file.substances.map(({ name, ...fields }) => ({ ...fields, ...getRow(file.names, name) })),
+  };
+}

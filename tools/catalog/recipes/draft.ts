@@ -1,0 +1,93 @@
+import type { Fraction, LocalizedName } from '@village-planner/catalog/recipe-file';
+import type { PackArchive } from '../sources/index.ts';
+import type { NameLookup } from './names/name-lookup.ts';
+import type { JsonNode } from './parsing/json-node.ts';
+
+/* Drafts are what format readers return: recipes whose tags and names are not yet resolved. */
+
+export type Registry = 'item' | 'fluid' | 'chemical';
+
+export type Selector =
+  | { kind: 'resource'; id: string }
+  | { kind: 'tag'; registry: Registry; id: string }
+  | { kind: 'union' | 'intersection'; parts: Selector[] }
+  | { kind: 'difference'; base: Selector; subtracted: Selector };
+
+export interface InputDraft {
+  selector: Selector;
+  amount: number;
+  isKept?: boolean;
+  variant?: LocalizedName;
+}
+
+export interface OutputDraft {
+  resourceId: string;
+  amount: number;
+  chance?: Fraction;
+  variant?: LocalizedName;
+}
+
+export interface ProcessDraft {
+  id: string;
+  stationItemIds: string[];
+  /** Our own label, or a key of the pack's language file. Default: the first station's name. */
+  name?: LocalizedName | string;
+  /** Default: the first station. */
+  iconItemId?: string;
+  usesFuel?: boolean;
+  /** True when crafting remainders apply: containers come back and tools are kept. */
+  hasRemainders?: boolean;
+}
+
+export interface RecipeDraft {
+  /** Required when one file gives several recipes. */
+  idSuffix?: string;
+  process: ProcessDraft;
+  /** Rows of cells, which are added to `inputs`. */
+  grid?: (InputDraft | null)[][];
+  inputs: InputDraft[];
+  outputs: OutputDraft[];
+  /** Step inputs are multiplied by `loopCount` and added to `inputs`. */
+  sequence?: { loopCount: number; steps: { process: ProcessDraft; input?: InputDraft }[] };
+  requirements?: LocalizedName[];
+  durationTicks?: number;
+}
+
+export interface DynamicDraft {
+  idSuffix?: string;
+  process: ProcessDraft;
+  /** The items on whose pages the note appears. */
+  subject: Selector;
+  note: LocalizedName;
+}
+
+export type Draft = RecipeDraft | DynamicDraft;
+
+export interface ReaderContext {
+  archive: PackArchive;
+  names: NameLookup;
+  /** The items of the pack that is being read, at its game version. */
+  packItemIds: ReadonlySet<string>;
+  /** Every recipe file of the pack. */
+  recipeFiles: readonly JsonNode[];
+  listMembers(selector: Selector): string[];
+  /** Reads a recipe that is nested in another. */
+  readRecipe(file: JsonNode): Draft[];
+}
+
+/** Returns an empty array for a recipe that has no product. */
+export type FormatReader = (file: JsonNode, context: ReaderContext) => Draft | Draft[];
+
+/** What `formats/PACK_ID.ts` exports as `formats`. */
+export interface PackFormats {
+  /** By the `type` of a recipe file. */
+  readers: Readonly<Record<string, FormatReader>>;
+  /** Recipes that the pack defines in code. Each needs an `idSuffix`. */
+  listBuiltInRecipes?(context: ReaderContext): Draft[];
+  /** What an item leaves behind in a crafting grid. A mod's filled buckets need no entry. */
+  containerByItemId?: Readonly<Record<string, string>>;
+  /** Items that stay in a crafting grid. */
+  toolItemIds?: readonly string[];
+  /** Names of substances that the language files lack. */
+  substanceNames?: Readonly<Record<string, LocalizedName>>;
+}

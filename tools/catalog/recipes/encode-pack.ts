@@ -1,0 +1,150 @@
+import {
+  createFraction,
+  isItemId,
+  type IngredientRow,
+  type LocalizedName,
+  type PackFile,
+  type RecipeRow,
+  type ResourceRow,
+} from '@village-planner/catalog/recipe-file';
+import { formatJsonRows } from '../stage-output.ts';
+import type { CompiledIngredient, CompiledRecipe } from './compile-draft.ts';
+import type { CompiledPack } from './compile-pack.ts';
+import type { Condition } from './condition.ts';
+import type { ProcessDraft } from './draft.ts';
+import type { Descriptions } from './names/descriptions.ts';
+
+/** Assigns each distinct value the index of its first use. */
+function createTable<Value>(getKey: (value: Value) => string = JSON.stringify) {
+  const values: Value[] = [];
+  const indexByKey = new Map<string, number>();
+  function getIndex(value: Value): number {
+    const key = getKey(value);
+    const index = indexByKey.get(key) ?? values.push(value) - 1;
+    indexByKey.set(key, index);
+    return index;
+  }
+  return { values, getIndex };
+}
+
+/** For each of `targetCount` indexes, the indexes of the lists that contain it. */
+function invertIndex(lists: readonly (readonly number[])[], targetCount: number): number[][] {
+  const inverted = Array.from({ length: targetCount }, (): number[] => []);
+  lists.forEach((targets, index) => {
+    for (const target of new Set(targets)) inverted[target]?.push(index);
+  });
+  return inverted;
+}
+
+export function encodePack(
+  packId: string,
+  pack: CompiledPack,
+  containerByItemId: Record<string, string>,
+  descriptions: Descriptions,
+): PackFile {
+  const conditions = createTable<Condition>();
+  const names = createTable<LocalizedName>();
+  const processes = createTable<ProcessDraft>();
+  const resources = createTable<string>();
+  const ingredients = createTable<CompiledIngredient>((ingredient) => ingredient.key);
+
+  function encodeVariant(variant: LocalizedName | undefined): [number?] {
+    return variant ? [names.getIndex(variant)] : [];
+  }
+
+  function encodeRecipe(recipe: CompiledRecipe): RecipeRow {
+    const { grid, sequence, requirements = [], durationTicks } = recipe;
+    return [
+      processes.getIndex(recipe.process),
+      recipe.inputs.map(({ ingredient, amount, isKept, variant }) => [
+        ingredients.getIndex(ingredient),
+        amount,
+        isKept ? 1 : 0,
+        ...encodeVariant(variant),
+      ]),
+      recipe.outputs.map(({ resourceId, amount, chance = createFraction(1), variant }) => [
+        resources.getIndex(resourceId),
+        amount,
+        chance.numerator,
+        chance.denominator,
+        ...encodeVariant(variant),
+      ]),
+      recipe.process.hasRemainders ? 1 : 0,
+      {
+        grid: grid && { width: grid.width, cells: [...grid.cells] },
+        sequence: sequence && {
+          loopCount: sequence.loopCount,
+          steps: sequence.steps.map(({ process, input }) => ({
+            process: processes.getIndex(process),
+            input,
+          })),
+        },
+        requirements: requirements.length > 0 ? requirements.map(names.getIndex) : undefined,
+        durationTicks,
+      },
+    ];
+  }
+
+  const recipeRows = pack.recipes.map(encodeRecipe);
+  const recipeConditions = pack.recipes.map((recipe) => conditions.getIndex(recipe.condition));
+  const dynamicRecipes = pack.dynamicRecipes.map((recipe) => ({
+    id: recipe.id,
+    condition: conditions.getIndex(recipe.condition),
+    process: processes.getIndex(recipe.process),
+    subject: ingredients.getIndex(recipe.subject),
+    note: names.getIndex(recipe.note),
+  }));
+
+  const recipesByIngredient = invertIndex(
+    recipeRows.map(([, inputs]) => inputs.map(([ingredient]) => ingredient)),
+    ingredients.values.length,
+  );
+  const ingredientRows = ingredients.values.map(({ key, members }, index): IngredientRow => {
+    const row: [number[], number[], number[]] = [
+      members.map((member) => resources.getIndex(member.resourceId)),
+      members.map((member) => conditions.getIndex(member.condition)),
+      recipesByIngredient[index] ?? [],
+    ];
+    return key === members[0]?.resourceId ? row : [...row, key];
+  });
+
+  const ingredientsByResource = invertIndex(
+    ingredientRows.map(([members]) => members),
+    resources.values.length,
+  );
+  const resourceRows = invertIndex(
+    recipeRows.map(([, , outputs]) => outputs.map(([resource]) => resource)),
+    resources.values.length,
+  ).map((recipes, index): ResourceRow => [recipes, ingredientsByResource[index] ?? []]);
+
+  function encodeName<Named extends { name: LocalizedName }>({ name, ...fields }: Named) {
+    return { ...fields, name: names.getIndex(name) };
+  }
+
+  const substanceIds = resources.values.filter((resourceId) => !isItemId(resourceId));
+  return {
+    formatVersion: 1,
+    packId,
+    conditions: conditions.values,
+    processes: processes.values.map(descriptions.describeProcess).map(encodeName),
+    substances: substanceIds.map(descriptions.describeSubstance).map(encodeName),
+    names: names.values,
+    containerByItemId,
+    dynamicRecipes,
+    resourceIds: resources.values,
+    resourceRows: resourceRows.map((row) => JSON.stringify(row)),
+    ingredientRows: ingredientRows.map((row) => JSON.stringify(row)),
+    recipeIds: pack.recipes.map((recipe) => recipe.id),
+    recipeConditions,
+    recipeRows: recipeRows.map((row) => JSON.stringify(row)),
+  };
+}
+
+/** One table row per line, so that a rebuild gives a readable diff. */
+export function formatPackFile(file: PackFile): string {
+  const fields = Object.entries(file).map(([key, value]) => {
+    const isTable = Array.isArray(value) && value.length > 0 && typeof value[0] !== 'number';
+    return `"${key}":${isTable ? formatJsonRows(value).trimEnd() : JSON.stringify(value)}`;
+  });
+  return `{\n${fields.join(',\n')}\n}\n`;
+}

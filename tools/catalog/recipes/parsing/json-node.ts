@@ -1,0 +1,69 @@
+function isObject(value: unknown): value is Record<string, unknown> {
+  return typeof value === 'object' && value !== null && !Array.isArray(value);
+}
+
+function toCamelCase(key: string): string {
+  return key.replace(/_([a-z])/g, (_, letter: string) => letter.toUpperCase());
+}
+
+/** A value in a source file. Accessors throw an error that names the value's path. */
+export class JsonNode {
+  readonly value: unknown;
+  private readonly path: string;
+
+  constructor(value: unknown, path = '$') {
+    this.value = value;
+    this.path = path;
+  }
+
+  /** The first of `keys` that is present. Keys also match in camelCase, as mods had before 1.21. */
+  find(...keys: string[]): JsonNode | undefined {
+    const { value } = this;
+    if (!isObject(value)) return undefined;
+    const key = keys.flatMap((name) => [name, toCamelCase(name)]).find((name) => name in value);
+    return key === undefined ? undefined : new JsonNode(value[key], `${this.path}.${key}`);
+  }
+
+  /** The first of `keys` that is present. */
+  get(...keys: string[]): JsonNode {
+    return this.find(...keys) ?? this.throwMismatch(`an object with key ${keys.join(' or ')}`);
+  }
+
+  /** Each of `keys` that is present. */
+  pick(...keys: string[]): JsonNode[] {
+    return keys.flatMap((key) => this.find(key) ?? []);
+  }
+
+  /** False when `key` is absent. */
+  isTrue(key: string): boolean {
+    return this.find(key)?.value === true;
+  }
+
+  asArray(): JsonNode[] {
+    if (!Array.isArray(this.value)) this.throwMismatch('an array');
+    return this.value.map((element, index) => new JsonNode(element, `${this.path}[${index}]`));
+  }
+
+  asString(): string {
+    return typeof this.value === 'string' ? this.value : this.throwMismatch('a string');
+  }
+
+  asNumber(): number {
+    return typeof this.value === 'number' ? this.value : this.throwMismatch('a number');
+  }
+
+  /** An id with its namespace, which defaults to `minecraft`. A tag's `#` is removed. */
+  asId(): string {
+    const id = this.asString().replace(/^#/, '');
+    return id.includes(':') ? id : `minecraft:${id}`;
+  }
+
+  /** The entry of `table` that this string names. */
+  lookUp<Value>(table: Readonly<Record<string, Value>>): Value {
+    return table[this.asString()] ?? this.throwMismatch(`one of ${Object.keys(table).join(', ')}`);
+  }
+
+  private throwMismatch(expected: string): never {
+    throw new Error(`${this.path} must be ${expected}; found ${JSON.stringify(this.value)}.`);
+  }
+}
