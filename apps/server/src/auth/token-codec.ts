@@ -1,0 +1,63 @@
+import { errors, jwtVerify, SignJWT } from 'jose';
+
+const ISSUER = 'village-planner';
+const ALGORITHM = 'HS256';
+
+type TokenKind = 'access' | 'refresh';
+
+export interface TokenClaims {
+  userId: string;
+  sessionId: string;
+  generation: number;
+  expiresAt: number;
+}
+
+export interface TokenCodec {
+  signToken(kind: TokenKind, claims: TokenClaims): Promise<string>;
+  /** Returns undefined for a token that is forged, expired or of another kind. */
+  verifyToken(kind: TokenKind, token: string, now: number): Promise<TokenClaims | undefined>;
+}
+
+interface JwtClaims {
+  sub: string;
+  sid: string;
+  gen: number;
+  exp: number;
+}
+
+export async function createJwtCodec(secret: string): Promise<TokenCodec> {
+  const key = await crypto.subtle.importKey(
+    'raw',
+    Buffer.from(secret),
+    { name: 'HMAC', hash: 'SHA-256' },
+    false,
+    ['sign', 'verify'],
+  );
+  return {
+    signToken: (kind, { userId, sessionId, generation, expiresAt }) =>
+      new SignJWT({ sid: sessionId, gen: generation })
+        .setProtectedHeader({ alg: ALGORITHM })
+        .setIssuer(ISSUER)
+        .setAudience(`${ISSUER}:${kind}`)
+        .setSubject(userId)
+        .setExpirationTime(Math.floor(expiresAt / 1000))
+        .sign(key),
+
+    async verifyToken(kind, token, now) {
+      try {
+        const { payload } = await jwtVerify<JwtClaims>(token, key, {
+          algorithms: [ALGORITHM],
+          issuer: ISSUER,
+          audience: `${ISSUER}:${kind}`,
+          requiredClaims: ['sub', 'sid', 'gen', 'exp'],
+          currentDate: new Date(now),
+        });
+        const { sub, sid, gen, exp } = payload;
+        return { userId: sub, sessionId: sid, generation: gen, expiresAt: exp * 1000 };
+      } catch (error) {
+        if (error instanceof errors.JOSEError) return undefined;
+        throw error;
+      }
+    },
+  };
+}

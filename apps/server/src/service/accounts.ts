@@ -1,0 +1,92 @@
+import { LIMITS } from '@village-planner/domain';
+import { nameSchema, normalizeText } from '@village-planner/domain/validation';
+import type { Account } from '@village-planner/domain/wire';
+import { v5 as uuidv5 } from 'uuid';
+import { loadWorld, requireAccount } from './access.ts';
+import type { ServiceContext, WorldNotification } from './context.ts';
+import { getDepartureRows, saveMembershipRows } from './members.ts';
+
+/** Changing this namespace detaches every Apple ID from its account. */
+const USER_ID_NAMESPACE = '6f1d3c52-8a47-4e0b-9c35-2b7e5d90a614';
+
+function convertToDisplayName(fullName: string): string {
+  const graphemes = Array.from(new Intl.Segmenter().segment(normalizeText(fullName)));
+  const name = graphemes
+    .slice(0, LIMITS.nameLength)
+    .map(({ segment }) => segment)
+    .join('')
+    .trim();
+  return nameSchema.allows(name) ? name : '';
+}
+
+/** Creates the account of a verified Apple subject if it does not exist, and returns its user id. */
+export async function registerAccount(
+  context: ServiceContext,
+  appleSubject: string,
+  fullName = '',
+): Promise<string> {
+  const userId = uuidv5(appleSubject, USER_ID_NAMESPACE);
+  await context.store.runTransaction('write', async ({ accounts }) => {
+    const account = await accounts.findAccount(userId);
+    if (account && account.displayName !== '') return;
+    await accounts.saveAccount({ userId, displayName: convertToDisplayName(fullName) });
+  });
+  return userId;
+}
+
+export function getAccount(context: ServiceContext, userId: string): Promise<Account> {
+  return context.store.runTransaction('read', (transaction) => requireAccount(transaction, userId));
+}
+
+export async function renameAccount(
+  context: ServiceContext,
+  userId: string,
+  displayName: string,
+): Promise<Account> {
+  const notifications: WorldNotification[] = [];
+  await context.store.runTransaction('write', async (transaction) => {
+    await requireAccount(transaction, userId);
+    await transaction.accounts.saveAccount({ userId, displayName });
+    for (const { worldId } of await transaction.accounts.listMemberships(userId)) {
+      const loadedWorld = await loadWorld(transaction, worldId);
+      const member = loadedWorld?.members.find((candidate) => candidate.userId === userId);
+      if (!loadedWorld || !member) continue;
+      const rows = { members: [{ ...member, displayName }] };
+      notifications.push(await saveMembershipRows(context, loadedWorld, rows));
+    }
+  });
+  for (const notification of notifications) context.publishNotification(notification);
+  return { userId, displayName };
+}
+
+/** Idempotent. The amounts that the account logged stay in other members' worlds, with no name. */
+export async function deleteAccount(context: ServiceContext, userId: string): Promise<void> {
+  // Revocation comes first: if Apple is unreachable, the grants must remain for the retry.
+  const grants = await context.store.runTransaction('read', ({ accounts }) =>
+    accounts.listAppleGrants(userId),
+  );
+  for (const grant of grants) await context.apple.revokeGrant(grant);
+
+  const notifications: WorldNotification[] = [];
+  await context.store.runTransaction('write', async (transaction) => {
+    if (!(await transaction.accounts.findAccount(userId))) return;
+    const now = context.getTime();
+    for (const membership of await transaction.accounts.listMemberships(userId)) {
+      const loadedWorld = await loadWorld(transaction, membership.worldId);
+      if (!loadedWorld) continue;
+      if (loadedWorld.members.every((member) => member.userId === userId)) {
+        await loadedWorld.repository.deleteAllRows();
+        continue;
+      }
+      // `membership` was read before the world's lock, so only `loadedWorld` is current.
+      const member = loadedWorld.members.find((candidate) => candidate.userId === userId);
+      const leftAt = membership.leftAt ?? now;
+      const rows = member
+        ? getDepartureRows(loadedWorld, { ...member, displayName: '' }, now)
+        : { members: [{ ...membership, displayName: '', role: 'collaborator' as const, leftAt }] };
+      notifications.push(await saveMembershipRows(context, loadedWorld, rows));
+    }
+    await transaction.accounts.deleteAccount(userId);
+  });
+  for (const notification of notifications) context.publishNotification(notification);
+}

@@ -1,0 +1,27 @@
+import type { AppleClient } from '../auth/apple-client.ts';
+import type { TokenCodec } from '../auth/token-codec.ts';
+import type { Store } from './store.ts';
+
+export interface WorldNotification {
+  worldId: string;
+  cursor: string;
+  /** The accounts to notify. */
+  userIds: string[];
+}
+
+/** Everything outside the service that the service uses. */
+export interface ServiceContext {
+  store: Store;
+  apple: AppleClient;
+  tokens: TokenCodec;
+  /** Called after a commit. It must not throw, and may lose the notification. */
+  publishNotification(notification: WorldNotification): void;
+  /** Whether the web app is served from `origin`. */
+  isWebOrigin(origin: string): boolean;
+  getTime(): number;
+  getRandomBytes(length: number): Uint8Array;
+}
+
+export function createRandomToken(context: ServiceContext, byteCount = 32): string {
+  return Buffer.from(context.getRandomBytes(byteCount)).toString('base64url');
+}
