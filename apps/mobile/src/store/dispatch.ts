@@ -8,6 +8,7 @@ import {
 } from '@village-planner/domain';
 import { isValidOp } from '@village-planner/domain/validation';
 import type { Transaction } from './database/transaction.ts';
+import { createOutboxEntry } from './replica/outbox.ts';
 import { getPredictedSeq, stageConfirmedRows } from './replica/prediction.ts';
 import { createRowSource } from './row-source.ts';
 import type { Store } from './store.ts';
@@ -43,14 +44,7 @@ export function dispatchOps(store: Store, worldId: string, opSource: OpSource): 
         : { actorId: LOCAL_MEMBER_ID, seq: position };
       const outcome = applyOp(workingSet, op, stamp);
       if (outcome.status === 'refused') throw new OpRefusedError(outcome.reason);
-      if (replica)
-        transaction.putCheckedRow('outbox', {
-          id: op.id,
-          worldId,
-          position,
-          op,
-          acknowledgedAt: null,
-        });
+      if (replica) transaction.putCheckedRow('outbox', createOutboxEntry(replica, op, position));
     }
 
     const changedRows = workingSet.getChangedRows();

@@ -17,20 +17,45 @@ interface OpClock {
 export interface Replica {
   id: string;
   accountId: string;
+  /** Identifies the snapshot of a first share. Null once the server has the world. */
+  uploadId: string | null;
+  /** True until a world from the server has all its lists and lines. It is hidden meanwhile. */
+  isDownloading: boolean;
+  /** Null pulls the whole world. */
+  cursor: string | null;
   /** Server time minus device time, in milliseconds. */
   serverOffset: number;
   /** The world's clock at the last pull. */
   worldClock: number;
 }
 
-/** `id` is the op's id. */
+/** `id` is the op's id. Its times are server times, so the device's clock cannot expire it. */
 export interface OutboxEntry {
   id: string;
   worldId: string;
+  accountId: string;
   position: number;
   op: Op;
-  /** Null while the op waits for the server's answer. */
+  /**
+   * `blocked`: needs a row that a restored server lost, and waits until its author resends it.
+   * `acknowledged`: applied by the server, and kept in case the server is restored from a backup.
+   */
+  status: 'pending' | 'blocked' | 'acknowledged';
   acknowledgedAt: number | null;
+  /** When the device last found the server restored while it held this op. */
+  restoredAt: number | null;
+}
+
+export type DetachReason =
+  'membershipEnded' | 'worldDeleted' | 'worldUnknown' | 'accountUnknown' | 'uploadRefused';
+
+/** Says why a shared world became a local one, until the player has read it. */
+export interface DetachNotice {
+  /** The id that the world had while it was shared. */
+  id: string;
+  /** The id of the local world. */
+  worldId: string;
+  reason: DetachReason;
 }
 
 /** The server's version of a row that a pending op has changed. */
@@ -63,6 +88,7 @@ export interface StoredRowByTable extends RowByTable {
   replicas: Replica;
   outbox: OutboxEntry;
   confirmedRows: ConfirmedRow;
+  detachNotices: DetachNotice;
   favorites: Favorite;
   settings: Partial<DeviceSettings> & { id: string };
 }

@@ -71,6 +71,8 @@ const TABLE_LAYOUTS: { [Table in StoredTable]: TableLayout<StoredRow<Table>> } =
   outbox: {
     columns: [
       WORLD_ID,
+      { name: 'account_id', type: 'string', getValue: (entry) => entry.accountId },
+      { name: 'status', type: 'string', getValue: (entry) => entry.status },
       { name: 'position', type: 'number', getValue: (entry) => entry.position },
       {
         name: 'acknowledged_at',
@@ -79,9 +81,10 @@ const TABLE_LAYOUTS: { [Table in StoredTable]: TableLayout<StoredRow<Table>> } =
         getValue: (entry) => entry.acknowledgedAt,
       },
     ],
-    indexes: ['world_id, acknowledged_at, position'],
+    indexes: ['world_id, account_id, status, position'],
   },
   confirmedRows: BY_WORLD,
+  detachNotices: BY_WORLD,
   favorites: UNINDEXED,
   settings: UNINDEXED,
 };

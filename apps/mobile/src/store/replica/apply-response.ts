@@ -1,0 +1,150 @@
+import { Q } from '@nozbe/watermelondb';
+import { TABLE_NAMES, type RowSet } from '@village-planner/domain';
+import type { SyncResponse } from '@village-planner/domain/wire';
+import type { Transaction } from '../database/transaction.ts';
+import type { OutboxEntry, Replica } from '../rows.ts';
+import type { Store } from '../store.ts';
+import { estimateServerOffset, restampEntries, type RoundTrip } from './clock-correction.ts';
+import { createOverlay, type WorldRow } from './confirmed-rows.ts';
+import { queryOutbox } from './outbox.ts';
+import { getConfirmedRowId } from './prediction.ts';
+import { stageReplay } from './replay.ts';
+
+/** Replaying a longer outbox after each response would make its drain quadratic. */
+const MAX_REPLAYED_OP_COUNT = 250;
+
+export interface Exchange extends RoundTrip {
+  /** The replica from which the request was made. */
+  replica: Replica;
+  sentEntries: readonly OutboxEntry[];
+  response: SyncResponse;
+}
+
+function stageResults(transaction: Transaction, { sentEntries, response }: Exchange): void {
+  const resultsByOpId = new Map(response.results.map((result) => [result.opId, result]));
+  for (const entry of sentEntries) {
+    const result = resultsByOpId.get(entry.id);
+    if (!result) throw new Error(`The sync response has no result for op ${entry.id}.`);
+    if (result.outcome.status === 'refused') {
+      transaction.deleteRow('outbox', entry.id);
+    } else {
+      transaction.putRow('outbox', {
+        ...entry,
+        op: { ...entry.op, at: result.at },
+        status: 'acknowledged',
+        acknowledgedAt: response.serverTime,
+      });
+    }
+  }
+}
+
+/** Only an undo changes what an entry or an event means, so otherwise the server's can be shown. */
+function isSettledHistoryRow(serverRow: WorldRow, predictedRow: WorldRow | undefined): boolean {
+  return (
+    predictedRow !== undefined &&
+    'undone' in serverRow &&
+    'undone' in predictedRow &&
+    serverRow.undone === predictedRow.undone
+  );
+}
+
+/** Stores pulled rows without a replay. A predicted row stays as it is until the next replay. */
+async function stageRowsKeepingPredictions(transaction: Transaction, rows: RowSet): Promise<void> {
+  const { tables } = transaction;
+  for (const table of TABLE_NAMES) {
+    const rowIds = rows[table].map(({ id }) => id);
+    await tables[table].loadRowsById(rowIds);
+    await tables.confirmedRows.loadRowsById(rowIds.map((id) => getConfirmedRowId(table, id)));
+    for (const row of rows[table]) {
+      const confirmedRow = tables.confirmedRows.getLoadedRow(getConfirmedRowId(table, row.id));
+      if (confirmedRow && !isSettledHistoryRow(row, tables[table].getLoadedRow(row.id))) {
+        transaction.putCheckedRow('confirmedRows', { ...confirmedRow, row });
+      } else {
+        transaction.putCheckedRow(table, row);
+        if (confirmedRow) transaction.deleteRow('confirmedRows', confirmedRow.id);
+      }
+    }
+  }
+}
+
+async function queryUnansweredEntries(
+  { tables }: Transaction,
+  { replica, sentEntries }: Exchange,
+): Promise<OutboxEntry[]> {
+  const answeredIds = new Set(sentEntries.map(({ id }) => id));
+  const entries = await queryOutbox(tables, replica, ['pending', 'blocked']);
+  return entries.filter(({ id }) => !answeredIds.has(id));
+}
+
+/** Returns the unanswered entries, corrected, or null if nothing is stamped in the future. */
+async function stageClockCorrection(
+  transaction: Transaction,
+  exchange: Exchange,
+  { deviceTime, serverOffset }: { deviceTime: number; serverOffset: number },
+): Promise<OutboxEntry[] | null> {
+  const { replica, response } = exchange;
+  const now = Math.max(deviceTime + serverOffset, response.serverTime, response.worldClock);
+  const clock = await transaction.loadRow('opClocks', replica.id);
+  if (!clock || clock.at <= now) return null;
+
+  const entries = await queryUnansweredEntries(transaction, exchange);
+  const correctedEntries = restampEntries(entries, {
+    now,
+    skew: Math.max(replica.serverOffset - serverOffset, 0),
+    earliestTime: Math.max(replica.worldClock, ...response.results.map(({ at }) => at)),
+  });
+  for (const [index, entry] of correctedEntries.entries()) {
+    if (entry !== entries[index]) transaction.putRow('outbox', entry);
+  }
+  transaction.putCheckedRow('opClocks', { ...clock, at: now });
+  return correctedEntries;
+}
+
+async function hasLongOutbox(
+  { tables }: Transaction,
+  { replica, sentEntries }: Exchange,
+): Promise<boolean> {
+  const offset = Q.skip(sentEntries.length + MAX_REPLAYED_OP_COUNT);
+  return (await queryOutbox(tables, replica, ['pending'], offset, Q.take(1))).length > 0;
+}
+
+/** The server sends a world's present state before its history. */
+function hasWholeState({ hasMore, rows }: SyncResponse): boolean {
+  return !hasMore || rows.counterEntries.length > 0 || rows.activityEvents.length > 0;
+}
+
+/** Stores a response's rows and cursor, and takes the answered ops off the queue, in one batch. */
+export function applySyncResponse(store: Store, exchange: Exchange): Promise<void> {
+  const { replica, response } = exchange;
+  return store.write(async (transaction) => {
+    const storedReplica = await transaction.loadRow('replicas', replica.id);
+    const isStale =
+      storedReplica?.accountId !== replica.accountId || storedReplica.cursor !== replica.cursor;
+    if (isStale) return;
+
+    const serverOffset = estimateServerOffset(replica.serverOffset, response.serverTime, exchange);
+    transaction.putCheckedRow('replicas', {
+      ...replica,
+      isDownloading: replica.isDownloading && !hasWholeState(response),
+      cursor: response.cursor,
+      worldClock: response.worldClock,
+      serverOffset,
+    });
+    stageResults(transaction, exchange);
+    const correctedEntries = await stageClockCorrection(transaction, exchange, {
+      deviceTime: store.getTime(),
+      serverOffset,
+    });
+
+    // In both cases another exchange follows at once, and the last one replays.
+    if (response.hasMore || (await hasLongOutbox(transaction, exchange))) {
+      return stageRowsKeepingPredictions(transaction, response.rows);
+    }
+    await stageReplay(transaction, {
+      worldId: replica.id,
+      pulledRows: createOverlay(response.rows),
+      unsentEntries: correctedEntries ?? (await queryUnansweredEntries(transaction, exchange)),
+      serverTime: response.serverTime,
+    });
+  });
+}

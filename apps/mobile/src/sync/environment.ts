@@ -1,0 +1,36 @@
+import type { RefusalReason } from '@village-planner/domain';
+import type { Store } from '../store/store.ts';
+import type { SyncApi } from './sync-api.ts';
+
+type Unsubscribe = () => void;
+
+/** Holds one secret string. */
+export interface SecureStorage {
+  readSecret(): Promise<string | null>;
+  writeSecret(secret: string): Promise<void>;
+  deleteSecret(): Promise<void>;
+}
+
+/** What the player must be told about edits that the server has answered. */
+export type SyncNotice =
+  | { type: 'refused'; reason: RefusalReason; opCount: number }
+  | { type: 'lineRemoved'; opCount: number };
+
+export type SyncOperation = 'syncWorld' | 'listWorlds' | 'loadSession';
+
+/** Everything that the sync engine needs from outside. */
+export interface SyncEnvironment {
+  /** Also supplies the clock and ids. */
+  store: Store;
+  api: SyncApi;
+  secureStorage: SecureStorage;
+  /** Returns a function that cancels the timer. */
+  startTimer: (callback: () => void, delayMs: number) => () => void;
+  /** Returns a number in [0, 1). */
+  getRandomNumber: () => number;
+  subscribeToConnectivity: (listener: (isOnline: boolean) => void) => Unsubscribe;
+  subscribeToForeground: (listener: (isForeground: boolean) => void) => Unsubscribe;
+  showNotice: (notice: SyncNotice) => void;
+  /** Called once for each run of failures, and not for a missing connection. */
+  reportFailure: (operation: SyncOperation, error: unknown) => void;
+}

@@ -1,0 +1,42 @@
+import type { Account } from '@village-planner/domain/wire';
+
+export interface SyncState {
+  /** Null when nobody is signed in. */
+  account: Account | null;
+  /** The account's worlds stay editable, and sync is paused until the player signs in again. */
+  isSessionEnded: boolean;
+  isOnline: boolean;
+  /** The result of each world's latest exchange. A world that has had none yet is absent. */
+  worldResults: Readonly<Record<string, 'succeeded' | 'failed'>>;
+}
+
+/** The engine's state, in the shape that `useSyncExternalStore` takes. */
+export class SyncStateStore {
+  private readonly listeners = new Set<() => void>();
+  private state: SyncState = {
+    account: null,
+    isSessionEnded: false,
+    isOnline: true,
+    worldResults: {},
+  };
+
+  getState = (): SyncState => this.state;
+
+  subscribe = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  updateState(changes: Partial<SyncState>): void {
+    this.state = { ...this.state, ...changes };
+    for (const listener of [...this.listeners]) listener();
+  }
+
+  setWorldResult(worldId: string, result: 'succeeded' | 'failed'): void {
+    const { worldResults } = this.state;
+    // A response proves a connection, whatever the operating system reports.
+    const isOnline = this.state.isOnline || result === 'succeeded';
+    if (worldResults[worldId] === result && isOnline === this.state.isOnline) return;
+    this.updateState({ isOnline, worldResults: { ...worldResults, [worldId]: result } });
+  }
+}
