@@ -27,6 +27,11 @@ const FORBIDDEN_IMPORTS = {
     regex: '^\\.\\./[a-z-]+/(?!index\\.ts$)',
     message: 'Import another feature through its index.ts.',
   },
+  iconSet: {
+    regex: '^lucide-react-native$',
+    allowTypeImports: true,
+    message: 'The package root bundles every icon. Import lucide-react-native/icons/<name>.',
+  },
   node: { regex: '^node:', message: 'Node built-ins are unavailable on Hermes and in browsers.' },
 };
 
@@ -85,8 +90,11 @@ export default defineConfig(
   restrictImports(['packages/catalog/**'], ['dev', 'mobile', 'server']),
   restrictImports(['apps/server/**'], ['dev', 'mobile']),
   restrictImports(['apps/mobile/**'], ['dev', 'server']),
-  restrictImports(['apps/mobile/src/**'], ['dev', 'server', 'node', 'features']),
-  restrictImports(['apps/mobile/src/app/**'], ['dev', 'server', 'node']),
-  restrictImports(['apps/mobile/src/features/**'], ['dev', 'server', 'node']),
-  restrictImports(['apps/mobile/src/features/*/*'], ['dev', 'server', 'node', 'featureInternals']),
+  restrictImports(['apps/mobile/src/**'], ['dev', 'server', 'node', 'iconSet', 'features']),
+  restrictImports(['apps/mobile/src/app/**'], ['dev', 'server', 'node', 'iconSet']),
+  restrictImports(['apps/mobile/src/features/**'], ['dev', 'server', 'node', 'iconSet']),
+  restrictImports(
+    ['apps/mobile/src/features/*/*'],
+    ['dev', 'server', 'node', 'iconSet', 'featureInternals'],
+  ),
 );

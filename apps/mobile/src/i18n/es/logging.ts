@@ -1,4 +1,32 @@
 import type { logging as english } from '../en/logging.ts';
 import type { Translation } from '../translation.ts';
 
-export const logging: Translation<typeof english> = {};
+export const logging: Translation<typeof english> = {
+  markDone: 'Listo',
+  complete: 'Completo',
+  enterAmount: '{{fraction}}, anotar una cantidad de {{item}}',
+  left_one: 'Falta {{count, number}}',
+  left_other: 'Faltan {{count, number}}',
+  extra_one: 'Sobra {{count, number}}',
+  extra_other: 'Sobran {{count, number}}',
+  sheet: {
+    mode: 'Qué significa la cantidad',
+    modes: { collected: 'Recogido', total: 'Total actual', missing: 'Falta' },
+    hints: {
+      collected: 'Se suma a lo que ya hay.',
+      total: 'Sustituye la cantidad que hay.',
+      missing: 'Indica cuánto falta todavía.',
+    },
+    amount: 'Cantidad',
+    addStack: '+ stack',
+    addShulkerBox: '+ caja de shulker',
+    after: 'Tras anotarlo',
+  },
+  logged: {
+    collected: '+{{amount, number}} {{item}}',
+    total: '{{item}}: hay {{amount, number}}',
+    missing: '{{item}}: {{amount, number}} por reunir',
+    done: '{{item}}: meta cumplida',
+  },
+  undone: 'Deshecho: {{change}}',
+};

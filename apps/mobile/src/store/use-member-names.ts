@@ -1,0 +1,16 @@
+import { useTranslation } from '../i18n/index.ts';
+import { useSelfMemberId } from './hooks.ts';
+import { observeMembers } from './queries/worlds.ts';
+import { useQuery, useStore } from './use-query.ts';
+
+/** Returns a function that names any member id of the world. The device's player is "You". */
+export function useMemberNames(worldId: string): (memberId: string) => string {
+  const { t } = useTranslation(['store', 'common']);
+  const selfMemberId = useSelfMemberId(worldId);
+  const members = useQuery(observeMembers(useStore(), worldId));
+  return (memberId) => {
+    if (memberId === selfMemberId) return t('common:you');
+    const member = members?.find(({ userId }) => userId === memberId);
+    return member?.displayName || t(member?.leftAt === null ? 'unnamedMember' : 'formerMember');
+  };
+}
