@@ -3,6 +3,7 @@ export { createItemCatalog, DEFAULT_STACK_SIZE, isItemInScope } from './item-cat
 export {
   createCustomItemId,
   findFormerItemId,
+  getItemIdInVersion,
   getItemPath,
   isCustomItemId,
   resolveItemId,

@@ -1,21 +1,27 @@
 import { CUSTOM_ITEM_PREFIX } from '@village-planner/domain';
 
-const NEWEST_IDS: ReadonlyMap<string, string> = new Map([
-  ['minecraft:grass', 'minecraft:short_grass'],
-  ['minecraft:scute', 'minecraft:turtle_scute'],
-  ['minecraft:chain', 'minecraft:iron_chain'],
-  ['mekanism:upgrade_gas', 'mekanism:upgrade_chemical'],
-]);
+const RENAMES = [
+  { formerId: 'minecraft:grass', id: 'minecraft:short_grass', formerVersions: ['1.20.1'] },
+  { formerId: 'minecraft:scute', id: 'minecraft:turtle_scute', formerVersions: ['1.20.1'] },
+  { formerId: 'minecraft:chain', id: 'minecraft:iron_chain', formerVersions: ['1.20.1', '1.21.1'] },
+  { formerId: 'mekanism:upgrade_gas', id: 'mekanism:upgrade_chemical', formerVersions: ['1.20.1'] },
+];
+const RENAMES_BY_FORMER_ID = new Map(RENAMES.map((rename) => [rename.formerId, rename]));
+const RENAMES_BY_ID = new Map(RENAMES.map((rename) => [rename.id, rename]));
 
 /** The newest id of a renamed item; any other id unchanged. */
 export function resolveItemId(itemId: string): string {
-  return NEWEST_IDS.get(itemId) ?? itemId;
+  return RENAMES_BY_FORMER_ID.get(itemId)?.id ?? itemId;
 }
 
-const FORMER_IDS = new Map([...NEWEST_IDS].map(([formerId, newestId]) => [newestId, formerId]));
-
 export function findFormerItemId(itemId: string): string | undefined {
-  return FORMER_IDS.get(itemId);
+  return RENAMES_BY_ID.get(itemId)?.formerId;
+}
+
+/** The id by which the game itself knows the item in `gameVersion`. */
+export function getItemIdInVersion(itemId: string, gameVersion: string): string {
+  const rename = RENAMES_BY_ID.get(itemId);
+  return rename?.formerVersions.includes(gameVersion) ? rename.formerId : itemId;
 }
 
 export function isCustomItemId(itemId: string): boolean {

@@ -1,2 +1,3 @@
+export type { EqualName } from './equal-names.ts';
 export { createItemSearch, type ItemSearch } from './item-search.ts';
-export { isStopWord, listSingularForms, splitWords } from './words.ts';
+export { splitContentWords } from './words.ts';

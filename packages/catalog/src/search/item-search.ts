@@ -6,6 +6,7 @@ import {
   type Language,
 } from '../items/index.ts';
 import { COSTS } from './costs.ts';
+import { findEqualNames, type EqualName } from './equal-names.ts';
 import { matchNames, type NameMatches } from './match-names.ts';
 import { buildNameIndex, type NameIndex } from './name-index.ts';
 import { listRespacings, parseQuery } from './query.ts';
@@ -20,6 +21,10 @@ interface SearchOptions {
 export interface ItemSearch {
   /** Best match first. A blank query gives every item in scope, in catalog order. */
   readonly search: (query: string, options: SearchOptions) => CatalogItem[];
+  /** The names and ids that equal `text` but for case, accents, punctuation and plurals. */
+  readonly findEqualNames: (text: string) => EqualName[];
+  /** Whether any name has `word`, as `splitContentWords` gives it. */
+  readonly isKnownWord: (word: string) => boolean;
   /**
    * Builds a few milliseconds' worth of the index, and returns whether it is complete. Optional:
    * the first search builds whatever is left.
@@ -123,5 +128,10 @@ export function createItemSearch(items: readonly CatalogItem[]): ItemSearch {
     return moveExactIdFirst(rankedItems.filter(isIncluded), query).slice(0, limit);
   }
 
-  return { search, advanceIndex };
+  return {
+    search,
+    findEqualNames: (text) => findEqualNames(getIndex(), text),
+    isKnownWord: (word) => getIndex().namesByWord.has(word),
+    advanceIndex,
+  };
 }

@@ -9,6 +9,8 @@ export interface IndexedName {
   readonly itemIndex: number;
   readonly item: CatalogItem;
   readonly text: string;
+  /** Without stop words. */
+  readonly words: readonly string[];
   /** The part of the ranking cost that does not depend on the query. */
   readonly baseCost: number;
 }
@@ -52,11 +54,11 @@ export function* buildNameIndex(items: readonly CatalogItem[]): Generator<void, 
     // A storage block is not the plain item, even where Spanish calls it just "Cuarzo".
     const minWordCount = item.nameEn.startsWith('Block of ') ? 2 : 1;
     for (const text of listSearchableTexts(item)) {
-      const words = splitWords(text);
-      const wordCount = words.filter((word) => !isStopWord(word)).length;
-      const baseCost = itemCost + Math.max(wordCount, minWordCount) * COSTS.nameWord;
-      const name = { nameIndex: nameCount++, itemIndex, item, text, baseCost };
-      for (const word of words) {
+      const allWords = splitWords(text);
+      const words = allWords.filter((word) => !isStopWord(word));
+      const baseCost = itemCost + Math.max(words.length, minWordCount) * COSTS.nameWord;
+      const name = { nameIndex: nameCount++, itemIndex, item, text, words, baseCost };
+      for (const word of allWords) {
         const names = namesByWord.get(word);
         if (names) names.push(name);
         else namesByWord.set(word, [name]);

@@ -18,12 +18,17 @@ export function splitWords(text: string): string[] {
   return foldedText.match(WORD_PATTERN) ?? [];
 }
 
+export function splitContentWords(text: string): string[] {
+  return splitWords(text).filter((word) => !isStopWord(word));
+}
+
 export function isStopWord(word: string): boolean {
   return STOP_WORDS.has(word);
 }
 
 /** What `word` could be the English or Spanish plural of. Not every result is a real word. */
 export function listSingularForms(word: string): string[] {
+  if (!word.endsWith('s') || word.endsWith('ss')) return [];
   return PLURAL_ENDINGS.filter(({ plural }) => word.endsWith(plural))
     .map(({ plural, singular }) => word.slice(0, -plural.length) + singular)
     .filter((form) => form.length >= MIN_SINGULAR_LENGTH);

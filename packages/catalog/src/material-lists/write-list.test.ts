@@ -1,0 +1,76 @@
+import { describe, expect, test } from 'vitest';
+import { writeListCsv, writeListText, writeLitematicaJson } from './index.ts';
+import { catalog, importText, itemSearch } from './test-support/import-text.ts';
+
+const formatStacks = (amount, stackSize) =>
+  amount < stackSize ? null : `${Math.floor(amount / stackSize)} stacks + ${amount % stackSize}`;
+const writeText = (list) => writeListText(list, { itemSearch, formatStacks });
+
+function createExport(lines, overrides = {}) {
+  return { name: 'Barn', lines, gameVersion: '1.20.1', language: 'en', catalog, ...overrides };
+}
+
+function createLines(itemIds) {
+  return itemIds.map((itemId, index) => ({ itemId, target: index + 1, have: 0 }));
+}
+
+describe.each([
+  ['text', writeText],
+  ['CSV', writeListCsv],
+  ['JSON', writeLitematicaJson],
+])('%s', (_format, writeList) => {
+  test.each(['en', 'es'])('reads back every catalog item in %s', (language) => {
+    const lines = createLines(catalog.items.map(({ id }) => id));
+    expect(importText(writeList(createExport(lines, { language }))).lines).toEqual(lines);
+  });
+
+  test('reads back custom items and unknown ids', () => {
+    const names = [
+      'Stone',
+      '64 things',
+      '=SUM(A1)',
+      '2 nails, 3 bolts',
+      'a | "b"; c',
+      'Tile: 5',
+      '[x] 🧱 (2)',
+      '"items": 1',
+    ];
+    const lines = createLines([
+      'chipped:oak_lamp',
+      'storage:64k_disk',
+      ...names.map((name) => `custom:${name}`),
+    ]);
+    expect(importText(writeList(createExport(lines))).lines).toEqual(lines);
+  });
+
+  test('holds only what is missing', () => {
+    const lines = [
+      { itemId: 'minecraft:stone', target: 100, have: 30 },
+      { itemId: 'minecraft:dirt', target: 5, have: 9 },
+    ];
+    expect(importText(writeList(createExport(lines))).lines).toEqual([
+      { itemId: 'minecraft:stone', target: 70, have: 0 },
+    ]);
+  });
+});
+
+test('text has the title, then a name and an amount per line', () => {
+  const lines = [{ itemId: 'minecraft:stone', target: 140, have: 0 }];
+  expect(writeText(createExport(lines))).toBe('# Barn\n- Stone: 140 (2 stacks + 12)');
+});
+
+test.each(['=1+1', '+1', '-1', '@A1'])('CSV keeps %j from running as a formula', (name) => {
+  expect(writeListCsv(createExport(createLines([`custom:${name}`])))).toContain(
+    `\r\n"'${name}",1,`,
+  );
+});
+
+test.each([
+  ['1.21.1', 'minecraft:chain'],
+  ['26.2', 'minecraft:iron_chain'],
+])('JSON for %s has the id %s', (gameVersion, id) => {
+  const text = writeLitematicaJson(
+    createExport(createLines(['minecraft:iron_chain']), { gameVersion }),
+  );
+  expect(JSON.parse(text)).toEqual({ name: 'Barn', items: [{ id, count: 1 }] });
+});

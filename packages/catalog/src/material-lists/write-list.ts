@@ -1,0 +1,84 @@
+import { getRemaining } from '@village-planner/domain';
+import Papa from 'papaparse';
+import {
+  BASE_PACK_ID,
+  getItemIdInVersion,
+  isCustomItemId,
+  type ItemCatalog,
+  type Language,
+} from '../items/index.ts';
+import type { ItemSearch } from '../search/index.ts';
+import type { ListLine } from './types.ts';
+
+export interface ListExport {
+  readonly name: string;
+  /** Only what each line still needs is written. */
+  readonly lines: readonly ListLine[];
+  readonly gameVersion: string;
+  readonly language: Language;
+  readonly catalog: ItemCatalog;
+}
+
+interface TextOptions {
+  readonly itemSearch: ItemSearch;
+  /** Such as "3 stacks + 12", or null to add nothing. */
+  readonly formatStacks: (amount: number, stackSize: number) => string | null;
+}
+
+const CSV_HEADINGS = { en: ['Item', 'Amount', 'ID'], es: ['Objeto', 'Cantidad', 'ID'] };
+// Without it, Excel reads UTF-8 as the system's legacy encoding.
+const BYTE_ORDER_MARK = '\ufeff';
+
+function listMissingItems(lines: readonly ListLine[]) {
+  return lines
+    .map((line) => ({ id: line.itemId, count: getRemaining(line) }))
+    .filter(({ count }) => count > 0);
+}
+
+/** The item's name, with its id wherever the name alone could be read back as another item. */
+function formatItemLabel(
+  itemId: string,
+  { catalog, language }: ListExport,
+  itemSearch: ItemSearch,
+): string {
+  const item = catalog.findItem(itemId);
+  if (!item) return itemId;
+  const name = catalog.getName(itemId, language);
+  const isAmbiguous = itemSearch.findEqualNames(name).some(({ item: namesake, isExact }) => {
+    // The reader prefers the base game's item in every version that has it.
+    const isOutranked =
+      item.packId === BASE_PACK_ID &&
+      namesake.packId !== BASE_PACK_ID &&
+      namesake.gameVersions.every((gameVersion) => item.gameVersions.includes(gameVersion));
+    return isExact && namesake !== item && !isOutranked;
+  });
+  return isAmbiguous ? `${name} [${item.id}]` : name;
+}
+
+export function writeListText(list: ListExport, { itemSearch, formatStacks }: TextOptions): string {
+  const rows = listMissingItems(list.lines).map(({ id, count }) => {
+    const stacks = formatStacks(count, list.catalog.getStackSize(id));
+    return `- ${formatItemLabel(id, list, itemSearch)}: ${count}${stacks === null ? '' : ` (${stacks})`}`;
+  });
+  return [`# ${list.name}`, ...rows].join('\n');
+}
+
+export function writeListCsv({ lines, language, catalog }: ListExport): string {
+  const data = listMissingItems(lines).map(({ id, count }) => [
+    catalog.getName(id, language),
+    count,
+    id,
+  ]);
+  const csv = Papa.unparse({ fields: CSV_HEADINGS[language], data }, { escapeFormulae: true });
+  return `${BYTE_ORDER_MARK}${csv}\r\n`;
+}
+
+/** Custom items have no id that the game accepts, so they go under a key of their own. */
+export function writeLitematicaJson({ name, lines, gameVersion }: ListExport): string {
+  const missingItems = listMissingItems(lines);
+  const items = missingItems
+    .filter(({ id }) => !isCustomItemId(id))
+    .map(({ id, count }) => ({ id: getItemIdInVersion(id, gameVersion), count }));
+  const customItems = missingItems.filter(({ id }) => isCustomItemId(id));
+  return `${JSON.stringify({ name, items, ...(customItems.length > 0 && { customItems }) }, null, 2)}\n`;
+}
