@@ -60,3 +60,16 @@ export function calculateIngredients(
     countByItemId,
   };
 }
+
+/** Limits each ingredient to the members that `isAllowed` accepts, unless it accepts none. */
+export function restrictMembers(
+  recipe: Recipe,
+  isAllowed: (resourceId: string) => boolean,
+): Recipe {
+  const inputs = recipe.inputs.map((input): RecipeInput => {
+    const [first, ...others] = input.ingredient.members.filter(isAllowed);
+    if (first === undefined) return input;
+    return { ...input, ingredient: { key: input.ingredient.key, members: [first, ...others] } };
+  });
+  return { ...recipe, inputs };
+}

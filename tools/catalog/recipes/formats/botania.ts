@@ -86,8 +86,7 @@ const readRunicAltar: FormatReader = (file, context) => {
 };
 
 const readElvenTrade: FormatReader = (file, context) => {
-  const isReturnedUnchanged =
-    JSON.stringify(file.get('ingredients').value) === JSON.stringify(file.get('output').value);
+  const isReturnedUnchanged = file.get('ingredients').isEqualTo(file.get('output'));
   if (isReturnedUnchanged) return omitRecipe();
   return {
     process: ELVEN_TRADE,
@@ -121,11 +120,12 @@ const readBrew: FormatReader = (file, context) => {
   }));
 };
 
-/** The flower picks one of all the recipes of its type, by weight. */
+/** The flower picks one of its recipes for the input block, by weight. */
 const readFlowerConversion: FormatReader = (file, context) => {
   const type = file.get('type');
   const totalWeight = context.recipeFiles
-    .filter((other) => other.get('type').value === type.value)
+    .filter((other) => other.get('type').isEqualTo(type))
+    .filter((other) => other.get('input').isEqualTo(file.get('input')))
     .reduce((sum, other) => sum + other.get('weight').asNumber(), 0);
   const chance = createFraction(file.get('weight').asNumber(), totalWeight);
   return {

@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 function isObject(value: unknown): value is Record<string, unknown> {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
 }
@@ -37,6 +39,10 @@ export class JsonNode {
   /** False when `key` is absent. */
   isTrue(key: string): boolean {
     return this.find(key)?.value === true;
+  }
+
+  isEqualTo(other: JsonNode): boolean {
+    return isDeepStrictEqual(this.value, other.value);
   }
 
   asArray(): JsonNode[] {
