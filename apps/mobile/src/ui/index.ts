@@ -27,3 +27,5 @@ export { BIOME_IDS, resolveBiomeId, type BiomeId, type ColorName } from './theme
 export { createStyles, ThemeScope, useTheme } from './theme/ThemeScope.tsx';
 export { radii, sizes, spacing } from './theme/tokens.ts';
 export { useIsWide } from './theme/use-is-wide.ts';
+export { useColumnCount } from './layout/use-column-count.ts';
+export { GridRow, splitIntoRows } from './layout/GridRow.tsx';

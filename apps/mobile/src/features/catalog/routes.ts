@@ -1,3 +1,9 @@
 import type { FeatureRoute } from '../../navigation/index.ts';
 
-export const catalogRoutes: FeatureRoute[] = [];
+export const catalogRoutes: FeatureRoute[] = [
+  {
+    name: 'WorldCatalog',
+    path: 'worlds/:worldId/catalog',
+    loadScreen: async () => (await import('./CatalogScreen.tsx')).WorldCatalogScreen,
+  },
+];

@@ -1,11 +1,112 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '../../i18n/index.ts';
-import { Header, Screen } from '../../ui/index.ts';
+import { useAppNavigation } from '../../navigation/index.ts';
+import { observeWorlds } from '../../store/queries/worlds.ts';
+import { useQuery, useStore } from '../../store/use-query.ts';
+import {
+  Button,
+  EmptyState,
+  FloatingAction,
+  GridRow,
+  Header,
+  LoadingState,
+  radii,
+  Screen,
+  ScreenList,
+  ScreenScrollView,
+  splitIntoRows,
+  ThemeScope,
+  useColumnCount,
+} from '../../ui/index.ts';
+import { WorldEditorSheet } from './editor/WorldEditorSheet.tsx';
+import { Skyline } from './skyline/Skyline.tsx';
+import { WorldCard } from './WorldCard.tsx';
+
+const ESTIMATED_CARD_HEIGHT = 184;
+
+function FirstWorldPrompt({ onCreate }: { onCreate: () => void }) {
+  const { t } = useTranslation('worlds');
+  const navigation = useAppNavigation();
+  return (
+    <ScreenScrollView>
+      <EmptyState
+        illustration={
+          <View style={styles.illustration}>
+            <Skyline worldId="welcome" cellSize={6} />
+          </View>
+        }
+        title={t('empty.title')}
+        message={t('empty.message')}
+        action={{ icon: Plus, label: t('newWorld'), onPress: onCreate }}
+      >
+        <Button
+          variant="plain"
+          size="compact"
+          label={t('empty.restore')}
+          onPress={() => navigation.navigate('Backup')}
+        />
+      </EmptyState>
+    </ScreenScrollView>
+  );
+}
 
 export function WorldListScreen() {
-  const { t } = useTranslation('common');
+  const { t } = useTranslation(['worlds', 'common']);
+  const navigation = useAppNavigation();
+  const worlds = useQuery(observeWorlds(useStore()));
+  const columnCount = useColumnCount();
+  const [isCreating, setIsCreating] = useState(false);
+  const openEditor = () => setIsCreating(true);
+
   return (
-    <Screen>
-      <Header variant="large" title={t('tabs.worlds')} />
+    <Screen isFullWidth>
+      <Header
+        variant="large"
+        title={t('common:tabs.worlds')}
+        actions={
+          <Button
+            variant="plain"
+            size="compact"
+            label={t('joinWithCode')}
+            onPress={() => navigation.navigate('Join')}
+          />
+        }
+      />
+      {!worlds && <LoadingState />}
+      {worlds?.length === 0 && <FirstWorldPrompt onCreate={openEditor} />}
+      {worlds && worlds.length > 0 && (
+        <>
+          <ScreenList
+            hasFloatingAction
+            data={splitIntoRows(worlds, columnCount)}
+            keyExtractor={(row) => row.map(({ id }) => id).join()}
+            extraData={columnCount}
+            estimatedItemSize={ESTIMATED_CARD_HEIGHT}
+            renderItem={({ item: row }) => (
+              <GridRow columnCount={columnCount}>
+                {row.map((world) => (
+                  <ThemeScope key={world.id} themeId={world.theme}>
+                    <WorldCard world={world} />
+                  </ThemeScope>
+                ))}
+              </GridRow>
+            )}
+          />
+          <FloatingAction icon={Plus} label={t('newWorld')} onPress={openEditor} />
+        </>
+      )}
+      {isCreating && (
+        <WorldEditorSheet
+          onClose={() => setIsCreating(false)}
+          onSaved={(worldId) => navigation.navigate('WorldHome', { worldId })}
+        />
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  illustration: { width: '100%', maxWidth: 480, overflow: 'hidden', borderRadius: radii.xl },
+});

@@ -1,14 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useEffect, useRef, type ReactNode } from 'react';
-import {
-  Platform,
-  StyleSheet,
-  View,
-  type StyleProp,
-  type ViewInstance,
-  type ViewStyle,
-} from 'react-native';
+import { Platform, StyleSheet, View, type ViewInstance } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '../../i18n/index.ts';
 import { IconButton } from '../controls/Button.tsx';
@@ -27,16 +20,9 @@ interface HeaderProps {
   variant?: 'stack' | 'large' | 'bare';
   /** `IconButton`s or a plain compact `Button`. */
   actions?: ReactNode;
-  backButtonStyle?: StyleProp<ViewStyle>;
 }
 
-export function Header({
-  title,
-  subtitle,
-  variant = 'stack',
-  actions,
-  backButtonStyle,
-}: HeaderProps) {
+export function Header({ title, subtitle, variant = 'stack', actions }: HeaderProps) {
   const { t } = useTranslation('common');
   const navigation = useNavigation();
   const isFocused = useIsFocused();
@@ -53,12 +39,7 @@ export function Header({
   return (
     <View style={[styles.header, { paddingTop: insets.top + spacing.md }]}>
       {!isLarge && (
-        <IconButton
-          icon={ChevronLeft}
-          label={t('back')}
-          onPress={() => navigation.goBack()}
-          style={backButtonStyle}
-        />
+        <IconButton icon={ChevronLeft} label={t('back')} onPress={() => navigation.goBack()} />
       )}
       <View ref={titleRef} collapsable={false} style={[styles.titles, isLarge && styles.large]}>
         {variant !== 'bare' && (

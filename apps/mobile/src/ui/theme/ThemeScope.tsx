@@ -6,20 +6,26 @@ import {
   type TextStyle,
   type ViewStyle,
 } from 'react-native';
-import { getTheme, type Theme } from './palettes.ts';
+import { getTheme, type Appearance, type Theme } from './palettes.ts';
 
 const ThemeContext = createContext(getTheme(undefined, 'light'));
 
 interface ThemeScopeProps {
   /** A world's `theme`. Omitted: Plains. */
   themeId?: string;
+  /** Omitted: the system's. */
+  appearance?: Appearance;
   children: ReactNode;
 }
 
-/** Gives its subtree a biome's accent in the system's appearance. */
-export function ThemeScope({ themeId, children }: ThemeScopeProps) {
-  const appearance = useColorScheme() === 'dark' ? 'dark' : 'light';
-  return <ThemeContext value={getTheme(themeId, appearance)}>{children}</ThemeContext>;
+/** Gives its subtree a biome's accent. */
+export function ThemeScope({ themeId, appearance, children }: ThemeScopeProps) {
+  const systemAppearance = useColorScheme() === 'dark' ? 'dark' : 'light';
+  return (
+    <ThemeContext value={getTheme(themeId, appearance ?? systemAppearance)}>
+      {children}
+    </ThemeContext>
+  );
 }
 
 export function useTheme(): Theme {

@@ -15,6 +15,7 @@ const NEUTRAL_COLORS = {
     dangerTint: '#fbe7e4',
     warning: '#845400',
     warningTint: '#fbefd2',
+    star: '#f5c242',
     onAccent: '#ffffff',
   },
   dark: {
@@ -30,6 +31,7 @@ const NEUTRAL_COLORS = {
     dangerTint: '#42221f',
     warning: '#f0c25e',
     warningTint: '#3a3018',
+    star: '#f0c25e',
     onAccent: '#121412',
   },
 };

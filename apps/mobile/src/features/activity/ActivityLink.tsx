@@ -1,0 +1,34 @@
+import type { ActivityGroup } from '@village-planner/domain';
+import Activity from 'lucide-react-native/icons/activity';
+import { joinDetails, useTranslation } from '../../i18n/index.ts';
+import { useAppNavigation } from '../../navigation/index.ts';
+import { observeActivityFeed } from '../../store/queries/activity.ts';
+import { useQuery, useStore } from '../../store/use-query.ts';
+import { Row, Text } from '../../ui/index.ts';
+import { useActivityText } from './use-activity-text.ts';
+
+function LatestActivity({ group }: { group: ActivityGroup }) {
+  const { memberName, action } = useActivityText(group);
+  return (
+    <Text variant="caption" color="muted" numberOfLines={1}>
+      {joinDetails(memberName, action)}
+    </Text>
+  );
+}
+
+/** A row that previews a world's latest activity and opens its feed. */
+export function ActivityLink({ worldId }: { worldId: string }) {
+  const { t } = useTranslation('activity');
+  const navigation = useAppNavigation();
+  const latestGroup = useQuery(observeActivityFeed(useStore(), worldId, 'all', 1))?.groups[0];
+  return (
+    <Row
+      hasChevron
+      position="only"
+      icon={Activity}
+      title={t('title')}
+      subtitle={latestGroup ? <LatestActivity group={latestGroup} /> : t('linkHint')}
+      onPress={() => navigation.navigate('Activity', { worldId })}
+    />
+  );
+}

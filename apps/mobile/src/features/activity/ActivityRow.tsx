@@ -1,0 +1,79 @@
+import type { ActivityEvent } from '@village-planner/domain';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+import Trophy from 'lucide-react-native/icons/trophy';
+import { View } from 'react-native';
+import { joinDetails, useFormatters, useTranslation } from '../../i18n/index.ts';
+import { useAppNavigation } from '../../navigation/index.ts';
+import { observeAllLists } from '../../store/queries/worlds.ts';
+import { useQuerySelector, useStore } from '../../store/use-query.ts';
+import {
+  createStyles,
+  getRowPosition,
+  Icon,
+  ItemSlot,
+  MemberAvatar,
+  radii,
+  Row,
+  SectionLabel,
+  sizes,
+} from '../../ui/index.ts';
+import { isSameDay, type FeedRow } from './feed-rows.ts';
+import { useActivityText } from './use-activity-text.ts';
+
+function EventIcon({ event }: { event: ActivityEvent }) {
+  const styles = useStyles();
+  if (event.type !== 'completed' && event.type !== 'taskDone') {
+    return <ItemSlot itemId={event.itemId} />;
+  }
+  return (
+    <View style={styles.goalTile}>
+      <Icon icon={event.type === 'completed' ? Trophy : SquareCheck} color="accent" />
+    </View>
+  );
+}
+
+export function ActivityRow({ group, indexInDay, dayRowCount, now }: FeedRow & { now: number }) {
+  const { t } = useTranslation('activity');
+  const { formatDay, formatRelativeTime, formatTime } = useFormatters();
+  const navigation = useAppNavigation();
+  const { action, memberName, avatarName } = useActivityText(group);
+  const { event, listIds } = group;
+  const { worldId, listId, createdAt } = event;
+  const list = useQuerySelector(observeAllLists(useStore()), (lists) => lists.get(listId));
+
+  return (
+    <>
+      {indexInDay === 0 && <SectionLabel>{formatDay(createdAt, now)}</SectionLabel>}
+      <Row
+        testID="activity-row"
+        position={getRowPosition(indexInDay, dayRowCount)}
+        leading={
+          <View aria-hidden>
+            <MemberAvatar memberId={event.memberId} name={avatarName} />
+          </View>
+        }
+        title={action}
+        subtitle={joinDetails(
+          memberName,
+          listIds.length > 1 ? t('listCount', { count: listIds.length }) : list?.name,
+          event.type === 'taskDone' && t('taskDone'),
+          event.isStock && t('stock'),
+          isSameDay(createdAt, now) ? formatRelativeTime(createdAt, now) : formatTime(createdAt),
+        )}
+        trailing={<EventIcon event={event} />}
+        onPress={() => navigation.navigate('ListDetail', { worldId, listId })}
+      />
+    </>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  goalTile: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.sm,
+    backgroundColor: colors.accentTint,
+  },
+}));

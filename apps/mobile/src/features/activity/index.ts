@@ -1,0 +1,1 @@
+export { ActivityLink } from './ActivityLink.tsx';

@@ -1,0 +1,114 @@
+import type { LegendListRef } from '@legendapp/list/react-native';
+import type { World } from '@village-planner/domain';
+import Star from 'lucide-react-native/icons/star';
+import type { Ref } from 'react';
+import { StyleSheet } from 'react-native';
+import { useItemCatalog, useItemName } from '../../catalog/items.ts';
+import { useLanguage, useTranslation } from '../../i18n/index.ts';
+import { useAppNavigation } from '../../navigation/index.ts';
+import { useIsFavorite } from '../../store/hooks.ts';
+import { toggleFavorite } from '../../store/queries/device.ts';
+import { reportWriteFailure } from '../../store/use-dispatch.ts';
+import { useStore } from '../../store/use-query.ts';
+import {
+  getRowPosition,
+  IconButton,
+  ItemSlot,
+  playHaptic,
+  Row,
+  ScreenList,
+  spacing,
+  useColumnCount,
+  type RowPosition,
+} from '../../ui/index.ts';
+import { describeItemSource } from './describe-item-source.ts';
+
+const ESTIMATED_ROW_HEIGHT = 61;
+const GRID_GAPS = { gap: spacing.sm };
+
+interface ItemContextProps {
+  /** Limits Item Detail to the world's packs and game version. */
+  world?: World;
+  onUnstarred?: (itemId: string) => void;
+}
+
+function ItemRow({
+  itemId,
+  position,
+  world,
+  onUnstarred,
+}: ItemContextProps & { itemId: string; position: RowPosition }) {
+  const { t } = useTranslation('catalog');
+  const language = useLanguage();
+  const navigation = useAppNavigation();
+  const store = useStore();
+  const item = useItemCatalog()?.findItem(itemId);
+  const name = useItemName(itemId);
+  const isFavorite = useIsFavorite(itemId);
+  const source = item ? describeItemSource(item, language, world?.gameVersion) : t('unknownItem');
+  const gameName = language === 'es' && item?.isModelTranslated ? item.nameEn : name;
+
+  async function toggleStar() {
+    playHaptic('tap');
+    await toggleFavorite(store, itemId);
+    if (isFavorite) onUnstarred?.(itemId);
+  }
+
+  return (
+    <Row
+      testID="item-row"
+      position={position}
+      style={styles.row}
+      leading={<ItemSlot itemId={itemId} />}
+      title={name}
+      subtitle={gameName === name ? source : `${gameName}\n${source}`}
+      onPress={() =>
+        navigation.navigate('ItemDetail', { itemId, ...(world && { worldId: world.id }) })
+      }
+      action={
+        <IconButton
+          icon={Star}
+          color={isFavorite ? 'warning' : 'muted'}
+          fill={isFavorite ? 'star' : undefined}
+          label={isFavorite ? t('removeFavorite', { name }) : t('addFavorite', { name })}
+          onPress={() => void toggleStar().catch(reportWriteFailure)}
+          style={styles.star}
+        />
+      }
+    />
+  );
+}
+
+interface ItemListProps extends ItemContextProps {
+  items: readonly { id: string }[];
+  ref?: Ref<LegendListRef>;
+}
+
+/** Items that can be opened and starred: one group in a narrow window, a grid in a wide one. */
+export function ItemList({ items, ref, world, onUnstarred }: ItemListProps) {
+  const columnCount = useColumnCount();
+  const isGrid = columnCount > 1;
+
+  function renderItem({ item, index }: { item: { id: string }; index: number }) {
+    const position = isGrid ? 'only' : getRowPosition(index, items.length);
+    return <ItemRow itemId={item.id} position={position} world={world} onUnstarred={onUnstarred} />;
+  }
+
+  return (
+    <ScreenList
+      key={columnCount}
+      ref={ref}
+      testID="item-list"
+      recycleItems
+      data={items}
+      keyExtractor={({ id }) => id}
+      extraData={renderItem}
+      numColumns={columnCount}
+      columnWrapperStyle={isGrid ? GRID_GAPS : undefined}
+      estimatedItemSize={ESTIMATED_ROW_HEIGHT}
+      renderItem={renderItem}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ row: { flexGrow: 1 }, star: { marginRight: spacing.xs } });

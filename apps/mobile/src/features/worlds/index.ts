@@ -1,0 +1,3 @@
+export { DeleteListDialog, RenameListSheet } from './lists/ListSheets.tsx';
+export { WorldGate } from './WorldGate.tsx';
+export { WorldListsPane } from './WorldListsPane.tsx';

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../theme/tokens.ts';
+
+export function splitIntoRows<Item>(items: readonly Item[], columnCount: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / columnCount) }, (_, rowIndex) =>
+    items.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
+  );
+}
+
+interface GridRowProps {
+  columnCount: number;
+  children: readonly ReactElement[];
+}
+
+/** One virtualized row of cards. A short last row keeps the width of its cells. */
+export function GridRow({ columnCount, children }: GridRowProps) {
+  return (
+    <View style={styles.row}>
+      {Array.from({ length: columnCount }, (_, index) => (
+        <View key={children[index]?.key ?? index} style={styles.cell}>
+          {children[index]}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.md, paddingBottom: spacing.md },
+  cell: { flex: 1 },
+});

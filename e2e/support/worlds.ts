@@ -1,0 +1,54 @@
+import { expect, type Page } from '@playwright/test';
+
+export function getButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export async function openTab(page: Page, name: string) {
+  await page.getByRole('tab', { name }).click();
+}
+
+/** Presses the header's back button. */
+export async function goBack(page: Page) {
+  await getButton(page, 'Back').click();
+}
+
+/** Loads the app, creates a world and stays on its World Home. Returns the world's id. */
+export async function createWorld(
+  page: Page,
+  name = 'Survival',
+  {
+    packs = [],
+    gameVersion,
+    theme,
+  }: { packs?: string[]; gameVersion?: string; theme?: string } = {},
+) {
+  await page.goto('/');
+  await getButton(page, 'New world').click();
+  await page.getByRole('textbox', { name: 'Name' }).fill(name);
+  for (const pack of packs) await page.getByRole('checkbox', { name: pack }).click();
+  if (gameVersion) await page.getByRole('radio', { name: gameVersion }).click();
+  if (theme) await page.getByRole('radio', { name: theme, exact: true }).click();
+  await getButton(page, 'Save').click();
+  await expect(page.getByRole('heading', { name, level: 1 })).toBeVisible();
+  return waitForIdInUrl(page, 'worlds');
+}
+
+/** From World Home, creates a list and stays on its List Detail. Returns the list's id. */
+export async function createList(
+  page: Page,
+  name = 'Town hall',
+  kind: 'Materials' | 'Tasks' | 'Project' = 'Materials',
+) {
+  await getButton(page, 'New list').click();
+  await page.getByRole('radio', { name: kind }).click();
+  await page.getByRole('textbox', { name: 'Name' }).fill(name);
+  await getButton(page, 'Create list').click();
+  await expect(page.getByRole('heading', { name, level: 1 })).toBeVisible();
+  return waitForIdInUrl(page, 'lists');
+}
+
+async function waitForIdInUrl(page: Page, collection: 'worlds' | 'lists') {
+  await expect(page).toHaveURL(new RegExp(`/${collection}/[0-9a-f-]+$`));
+  return page.url().slice(page.url().lastIndexOf('/') + 1);
+}
