@@ -1,3 +1,4 @@
+import { isSelf } from '@village-planner/domain';
 import { useTranslation } from '../i18n/index.ts';
 import { useSelfMemberId } from './hooks.ts';
 import { observeMembers } from './queries/worlds.ts';
@@ -9,7 +10,7 @@ export function useMemberNames(worldId: string): (memberId: string) => string {
   const selfMemberId = useSelfMemberId(worldId);
   const members = useQuery(observeMembers(useStore(), worldId));
   return (memberId) => {
-    if (memberId === selfMemberId) return t('common:you');
+    if (isSelf(memberId, selfMemberId)) return t('common:you');
     const member = members?.find(({ userId }) => userId === memberId);
     return member?.displayName || t(member?.leftAt === null ? 'unnamedMember' : 'formerMember');
   };

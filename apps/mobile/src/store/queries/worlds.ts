@@ -30,7 +30,10 @@ export const observeWorlds = memoizeQuery((store) =>
       [...worlds.values()]
         .filter((world) => {
           const replica = replicas.get(world.id);
-          return !world.deleted && (!replica || replica.accountId === accountId);
+          return (
+            !world.deleted &&
+            (!replica || (replica.accountId === accountId && !replica.isDownloading))
+          );
         })
         .sort((left, right) => left.createdAt - right.createdAt),
   ),
