@@ -5,6 +5,11 @@ export const BASE_PACK_ID = 'minecraft';
 /** The member id of the device's player in a world that is not shared. */
 export const LOCAL_MEMBER_ID = 'local';
 
+/** Rows keep `LOCAL_MEMBER_ID` between a first share and the pull that follows it. */
+export function isSelf(memberId: string | null, selfMemberId: string): boolean {
+  return memberId === selfMemberId || memberId === LOCAL_MEMBER_ID;
+}
+
 /** A custom item's id is this prefix followed by the item's name. */
 export const CUSTOM_ITEM_PREFIX = 'custom:';
 

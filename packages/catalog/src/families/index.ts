@@ -1,0 +1,1 @@
+export { findCounterpart, findFamily, listSiblingFamilies, type Family } from './families.ts';
