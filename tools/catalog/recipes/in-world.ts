@@ -37,7 +37,7 @@ const OXIDIZING = defineWorldProcess(
   'Oxidación',
 );
 
-export function createWorldRecipe(
+export function createBuiltInRecipe(
   process: ProcessDraft,
   inputs: InputDraft[],
   itemId: string,
@@ -73,7 +73,7 @@ export function listCommonWorldRecipes({ packItemIds, names }: ReaderContext): R
     return [...packItemIds].flatMap((itemId) => {
       const sourceId = getSourceId(itemId);
       if (sourceId === itemId || !packItemIds.has(sourceId)) return [];
-      return createWorldRecipe(process, [createInput(sourceId)], itemId, requirement);
+      return createBuiltInRecipe(process, [createInput(sourceId)], itemId, requirement);
     });
   }
 
@@ -89,7 +89,7 @@ export function listCommonWorldRecipes({ packItemIds, names }: ReaderContext): R
       createLabel('Place it outdoors and wait', 'Colócalo al aire libre y espera'),
     ),
     ...listFluidBuckets(packItemIds, names).map(({ itemId, fluidId }) =>
-      createWorldRecipe(
+      createBuiltInRecipe(
         FILLING,
         [createInput(BUCKET), createInput(`fluid/${fluidId}`, BUCKET_MILLIBUCKETS)],
         itemId,

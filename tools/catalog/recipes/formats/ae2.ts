@@ -18,6 +18,7 @@ import {
   extendFormat,
 } from '../parsing/layouts.ts';
 import { readInput, readInputs, readOutput, readResults } from '../parsing/stacks.ts';
+import { BUILT_IN_RECIPES } from './ae2/built-in.ts';
 import { CRAFTING } from './minecraft/processes.ts';
 
 const TRANSFORMATION = defineWorldProcess(
@@ -150,5 +151,6 @@ export const formats: PackFormats = {
       'Ponlo, solo, en la cuadrícula para sacar una tarjeta de mejora instalada.',
     ),
   },
+  listBuiltInRecipes: () => BUILT_IN_RECIPES,
   toolItemIds: ['ae2:certus_quartz_cutting_knife', 'ae2:nether_quartz_cutting_knife'],
 };

@@ -12,7 +12,7 @@ import {
   WATER,
 } from '../draft-builders.ts';
 import type { FormatReader, InputDraft, PackFormats, ProcessDraft } from '../draft.ts';
-import { createWorldRecipe, FILLING } from '../in-world.ts';
+import { createBuiltInRecipe, FILLING } from '../in-world.ts';
 import { readVariant } from '../names/variants.ts';
 import type { JsonNode } from '../parsing/json-node.ts';
 import {
@@ -174,7 +174,7 @@ export const formats: PackFormats = {
     ...DYNAMIC_READERS,
   },
   listBuiltInRecipes: () => [
-    createWorldRecipe(
+    createBuiltInRecipe(
       FILLING,
       [createInput('minecraft:glass_bottle')],
       'botania:ender_air_bottle',

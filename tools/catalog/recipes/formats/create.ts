@@ -16,7 +16,7 @@ import type {
   RecipeDraft,
   Registry,
 } from '../draft.ts';
-import { BUCKET, createWorldRecipe, FILLING } from '../in-world.ts';
+import { BUCKET, createBuiltInRecipe, defineWorldProcess, FILLING } from '../in-world.ts';
 import type { JsonNode } from '../parsing/json-node.ts';
 import { defineShapedFormat } from '../parsing/layouts.ts';
 import { readInput, readOutput } from '../parsing/stacks.ts';
@@ -108,8 +108,27 @@ const readSequencedAssembly: FormatReader = (file, context) => {
   };
 };
 
+const ENCASING = defineWorldProcess(
+  'create:encasing',
+  'create:andesite_casing',
+  'Encasing',
+  'Revestimiento',
+);
+
+function listEncasingRecipes(material: string): RecipeDraft[] {
+  return ['shaft', 'cogwheel', 'large_cogwheel'].map((part) =>
+    createBuiltInRecipe(
+      ENCASING,
+      [createInput(`create:${part}`), markKept(createInput(`create:${material}_casing`))],
+      `create:${material}_encased_${part}`,
+      createLabel('Use the casing on the placed part', 'Usa el revestimiento en la pieza colocada'),
+    ),
+  );
+}
+
 const BUILT_IN_RECIPES: RecipeDraft[] = [
-  createWorldRecipe(
+  ...['andesite', 'brass'].flatMap(listEncasingRecipes),
+  createBuiltInRecipe(
     FILLING,
     [createInput('create:empty_blaze_burner')],
     'create:blaze_burner',

@@ -9,6 +9,7 @@ import {
   prefixName,
 } from '../draft-builders.ts';
 import type { InputDraft, PackFormats, ProcessDraft } from '../draft.ts';
+import { createBuiltInRecipe, defineWorldProcess } from '../in-world.ts';
 import type { NameLookup } from '../names/name-lookup.ts';
 import type { JsonNode } from '../parsing/json-node.ts';
 import {
@@ -125,6 +126,27 @@ function defineTagResultFormat(process: ProcessDraft): LayoutReader {
   };
 }
 
+const WAND_TRANSFORMATIONS = Object.entries({
+  'minecraft:crafting_table': 'primalmagick:arcane_workbench',
+  'minecraft:bookshelf': 'primalmagick:grimoire',
+  'minecraft:furnace': 'primalmagick:essence_furnace',
+}).map(([blockId, itemId]) =>
+  createBuiltInRecipe(
+    defineWorldProcess(
+      'primalmagick:wand_transformation',
+      'primalmagick:mundane_wand',
+      'Wand transformation',
+      'Transformación con varita',
+    ),
+    [createInput(blockId)],
+    itemId,
+    createLabel(
+      'Channel any wand into the placed block',
+      'Canaliza una varita en el bloque colocado',
+    ),
+  ),
+);
+
 export const formats: PackFormats = {
   readers: {
     'primalmagick:arcane_crafting_shaped': addManaAndResearch(defineShapedFormat(ARCANE_CRAFTING)),
@@ -147,6 +169,7 @@ export const formats: PackFormats = {
     ),
     ...DYNAMIC_READERS,
   },
+  listBuiltInRecipes: () => WAND_TRANSFORMATIONS,
   toolItemIds: ['primalmagick:earthshatter_hammer'],
   substanceNames: Object.fromEntries(
     Object.entries(MANA_NAME_BY_SOURCE).map(([source, name]) => [getManaId(source), name]),

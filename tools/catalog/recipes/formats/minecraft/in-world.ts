@@ -1,6 +1,6 @@
 import { createInput, createLabel, createOutput } from '../../draft-builders.ts';
 import type { ProcessDraft, RecipeDraft } from '../../draft.ts';
-import { createWorldRecipe, defineWorldProcess, FILLING } from '../../in-world.ts';
+import { createBuiltInRecipe, defineWorldProcess, FILLING } from '../../in-world.ts';
 import { MUD_SOURCES } from '../../parsing/stacks.ts';
 import { DYE_COLORS } from './dyeing.ts';
 
@@ -48,12 +48,12 @@ const CONVERSIONS: Conversion[] = [
 
 function createConversion([process, input, output, textEn, textEs]: Conversion): RecipeDraft {
   const inputs = [createInput(`minecraft:${input}`)];
-  return createWorldRecipe(process, inputs, `minecraft:${output}`, createLabel(textEn, textEs));
+  return createBuiltInRecipe(process, inputs, `minecraft:${output}`, createLabel(textEn, textEs));
 }
 
 export const WORLD_RECIPES: RecipeDraft[] = [
   ...CONVERSIONS.map(createConversion),
-  createWorldRecipe(
+  createBuiltInRecipe(
     WETTING,
     [{ selector: MUD_SOURCES, amount: 1 }],
     'minecraft:mud',

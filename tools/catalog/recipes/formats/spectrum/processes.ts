@@ -1,9 +1,9 @@
 import { defineProcess } from '../../draft-builders.ts';
 
-export const FUSION_SHRINE = defineProcess(
-  'spectrum:fusion_shrine',
-  'spectrum:fusion_shrine_basalt',
-);
+export const FUSION_SHRINE = {
+  ...defineProcess('spectrum:fusion_shrine', 'spectrum:fusion_shrine_basalt'),
+  name: 'multiblock.spectrum.fusion_shrine',
+};
 export const SPIRIT_INSTILLER = defineProcess(
   'spectrum:spirit_instiller',
   'spectrum:spirit_instiller',
