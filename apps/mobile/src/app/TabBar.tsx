@@ -80,7 +80,6 @@ const useStyles = createStyles(({ colors }) => ({
     justifyContent: 'center',
     gap: 3,
     borderRadius: radii.md,
-    outlineOffset: -2,
   },
   barTab: { flex: 1, minHeight: 56 },
   railTab: { width: 76, minHeight: 64 },

@@ -62,7 +62,6 @@ function Feed({ worldId, filter }: { worldId: string; filter: ActivityFilter }) 
   if (!feed || !itemCatalog) return <LoadingState />;
   return (
     <ScreenList
-      testID="activity-feed"
       recycleItems
       data={createFeedRows(feed.groups)}
       keyExtractor={({ group }) => group.event.id}

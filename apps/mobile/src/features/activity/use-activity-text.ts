@@ -1,8 +1,8 @@
 import type { ActivityGroup } from '@village-planner/domain';
 import { useItemName } from '../../catalog/items.ts';
 import { useTranslation } from '../../i18n/index.ts';
-import { useSelfMemberId } from '../../store/hooks.ts';
 import { observeMembers } from '../../store/queries/worlds.ts';
+import { useMemberNames } from '../../store/use-member-names.ts';
 import { useQuerySelector, useStore } from '../../store/use-query.ts';
 import { describeActivity } from './describe-activity.ts';
 
@@ -10,12 +10,11 @@ export function useActivityText(group: ActivityGroup) {
   const { t } = useTranslation('activity');
   const { worldId, memberId, itemId } = group.event;
   const itemName = useItemName(itemId ?? '');
-  const isSelf = useSelfMemberId(worldId) === memberId;
+  const memberName = useMemberNames(worldId)(memberId);
   const displayName = useQuerySelector(
     observeMembers(useStore(), worldId),
     (members) => members.find(({ userId }) => userId === memberId)?.displayName,
   );
-  const memberName = isSelf ? t('you', { ns: 'common' }) : displayName || t('unnamedMember');
 
   return {
     action: describeActivity(group, itemName, t),

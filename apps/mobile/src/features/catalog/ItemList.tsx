@@ -1,20 +1,13 @@
 import type { LegendListRef } from '@legendapp/list/react-native';
 import type { World } from '@village-planner/domain';
-import Star from 'lucide-react-native/icons/star';
 import type { Ref } from 'react';
 import { StyleSheet } from 'react-native';
 import { useItemCatalog, useItemName } from '../../catalog/items.ts';
 import { useLanguage, useTranslation } from '../../i18n/index.ts';
 import { useAppNavigation } from '../../navigation/index.ts';
-import { useIsFavorite } from '../../store/hooks.ts';
-import { toggleFavorite } from '../../store/queries/device.ts';
-import { reportWriteFailure } from '../../store/use-dispatch.ts';
-import { useStore } from '../../store/use-query.ts';
 import {
   getRowPosition,
-  IconButton,
   ItemSlot,
-  playHaptic,
   Row,
   ScreenList,
   spacing,
@@ -41,18 +34,10 @@ function ItemRow({
   const { t } = useTranslation('catalog');
   const language = useLanguage();
   const navigation = useAppNavigation();
-  const store = useStore();
   const item = useItemCatalog()?.findItem(itemId);
   const name = useItemName(itemId);
-  const isFavorite = useIsFavorite(itemId);
   const source = item ? describeItemSource(item, language, world?.gameVersion) : t('unknownItem');
   const gameName = language === 'es' && item?.isModelTranslated ? item.nameEn : name;
-
-  async function toggleStar() {
-    playHaptic('tap');
-    await toggleFavorite(store, itemId);
-    if (isFavorite) onUnstarred?.(itemId);
-  }
 
   return (
     <Row
@@ -65,16 +50,7 @@ function ItemRow({
       onPress={() =>
         navigation.navigate('ItemDetail', { itemId, ...(world && { worldId: world.id }) })
       }
-      action={
-        <IconButton
-          icon={Star}
-          color={isFavorite ? 'warning' : 'muted'}
-          fill={isFavorite ? 'star' : undefined}
-          label={isFavorite ? t('removeFavorite', { name }) : t('addFavorite', { name })}
-          onPress={() => void toggleStar().catch(reportWriteFailure)}
-          style={styles.star}
-        />
-      }
+      action={<FavoriteButton itemId={itemId} onUnstarred={onUnstarred} />}
     />
   );
 }
@@ -98,7 +74,6 @@ export function ItemList({ items, ref, world, onUnstarred }: ItemListProps) {
     <ScreenList
       key={columnCount}
       ref={ref}
-      testID="item-list"
       recycleItems
       data={items}
       keyExtractor={({ id }) => id}
@@ -111,4 +86,4 @@ export function ItemList({ items, ref, world, onUnstarred }: ItemListProps) {
   );
 }
 
-const styles = StyleSheet.create({ row: { flexGrow: 1 }, star: { marginRight: spacing.xs } });
+const styles = StyleSheet.create({ row: { flexGrow: 1 } });

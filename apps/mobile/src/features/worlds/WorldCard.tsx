@@ -53,7 +53,7 @@ export function WorldCard({ world }: { world: World }) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  card: { flexGrow: 1, gap: 0, padding: 0, overflow: 'hidden', outlineOffset: -2 },
+  card: { flexGrow: 1, gap: 0, padding: 0, overflow: 'hidden' },
   body: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.sm, padding: spacing.md },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1 },

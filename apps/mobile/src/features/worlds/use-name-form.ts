@@ -1,35 +1,23 @@
-import { parseText, type TextError } from '@village-planner/domain/validation';
-import { useRef, useState } from 'react';
+import { parseText } from '@village-planner/domain/validation';
+import { useState } from 'react';
 import { useInputErrors, useTranslation } from '../../i18n/index.ts';
-import { playHaptic } from '../../ui/index.ts';
+import { useSubmit } from '../../store/use-submit.ts';
 
 /** State for a form whose only typed field is the name of a world or a list. */
-export function useNameForm(initialName: string, saveName: (name: string) => Promise<void>) {
+export function useNameForm(
+  initialName: string,
+  saveName: (name: string) => Promise<unknown>,
+  onSaved: () => void,
+) {
   const { t } = useTranslation('worlds');
   const { getTextErrorMessage } = useInputErrors();
   const [text, setText] = useState(initialName);
-  const [error, setError] = useState<TextError>();
-  const isSavingRef = useRef(false);
-
-  function submit() {
-    const result = parseText('name', text);
-    if (!result.ok) {
-      setError(result.reason);
-      playHaptic('error');
-      return;
-    }
-    // A second tap can arrive before the first write has finished.
-    if (isSavingRef.current) return;
-    isSavingRef.current = true;
-    void saveName(result.value).finally(() => {
-      isSavingRef.current = false;
-    });
-  }
-
-  function changeText(nextText: string) {
-    setText(nextText);
-    setError(undefined);
-  }
+  const { submit, hasSubmitted } = useSubmit(() => {
+    const name = parseText('name', text);
+    return name.ok && saveName(name.value);
+  }, onSaved);
+  // Parsing only after a submission keeps the validators' start-up cost out of the first render.
+  const checkedName = hasSubmitted ? parseText('name', text) : undefined;
 
   return {
     submit,
@@ -37,10 +25,10 @@ export function useNameForm(initialName: string, saveName: (name: string) => Pro
     fieldProps: {
       label: t('name'),
       value: text,
-      error: error && getTextErrorMessage('name', error),
+      error: checkedName?.ok === false ? getTextErrorMessage('name', checkedName.reason) : null,
       autoComplete: 'off',
       enterKeyHint: 'done',
-      onChangeText: changeText,
+      onChangeText: setText,
       onSubmitEditing: submit,
     } as const,
   };

@@ -13,7 +13,6 @@ export const activity = {
   stock: 'for crafting',
   listCount_one: '{{count, number}} list',
   listCount_other: '{{count, number}} lists',
-  unnamedMember: 'A player',
   empty: {
     all: {
       title: 'No activity yet',

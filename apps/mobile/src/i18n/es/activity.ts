@@ -16,7 +16,6 @@ export const activity: Translation<typeof english> = {
   stock: 'para fabricar',
   listCount_one: '{{count, number}} lista',
   listCount_other: '{{count, number}} listas',
-  unnamedMember: 'Alguien',
   empty: {
     all: {
       title: 'Aún no hay actividad',

@@ -33,9 +33,19 @@ export function Touchable({
       role={role}
       onKeyDown={Platform.OS === 'web' && role !== 'button' ? handleKeyDown : undefined}
       {...props}
-      style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
+      style={({ pressed }) => [
+        styles.base,
+        style,
+        pressed && styles.pressed,
+        props.disabled && styles.disabled,
+      ]}
     />
   );
 }
 
-const styles = StyleSheet.create({ pressed: { opacity: 0.6 }, disabled: { opacity: 0.45 } });
+const styles = StyleSheet.create({
+  // Lists and sheets clip their content, so the focus ring is drawn inside the control.
+  base: { outlineOffset: -2 },
+  pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.45 },
+});

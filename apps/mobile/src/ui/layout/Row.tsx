@@ -126,7 +126,6 @@ const useStyles = createStyles(({ colors }) => ({
     paddingVertical: spacing.sm,
     paddingHorizontal: spacing.md,
     borderRadius: radii.lg,
-    outlineOffset: -2,
   },
   sheetBody: { paddingHorizontal: spacing.xs },
   texts: { flex: 1 },

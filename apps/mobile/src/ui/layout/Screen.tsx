@@ -41,18 +41,19 @@ export function Toolbar({ style, ...props }: ViewProps) {
 }
 
 // In browsers "on-drag" blurs the input on any scroll, including one caused by typing.
-export const KEYBOARD_SCROLL_PROPS = {
-  keyboardShouldPersistTaps: 'handled',
-  keyboardDismissMode: Platform.OS === 'web' ? 'none' : 'on-drag',
-} as const;
+export const KEYBOARD_SCROLL_PROPS = Platform.select({
+  native: { keyboardShouldPersistTaps: 'handled', keyboardDismissMode: 'on-drag' } as const,
+});
 
 interface FloatingActionClearanceProps {
   hasFloatingAction?: boolean;
 }
 
 function getContentPadding(hasFloatingAction: boolean) {
+  // LegendList's web build applies this as plain CSS, which has no `paddingHorizontal`.
   return {
-    paddingHorizontal: spacing.lg,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.lg,
     paddingBottom: hasFloatingAction ? sizes.floatingActionClearance : spacing.xl,
   };
 }

@@ -202,5 +202,5 @@ const useStyles = createStyles(({ colors }) => ({
   handle: { width: 40, height: 4, borderRadius: radii.pill, backgroundColor: colors.line },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   titles: { flex: 1 },
-  closeButton: { marginRight: -spacing.sm, outlineOffset: -2 },
+  closeButton: { marginRight: -spacing.sm },
 }));

@@ -55,11 +55,14 @@ export function WorldEditorSheet({ world, onClose, onSaved }: WorldEditorSheetPr
     return Object.keys(changes).length > 0 ? [{ kind: 'world.update', args: changes }] : [];
   }
 
-  const { fieldProps, isEdited, submit } = useNameForm(initialDraft.name, async (name) => {
-    if (!(await dispatch(worldId, createOps(name)))) return;
-    onClose();
-    onSaved(worldId);
-  });
+  const { fieldProps, isEdited, submit } = useNameForm(
+    initialDraft.name,
+    (name) => dispatch(worldId, createOps(name)),
+    () => {
+      onClose();
+      onSaved(worldId);
+    },
+  );
 
   return (
     <ThemeScope themeId={draft.theme}>

@@ -105,7 +105,7 @@ export function ListCard({ list, totals, isSelected = false, onOpenMenu }: ListC
 
 const useStyles = createStyles(({ colors }) => ({
   container: { flexGrow: 1 },
-  card: { flexGrow: 1, outlineOffset: -2 },
+  card: { flexGrow: 1 },
   selectedCard: { boxShadow: `inset 0 0 0 2px ${colors.accent}` },
   summary: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   summaryBesideMenu: { paddingRight: spacing.xl + spacing.xs },

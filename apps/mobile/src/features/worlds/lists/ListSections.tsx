@@ -132,7 +132,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderStyle: 'dashed',
     borderColor: colors.outline,
     borderRadius: radii.lg,
-    outlineOffset: -2,
   },
   promptTexts: { flex: 1 },
 }));

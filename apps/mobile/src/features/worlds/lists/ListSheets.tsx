@@ -28,12 +28,15 @@ export function NewListSheet({ worldId, initialKind, onClose }: NewListSheetProp
   const store = useStore();
   const dispatch = useDispatch();
   const [kind, setKind] = useState(initialKind);
-  const { fieldProps, isEdited, submit } = useNameForm('', async (name) => {
-    const listId = store.createId();
-    if (!(await dispatch(worldId, [{ kind: 'list.create', args: { listId, kind, name } }]))) return;
-    onClose();
-    navigation.navigate('ListDetail', { worldId, listId });
-  });
+  const [listId] = useState(() => store.createId());
+  const { fieldProps, isEdited, submit } = useNameForm(
+    '',
+    (name) => dispatch(worldId, [{ kind: 'list.create', args: { listId, kind, name } }]),
+    () => {
+      onClose();
+      navigation.navigate('ListDetail', { worldId, listId });
+    },
+  );
 
   return (
     <Sheet
@@ -64,10 +67,11 @@ interface ListSheetProps {
 export function RenameListSheet({ list, onClose }: ListSheetProps) {
   const { t } = useTranslation(['worlds', 'common']);
   const dispatch = useDispatch();
-  const { fieldProps, isEdited, submit } = useNameForm(list.name, async (name) => {
-    const args = { listId: list.id, name };
-    if (await dispatch(list.worldId, [{ kind: 'list.update', args }])) onClose();
-  });
+  const { fieldProps, isEdited, submit } = useNameForm(
+    list.name,
+    (name) => dispatch(list.worldId, [{ kind: 'list.update', args: { listId: list.id, name } }]),
+    onClose,
+  );
 
   return (
     <Sheet
