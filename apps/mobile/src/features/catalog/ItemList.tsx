@@ -15,6 +15,7 @@ import {
   type RowPosition,
 } from '../../ui/index.ts';
 import { describeItemSource } from './describe-item-source.ts';
+import { FavoriteButton } from './FavoriteButton.tsx';
 
 const ESTIMATED_ROW_HEIGHT = 61;
 const GRID_GAPS = { gap: spacing.sm };
