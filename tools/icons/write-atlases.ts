@@ -61,7 +61,8 @@ async function writeAtlasImage(cells: readonly Uint8Array[], filePath: string): 
   const raw = { width: ATLAS_SIZE, height: ATLAS_SIZE, channels: RGBA_CHANNEL_COUNT } as const;
   await sharp(atlasPixels, { raw })
     .resize({ width: ATLAS_SIZE * ATLAS_SCALE, kernel: 'nearest' })
-    .webp({ lossless: true })
+    // In lossless mode both options only trade encoding time for file size.
+    .webp({ lossless: true, effort: 1, quality: 1 })
     .toFile(filePath);
 }
 

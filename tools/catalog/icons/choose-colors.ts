@@ -3,7 +3,7 @@ import type { ShapeName } from '../../icons/shapes/index.ts';
 import type { Archive } from '../sources/index.ts';
 import { findAssignedColors } from './assigned-colors.ts';
 import { createFullSurface, type ItemModel, type Surface } from './item-model.ts';
-import { discountOutline, measureColors } from './measure-colors.ts';
+import { emphasizeMidtones, measureColors } from './measure-colors.ts';
 import { findPrimaryRelevance } from './primary-relevance.ts';
 import type { TextureSampler } from './texture-sampler.ts';
 import { applyTint } from './tints.ts';
@@ -46,7 +46,7 @@ async function measureItemColors(source: ColorSource, sampler: TextureSampler) {
   const samples = await sampler.sampleSurfaces(source.archive, listSurfaces(source, sampler));
   const hasOutline = source.model.isFlat || MOB_SHAPES.includes(source.shape);
   return measureColors(
-    hasOutline ? samples.map(discountOutline) : samples,
+    hasOutline ? samples.map(emphasizeMidtones) : samples,
     findPrimaryRelevance(source.shape),
   );
 }

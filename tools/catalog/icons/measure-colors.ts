@@ -58,9 +58,11 @@ function findDominantColor(
   return clusters.sort((left, right) => right.weight - left.weight)[0]?.color;
 }
 
-/** A flat item's dark outline would otherwise outweigh the material that it surrounds. */
-export function discountOutline(sample: ColorSample): ColorSample {
-  return { ...sample, weight: sample.weight * (0.1 + Math.max(...sample.color) / 255) ** 2 };
+/** A flat item's dark outline and pale highlights would otherwise outweigh its material. */
+export function emphasizeMidtones(sample: ColorSample): ColorSample {
+  const outlineFactor = Math.min(1, 0.1 + Math.max(...sample.color) / 190) ** 2;
+  const chromaFactor = 1 + getChroma(sample.color) / 80;
+  return { ...sample, weight: sample.weight * outlineFactor * chromaFactor };
 }
 
 /**

@@ -68,19 +68,7 @@ const RELEVANCE_RULES: readonly RelevanceRule[] = [
     getRelevance: preferPetals,
   },
   {
-    shapes: [
-      'core',
-      'focus',
-      'lens',
-      'soup',
-      'cup',
-      'shield',
-      'melon_slice',
-      'lamp',
-      'jar',
-      'vial',
-      'bottle',
-    ],
+    shapes: ['core', 'focus', 'soup', 'cup', 'shield', 'melon_slice', 'lamp', 'jar'],
     getRelevance: preferCenter,
   },
   {
@@ -88,7 +76,16 @@ const RELEVANCE_RULES: readonly RelevanceRule[] = [
     getRelevance: preferEdge,
   },
   {
-    shapes: ['bucket', 'alloy', 'electron_tube', 'pellet', 'quill_and_ink'],
+    shapes: [
+      'bucket',
+      'lens',
+      'vial',
+      'bottle',
+      'alloy',
+      'electron_tube',
+      'pellet',
+      'quill_and_ink',
+    ],
     getRelevance: preferVivid,
   },
 ];

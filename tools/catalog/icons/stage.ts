@@ -8,6 +8,7 @@ import { chooseColors, NEUTRAL_COLORS } from './choose-colors.ts';
 import { chooseShape } from './choose-shape.ts';
 import { getAssetPath, readItemModel } from './item-model.ts';
 import { readTagCategories } from './item-tags.ts';
+import { applyMaterialColors } from './material-colors.ts';
 import { createTextureSampler, type TextureSampler } from './texture-sampler.ts';
 
 async function compilePackIcons(
@@ -34,7 +35,7 @@ async function compilePackIcons(
     const colors = await chooseColors({ itemId, shape, model, archive }, sampler);
     entries.push({ id: itemId, shape, colors });
   }
-  return entries;
+  return applyMaterialColors(entries);
 }
 
 function formatReportLine(packId: string, entries: readonly IconEntry[]): string {

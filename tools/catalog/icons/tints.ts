@@ -70,36 +70,86 @@ const FLUID_COLORS = {
   uranium_oxide: '#dcef70',
 };
 
+const CAPACITY_COLORS = {
+  '1k': '#e0863a',
+  '4k': '#e8cf45',
+  '16k': '#63cf52',
+  '64k': '#3fb6e8',
+  '256k': '#b368ea',
+};
+
+const PROCESSOR_COLORS = {
+  calculation: '#8fbfee',
+  engineering: '#3fe0cd',
+  logic: '#f0c232',
+  silicon: '#a98fb8',
+  name: '#e6e6e6',
+};
+
+const UPGRADE_COLORS = {
+  speed: '#e8584a',
+  energy: '#55df7a',
+  chemical: '#e8d13f',
+  filter: '#e6e6e6',
+  muffling: '#a97fe0',
+  anchor: '#4aa8ee',
+  stone_generator: '#a08f7a',
+};
+
+const GRADE_COLORS = {
+  'basic|apprentice': '#c9ced3',
+  'enchanted|adept|primalite': '#2fd0b8',
+  'forbidden|wizard|hexium': '#8f2438',
+  'heavenly|archmage|hallowsteel': '#f1ecb9',
+};
+
 interface TintRule {
   readonly itemIdPattern: RegExp;
+  /** A primary tint replaces the accent too. */
   readonly role: 'primary' | 'accent';
   readonly colors: ColorsByWords;
 }
 
-/** Families whose members differ in a colour that the mod applies in code or on a small area. */
+const DYED_ITEM_PATTERNS = [
+  /^ae2:.+_(paint_ball|cable)$/,
+  /^botania:.+_(petal_block|mushroom|flower)$/,
+  /^create:.+_(postbox|toolbox|seat|valve_handle|table_cloth)$/,
+  /^mekanismadditions:/,
+  /^primalmagick:(ritual_candle|stained)_/,
+  /^spectrum:.+_head$/,
+];
+
+/** Families whose members differ in a colour that the mod applies in code or to very few pixels. */
 const TINT_RULES: readonly TintRule[] = [
-  {
-    itemIdPattern:
-      /^mekanismadditions:|^ae2:.+_(paint_ball|cable)$|^botania:.+_petal_block$|^primalmagick:(ritual_candle|stained)|^create:.+_(postbox|toolbox|seat|sail|valve_handle|table_cloth)$/,
+  ...DYED_ITEM_PATTERNS.map((itemIdPattern): TintRule => ({
+    itemIdPattern,
     role: 'primary',
-    colors: { ...DYE_COLORS, fluix: '#8a63c9' },
-  },
+    colors: DYE_COLORS,
+  })),
+  { itemIdPattern: /^ae2:.+_cable$/, role: 'primary', colors: { fluix: '#8a63c9' } },
+  { itemIdPattern: /^ae2:/, role: 'accent', colors: CAPACITY_COLORS },
+  { itemIdPattern: /^ae2:.+_(press|processor)$/, role: 'accent', colors: PROCESSOR_COLORS },
   { itemIdPattern: /^mekanism:.+_fluid_tank$/, role: 'primary', colors: TIER_COLORS },
+  { itemIdPattern: /^mekanism:upgrade_/, role: 'accent', colors: UPGRADE_COLORS },
   { itemIdPattern: /^mekanism:/, role: 'accent', colors: TIER_COLORS },
+  { itemIdPattern: /^mekanism\w*:.+_bucket$/, role: 'primary', colors: FLUID_COLORS },
   {
-    itemIdPattern: /^primalmagick:.*(font|pixie|arrow|ambrosia|shackles|humming|essence)_/,
+    itemIdPattern: /^primalmagick:.*(font|pixie|arrow|ambrosia|shackles|humming)_/,
     role: 'primary',
     colors: MANA_SOURCE_COLORS,
   },
-  { itemIdPattern: /^mekanism\w*:.+_bucket$/, role: 'primary', colors: FLUID_COLORS },
+  {
+    itemIdPattern: /^primalmagick:(mana_(injector|orb|relay)_|spelltome_|.+_spawn_egg$)/,
+    role: 'primary',
+    colors: GRADE_COLORS,
+  },
 ];
 
 /** Replaces the measured colours that the item's name determines. */
 export function applyTint(itemId: string, [primary, secondary, accent]: IconColors): IconColors {
-  const rule = TINT_RULES.find(({ itemIdPattern }) => itemIdPattern.test(itemId));
-  const tint = Object.entries(rule?.colors ?? {}).find(([words]) =>
-    containsWords(itemId, words),
-  )?.[1];
-  if (tint === undefined) return [primary, secondary, accent];
-  return [rule?.role === 'primary' ? tint : primary, secondary, tint];
+  for (const { role, colors } of TINT_RULES.filter((rule) => rule.itemIdPattern.test(itemId))) {
+    const tint = Object.entries(colors).find(([words]) => containsWords(itemId, words))?.[1];
+    if (tint !== undefined) return [role === 'primary' ? tint : primary, secondary, tint];
+  }
+  return [primary, secondary, accent];
 }

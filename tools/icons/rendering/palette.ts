@@ -9,7 +9,14 @@ export type Palette = ReadonlyMap<string, Rgb>;
 /** The primary colour as tinted glass. */
 export const TRANSLUCENT_SYMBOL = '~';
 
+/** A line too thin for an outline, such as a bowstring. */
+export const THREAD_SYMBOL = '-';
+
 const HIGHLIGHT_COLOR: Rgb = [255, 253, 240];
+
+const MATERIAL_TARGET_VALUE = 104;
+/** Accents are often drawn on black. */
+const ACCENT_TARGET_VALUE = 210;
 
 /** Weak channels darken faster than strong ones, so shadows gain saturation as painted ones do. */
 function darkenColor(color: Rgb, factor: number): Rgb {
@@ -23,9 +30,18 @@ function lightenColor(color: Rgb, amount: number): Rgb {
   return mixColors(scaleColor(color, 1 + amount), HIGHLIGHT_COLOR, amount);
 }
 
-/** Assigns five tones to `symbols`, darkest first. The middle one is `hexColor` itself. */
-function createRamp(symbols: string, hexColor: string): [string, Rgb][] {
-  const color = parseHexColor(hexColor);
+/** Brightens a dark colour halfway to `targetValue`, so that its tones can be told apart. */
+function liftDarkColor(color: Rgb, targetValue: number): Rgb {
+  const value = Math.max(...color);
+  const increase = Math.max(0, targetValue - value) / 2;
+  return mapChannels(
+    (channel) => color[channel] + (increase * (color[channel] + 16)) / (value + 16),
+  );
+}
+
+/** Assigns five tones of `hexColor` to `symbols`, darkest first. */
+function createRamp(symbols: string, hexColor: string, targetValue: number): [string, Rgb][] {
+  const color = liftDarkColor(parseHexColor(hexColor), targetValue);
   const tones = [
     darkenColor(color, 0.64),
     darkenColor(color, 0.82),
@@ -46,6 +62,7 @@ const FIXED_COLORS = {
   gold: { x: '#b47a26', y: '#e3b341', z: '#fbe58a' },
   fire: { R: '#d4291c', O: '#f2861d' },
   water: { U: '#2f7fe0', V: '#55c8f5' },
+  thread: { [THREAD_SYMBOL]: '#96999c' },
   blackAndWhite: { k: '#1d1b22', '*': '#ffffff' },
 };
 
@@ -57,8 +74,8 @@ export function createPalette([primary, secondary, accent]: IconColors): Palette
   return new Map([
     ...FIXED_ENTRIES,
     [TRANSLUCENT_SYMBOL, parseHexColor(primary)],
-    ...createRamp('12345', primary),
-    ...createRamp('abcde', secondary),
-    ...createRamp('ABCDE', accent),
+    ...createRamp('12345', primary, MATERIAL_TARGET_VALUE),
+    ...createRamp('abcde', secondary, MATERIAL_TARGET_VALUE),
+    ...createRamp('ABCDE', accent, ACCENT_TARGET_VALUE),
   ]);
 }

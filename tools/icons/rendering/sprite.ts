@@ -1,4 +1,5 @@
 import { centerGrid, parseGrid, type Grid } from './grid.ts';
+import { THREAD_SYMBOL } from './palette.ts';
 import { createShape, type Shape, type ShapePixel } from './shape.ts';
 
 /** Flat items have half the resolution of blocks, as in the game. */
@@ -9,14 +10,18 @@ const SPRITE_SCALE = 2;
 const LIT_OUTLINE_BRIGHTNESS = 0.46;
 const SHADED_OUTLINE_BRIGHTNESS = 0.36;
 
+function hasOutline(symbol: string | undefined): boolean {
+  return symbol !== undefined && symbol !== THREAD_SYMBOL;
+}
+
 function getOutlinedPixel(grid: Grid, x: number, y: number): ShapePixel | undefined {
   const symbol = grid.getSymbol(x, y);
   if (symbol) return { symbol, brightness: 1 };
 
-  const precedingSymbol = grid.getSymbol(x, y - 1) ?? grid.getSymbol(x - 1, y);
+  const precedingSymbol = [grid.getSymbol(x, y - 1), grid.getSymbol(x - 1, y)].find(hasOutline);
   if (precedingSymbol) return { symbol: precedingSymbol, brightness: SHADED_OUTLINE_BRIGHTNESS };
 
-  const followingSymbol = grid.getSymbol(x, y + 1) ?? grid.getSymbol(x + 1, y);
+  const followingSymbol = [grid.getSymbol(x, y + 1), grid.getSymbol(x + 1, y)].find(hasOutline);
   if (followingSymbol) return { symbol: followingSymbol, brightness: LIT_OUTLINE_BRIGHTNESS };
 
   return undefined;

@@ -53,7 +53,7 @@ export const BLOCK_RULES: ShapeRules = {
   leaves: /leaves/,
   window: /window/,
   glass: /[a-z]*glass/,
-  lamp: /lamp|lantern|light|glowblock/,
+  lamp: /lamp|lantern|light$|glowblock/,
   cage: /cage|grate/,
   crate: /crate/,
   turf: /grass|overgrown/,

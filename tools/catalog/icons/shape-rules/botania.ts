@@ -10,7 +10,8 @@ export const BOTANIA_RULES: ShapeRules = {
     /bellethorn|bubbell|dreadthorn|fallen_kanade|hopperhock|labellia|nightshade|bergamute|jiyuulia|munchdew/,
   spike_flower:
     /hyacidus|hydroangeas|jaded_amaranthus|orechid|tangleberrie|loonium|heisei_dream|narslimmus|shulk_me_not/,
-  tulip: /endoflame|exoflame|gourmaryllis|thermalily|agricarnation|rannuncarpus|solegnolia/,
+  tulip:
+    /endoflame|exoflame|gourmaryllis|thermalily|agricarnation|rannuncarpus|solegnolia|rosa_arcana/,
   flower: /clayconia|entropinnyum|medumone|pollidisiac|vinculotus|flower_bud/,
   mana_pool: /pool$/,
   mana_spreader: /spreader/,
@@ -47,8 +48,9 @@ export const BOTANIA_RULES: ShapeRules = {
   circlet: /ears|horns|antenna/,
   star: /chakram|hyper_plus|questgiver_mark/,
   gem: /dragonstone/,
-  orb: /tiny_planet$|virus/,
+  orb: /tiny_planet|virus/,
   horn: /cacophonium|devil_tail/,
   pouch: /bauble_box/,
   gun: /pinkinator|clip/,
+  staff: /spawner_mover/,
 };

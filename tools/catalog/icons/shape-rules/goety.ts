@@ -28,4 +28,5 @@ export const GOETY_RULES: ShapeRules = {
   stone_tablet: /waystone/,
   berries: /warts/,
   shovel: /ladle/,
+  pedestal: /pedestal/,
 };

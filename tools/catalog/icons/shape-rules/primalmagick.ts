@@ -40,8 +40,9 @@ export const PRIMAL_MAGICK_RULES: ShapeRules = {
   handheld_device: /arcanometer/,
   fabric: /^hexweave$|^saintswool$/,
   dough: /beeswax|tallow|baked_potato/,
-  clump: /waste|ignyx|rock_salt$/,
+  clump: /waste|ignyx$|rock_salt$/,
   crystal: /prism/,
   bottle: /concoction/,
   twig: /dowsing_rod|^heartwood$/,
+  metal_block: /(primalite|hexium|hallowsteel)_block/,
 };

@@ -1,13 +1,14 @@
 import type { ShapeRules } from './types.ts';
 
+const PLANK_COLORS =
+  'white|orange|magenta|light_blue|yellow|lime|pink|light_gray|gray|cyan|purple|blue|brown|green|red|black';
+
 export const SPECTRUM_RULES: ShapeRules = {
+  blueprint: /structure_placer/,
   vine: /vines_head|(lotus|blossom)_stem|snapping_ivy/,
   idol: /idol/,
-  plank_stairs:
-    /^(white|orange|magenta|light_blue|yellow|lime|pink|light_gray|gray|cyan|purple|blue|brown|green|red|black)_stairs/,
-  plank_slab:
-    /^(white|orange|magenta|light_blue|yellow|lime|pink|light_gray|gray|cyan|purple|blue|brown|green|red|black)_slab/,
-  blueprint: /structure_placer/,
+  plank_stairs: new RegExp(`^(${PLANK_COLORS})_stairs`),
+  plank_slab: new RegExp(`^(${PLANK_COLORS})_slab`),
   altar: /pedestal|enchanter|spirit_instiller|crystallarieum/,
   bowl_stand: /item_bowl/,
   pedestal: /roundel|upgrade/,
@@ -44,7 +45,7 @@ export const SPECTRUM_RULES: ShapeRules = {
   jar: /cheong|kimchi|surstromming|jaramel$/,
   soup: /bagnun|banyash|junket|morchella|au_vin|popcorn/,
   cookie: /berliner|scone|fishcake|lucky_roll|pastiche/,
-  meat: /meatloaf/,
+  meat: /meatloaf$/,
   fruit: /apricotti|burgeon/,
   sprout: /aloe$|dragonjag|bushel/,
   bell_flower: /humming_bell|sweet_pea/,
@@ -61,4 +62,10 @@ export const SPECTRUM_RULES: ShapeRules = {
   picture_frame: /canvas/,
   ingot: /neolith|refined/,
   cut_gem: /pure/,
+  tablet: /crafting_tablet/,
+  seat: /bed|cushion/,
+  cardboard_box: /present/,
+  torch: /lighter/,
+  runed_block: /end_portal_frame/,
+  crystal_cluster: /ripper/,
 };

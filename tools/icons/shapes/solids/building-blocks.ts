@@ -105,14 +105,14 @@ const GRASS_SIDE = repeatDrawing(`
 `);
 
 const LEAVES = repeatDrawing(`
-  34.2341
-  4321.32
+  3412341
+  4321132
   2.14321
-  1243.24
-  .432143
-  321.432
+  1243124
+  1432143
+  3211432
   2134321
-  1.432.2
+  11432.2
 `);
 
 const MOSAIC = repeatDrawing(`

@@ -88,7 +88,13 @@ export const FURNISHING_SHAPES = {
       [12, 14, 9],
       overrideFaces('o', {
         front: repeatDrawing(
-          'oooooooooooooo oooooooooooooo oooooooooooooo ooooo....ooooo ooooo....ooooo',
+          `
+    oooooooooooooo
+    oooooooooooooo
+    oooooooooooooo
+    ooooo....ooooo
+    ooooo....ooooo
+  `,
         ),
       }),
     ),
@@ -151,7 +157,16 @@ export const FURNISHING_SHAPES = {
       overrideFaces(addGrain('3', 0.14, [4, 1]), {
         front: addEmblem(
           '4',
-          '.yyyyyy. ykkkkkkx ykkkkkkx ykkhhkkx ykkhgkkx ykkkkkkx ykkkkkkx .xxxxxx.',
+          `
+    .yyyyyy.
+    ykkkkkkx
+    ykkkkkkx
+    ykkhhkkx
+    ykkhgkkx
+    ykkkkkkx
+    ykkkkkkx
+    .xxxxxx.
+  `,
         ),
       }),
     ),
@@ -224,10 +239,10 @@ export const FURNISHING_SHAPES = {
     createBox([4, 15, 6], [12, 18, 10], STONE),
   ),
   mob_head: drawSolid(
-    createLayer(12, [2, 14], overrideFaces(FUR, { front: addEmblem(FUR, CREATURE_FACE) })),
+    createLayer(13.5, [1, 14], overrideFaces(FUR, { front: addEmblem(FUR, CREATURE_FACE) })),
   ),
   skull: drawSolid(
-    createLayer(12, [2, 14], overrideFaces(FUR, { front: addEmblem(FUR, SKULL_FACE) })),
+    createLayer(13.5, [1, 14], overrideFaces(FUR, { front: addEmblem(FUR, SKULL_FACE) })),
   ),
   idol: drawCube(addBorder(overrideFaces(FUR, { front: addEmblem(FUR, CREATURE_FACE) }), 'om')),
   light_fixture: drawSolid(

@@ -30,25 +30,31 @@ import {
 
 const AXLE = createBox([6, 6, -2], [10, 10, 18], STEEL);
 const BEARING_FACE = addEmblem(STEEL_CASING, '.kkkk. kkkkkk kkkkkk kkkkkk kkkkkk kkkkkk .kkkk.');
+const WOODEN_CASING = addBorder(DARK_WOOD, '42');
 const BELT = drawStripes('lk');
 
-function createGear(radius: number, toothCount: number, material: Material) {
+/** Dark edges make the teeth of a wheel stand out from its face. */
+const WHEEL_WOOD = overrideFaces('u', { front: addGrain('w', 0.05) });
+
+function createGear(radius: number, toothCount: number) {
   const teeth = { count: toothCount, radii: [0, radius], width: 3.2 } as const;
   return [
-    ...createRadialBoxes('z', teeth, [7, 9.5], material),
-    createCylinder('z', radius - 3.4, [6.5, 10], material),
+    ...createRadialBoxes('z', teeth, [7.5, 9.5], WHEEL_WOOD),
+    createCylinder('z', radius - 3.5, [7.5, 9.5], WHEEL_WOOD),
   ];
 }
 
 function drawWaterWheel(radius: number, paddleCount: number) {
-  const paddles = { count: paddleCount, radii: [radius - 5, radius], width: 1.4 } as const;
-  const rim = { count: 8, radii: [radius - 5, radius - 2.5], width: radius * 0.68 } as const;
+  const paddles = { count: paddleCount, radii: [radius - 4, radius], width: 1.3 } as const;
+  const rim = { count: 12, radii: [radius - 3.5, radius - 1.5], width: radius * 0.48 } as const;
+  const spokes = { count: 4, radii: [0, radius - 3], width: 2 } as const;
   return drawSolid(
-    ...createRadialBoxes('z', paddles, [4, 11], 'w'),
-    createCylinder('z', radius - 4, [5, 10], 't'),
-    ...createRadialBoxes('z', { count: 4, radii: [0, radius - 4], width: 2.5 }, [10, 11], 'v'),
-    ...createRadialBoxes('z', rim, [10, 12], LIGHT_WOOD),
-    createCylinder('z', 2.2, [2, 15], 'o'),
+    ...createRadialBoxes('z', rim, [3, 4], 'u'),
+    ...createRadialBoxes('z', paddles, [4, 11], 'v'),
+    ...createRadialBoxes('z', spokes, [11, 12], WHEEL_WOOD),
+    ...createRadialBoxes('z', rim, [11, 12], WHEEL_WOOD),
+    createCylinder('z', 2, [2, 14], 'o'),
+    createBox([-1, 8 - radius, 2], [13, 9 - radius, 13], addGrain('U', 0.15)),
   );
 }
 
@@ -63,21 +69,25 @@ function createSpokedWheel(radius: number, spokeCount: number, material: Materia
 
 export const KINETIC_SHAPES = {
   shaft: drawSolid(
-    createBox([6, 6, -4], [10, 10, 20], overrideFaces(addGrain('3', 0.08, [4, 1]), { front: '5' })),
+    createBox(
+      [5.5, 5.5, -4],
+      [10.5, 10.5, 20],
+      overrideFaces(addGrain('4', 0.08, [4, 1]), { front: '5', top: '5' }),
+    ),
   ),
   cogwheel: drawSolid(
-    ...createGear(10, 8, addGrain('w', 0.08)),
-    createCylinder('z', 4, [6, 10.5], 'u'),
-    createBox([6, 6, 0], [10, 10, 15], 'o'),
+    ...createGear(11, 8),
+    createCylinder('z', 4, [7, 10], 'u'),
+    createBox([6, 6, 2], [10, 10, 13], 'p'),
   ),
   large_cogwheel: drawSolid(
-    ...createGear(13.5, 12, addGrain('w', 0.08)),
+    ...createGear(13.5, 12),
     createCylinder('z', 7.5, [6, 10.1], 't'),
     ...createRadialBoxes('z', { count: 4, radii: [0, 8], width: 3 }, [10, 10.5], 'v'),
     createBox([6, 6, 0], [10, 10, 15], 'o'),
   ),
-  water_wheel: drawWaterWheel(11.5, 12),
-  large_water_wheel: drawWaterWheel(13.2, 16),
+  water_wheel: drawWaterWheel(10, 8),
+  large_water_wheel: drawWaterWheel(12, 12),
   crushing_wheel: drawSolid(
     ...createRadialBoxes('z', { count: 12, radii: [0, 12.5], width: 3 }, [4, 11], 'm'),
     createCylinder('z', 10, [3.5, 12], STEEL),
@@ -99,9 +109,9 @@ export const KINETIC_SHAPES = {
     createBox([6, 6, 16], [10, 10, 17.5], 'p'),
     createBox([16, 6, 6], [17.5, 10, 10], 'p'),
   ),
-  encased_shaft: drawSolid(createLayer(16, [0, 16], addBorder(DARK_WOOD, '42')), AXLE),
+  encased_shaft: drawSolid(createLayer(16, [0, 16], WOODEN_CASING), AXLE),
   encased_cogwheel: drawSolid(
-    createLayer(15, [0, 16], addBorder(DARK_WOOD, '42')),
+    createLayer(15, [0, 16], WOODEN_CASING),
     createLayer(15.1, [6, 10], 'k'),
     ...createRadialBoxes('y', { count: 12, radii: [0, 11], width: 3 }, [6.5, 9.5], 'w'),
   ),
@@ -175,7 +185,7 @@ export const KINETIC_SHAPES = {
     createLayer(16, [14, 16], overrideFaces('w', { top: addBorder(addGrain('C'), 'wv') })),
   ),
   bearing: drawSolid(
-    createLayer(16, [0, 11], addBorder(DARK_WOOD, '42')),
+    createLayer(16, [0, 11], WOODEN_CASING),
     createCylinder('y', 8.5, [12, 16], overrideFaces('v', { top: drawRings('oDCCCvww') })),
   ),
   pulley: drawSolid(
@@ -226,7 +236,7 @@ export const KINETIC_SHAPES = {
   ),
   pump: drawSolid(
     createCylinder('z', 4.5, [-1, 17], 'C'),
-    ...createGear(10, 8, 'v'),
+    ...createGear(10, 8),
     createCylinder('z', 5.5, [15, 17], 'D'),
     createCylinder('z', 3, [17, 17.1], 'k'),
   ),
@@ -236,7 +246,20 @@ export const KINETIC_SHAPES = {
       13,
       [4, 17],
       overrideFaces(
-        addEmblem(addGrain('C'), 'AAAAAA AjiiiA AijiiA AiiiiA AAAAAA ...... ...... ...... ......'),
+        addEmblem(
+          addGrain('C'),
+          `
+    AAAAAA
+    AjiiiA
+    AijiiA
+    AiiiiA
+    AAAAAA
+    ......
+    ......
+    ......
+    ......
+  `,
+        ),
         { top: drawRings('kkBDC') },
       ),
     ),
@@ -301,4 +324,48 @@ export const KINETIC_SHAPES = {
     createBox([0, 0, 11], [16, 14, 16], overrideFaces(BRASS_CASING, { top: 'y' })),
     AXLE,
   ),
+  vertical_gearbox: drawSolid(
+    createLayer(16, [0, 16], overrideFaces(BEARING_FACE, { side: STEEL_CASING })),
+    createBox([6, 6, 16], [10, 10, 17.5], 'p'),
+    createLayer(4, [16, 18], 'p'),
+  ),
+  clutch: drawSolid(
+    createBox([0, 0, 0], [16, 16, 5], STEEL_CASING),
+    createBox([1, 1, 5], [15, 15, 11], 'R'),
+    createBox([0, 0, 11], [16, 16, 16], overrideFaces(STEEL_CASING, { front: BEARING_FACE })),
+    AXLE,
+  ),
+  chain_drive: drawSolid(
+    createLayer(
+      16,
+      [0, 16],
+      overrideFaces(
+        addEmblem(
+          STEEL_CASING,
+          `
+    kook
+    oklo
+    oklo
+    kook
+    kook
+    oklo
+    oklo
+    kook
+    kook
+    oklo
+    oklo
+    kook
+  `,
+        ),
+        { front: BEARING_FACE, top: STEEL_CASING },
+      ),
+    ),
+    AXLE,
+  ),
+  whistle: drawSolid(
+    createCylinder('y', 4, [-3, 1], 'B'),
+    createCylinder('y', 2, [1, 4], 'x'),
+    createCylinder('y', 4.5, [4, 18], overrideFaces(drawStripes('yyyyyyyykkyyyyyy'), { top: 'z' })),
+  ),
+  wooden_casing: drawCube(WOODEN_CASING),
 };

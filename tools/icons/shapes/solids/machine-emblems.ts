@@ -84,10 +84,10 @@ export const EMBLEMS = {
     ooo....ooo
     jik.oo.jik
     jikllllyyx
-    hhg.ll.zyx
-    hhg.ll.yyx
-    hggllllyxx
-    hgg....yxx
+    EDC.ll.zyx
+    EDC.ll.yyx
+    DCCllllyxx
+    DCB....yxx
     mmm....mmm
   `,
   port: `

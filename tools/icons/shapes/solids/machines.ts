@@ -47,6 +47,22 @@ function drawCable(width: number, material: Material) {
   return drawSolid(createBox([start, start, -3], [end, end, 19], material));
 }
 
+function drawTerminal(screen: string) {
+  const front = addBorder(addEmblem('B', screen), 'o');
+  return drawSolid(
+    createBox([4, 4, 4], [12, 12, 7], 'm'),
+    createBox([-1, -1, 7], [17, 17, 10], 'n'),
+    createBox([0, 0, 7], [16, 16, 10], front),
+  );
+}
+
+const PIPE_PARTS = [
+  createCylinder('z', 4, [-2, 18], 'C'),
+  createCylinder('z', 5.5, [-2, 0], 'B'),
+  createCylinder('z', 5.5, [16, 18], 'D'),
+  createCylinder('z', 3, [18, 18.1], 'k'),
+];
+
 const CIRCUIT_TRACES = repeatDrawing(`
   lllVlll
   lVVVlhl
@@ -85,7 +101,14 @@ export const MACHINE_SHAPES = {
   combining_factory: drawFactory(EMBLEMS.merge),
   purifying_factory: drawFactory(EMBLEMS.droplet),
   injecting_factory: drawFactory(EMBLEMS.tubes),
-  bin: drawFactory('kkkkkkkk klllllln klllllln klloolln klllllln knnnnnnn'),
+  bin: drawFactory(`
+    kkkkkkkk
+    klllllln
+    klllllln
+    klloolln
+    klllllln
+    knnnnnnn
+  `),
   machine_casing: drawCube(addBorder(SMOOTH, '24314')),
   machine_port: drawComponent(EMBLEMS.port),
   machine_vent: drawComponent(EMBLEMS.vent),
@@ -148,27 +171,28 @@ export const MACHINE_SHAPES = {
     overrideFaces(
       addEmblem(
         repeatDrawing('432'),
-        'pppppppppppppp ppkkppkkppkkpp pkkppkkppkkppp oooooooooooooo',
+        `
+    pppppppppppppp
+    ppkkppkkppkkpp
+    pkkppkkppkkppp
+    oooooooooooooo
+  `,
       ),
       { top: drawRings('kk433') },
     ),
   ),
-  terminal: drawSolid(
-    createBox([4, 4, 4], [12, 12, 7], 'm'),
-    createBox(
-      [-1, -1, 7],
-      [17, 17, 10],
-      overrideFaces('o', {
-        front: addBorder(
-          addEmblem(
-            'o',
-            'EEEEEEEEDCCC CCCCCCCCCCCC CEECEECEECEC CDDCDDCDDCDC CCCCCCCCCCDC CEECEECEECBC CDDCDDCDDCBC CCCCCCCCCCBC CEECEECEECBC CDDCDDCDDCBC CCCCCCCCCCCC BBBBBBBBBBBB',
-          ),
-          'l',
-        ),
-      }),
-    ),
-  ),
+  terminal: drawTerminal(`
+    *******...
+    ..........
+    EE.EE.EE.*
+    EE.EE.EE.*
+    .........A
+    EE.EE.EE.A
+    EE.EE.EE.A
+    .........A
+    EE.EE.EE.A
+    EE.EE.EE.A
+  `),
   panel: drawSolid(
     createBox(
       [0, 0, 6],
@@ -221,12 +245,7 @@ export const MACHINE_SHAPES = {
     createBox([3, 3, -2], [13, 13, 1], 'C'),
     createBox([3, 3, 15], [13, 13, 18], overrideFaces('C', { front: addBorder('k', 'CCCCB') })),
   ),
-  pipe: drawSolid(
-    createCylinder('z', 4, [-2, 18], 'C'),
-    createCylinder('z', 5.5, [-2, 0], 'B'),
-    createCylinder('z', 5.5, [16, 18], 'D'),
-    createCylinder('z', 3, [18, 18.1], 'k'),
-  ),
+  pipe: drawSolid(...PIPE_PARTS),
   antenna: drawSolid(
     createLayer(10, [-1, 2], '3'),
     createLayer(3, [2, 13], 'n'),
@@ -242,5 +261,61 @@ export const MACHINE_SHAPES = {
     createCylinder('z', 5.5, [-2, 1], 'C'),
     createCylinder('z', 5.5, [15, 18], 'C'),
     createCylinder('z', 3, [18, 18.1], 'k'),
+  ),
+  valve: drawSolid(
+    ...PIPE_PARTS,
+    createLayer(2, [12, 16], 'n'),
+    createCylinder('y', 4.5, [16, 17.5], 'R'),
+  ),
+  filter_pipe: drawSolid(...PIPE_PARTS, createBox([3, 3, 4], [13, 15, 11], 'y')),
+  crafting_terminal: drawTerminal(`
+    **.**.**
+    **.**.**
+    ........
+    **.zz.**
+    **.zz.**
+    ........
+    **.**.**
+    **.**.**
+  `),
+  pattern_terminal: drawTerminal(`
+    VVVVVVVV
+    V......V
+    V.*..*.V
+    V......V
+    V......V
+    V.*..*.V
+    V......V
+    VVVVVVVV
+  `),
+  item_monitor: drawTerminal('..**.. .*EED. *EEEDD .EEDD. ..DD.. ...... ******'),
+  export_bus: drawSolid(
+    createBox([1, 1, 1], [15, 15, 5], '3'),
+    createBox([3.5, 3.5, 5], [12.5, 12.5, 10], 'n'),
+    createBox([6, 6, 10], [10, 10, 15], 'O'),
+  ),
+  import_bus: drawSolid(
+    createBox([6, 6, -3], [10, 10, 4], 'U'),
+    createBox([3.5, 3.5, 4], [12.5, 12.5, 10], 'n'),
+    createBox([1, 1, 10], [15, 15, 13], overrideFaces('3', { front: addBorder('k', '444VU') })),
+  ),
+  electric_pump: drawSolid(
+    createLayer(13, [-1, 2], '2'),
+    createCylinder('y', 5.5, [2, 14], overrideFaces(drawStripes('3333VVUU33333333'), { top: '4' })),
+    createCylinder('y', 3, [14, 18], 'o'),
+    createCylinder('z', 2.5, [12, 17], 'o'),
+  ),
+  separator: drawSolid(
+    createLayer(16, [0, 6], HOUSING),
+    createBox([0, 6, 0], [16, 16, 6], HOUSING),
+    createBox([1, 6, 8], [7, 15, 15], overrideFaces('V', { top: 'o' })),
+    createBox([9, 6, 8], [15, 15, 15], overrideFaces('*', { top: 'o' })),
+  ),
+  miner: drawSolid(
+    createBox([0, -1, 12], [3, 5, 16], 'm'),
+    createBox([13, -1, 12], [16, 5, 16], 'm'),
+    createBox([13, -1, 0], [16, 5, 4], 'm'),
+    createLayer(16, [4, 16], overrideFaces(HOUSING, { side: VENTED_SIDE })),
+    createBox([2, 7, 16], [14, 14, 17], overrideFaces('k', { front: addGrain('V', 0.15) })),
   ),
 };

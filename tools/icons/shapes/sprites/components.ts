@@ -44,8 +44,8 @@ export const COMPONENT_SHAPES = {
     43y33333y332
     43yyy33yy332
     433kkkkk3332
-    4yykmmlkyyy2
-    433kmllk3332
+    4yykEDCkyyy2
+    433kDCBk3332
     433kkkkk3y32
     43y333y33y32
     322222222221
@@ -189,13 +189,13 @@ export const COMPONENT_SHAPES = {
   `),
   filter: drawSprite(`
     554444444443
-    4o.o.o.o.o.2
-    4.n.n.n.n.n2
-    4o.o.o.o.o.2
-    4.n.n.n.n.n2
-    4o.o.o.o.o.2
-    4.n.n.n.n.n2
-    4o.o.o.o.o.2
+    4ddddddddcb2
+    4dkdkdkdkdb2
+    4dcccccccbb2
+    4dkckckckcb2
+    4dcccccccbb2
+    4dkckckckcb2
+    4cbbbbbbbba2
     322222222221
   `),
   conveyor_belt: drawSprite(`
@@ -277,10 +277,10 @@ export const COMPONENT_SHAPES = {
     ..333322.
     ...3221..
     ....32...
-    ....o....
-    .....o...
-    .....o...
-    ....o....
+    ....-....
+    .....-...
+    .....-...
+    ....-....
   `),
   robot: drawSprite(`
     .....R.....

@@ -1,5 +1,7 @@
+import { findPack } from '@village-planner/catalog/items';
 import sharp from 'sharp';
 import { ICON_SIZE } from '../../packages/catalog/src/icons/atlas-layout.ts';
+import { loadPackIcons } from './pack-icons.ts';
 import { RGBA_CHANNEL_COUNT } from './rendering/shape.ts';
 import type { ItemIcon } from './write-atlases.ts';
 
@@ -25,7 +27,7 @@ function formatLabel({ itemId }: ItemIcon, index: number): string {
   </g>`;
 }
 
-export async function writeContactSheet(icons: readonly ItemIcon[], filePath: string) {
+async function writeContactSheet(icons: readonly ItemIcon[], filePath: string) {
   const height = Math.ceil(icons.length / COLUMN_COUNT) * CELL_HEIGHT;
   const backgroundSvg = `<svg width="${COLUMN_COUNT * CELL_WIDTH}" height="${height}">
     <rect width="100%" height="100%" fill="#ecebe4"/>
@@ -42,4 +44,12 @@ export async function writeContactSheet(icons: readonly ItemIcon[], filePath: st
     })),
   );
   await sharp(Buffer.from(backgroundSvg)).composite(overlays).toFile(filePath);
+}
+
+const [packId, outputPath] = process.argv.slice(2);
+if (packId && findPack(packId) && outputPath) {
+  await writeContactSheet(await loadPackIcons(packId), outputPath);
+} else {
+  console.error('Usage: node tools/icons/draw-contact-sheet.ts PACK_ID OUTPUT.png');
+  process.exitCode = 1;
 }

@@ -1,0 +1,39 @@
+import { BASE_PACK_ID, PACKS } from '@village-planner/catalog/items';
+import { loadItemCatalog } from '@village-planner/catalog/items-node';
+import { describe, expect, it } from 'vitest';
+import { readIconFile } from './icon-file.ts';
+import { loadPackIcons } from './pack-icons.ts';
+import { isGenericShape, SHAPE_NAMES, SHAPES } from './shapes/index.ts';
+
+const PACK_IDS = PACKS.map((pack) => pack.id);
+const MOD_PACK_IDS = PACK_IDS.filter((packId) => packId !== BASE_PACK_ID);
+
+describe('pack icons', () => {
+  it.each(PACK_IDS)('%s has exactly one icon per item', async (packId) => {
+    const items = loadItemCatalog().listItems({ enabledPacks: [packId] });
+    const icons = await loadPackIcons(packId);
+    expect(icons.map((icon) => icon.itemId).sort()).toEqual(items.map((item) => item.id).sort());
+  });
+
+  it.each(MOD_PACK_IDS)('under 5%% of %s has a generic shape', (packId) => {
+    const entries = readIconFile(packId);
+    const genericEntries = entries.filter((entry) => isGenericShape(entry.shape));
+    expect(genericEntries.length / entries.length).toBeLessThan(0.05);
+  });
+});
+
+describe('shape library', () => {
+  it('has at least 120 shapes', () => {
+    expect(SHAPE_NAMES.length).toBeGreaterThanOrEqual(120);
+  });
+
+  it('has no two identical shapes', () => {
+    const distinctShapes = new Set(Object.values(SHAPES).map((shape) => JSON.stringify(shape)));
+    expect(distinctShapes.size).toBe(SHAPE_NAMES.length);
+  });
+
+  it('has no specific shape without an item', () => {
+    const usedNames = new Set(MOD_PACK_IDS.flatMap(readIconFile).map((entry) => entry.shape));
+    expect(SHAPE_NAMES.filter((name) => !usedNames.has(name) && !isGenericShape(name))).toEqual([]);
+  });
+});

@@ -1,0 +1,43 @@
+import path from 'node:path';
+import { getIconRef, ICON_SIZE } from '@village-planner/catalog/icons';
+import { loadItemCatalog } from '@village-planner/catalog/items-node';
+import sharp from 'sharp';
+import { describe, expect, it } from 'vitest';
+import { loadPackIcons } from './pack-icons.ts';
+
+const CATALOG_DIRECTORY = path.join(import.meta.dirname, '../../packages/catalog');
+
+function openIconRef(iconRef) {
+  const [atlasPath, region] = iconRef.split('#xywh=');
+  const [left, top, width, height] = region.split(',').map(Number);
+  return sharp(path.join(CATALOG_DIRECTORY, atlasPath))
+    .extract({ left, top, width, height })
+    .resize({ width: ICON_SIZE, kernel: 'nearest' });
+}
+
+/** Flattening discards the colour of transparent pixels, which WebP does not preserve. */
+function readVisiblePixels(image) {
+  return image.flatten({ background: '#ff00ff' }).raw().toBuffer();
+}
+
+describe('generated atlases', () => {
+  it('give every catalog item a cell of its own', () => {
+    const itemIds = [...loadItemCatalog().items.map((item) => item.id), 'other_mod:unknown_item'];
+    expect(new Set(itemIds.map(getIconRef)).size).toBe(itemIds.length);
+  });
+
+  it.each([
+    ['minecraft:iron_chain', 'minecraft'],
+    ['create:cogwheel', 'create'],
+    ['mekanismtools:steel_paxel', 'mekanism'],
+    ['primalmagick:hexium_ingot', 'primalmagick'],
+  ])('hold the exact pixels of %s at its icon ref', async (itemId, packId) => {
+    const { pixels } = (await loadPackIcons(packId)).find((icon) => icon.itemId === itemId);
+    const expectedImage = sharp(pixels, {
+      raw: { width: ICON_SIZE, height: ICON_SIZE, channels: 4 },
+    });
+    expect(await readVisiblePixels(openIconRef(getIconRef(itemId)))).toEqual(
+      await readVisiblePixels(expectedImage),
+    );
+  });
+});
