@@ -9,7 +9,12 @@ const ASSIGNED_COLORS: readonly (readonly [itemIdPattern: RegExp, colors: IconCo
   [/^botania:(gaia_pylon|gaia_head|life_essence)$/, ['#ee8fc8', '#8fe0c0', '#ee8fc8']],
   [/^botania:corporea_(index|spark.*)$/, ['#9a86dd', '#4a3a80', '#c47cf0']],
   [/^botania:mana_tablet$/, ['#cfc8b4', '#8f8872', '#35c3f2']],
-  [/^create:wrench$/, ['#dcae4c', '#6b4a26', '#dcae4c']],
+  [/^create:sticky_mechanical_piston$/, ['#876333', '#654623', '#6fbf5a']],
+  [
+    /^create:(wrench|precision_mechanism|brass_hand|smart_chute)$/,
+    ['#dcae4c', '#6b4a26', '#dcae4c'],
+  ],
+  [/^create:netherite_diving_helmet$/, ['#4d474d', '#c9734f', '#c9734f']],
   [/^goety:(hardened|rotten|windswept)_leaves$/, ['#5d7a3a', '#3d5226', '#5d7a3a']],
   [/^goety:(redstone|inferno|wildfire|apostle).*_spawn_egg$/, ['#5c5350', '#e0412b', '#e0412b']],
   [

@@ -19,10 +19,15 @@ function preferVivid({ color }: ColorSample): number {
   return (getChroma(color) + 10) ** 2;
 }
 
+/** The cork at the top of a bottle is often more vivid than the contents. */
+function preferBottleContents(sample: ColorSample): number {
+  return sample.y > 0.45 ? preferVivid(sample) : LOW_RELEVANCE;
+}
+
 function preferPetals(sample: ColorSample): number {
   const [red, green, blue] = sample.color;
   const isFoliage = green > 1.1 * red && green > 1.4 * blue;
-  return preferTop({ ...sample, y: sample.y - 0.15 }) * (isFoliage ? 0.15 : 1);
+  return (sample.y < 0.57 ? 1 : LOW_RELEVANCE) * (isFoliage ? 0.15 : 1);
 }
 
 interface RelevanceRule {
@@ -72,22 +77,21 @@ const RELEVANCE_RULES: readonly RelevanceRule[] = [
     getRelevance: preferCenter,
   },
   {
-    shapes: ['casing', 'encased_shaft', 'encased_cogwheel', 'bearing', 'picture_frame'],
+    shapes: [
+      'casing',
+      'wooden_casing',
+      'encased_shaft',
+      'encased_cogwheel',
+      'bearing',
+      'picture_frame',
+    ],
     getRelevance: preferEdge,
   },
   {
-    shapes: [
-      'bucket',
-      'lens',
-      'vial',
-      'bottle',
-      'alloy',
-      'electron_tube',
-      'pellet',
-      'quill_and_ink',
-    ],
+    shapes: ['bucket', 'lens', 'alloy', 'electron_tube', 'pellet', 'quill_and_ink'],
     getRelevance: preferVivid,
   },
+  { shapes: ['vial', 'bottle'], getRelevance: preferBottleContents },
 ];
 
 /** Some shapes use the primary colour for one part, such as a tool's head, so it is measured there. */

@@ -3,13 +3,17 @@ import { BUILDING_BLOCK_SHAPES } from './solids/building-blocks.ts';
 import { FURNISHING_SHAPES } from './solids/furnishings.ts';
 import { KINETIC_SHAPES } from './solids/kinetics.ts';
 import { MACHINE_SHAPES } from './solids/machines.ts';
+import { NETWORK_SHAPES } from './solids/networks.ts';
+import { WHEEL_SHAPES } from './solids/wheels.ts';
 import { COMPONENT_SHAPES } from './sprites/components.ts';
 import { FIXTURE_SHAPES } from './sprites/fixtures.ts';
 import { FOOD_SHAPES } from './sprites/food.ts';
 import { MAGIC_SHAPES } from './sprites/magic.ts';
+import { MINERAL_SHAPES } from './sprites/minerals.ts';
 import { PLANT_SHAPES } from './sprites/plants.ts';
 import { RESOURCE_SHAPES } from './sprites/resources.ts';
 import { TOOL_SHAPES } from './sprites/tools.ts';
+import { WEAPON_SHAPES } from './sprites/weapons.ts';
 import { WEARABLE_SHAPES } from './sprites/wearables.ts';
 
 export const SHAPES = {
@@ -18,13 +22,17 @@ export const SHAPES = {
   ...FURNISHING_SHAPES,
   ...KINETIC_SHAPES,
   ...MACHINE_SHAPES,
+  ...NETWORK_SHAPES,
+  ...WHEEL_SHAPES,
   ...COMPONENT_SHAPES,
   ...FIXTURE_SHAPES,
   ...FOOD_SHAPES,
   ...MAGIC_SHAPES,
+  ...MINERAL_SHAPES,
   ...PLANT_SHAPES,
   ...RESOURCE_SHAPES,
   ...TOOL_SHAPES,
+  ...WEAPON_SHAPES,
   ...WEARABLE_SHAPES,
 };
 

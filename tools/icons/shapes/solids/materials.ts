@@ -1,8 +1,8 @@
 import { addBorder, addGrain, drawStripes, repeatDrawing } from '../../rendering/material.ts';
 
-export const SMOOTH = addGrain('3', 0.02);
+export const SMOOTH = '3';
 export const STONE = addGrain('3', 0.09);
-export const POLISHED = addBorder(addGrain('3', 0.04), '24');
+export const POLISHED = addBorder(SMOOTH, '24');
 export const BARK = addGrain('3', 0.17, [1, 4]);
 export const STRIPPED_WOOD = addGrain('3', 0.06, [1, 5]);
 
@@ -21,29 +21,23 @@ export const PLANKS = addGrain(
   [3, 1],
 );
 
-export const BRICKS = addGrain(
-  repeatDrawing(`
-    4444441
-    3333331
-    3333321
-    1111111
-    4414444
-    3313333
-    3213333
-    1111111
-  `),
-  0.04,
-);
+export const BRICKS = repeatDrawing(`
+  4444441
+  3333331
+  3333321
+  1111111
+  4414444
+  3313333
+  3213333
+  1111111
+`);
 
-export const TILES = addGrain(
-  repeatDrawing(`
-    4431443
-    4331433
-    3321332
-    1111111
-  `),
-  0.04,
-);
+export const TILES = repeatDrawing(`
+  4431443
+  4331433
+  3321332
+  1111111
+`);
 
 export const COBBLESTONE = repeatDrawing(`
   3442134
