@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { View } from 'react-native';
 import { useInputErrors, useTranslation } from '../../i18n/index.ts';
-import { Chip, ChipRow, Notice, Text, TextField } from '../../ui/index.ts';
+import { Chip, Notice, TextField } from '../../ui/index.ts';
+import { LabeledChips } from './LabeledChips.tsx';
 import { NEW_LIST, type ListPickerState } from './use-list-picker.ts';
 
 /** Lets the player pick the list that items go to, or name a new one. */
@@ -12,47 +12,36 @@ export function ListPicker({ picker }: { picker: ListPickerState }) {
   if (!world)
     return <Notice title={t('picker.noWorldTitle')} message={t('picker.noWorldMessage')} />;
 
-  const listLabel = t('picker.list', { world: world.name });
   return (
     <>
       {worlds.length > 1 && (
-        <View>
-          <Text aria-hidden variant="label" color="muted">
-            {t('picker.world')}
-          </Text>
-          <ChipRow isWrapping label={t('picker.world')}>
-            {worlds.map(({ id, name }) => (
-              <Chip
-                key={id}
-                label={name}
-                isSelected={id === world.id}
-                onPress={() => picker.pickWorld(id)}
-              />
-            ))}
-          </ChipRow>
-        </View>
-      )}
-      <View>
-        <Text aria-hidden variant="label" color="muted">
-          {listLabel}
-        </Text>
-        <ChipRow isWrapping label={listLabel}>
-          {lists.map(({ id, name }) => (
+        <LabeledChips label={t('picker.world')}>
+          {worlds.map(({ id, name }) => (
             <Chip
               key={id}
               label={name}
-              isSelected={id === list?.id}
-              onPress={() => picker.pickList(id)}
+              isSelected={id === world.id}
+              onPress={() => picker.pickWorld(id)}
             />
           ))}
+        </LabeledChips>
+      )}
+      <LabeledChips label={t('picker.list', { world: world.name })}>
+        {lists.map(({ id, name }) => (
           <Chip
-            icon={Plus}
-            label={t('picker.newList')}
-            isSelected={!list}
-            onPress={() => picker.pickList(NEW_LIST)}
+            key={id}
+            label={name}
+            isSelected={id === list?.id}
+            onPress={() => picker.pickList(id)}
           />
-        </ChipRow>
-      </View>
+        ))}
+        <Chip
+          icon={Plus}
+          label={t('picker.newList')}
+          isSelected={!list}
+          onPress={() => picker.pickList(NEW_LIST)}
+        />
+      </LabeledChips>
       {!list && (
         <TextField
           selectTextOnFocus

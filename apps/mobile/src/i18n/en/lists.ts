@@ -72,8 +72,7 @@ export const lists = {
   request: {
     title: 'Quick Request',
     search: 'Search items',
-    requested: 'In this request',
-    suggestions: 'Items',
+    suggestions: 'Add more',
     quantity: 'Quantity of {{item}}',
     remove: 'Remove {{item}}',
     custom: 'Add “{{name}}” as a custom item',

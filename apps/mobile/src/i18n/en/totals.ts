@@ -1,1 +1,17 @@
-export const totals = {} as const;
+export const totals = {
+  title: 'World totals',
+  views: { items: 'Items', members: 'Contributions' },
+  inThisWorld: 'In this world',
+  held: '{{have, number}} held of {{target, number}}',
+  stillNeeded: 'needed',
+  listCount_one: '{{count, number}} list',
+  listCount_other: '{{count, number}} lists',
+  noItems: { title: 'No materials yet', message: 'Request items in a list, and they add up here.' },
+  lastWeek: 'Last 7 days',
+  allTime: 'All time',
+  noContributions: 'Nothing logged yet. Log an amount in a list to start.',
+  itemCount_one: '{{count, number}} item',
+  itemCount_other: '{{count, number}} items',
+  taskCount_one: '{{count, number}} task',
+  taskCount_other: '{{count, number}} tasks',
+} as const;

@@ -78,8 +78,7 @@ export const lists: Translation<typeof english> = {
   request: {
     title: 'Pedido rápido',
     search: 'Buscar objetos',
-    requested: 'En este pedido',
-    suggestions: 'Objetos',
+    suggestions: 'Añade más',
     quantity: 'Cantidad de {{item}}',
     remove: 'Quitar {{item}}',
     custom: 'Añadir «{{name}}» como objeto personalizado',

@@ -1,0 +1,62 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
+import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '../../i18n/index.ts';
+import { Icon, IconButton, MemberAvatar, sizes, spacing, Text, Touchable } from '../../ui/index.ts';
+import type { Line } from './arrange-lines.ts';
+import { useListContext } from './list-context.ts';
+import { useClaimant } from './use-claimant.ts';
+
+interface ClaimantButtonProps {
+  line: Line;
+  label: string;
+  onPress: () => void;
+}
+
+function ClaimantButton({ line, label, onPress }: ClaimantButtonProps) {
+  const claimant = useClaimant(line);
+  if (!claimant) return null;
+  return (
+    <Touchable
+      aria-label={`${label}. ${claimant.description}`}
+      onPress={onPress}
+      style={styles.claimant}
+    >
+      <MemberAvatar memberId={claimant.memberId} name={claimant.name} />
+    </Touchable>
+  );
+}
+
+/** Opens a line's menu, the visible twin of swipe and long press. It shows who claimed the line. */
+export function LineMenuButton({ line, name }: { line: Line; name: string }) {
+  const { t } = useTranslation('lists');
+  const { openLineSheet } = useListContext();
+  const buttonProps = {
+    label: t('line.options', { name }),
+    onPress: () => openLineSheet('menu', line.id),
+  };
+  if (line.claimedBy !== null) return <ClaimantButton line={line} {...buttonProps} />;
+  return <IconButton icon={Ellipsis} color="muted" {...buttonProps} />;
+}
+
+export function LineNote({ note }: { note: string }) {
+  return (
+    <View style={styles.note}>
+      <Icon icon={StickyNote} size={14} color="muted" />
+      <Text variant="caption" style={styles.noteText}>
+        {note}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  claimant: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+  },
+  note: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  noteText: { flex: 1 },
+});

@@ -1,0 +1,63 @@
+import type { ItemCatalog } from '@village-planner/catalog/items';
+import type { List, World } from '@village-planner/domain';
+import { useTranslation } from '../../i18n/index.ts';
+import { useAppNavigation } from '../../navigation/index.ts';
+import { useDispatch } from '../../store/use-dispatch.ts';
+import { useStore } from '../../store/use-query.ts';
+import { DeleteListDialog, RenameListSheet } from '../worlds/index.ts';
+import { QuickRequestSheet } from './QuickRequestSheet.tsx';
+import { ReplaceFamilySheet } from './ReplaceFamilySheet.tsx';
+import { DuplicateListSheet, ScaleListSheet } from './ScaleSheets.tsx';
+import { TextSheet } from './TextSheet.tsx';
+
+export type ListSheetKind =
+  'request' | 'addTask' | 'export' | 'replaceFamily' | 'scale' | 'duplicate' | 'rename' | 'delete';
+
+interface ListSheetProps {
+  kind: ListSheetKind;
+  world: World;
+  list: List;
+  catalog: ItemCatalog;
+  onClose: () => void;
+}
+
+/** The open sheet that acts on the whole list. */
+export function ListSheet({ kind, world, list, catalog, onClose }: ListSheetProps) {
+  const { t } = useTranslation('lists');
+  const store = useStore();
+  const dispatch = useDispatch();
+  const navigation = useAppNavigation();
+  const createTask = (title: string) =>
+    dispatch(world.id, [
+      { kind: 'task.create', args: { listId: list.id, taskId: store.createId(), title } },
+    ]);
+
+  switch (kind) {
+    case 'request':
+      return <QuickRequestSheet world={world} listId={list.id} onClose={onClose} />;
+    case 'addTask':
+      return (
+        <TextSheet
+          title={t('task.add')}
+          field="taskTitle"
+          label={t('task.title')}
+          onSave={createTask}
+          onClose={onClose}
+        />
+      );
+    case 'replaceFamily':
+      return (
+        <ReplaceFamilySheet world={world} listId={list.id} catalog={catalog} onClose={onClose} />
+      );
+    case 'scale':
+      return <ScaleListSheet list={list} onClose={onClose} />;
+    case 'duplicate':
+      return <DuplicateListSheet list={list} onClose={onClose} />;
+    case 'rename':
+      return <RenameListSheet list={list} onClose={onClose} />;
+    case 'delete':
+      return (
+        <DeleteListDialog list={list} onClose={onClose} onDeleted={() => navigation.goBack()} />
+      );
+  }
+}

@@ -1,0 +1,96 @@
+import { splitContentWords } from '@village-planner/catalog/search';
+import { getRemaining, isSelf, type MaterialLine, type TaskLine } from '@village-planner/domain';
+
+export type Line = MaterialLine | TaskLine;
+export type SortOrder = 'order' | 'name' | 'remaining';
+
+export interface LineFilters {
+  text: string;
+  isCompleteHidden: boolean;
+  isMineOnly: boolean;
+  sortOrder: SortOrder;
+}
+
+export const NO_FILTERS: LineFilters = {
+  text: '',
+  isCompleteHidden: false,
+  isMineOnly: false,
+  sortOrder: 'order',
+};
+
+/** A line's position and size on screen. */
+export interface LineRow {
+  type: 'material' | 'task';
+  id: string;
+  /** The line has been complete for as long as this row has been shown. */
+  isCollapsed: boolean;
+  sortKey: string | number;
+  order: number;
+}
+
+interface ArrangerOptions {
+  filters: LineFilters;
+  selfMemberId: string;
+  /** The line's title and note in lowercase without accents, the title first. */
+  getSearchText: (line: Line) => string;
+}
+
+export function isTask(line: Line): line is TaskLine {
+  return 'done' in line;
+}
+
+function getLineRemaining(line: Line): number {
+  return isTask(line) ? Number(!line.done) : getRemaining(line);
+}
+
+function compareRows(left: LineRow, right: LineRow): number {
+  if (left.sortKey === right.sortKey) return left.order - right.order;
+  return left.sortKey < right.sortKey ? -1 : 1;
+}
+
+/**
+ * Returns a function that filters and sorts lines. A row that it has returned once keeps its
+ * position and size whatever is logged afterwards, and an unchanged result keeps its identity.
+ */
+export function createLineArranger({ filters, selfMemberId, getSearchText }: ArrangerOptions) {
+  const filterWords = splitContentWords(filters.text);
+  const rowsById = new Map<string, LineRow>();
+  let sortedRows: LineRow[] = [];
+
+  const matchesFilters = (line: Line) =>
+    !(filters.isCompleteHidden && getLineRemaining(line) === 0) &&
+    !(filters.isMineOnly && !isSelf(line.claimedBy, selfMemberId)) &&
+    filterWords.every((word) => getSearchText(line).includes(word));
+
+  function getSortKey(line: Line): string | number {
+    if (filters.sortOrder === 'name') return getSearchText(line);
+    return filters.sortOrder === 'remaining' ? -getLineRemaining(line) : line.order;
+  }
+
+  return function arrangeLines(lines: ReadonlyMap<string, Line>): LineRow[] {
+    let hasChanged = false;
+    for (const row of rowsById.values()) {
+      const line = lines.get(row.id);
+      if (!line || line.removed) {
+        rowsById.delete(row.id);
+        hasChanged = true;
+      } else if (row.isCollapsed && getLineRemaining(line) > 0) {
+        rowsById.set(row.id, { ...row, isCollapsed: false });
+        hasChanged = true;
+      }
+    }
+    for (const line of lines.values()) {
+      if (line.removed || rowsById.has(line.id) || !matchesFilters(line)) continue;
+      rowsById.set(line.id, {
+        type: isTask(line) ? 'task' : 'material',
+        id: line.id,
+        isCollapsed: getLineRemaining(line) === 0,
+        sortKey: getSortKey(line),
+        order: line.order,
+      });
+      hasChanged = true;
+    }
+    if (hasChanged) sortedRows = [...rowsById.values()].sort(compareRows);
+    return sortedRows;
+  };
+}

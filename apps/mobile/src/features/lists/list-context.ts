@@ -1,0 +1,24 @@
+import type { ItemCatalog } from '@village-planner/catalog/items';
+import type { World } from '@village-planner/domain';
+import { createContext, use } from 'react';
+import type { LineActions } from './use-line-actions.ts';
+
+export type LineSheetKind = 'menu' | 'amount' | 'target' | 'note' | 'replace' | 'title';
+
+/** What every row of an open list shares. */
+interface ListContextValue {
+  world: World;
+  listId: string;
+  catalog: ItemCatalog;
+  isCompact: boolean;
+  actions: LineActions;
+  openLineSheet: (kind: LineSheetKind, lineId: string) => void;
+}
+
+export const ListContext = createContext<ListContextValue | null>(null);
+
+export function useListContext(): ListContextValue {
+  const value = use(ListContext);
+  if (!value) throw new Error('useListContext must be called inside a ListContext provider.');
+  return value;
+}

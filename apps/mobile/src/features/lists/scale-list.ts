@@ -1,0 +1,46 @@
+import {
+  LIMITS,
+  type ListKind,
+  type MaterialLine,
+  type OpInput,
+  type TaskLine,
+} from '@village-planner/domain';
+
+/** The greatest factor that keeps every target within `LIMITS.amount`. */
+export function getMaxScaleFactor(lines: readonly MaterialLine[]): number {
+  return Math.floor(LIMITS.amount / lines.reduce((max, { target }) => Math.max(max, target), 1));
+}
+
+export function createScaleOps(lines: readonly MaterialLine[], factor: number): OpInput[] {
+  return lines.map(({ listId, itemId, target }) => ({
+    kind: 'line.setTarget',
+    args: { listId, itemId, target: target * factor },
+  }));
+}
+
+interface ListCopy {
+  listId: string;
+  kind: ListKind;
+  name: string;
+  lines: readonly MaterialLine[];
+  tasks: readonly TaskLine[];
+  factor: number;
+}
+
+/** The copy keeps targets, titles and notes. Progress and claims stay with the original. */
+export function createDuplicateOps(
+  { listId, kind, name, lines, tasks, factor }: ListCopy,
+  createId: () => string,
+): OpInput[] {
+  const ops: OpInput[] = [{ kind: 'list.create', args: { listId, kind, name } }];
+  for (const { itemId, target, note } of lines) {
+    ops.push({ kind: 'line.put', args: { listId, itemId, target: target * factor } });
+    if (note !== '') ops.push({ kind: 'line.update', args: { listId, itemId, note } });
+  }
+  for (const { title, note } of tasks) {
+    const taskId = createId();
+    ops.push({ kind: 'task.create', args: { listId, taskId, title } });
+    if (note !== '') ops.push({ kind: 'task.update', args: { listId, taskId, note } });
+  }
+  return ops;
+}

@@ -1,0 +1,17 @@
+import { isSelf } from '@village-planner/domain';
+import { useTranslation } from '../../i18n/index.ts';
+import { useSelfMemberId } from '../../store/hooks.ts';
+import { useMemberNames } from '../../store/use-member-names.ts';
+import type { Line } from './arrange-lines.ts';
+
+/** Null when nobody has claimed the line. */
+export function useClaimant({ worldId, claimedBy: memberId }: Line) {
+  const { t } = useTranslation('lists');
+  const getMemberName = useMemberNames(worldId);
+  const selfMemberId = useSelfMemberId(worldId);
+  if (memberId === null) return null;
+  const name = getMemberName(memberId);
+  const isOwnClaim = isSelf(memberId, selfMemberId);
+  const description = isOwnClaim ? t('line.claimedBySelf') : t('line.claimedBy', { name });
+  return { memberId, name, isOwnClaim, description };
+}

@@ -1,0 +1,58 @@
+import {
+  createLogOp,
+  type LogEntry,
+  type MaterialLine,
+  type OpInput,
+  type TaskLine,
+} from '@village-planner/domain';
+import { useTranslation } from '../../i18n/index.ts';
+import { useDispatch } from '../../store/use-dispatch.ts';
+import { playHaptic } from '../../ui/index.ts';
+import { useLogEntry, useUndoableDispatch } from '../logging/index.ts';
+import { isTask, type Line } from './arrange-lines.ts';
+
+/** The edits that a player makes to one line of a list. */
+export function useLineActions(worldId: string, listId: string) {
+  const { t } = useTranslation('lists');
+  const dispatch = useDispatch();
+  const logEntry = useLogEntry(worldId, listId);
+  const { dispatchUndoable } = useUndoableDispatch(worldId, listId);
+
+  return {
+    logAmount: (shownLine: MaterialLine, itemName: string, entry: LogEntry) =>
+      logEntry(itemName, entry, async (transaction) => {
+        // Earlier taps may still have been in the write queue when this one was made.
+        const line = (await transaction.loadRow('materialLines', shownLine.id)) ?? shownLine;
+        return [createLogOp('line', line, entry)];
+      }),
+
+    setTarget: ({ itemId }: MaterialLine, itemName: string, target: number) =>
+      dispatchUndoable(
+        [{ kind: 'line.setTarget', args: { listId, itemId, target } }],
+        t('line.targetChanged', { item: itemName, target }),
+      ),
+
+    removeLine: (line: Line, name: string) => {
+      const op: OpInput = isTask(line)
+        ? { kind: 'task.update', args: { listId, taskId: line.id, removed: true } }
+        : { kind: 'line.remove', args: { listId, itemId: line.itemId } };
+      return dispatchUndoable([op], t('line.deleted', { name }));
+    },
+
+    annotateLine: (line: Line, changes: { claimed?: boolean; note?: string }) =>
+      dispatch(worldId, [
+        isTask(line)
+          ? { kind: 'task.update', args: { listId, taskId: line.id, ...changes } }
+          : { kind: 'line.update', args: { listId, itemId: line.itemId, ...changes } },
+      ]),
+
+    updateTask: (task: TaskLine, changes: { done?: boolean; title?: string }) => {
+      playHaptic(changes.done ? 'success' : 'tap');
+      return dispatch(worldId, [
+        { kind: 'task.update', args: { listId, taskId: task.id, ...changes } },
+      ]);
+    },
+  };
+}
+
+export type LineActions = ReturnType<typeof useLineActions>;

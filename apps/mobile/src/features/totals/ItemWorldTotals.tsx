@@ -1,0 +1,39 @@
+import { useTranslation, joinDetails } from '../../i18n/index.ts';
+import { useAppNavigation } from '../../navigation/index.ts';
+import { observeItemLines } from '../../store/queries/lines.ts';
+import { observeAllLists } from '../../store/queries/worlds.ts';
+import { useQuery, useStore } from '../../store/use-query.ts';
+import { Row, RowGroup } from '../../ui/index.ts';
+import { useAmountTexts } from '../logging/index.ts';
+import { sumLinesByItem } from './item-totals.ts';
+import { RemainingAmount } from './RemainingAmount.tsx';
+
+/** What a world has and still needs of one item. Empty when no list asks for the item. */
+export function ItemWorldTotals({ worldId, itemId }: { worldId: string; itemId: string }) {
+  const { t } = useTranslation('totals');
+  const { formatFraction, formatStatus } = useAmountTexts();
+  const store = useStore();
+  const navigation = useAppNavigation();
+  const lists = useQuery(observeAllLists(store));
+  const lines = useQuery(observeItemLines(store, worldId, itemId)) ?? [];
+  const [total] = sumLinesByItem(lines);
+  if (!total) return null;
+  return (
+    <RowGroup testID="item-world-totals">
+      <Row
+        title={t('inThisWorld')}
+        subtitle={t('held', { have: total.have, target: total.target })}
+        trailing={<RemainingAmount remaining={total.remaining} />}
+      />
+      {lines.map((line) => (
+        <Row
+          key={line.id}
+          hasChevron
+          title={lists?.get(line.listId)?.name ?? ''}
+          subtitle={joinDetails(formatFraction(line), formatStatus(line))}
+          onPress={() => navigation.push('ListDetail', { worldId, listId: line.listId })}
+        />
+      ))}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,1 @@
+export { ItemWorldTotals } from './ItemWorldTotals.tsx';
