@@ -18,12 +18,17 @@ const itemSearchResource = createLazyResource(async () => {
   return itemSearch;
 });
 
+/** Undefined while the items load. */
+export function useItemSearchIndex(): ItemSearch | undefined {
+  return useLazyResource(itemSearchResource);
+}
+
 /** Best match first; every item in `scope` for a blank `query`. Undefined while the items load. */
 export function useItemSearch(
   query: string,
   { gameVersion, enabledPacks }: CatalogScope = {},
 ): readonly CatalogItem[] | undefined {
-  const itemSearch = useLazyResource(itemSearchResource);
+  const itemSearch = useItemSearchIndex();
   const language = useLanguage();
   return useMemo(
     () => itemSearch?.search(query, { language, scope: { gameVersion, enabledPacks } }),

@@ -1,7 +1,7 @@
 export { IMPORT_LIMITS } from './limits.ts';
 export { compareLines, createImportOps, type LineChange } from './list-changes.ts';
 export { findFileRefusal } from './parse-list.ts';
-export { countItems, parseQuantity } from './quantity.ts';
+export { countItems, formatQuantity, parseQuantity } from './quantity.ts';
 export { readMaterialList, suggestItem } from './read-list.ts';
 export {
   findCustomItemId,
@@ -17,4 +17,10 @@ export type {
   MatchContext,
   QuantityError,
 } from './types.ts';
-export { writeListCsv, writeListText, writeLitematicaJson } from './write-list.ts';
+export {
+  createFileName,
+  writeListCsv,
+  writeListText,
+  writeLitematicaJson,
+  type ListExport,
+} from './write-list.ts';

@@ -28,7 +28,9 @@ const CONJUNCTION_PATTERN = /([+,&]| and| y) ?$/;
 function parseNumber(text: string): number {
   const amount = parseAmount(text);
   if (amount.ok) return amount.value;
-  return amount.reason === 'tooLarge' ? LIMITS.amount + 1 : Number(text.replace(',', '.'));
+  return amount.reason === 'tooLarge'
+    ? Number(text.replace(/\D/g, ''))
+    : Number(text.replace(',', '.'));
 }
 
 /** Parses "64", "x64", "1.200", "1.5k", "3 x 64 + 12", "2 sb" or "3 stacks and 12". */
@@ -75,4 +77,13 @@ export function countItems(
   if (count > LIMITS.amount) return 'tooLarge';
   if (!Number.isInteger(count)) return 'fractional';
   return count === 0 ? 'zero' : count;
+}
+
+/** Text that `parseQuantity` reads back. Empty for an error. */
+export function formatQuantity(quantity: Quantity | QuantityError): string {
+  if (!isQuantity(quantity)) return '';
+  const { stacks, items } = quantity;
+  if (stacks === 0) return String(items);
+  const stacksText = `${stacks} ${stacks === 1 ? 'stack' : 'stacks'}`;
+  return items === 0 ? stacksText : `${stacksText} + ${items}`;
 }

@@ -9,15 +9,13 @@ export interface ProgressOptions {
   readonly countsInventory: boolean;
 }
 
-export interface ReviewedRow {
-  readonly row: ImportRow;
-  /** `unresolved`: it has no item or no valid amount, and the player has not skipped it. */
-  readonly status: 'ready' | 'unresolved' | 'skipped';
-  readonly target: number | QuantityError;
-  readonly have: number;
-}
+/** An `unresolved` row has no item or no valid amount, and the player has not skipped it. */
+export type ReviewedRow = { readonly row: ImportRow } & (
+  | ({ readonly status: 'ready' } & ListLine)
+  | { readonly status: 'unresolved' | 'skipped'; readonly target: number | QuantityError }
+);
 
-export interface ImportReview {
+interface ImportReview {
   readonly rows: readonly ReviewedRow[];
   /** The ready rows, summed by item. */
   readonly lines: readonly ListLine[];
@@ -35,20 +33,19 @@ export function reviewImport(
     const { itemId } = row;
     const stackSize = itemId === null ? DEFAULT_STACK_SIZE : catalog.getStackSize(itemId);
     const target = countItems(row.quantity, stackSize);
-    if (row.isSkipped) return { row, status: 'skipped', target, have: 0 };
-    if (itemId === null || typeof target === 'string')
-      return { row, status: 'unresolved', target, have: 0 };
+    if (row.isSkipped) return { row, status: 'skipped', target };
+    if (itemId === null || typeof target === 'string') return { row, status: 'unresolved', target };
 
     const line = lines.get(itemId) ?? { target: 0, have: 0 };
     if (line.target + target > LIMITS.amount)
-      return { row, status: 'unresolved', target: 'tooLarge', have: 0 };
+      return { row, status: 'unresolved', target: 'tooLarge' };
     // The inventory also holds what this build does not need.
     const have = Math.min(
       (countsPlaced ? row.placed : 0) + (countsInventory ? row.inventory : 0),
       target,
     );
     lines.set(itemId, { itemId, target: line.target + target, have: line.have + have });
-    return { row, status: 'ready', target, have };
+    return { row, status: 'ready', itemId, target, have };
   }
 
   return { rows: rows.map(reviewRow), lines: [...lines.values()] };

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { writeListCsv, writeListText, writeLitematicaJson } from './index.ts';
+import { createFileName, writeListCsv, writeListText, writeLitematicaJson } from './index.ts';
 import { catalog, importText, itemSearch } from './test-support/import-text.ts';
 
 const formatStacks = (amount, stackSize) =>
@@ -73,4 +73,12 @@ test.each([
     createExport(createLines(['minecraft:iron_chain']), { gameVersion }),
   );
   expect(JSON.parse(text)).toEqual({ name: 'Barn', items: [{ id, count: 1 }] });
+});
+
+test.each([
+  ['Estación 2', 'Estación 2.csv'],
+  ['../Roof: 50%?', 'Roof 50.csv'],
+  ['...', 'list.csv'],
+])('the list %j is saved as %j', (listName, expected) => {
+  expect(createFileName(listName, 'csv')).toBe(expected);
 });

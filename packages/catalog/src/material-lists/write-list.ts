@@ -82,3 +82,9 @@ export function writeLitematicaJson({ name, lines, gameVersion }: ListExport): s
   const customItems = missingItems.filter(({ id }) => isCustomItemId(id));
   return `${JSON.stringify({ name, items, ...(customItems.length > 0 && { customItems }) }, null, 2)}\n`;
 }
+
+/** A name that every file system accepts, and that no URL parser splits. */
+export function createFileName(listName: string, extension: string): string {
+  const baseName = listName.replace(/[\s\\/:*?"<>|#%.[\]]+/g, ' ').trim();
+  return `${baseName || 'list'}.${extension}`;
+}

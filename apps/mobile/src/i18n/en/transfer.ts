@@ -1,1 +1,210 @@
-export const transfer = {} as const;
+export const transfer = {
+  importTitle: 'Import a list',
+  updateTitle: 'Update from a file',
+  backupTitle: 'Backup',
+  lineCount_one: '{{count, number}} line',
+  lineCount_other: '{{count, number}} lines',
+  worldGone: {
+    title: 'This world is not on this device',
+    message: 'It may have been deleted. Go back and open another.',
+  },
+  source: {
+    chooseFile: 'Choose a file',
+    dropFile: 'Drop it here',
+    fileHint: 'Text, CSV or JSON, up to 5 MB',
+    fileHintWithDrop: 'Or drop one here. Text, CSV or JSON, up to 5 MB.',
+    textLabel: 'Or paste a list',
+    textPlaceholder: '64 stone\nglass x200\n3 stacks + 12 oak planks\n2 sb cobblestone',
+    preview: 'Preview',
+    previewAnyway: 'Preview anyway',
+    tipsTitle: 'What works',
+    litematica: {
+      title: 'Litematica',
+      description:
+        'Open Material List and choose “Write to file”. The table, CSV and JSON all work.',
+    },
+    spreadsheet: {
+      title: 'A spreadsheet',
+      description: 'Copy the item and amount columns, or save the sheet as CSV.',
+    },
+    typed: {
+      title: 'A note or a chat message',
+      description:
+        'One item a line, in English or Spanish. Stacks and shulker boxes (sb) are counted for you.',
+    },
+  },
+  refusals: {
+    tooLarge: {
+      title: 'This is over 5 MB',
+      message:
+        'Even a huge build’s list is far smaller. Check that you chose the material list, or split it.',
+    },
+    tooManyRows: {
+      title: 'This list is too long',
+      message: 'It has more than {{maxRows, number}} rows. Split it and import each part.',
+    },
+    schematic: {
+      title: 'This is a schematic, not its material list',
+      message:
+        'Load it in Litematica, open Material List and choose “Write to file”. Then import that file.',
+    },
+    workbook: {
+      title: 'This is a spreadsheet workbook',
+      message: 'Copy its rows and paste them below, or save it as CSV UTF-8.',
+    },
+    notText: {
+      title: 'This is not plain text',
+      message: 'Paste the list instead, or save it as UTF-8 text or CSV UTF-8.',
+    },
+    invalidJson: {
+      title: 'This JSON is damaged',
+      message:
+        'It is cut short, or has a comment or a stray comma. Export it again, or paste all of it.',
+    },
+    unknownJson: {
+      title: 'This JSON is not a material list',
+      message: 'Export the list from Litematica. If this is a backup, restore it from Settings.',
+    },
+    noRows: {
+      title: 'There are no materials here',
+      message: 'Each row needs an item and an amount, such as “64 stone”.',
+    },
+    otherLanguage: {
+      title: 'This list seems to be in another language',
+      message:
+        'Names are matched in English and Spanish. Switch the game to either and export again, or export as JSON, which works in any language.',
+    },
+    unreadable: {
+      title: 'The file could not be opened',
+      message: 'Check that it is on this device and try again, or paste its text.',
+    },
+  },
+  preview: {
+    name: 'List name',
+    defaultName: 'Imported list',
+    create: 'Create list',
+    update: 'Update list',
+    nothingToImport: 'Every row is skipped, so there is nothing to import.',
+    namesakeList: 'This world already has a list with this name.',
+    updateNamesake: 'Update that list instead',
+    keepsProgress: 'Targets follow the file. What is already collected stays.',
+    ingredientList: 'This export holds raw ingredients, not the build’s blocks.',
+    packDisabled_one: '{{count, number}} item is from {{pack}}, which is off in this world.',
+    packDisabled_other: '{{count, number}} items are from {{pack}}, which is off in this world.',
+    enablePack: 'Turn on {{pack}}',
+    packNeedsVersion_one:
+      '{{count, number}} item is from {{pack}}, which has no catalog for {{gameVersion}}.',
+    packNeedsVersion_other:
+      '{{count, number}} items are from {{pack}}, which has no catalog for {{gameVersion}}.',
+    enablePackAndSwitch: 'Turn on {{pack}} and use {{gameVersion}}',
+    notInVersion_one: '{{count, number}} item is not in {{gameVersion}}. It is added and marked.',
+    notInVersion_other:
+      '{{count, number}} items are not in {{gameVersion}}. They are added and marked.',
+    unknown_one: '{{count, number}} item is not in the catalog. It is kept under its id.',
+    unknown_other: '{{count, number}} items are not in the catalog. They are kept under their ids.',
+  },
+  options: {
+    countsPlaced: 'Count placed blocks as collected',
+    countsInventory: 'Count the inventory as collected',
+    removesAbsent: 'Remove lines that are not in the file',
+  },
+  sections: {
+    toCheck: 'Check these',
+    matched: 'Matched',
+    changed: 'New target',
+    added: 'New lines',
+    absent: 'Not in the file',
+    unchanged: 'Unchanged',
+  },
+  row: {
+    collected_one: '{{count, number}} collected',
+    collected_other: '{{count, number}} collected',
+    previousTarget: 'was {{previousTarget, number}}',
+    noMatch: 'No single item has this name.',
+    ambiguousAmount: 'More than one number could be the amount.',
+    useSuggestion: 'Use {{name}}',
+    keepAsCustom: 'Keep as custom',
+    fix: 'Fix',
+    skip: 'Skip',
+    skipped: 'Skipped',
+  },
+  editor: {
+    title: 'Edit row',
+    amount: 'Amount',
+    amountPlaceholder: '200, or 3 stacks + 8',
+    search: 'Search items',
+    chooseItem: 'Choose an item below.',
+    noResults: 'No items match. Try fewer words.',
+  },
+  unresolved: {
+    title_one: '{{count, number}} row still needs a decision',
+    title_other: '{{count, number}} rows still need a decision',
+    subtitle: 'Decide here, or close this to go row by row.',
+    keep_one: 'Keep {{count, number}} as a custom item',
+    keep_other: 'Keep {{count, number}} as custom items',
+    keepDescription: 'With the name as written, and no recipes',
+    skip_one: 'Skip {{count, number}} row',
+    skip_other: 'Skip {{count, number}} rows',
+  },
+  export: {
+    title: 'Share what is missing',
+    share: {
+      title: 'Send as text',
+      description: 'To a chat or another app',
+    },
+    copy: {
+      title: 'Copy as text',
+      description: 'To paste in a chat',
+    },
+    csv: {
+      title: 'CSV file',
+      description: 'For a spreadsheet',
+    },
+    json: {
+      title: 'Litematica JSON file',
+      description: 'A custom material list for the mod',
+    },
+    copied: 'List copied',
+    failed: 'That did not work. Try again, or choose another format.',
+    nothingMissing: 'No materials are missing from this list.',
+  },
+  backup: {
+    title: 'Back up',
+    worldCount_one: '{{count, number}} world',
+    worldCount_other: '{{count, number}} worlds',
+    favoriteCount_one: '{{count, number}} favorite',
+    favoriteCount_other: '{{count, number}} favorites',
+    description:
+      'One file with every list, its progress and activity, and your favorites. Keep it safe, or open it on another device. No account is needed.',
+    empty: 'There is nothing to back up yet. Create a world or star an item first.',
+    save: 'Save a backup',
+    failed: 'The backup could not be saved. Check that there is free space and try again.',
+  },
+  restore: {
+    title: 'Restore',
+    caption: 'Never overwrites anything',
+    description: 'The worlds you pick from a backup are added beside the ones you have.',
+    chooseFile: 'Choose a backup',
+    sheetTitle: 'Backup of {{date}}',
+    listCount_one: '{{count, number}} list',
+    listCount_other: '{{count, number}} lists',
+    alreadyHere: 'already here, so this adds a copy',
+    explanation:
+      'Favorites are added to yours. A world that was shared comes back as your own copy, which does not sync.',
+    confirm: 'Restore',
+    copyName: '{{name}} (restored)',
+    restoredWorlds_one: '{{count, number}} world restored',
+    restoredWorlds_other: '{{count, number}} worlds restored',
+    restoredFavorites: 'Favorites restored',
+    refusals: {
+      tooLarge:
+        'This file is over {{maxMegabytes}} MB, which is more than the app can restore. Check that it is the backup.',
+      notBackup:
+        'This is not a Village Planner backup. To bring in a material list, open a world and import it there.',
+      newerVersion: 'A newer version of the app made this backup. Update the app, then try again.',
+      damaged:
+        'This backup is damaged, so nothing was restored. Copy it again from the other device.',
+      unreadable: 'The file could not be opened. Check that it is on this device and try again.',
+    },
+  },
+} as const;

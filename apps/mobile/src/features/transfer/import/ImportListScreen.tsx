@@ -1,0 +1,122 @@
+import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import type { ImportedList, MatchContext } from '@village-planner/catalog/material-lists';
+import type { List, World } from '@village-planner/domain';
+import { useEffect, useState } from 'react';
+import { useItemCatalog } from '../../../catalog/items.ts';
+import { useItemSearchIndex } from '../../../catalog/search.ts';
+import { useTranslation } from '../../../i18n/index.ts';
+import { useAppNavigation, type ScreenProps } from '../../../navigation/index.ts';
+import { useWorld } from '../../../store/hooks.ts';
+import { observeLists } from '../../../store/queries/worlds.ts';
+import { useQuery, useStore } from '../../../store/use-query.ts';
+import { ConfirmDialog, ErrorState, Header, LoadingState, Screen } from '../../../ui/index.ts';
+import { ImportPreview } from './ImportPreview.tsx';
+import { ImportSource } from './ImportSource.tsx';
+
+interface ImportFlowProps {
+  world: World;
+  /** The world's lists that can hold materials. */
+  lists: readonly List[];
+  existingList: List | undefined;
+  matchContext: MatchContext;
+}
+
+function ImportFlow({ world, lists, existingList, matchContext }: ImportFlowProps) {
+  const { t } = useTranslation('common');
+  const navigation = useAppNavigation();
+  const [text, setText] = useState('');
+  const [preview, setPreview] = useState<{ original: ImportedList; rows: ImportedList['rows'] }>();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
+  const [savedListId, setSavedListId] = useState<string>();
+
+  /** Back leads from the preview to the text, and from there out of the screen. */
+  function leaveStep(action: NavigationAction): void {
+    if (preview) setPreview(undefined);
+    else navigation.dispatch(action);
+  }
+
+  const hasUnsavedInput = preview ? preview.rows !== preview.original.rows : text.trim() !== '';
+  usePreventRemove(!savedListId && (hasUnsavedInput || preview !== undefined), ({ data }) => {
+    if (hasUnsavedInput) setBlockedAction(data.action);
+    else leaveStep(data.action);
+  });
+
+  // Runs after the render that lifts the guard above.
+  const isUpdate = existingList !== undefined;
+  useEffect(() => {
+    if (savedListId === undefined) return;
+    const params = { worldId: world.id, listId: savedListId };
+    if (isUpdate) navigation.popTo('ListDetail', params);
+    else navigation.replace('ListDetail', params);
+  }, [savedListId, isUpdate, navigation, world.id]);
+
+  return (
+    <>
+      {preview ? (
+        <ImportPreview
+          world={world}
+          lists={lists}
+          existingList={existingList}
+          matchContext={matchContext}
+          {...preview}
+          onChangeRows={(rows) => setPreview({ ...preview, rows })}
+          onSaved={setSavedListId}
+        />
+      ) : (
+        <ImportSource
+          text={text}
+          matchContext={matchContext}
+          onChangeText={setText}
+          onRead={(original) => setPreview({ original, rows: original.rows })}
+        />
+      )}
+      {blockedAction && (
+        <ConfirmDialog
+          isDestructive
+          title={t('discard.title')}
+          message={t('discard.message')}
+          confirmLabel={t('discard.confirm')}
+          cancelLabel={t('discard.cancel')}
+          onConfirm={() => leaveStep(blockedAction)}
+          onClose={() => setBlockedAction(undefined)}
+        />
+      )}
+    </>
+  );
+}
+
+export function ImportListScreen({ route }: ScreenProps<'ImportList'>) {
+  const { worldId, listId } = route.params;
+  const { t } = useTranslation('transfer');
+  const world = useWorld(worldId);
+  const lists = useQuery(observeLists(useStore(), worldId))?.filter(({ kind }) => kind !== 'tasks');
+  const catalog = useItemCatalog();
+  const itemSearch = useItemSearchIndex();
+  // If a friend deletes the list meanwhile, the import goes on as a new list.
+  const existingList = lists?.find(({ id }) => id === listId);
+
+  function renderContent() {
+    if (world === null)
+      return <ErrorState title={t('worldGone.title')} message={t('worldGone.message')} />;
+    if (!world || !lists || !catalog || !itemSearch) return <LoadingState />;
+    const matchContext = { catalog, itemSearch, scope: world };
+    return (
+      <ImportFlow
+        world={world}
+        lists={lists}
+        existingList={existingList}
+        matchContext={matchContext}
+      />
+    );
+  }
+
+  return (
+    <Screen>
+      <Header
+        title={t(existingList ? 'updateTitle' : 'importTitle')}
+        subtitle={(existingList ?? world)?.name}
+      />
+      {renderContent()}
+    </Screen>
+  );
+}

@@ -1,0 +1,1 @@
+export { ExportListSheet } from './ExportListSheet.tsx';
