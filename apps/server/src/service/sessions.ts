@@ -77,7 +77,9 @@ export async function refreshSession(
 export async function revokeSession(context: ServiceContext, refreshToken: string): Promise<void> {
   const claims = await context.tokens.verifyToken('refresh', refreshToken, context.getTime());
   if (!claims) return;
-  await context.store.runTransaction('write', ({ accounts }) =>
-    accounts.deleteSession(claims.sessionId),
-  );
+  await context.store.runTransaction('write', async ({ accounts }) => {
+    // The account's lock keeps a concurrent refresh from saving the session again.
+    await accounts.findAccount(claims.userId);
+    await accounts.deleteSession(claims.sessionId);
+  });
 }

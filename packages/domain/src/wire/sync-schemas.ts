@@ -32,21 +32,26 @@ export const syncRequestSchema = type({
 });
 export type SyncRequest = typeof syncRequestSchema.infer;
 
-const snapshotTables = {
-  worlds: rowSchemas.worlds.array(),
-  members: rowSchemas.members.array(),
-  lists: rowSchemas.lists.array(),
-  materialLines: rowSchemas.materialLines.array(),
-  taskLines: rowSchemas.taskLines.array(),
-  stocks: rowSchemas.stocks.array(),
-  planChoices: rowSchemas.planChoices.array(),
-  activityEvents: rowSchemas.activityEvents.array(),
-};
+function createSnapshotTableSchemas(maxRowCount: number) {
+  return {
+    worlds: rowSchemas.worlds.array().atMostLength(maxRowCount),
+    members: rowSchemas.members.array().atMostLength(maxRowCount),
+    lists: rowSchemas.lists.array().atMostLength(maxRowCount),
+    materialLines: rowSchemas.materialLines.array().atMostLength(maxRowCount),
+    taskLines: rowSchemas.taskLines.array().atMostLength(maxRowCount),
+    stocks: rowSchemas.stocks.array().atMostLength(maxRowCount),
+    planChoices: rowSchemas.planChoices.array().atMostLength(maxRowCount),
+    activityEvents: rowSchemas.activityEvents.array().atMostLength(maxRowCount),
+  };
+}
 
 export const syncResponseSchema = type({
   /** One result for each op of the request, in the same order. */
   results: opResultSchema.array(),
-  rows: { ...snapshotTables, counterEntries: rowSchemas.counterEntries.array() },
+  rows: {
+    ...createSnapshotTableSchemas(Number.MAX_SAFE_INTEGER),
+    counterEntries: rowSchemas.counterEntries.array(),
+  },
   cursor: cursorSchema,
   hasMore: 'boolean',
   worldClock: timestampSchema,
@@ -54,7 +59,9 @@ export const syncResponseSchema = type({
 });
 export type SyncResponse = typeof syncResponseSchema.infer;
 
-const snapshotRowsSchema = type(snapshotTables).partial().onUndeclaredKey('delete');
+const snapshotRowsSchema = type(createSnapshotTableSchemas(WIRE_LIMITS.rowsPerSnapshotChunk))
+  .partial()
+  .onUndeclaredKey('delete');
 export type SnapshotRows = typeof snapshotRowsSchema.infer;
 
 export const snapshotChunkSchema = type({

@@ -1,0 +1,2 @@
+export { startDevBackend } from './dev-backend.ts';
+export { createThrowawayDatabase } from './throwaway-database.ts';
