@@ -1,7 +1,19 @@
 import { createApp } from '@village-planner/mobile/src/app/create-app.tsx';
+import { secureStorage } from '@village-planner/mobile/src/platform/secure-storage';
+import { browserSignIn } from '@village-planner/mobile/src/platform/sign-in/browser-sign-in';
 import { openExpoSqlConnection } from '@village-planner/mobile/src/store/database/expo-sql-connection.ts';
+import { createHttpSyncApi } from '@village-planner/mobile/src/sync/http-sync-api.ts';
 import { registerRootComponent } from 'expo';
 
+// `npm run dev` sets the address. A web export is served by the backend itself.
+const serverUrl = process.env.EXPO_PUBLIC_DEV_SERVER_URL ?? location.origin;
+
 registerRootComponent(
-  createApp({ openSqlConnection: openExpoSqlConnection, reportCrash: console.error }),
+  createApp({
+    openSqlConnection: openExpoSqlConnection,
+    reportCrash: console.error,
+    reportSyncFailure: console.warn,
+    // The dev backend sends the browser flow to its stand-in for Apple, so iOS uses that flow too.
+    sharing: { api: createHttpSyncApi(serverUrl), signInProvider: browserSignIn, secureStorage },
+  }),
 );

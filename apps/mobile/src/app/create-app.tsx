@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ComponentType } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { SharingProvider } from '../features/sharing/SharingProvider.tsx';
 import { getSystemLanguage, initializeI18n } from '../i18n/index.ts';
 import { ServicesContext, type Services } from '../platform/services.ts';
 import { ThemeScope } from '../ui/index.ts';
@@ -16,6 +17,7 @@ export function createApp(services: Services): ComponentType {
   void SplashScreen.preventAutoHideAsync();
   const startup = beginStartup(services);
   initializeI18n(getSystemLanguage());
+  const returnedSignIn = services.sharing?.signInProvider.takeReturnedSignIn?.();
 
   return function App() {
     return (
@@ -26,7 +28,9 @@ export function createApp(services: Services): ComponentType {
               <StatusBar />
               <CrashGuard>
                 <StartupGate startup={startup}>
-                  <RootNavigator />
+                  <SharingProvider returnedSignIn={returnedSignIn}>
+                    <RootNavigator />
+                  </SharingProvider>
                 </StartupGate>
               </CrashGuard>
             </ThemeScope>

@@ -1,11 +1,25 @@
 import { createContext, use } from 'react';
 import type { SqlConnection } from '../store/database/sql-connection.ts';
+import type { SecureStorage, SyncEnvironment } from '../sync/environment.ts';
+import type { SyncApi } from '../sync/sync-api.ts';
+import type { SignInProvider } from './sign-in/sign-in-provider.ts';
+
+export interface SharingServices {
+  api: SyncApi;
+  signInProvider: SignInProvider;
+  secureStorage: SecureStorage;
+  /** Where the web build is hosted. Without it, a phone's invite links open only the app. */
+  webAppUrl?: string;
+}
 
 /** What an entry point hands to `createApp`. The dev entry point hands in stand-ins. */
 export interface Services {
   openSqlConnection: () => Promise<SqlConnection>;
   /** Receives an error that a screen threw while rendering. */
   reportCrash: (error: unknown) => void;
+  reportSyncFailure: SyncEnvironment['reportFailure'];
+  /** Null in a build that has no server. */
+  sharing: SharingServices | null;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

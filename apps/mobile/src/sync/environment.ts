@@ -30,7 +30,7 @@ export interface SyncEnvironment {
   getRandomNumber: () => number;
   subscribeToConnectivity: (listener: (isOnline: boolean) => void) => Unsubscribe;
   subscribeToForeground: (listener: (isForeground: boolean) => void) => Unsubscribe;
-  showNotice: (notice: SyncNotice) => void;
+  showNotices: (notices: SyncNotice[]) => void;
   /** Called once for each run of failures, and not for a missing connection. */
   reportFailure: (operation: SyncOperation, error: unknown) => void;
 }

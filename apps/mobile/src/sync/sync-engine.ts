@@ -77,17 +77,11 @@ export interface SyncEngine {
 export async function startSyncEngine(environment: SyncEnvironment): Promise<SyncEngine> {
   const state = new SyncStateStore();
   const accounts = new AccountManager(environment, state);
-  const unsubscribe = environment.subscribeToConnectivity((isOnline) =>
-    state.updateState({ isOnline }),
-  );
   await accounts.restoreSession();
   return {
     state,
     accounts,
     worlds: createWorldActions(environment, accounts),
-    stop() {
-      unsubscribe();
-      accounts.stopSync();
-    },
+    stop: () => accounts.stopSync(),
   };
 }

@@ -5,7 +5,6 @@ export interface SyncState {
   account: Account | null;
   /** The account's worlds stay editable, and sync is paused until the player signs in again. */
   isSessionEnded: boolean;
-  isOnline: boolean;
   /** The result of each world's latest exchange. A world that has had none yet is absent. */
   worldResults: Readonly<Record<string, 'succeeded' | 'failed'>>;
 }
@@ -16,7 +15,6 @@ export class SyncStateStore {
   private state: SyncState = {
     account: null,
     isSessionEnded: false,
-    isOnline: true,
     worldResults: {},
   };
 
@@ -34,9 +32,7 @@ export class SyncStateStore {
 
   setWorldResult(worldId: string, result: 'succeeded' | 'failed'): void {
     const { worldResults } = this.state;
-    // A response proves a connection, whatever the operating system reports.
-    const isOnline = this.state.isOnline || result === 'succeeded';
-    if (worldResults[worldId] === result && isOnline === this.state.isOnline) return;
-    this.updateState({ isOnline, worldResults: { ...worldResults, [worldId]: result } });
+    if (worldResults[worldId] === result) return;
+    this.updateState({ worldResults: { ...worldResults, [worldId]: result } });
   }
 }

@@ -110,7 +110,7 @@ export class WorldSync {
   }
 
   private async exchangeOps(replica: Replica): Promise<boolean> {
-    const { store, showNotice } = this.environment;
+    const { store, showNotices } = this.environment;
     const queryPendingEntries = (limit: number) =>
       queryOutbox(store.tables, replica, ['pending'], Q.take(limit));
 
@@ -126,7 +126,8 @@ export class WorldSync {
     }));
     const receivedAt = store.getTime();
     await applySyncResponse(store, { replica, sentEntries, response, sentAt, receivedAt });
-    getNotices(sentEntries, response.results).forEach(showNotice);
+    const notices = getNotices(sentEntries, response.results);
+    if (notices.length > 0) showNotices(notices);
 
     if (response.hasMore || (await queryPendingEntries(1)).length > 0) return true;
     if (response.serverTime >= this.nextPruneTime) {

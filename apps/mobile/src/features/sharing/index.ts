@@ -1,0 +1,6 @@
+export { AccountSection } from './account/AccountSection.tsx';
+export { useIsSharingAvailable } from './sharing-context.ts';
+export { DetachNotices } from './status/DetachNotices.tsx';
+export { DetachRedirect } from './status/DetachRedirect.tsx';
+export { MemberStrip } from './status/MemberStrip.tsx';
+export { SyncStatusText, useSyncStatusText } from './status/SyncStatusText.tsx';

@@ -1,0 +1,48 @@
+import { AppState } from 'react-native';
+import { i18n } from '../../i18n/index.ts';
+import { subscribeToConnectivity } from '../../platform/connectivity';
+import type { SharingServices } from '../../platform/services.ts';
+import type { Store } from '../../store/store.ts';
+import { getRefusalMessage } from '../../store/use-dispatch.ts';
+import type { SyncEnvironment, SyncNotice } from '../../sync/environment.ts';
+import { startSyncEngine, type SyncEngine } from '../../sync/sync-engine.ts';
+import { showToast } from '../../ui/index.ts';
+
+function getNoticeMessage(notice: SyncNotice): string {
+  const options = { ns: 'sharing', count: notice.opCount } as const;
+  if (notice.type === 'lineRemoved') return i18n.t('notices.lineRemoved', options);
+  if (notice.reason === 'GONE') return i18n.t('notices.gone', options);
+  return i18n.t('notices.refused', { ...options, reason: getRefusalMessage(notice.reason) });
+}
+
+function subscribeToForeground(listener: (isForeground: boolean) => void): () => void {
+  // iOS is "inactive" under a system sheet, where the app is still visible and connected.
+  const subscription = AppState.addEventListener('change', (state) => {
+    if (state === 'active' || state === 'background') listener(state === 'active');
+  });
+  return () => subscription.remove();
+}
+
+/** Starts the sync engine on the device's real timers, network state and toasts. */
+export function startAppEngine(
+  store: Store,
+  { api, secureStorage }: SharingServices,
+  reportFailure: SyncEnvironment['reportFailure'],
+): Promise<SyncEngine> {
+  return startSyncEngine({
+    store,
+    api,
+    secureStorage,
+    reportFailure,
+    subscribeToConnectivity,
+    subscribeToForeground,
+    getRandomNumber: Math.random,
+    startTimer(callback, delayMs) {
+      const timeoutId = setTimeout(callback, delayMs);
+      return () => clearTimeout(timeoutId);
+    },
+    // One toast, because a second would replace the first.
+    showNotices: (notices) =>
+      showToast({ message: notices.map(getNoticeMessage).join(' '), tone: 'error' }),
+  });
+}

@@ -1,0 +1,31 @@
+import type { Session } from '@village-planner/domain/wire';
+import type { SyncApi } from '../../sync/sync-api.ts';
+
+/** Resolves with null when the player cancels. */
+export type SignInAttempt = (api: SyncApi) => Promise<Session | null>;
+
+export interface SignInProvider {
+  /** `native` uses Apple's own sheet and button. */
+  flow: 'native' | 'browser';
+  signIn: SignInAttempt;
+  /**
+   * For a flow that leaves the page: returns the rest of the attempt that has just led back to it.
+   * Call it once, before navigation reads the page's address.
+   */
+  takeReturnedSignIn?: () => SignInAttempt | undefined;
+}
+
+export const SIGN_IN_RETURN_PATH = 'sign-in';
+
+/** Exchanges the one-time code in the URL at which the browser flow ended. */
+export async function redeemReturnUrl(
+  api: SyncApi,
+  returnedUrl: string,
+  verifier: string,
+): Promise<Session | null> {
+  const { searchParams } = new URL(returnedUrl);
+  const code = searchParams.get('code');
+  if (code !== null) return api.finishBrowserSignIn(code, verifier);
+  if (searchParams.get('error') === 'cancelled') return null;
+  throw new Error('The sign-in return URL has no code parameter.');
+}
