@@ -108,9 +108,10 @@ async function hasLongOutbox(
   return (await queryOutbox(tables, replica, ['pending'], offset, Q.take(1))).length > 0;
 }
 
-/** The server sends a world's present state before its history. */
-function hasWholeState({ hasMore, rows }: SyncResponse): boolean {
-  return !hasMore || rows.counterEntries.length > 0 || rows.activityEvents.length > 0;
+/** The server sends a world's state before its history, but for recent events on the first page. */
+function hasWholeState({ replica, response: { hasMore, rows } }: Exchange): boolean {
+  const hasHistory = rows.counterEntries.length > 0 || rows.activityEvents.length > 0;
+  return !hasMore || (hasHistory && replica.cursor !== null);
 }
 
 /** Stores a response's rows and cursor, and takes the answered ops off the queue, in one batch. */
@@ -125,7 +126,7 @@ export function applySyncResponse(store: Store, exchange: Exchange): Promise<voi
     const serverOffset = estimateServerOffset(replica.serverOffset, response.serverTime, exchange);
     transaction.putCheckedRow('replicas', {
       ...replica,
-      isDownloading: replica.isDownloading && !hasWholeState(response),
+      isDownloading: replica.isDownloading && !hasWholeState(exchange),
       cursor: response.cursor,
       worldClock: response.worldClock,
       serverOffset,

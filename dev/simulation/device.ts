@@ -1,0 +1,156 @@
+import { EventEmitter } from 'node:events';
+import { DatabaseSync } from 'node:sqlite';
+import { mapTables, type Op, type OpInput, type RowSet } from '@village-planner/domain';
+import type { SqlConnection } from '@village-planner/mobile/src/store/database/sql-connection.ts';
+import { dispatchOps } from '@village-planner/mobile/src/store/dispatch.ts';
+import type { StoredRow, StoredTable } from '@village-planner/mobile/src/store/rows.ts';
+import { openStore, type Store } from '@village-planner/mobile/src/store/store.ts';
+import { createNodeSqlConnection } from '@village-planner/mobile/src/store/test-support/node-sql-connection.ts';
+import type { SecureStorage, SyncNotice } from '@village-planner/mobile/src/sync/environment.ts';
+import { startSyncEngine, type SyncEngine } from '@village-planner/mobile/src/sync/sync-engine.ts';
+import { NetworkLink } from './network-link.ts';
+import type { Sandbox } from './sandbox.ts';
+
+export class SimulatedStorageError extends Error {}
+
+function createMemoryStorage(): SecureStorage {
+  let storedSecret: string | null = null;
+  const setSecret = (secret: string | null) => {
+    storedSecret = secret;
+    return Promise.resolve();
+  };
+  return {
+    readSecret: () => Promise.resolve(storedSecret),
+    writeSecret: setSecret,
+    deleteSecret: () => setSecret(null),
+  };
+}
+
+interface DeviceEvents {
+  connectivity: [isOnline: boolean];
+  foreground: [isForeground: boolean];
+  storeOpened: [store: Store];
+}
+
+/** The app's real store and sync engine, on a simulated clock and network. */
+export class Device {
+  readonly link: NetworkLink;
+  readonly events = new EventEmitter<DeviceEvents>();
+  readonly secureStorage = createMemoryStorage();
+  readonly notices: SyncNotice[] = [];
+  readonly reportedFailures: unknown[] = [];
+  /** The device's clock minus the true time. */
+  clockErrorMs = 0;
+  private readonly sandbox: Sandbox;
+  private readonly database = new DatabaseSync(':memory:');
+  private app: { store: Store; engine: SyncEngine; controller: AbortController } | undefined;
+
+  constructor(sandbox: Sandbox) {
+    this.sandbox = sandbox;
+    this.link = new NetworkLink(sandbox);
+  }
+
+  get store(): Store {
+    return this.requireApp().store;
+  }
+
+  get engine(): SyncEngine {
+    return this.requireApp().engine;
+  }
+
+  /** Kills the app if it is running. Only the database and the secure storage carry over. */
+  async launchApp(): Promise<void> {
+    this.killApp();
+    const { scheduler, random } = this.sandbox;
+    const controller = new AbortController();
+    const store = await this.openTrackedStore();
+    this.events.emit('storeOpened', store);
+    const engine = await startSyncEngine({
+      store,
+      api: this.link.createApi(controller.signal),
+      secureStorage: this.secureStorage,
+      startTimer: scheduler.startTimer,
+      getRandomNumber: random.getNumber,
+      subscribeToConnectivity: (listener) => this.subscribeToEvent('connectivity', listener),
+      subscribeToForeground: (listener) => this.subscribeToEvent('foreground', listener),
+      showNotices: (notices) => this.notices.push(...notices),
+      reportFailure: (_operation, error) => this.reportedFailures.push(error),
+    });
+    this.app = { store, engine, controller };
+  }
+
+  killApp(): void {
+    this.app?.controller.abort();
+    this.app?.engine.stop();
+    this.app = undefined;
+  }
+
+  /** Frees the database's native memory. */
+  dispose(): void {
+    this.killApp();
+    this.database.close();
+  }
+
+  async signIn(playerName: string): Promise<void> {
+    await this.engine.accounts.signIn(await this.sandbox.backend.signIn(playerName));
+  }
+
+  getAccountId(): string | undefined {
+    return this.engine.state.getState().account?.userId;
+  }
+
+  setOnline(isOnline: boolean): void {
+    this.link.isOnline = isOnline;
+    this.events.emit('connectivity', isOnline);
+  }
+
+  dispatchOps(worldId: string, inputs: readonly OpInput[]): Promise<Op[]> {
+    return dispatchOps(this.store, worldId, inputs);
+  }
+
+  /** Reads SQLite directly, so that the store's caches cannot hide what a restart would show. */
+  readTable<Table extends StoredTable>(table: Table): StoredRow<Table>[] {
+    const records = this.database.prepare(`select data from "${table}" order by id`).all();
+    return records.map(({ data }) => JSON.parse(data as string) as StoredRow<Table>);
+  }
+
+  readWorld(worldId: string): RowSet {
+    return mapTables((table) =>
+      this.readTable(table).filter((row) => ('worldId' in row ? row.worldId : row.id) === worldId),
+    ) as RowSet;
+  }
+
+  private async openTrackedStore(): Promise<Store> {
+    const { scheduler, random } = this.sandbox;
+    const store = await openStore(this.createFaultyConnection(), {
+      getTime: () => scheduler.getTime() + this.clockErrorMs,
+      createId: random.createId,
+    });
+    // WatermelonDB starts a queued write from a real timer.
+    return { ...store, write: (action) => scheduler.trackTask(store.write(action)) };
+  }
+
+  private createFaultyConnection(): SqlConnection {
+    const connection = createNodeSqlConnection(this.database);
+    return {
+      ...connection,
+      executeScript: (sql) =>
+        sql === 'commit' && this.sandbox.drawFault('failedWrite', 0.1)
+          ? Promise.reject(new SimulatedStorageError('Simulated commit failure.'))
+          : connection.executeScript(sql),
+    };
+  }
+
+  private subscribeToEvent(
+    name: 'connectivity' | 'foreground',
+    listener: (value: boolean) => void,
+  ) {
+    this.events.on(name, listener);
+    return () => void this.events.off(name, listener);
+  }
+
+  private requireApp() {
+    if (!this.app) throw new Error('The app is not running on this device.');
+    return this.app;
+  }
+}
