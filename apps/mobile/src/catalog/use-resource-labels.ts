@@ -1,6 +1,7 @@
 import { getDisplayName } from '@village-planner/catalog/items';
 import type { LocalizedName, RecipeBook } from '@village-planner/catalog/recipes';
 import { useFormatters, useLanguage } from '../i18n/index.ts';
+import { findInGameName } from './in-game-name.ts';
 import { useItemCatalog } from './items.ts';
 
 /** Names and amounts of items, fluids, chemicals and energy in the current language. */
@@ -10,11 +11,7 @@ export function useResourceLabels(book: RecipeBook | undefined) {
   const { formatNumber } = useFormatters();
 
   const translateName = (name: LocalizedName) => getDisplayName(name, language);
-
-  /** The name that the game shows, where the app shows a model translation instead. */
-  function findGameName(name: LocalizedName | undefined): string | undefined {
-    return name?.isModelTranslated && translateName(name) !== name.nameEn ? name.nameEn : undefined;
-  }
+  const findGameName = (name: LocalizedName | undefined) => findInGameName(name, language);
 
   function getResourceName(resourceId: string): string {
     const substance = book?.getSubstance(resourceId);

@@ -1,3 +1,9 @@
 import type { FeatureRoute } from '../../navigation/index.ts';
 
-export const itemDetailRoutes: FeatureRoute[] = [];
+export const itemDetailRoutes: FeatureRoute[] = [
+  {
+    name: 'ItemDetail',
+    path: 'items/:itemId',
+    loadScreen: async () => (await import('./ItemDetailScreen.tsx')).ItemDetailScreen,
+  },
+];

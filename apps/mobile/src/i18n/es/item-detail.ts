@@ -1,4 +1,80 @@
 import type { itemDetail as english } from '../en/item-detail.ts';
 import type { Translation } from '../translation.ts';
 
-export const itemDetail: Translation<typeof english> = {};
+export const itemDetail: Translation<typeof english> = {
+  stackSize: 'se apila hasta {{size}}',
+  notStackable: 'no se apila',
+  kinds: { fluid: 'Fluido', chemical: 'Sustancia química', energy: 'Energía' },
+  versions: {
+    label: 'Versión del juego',
+    withMods_one: '{{version}} · {{count, number}} mod',
+    withMods_other: '{{version}} · {{count, number}} mods',
+    showAll: 'Ver todos los paquetes y versiones',
+  },
+  tabs: {
+    label: 'Recetas o usos',
+    recipes: 'Recetas {{total, number}}',
+    uses: 'Se usa en {{total, number}}',
+  },
+  filter: { label: 'Estación', all: 'Todo' },
+  recipe: {
+    cell: '{{name}}, fila {{row}}, columna {{column}}',
+    input: 'Lleva {{name}} {{amount}}',
+    output: 'Produce {{name}} {{amount}}',
+    outputs: 'Produce',
+    requirements: 'Requiere',
+    alternatives_one: 'o {{count, number}} alternativa',
+    alternatives_other: 'u otras {{count, number}} opciones',
+    kept: 'No se gasta',
+    returns: 'Recuperas: {{container}}',
+    chance: '{{percent}} de probabilidad',
+    seconds: '{{seconds}} s',
+    step: '{{number}}. {{process}}',
+    loops_one: 'En este orden',
+    loops_other: 'En este orden, {{count, number}} veces',
+    add: 'Añadir ingredientes a una lista',
+    dynamic: 'Consulta los requisitos originales',
+  },
+  use: { takes: 'lleva {{amount}}', kept: 'no se gasta' },
+  alternatives: { browse: 'Sirve cualquiera de estos', pick: 'Elige cuál usar' },
+  add: {
+    title: 'Añadir ingredientes',
+    count: '¿Cuántos quieres?',
+    runs_one: '{{count, number}} fabricación da {{amount}}',
+    runs_other: '{{count, number}} fabricaciones dan {{amount}}',
+    approximateRuns_one: '{{count, number}} fabricación da alrededor de {{amount}}',
+    approximateRuns_other: '{{count, number}} fabricaciones dan alrededor de {{amount}}',
+    items: 'Se añade a la lista',
+    substances: 'También hace falta, pero no se añade',
+    change_one: 'Cambiar ({{count, number}} alternativa)',
+    change_other: 'Cambiar ({{count, number}} alternativas)',
+    merged: 'En la lista pasa de {{current, number}} a {{total, number}}',
+    tooMany: 'Harían falta más de {{max, number}} de {{name}}. Escribe un número menor.',
+    noItems: 'Esta receta no lleva objetos, así que no hay nada que añadir.',
+    otherVersion: 'Esta receta es de la {{version}} y {{world}} usa la {{worldVersion}}.',
+    submit: 'Añadir a la lista',
+  },
+  empty: {
+    recipes: {
+      title: 'Ninguna receta lo produce',
+      message: 'Con estos paquetes, se consigue en el mundo: minas, granjas, comercio o botín.',
+    },
+    uses: {
+      title: 'Ninguna receta lo usa',
+      message: 'Con estos paquetes, no es ingrediente de nada.',
+    },
+    packDisabled: {
+      title: 'Su paquete está desactivado en este mundo',
+      message: 'Activa el paquete en los ajustes del mundo para usar sus recetas.',
+    },
+    notInVersion: {
+      title: 'No está en la versión de este mundo',
+      message: 'Pertenece a otra versión del juego.',
+    },
+    custom: { title: 'Un objeto tuyo', message: 'Los objetos que nombras tú no tienen recetas.' },
+    unknown: {
+      title: 'No está en el catálogo',
+      message: 'Puede ser de un mod o de una versión que la app no incluye.',
+    },
+  },
+};

@@ -1,0 +1,42 @@
+import { loadRecipeBook } from '@village-planner/catalog/recipes';
+import { describe, expect, it } from 'vitest';
+import { listRecipeEntries, listUsageEntries } from './entries.ts';
+
+const book = await loadRecipeBook({ gameVersion: '1.20.1', enabledPacks: ['create', 'ae2'] });
+
+describe('listRecipeEntries', () => {
+  it('puts a way to make an item before ways to repack it', () => {
+    expect(listRecipeEntries(book, 'create:brass_ingot')[0].recipe.id).toBe(
+      'create:mixing/brass_ingot',
+    );
+  });
+
+  it('puts by-products last', () => {
+    const { recipe } = listRecipeEntries(book, 'create:cogwheel').at(-1);
+    expect(recipe.id).toBe('create:sequenced_assembly/precision_mechanism');
+  });
+
+  it('shows the note of all armor trims once', () => {
+    const entries = listRecipeEntries(book, 'minecraft:iron_helmet');
+    expect(entries.filter(({ recipe }) => recipe.process.id === 'minecraft:smithing')).toHaveLength(
+      1,
+    );
+  });
+});
+
+describe('listUsageEntries', () => {
+  it('states how much one run takes', () => {
+    const entries = listUsageEntries(book, 'minecraft:iron_ingot');
+    expect(entries.find(({ recipe }) => recipe.id === 'minecraft:hopper')).toMatchObject({
+      amount: 5,
+      isKept: false,
+    });
+  });
+
+  it('marks a tool as kept', () => {
+    const entries = listUsageEntries(book, 'ae2:silicon_press');
+    expect(entries.find(({ recipe }) => recipe.id === 'ae2:inscriber/silicon_print').isKept).toBe(
+      true,
+    );
+  });
+});

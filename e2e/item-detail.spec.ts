@@ -1,0 +1,143 @@
+import type { Page } from '@playwright/test';
+import { expectAccessible } from './support/accessibility.ts';
+import { expect, test } from './support/fixtures.ts';
+import { createList, createWorld, getButton } from './support/worlds.ts';
+
+const ADD_ACTION = 'Add ingredients to list';
+
+function openItem(page: Page, itemId: string, params: Record<string, string> = {}) {
+  return page.goto(`/catalog/items/${itemId}?${new URLSearchParams(params)}`);
+}
+
+function getTitle(page: Page) {
+  return page.getByRole('heading', { level: 1 });
+}
+
+function getPreview(page: Page) {
+  return page.getByRole('group', { name: 'Goes on the list' });
+}
+
+async function requestCount(page: Page, count: string) {
+  await getButton(page, ADD_ACTION).first().click();
+  await page.getByRole('textbox', { name: 'How many do you want?' }).fill(count);
+}
+
+async function submitRequest(page: Page) {
+  await getButton(page, 'Add to list').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+test('acceptance 6: ten of a recipe that makes four adds three crafts to an existing line', async ({
+  page,
+}) => {
+  const worldId = await createWorld(page);
+  await createList(page);
+  await openItem(page, 'minecraft:stick', { worldId });
+  await requestCount(page, '4');
+  await submitRequest(page);
+
+  await requestCount(page, '10');
+  await expect(page.getByText('3 crafts make 12')).toBeVisible();
+  await expect(getPreview(page)).toContainText(/Oak Planks.*2 on the list becomes 8.*×6/);
+  await submitRequest(page);
+
+  await getButton(page, 'Open').click();
+  await expect(page.getByTestId('material-line')).toHaveText([/Oak Planks.*0\/8/]);
+});
+
+test('acceptance 7: a dynamic recipe has a note and no add action', async ({ page }) => {
+  await openItem(page, 'minecraft:tipped_arrow');
+  await expect(page.getByText('See original requirements')).toBeVisible();
+  await expect(page.getByText('Surround a lingering potion with eight arrows.')).toBeVisible();
+  await expect(getButton(page, ADD_ACTION)).toHaveCount(0);
+});
+
+test('adds a picked alternative to a new list', async ({ page }) => {
+  await createWorld(page);
+  await openItem(page, 'minecraft:stick');
+  await requestCount(page, '10');
+  await getPreview(page).getByRole('button').click();
+  await page.getByRole('radio', { name: 'Spruce Planks' }).click();
+  await submitRequest(page);
+
+  await getButton(page, 'Open').click();
+  await expect(page.getByTestId('material-line')).toHaveText([/Spruce Planks.*0\/6/]);
+});
+
+test('totals mana apart from the items', async ({ page }) => {
+  await openItem(page, 'botania:rune_spring');
+  await requestCount(page, '2');
+  await expect(page.getByRole('group', { name: 'Also needed' })).toContainText('Mana16,000');
+  await expect(getPreview(page)).not.toContainText('Mana');
+});
+
+test('refuses a count whose ingredients exceed the limit of a line', async ({ page }) => {
+  await createWorld(page);
+  await openItem(page, 'minecraft:chest');
+  await requestCount(page, '200000');
+  await expect(page.getByText('more than 1,000,000 of Oak Planks')).toBeVisible();
+  await expect(getButton(page, 'Add to list')).toBeDisabled();
+});
+
+test("shows only a world's packs in recipes and alternatives", async ({ page }) => {
+  const worldId = await createWorld(page, 'Survival', { gameVersion: '1.20.1' });
+  await openItem(page, 'minecraft:stick', { worldId });
+  await expect(page.getByRole('radio', { name: 'Recipes 2', exact: true })).toBeVisible();
+  await expect(page.getByText('or 10 alternatives')).toBeVisible();
+});
+
+test('leads from an item of a disabled pack to its recipes', async ({ page }) => {
+  await openItem(page, 'create:cogwheel', { worldId: await createWorld(page) });
+  await expect(page.getByText('Its pack is off in this world')).toBeVisible();
+  await getButton(page, 'See all packs and versions').click();
+  await expect(getButton(page, ADD_ACTION).first()).toBeVisible();
+});
+
+test('switches to the recipes of another game version', async ({ page }) => {
+  await openItem(page, 'minecraft:saddle');
+  await expect(getButton(page, ADD_ACTION)).toBeVisible();
+  await page.getByRole('radio', { name: '1.21.1' }).click();
+  await expect(page.getByText('No recipe makes this')).toBeVisible();
+});
+
+test('opens an ingredient from the grid', async ({ page }) => {
+  await openItem(page, 'minecraft:piston');
+  await getButton(page, 'Iron Ingot, row 2, column 2').click();
+  await expect(getTitle(page)).toHaveText('Iron Ingot');
+});
+
+test('keeps the page of a chemical across a reload', async ({ page }) => {
+  await openItem(page, 'mekanism:hdpe_pellet');
+  await page.getByRole('button', { name: /^Oxygen/ }).click();
+  await expect(page).toHaveURL(/oxygen/);
+  await page.reload();
+  await expect(getTitle(page)).toHaveText('Oxygen');
+});
+
+test('filters uses by station and opens the product', async ({ page }) => {
+  await openItem(page, 'minecraft:iron_ingot', { gameVersion: '1.20.1' });
+  await page.getByRole('radio', { name: 'Used in' }).click();
+  await page.getByRole('radio', { name: 'Pressing' }).click();
+  await page.getByRole('button', { name: 'Iron Sheet' }).click();
+  await expect(getTitle(page)).toHaveText('Iron Sheet');
+});
+
+test('shows an id that the catalog does not know', async ({ page }) => {
+  await openItem(page, 'thermal:tin_gear');
+  await expect(getTitle(page)).toHaveText('thermal:tin_gear');
+  await expect(page.getByText('Not in the catalog')).toBeVisible();
+});
+
+for (const colorScheme of ['light', 'dark'] as const) {
+  test(`is accessible in ${colorScheme} appearance`, async ({ page }) => {
+    await page.emulateMedia({ colorScheme });
+    await createWorld(page);
+    await openItem(page, 'create:precision_mechanism');
+    await expect(page.getByText('In this order, 5 times')).toBeVisible();
+    await expectAccessible(page);
+
+    await requestCount(page, '3');
+    await expect(page.getByText('4 crafts make about 3')).toBeVisible();
+    await expectAccessible(page);
+  });
+}
