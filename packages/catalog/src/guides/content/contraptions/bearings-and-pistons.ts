@@ -1,0 +1,222 @@
+import {
+  addPart,
+  addParts,
+  clearScene,
+  highlightParts,
+  moveParts,
+  removeParts,
+  showFlow,
+  showGap,
+  showGlue,
+  showLabel,
+  showMistake,
+  showRotation,
+} from '../../scene/commands.ts';
+import type { Guide } from '../../types.ts';
+
+export const BEARING_AND_PISTON_GUIDES: readonly Guide[] = [
+  {
+    id: 'bearing',
+    title: { en: 'Spin a structure', es: 'Haz girar una estructura' },
+    thumbnail: 'bearing',
+    itemIds: ['create:mechanical_bearing'],
+    scenes: ['mechanical_bearing', 'bearing_modes', 'stabilized_bearings'],
+    steps: [
+      {
+        en: 'Build on the sticky plate of a Mechanical Bearing, glue the build together and turn the shaft at the back. The whole thing revolves.',
+        es: 'Construye sobre el plato pegajoso de un rodamiento mecánico, pega la construcción y haz girar el eje de atrás. Todo el conjunto dará vueltas.',
+        picture: [
+          addPart('shaft', [0, 0, 0], 'up'),
+          addPart('bearing', [0, 1, 0], 'up'),
+          addParts('planks', [-2, 2, 0], [0, 2, 0]),
+          showGlue([-2, 2, 0], [0, 2, 0]),
+          showRotation([0, -0.6, 0], 'y', 'cw'),
+          showRotation([0, 2.1, 0], 'y', 'cw', 0.9),
+        ],
+      },
+      {
+        en: 'Cut the power and the arm jumps to the closest quarter turn and becomes ordinary blocks. If you don’t want that, use the bearing’s panel to place them only at the starting angle, or never.',
+        es: 'Al cortar la energía, el brazo salta al cuarto de vuelta más próximo y vuelve a ser bloques normales. Si no quieres eso, indica en el panel que solo los coloque en el ángulo inicial, o nunca.',
+        picture: [
+          removeParts([-2, 2, 0], [-1, 2, 0]),
+          addParts('planks', [0, 2, -2], [0, 2, -1]),
+          showFlow('motion', [-2, 2.5, -0.6], [-1.7, 2.5, -1.7], [-0.7, 2.5, -2]),
+          showMistake([0.5, 2, -2], 'Snaps to the grid', 'Vuelve a la cuadrícula'),
+        ],
+      },
+      {
+        en: 'For a Ferris wheel, glue a second, unpowered bearing to the tip and hang a cabin from it. The cabin stays level all the way around.',
+        es: 'Para hacer una noria, pega en la punta otro rodamiento, sin energía, y cuélgale una cabina. La cabina se mantiene derecha toda la vuelta.',
+        picture: [
+          clearScene(),
+          addParts('support', [3, 0, 0], [3, 1, 0]),
+          addPart('bearing', [3, 2, 0]),
+          addPart('shaft', [3, 2, -1]),
+          addParts('planks', [1, 2, 1], [3, 2, 1]),
+          addPart('bearing', [0, 2, 1]),
+          addPart('planks', [0, 2, 2]),
+          addPart('seatedMob', [0, 3, 2]),
+          highlightParts([0, 2, 1], [0, 3, 2]),
+          showRotation([3, 2, 1], 'z', 'cw', 0.8),
+          showLabel([0, 2, 2.5], 'Stays level', 'Siempre derecha'),
+        ],
+      },
+    ],
+  },
+  {
+    id: 'clock-tower',
+    title: { en: 'Build a clock tower', es: 'Construye una torre con reloj' },
+    thumbnail: 'clockworkBearing',
+    itemIds: ['create:clockwork_bearing'],
+    scenes: ['clockwork_bearing'],
+    steps: [
+      {
+        en: 'Set a Clockwork Bearing in the tower and build the hour hand on it, pointing straight up.',
+        es: 'Pon un rodamiento de reloj en la torre y construye sobre él la aguja de las horas, apuntando hacia arriba.',
+        picture: [
+          addParts('bricks', [0, 0, 0], [0, 1, 0]),
+          addPart('clockworkBearing', [0, 2, 0]),
+          addParts('planks', [0, 2, 1], [0, 3, 1]),
+          showGlue([0, 2, 1], [0, 3, 1]),
+          showLabel([0, 3.3, 1], 'Hours', 'Horas'),
+        ],
+      },
+      {
+        en: 'Build a longer hand one layer farther out, for the minutes. Give each hand its own glue box: one box around both welds them into a single hand.',
+        es: 'Construye una aguja más larga una capa más afuera, para los minutos. Pega cada aguja por separado: una sola caja alrededor de ambas las convierte en una.',
+        picture: [
+          addParts('redBlock', [0, 2, 2], [0, 4, 2]),
+          showGlue([0, 2, 1], [0, 4, 2]),
+          showMistake([0.5, 3, 1.5], 'Glued together', 'Pegadas entre sí'),
+        ],
+      },
+      {
+        en: 'Power the bearing from behind and click it. The hands swing to the time in your world and keep following it. Another click stops the clock.',
+        es: 'Dale energía por detrás y haz clic en el rodamiento. Las agujas marcan la hora de tu mundo y la van siguiendo. Otro clic para el reloj.',
+        picture: [
+          addPart('shaft', [0, 2, -1]),
+          moveParts([0, 3, 1], [0, 3, 1], [1, -1, 0]),
+          showRotation([0, 2, 2], 'z', 'cw', 1),
+          showLabel([1.5, 2, 1], '3:00'),
+          showLabel([0, 4, 2.5], 'Minutes', 'Minutos'),
+        ],
+      },
+    ],
+  },
+  {
+    id: 'piston',
+    title: { en: 'Push and pull a structure', es: 'Empuja y arrastra una estructura' },
+    thumbnail: 'stickyPiston',
+    itemIds: [
+      'create:mechanical_piston',
+      'create:sticky_mechanical_piston',
+      'create:piston_extension_pole',
+    ],
+    scenes: ['mechanical_piston', 'piston_pole', 'mechanical_piston_modes'],
+    steps: [
+      {
+        en: 'A Mechanical Piston runs on a shaft, not on redstone. Fresh from the crafting table it still won’t budge, because it has no rod.',
+        es: 'Un pistón mecánico funciona con un eje, no con redstone. Recién fabricado sigue sin moverse, porque no tiene vástago.',
+        picture: [
+          addPart('piston', [2, 0, 0], 'east'),
+          addPart('shaft', [2, 0, 1]),
+          addPart('bricks', [3, 0, 0]),
+          showRotation([2, 0, 1], 'z', 'cw'),
+          showGap([1, 0, 0]),
+          showMistake([0.8, 0, 0.2], 'No poles', 'Sin pértigas'),
+        ],
+      },
+      {
+        en: 'Add Piston Extension Poles behind it, one for each block of travel.',
+        es: 'Añade pértigas de extensión por detrás, una por cada bloque de recorrido.',
+        picture: [addParts('pole', [0, 0, 0], [1, 0, 0], 'east')],
+      },
+      {
+        en: 'Turn the shaft and the poles slide through, shoving the load ahead. A faster shaft means a faster stroke.',
+        es: 'Gira el eje y las pértigas se deslizan, empujando la carga. Cuanto más rápido el eje, más rápido el recorrido.',
+        picture: [
+          removeParts([0, 0, 0], [1, 0, 0]),
+          addPart('extendedPiston', [2, 0, 0], 'east'),
+          addPart('pole', [3, 0, 0], 'east'),
+          addPart('pistonHead', [4, 0, 0], 'east'),
+          addPart('bricks', [5, 0, 0]),
+          showRotation([2, 0, 1], 'z', 'cw'),
+          showFlow('motion', [3, 1, 0], [5, 1, 0]),
+        ],
+      },
+      {
+        en: 'Reverse the shaft to retract. Only the sticky version brings the load home. It turns solid wherever it halts, unless the piston’s panel says only at the start, or never.',
+        es: 'Invierte el eje para recogerlo. Solo la versión pegajosa trae la carga de vuelta. Esta se solidifica donde se pare, salvo que el panel del pistón diga que solo al inicio, o nunca.',
+        picture: [
+          removeParts([3, 0, 0], [5, 0, 0]),
+          addParts('pole', [0, 0, 0], [1, 0, 0], 'east'),
+          addPart('stickyPiston', [2, 0, 0], 'east'),
+          addPart('bricks', [3, 0, 0]),
+          showRotation([2, 0, 1], 'z', 'ccw'),
+          showFlow('motion', [5, 1, 0], [3, 1, 0]),
+        ],
+      },
+    ],
+  },
+  {
+    id: 'gantry',
+    title: { en: 'Build an overhead crane', es: 'Construye un puente grúa' },
+    thumbnail: 'gantryCarriage',
+    itemIds: ['create:gantry_shaft', 'create:gantry_carriage'],
+    scenes: [
+      'gantry_shaft',
+      'gantry_carriage',
+      'gantry_direction',
+      'gantry_redstone',
+      'gantry_cascaded',
+    ],
+    steps: [
+      {
+        en: 'Lay a rail of Gantry Shafts, clip a Gantry Carriage onto it and glue your load to the carriage. Turning the rail drives it along like a nut on a screw.',
+        es: 'Tiende un carril de ejes de grúa, engánchale un carro de grúa y pega tu carga al carro. Al girar el carril, avanza como una tuerca por un tornillo.',
+        picture: [
+          addPart('motor', [-1, 0, 0], 'east'),
+          addParts('gantryShaft', [0, 0, 0], [4, 0, 0], 'east'),
+          addPart('gantryCarriage', [1, 1, 0]),
+          addPart('planks', [1, 2, 0]),
+          showRotation([4, 0, 0], 'x', 'cw'),
+          showFlow('motion', [2, 1.3, 0], [3.6, 1.3, 0]),
+        ],
+      },
+      {
+        en: 'Reverse the rotation to bring it back. The thread has a direction too, so a rail laid the other way round swaps forward and back.',
+        es: 'Invierte el giro para que vuelva. La rosca también tiene sentido: un carril colocado al revés intercambia la ida y la vuelta.',
+        picture: [
+          moveParts([1, 1, 0], [1, 2, 0], [2, 0, 0]),
+          showRotation([4, 0, 0], 'x', 'ccw'),
+          showFlow('motion', [2, 1.3, 0], [0.4, 1.3, 0]),
+        ],
+      },
+      {
+        en: 'Stray redstone next to the rail freezes the carriage. That is a feature: while it is parked, the rotation comes out of the carriage’s own socket, in a direction set by the same two things.',
+        es: 'Una señal de redstone junto al carril deja clavado el carro. Es a propósito: mientras está parado, el giro sale por la toma del propio carro, en un sentido que depende de esas dos mismas cosas.',
+        picture: [
+          addParts('gantryShaftOn', [0, 0, 0], [4, 0, 0], 'east'),
+          addPart('leverOn', [0, 0, 1]),
+          addPart('shaft', [3, 1, 1]),
+          showRotation([3, 1, 1], 'z', 'cw'),
+          showMistake([1, 0, 0], 'Powered: no travel', 'Con señal no avanza'),
+        ],
+      },
+      {
+        en: 'To cover an area, mount a second rail across the carriage, with a carriage of its own. Gantry parts cling to each other without glue.',
+        es: 'Para cubrir una superficie, monta un segundo carril atravesado sobre el carro, con su propio carro. Las piezas de grúa se sujetan entre sí sin pegamento.',
+        picture: [
+          clearScene(),
+          addParts('gantryShaft', [0, 0, 0], [4, 0, 0], 'east'),
+          addPart('gantryCarriage', [2, 1, 0]),
+          addParts('gantryShaft', [2, 1, 1], [2, 1, 4]),
+          addPart('gantryCarriage', [2, 2, 3], 'east'),
+          highlightParts([2, 1, 1], [2, 2, 4]),
+          showFlow('motion', [3, 1, 0], [4.4, 1, 0]),
+          showFlow('motion', [2, 2.3, 2.1], [2, 2.3, 0.8]),
+        ],
+      },
+    ],
+  },
+];

@@ -1,0 +1,287 @@
+import {
+  addBelt,
+  addPart,
+  addParts,
+  clearScene,
+  highlightParts,
+  removeParts,
+  showClick,
+  showFlow,
+  showLabel,
+  showMistake,
+  showRotation,
+  showWrench,
+} from '../../scene/commands.ts';
+import type { Guide } from '../../types.ts';
+
+export const SHAFT_AND_GEAR_GUIDES: readonly Guide[] = [
+  {
+    id: 'shafts',
+    title: { en: 'Carry power with shafts', es: 'Lleva la energía con ejes' },
+    thumbnail: 'shaft',
+    itemIds: ['create:shaft', 'create:andesite_casing', 'create:brass_casing'],
+    scenes: ['shaft', 'shaft_casing'],
+    steps: [
+      {
+        en: 'Put a Shaft against the spinning end of a generator. It picks up the same speed and direction at once. The purple motor here stands for any generator.',
+        es: 'Pon un eje contra el extremo que gira de un generador. Al instante toma su velocidad y su sentido. Aquí el motor morado representa cualquier generador.',
+        picture: [
+          addPart('motor', [0, 0, 0], 'east'),
+          addPart('shaft', [1, 0, 0], 'east'),
+          highlightParts([1, 0, 0]),
+          showRotation([0.8, 0, 0], 'x', 'cw'),
+          showLabel([0, 0.3, 0], 'Generator', 'Generador'),
+        ],
+      },
+      {
+        en: 'Keep adding shafts end to end until you reach the machine. Distance costs you no speed.',
+        es: 'Sigue añadiendo ejes, punta con punta, hasta llegar a la máquina. La distancia no resta velocidad.',
+        picture: [
+          addParts('shaft', [2, 0, 0], [3, 0, 0], 'east'),
+          showRotation([0.8, 0, 0], 'x', 'cw'),
+          showRotation([3, 0, 0], 'x', 'cw'),
+        ],
+      },
+      {
+        en: 'A shaft that lies across the line gets nothing, because only the tips connect. To go around a corner you need a Gearbox.',
+        es: 'Un eje atravesado no recibe nada, porque solo se conectan las puntas. Para doblar una esquina necesitas una caja de transmisión.',
+        picture: [
+          addPart('shaft', [4, 0, 0]),
+          showMistake([4, 0, 0], 'Not connected', 'Sin conexión'),
+        ],
+      },
+      {
+        en: 'Where the line crosses a wall, click it with an Andesite or Brass Casing. It looks like a full block and still turns inside.',
+        es: 'Donde la línea cruce una pared, haz clic en ella con un revestidor de andesita o de latón. Parecerá un bloque entero y seguirá girando por dentro.',
+        picture: [
+          addPart('shaft', [4, 0, 0], 'east'),
+          addPart('encasedShaft', [1, 0, 0], 'east'),
+          addPart('brassEncasedShaft', [3, 0, 0], 'east'),
+          showRotation([4, 0, 0], 'x', 'cw'),
+          showClick([3, 0.5, 0], 'Casing', 'Revestidor'),
+        ],
+      },
+    ],
+  },
+  {
+    id: 'cogwheels',
+    title: { en: 'Branch off with cogwheels', es: 'Saca ramales con engranajes' },
+    thumbnail: 'cog',
+    itemIds: ['create:cogwheel'],
+    scenes: ['cogwheel', 'cogwheel_casing'],
+    steps: [
+      {
+        en: 'Put a Cogwheel on your shaft line and a second one right beside it. The teeth mesh, and you have a parallel line to build from.',
+        es: 'Pon un engranaje en tu línea de ejes y otro justo al lado. Los dientes encajan y ya tienes una línea paralela desde la que seguir.',
+        picture: [
+          addPart('motor', [0, 0, 0]),
+          addPart('cog', [0, 0, 1]),
+          addPart('cog', [1, 0, 1]),
+          highlightParts([1, 0, 1]),
+          showRotation([0, 0, 1], 'z', 'cw'),
+          showRotation([1, 0, 1], 'z', 'ccw'),
+        ],
+      },
+      {
+        en: 'Each mesh flips the spin. If a machine ends up running backward, one more cogwheel in the row puts it right.',
+        es: 'Cada contacto invierte el giro. Si una máquina acaba yendo al revés, se arregla con un engranaje más en la fila.',
+        picture: [
+          addPart('cog', [2, 0, 1]),
+          showRotation([0, 0, 1], 'z', 'cw'),
+          showRotation([1, 0, 1], 'z', 'ccw'),
+          showRotation([2, 0, 1], 'z', 'cw'),
+        ],
+      },
+      {
+        en: 'Small cogwheels mesh only when their axles are parallel. One that lies flat next to an upright one just sits there.',
+        es: 'Los engranajes pequeños solo encajan si sus ejes son paralelos. Uno tumbado junto a otro de pie se queda quieto.',
+        picture: [
+          addPart('cog', [3, 0, 1], 'up'),
+          showMistake([3.2, 0.1, 1], 'Wrong axis', 'Eje equivocado'),
+        ],
+      },
+      {
+        en: 'Click a cogwheel with a casing to box it in. The teeth keep working, but unused axle ends are sealed. Open one with the Wrench before you attach a shaft there.',
+        es: 'Haz clic en un engranaje con un revestidor para cubrirlo. Los dientes siguen funcionando, pero las puntas libres quedan tapadas. Abre una con la llave inglesa antes de ponerle un eje.',
+        picture: [
+          removeParts([3, 0, 1]),
+          addPart('encasedCog', [2, 0, 1]),
+          showWrench([2, 0, 1.5]),
+        ],
+      },
+    ],
+  },
+  {
+    id: 'gear-ratios',
+    title: { en: 'Speed up and slow down', es: 'Acelera y reduce' },
+    thumbnail: 'largeCog',
+    itemIds: ['create:large_cogwheel', 'create:cogwheel'],
+    scenes: ['cog_speedup', 'large_cogwheel'],
+    steps: [
+      {
+        en: 'Drive a Large Cogwheel, and set a small one at its corner: one block over and one block up or down. The small one runs twice as fast.',
+        es: 'Mueve un engranaje grande y pon uno pequeño en su esquina: un bloque al lado y otro arriba o abajo. El pequeño va el doble de rápido.',
+        picture: [
+          addPart('support', [0, 0, 0]),
+          addPart('motor', [0, 1, 0]),
+          addPart('largeCog', [0, 1, 1]),
+          addPart('cog', [1, 2, 1]),
+          showRotation([0, 1, 1], 'z', 'cw', 0.6),
+          showRotation([1, 2, 1], 'z', 'ccw'),
+          showLabel([0, 1, 1.5], '16 RPM'),
+          showLabel([1, 2.5, 1], '32 RPM'),
+        ],
+      },
+      {
+        en: 'Move the generator to the small cogwheel and the pair works as a reducer: the large one makes half as many turns.',
+        es: 'Pasa el generador al engranaje pequeño y la pareja hace de reductora: el grande da la mitad de vueltas.',
+        picture: [
+          removeParts([0, 0, 0], [0, 1, 0]),
+          addParts('support', [1, 0, 0], [1, 1, 0]),
+          addPart('motor', [1, 2, 0]),
+          showRotation([0, 1, 1], 'z', 'cw', 0.6),
+          showRotation([1, 2, 1], 'z', 'ccw'),
+          showLabel([0, 1, 1.5], '8 RPM'),
+          showLabel([1, 2.5, 1], '16 RPM'),
+        ],
+      },
+      {
+        en: 'Two large cogwheels side by side look as if they touch, but no power passes between them.',
+        es: 'Dos engranajes grandes, uno junto al otro, parecen tocarse, pero no se pasan energía.',
+        picture: [
+          clearScene(),
+          addPart('support', [0, 0, 0]),
+          addPart('motor', [0, 1, 0]),
+          addPart('largeCog', [0, 1, 1]),
+          addPart('largeCog', [2, 1, 1]),
+          showRotation([0, 1, 1], 'z', 'cw', 0.6),
+          showMistake([1, 1, 1], 'No mesh', 'No encajan'),
+        ],
+      },
+      {
+        en: 'Turn one of them a quarter turn, so that their rims meet at a corner. Now they mesh, and the line changes axis at the same speed.',
+        es: 'Gira uno de ellos un cuarto de vuelta para que sus bordes se junten en una esquina. Ahora sí encajan, y la línea cambia de eje sin cambiar de velocidad.',
+        picture: [
+          clearScene(),
+          addPart('support', [-1, 0, 1]),
+          addPart('motor', [-1, 1, 1], 'east'),
+          addPart('largeCog', [0, 1, 1], 'east'),
+          addPart('largeCog', [1, 1, 0]),
+          addPart('shaft', [1, 1, -1]),
+          highlightParts([1, 1, 0]),
+          showRotation([-0.3, 1, 1], 'x', 'cw', 0.55),
+          showRotation([1, 1, -0.3], 'z', 'ccw', 0.55),
+        ],
+      },
+    ],
+  },
+  {
+    id: 'gearbox',
+    title: { en: 'Turn a corner', es: 'Dobla una esquina' },
+    thumbnail: 'gearbox',
+    itemIds: ['create:gearbox', 'create:vertical_gearbox'],
+    scenes: ['gearbox'],
+    steps: [
+      {
+        en: 'End your shaft line in a Gearbox and continue from one of its sides. One block does the job of a pair of large cogwheels.',
+        es: 'Termina tu línea de ejes en una caja de transmisión y sigue por uno de sus lados. Un solo bloque hace el trabajo de dos engranajes grandes.',
+        picture: [
+          addPart('motor', [0, 0, 0], 'east'),
+          addPart('shaft', [1, 0, 0], 'east'),
+          addPart('gearbox', [2, 0, 0]),
+          addPart('shaft', [2, 0, 1]),
+          highlightParts([2, 0, 0]),
+          showRotation([0.4, 0, 0], 'x', 'cw'),
+          showRotation([2, 0, 1], 'z', 'cw'),
+        ],
+      },
+      {
+        en: 'All its sockets are live, but watch the one straight ahead: it spins against the input. A belt attached there runs backward.',
+        es: 'Todas sus tomas giran, pero ojo con la de enfrente: va al contrario que la entrada. Una cinta conectada ahí irá marcha atrás.',
+        picture: [
+          addPart('shaft', [3, 0, 0], 'east'),
+          showRotation([0.4, 0, 0], 'x', 'cw'),
+          showRotation([3, 0, 0], 'x', 'ccw'),
+          showMistake([2.8, 0, 0], 'Reversed', 'Invertido'),
+        ],
+      },
+      {
+        en: 'To reach another floor, use a Vertical Gearbox, which has sockets on its top and bottom.',
+        es: 'Para llegar a otra planta, usa la caja de transmisión vertical, que tiene tomas arriba y abajo.',
+        picture: [
+          removeParts([2, 0, 1]),
+          addPart('verticalGearbox', [2, 0, 0]),
+          addPart('shaft', [2, 1, 0], 'up'),
+          showRotation([0.4, 0, 0], 'x', 'cw'),
+          showRotation([2, 1, 0], 'y', 'cw'),
+        ],
+      },
+    ],
+  },
+  {
+    id: 'belts',
+    title: { en: 'Stretch a belt', es: 'Tiende una cinta' },
+    thumbnail: 'shortBelt',
+    itemIds: ['create:belt_connector'],
+    scenes: ['belt_connector', 'belt_directions', 'belt_casing'],
+    steps: [
+      {
+        en: 'Set two parallel shafts where the ends will be, for a belt 2 to 20 blocks long. With a Mechanical Belt in hand, click one and then the other. Picked the wrong one? Crouch and click to start over.',
+        es: 'Pon dos ejes paralelos donde irán los extremos, para una cinta de 2 a 20 bloques. Con la cinta mecánica en la mano, haz clic en uno y luego en el otro. ¿Te has equivocado? Agáchate y haz clic para empezar de nuevo.',
+        picture: [
+          addPart('shaft', [0, 0, 1]),
+          addPart('shaft', [4, 0, 1]),
+          showClick([0, 0, 1], 'First', 'Primero'),
+          showClick([4, 0, 1], 'Second', 'Segundo'),
+        ],
+      },
+      {
+        en: 'Power either end. Push a spare shaft into the middle to take power off there: every shaft on the belt copies the first one. The Wrench pulls it out again.',
+        es: 'Da energía a un extremo. Mete otro eje en medio para sacar energía de ahí: todos los ejes de la cinta copian al primero. La llave inglesa lo vuelve a sacar.',
+        picture: [
+          addBelt([0, 0, 1], [4, 0, 1]),
+          addPart('motor', [0, 0, 0]),
+          addPart('beltWithShaft', [2, 0, 1]),
+          showRotation([0, 0, 1], 'z', 'cw'),
+          showRotation([2, 0, 1], 'z', 'cw'),
+          showRotation([4, 0, 1], 'z', 'cw'),
+          showFlow('motion', [1, 0.35, 1], [3.4, 0.35, 1]),
+        ],
+      },
+      {
+        en: 'Dress it up if you like. Dye recolors the whole belt, and a casing boxes in the segment you click until you wrench it off.',
+        es: 'Decórala si quieres. El tinte cambia el color de toda la cinta, y un revestidor cubre el tramo que toques hasta que lo quites con la llave.',
+        picture: [
+          addPart('encasedBelt', [1, 0, 1]),
+          addPart('encasedBelt', [3, 0, 1]),
+          showClick([3, -0.1, 1.5], 'Casing', 'Revestidor'),
+        ],
+      },
+      {
+        en: 'Besides lying level, a belt can climb a true diagonal, go straight up, or run on its edge between upright shafts.',
+        es: 'Además de ir en llano, una cinta puede subir en diagonal exacta, ir recta hacia arriba o correr de canto entre ejes verticales.',
+        picture: [
+          clearScene(),
+          addPart('diagonalBelt', [0, 0, 0]),
+          addPart('verticalBelt', [4, 0, 0]),
+          addPart('shortBelt', [2, 0, 2], 'up'),
+          showLabel([1, 1.3, 0], 'Diagonal'),
+          showLabel([4, 2, 0], 'Vertical'),
+          showLabel([2.5, 0, 2.3], 'On edge', 'De canto'),
+        ],
+      },
+      {
+        en: 'Any other slope is refused. If the second click does nothing, move a shaft until the rise equals the run.',
+        es: 'No se admite ninguna otra pendiente. Si el segundo clic no hace nada, mueve un eje hasta que suba tantos bloques como avanza.',
+        picture: [
+          clearScene(),
+          addPart('shaft', [0, 0, 0]),
+          addPart('support', [3, 0, 0]),
+          addPart('shaft', [3, 1, 0]),
+          showFlow('motion', [0.3, 0.1, 0], [2.6, 0.87, 0]),
+          showMistake([1.5, 0.5, 0], 'Too shallow', 'Poca pendiente'),
+        ],
+      },
+    ],
+  },
+];
