@@ -1,0 +1,113 @@
+import { findGuide, resolveStepIndex, type Guide } from '@village-planner/catalog/guides';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import { useRef, type ComponentRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useItemName } from '../../catalog/items.ts';
+import { joinDetails, useLanguage, useTranslation } from '../../i18n/index.ts';
+import { useAppNavigation, type ScreenProps } from '../../navigation/index.ts';
+import {
+  announceMessage,
+  EmptyState,
+  Header,
+  Screen,
+  ScreenScrollView,
+  useIsWide,
+} from '../../ui/index.ts';
+import { GuideParts } from './GuideParts.tsx';
+import { StepControls } from './StepControls.tsx';
+import { StepPager } from './StepPager.tsx';
+import { useArrowKeys } from './use-arrow-keys.ts';
+
+export function GuideReaderScreen({ route }: ScreenProps<'GuideReader'>) {
+  const { guideId, worldId, step } = route.params;
+  const guide = findGuide(guideId);
+  if (!guide) return <GuideNotFound worldId={worldId} />;
+  return <GuideReader guide={guide} stepIndex={resolveStepIndex(guide, step)} worldId={worldId} />;
+}
+
+function GuideNotFound({ worldId }: { worldId?: string }) {
+  const { t } = useTranslation('guides');
+  const navigation = useAppNavigation();
+  return (
+    <Screen>
+      <Header title={t('title')} />
+      <ScreenScrollView>
+        <EmptyState
+          icon={BookOpen}
+          title={t('notFound.title')}
+          message={t('notFound.message')}
+          action={{
+            label: t('showAll'),
+            onPress: () => navigation.replace('GuideList', { worldId }),
+          }}
+        />
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
+interface GuideReaderProps {
+  guide: Guide;
+  stepIndex: number;
+  worldId?: string;
+}
+
+function GuideReader({ guide, stepIndex, worldId }: GuideReaderProps) {
+  const { t } = useTranslation('guides');
+  const language = useLanguage();
+  const navigation = useAppNavigation();
+  const isWide = useIsWide();
+  const itemName = useItemName(guide.itemIds[0]);
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+
+  function changeStep(index: number) {
+    const step = guide.steps[index];
+    if (!step) return;
+    navigation.setParams({ step: index + 1 });
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+    announceMessage(
+      joinDetails(
+        t('stepPosition', { step: index + 1, total: guide.steps.length }),
+        step[language],
+      ),
+    );
+  }
+
+  useArrowKeys((offset) => changeStep(stepIndex + offset));
+
+  const parts = <GuideParts guide={guide} worldId={worldId} />;
+  return (
+    <Screen isFullWidth>
+      <View style={[styles.reader, isWide && styles.wideReader]}>
+        <Header title={guide.title[language]} subtitle={itemName} />
+        <View style={styles.columns}>
+          <View style={styles.stepColumn}>
+            <ScrollView ref={scrollViewRef}>
+              <StepPager guide={guide} stepIndex={stepIndex} onChangeStep={changeStep} />
+              {!isWide && parts}
+            </ScrollView>
+            <StepControls
+              guide={guide}
+              stepIndex={stepIndex}
+              worldId={worldId}
+              onChangeStep={changeStep}
+            />
+          </View>
+          {isWide && <ScrollView style={styles.partsColumn}>{parts}</ScrollView>}
+        </View>
+      </View>
+    </Screen>
+  );
+}
+
+/** Keeps a picture and its text within an 800-point window. */
+const STEP_COLUMN_MAX_WIDTH = 620;
+const PARTS_COLUMN_WIDTH = 350;
+
+const styles = StyleSheet.create({
+  reader: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: STEP_COLUMN_MAX_WIDTH },
+  wideReader: { maxWidth: STEP_COLUMN_MAX_WIDTH + PARTS_COLUMN_WIDTH },
+  columns: { flex: 1, flexDirection: 'row' },
+  stepColumn: { flex: 1 },
+  partsColumn: { flexGrow: 0, width: PARTS_COLUMN_WIDTH },
+});

@@ -1,0 +1,1 @@
+export { ItemGuideLinks } from './ItemGuideLinks.tsx';
