@@ -127,7 +127,7 @@ export const BEARING_AND_PISTON_GUIDES: readonly Guide[] = [
         ],
       },
       {
-        en: 'Add Piston Extension Poles behind it, one for each block of travel.',
+        en: 'Count how many blocks the load must travel, and line up that many Piston Extension Poles behind it.',
         es: 'Añade pértigas de extensión por detrás, una por cada bloque de recorrido.',
         picture: [addParts('pole', [0, 0, 0], [1, 0, 0], 'east')],
       },

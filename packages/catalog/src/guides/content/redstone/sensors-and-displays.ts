@@ -195,7 +195,7 @@ export const SENSOR_AND_DISPLAY_GUIDES: readonly Guide[] = [
     scenes: ['steam_whistle'],
     steps: [
       {
-        en: 'The instrument is three parts in a row: tank, Steam Whistle, lever. On a cold tank, you won’t hear a thing.',
+        en: 'For the instrument, put a Steam Whistle between a tank wall and a lever. On a cold tank, you won’t hear a thing.',
         es: 'El instrumento son tres piezas en fila: depósito, silbato y palanca. Con el depósito frío no oirás nada.',
         picture: [
           addPart('support', [0, 0, 0]),

@@ -225,8 +225,8 @@ export const SORTING_GUIDES: readonly Guide[] = [
         ],
       },
       {
-        en: 'A redstone signal locks the plate. An observer looking at it pulses on every throw.',
-        es: 'Una señal de redstone bloquea la placa. Un observador que la mire da un pulso en cada lanzamiento.',
+        en: 'With a lever on beside it, the plate stays down. An observer looking at it pulses on every throw.',
+        es: 'Con una palanca encendida al lado, la placa no salta. Un observador que la mire da un pulso en cada lanzamiento.',
         picture: [
           clearScene(),
           addPart('ejector', [1, 0, 0]),
