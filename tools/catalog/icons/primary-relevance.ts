@@ -19,6 +19,10 @@ function preferVivid({ color }: ColorSample): number {
   return (getChroma(color) + 10) ** 2;
 }
 
+function preferMuted(sample: ColorSample): number {
+  return 1 / (getChroma(sample.color) + 10);
+}
+
 /** The cork at the top of a bottle is often more vivid than the contents. */
 function preferBottleContents(sample: ColorSample): number {
   return sample.y > 0.45 ? preferVivid(sample) : LOW_RELEVANCE;
@@ -92,6 +96,7 @@ const RELEVANCE_RULES: readonly RelevanceRule[] = [
     getRelevance: preferVivid,
   },
   { shapes: ['vial', 'bottle'], getRelevance: preferBottleContents },
+  { shapes: ['card', 'tablet', 'module'], getRelevance: preferMuted },
 ];
 
 /** Some shapes use the primary colour for one part, such as a tool's head, so it is measured there. */
