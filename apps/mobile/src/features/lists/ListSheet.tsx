@@ -4,6 +4,7 @@ import { useTranslation } from '../../i18n/index.ts';
 import { useAppNavigation } from '../../navigation/index.ts';
 import { useDispatch } from '../../store/use-dispatch.ts';
 import { useStore } from '../../store/use-query.ts';
+import { ExportListSheet } from '../transfer/index.ts';
 import { DeleteListDialog, RenameListSheet } from '../worlds/index.ts';
 import { QuickRequestSheet } from './QuickRequestSheet.tsx';
 import { ReplaceFamilySheet } from './ReplaceFamilySheet.tsx';
@@ -45,6 +46,8 @@ export function ListSheet({ kind, world, list, catalog, onClose }: ListSheetProp
           onClose={onClose}
         />
       );
+    case 'export':
+      return <ExportListSheet worldId={world.id} listId={list.id} onClose={onClose} />;
     case 'replaceFamily':
       return (
         <ReplaceFamilySheet world={world} listId={list.id} catalog={catalog} onClose={onClose} />

@@ -1,6 +1,6 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -9,6 +9,13 @@ import { createStyles, Icon, radii, spacing } from '../../ui/index.ts';
 const ACTIVATION_DISTANCE = 16;
 const DELETE_DISTANCE = 110;
 const RETURN_DURATION_MS = 160;
+
+/** A browser ends a mouse drag with a click on the button where it began. */
+function suppressClicks(): () => void {
+  const stopClick = (event: Event) => event.stopPropagation();
+  window.addEventListener('click', stopClick, true);
+  return () => window.removeEventListener('click', stopClick, true);
+}
 
 interface SwipeToDeleteProps {
   /** Resolves with whether the row was deleted. */
@@ -20,6 +27,8 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps) {
   const styles = useStyles();
   const offset = useSharedValue(0);
   const [isSwiping, setIsSwiping] = useState(false);
+
+  useEffect(() => (isSwiping && Platform.OS === 'web' ? suppressClicks() : undefined), [isSwiping]);
 
   async function finishSwipe(shouldDelete: boolean) {
     // A deleted row's view is recycled for another line, so it returns without animation.
@@ -54,7 +63,7 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps) {
             <Icon icon={Trash2} color="danger" />
           </View>
         )}
-        <Animated.View style={[animatedStyle, isSwiping && styles.inert]}>{children}</Animated.View>
+        <Animated.View style={animatedStyle}>{children}</Animated.View>
       </View>
     </GestureDetector>
   );
@@ -68,6 +77,4 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radii.lg,
     backgroundColor: colors.dangerTint,
   },
-  // Otherwise a browser clicks the button on which a mouse drag began and ended.
-  inert: { pointerEvents: 'none' },
 }));
