@@ -31,6 +31,6 @@ export function drawRegion(
     ...createStroke(formatPolygon(outline) + frontEdges.join(''), palette.regions[kind], 2.4),
     strokeDasharray: '6 5',
     fill: palette.regions[kind],
-    fillOpacity: 0.18,
+    fillOpacity: kind === 'gap' ? 0.06 : 0.18,
   };
 }

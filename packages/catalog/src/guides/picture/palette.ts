@@ -38,7 +38,7 @@ export const PALETTES: Readonly<Record<Appearance, Palette>> = {
     },
   },
   dark: {
-    background: '#263137',
+    background: '#303c43',
     floorTile: '#6d7775',
     floorAlternateTile: '#616b69',
     floorEdge: '#454e4d',

@@ -32,8 +32,8 @@ export const ATTACHMENT_GUIDES: readonly Guide[] = [
         ],
       },
       {
-        en: 'With Super Glue in hand, click one corner of the build and then the opposite one. Blocks that touch inside the box now travel as one piece, called a contraption.',
-        es: 'Con el pegamento en la mano, haz clic en una esquina de la construcción y luego en la opuesta. Los bloques que se tocan dentro de la caja viajan ya como una sola pieza: un artefacto.',
+        en: 'With Super Glue in hand, right-click one corner of the build and then the opposite one. Blocks that touch inside the box now travel as one piece, called a contraption.',
+        es: 'Con el pegamento en la mano, haz clic derecho en una esquina de la construcción y luego en la opuesta. Los bloques que se tocan dentro de la caja viajan ya como una sola pieza: un artefacto.',
         picture: [
           showGlue([0, 1, 0], [3, 1, 0]),
           showClick([0, 1.5, 0], 'First corner', 'Primera esquina'),
@@ -86,8 +86,8 @@ export const ATTACHMENT_GUIDES: readonly Guide[] = [
         ],
       },
       {
-        en: 'Rub a slimeball on an end face and it grips the column of blocks beyond. A second click coats the other end, and a crouched, empty-handed click wipes it clean.',
-        es: 'Unta una bola de slime en una cara de los extremos y agarrará la columna de bloques que siga. Otro clic unta el extremo opuesto, y un clic agachado y sin nada en la mano la limpia.',
+        en: 'Rub a slimeball on an end face and it grips the column of blocks beyond. A second right-click coats the other end, and a crouched, empty-handed click wipes it clean.',
+        es: 'Unta una bola de slime en una cara de los extremos y agarrará la columna de bloques que siga. Otro clic derecho unta el extremo opuesto, y un clic agachado y sin nada en la mano la limpia.',
         picture: [
           removeParts([3, 1, 0]),
           addParts('stickyChassis', [0, 1, 0], [2, 1, 0]),
@@ -125,8 +125,8 @@ export const ATTACHMENT_GUIDES: readonly Guide[] = [
         ],
       },
       {
-        en: 'Use a slimeball on one side, or twice to coat them all. To undo it, crouch and click with nothing in your hand.',
-        es: 'Usa una bola de slime en un lado, o dos veces para untarlos todos. Para deshacerlo, agáchate y haz clic sin nada en la mano.',
+        en: 'Use a slimeball on one side, or twice to coat them all. To undo it, crouch and right-click with nothing in your hand.',
+        es: 'Usa una bola de slime en un lado, o dos veces para untarlos todos. Para deshacerlo, agáchate y haz clic derecho sin nada en la mano.',
         picture: [
           addPart('stickyRadialChassis', [0, 2, 0]),
           showClick([0, 2, 0.5], 'Slimeball', 'Bola de slime', 'minecraft:slime_ball'),

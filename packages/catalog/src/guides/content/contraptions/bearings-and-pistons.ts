@@ -91,8 +91,8 @@ export const BEARING_AND_PISTON_GUIDES: readonly Guide[] = [
         ],
       },
       {
-        en: 'Power the bearing from behind and click it. The hands swing to the time in your world and keep following it. Another click stops the clock.',
-        es: 'Dale energía por detrás y haz clic en el rodamiento. Las agujas marcan la hora de tu mundo y la van siguiendo. Otro clic para el reloj.',
+        en: 'Power the bearing from behind and right-click it. The hands swing to the time in your world and keep following it. Another click stops the clock.',
+        es: 'Dale energía por detrás y haz clic derecho en el rodamiento. Las agujas marcan la hora de tu mundo y la van siguiendo. Otro clic para el reloj.',
         picture: [
           addPart('shaft', [0, 2, -1]),
           moveParts([0, 3, 1], [0, 3, 1], [1, -1, 0]),

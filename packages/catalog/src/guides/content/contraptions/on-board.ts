@@ -35,7 +35,7 @@ export const ON_BOARD_GUIDES: readonly Guide[] = [
         ],
       },
       {
-        en: 'Tools on a contraption never rest. Add Contraption Controls wherever there is room, and click them during the ride to switch the tools off and on.',
+        en: 'Tools on a contraption never rest. Add Contraption Controls wherever there is room, and right-click them during the ride to switch the tools off and on.',
         es: 'Las herramientas de un artefacto nunca descansan. Añade un controlador de componentes donde quepa y púlsalo durante el viaje para apagarlas y encenderlas.',
         picture: [
           addPart('contraptionControls', [4, 1, 0]),
@@ -51,7 +51,7 @@ export const ON_BOARD_GUIDES: readonly Guide[] = [
         ],
       },
       {
-        en: 'If the tools are dead from the first block, the controls had a redstone signal at the moment of assembly. Click them once to wake the tools.',
+        en: 'If the tools are dead from the first block, the controls had a redstone signal at the moment of assembly. Right-click them once to wake the tools.',
         es: 'Si las herramientas no van desde el primer bloque, el controlador tenía señal de redstone al ensamblar. Púlsalo una vez para despertarlas.',
         picture: [
           removeParts([0, 0, 1], [2, 0, 1]),

@@ -89,8 +89,8 @@ export const PULLEY_AND_CART_GUIDES: readonly Guide[] = [
         ],
       },
       {
-        en: 'Hang a powered Elevator Pulley above and click it. It hooks the cabin, and the wall contact becomes a floor that you can name. Extra pulleys beside it are only for looks.',
-        es: 'Cuelga encima una polea de elevador con energía y haz clic en ella. Engancha la cabina, y el contacto de la pared pasa a ser una planta a la que puedes dar nombre. Más poleas a su lado solo adornan.',
+        en: 'Hang a powered Elevator Pulley above and right-click it. It hooks the cabin, and the wall contact becomes a floor that you can name. Extra pulleys beside it are only for looks.',
+        es: 'Cuelga encima una polea de elevador con energía y haz clic derecho en ella. Engancha la cabina, y el contacto de la pared pasa a ser una planta a la que puedes dar nombre. Más poleas a su lado solo adornan.',
         picture: [
           addPart('elevatorPulley', [2, 5, 0]),
           addPart('shaft', [3, 5, 0], 'east'),
@@ -110,8 +110,8 @@ export const PULLEY_AND_CART_GUIDES: readonly Guide[] = [
         ],
       },
       {
-        en: 'A button on a floor’s contact calls the cabin. Passengers pick their stop at the controls, with the mouse wheel and a click. Gear the pulley up for a quicker ride.',
-        es: 'Un botón en el contacto de una planta llama a la cabina. A bordo, gira la rueda del ratón sobre el controlador y haz clic para elegir destino. Acelera la polea para viajar más rápido.',
+        en: 'A button on a floor’s contact calls the cabin. Passengers pick their stop at the controls, with the mouse wheel and a right-click. Gear the pulley up for a quicker ride.',
+        es: 'Un botón en el contacto de una planta llama a la cabina. A bordo, gira la rueda del ratón sobre el controlador y haz clic derecho para elegir destino. Acelera la polea para viajar más rápido.',
         picture: [
           addPart('elevatorContact', [0, 3, 0], 'east'),
           addPart('button', [0, 4, 0]),
@@ -122,8 +122,8 @@ export const PULLEY_AND_CART_GUIDES: readonly Guide[] = [
         ],
       },
       {
-        en: 'A floor’s contact gives power while the cabin is there, for a lamp or a landing door, and a Display Link on it shows where the cabin is. Sliding doors on board work by themselves. Click the pulley again to remodel.',
-        es: 'El contacto de una planta da señal mientras la cabina está ahí, para una lámpara o una puerta, y con un enlace de pantalla indica por dónde va. Las puertas correderas de a bordo van solas. Otro clic en la polea te deja reformarla.',
+        en: 'A floor’s contact gives power while the cabin is there, for a lamp or a landing door, and a Display Link on it shows where the cabin is. Sliding doors on board work by themselves. Right-click the pulley again to remodel.',
+        es: 'El contacto de una planta da señal mientras la cabina está ahí, para una lámpara o una puerta, y con un enlace de pantalla indica por dónde va. Las puertas correderas de a bordo van solas. Otro clic derecho en la polea te deja reformarla.',
         picture: [
           addPart('lampOn', [-1, 3, 0]),
           showLabel([-1, 3, 0.5], 'Cabin is here', 'La cabina está aquí'),

@@ -222,8 +222,8 @@ export const PIPE_GUIDES: readonly Guide[] = [
         ],
       },
       {
-        en: 'For tests, click a Creative Fluid Tank with a bucket. It supplies that liquid forever and destroys whatever you pump into it.',
-        es: 'Para hacer pruebas, haz clic con un cubo en un depósito creativo. Dará ese líquido para siempre y destruirá todo lo que le bombees.',
+        en: 'For tests, right-click a Creative Fluid Tank with a bucket. It supplies that liquid forever and destroys whatever you pump into it.',
+        es: 'Para hacer pruebas, haz clic derecho con un cubo en un depósito creativo. Dará ese líquido para siempre y destruirá todo lo que le bombees.',
         picture: [
           addPart('creativeTank', [4, 0, 0]),
           showClick([4, 1, 0.5], 'Never runs out', 'Nunca se agota'),

@@ -86,8 +86,8 @@ export const DELIVERY_GUIDES: readonly Guide[] = [
     scenes: ['chain_conveyor'],
     steps: [
       {
-        en: 'Raise two Chain Conveyors on posts. With a stack of ordinary chains, click one wheel and then the other.',
-        es: 'Levanta dos cadenas transportadoras sobre postes. Con una pila de cadenas normales, haz clic en una rueda y luego en la otra.',
+        en: 'Raise two Chain Conveyors on posts. With a stack of ordinary chains, right-click one wheel and then the other.',
+        es: 'Levanta dos cadenas transportadoras sobre postes. Con una pila de cadenas normales, haz clic derecho en una rueda y luego en la otra.',
         picture: [
           addParts('shaft', [0, 0, 0], [0, 2, 0], 'up'),
           addParts('shaft', [5, 0, 0], [5, 2, 0], 'up'),
@@ -117,8 +117,8 @@ export const DELIVERY_GUIDES: readonly Guide[] = [
         ],
       },
       {
-        en: 'You can ride it, too: click the chain with your Wrench to hook on. Where lines fork, look at the one you want.',
-        es: 'También puedes viajar en ella: tu llave inglesa hace de gancho con un clic. En las bifurcaciones, mira hacia la que quieras tomar.',
+        en: 'You can ride it, too: right-click the chain with your Wrench to hook on. Where lines fork, look at the one you want.',
+        es: 'También puedes viajar en ella: tu llave inglesa hace de gancho con un clic derecho. En las bifurcaciones, mira hacia la que quieras tomar.',
         picture: [
           addPart('player', [3, 1.2, 0.8]),
           showFlow('motion', [2.3, 1.8, 0.8], [1.2, 1.8, 0.8]),
@@ -135,8 +135,8 @@ export const DELIVERY_GUIDES: readonly Guide[] = [
     scenes: ['package_frogport'],
     steps: [
       {
-        en: 'With a Package Frogport in hand, click a spot on a running chain, then set the frog down below it. Open it and give it a name.',
-        es: 'Con un empaquesapo en la mano, haz clic en un punto de una cadena en marcha y coloca el sapo debajo. Ábrelo y ponle nombre.',
+        en: 'With a Package Frogport in hand, right-click a spot on a running chain, then set the frog down below it. Open it and give it a name.',
+        es: 'Con un empaquesapo en la mano, haz clic derecho en un punto de una cadena en marcha y coloca el sapo debajo. Ábrelo y ponle nombre.',
         picture: [
           addParts('shaft', [0, 0, 0], [0, 2, 0], 'up'),
           addParts('shaft', [5, 0, 0], [5, 2, 0], 'up'),
@@ -169,8 +169,8 @@ export const DELIVERY_GUIDES: readonly Guide[] = [
         ],
       },
       {
-        en: 'Sit each frog on a chest or a packager and it loads and unloads without help. Click frogs with a Clipboard to note their names, and address fields will suggest them.',
-        es: 'Pon cada sapo sobre un cofre o un empaquetador y cargará y descargará sin ayuda. Haz clic en ellos con un portapapeles para anotar sus nombres, y los campos de dirección te los sugerirán.',
+        en: 'Sit each frog on a chest or a packager and it loads and unloads without help. Right-click frogs with a Clipboard to note their names, and address fields will suggest them.',
+        es: 'Pon cada sapo sobre un cofre o un empaquetador y cargará y descargará sin ayuda. Haz clic derecho en ellos con un portapapeles para anotar sus nombres, y los campos de dirección te los sugerirán.',
         picture: [
           moveParts([1, 0, 2], [5, 0, 2], [0, 1, 0]),
           addPart('packager', [1, 0, 2]),
@@ -189,8 +189,8 @@ export const DELIVERY_GUIDES: readonly Guide[] = [
     scenes: ['postbox'],
     steps: [
       {
-        en: 'With a Postbox in hand, click the station that it belongs to, then set it on the platform. Open it and name this stop.',
-        es: 'Con un buzón en la mano, haz clic en la estación a la que pertenece y ponlo en el andén. Ábrelo y dale nombre a esta parada.',
+        en: 'With a Postbox in hand, right-click the station that it belongs to, then set it on the platform. Open it and name this stop.',
+        es: 'Con un buzón en la mano, haz clic derecho en la estación a la que pertenece y ponlo en el andén. Ábrelo y dale nombre a esta parada.',
         picture: [
           addParts('track', [0, 0, 0], [5, 0, 0]),
           addPart('markedTrack', [4, 0, 0]),

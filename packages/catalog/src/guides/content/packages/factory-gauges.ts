@@ -35,8 +35,8 @@ export const FACTORY_GAUGE_GUIDES: readonly Guide[] = [
         ],
       },
       {
-        en: 'Click the gauge to enter this chest’s address, and hold the use button on it to say how many to keep. Any shortfall is ordered for you.',
-        es: 'Haz clic en el medidor para escribir la dirección de este cofre, y mantén el botón de usar para indicar cuántos quieres tener. Lo que falte se pedirá solo.',
+        en: 'Right-click the gauge to enter this chest’s address, and hold the use button on it to say how many to keep. Any shortfall is ordered for you.',
+        es: 'Haz clic derecho en el medidor para escribir la dirección de este cofre, y mantén el botón de usar para indicar cuántos quieres tener. Lo que falte se pedirá solo.',
         picture: [
           addPart('package', [1, 0.2, 1.2]),
           showFlow('signal', [3.7, 0.8, 0.3], [2.6, 1.5, 0], [1.5, 1.3, 0]),

@@ -37,8 +37,8 @@ export const ORDERING_GUIDES: readonly Guide[] = [
         ],
       },
       {
-        en: 'Pick it up, click the first link with it, and place it again. Now both chests answer the same orders, at any distance.',
-        es: 'Recógelo, haz clic con él en el primer enlace y vuelve a colocarlo. Ahora los dos cofres atienden los mismos pedidos, a cualquier distancia.',
+        en: 'Pick it up, right-click the first link with it, and place it again. Now both chests answer the same orders, at any distance.',
+        es: 'Recógelo, haz clic derecho con él en el primer enlace y vuelve a colocarlo. Ahora los dos cofres atienden los mismos pedidos, a cualquier distancia.',
         picture: [
           showClick([1, 1.3, 0], 'Click this first', 'Primero haz clic aquí'),
           showFlow('signal', [1.4, 1.4, 0], [2.5, 1.8, 0], [3.6, 1.4, 0]),
@@ -64,8 +64,8 @@ export const ORDERING_GUIDES: readonly Guide[] = [
     scenes: ['stock_ticker', 'stock_ticker_address'],
     steps: [
       {
-        en: 'Click one of your Stock Links with a Stock Ticker, then place the ticker where you want the counter. On its own it takes no orders: it needs a clerk.',
-        es: 'Haz clic en uno de tus enlaces con un telégrafo de stock y colócalo donde quieras el mostrador. Por sí solo no acepta pedidos: necesita un dependiente.',
+        en: 'Right-click one of your Stock Links with a Stock Ticker, then place the ticker where you want the counter. On its own it takes no orders: it needs a clerk.',
+        es: 'Haz clic derecho en uno de tus enlaces con un telégrafo de stock y colócalo donde quieras el mostrador. Por sí solo no acepta pedidos: necesita un dependiente.',
         picture: [
           addPart('chest', [0, 0, 0]),
           addPart('packager', [1, 0, 0]),
@@ -76,8 +76,8 @@ export const ORDERING_GUIDES: readonly Guide[] = [
         ],
       },
       {
-        en: 'Seat a mob next to it, or use a Blaze Burner. Click the clerk to browse everything in the linked chests and fill a basket.',
-        es: 'Sienta a una criatura a su lado, o usa un quemador de blaze. Haz clic en el dependiente para ver todo lo que hay en los cofres enlazados y llenar la cesta.',
+        en: 'Seat a mob next to it, or use a Blaze Burner. Right-click the clerk to browse everything in the linked chests and fill a basket.',
+        es: 'Sienta a una criatura a su lado, o usa un quemador de blaze. Haz clic derecho en el dependiente para ver todo lo que hay en los cofres enlazados y llenar la cesta.',
         picture: [addPart('seatedMob', [4, 0, 0]), showClick([4, 1, 0], 'Order', 'Pedir')],
       },
       {
@@ -90,8 +90,8 @@ export const ORDERING_GUIDES: readonly Guide[] = [
         ],
       },
       {
-        en: 'Click the ticker itself to sort the list into categories, each defined by a filter. Building with a schematicannon? Give the clerk its material checklist to order the lot.',
-        es: 'Haz clic en el propio telégrafo para ordenar la lista en categorías, cada una definida por un filtro. ¿Construyes con el esquematicañón? Dale al dependiente su lista de materiales para pedirlo todo.',
+        en: 'Right-click the ticker itself to sort the list into categories, each defined by a filter. Building with a schematicannon? Give the clerk its material checklist to order the lot.',
+        es: 'Haz clic derecho en el propio telégrafo para ordenar la lista en categorías, cada una definida por un filtro. ¿Construyes con el esquematicañón? Dale al dependiente su lista de materiales para pedirlo todo.',
         picture: [
           addPart('paper', [3, 1.7, 0]),
           showClick([4, 0, 1.4], 'Categories', 'Categorías'),
@@ -108,8 +108,8 @@ export const ORDERING_GUIDES: readonly Guide[] = [
     scenes: ['redstone_requester'],
     steps: [
       {
-        en: 'Tune a Redstone Requester by clicking a Stock Link with it. Place it, open it, and enter the items and an address. Or click your clerk with it and pick the order from the stock list.',
-        es: 'Sintoniza un solicitador de redstone haciendo clic con él en un enlace de stock. Colócalo, ábrelo e indica los objetos y una dirección. O haz clic con él en tu dependiente y elige el pedido de la lista.',
+        en: 'Tune a Redstone Requester by right-clicking a Stock Link with it. Place it, open it, and enter the items and an address. Or click your clerk with it and pick the order from the stock list.',
+        es: 'Sintoniza un solicitador de redstone haciendo clic derecho con él en un enlace de stock. Colócalo, ábrelo e indica los objetos y una dirección. O haz clic con él en tu dependiente y elige el pedido de la lista.',
         picture: [
           addPart('chest', [0, 0, 0]),
           addPart('packager', [1, 0, 0]),
@@ -167,8 +167,8 @@ export const ORDERING_GUIDES: readonly Guide[] = [
         ],
       },
       {
-        en: 'To make an offer, click the clerk with the cloth and choose what one purchase contains. Lay the cloth down and put the price in the slot on its edge.',
-        es: 'Para crear una oferta, haz clic en el dependiente con el mantel y elige qué incluye cada compra. Extiende el mantel y pon el precio en la ranura del borde.',
+        en: 'To make an offer, right-click the clerk with the cloth and choose what one purchase contains. Lay the cloth down and put the price in the slot on its edge.',
+        es: 'Para crear una oferta, haz clic derecho en el dependiente con el mantel y elige qué incluye cada compra. Extiende el mantel y pon el precio en la ranura del borde.',
         picture: [
           highlightParts([1, 0, 3]),
           showClick([4, 1, 0], 'Table Cloth', 'Mantel'),
@@ -176,8 +176,8 @@ export const ORDERING_GUIDES: readonly Guide[] = [
         ],
       },
       {
-        en: 'Customers click the cloth and then pay the clerk. Their goods are boxed in the back room, so run a belt to the front. Your takings wait inside the ticker.',
-        es: 'Los clientes hacen clic en el mantel y pagan al dependiente. Su compra se empaqueta en la trastienda, así que lleva una cinta hasta la entrada. Tus ganancias esperan dentro del telégrafo.',
+        en: 'Customers right-click the cloth and then pay the clerk. Their goods are boxed in the back room, so run a belt to the front. Your takings wait inside the ticker.',
+        es: 'Los clientes hacen clic derecho en el mantel y pagan al dependiente. Su compra se empaqueta en la trastienda, así que lleva una cinta hasta la entrada. Tus ganancias esperan dentro del telégrafo.',
         picture: [
           addPart('player', [4, 0, 3], 'north'),
           addPart('package', [1.5, 0.2, 1.2]),

@@ -46,8 +46,8 @@ export const GENERATOR_GUIDES: readonly Guide[] = [
         ],
       },
       {
-        en: 'When you add more machines, switch to a Large Water Wheel: you give up half the speed and can drive a much heavier load. Click either wheel with planks to match your build.',
-        es: 'Cuando tengas más máquinas, pásate a la rueda grande: pierdes la mitad de la velocidad, pero mueves mucha más carga. Haz clic con tablones en cualquiera de las dos para que combine con tu casa.',
+        en: 'When you add more machines, switch to a Large Water Wheel: you give up half the speed and can drive a much heavier load. Right-click either wheel with planks to match your build.',
+        es: 'Cuando tengas más máquinas, pásate a la rueda grande: pierdes la mitad de la velocidad, pero mueves mucha más carga. Haz clic derecho con tablones en cualquiera de las dos para que combine con tu casa.',
         picture: [
           clearScene(),
           addParts('water', [0, 0, 0], [4, 0, 0]),
@@ -102,8 +102,8 @@ export const GENERATOR_GUIDES: readonly Guide[] = [
         ],
       },
       {
-        en: 'To remodel, stop the mill with another click. Dye colors a sail, shears strip it to the frame, and any ordinary blocks you add need Super Glue.',
-        es: 'Para reformarlo, detén el molino con otro clic. El tinte da color a una vela, las tijeras la dejan en el marco y los bloques normales que añadas necesitan pegamento.',
+        en: 'To remodel, stop the mill with another right-click. Dye colors a sail, shears strip it to the frame, and any ordinary blocks you add need Super Glue.',
+        es: 'Para reformarlo, detén el molino con otro clic derecho. El tinte da color a una vela, las tijeras la dejan en el marco y los bloques normales que añadas necesitan pegamento.',
         picture: [
           addPart('redSail', [2, 4, 1]),
           addPart('sailFrame', [4, 2, 1]),
@@ -140,8 +140,8 @@ export const GENERATOR_GUIDES: readonly Guide[] = [
         ],
       },
       {
-        en: 'For a gate or a drawbridge, use a Valve Handle. Set an angle on its panel, and each click turns exactly that far. A crouched click turns it back. It takes dye, too.',
-        es: 'Para un portón o un puente levadizo, usa un asa de válvula. Fija un ángulo en su panel y cada clic girará justo eso. Si te agachas, el clic lo deshace. También admite tinte.',
+        en: 'For a gate or a drawbridge, use a Valve Handle. Set an angle on its panel, and each right-click turns exactly that far. A crouched click turns it back. It takes dye, too.',
+        es: 'Para un portón o un puente levadizo, usa un asa de válvula. Fija un ángulo en su panel y cada clic derecho girará justo eso. Si te agachas, el clic lo deshace. También admite tinte.',
         picture: [
           addPart('valveHandle', [0, 0, 2]),
           showRotation([0, 0, 1.6], 'z', 'ccw', 0.65),

@@ -23,8 +23,8 @@ export const ASSEMBLY_GUIDES: readonly Guide[] = [
     scenes: ['deployer', 'deployer_modes', 'deployer_redstone'],
     steps: [
       {
-        en: 'Power a Deployer from the side and click its hand with an item. From then on it does what your use button would, over and over: planting, building or flipping a switch.',
-        es: 'Da energía a un desplegador por un lado y haz clic en su mano con un objeto. A partir de ahí hará clic derecho con él una y otra vez: siembra, construye o acciona un interruptor.',
+        en: 'Power a Deployer from the side and right-click its hand with an item. From then on it does what your use button would, over and over: planting, building or flipping a switch.',
+        es: 'Da energía a un desplegador por un lado y haz clic derecho en su mano con un objeto. A partir de ahí hará clic derecho con él una y otra vez: siembra, construye o acciona un interruptor.',
         picture: [
           addPart('deployer', [0, 0, 0], 'east'),
           addPart('shaft', [0, 0, 1]),
@@ -58,8 +58,8 @@ export const ASSEMBLY_GUIDES: readonly Guide[] = [
         picture: [addPart('topFunnel', [0, 1, 0]), showFlow('item', [0, 2.1, 0], [0, 1.3, 0])],
       },
       {
-        en: 'A lever pauses it at the end of the current stroke. Cut the signal for an instant to get a single click.',
-        es: 'Una palanca lo deja en pausa al acabar el movimiento en curso. Corta la señal un instante para obtener un solo clic.',
+        en: 'A lever pauses it at the end of the current stroke. Cut the signal for an instant to get a single stroke.',
+        es: 'Una palanca lo deja en pausa al acabar el movimiento en curso. Corta la señal un instante para obtener un solo movimiento.',
         picture: [addPart('leverOn', [0, 1, 0]), showLabel([0.25, 1.25, 0], 'Paused', 'En pausa')],
       },
     ],
@@ -133,8 +133,8 @@ export const ASSEMBLY_GUIDES: readonly Guide[] = [
         ],
       },
       {
-        en: 'Click the ingredients into place. A pickaxe leaves some crafters empty, and the grid keeps waiting for them. A redstone pulse makes it go ahead anyway.',
-        es: 'Coloca los ingredientes con un clic. Un pico deja algunos ensambladores vacíos, y la cuadrícula se queda esperándolos. Un pulso de redstone la obliga a empezar.',
+        en: 'Right-click each crafter with its ingredient. A pickaxe leaves some crafters empty, and the grid keeps waiting for them. A redstone pulse makes it go ahead anyway.',
+        es: 'Coloca los ingredientes con un clic derecho. Un pico deja algunos ensambladores vacíos, y la cuadrícula se queda esperándolos. Un pulso de redstone la obliga a empezar.',
         picture: [
           addParts('loadedCrafter', [0, 2, 0], [2, 2, 0]),
           addParts('stickCrafter', [1, 0, 0], [1, 1, 0]),

@@ -38,8 +38,8 @@ export const GRINDING_AND_CUTTING_GUIDES: readonly Guide[] = [
         picture: [addPart('wheatItem', [1, 2.9, 0]), showFlow('item', [1, 2.1, 0], [1, 1.6, 0])],
       },
       {
-        en: 'The flour never pops out by itself, so the mill can look stuck. Click it with an empty hand to collect what is inside.',
-        es: 'La harina nunca sale sola, por eso el molino puede parecer atascado. Haz clic con la mano vacía para recoger lo que hay dentro.',
+        en: 'The flour never pops out by itself, so the mill can look stuck. Right-click it with an empty hand to collect what is inside.',
+        es: 'La harina nunca sale sola, por eso el molino puede parecer atascado. Haz clic derecho con la mano vacía para recoger lo que hay dentro.',
         picture: [
           removeParts([1, 2.9, 0]),
           showMistake([1, 1.4, 0], 'The flour stays inside', 'La harina se queda dentro'),
@@ -196,8 +196,8 @@ export const GRINDING_AND_CUTTING_GUIDES: readonly Guide[] = [
         ],
       },
       {
-        en: 'Stone and some woods can be cut into many things, and an unfiltered saw makes each in turn. Click its filter slot with the one you want.',
-        es: 'La piedra y algunas maderas se pueden cortar de muchas formas, y una sierra sin filtro las va haciendo por turnos. Haz clic en su filtro con la que quieras.',
+        en: 'Stone and some woods can be cut into many things, and an unfiltered saw makes each in turn. Right-click its filter slot with the one you want.',
+        es: 'La piedra y algunas maderas se pueden cortar de muchas formas, y una sierra sin filtro las va haciendo por turnos. Haz clic derecho en su filtro con la que quieras.',
         picture: [
           addPart('stoneItem', [1.4, 1, 0]),
           addPart('stoneStairsItem', [3.2, 1, 0]),

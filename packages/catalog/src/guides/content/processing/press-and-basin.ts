@@ -60,8 +60,8 @@ export const PRESS_AND_BASIN_GUIDES: readonly Guide[] = [
         ],
       },
       {
-        en: 'If the ingredients fit more than one recipe, you may get the wrong product. Click the basin’s filter slot with the item you want.',
-        es: 'Si los ingredientes valen para varias recetas, puede salir lo que no querías. Haz clic en el filtro de la cuenca con el objeto que buscas.',
+        en: 'If the ingredients fit more than one recipe, you may get the wrong product. Right-click the basin’s filter slot with the item you want.',
+        es: 'Si los ingredientes valen para varias recetas, puede salir lo que no querías. Haz clic derecho en el filtro de la cuenca con el objeto que buscas.',
         picture: [
           removeParts([-1.5, 1.3, 0.5]),
           showMistake([0, 0.25, 0.5], 'Empty filter', 'Filtro vacío'),
@@ -175,8 +175,8 @@ export const PRESS_AND_BASIN_GUIDES: readonly Guide[] = [
     scenes: ['blaze_burner', 'empty_blaze_burner'],
     steps: [
       {
-        en: 'Heat comes from a live blaze, so pack an Empty Blaze Burner and find a Nether fortress. One click on a blaze, or on its spawner, fills the cage.',
-        es: 'El calor lo da un blaze vivo, así que guarda un quemador vacío y busca una fortaleza del Nether. Un clic en un blaze, o en su generador, llena la jaula.',
+        en: 'Heat comes from a live blaze, so pack an Empty Blaze Burner and find a Nether fortress. One right-click on a blaze, or on its spawner, fills the cage.',
+        es: 'El calor lo da un blaze vivo, así que guarda un quemador vacío y busca una fortaleza del Nether. Un clic derecho en un blaze, o en su generador, llena la jaula.',
         picture: [
           addPart('blaze', [0, 0, 0]),
           addPart('emptyBurner', [2, 0, 0]),

@@ -19,8 +19,8 @@ export const CIRCUIT_GUIDES: readonly Guide[] = [
     scenes: ['analog_lever', 'nixie_tube'],
     steps: [
       {
-        en: 'Place an Analog Lever at the start of a wire. Every click pushes the signal one notch higher.',
-        es: 'Coloca una palanca analógica al principio de un cable. Cada clic sube la señal un punto.',
+        en: 'Place an Analog Lever at the start of a wire. Every right-click pushes the signal one notch higher.',
+        es: 'Coloca una palanca analógica al principio de un cable. Cada clic derecho sube la señal un punto.',
         picture: [
           addPart('analogLever', [0, 0, 0]),
           addPart('wireOn', [1, 0, 0], 'east'),
@@ -28,8 +28,8 @@ export const CIRCUIT_GUIDES: readonly Guide[] = [
         ],
       },
       {
-        en: 'Unlike a normal lever, a second click won’t turn it off. Crouch and click to step it back down.',
-        es: 'A diferencia de una palanca normal, otro clic no la apaga. Agáchate y haz clic para ir bajándola.',
+        en: 'Unlike a normal lever, a second right-click won’t turn it off. Crouch and click to step it back down.',
+        es: 'A diferencia de una palanca normal, otro clic derecho no la apaga. Agáchate y haz clic para ir bajándola.',
         picture: [
           addPart('lampOn', [2, 0, 0]),
           showMistake([2, 0.5, 0], 'Still on', 'Sigue encendida'),
@@ -45,8 +45,8 @@ export const CIRCUIT_GUIDES: readonly Guide[] = [
         ],
       },
       {
-        en: 'A row of tubes also makes a glowing sign. Write on a Clipboard and click the tubes with it, then pick a color with dye.',
-        es: 'Una fila de tubos también sirve de letrero luminoso. Escribe en un portapapeles, haz clic con él en los tubos y elige el color con un tinte.',
+        en: 'A row of tubes also makes a glowing sign. Write on a Clipboard and right-click the tubes with it, then pick a color with dye.',
+        es: 'Una fila de tubos también sirve de letrero luminoso. Escribe en un portapapeles, haz clic derecho con él en los tubos y elige el color con un tinte.',
         picture: [
           clearScene(),
           addParts('letterNixieTube', [0, 0, 0], [1, 0, 0]),
@@ -93,8 +93,8 @@ export const CIRCUIT_GUIDES: readonly Guide[] = [
         ],
       },
       {
-        en: 'For one button that does both jobs, use a Powered Toggle Latch. Every pulse at its rear, or a click, swaps on and off.',
-        es: 'Para que un solo botón haga las dos cosas, usa la palanca de cierre motorizada. Cada pulso por detrás, o un clic, alterna entre encendido y apagado.',
+        en: 'For one button that does both jobs, use a Powered Toggle Latch. Every pulse at its rear, or a right-click, swaps on and off.',
+        es: 'Para que un solo botón haga las dos cosas, usa la palanca de cierre motorizada. Cada pulso por detrás, o un clic derecho, alterna entre encendido y apagado.',
         picture: [
           removeParts([2, 0, 1], [2, 0, 2]),
           addPart('toggleLatchOn', [2, 0, 0], 'east'),
@@ -134,8 +134,8 @@ export const CIRCUIT_GUIDES: readonly Guide[] = [
         ],
       },
       {
-        en: 'A Pulse Timer is a clock in one block and needs no input. Click its base to invert it, for machines such as the deployer that act when the signal drops.',
-        es: 'El temporizador de pulso es un reloj de un solo bloque y no necesita entrada. Haz clic en su base para invertirlo, útil con máquinas como el desplegador, que actúan al cortarse la señal.',
+        en: 'A Pulse Timer is a clock in one block and needs no input. Right-click its base to invert it, for machines such as the deployer that act when the signal drops.',
+        es: 'El temporizador de pulso es un reloj de un solo bloque y no necesita entrada. Haz clic derecho en su base para invertirlo, útil con máquinas como el desplegador, que actúan al cortarse la señal.',
         picture: [
           removeParts([0, 0, 0]),
           addPart('pulseTimer', [1, 0, 0], 'east'),
@@ -163,8 +163,8 @@ export const CIRCUIT_GUIDES: readonly Guide[] = [
     scenes: ['redstone_link'],
     steps: [
       {
-        en: 'Put a Redstone Link next to a lever. Click any two items into its slots: that pair is the name of your channel.',
-        es: 'Pon un enlace de redstone junto a una palanca. Haz clic con dos objetos cualesquiera en sus ranuras: esa pareja es el nombre de tu canal.',
+        en: 'Put a Redstone Link next to a lever. Right-click its two slots with any items: that pair is the name of your channel.',
+        es: 'Pon un enlace de redstone junto a una palanca. Haz clic derecho con dos objetos cualesquiera en sus ranuras: esa pareja es el nombre de tu canal.',
         picture: [
           addPart('leverOn', [0, 0, 1], 'north'),
           addPart('transmitter', [0, 0, 0]),
@@ -172,8 +172,8 @@ export const CIRCUIT_GUIDES: readonly Guide[] = [
         ],
       },
       {
-        en: 'Place another, up to 256 blocks away, with the same pair. Wrench it, or crouch and click, and it grows a dish and repeats the lever.',
-        es: 'Coloca otro, a 256 bloques como mucho, con la misma pareja. Usa la llave, o agáchate y haz clic, y le saldrá una antena que repite lo que haga la palanca.',
+        en: 'Place another, up to 256 blocks away, with the same pair. Wrench it, or crouch and right-click, and it grows a dish and repeats the lever.',
+        es: 'Coloca otro, a 256 bloques como mucho, con la misma pareja. Usa la llave, o agáchate y haz clic derecho, y le saldrá una antena que repite lo que haga la palanca.',
         picture: [
           addPart('receiver', [3, 0, 0]),
           addPart('lampOn', [3, 0, -1]),

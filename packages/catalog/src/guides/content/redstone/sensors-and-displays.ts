@@ -34,8 +34,8 @@ export const SENSOR_AND_DISPLAY_GUIDES: readonly Guide[] = [
         ],
       },
       {
-        en: 'With an empty filter, any junk sets it off. Click its slot with the one thing you care about.',
-        es: 'Con el filtro vacío, cualquier trasto lo dispara. Haz clic en su ranura con lo único que te interese.',
+        en: 'With an empty filter, any junk sets it off. Right-click its slot with the one thing you care about.',
+        es: 'Con el filtro vacío, cualquier trasto lo dispara. Haz clic derecho en su ranura con lo único que te interese.',
         picture: [
           addPart('stoneItem', [0, 1.15, 0]),
           showMistake([1, 0.5, 0], 'Empty filter', 'Filtro vacío'),
@@ -70,8 +70,8 @@ export const SENSOR_AND_DISPLAY_GUIDES: readonly Guide[] = [
     scenes: ['threshold_switch'],
     steps: [
       {
-        en: 'Put a Threshold Switch against a vault or chest, click it and choose a high mark and a low mark. Its filter narrows the count to one item.',
-        es: 'Pon un interruptor de umbral contra una bóveda o un cofre, haz clic en él y elige una marca alta y otra baja. Su filtro limita la cuenta a un solo objeto.',
+        en: 'Put a Threshold Switch against a vault or chest, right-click it and choose a high mark and a low mark. Its filter narrows the count to one item.',
+        es: 'Pon un interruptor de umbral contra una bóveda o un cofre, haz clic derecho en él y elige una marca alta y otra baja. Su filtro limita la cuenta a un solo objeto.',
         picture: [
           addPart('vault', [0, 0, 0]),
           addPart('smartChute', [0, 1, 0]),
@@ -128,8 +128,8 @@ export const SENSOR_AND_DISPLAY_GUIDES: readonly Guide[] = [
         ],
       },
       {
-        en: 'Mesh a Cogwheel with its edge. Then write your text on a Clipboard and click the line where it should appear.',
-        es: 'Engrana un engranaje con su borde. Luego escribe el texto en un portapapeles y haz clic en la línea donde deba salir.',
+        en: 'Mesh a Cogwheel with its edge. Then write your text on a Clipboard and right-click the line where it should appear.',
+        es: 'Engrana un engranaje con su borde. Luego escribe el texto en un portapapeles y haz clic derecho en la línea donde deba salir.',
         picture: [
           addPart('cog', [3, 1, 0]),
           addParts('board', [0, 1, 0], [2, 1, 0]),
@@ -156,8 +156,8 @@ export const SENSOR_AND_DISPLAY_GUIDES: readonly Guide[] = [
     scenes: ['display_link', 'display_link_redstone'],
     steps: [
       {
-        en: 'Begin at the screen. With a Display Link in hand, click the board, sign, lectern or nixie tubes that should show the figures.',
-        es: 'Empieza por la pantalla. Con un enlace de pantalla en la mano, haz clic en el panel, cartel, atril o tubos Nixie que mostrarán los datos.',
+        en: 'Begin at the screen. With a Display Link in hand, right-click the board, sign, lectern or nixie tubes that should show the figures.',
+        es: 'Empieza por la pantalla. Con un enlace de pantalla en la mano, haz clic derecho en el panel, cartel, atril o tubos Nixie que mostrarán los datos.',
         picture: [
           addParts('blankBoard', [0, 1, 0], [2, 1, 0]),
           addParts('support', [0, 0, 0], [2, 0, 0]),
@@ -167,8 +167,8 @@ export const SENSOR_AND_DISPLAY_GUIDES: readonly Guide[] = [
         ],
       },
       {
-        en: 'Now place the link on the thing to measure and click it to pick a readout. Each kind of source offers its own, and plain blocks offer none.',
-        es: 'Ahora coloca el enlace sobre lo que quieras medir y haz clic en él para elegir un dato. Cada tipo de fuente ofrece los suyos, y los bloques corrientes, ninguno.',
+        en: 'Now place the link on the thing to measure and right-click it to pick a readout. Each kind of source offers its own, and plain blocks offer none.',
+        es: 'Ahora coloca el enlace sobre lo que quieras medir y haz clic derecho en él para elegir un dato. Cada tipo de fuente ofrece los suyos, y los bloques corrientes, ninguno.',
         picture: [
           addPart('displayLink', [4, 1, 1]),
           addParts('board', [0, 1, 0], [2, 1, 0]),
@@ -212,8 +212,8 @@ export const SENSOR_AND_DISPLAY_GUIDES: readonly Guide[] = [
         picture: [addPart('burner', [0, 0, 0]), showFlow('air', [1.2, 1.7, 0], [1.8, 2.4, 0])],
       },
       {
-        en: 'Click it with more whistles to lengthen the pipe. The longer it is, the deeper the note.',
-        es: 'Haz clic en él con más silbatos para alargar el tubo. Cuanto más largo, más grave la nota.',
+        en: 'Right-click it with more whistles to lengthen the pipe. The longer it is, the deeper the note.',
+        es: 'Haz clic derecho en él con más silbatos para alargar el tubo. Cuanto más largo, más grave la nota.',
         picture: [
           addPart('tallWhistle', [1, 1, 0], 'east'),
           showClick([1, 2.2, 0], 'Another whistle', 'Otro silbato'),

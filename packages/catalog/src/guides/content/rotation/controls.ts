@@ -199,8 +199,8 @@ export const ROTATION_CONTROL_GUIDES: readonly Guide[] = [
     scenes: ['sequenced_gearshift'],
     steps: [
       {
-        en: 'Put a Sequenced Gearshift between the generator and a bearing. Click it and write a short program, such as turn, wait, turn back.',
-        es: 'Pon una caja de cambios secuencial entre el generador y un rodamiento. Haz clic en ella y escribe un programa corto: girar, esperar y volver, por ejemplo.',
+        en: 'Put a Sequenced Gearshift between the generator and a bearing. Right-click it and write a short program, such as turn, wait, turn back.',
+        es: 'Pon una caja de cambios secuencial entre el generador y un rodamiento. Haz clic derecho en ella y escribe un programa corto: girar, esperar y volver, por ejemplo.',
         picture: [
           addPart('motor', [0, 0, 0], 'east'),
           addPart('sequencedGearshift', [1, 0, 0], 'east'),

@@ -51,8 +51,8 @@ export const SHAFT_AND_GEAR_GUIDES: readonly Guide[] = [
         ],
       },
       {
-        en: 'Where the line crosses a wall, click it with an Andesite or Brass Casing. It looks like a full block and still turns inside.',
-        es: 'Donde la línea cruce una pared, haz clic en ella con un revestidor de andesita o de latón. Parecerá un bloque entero y seguirá girando por dentro.',
+        en: 'Where the line crosses a wall, right-click it with an Andesite or Brass Casing. It looks like a full block and still turns inside.',
+        es: 'Donde la línea cruce una pared, haz clic derecho en ella con un revestidor de andesita o de latón. Parecerá un bloque entero y seguirá girando por dentro.',
         picture: [
           addPart('shaft', [4, 0, 0], 'east'),
           addPart('encasedShaft', [1, 0, 0], 'east'),
@@ -101,8 +101,8 @@ export const SHAFT_AND_GEAR_GUIDES: readonly Guide[] = [
         ],
       },
       {
-        en: 'Click a cogwheel with a casing to box it in. The teeth keep working, but unused axle ends are sealed. Open one with the Wrench before you attach a shaft there.',
-        es: 'Haz clic en un engranaje con un revestidor para cubrirlo. Los dientes siguen funcionando, pero las puntas libres quedan tapadas. Abre una con la llave inglesa antes de ponerle un eje.',
+        en: 'Right-click a cogwheel with a casing to box it in. The teeth keep working, but unused axle ends are sealed. Open one with the Wrench before you attach a shaft there.',
+        es: 'Haz clic derecho en un engranaje con un revestidor para cubrirlo. Los dientes siguen funcionando, pero las puntas libres quedan tapadas. Abre una con la llave inglesa antes de ponerle un eje.',
         picture: [
           removeParts([3, 0, 1]),
           addPart('encasedCog', [2, 0, 1]),
@@ -226,8 +226,8 @@ export const SHAFT_AND_GEAR_GUIDES: readonly Guide[] = [
     scenes: ['belt_connector', 'belt_directions', 'belt_casing'],
     steps: [
       {
-        en: 'Set two parallel shafts where the ends will be, for a belt 2 to 20 blocks long. With a Mechanical Belt in hand, click one and then the other. Picked the wrong one? Crouch and click to start over.',
-        es: 'Pon dos ejes paralelos donde irán los extremos, para una cinta de 2 a 20 bloques. Con la cinta mecánica en la mano, haz clic en uno y luego en el otro. ¿Te has equivocado? Agáchate y haz clic para empezar de nuevo.',
+        en: 'Set two parallel shafts where the ends will be, for a belt 2 to 20 blocks long. With a Mechanical Belt in hand, right-click one and then the other. Picked the wrong one? Crouch and click to start over.',
+        es: 'Pon dos ejes paralelos donde irán los extremos, para una cinta de 2 a 20 bloques. Con la cinta mecánica en la mano, haz clic derecho en uno y luego en el otro. ¿Te has equivocado? Agáchate y haz clic para empezar de nuevo.',
         picture: [
           addPart('shaft', [0, 0, 1]),
           addPart('shaft', [4, 0, 1]),
@@ -249,7 +249,7 @@ export const SHAFT_AND_GEAR_GUIDES: readonly Guide[] = [
         ],
       },
       {
-        en: 'Dress it up if you like. Dye recolors the whole belt, and a casing boxes in the segment you click until you wrench it off.',
+        en: 'Dress it up if you like. Dye recolors the whole belt, and a casing boxes in the segment you right-click until you wrench it off.',
         es: 'Decórala si quieres. El tinte cambia el color de toda la cinta, y un revestidor cubre el tramo que toques hasta que lo quites con la llave.',
         picture: [
           addPart('encasedBelt', [1, 0, 1]),
@@ -271,8 +271,8 @@ export const SHAFT_AND_GEAR_GUIDES: readonly Guide[] = [
         ],
       },
       {
-        en: 'Any other slope is refused. If the second click does nothing, move a shaft until the rise equals the run.',
-        es: 'No se admite ninguna otra pendiente. Si el segundo clic no hace nada, mueve un eje hasta que suba tantos bloques como avanza.',
+        en: 'Any other slope is refused. If the second right-click does nothing, move a shaft until the rise equals the run.',
+        es: 'No se admite ninguna otra pendiente. Si el segundo clic derecho no hace nada, mueve un eje hasta que suba tantos bloques como avanza.',
         picture: [
           clearScene(),
           addPart('shaft', [0, 0, 0]),

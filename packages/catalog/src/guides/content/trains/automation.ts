@@ -22,8 +22,8 @@ export const TRAIN_AUTOMATION_GUIDES: readonly Guide[] = [
     scenes: ['train_schedule', 'auto_schedule'],
     steps: [
       {
-        en: 'Seat a mob at the controls. If it is on a lead, just click the seat. A Blaze Burner in that spot can drive too.',
-        es: 'Sienta a una criatura ante los controles. Si la llevas con una rienda, basta un clic en el asiento. Un quemador de blaze en ese sitio también sabe conducir.',
+        en: 'Seat a mob at the controls. If it is on a lead, just right-click the seat. A Blaze Burner in that spot can drive too.',
+        es: 'Sienta a una criatura ante los controles. Si la llevas con una rienda, basta un clic derecho en el asiento. Un quemador de blaze en ese sitio también sabe conducir.',
         picture: [
           addParts('track', [0, 0, 0], [3, 0, 0]),
           addPart('bogey', [1, 0, 0]),
@@ -34,8 +34,8 @@ export const TRAIN_AUTOMATION_GUIDES: readonly Guide[] = [
         ],
       },
       {
-        en: 'Use a Train Schedule in your hand to list the stops, then give it to the driver and the train sets off. Click the driver whenever you want it back.',
-        es: 'Usa una programación de tren en la mano para anotar las paradas, dásela al maquinista y el tren arrancará. Haz clic en él cuando quieras recuperarla.',
+        en: 'Use a Train Schedule in your hand to list the stops, then give it to the driver and the train sets off. Right-click the driver whenever you want it back.',
+        es: 'Usa una programación de tren en la mano para anotar las paradas, dásela al maquinista y el tren arrancará. Haz clic derecho en él cuando quieras recuperarla.',
         picture: [
           addPart('paper', [0, 3.3, 1]),
           showClick([1, 2.4, 0.3], 'Train Schedule', 'Programación de tren'),
@@ -146,8 +146,8 @@ export const TRAIN_AUTOMATION_GUIDES: readonly Guide[] = [
     scenes: ['track_observer'],
     steps: [
       {
-        en: 'With a Train Observer in hand, click the piece of track to watch. Put the block down close by and wire it to your lamp or gate.',
-        es: 'Con un observador de tren en la mano, haz clic en el trozo de vía que quieras vigilar. Deja el bloque cerca y conéctalo a tu lámpara o barrera.',
+        en: 'With a Train Observer in hand, right-click the piece of track to watch. Put the block down close by and wire it to your lamp or gate.',
+        es: 'Con un observador de tren en la mano, haz clic derecho en el trozo de vía que quieras vigilar. Deja el bloque cerca y conéctalo a tu lámpara o barrera.',
         picture: [
           addParts('track', [0, 0, 0], [5, 0, 0]),
           addPart('markedTrack', [3, 0, 0]),

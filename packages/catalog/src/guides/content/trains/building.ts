@@ -22,8 +22,8 @@ export const TRAIN_BUILDING_GUIDES: readonly Guide[] = [
     scenes: ['track_placement', 'track_portal', 'track_chunks'],
     steps: [
       {
-        en: 'Trains need Train Track, not minecart rails. Put one piece down, click it with the rest of the stack, then click where the stretch should end. Blocks in your off hand become the track bed.',
-        es: 'Los trenes necesitan vías de tren, no raíles de vagoneta. Pon una, haz clic en ella con el resto de la pila y luego donde deba acabar el tramo. Los bloques de tu otra mano forman la base.',
+        en: 'Trains need Train Track, not minecart rails. Put one piece down, right-click it with the rest of the stack, then click where the stretch should end. Blocks in your off hand become the track bed.',
+        es: 'Los trenes necesitan vías de tren, no raíles de vagoneta. Pon una, haz clic derecho en ella con el resto de la pila y luego donde deba acabar el tramo. Los bloques de tu otra mano forman la base.',
         picture: [
           addParts('track', [0, 0, 0], [3, 0, 0]),
           showClick([0, -0.4, 0], 'Start', 'Inicio'),
@@ -82,7 +82,7 @@ export const TRAIN_BUILDING_GUIDES: readonly Guide[] = [
         ],
       },
       {
-        en: 'Use Train Casing on the track behind the marker to get a set of wheels. More clicks change their style.',
+        en: 'Use Train Casing on the track behind the marker to get a set of wheels. More right-clicks change their style.',
         es: 'Usa revestimiento de tren en la vía, detrás de la marca, para obtener un juego de ruedas. Con más clics cambia su estilo.',
         picture: [
           addPart('bogey', [1, 0, 0]),
@@ -110,8 +110,8 @@ export const TRAIN_BUILDING_GUIDES: readonly Guide[] = [
         ],
       },
       {
-        en: 'To remodel it later, park at a station. If it gets stranded, the Wrench lifts it onto a track close by. Click a station with a map to mark the stop on it.',
-        es: 'Para reformarlo más adelante, aparca en una estación. Si se queda tirado, la llave lo pasa a una vía cercana. Haz clic en una estación con un mapa para señalar la parada.',
+        en: 'To remodel it later, park at a station. If it gets stranded, the Wrench lifts it onto a track close by. Right-click a station with a map to mark the stop on it.',
+        es: 'Para reformarlo más adelante, aparca en una estación. Si se queda tirado, la llave lo pasa a una vía cercana. Haz clic derecho en una estación con un mapa para señalar la parada.',
         picture: [
           highlightParts([5, 0, -2]),
           showWrench([2, 1, 0.5]),
@@ -128,8 +128,8 @@ export const TRAIN_BUILDING_GUIDES: readonly Guide[] = [
     scenes: ['train_controls'],
     steps: [
       {
-        en: 'Sit down in an assembled train and click the Train Controls to take the levers. Crouching or another click lets go.',
-        es: 'Siéntate en un tren ensamblado y haz clic en los controles para tomar las palancas. Si te agachas o haces otro clic, las sueltas.',
+        en: 'Sit down in an assembled train and right-click the Train Controls to take the levers. Crouching or another click lets go.',
+        es: 'Siéntate en un tren ensamblado y haz clic derecho en los controles para tomar las palancas. Si te agachas o haces otro clic, las sueltas.',
         picture: [
           addParts('track', [0, 0, 0], [3, 0, 0]),
           addPart('bogey', [1, 0, 0]),

@@ -23,8 +23,8 @@ export const BELT_AND_FUNNEL_GUIDES: readonly Guide[] = [
     scenes: ['belt_transport', 'depot'],
     steps: [
       {
-        en: 'Drop something on a running belt and it rides to the far end. So do mobs, and so do you. To grab a stack back, click it with an empty hand.',
-        es: 'Suelta algo en una cinta en marcha y viajará hasta el otro extremo. Las criaturas también, y tú. Para recuperar una pila, haz clic en ella con la mano vacía.',
+        en: 'Drop something on a running belt and it rides to the far end. So do mobs, and so do you. To grab a stack back, right-click it with an empty hand.',
+        es: 'Suelta algo en una cinta en marcha y viajará hasta el otro extremo. Las criaturas también, y tú. Para recuperar una pila, haz clic derecho en ella con la mano vacía.',
         picture: [
           addBelt([0, 0, 0], [3, 0, 0]),
           addPart('motor', [0, 0, -1]),
@@ -43,8 +43,8 @@ export const BELT_AND_FUNNEL_GUIDES: readonly Guide[] = [
         ],
       },
       {
-        en: 'End it at a Depot, a table for one stack. You can click items on and off it, a press or spout can work on them, and an arm can reach them.',
-        es: 'Termínala en un depósito, una mesa para una sola pila. Puedes poner y quitar objetos con un clic, una prensa o un surtidor puede trabajarlos y un brazo puede alcanzarlos.',
+        en: 'End it at a Depot, a table for one stack. A right-click puts items on it or takes them off, a press or spout can work on them, and an arm can reach them.',
+        es: 'Termínala en un depósito, una mesa para una sola pila. Puedes poner y quitar objetos con un clic derecho, una prensa o un surtidor puede trabajarlos y un brazo puede alcanzarlos.',
         picture: [
           moveParts([4.3, 0, 0], [4.3, 1, 0], [-0.3, 0.8, 0]),
           addPart('depot', [4, 0, 0]),
@@ -62,8 +62,8 @@ export const BELT_AND_FUNNEL_GUIDES: readonly Guide[] = [
     scenes: ['funnel_intro', 'funnel_direction', 'funnel_transfer', 'funnel_compat'],
     steps: [
       {
-        en: 'Click the side of a chest with an Andesite Funnel and it starts handing the contents out. It needs no power.',
-        es: 'Haz clic en el lateral de un cofre con un embudo de andesita y empezará a sacar su contenido. No necesita energía.',
+        en: 'Right-click the side of a chest with an Andesite Funnel and it starts handing the contents out. It needs no power.',
+        es: 'Haz clic derecho en el lateral de un cofre con un embudo de andesita y empezará a sacar su contenido. No necesita energía.',
         picture: [
           addPart('support', [0, 0, 0]),
           addPart('chest', [0, 1, 0]),
@@ -145,8 +145,8 @@ export const BELT_AND_FUNNEL_GUIDES: readonly Guide[] = [
         ],
       },
       {
-        en: 'Click that same slot with a sample item, and everything else stays in the chest.',
-        es: 'Haz clic en esa misma ranura con un objeto de muestra y todo lo demás se quedará en el cofre.',
+        en: 'Right-click that same slot with a sample item, and everything else stays in the chest.',
+        es: 'Haz clic derecho en esa misma ranura con un objeto de muestra y todo lo demás se quedará en el cofre.',
         picture: [
           addPart('goldIngot', [2.4, 1, 0]),
           showFlow('item', [1.4, 0, 0.6], [2.6, 0, 0.6]),
@@ -241,8 +241,8 @@ export const BELT_AND_FUNNEL_GUIDES: readonly Guide[] = [
         ],
       },
       {
-        en: 'Clicking a vault opens nothing. It has no screen, so don’t keep your tools in there.',
-        es: 'Al hacer clic en una bóveda no se abre nada. No tiene inventario a la vista, así que no guardes ahí tus herramientas.',
+        en: 'Right-clicking a vault opens nothing. It has no screen, so don’t keep your tools in there.',
+        es: 'Al hacer clic derecho en una bóveda no se abre nada. No tiene inventario a la vista, así que no guardes ahí tus herramientas.',
         picture: [
           clearScene(),
           addPart('largeVault', [0, 0, 0]),

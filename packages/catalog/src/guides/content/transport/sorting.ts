@@ -78,8 +78,8 @@ export const SORTING_GUIDES: readonly Guide[] = [
         ],
       },
       {
-        en: 'To sort, click the slot above each exit with the item that belongs there. A filter on an entrance turns other items away.',
-        es: 'Para clasificar, haz clic en la ranura de cada salida con el objeto que le toca. Un filtro en una entrada rechaza todo lo demás.',
+        en: 'To sort, right-click the slot above each exit with the item that belongs there. A filter on an entrance turns other items away.',
+        es: 'Para clasificar, haz clic derecho en la ranura de cada salida con el objeto que le toca. Un filtro en una entrada rechaza todo lo demás.',
         picture: [
           addPart('ironIngot', [3, 1, 0]),
           addPart('goldIngot', [3, 1, 1]),
@@ -133,8 +133,8 @@ export const SORTING_GUIDES: readonly Guide[] = [
     ],
     steps: [
       {
-        en: 'Keep the Mechanical Arm in your hand and click each place it should visit. Blue means take, and a second click makes it yellow for deliver. A left-click forgets a place.',
-        es: 'Con el brazo mecánico aún en la mano, haz clic en cada sitio que deba visitar. Azul es recoger, y un segundo clic lo pone amarillo para entregar. El clic izquierdo olvida un sitio.',
+        en: 'Keep the Mechanical Arm in your hand and right-click each place it should visit. Blue means take, and a second click makes it yellow for deliver. A left-click forgets a place.',
+        es: 'Con el brazo mecánico aún en la mano, haz clic derecho en cada sitio que deba visitar. Azul es recoger, y un segundo clic lo pone amarillo para entregar. El clic izquierdo olvida un sitio.',
         picture: [
           addPart('depot', [1, 0, 2]),
           addPart('depot', [4, 0, 0]),
@@ -157,8 +157,8 @@ export const SORTING_GUIDES: readonly Guide[] = [
         ],
       },
       {
-        en: 'The arm can’t open a chest, so clicking one marks nothing.',
-        es: 'El brazo no sabe abrir cofres, así que hacer clic en uno no marca nada.',
+        en: 'The arm can’t open a chest, so right-clicking one marks nothing.',
+        es: 'El brazo no sabe abrir cofres, así que hacer clic derecho en uno no marca nada.',
         picture: [
           removeParts([4, 1, 0]),
           addPart('chest', [4, 0, 0]),
@@ -195,8 +195,8 @@ export const SORTING_GUIDES: readonly Guide[] = [
     scenes: ['weighted_ejector', 'weighted_ejector_redstone', 'weighted_ejector_tunnel'],
     steps: [
       {
-        en: 'Choose the landing spot first: crouch and click it with the Weighted Ejector in hand. It may be higher or lower. Then walk back, place the ejector and give it a shaft to wind its spring.',
-        es: 'Elige primero dónde caerán las cosas: agáchate y haz clic ahí con el eyector de peso en la mano. Puede estar más alto o más bajo. Luego retrocede, coloca el eyector y ponle un eje que tense su muelle.',
+        en: 'Choose the landing spot first: crouch and right-click it with the Weighted Ejector in hand. It may be higher or lower. Then walk back, place the ejector and give it a shaft to wind its spring.',
+        es: 'Elige primero dónde caerán las cosas: agáchate y haz clic derecho ahí con el eyector de peso en la mano. Puede estar más alto o más bajo. Luego retrocede, coloca el eyector y ponle un eje que tense su muelle.',
         picture: [
           addPart('ejector', [0, 0, 0], 'east'),
           addPart('shaft', [0, 0, 1]),
