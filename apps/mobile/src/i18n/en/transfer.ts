@@ -1,13 +1,9 @@
 export const transfer = {
   importTitle: 'Import a list',
-  updateTitle: 'Update from a file',
+  updateTitle: 'Update list',
   backupTitle: 'Backup',
   lineCount_one: '{{count, number}} line',
   lineCount_other: '{{count, number}} lines',
-  worldGone: {
-    title: 'This world is not on this device',
-    message: 'It may have been deleted. Go back and open another.',
-  },
   source: {
     chooseFile: 'Choose a file',
     dropFile: 'Drop it here',
@@ -83,6 +79,7 @@ export const transfer = {
     name: 'List name',
     defaultName: 'Imported list',
     create: 'Create list',
+    add: 'Add to list',
     update: 'Update list',
     nothingToImport: 'Every row is skipped, so there is nothing to import.',
     namesakeList: 'This world already has a list with this name.',
@@ -120,7 +117,7 @@ export const transfer = {
     collected_one: '{{count, number}} collected',
     collected_other: '{{count, number}} collected',
     previousTarget: 'was {{previousTarget, number}}',
-    noMatch: 'No single item has this name.',
+    noMatch: 'No exact match.',
     ambiguousAmount: 'More than one number could be the amount.',
     useSuggestion: 'Use {{name}}',
     keepAsCustom: 'Keep as custom',

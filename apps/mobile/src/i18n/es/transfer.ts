@@ -3,14 +3,10 @@ import type { Translation } from '../translation.ts';
 
 export const transfer: Translation<typeof english> = {
   importTitle: 'Importar una lista',
-  updateTitle: 'Actualizar desde un archivo',
+  updateTitle: 'Actualizar lista',
   backupTitle: 'Copia de seguridad',
   lineCount_one: '{{count, number}} línea',
   lineCount_other: '{{count, number}} líneas',
-  worldGone: {
-    title: 'Este mundo no está en este dispositivo',
-    message: 'Puede que se haya eliminado. Vuelve y abre otro.',
-  },
   source: {
     chooseFile: 'Elegir un archivo',
     dropFile: 'Suéltalo aquí',
@@ -87,6 +83,7 @@ export const transfer: Translation<typeof english> = {
     name: 'Nombre de la lista',
     defaultName: 'Lista importada',
     create: 'Crear lista',
+    add: 'Añadir a la lista',
     update: 'Actualizar lista',
     nothingToImport: 'Has omitido todas las filas: no hay nada que importar.',
     namesakeList: 'Este mundo ya tiene una lista con este nombre.',
@@ -127,7 +124,7 @@ export const transfer: Translation<typeof english> = {
     collected_one: '{{count, number}} recogido',
     collected_other: '{{count, number}} recogidos',
     previousTarget: 'antes {{previousTarget, number}}',
-    noMatch: 'El nombre no identifica un objeto.',
+    noMatch: 'Sin coincidencia exacta.',
     ambiguousAmount: 'Hay más de un número que podría ser la cantidad.',
     useSuggestion: 'Usar {{name}}',
     keepAsCustom: 'Dejar como personalizado',

@@ -144,6 +144,7 @@ function RestoreCard({ worlds }: { worlds: readonly World[] }) {
 
 export function BackupScreen() {
   const { t } = useTranslation('transfer');
+  const styles = useStyles();
   const store = useStore();
   const worlds = useQuery(observeWorlds(store));
   const favorites = useQuery(observeFavorites(store));
@@ -151,7 +152,7 @@ export function BackupScreen() {
     <Screen>
       <Header title={t('backupTitle')} />
       {worlds && favorites ? (
-        <ScreenScrollView>
+        <ScreenScrollView contentContainerStyle={styles.content}>
           <SaveCard worldCount={worlds.length} favoriteCount={favorites.size} />
           <RestoreCard worlds={worlds} />
         </ScreenScrollView>
@@ -163,6 +164,7 @@ export function BackupScreen() {
 }
 
 const useStyles = createStyles(() => ({
+  content: { gap: spacing.md },
   card: { gap: spacing.md, padding: spacing.lg },
   cardHeader: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   cardTitles: { flex: 1 },

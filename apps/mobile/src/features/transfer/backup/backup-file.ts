@@ -17,6 +17,7 @@ export const MAX_BACKUP_MEGABYTES = 200;
 const envelopeSchema = type({ format: type.unit(FORMAT_NAME), version: 'number.integer >= 1' });
 
 const backupSchema = type({
+  '+': 'delete',
   createdAt: timestampSchema,
   worlds: type({
     /** The member whose entries were this device's own. */

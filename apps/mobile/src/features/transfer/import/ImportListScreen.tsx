@@ -6,10 +6,10 @@ import { useItemCatalog } from '../../../catalog/items.ts';
 import { useItemSearchIndex } from '../../../catalog/search.ts';
 import { useTranslation } from '../../../i18n/index.ts';
 import { useAppNavigation, type ScreenProps } from '../../../navigation/index.ts';
-import { useWorld } from '../../../store/hooks.ts';
 import { observeLists } from '../../../store/queries/worlds.ts';
 import { useQuery, useStore } from '../../../store/use-query.ts';
-import { ConfirmDialog, ErrorState, Header, LoadingState, Screen } from '../../../ui/index.ts';
+import { ConfirmDialog, Header, LoadingState, Screen } from '../../../ui/index.ts';
+import { WorldGate } from '../../worlds/index.ts';
 import { ImportPreview } from './ImportPreview.tsx';
 import { ImportSource } from './ImportSource.tsx';
 
@@ -85,38 +85,40 @@ function ImportFlow({ world, lists, existingList, matchContext }: ImportFlowProp
   );
 }
 
-export function ImportListScreen({ route }: ScreenProps<'ImportList'>) {
-  const { worldId, listId } = route.params;
+function ImportList({ world, listId }: { world: World; listId: string | undefined }) {
   const { t } = useTranslation('transfer');
-  const world = useWorld(worldId);
-  const lists = useQuery(observeLists(useStore(), worldId))?.filter(({ kind }) => kind !== 'tasks');
+  const lists = useQuery(observeLists(useStore(), world.id))?.filter(
+    ({ kind }) => kind !== 'tasks',
+  );
   const catalog = useItemCatalog();
   const itemSearch = useItemSearchIndex();
   // If a friend deletes the list meanwhile, the import goes on as a new list.
   const existingList = lists?.find(({ id }) => id === listId);
 
-  function renderContent() {
-    if (world === null)
-      return <ErrorState title={t('worldGone.title')} message={t('worldGone.message')} />;
-    if (!world || !lists || !catalog || !itemSearch) return <LoadingState />;
-    const matchContext = { catalog, itemSearch, scope: world };
-    return (
-      <ImportFlow
-        world={world}
-        lists={lists}
-        existingList={existingList}
-        matchContext={matchContext}
-      />
-    );
-  }
-
   return (
     <Screen>
       <Header
-        title={t(existingList ? 'updateTitle' : 'importTitle')}
-        subtitle={(existingList ?? world)?.name}
+        title={t(existingList?.lineCount ? 'updateTitle' : 'importTitle')}
+        subtitle={(existingList ?? world).name}
       />
-      {renderContent()}
+      {lists && catalog && itemSearch ? (
+        <ImportFlow
+          world={world}
+          lists={lists}
+          existingList={existingList}
+          matchContext={{ catalog, itemSearch, scope: world }}
+        />
+      ) : (
+        <LoadingState />
+      )}
     </Screen>
+  );
+}
+
+export function ImportListScreen({ route: { params } }: ScreenProps<'ImportList'>) {
+  return (
+    <WorldGate worldId={params.worldId}>
+      {(world) => <ImportList world={world} listId={params.listId} />}
+    </WorldGate>
   );
 }

@@ -77,7 +77,9 @@ export function ImportPreview({
   const listId = existingList?.id ?? newListId;
   const storedLines = useListLines(listId);
   const review = reviewImport(rows, matchContext.catalog, choices);
-  const changes = compareLines((existingList && storedLines) ?? [], review.lines);
+  const existingLines = (existingList && storedLines) ?? [];
+  const isUpdate = existingLines.length > 0;
+  const changes = compareLines(existingLines, review.lines);
   const unresolvedRows = review.rows.filter(({ status }) => status === 'unresolved');
   // A corrected row stays in its section, so that the player sees what it became.
   const [indexesToCheck] = useState(() => new Set(unresolvedRows.map(({ row }) => row.index)));
@@ -110,11 +112,9 @@ export function ImportPreview({
     switch (entry.type) {
       case 'section':
         return (
-          <View style={styles.section}>
-            <SectionLabel>
-              {joinDetails(t(`sections.${entry.key}`), formatNumber(entry.rowCount))}
-            </SectionLabel>
-          </View>
+          <SectionLabel>
+            {joinDetails(t(`sections.${entry.key}`), formatNumber(entry.rowCount))}
+          </SectionLabel>
         );
       case 'change':
         return (
@@ -140,7 +140,7 @@ export function ImportPreview({
       'toCheck',
       review.rows.filter(({ row }) => indexesToCheck.has(row.index)),
     ),
-    ...(existingList
+    ...(isUpdate
       ? createChangeSections(changes)
       : createRowSection(
           'matched',
@@ -172,7 +172,7 @@ export function ImportPreview({
           />
         </Notice>
       )}
-      {existingList && <Notice icon={Info} message={t('preview.keepsProgress')} />}
+      {isUpdate && <Notice icon={Info} message={t('preview.keepsProgress')} />}
       {original.isIngredientList && <Notice icon={Info} message={t('preview.ingredientList')} />}
       {review.lines.length > LIMITS.linesPerList && (
         <Notice tone="danger" message={getRefusalMessage('LINE_LIMIT')} />
@@ -201,7 +201,7 @@ export function ImportPreview({
       />
       <FloatingAction
         icon={Check}
-        label={t(existingList ? 'preview.update' : 'preview.create')}
+        label={existingList ? t(isUpdate ? 'preview.update' : 'preview.add') : t('preview.create')}
         onPress={submit}
       />
       {editedRow && (
@@ -225,5 +225,4 @@ export function ImportPreview({
 
 const useStyles = createStyles(() => ({
   header: { gap: spacing.md },
-  section: { paddingTop: spacing.sm, paddingBottom: spacing.sm },
 }));

@@ -10,7 +10,7 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import Languages from 'lucide-react-native/icons/languages';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
-import { Keyboard, Platform } from 'react-native';
+import { Keyboard, Platform, View } from 'react-native';
 import { useTranslation } from '../../../i18n/index.ts';
 import type { PickedFile } from '../../../platform/file-types.ts';
 import { pickFile } from '../../../platform/files';
@@ -107,7 +107,7 @@ export function ImportSource({ text, matchContext, onChangeText, onRead }: Impor
   const isDragging = useFileDrop((file) => void readFile(file).catch(reportUnreadableFile));
 
   return (
-    <ScreenScrollView>
+    <ScreenScrollView contentContainerStyle={styles.content}>
       <PressableCard
         onPress={() => void pickFile().then(readFile).catch(reportUnreadableFile)}
         style={[styles.fileTarget, isDragging && styles.activeFileTarget]}
@@ -139,22 +139,25 @@ export function ImportSource({ text, matchContext, onChangeText, onRead }: Impor
       {problem?.origin === 'text' && <ProblemNotice problem={problem} onRead={onRead} />}
       <Button label={t('source.preview')} onPress={() => readText(text)} />
 
-      <SectionLabel>{t('source.tipsTitle')}</SectionLabel>
-      <RowGroup>
-        {SOURCE_TIPS.map(({ key, itemId }) => (
-          <Row
-            key={key}
-            leading={<ItemSlot itemId={itemId} />}
-            title={t(`source.${key}.title`)}
-            subtitle={t(`source.${key}.description`)}
-          />
-        ))}
-      </RowGroup>
+      <View>
+        <SectionLabel>{t('source.tipsTitle')}</SectionLabel>
+        <RowGroup>
+          {SOURCE_TIPS.map(({ key, itemId }) => (
+            <Row
+              key={key}
+              leading={<ItemSlot itemId={itemId} />}
+              title={t(`source.${key}.title`)}
+              subtitle={t(`source.${key}.description`)}
+            />
+          ))}
+        </RowGroup>
+      </View>
     </ScreenScrollView>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  content: { gap: spacing.md },
   fileTarget: {
     alignItems: 'center',
     gap: spacing.xs,

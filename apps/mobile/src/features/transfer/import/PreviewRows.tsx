@@ -49,7 +49,6 @@ export function LineRow({
     getModName(itemId),
     availability !== 'available' && t(`lists:availability.${availability}`),
     formatStacks(target, catalog.getStackSize(itemId)),
-    have > 0 && t('row.collected', { count: have }),
   );
   return (
     <Row
@@ -57,7 +56,20 @@ export function LineRow({
       position={position}
       leading={<ItemSlot itemId={itemId} />}
       title={catalog.getName(itemId, language)}
-      subtitle={details || undefined}
+      subtitle={
+        <>
+          {details !== '' && (
+            <Text variant="caption" color="muted">
+              {details}
+            </Text>
+          )}
+          {have > 0 && (
+            <Text variant="caption" color="accent">
+              {t('row.collected', { count: have })}
+            </Text>
+          )}
+        </>
+      }
       trailing={
         <View style={styles.amounts}>
           <Text variant="number">{formatNumber(target)}</Text>

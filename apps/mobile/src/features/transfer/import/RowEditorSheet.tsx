@@ -50,8 +50,8 @@ export function RowEditorSheet({
   const [hasSubmitted, setHasSubmitted] = useState(false);
 
   const resultIds = useItemSearch(query, scope)?.map((item) => item.id) ?? [];
-  const customItemId = row.itemId === null ? findCustomItemId(row) : undefined;
-  const optionIds = [...new Set([row.itemId, ...resultIds, customItemId])].filter(
+  const customItemId = findCustomItemId(row);
+  const optionIds = [...new Set([row.itemId ?? customItemId, ...resultIds])].filter(
     (id) => typeof id === 'string',
   );
   const quantity = parseQuantity(amountText);
