@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 export function getButton(page: Page, name: string) {
   return page.getByRole('button', { name, exact: true });
@@ -30,7 +30,7 @@ export async function createWorld(
   if (gameVersion) await page.getByRole('radio', { name: gameVersion }).click();
   if (theme) await page.getByRole('radio', { name: theme, exact: true }).click();
   await getButton(page, 'Save').click();
-  await expect(page.getByRole('heading', { name, level: 1 })).toBeVisible();
+  await page.getByRole('heading', { name, level: 1 }).waitFor();
   return waitForIdInUrl(page, 'worlds');
 }
 
@@ -44,11 +44,11 @@ export async function createList(
   await page.getByRole('radio', { name: kind }).click();
   await page.getByRole('textbox', { name: 'Name' }).fill(name);
   await getButton(page, 'Create list').click();
-  await expect(page.getByRole('heading', { name, level: 1 })).toBeVisible();
+  await page.getByRole('heading', { name, level: 1 }).waitFor();
   return waitForIdInUrl(page, 'lists');
 }
 
 async function waitForIdInUrl(page: Page, collection: 'worlds' | 'lists') {
-  await expect(page).toHaveURL(new RegExp(`/${collection}/[0-9a-f-]+$`));
+  await page.waitForURL(new RegExp(`/${collection}/[0-9a-f-]+$`));
   return page.url().slice(page.url().lastIndexOf('/') + 1);
 }

@@ -15,6 +15,9 @@ import {
 } from '../ui/index.ts';
 import type { Startup, StartupState } from './startup.ts';
 
+/** An animating spinner would slow down an ordinary start. */
+const SPINNER_DELAY_MS = 1500;
+
 function StartupMessage({ state }: { state: StartupState }) {
   const { t } = useTranslation('common');
   switch (state.status) {
@@ -43,7 +46,7 @@ function StartupMessage({ state }: { state: StartupState }) {
         </ErrorState>
       );
     default:
-      return <LoadingState />;
+      return <LoadingState delayMs={SPINNER_DELAY_MS} />;
   }
 }
 

@@ -2,6 +2,7 @@ import type { LegendListRef } from '@legendapp/list/react-native';
 import type { World } from '@village-planner/domain';
 import type { Ref } from 'react';
 import { StyleSheet } from 'react-native';
+import { findInGameName } from '../../catalog/in-game-name.ts';
 import { useItemCatalog, useItemName } from '../../catalog/items.ts';
 import { useLanguage, useTranslation } from '../../i18n/index.ts';
 import { useAppNavigation } from '../../navigation/index.ts';
@@ -38,7 +39,7 @@ function ItemRow({
   const item = useItemCatalog()?.findItem(itemId);
   const name = useItemName(itemId);
   const source = item ? describeItemSource(item, language, world?.gameVersion) : t('unknownItem');
-  const gameName = language === 'es' && item?.isModelTranslated ? item.nameEn : name;
+  const gameName = findInGameName(item, language);
 
   return (
     <Row
@@ -47,7 +48,7 @@ function ItemRow({
       style={styles.row}
       leading={<ItemSlot itemId={itemId} />}
       title={name}
-      subtitle={gameName === name ? source : `${gameName}\n${source}`}
+      subtitle={gameName ? `${gameName}\n${source}` : source}
       onPress={() =>
         navigation.navigate('ItemDetail', { itemId, ...(world && { worldId: world.id }) })
       }

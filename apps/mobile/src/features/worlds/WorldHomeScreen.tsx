@@ -18,6 +18,7 @@ import {
   useColumnCount,
   useTheme,
 } from '../../ui/index.ts';
+import { QuickRequestSheet } from '../lists/index.ts';
 import { ListMenu } from './lists/ListMenu.tsx';
 import { ListSections } from './lists/ListSections.tsx';
 import { DeleteListDialog, NewListSheet, RenameListSheet } from './lists/ListSheets.tsx';
@@ -92,6 +93,7 @@ function WorldHome({ world }: { world: World }) {
   const { t } = useTranslation('worlds');
   const columnCount = useColumnCount();
   const [isScrolled, setIsScrolled] = useState(false);
+  const [isRequesting, setIsRequesting] = useState(false);
   const [newListKind, setNewListKind] = useState<ListKind>();
   const [listDialog, setListDialog] = useState<ListDialogState>();
 
@@ -101,7 +103,7 @@ function WorldHome({ world }: { world: World }) {
       <ListSections
         worldId={world.id}
         columnCount={columnCount}
-        header={<WorldOverview world={world} />}
+        header={<WorldOverview world={world} onQuickRequest={() => setIsRequesting(true)} />}
         onCreateList={setNewListKind}
         onOpenMenu={(listId) => setListDialog({ type: 'menu', listId })}
         onScroll={({ nativeEvent }) =>
@@ -120,6 +122,7 @@ function WorldHome({ world }: { world: World }) {
           onClose={() => setNewListKind(undefined)}
         />
       )}
+      {isRequesting && <QuickRequestSheet world={world} onClose={() => setIsRequesting(false)} />}
       {listDialog && <ListDialog {...listDialog} onChange={setListDialog} />}
     </Screen>
   );

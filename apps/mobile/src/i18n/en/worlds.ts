@@ -54,6 +54,7 @@ export const worlds = {
   },
   home: {
     share: 'Share',
+    quickRequest: 'Quick Request',
     catalog: 'Catalog',
     totals: 'World totals',
     importList: 'Import a list',
@@ -109,7 +110,7 @@ export const worlds = {
   },
   settings: {
     title: 'World settings',
-    editHint: 'Name, packs, game version, theme and icon',
+    editHint: 'Name, packs, version, theme and icon',
     members: 'Members and invites',
     notShared: 'Only on this device',
     dangerZone: 'Danger zone',

@@ -10,7 +10,7 @@ export const activity: Translation<typeof english> = {
   setTotal: '{{itemName}}: {{amount, number}} en total',
   setMissing_one: '{{itemName}}: falta {{count, number}}',
   setMissing_other: '{{itemName}}: faltan {{count, number}}',
-  markedDone: '{{itemName}}: línea marcada como lista',
+  markedDone: '{{itemName}}: se marcó «Listo»',
   completed: '{{itemName}}: meta cumplida',
   taskDone: 'tarea hecha',
   stock: 'para fabricar',

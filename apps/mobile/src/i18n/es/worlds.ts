@@ -57,9 +57,10 @@ export const worlds: Translation<typeof english> = {
   },
   home: {
     share: 'Compartir',
+    quickRequest: 'Pedido rápido',
     catalog: 'Catálogo',
     totals: 'Totales',
-    importList: 'Importar',
+    importList: 'Importar lista',
   },
   kinds: {
     materials: {
@@ -105,8 +106,8 @@ export const worlds: Translation<typeof english> = {
     lines_other: '{{done, number}} de {{count, number}} líneas',
     tasks_one: '{{done, number}} de {{count, number}} tarea',
     tasks_other: '{{done, number}} de {{count, number}} tareas',
-    linesDone_one: '{{done, number}} de {{count, number}} línea lista',
-    linesDone_other: '{{done, number}} de {{count, number}} líneas listas',
+    linesDone_one: '{{done, number}} de {{count, number}} línea completa',
+    linesDone_other: '{{done, number}} de {{count, number}} líneas completas',
     tasksDone_one: '{{done, number}} de {{count, number}} tarea hecha',
     tasksDone_other: '{{done, number}} de {{count, number}} tareas hechas',
   },

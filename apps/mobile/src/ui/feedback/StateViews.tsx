@@ -1,5 +1,5 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { useTranslation } from '../../i18n/index.ts';
 import { Button } from '../controls/Button.tsx';
@@ -74,10 +74,19 @@ export function ErrorState({ title, message, onRetry, ...props }: ErrorStateProp
   );
 }
 
-export function LoadingState({ label }: { label?: string }) {
+/** Stays blank for `delayMs`, so that a short wait does not flash a spinner. */
+export function LoadingState({ label, delayMs = 300 }: { label?: string; delayMs?: number }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { t } = useTranslation('common');
+  const [isVisible, setIsVisible] = useState(false);
+
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setIsVisible(true), delayMs);
+    return () => clearTimeout(timeoutId);
+  }, [delayMs]);
+
+  if (!isVisible) return <View style={styles.container} />;
   return (
     <View style={styles.container}>
       <ActivityIndicator aria-label={label ?? t('loading')} size="large" color={colors.accent} />

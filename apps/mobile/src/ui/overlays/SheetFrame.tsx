@@ -1,7 +1,7 @@
 import BottomSheet, { type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { createContext, use, useEffect, useRef, useState, type ReactNode } from 'react';
-import { Keyboard, Modal, Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { createContext, use, useRef, type ReactNode } from 'react';
+import { Keyboard, Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,6 +11,7 @@ import { Heading, Text } from '../Text.tsx';
 import { createStyles } from '../theme/ThemeScope.tsx';
 import { radii, sizes, spacing } from '../theme/tokens.ts';
 import { IsInsideSheetContext } from './sheet-context.ts';
+import { SheetWindow } from './SheetWindow.tsx';
 import { ToastHost } from './ToastHost.tsx';
 
 const ANIMATION_CONFIG = { duration: 220, easing: Easing.out(Easing.cubic) };
@@ -22,7 +23,6 @@ const CONTAINER_STYLE = Platform.select({
   web: { overflowX: 'clip', overflowY: 'clip' } as ViewStyle,
 });
 
-const SetParentCoveredContext = createContext<((isCovered: boolean) => void) | null>(null);
 const DismissSheetContext = createContext<() => void>(() => undefined);
 
 function Backdrop({ animatedIndex }: Pick<BottomSheetBackdropProps, 'animatedIndex'>) {
@@ -65,11 +65,7 @@ interface SheetFrameProps {
   children: ReactNode;
 }
 
-/**
- * React Native's Modal keeps the caller's React context and provides Android's back button,
- * Escape, the dialog role and focus trapping. The bottom sheet provides gestures and keyboard
- * avoidance.
- */
+/** A sheet's backdrop, surface, drag gesture and keyboard avoidance. */
 export function SheetFrame({
   label,
   isTall,
@@ -84,13 +80,6 @@ export function SheetFrame({
   const hasOpenedRef = useRef(false);
   const animatedIndex = useSharedValue(-1);
 
-  const [isCovered, setIsCovered] = useState(false);
-  const setParentCovered = use(SetParentCoveredContext);
-  useEffect(() => {
-    setParentCovered?.(true);
-    return () => setParentCovered?.(false);
-  }, [setParentCovered]);
-
   function closeSheet() {
     Keyboard.dismiss();
     // BottomSheet ignores close() until its opening animation has been laid out.
@@ -100,15 +89,7 @@ export function SheetFrame({
   const dismissSheet = onDismissBlocked ?? closeSheet;
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      aria-hidden={isCovered && Platform.OS === 'web'}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={dismissSheet}
-    >
+    <SheetWindow label={label} onRequestClose={dismissSheet}>
       <GestureHandlerRootView style={styles.root} onAccessibilityEscape={dismissSheet}>
         <DismissSheetContext value={dismissSheet}>
           <Backdrop animatedIndex={animatedIndex} />
@@ -136,16 +117,14 @@ export function SheetFrame({
               }}
               onClose={onClose}
             >
-              <SetParentCoveredContext value={setIsCovered}>
-                <IsInsideSheetContext value>{children}</IsInsideSheetContext>
-              </SetParentCoveredContext>
+              <IsInsideSheetContext value>{children}</IsInsideSheetContext>
             </BottomSheet>
           </View>
         </DismissSheetContext>
         <ToastHost />
-        <SetParentCoveredContext value={setIsCovered}>{overlay}</SetParentCoveredContext>
+        {overlay}
       </GestureHandlerRootView>
-    </Modal>
+    </SheetWindow>
   );
 }
 

@@ -1,0 +1,53 @@
+import { loadItemCatalog } from '@village-planner/catalog/items-node';
+import { describe, expect, it } from 'vitest';
+import {
+  createDraft,
+  getChangedSettings,
+  getWorldIconItemId,
+  togglePack,
+  WORLD_ICONS,
+} from './world-draft.ts';
+
+describe('togglePack', () => {
+  it.each([
+    [[], '26.2'],
+    [['create'], '1.21.1'],
+    [['create', 'botania'], '1.20.1'],
+    [['create', 'botania', 'botania'], '1.21.1'],
+  ])('after toggling %j selects %s', (packIds, expected) => {
+    expect(packIds.reduce(togglePack, createDraft()).gameVersion).toBe(expected);
+  });
+
+  it('keeps the version of an existing world when it has the pack', () => {
+    const draft = createDraft({ ...createDraft(), gameVersion: '1.20.1' });
+    expect(togglePack(draft, 'create').gameVersion).toBe('1.20.1');
+  });
+
+  it('never disables the base game', () => {
+    expect(togglePack(createDraft(), 'minecraft').enabledPacks).toEqual(['minecraft']);
+  });
+
+  it('keeps a pack that this app version does not know', () => {
+    const draft = createDraft({ ...createDraft(), enabledPacks: ['minecraft', 'future'] });
+    expect(togglePack(draft, 'create').enabledPacks).toContain('future');
+  });
+});
+
+describe('getChangedSettings', () => {
+  it('returns only the fields that differ', () => {
+    const initial = createDraft();
+    expect(getChangedSettings(initial, { ...initial, theme: 'end' })).toEqual({ theme: 'end' });
+  });
+
+  it('ignores the order of packs', () => {
+    const initial = ['create', 'ae2'].reduce(togglePack, createDraft());
+    expect(getChangedSettings(initial, ['create', 'create'].reduce(togglePack, initial))).toEqual(
+      {},
+    );
+  });
+});
+
+it('offers only icons that are catalog items', () => {
+  const { findItem } = loadItemCatalog();
+  expect(WORLD_ICONS.filter((icon) => !findItem(getWorldIconItemId(icon)))).toEqual([]);
+});

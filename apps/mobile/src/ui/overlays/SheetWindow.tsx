@@ -1,0 +1,48 @@
+import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+import { Modal, Platform } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
+
+const SetParentCoveredContext = createContext<((isCovered: boolean) => void) | null>(null);
+
+interface SheetWindowProps {
+  label: string;
+  onRequestClose: () => void;
+  children: ReactNode;
+}
+
+/**
+ * The layer above the app that a sheet is drawn in. React Native's Modal keeps the caller's React
+ * context and provides Android's back button, Escape, the dialog role and focus trapping.
+ */
+export function SheetWindow({ label, onRequestClose, children }: SheetWindowProps) {
+  const [isCovered, setIsCovered] = useState(false);
+  const setParentCovered = use(SetParentCoveredContext);
+
+  useEffect(() => {
+    setParentCovered?.(true);
+    return () => setParentCovered?.(false);
+  }, [setParentCovered]);
+
+  const content = (
+    <SetParentCoveredContext value={setIsCovered}>{children}</SetParentCoveredContext>
+  );
+
+  // When nested Modals unmount together, UIKit dismisses only the inner view controller, and the
+  // outer one stays above the app and blocks all touches.
+  if (setParentCovered && Platform.OS === 'ios') {
+    return <FullWindowOverlay>{content}</FullWindowOverlay>;
+  }
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      aria-hidden={isCovered && Platform.OS === 'web'}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onRequestClose}
+    >
+      {content}
+    </Modal>
+  );
+}
