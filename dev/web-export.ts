@@ -1,8 +1,7 @@
-import fastifyStatic from '@fastify/static';
-import Fastify from 'fastify';
 import { once } from 'node:events';
 import path from 'node:path';
 import { spawnExpo } from './expo-cli.ts';
+import { startDevBackend } from './server/index.ts';
 
 const OUTPUT_DIRECTORY = path.join(import.meta.dirname, 'dist');
 
@@ -18,12 +17,7 @@ export async function exportWebApp(): Promise<void> {
   process.env.REUSE_EXPORT = '1';
 }
 
-/** Serves the last export on an ephemeral loopback port. */
-export async function serveWebApp(): Promise<{ url: string; close: () => Promise<void> }> {
-  const server = Fastify({ forceCloseConnections: true });
-  // File names carry a content hash, and each run has a new origin.
-  await server.register(fastifyStatic, { root: OUTPUT_DIRECTORY, maxAge: '1d', immutable: true });
-  server.setNotFoundHandler((_request, reply) => reply.sendFile('index.html'));
-  const url = await server.listen({ host: '127.0.0.1', port: 0 });
-  return { url, close: () => server.close() };
+/** Starts the dev backend on an ephemeral loopback port, where it also serves the last export. */
+export function serveWebApp(databaseUrl?: string) {
+  return startDevBackend({ databaseUrl, webDirectory: OUTPUT_DIRECTORY });
 }

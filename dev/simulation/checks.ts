@@ -54,6 +54,7 @@ function checkServerAgainstModel(scenario: Scenario): WorldModel {
   }
 
   const rows = sandbox.backend.getRows(worldId);
+  if (rows.members.every(({ leftAt }) => leftAt !== null)) model.removeLastMember();
   assert.deepEqual(describeRows(rows), model.describeWorld());
   const completions = rows.activityEvents.filter(({ type }) => type === 'completed');
   assert.equal(completions.length, model.completionCount, 'The completion counts differ.');

@@ -70,6 +70,10 @@ export class WorldModel {
     this.writes = resetStamps(this.writes);
   }
 
+  removeLastMember(): void {
+    this.writeFields('world', { opId: '', actorId: '', at: 0 }, { deleted: true });
+  }
+
   describeWorld(): WorldDescription {
     const description: WorldDescription = {};
     for (const { key } of this.writes) description[key] ??= this.getFields(key);

@@ -14,9 +14,8 @@ interface JoinFormProps {
   isPrimary?: boolean;
 }
 
-/** Shows a pasted link or invitation as its code, and leaves typed text as it is. */
-function shortenPastedText(text: string): string {
-  const code = text.includes('/') ? extractInviteCode(text) : null;
+function formatIfCode(text: string): string {
+  const code = extractInviteCode(text);
   return code === null ? text : formatInviteCode(code);
 }
 
@@ -25,7 +24,7 @@ export function JoinForm({ initialCode = '', isPrimary = false }: JoinFormProps)
   const navigation = useAppNavigation();
   const { worlds } = useSyncEngine();
   const { runAction, isPending, errorMessage, clearError } = useServerAction();
-  const [input, setInput] = useState(initialCode);
+  const [input, setInput] = useState(() => formatIfCode(initialCode));
   const [isMalformed, setIsMalformed] = useState(false);
   const [joinedWorldId, setJoinedWorldId] = useState<string>();
   const downloadedWorldId = useWorld(joinedWorldId)?.id;
@@ -61,7 +60,8 @@ export function JoinForm({ initialCode = '', isPrimary = false }: JoinFormProps)
         enterKeyHint="go"
         onSubmitEditing={submitCode}
         onChangeText={(text) => {
-          setInput(shortenPastedText(text));
+          // A pasted link shrinks to its code. Typed text is left alone, so the caret stays put.
+          setInput(text.includes('/') ? formatIfCode(text) : text);
           setIsMalformed(false);
           setJoinedWorldId(undefined);
           clearError();
