@@ -82,6 +82,7 @@ export async function startDevBackend({
   return {
     url: getUrl(),
     storage: databaseUrl ? ('postgresql' as const) : ('memory' as const),
+    app,
     apple,
     context,
     signIn: (name: string) => signInDirectly(context, name),

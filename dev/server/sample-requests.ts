@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { getLineId } from '@village-planner/domain';
-import type { EndpointInput, EndpointName } from '@village-planner/domain/wire';
+import { ENDPOINTS, type EndpointInput, type EndpointName } from '@village-planner/domain/wire';
 import { QUARTZ } from './sample-world.ts';
 
-export interface SampleIds {
+interface SampleIds {
   worldId: string;
   listId: string;
   /** A collaborator of the world. */
@@ -48,4 +48,35 @@ export function createSampleInputs({ worldId, listId, memberId, inviteCode }: Sa
     revokeInvite: { body: { worldId, code: inviteCode } },
     redeemInvite: { body: { code: inviteCode } },
   };
+}
+
+export interface RawInput {
+  params?: Record<string, string>;
+  query?: Record<string, string | number>;
+  /** A string is sent as it is, and anything else as JSON. */
+  body?: unknown;
+}
+
+/** Calls any endpoint, with none of the checks of the app's client. */
+export async function sendRawRequest(
+  serverUrl: string,
+  name: EndpointName,
+  { params = {}, query = {}, body }: RawInput,
+  accessToken?: string,
+  headers: Record<string, string> = {},
+): Promise<{ status: number; body: unknown }> {
+  const { method, path } = ENDPOINTS[name];
+  const url = new URL(serverUrl);
+  url.pathname = path.replace(/:(\w+)/g, (_match, key: string) => String(params[key]));
+  for (const [key, value] of Object.entries(query)) url.searchParams.set(key, String(value));
+  const response = await fetch(url, {
+    method,
+    headers: {
+      ...(accessToken !== undefined && { Authorization: `Bearer ${accessToken}` }),
+      ...(body !== undefined && { 'Content-Type': 'application/json' }),
+      ...headers,
+    },
+    body: typeof body === 'string' ? body : JSON.stringify(body),
+  });
+  return { status: response.status, body: (await response.json()) as unknown };
 }

@@ -106,3 +106,11 @@ export async function openReadyListener(api, accessToken) {
   await waitUntil(() => expect(listener.onReady).toHaveBeenCalled());
   return listener;
 }
+
+/** Returns a shared world with the `ids` that `createSampleInputs` takes. */
+export async function shareSampleWorld(backend) {
+  const { owner, friend } = await shareWorldWithFriend(backend);
+  const { worldId, listId } = owner;
+  const { code } = await backend.api.createInvite(owner.accessToken, worldId);
+  return { owner, friend, ids: { worldId, listId, memberId: friend.userId, inviteCode: code } };
+}
