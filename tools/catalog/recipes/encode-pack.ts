@@ -1,6 +1,7 @@
 import {
   createFraction,
   isItemId,
+  ROW_SEPARATOR,
   type IngredientRow,
   type LocalizedName,
   type PackFile,
@@ -34,6 +35,12 @@ function invertIndex(lists: readonly (readonly number[])[], targetCount: number)
     for (const target of new Set(targets)) inverted[target]?.push(index);
   });
   return inverted;
+}
+
+function joinRows(rows: readonly string[]): string {
+  const invalidRow = rows.find((row) => row.includes(ROW_SEPARATOR));
+  if (invalidRow !== undefined) throw new Error(`Row "${invalidRow}" contains the row separator.`);
+  return rows.join(ROW_SEPARATOR);
 }
 
 export function encodePack(
@@ -131,16 +138,16 @@ export function encodePack(
     names: names.values,
     containerByItemId,
     dynamicRecipes,
-    resourceIds: resources.values,
-    resourceRows: resourceRows.map((row) => JSON.stringify(row)),
-    ingredientRows: ingredientRows.map((row) => JSON.stringify(row)),
-    recipeIds: pack.recipes.map((recipe) => recipe.id),
+    resourceIds: joinRows(resources.values),
+    resourceRows: joinRows(resourceRows.map((row) => JSON.stringify(row))),
+    ingredientRows: joinRows(ingredientRows.map((row) => JSON.stringify(row))),
+    recipeIds: joinRows(pack.recipes.map((recipe) => recipe.id)),
     recipeConditions,
-    recipeRows: recipeRows.map((row) => JSON.stringify(row)),
+    recipeRows: joinRows(recipeRows.map((row) => JSON.stringify(row))),
   };
 }
 
-/** One table row per line, so that a rebuild gives a readable diff. */
+/** One field per line, and one line for each name, process or other object of an array. */
 export function formatPackFile(file: PackFile): string {
   const fields = Object.entries(file).map(([key, value]) => {
     const isTable = Array.isArray(value) && value.length > 0 && typeof value[0] !== 'number';

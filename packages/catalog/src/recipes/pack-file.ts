@@ -1,9 +1,15 @@
-import { type } from 'arktype';
+import { scope } from 'arktype';
 
 /*
- * The format of `data/recipes/GAME_VERSION/PACK.json`. Large tables hold each row as JSON text, so
- * that loading a pack parses no recipe. A number in a row is an index into another table.
+ * The format of `data/recipes/GAME_VERSION/PACK.json`. Each large table is one string of rows, and
+ * each row is JSON text, so that loading a pack compiles few literals and parses no recipe. A
+ * number in a row is an index into another table.
  */
+
+export const ROW_SEPARATOR = ' ';
+
+// A screen validates so few rows that compiling the validators would cost more than it saves.
+const { type } = scope({}, { jitless: true });
 
 const localizedName = type({
   nameEn: 'string > 0',
@@ -38,12 +44,12 @@ export const packFileSchema = type({
     subject: 'number',
     note: 'number',
   }).array(),
-  resourceIds: 'string[]',
-  resourceRows: 'string[]',
-  ingredientRows: 'string[]',
-  recipeIds: 'string[]',
+  resourceIds: 'string',
+  resourceRows: 'string',
+  ingredientRows: 'string',
+  recipeIds: 'string',
   recipeConditions: 'number[]',
-  recipeRows: 'string[]',
+  recipeRows: 'string',
 });
 
 /** [recipes that make the resource, ingredients that accept it] */

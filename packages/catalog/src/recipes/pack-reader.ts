@@ -3,10 +3,15 @@ import {
   ingredientRowSchema,
   recipeRowSchema,
   resourceRowSchema,
+  ROW_SEPARATOR,
   type PackFile,
   type ResourceRow,
 } from './pack-file.ts';
 import type { DynamicRecipe, Ingredient, Process, Recipe, Substance } from './types.ts';
+
+function splitTable(table: string): string[] {
+  return table === '' ? [] : table.split(ROW_SEPARATOR);
+}
 
 /**
  * Decodes the rows of one pack file on demand, as seen by a world with `enabledPackIds`.
@@ -23,29 +28,34 @@ export function createPackReader(
     return row;
   }
 
+  const resourceIds = splitTable(file.resourceIds);
+  const resourceRows = splitTable(file.resourceRows);
+  const ingredientRows = splitTable(file.ingredientRows);
+  const recipeIds = splitTable(file.recipeIds);
+  const recipeRows = splitTable(file.recipeRows);
   const conditionResults = file.conditions.map((clauses) =>
     clauses.some((clause) =>
       Object.keys(clause).every((packId) => enabledPackIds.includes(packId) === clause[packId]),
     ),
   );
   const resourceIndexById = new Map<string, number>();
-  file.resourceIds.forEach((resourceId, index) => resourceIndexById.set(resourceId, index));
+  resourceIds.forEach((resourceId, index) => resourceIndexById.set(resourceId, index));
 
   function readResourceRow(resourceId: string): ResourceRow {
     const index = resourceIndexById.get(resourceId);
     if (index === undefined) return [[], []];
-    return resourceRowSchema.assert(JSON.parse(getRow(file.resourceRows, index)));
+    return resourceRowSchema.assert(JSON.parse(getRow(resourceRows, index)));
   }
 
   const readIngredientRow = memoize((index: number) =>
-    ingredientRowSchema.assert(JSON.parse(getRow(file.ingredientRows, index))),
+    ingredientRowSchema.assert(JSON.parse(getRow(ingredientRows, index))),
   );
 
   const readIngredient = memoize((index: number): Ingredient => {
     const [resources, conditions, , explicitKey] = readIngredientRow(index);
-    const resourceIds = resources.map((resource) => getRow(file.resourceIds, resource));
-    const key = explicitKey ?? getRow(resourceIds, 0);
-    const members = resourceIds.filter((_, member) => conditionResults[getRow(conditions, member)]);
+    const memberIds = resources.map((resource) => getRow(resourceIds, resource));
+    const key = explicitKey ?? getRow(memberIds, 0);
+    const members = memberIds.filter((_, member) => conditionResults[getRow(conditions, member)]);
     const ingredient = ingredientByKey.get(key) ?? {
       key,
       members: [getRow(members, 0), ...members.slice(1)],
@@ -65,11 +75,11 @@ export function createPackReader(
 
   const readRecipe = memoize((index: number): Recipe => {
     const [process, inputs, outputs, returnsContainers, details] = recipeRowSchema.assert(
-      JSON.parse(getRow(file.recipeRows, index)),
+      JSON.parse(getRow(recipeRows, index)),
     );
     const { grid = null, sequence = null, requirements = [], durationTicks = null } = details;
     return {
-      id: getRow(file.recipeIds, index),
+      id: getRow(recipeIds, index),
       packId: file.packId,
       process: readProcess(process),
       inputs: inputs.map(([ingredient, amount, isKept, variant]) => ({
@@ -79,7 +89,7 @@ export function createPackReader(
         variant: readVariant(variant),
       })),
       outputs: outputs.map(([resource, amount, numerator, denominator, variant]) => ({
-        resourceId: getRow(file.resourceIds, resource),
+        resourceId: getRow(resourceIds, resource),
         amount,
         chance: { numerator, denominator },
         variant: readVariant(variant),
@@ -117,7 +127,7 @@ export function createPackReader(
 
   return {
     getRecipe(recipeId: string): Recipe | undefined {
-      const index = file.recipeIds.indexOf(recipeId);
+      const index = recipeIds.indexOf(recipeId);
       return index < 0 ? undefined : readRecipesInScope([index])[0];
     },
     getRecipesByOutput(resourceId: string): Recipe[] {
@@ -138,7 +148,7 @@ export function createPackReader(
         file.dynamicRecipes.filter((row) => ingredients.includes(row.subject)),
       );
     },
-    listRecipes: () => readRecipesInScope(file.recipeIds.map((_, index) => index)),
+    listRecipes: () => readRecipesInScope(recipeIds.map((_, index) => index)),
     listDynamicRecipes: () => readDynamicRecipesInScope(file.dynamicRecipes),
     listSubstances: (): Substance[] =>
       file.substances.map(({ name, ...fields }) => ({ ...fields, ...getRow(file.names, name) })),

@@ -139,8 +139,8 @@ describe('validation', () => {
   });
 
   it('rejects a row with an amount of zero when it is decoded', () => {
-    const recipeRows = ['[0,[[0,0,0]],[[0,1,1,1]],0,{}]'];
+    const recipeRows = '[0,[[0,0,0]],[[0,1,1,1]],0,{}]';
     const book = createRecipeBook('26.2', [{ ...baseGameFile, recipeRows }]);
-    expect(() => book.getRecipe(baseGameFile.recipeIds[0])).toThrow('must be positive');
+    expect(() => book.listRecipes()).toThrow('must be positive');
   });
 });

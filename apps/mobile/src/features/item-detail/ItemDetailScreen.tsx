@@ -14,6 +14,7 @@ import {
   ScreenScrollView,
 } from '../../ui/index.ts';
 import { FavoriteButton } from '../catalog/index.ts';
+import { ItemGuideLinks } from '../guides/index.ts';
 import { ItemWorldTotals } from '../totals/index.ts';
 import { listResourceVersions } from './game-versions.ts';
 import { RecipeBrowser } from './RecipeBrowser.tsx';
@@ -86,7 +87,12 @@ export function ItemDetailScreen({ route, navigation }: ScreenProps<'ItemDetail'
             )}
           </>
         }
-        footer={item && world && <Button variant="plain" {...showAllAction} />}
+        footer={
+          <>
+            <ItemGuideLinks itemId={resourceId} worldId={world?.id} />
+            {item && world && <Button variant="plain" {...showAllAction} />}
+          </>
+        }
       />
     );
   }

@@ -13,6 +13,7 @@ import {
   spacing,
   Text,
   Touchable,
+  useIsWide,
 } from '../../ui/index.ts';
 import type { RecipeView } from './recipe-view.ts';
 import { RecipeDiagram } from './RecipeDiagram.tsx';
@@ -39,7 +40,7 @@ function CardFrame({ view, recipe, duration, children }: CardFrameProps) {
   const icon = <ItemIcon itemId={process.iconItemId} size={32} />;
 
   return (
-    <Card role="group" aria-label={title} style={styles.card}>
+    <Card role="group" aria-label={title} testID="recipe-card" style={styles.card}>
       <View style={styles.header}>
         {stationItemId ? (
           <Touchable
@@ -57,7 +58,7 @@ function CardFrame({ view, recipe, duration, children }: CardFrameProps) {
             <Heading variant="headline" style={styles.title}>
               {title}
             </Heading>
-            <Text variant="caption" color="muted">
+            <Text variant="caption" color="muted" align="right" style={styles.pack}>
               {pack && translateName(pack)}
             </Text>
           </View>
@@ -107,6 +108,7 @@ function InputRow({ view, recipe, input }: RecipeCardProps & { input: RecipeInpu
 export function RecipeCard({ view, recipe }: RecipeCardProps) {
   const { t } = useTranslation('itemDetail');
   const { formatNumber } = useFormatters();
+  const isWide = useIsWide();
   const { addIngredients } = view;
   const { durationTicks, requirements, sequence, outputs } = recipe;
   const duration = durationTicks
@@ -120,20 +122,28 @@ export function RecipeCard({ view, recipe }: RecipeCardProps) {
 
   return (
     <CardFrame view={view} recipe={recipe} duration={duration}>
-      <RecipeDiagram view={view} recipe={recipe} />
-      {sequence && <RecipeSteps view={view} inputs={recipe.inputs} sequence={sequence} />}
-      {requirements.length > 0 && <RecipeRequirements view={view} requirements={requirements} />}
-      {recipe.inputs.map((input, index) => (
-        <InputRow key={index} view={view} recipe={recipe} input={input} />
-      ))}
-      {hasOutputDetails && <RecipeOutputs view={view} outputs={outputs} />}
-      {addIngredients && (
-        <Button
-          label={t('recipe.add')}
-          onPress={() => addIngredients(recipe)}
-          style={styles.footer}
-        />
-      )}
+      <View style={isWide && styles.columns}>
+        <View style={isWide && styles.column}>
+          <RecipeDiagram view={view} recipe={recipe} />
+          {sequence && <RecipeSteps view={view} inputs={recipe.inputs} sequence={sequence} />}
+          {requirements.length > 0 && (
+            <RecipeRequirements view={view} requirements={requirements} />
+          )}
+        </View>
+        <View style={isWide && styles.column}>
+          {recipe.inputs.map((input, index) => (
+            <InputRow key={index} view={view} recipe={recipe} input={input} />
+          ))}
+          {hasOutputDetails && <RecipeOutputs view={view} outputs={outputs} />}
+          {addIngredients && (
+            <Button
+              label={t('recipe.add')}
+              onPress={() => addIngredients(recipe)}
+              style={styles.footer}
+            />
+          )}
+        </View>
+      </View>
     </CardFrame>
   );
 }
@@ -163,13 +173,10 @@ const styles = StyleSheet.create({
   },
   station: { padding: 6 },
   titles: { flex: 1 },
-  titleLine: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-  },
-  title: { flexShrink: 1 },
+  titleLine: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+  title: { flex: 1 },
+  pack: { maxWidth: '40%' },
+  columns: { flexDirection: 'row', alignItems: 'center' },
+  column: { flex: 1 },
   footer: { margin: spacing.md, marginTop: spacing.xs },
 });

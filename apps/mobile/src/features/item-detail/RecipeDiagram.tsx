@@ -58,6 +58,8 @@ function InputGrid({ view, recipe, grid }: RecipeDiagramProps & { grid: RecipeGr
 export function RecipeDiagram({ view, recipe }: RecipeDiagramProps) {
   const { t } = useTranslation('itemDetail');
   const formatChance = useChanceFormatter();
+  // The other results of a sequence are scrap, which the rows below list.
+  const outputs = recipe.sequence ? recipe.outputs.slice(0, 1) : recipe.outputs;
   const describeStack = (resourceId: string, amount: number) => ({
     name: view.labels.getResourceName(resourceId),
     amount: view.labels.formatAmount(resourceId, amount),
@@ -82,7 +84,7 @@ export function RecipeDiagram({ view, recipe }: RecipeDiagramProps) {
       )}
       <Icon icon={ArrowRight} />
       <View style={styles.stacks}>
-        {recipe.outputs.map(({ resourceId, amount, chance }, index) => {
+        {outputs.map(({ resourceId, amount, chance }, index) => {
           const percent = formatChance(chance);
           const label = t('recipe.output', describeStack(resourceId, amount));
           return (

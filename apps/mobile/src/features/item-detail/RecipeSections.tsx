@@ -4,12 +4,15 @@ import type {
   RecipeOutput,
   RecipeSequence,
 } from '@village-planner/catalog/recipes';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { joinDetails, useTranslation } from '../../i18n/index.ts';
-import { createStyles, Heading, ItemIcon, radii, spacing, Text } from '../../ui/index.ts';
+import { Button, createStyles, Heading, ItemIcon, radii, spacing, Text } from '../../ui/index.ts';
 import type { RecipeView } from './recipe-view.ts';
 import { ResourceRow } from './ResourceRow.tsx';
 import { useChanceFormatter } from './use-chance-formatter.ts';
+
+const MAX_EXPANDED_OUTPUT_COUNT = 4;
 
 interface RecipeStepsProps {
   view: RecipeView;
@@ -83,27 +86,38 @@ export function RecipeOutputs({ view, outputs }: RecipeOutputsProps) {
   const { t } = useTranslation('itemDetail');
   const styles = useStyles();
   const formatChance = useChanceFormatter();
+  const [isExpanded, setIsExpanded] = useState(outputs.length <= MAX_EXPANDED_OUTPUT_COUNT);
   return (
     <>
       <Heading level={3} variant="label" color="muted" style={styles.outputsTitle}>
         {t('recipe.outputs')}
       </Heading>
-      {outputs.map(({ resourceId, amount, chance, variant }, index) => {
-        const percent = formatChance(chance);
-        return (
-          <ResourceRow
-            key={index}
-            view={view}
-            resourceId={resourceId}
-            amount={amount}
-            details={[
-              variant && view.labels.translateName(variant),
-              percent && t('recipe.chance', { percent }),
-            ]}
-            onPress={() => view.openResource(resourceId)}
-          />
-        );
-      })}
+      {(isExpanded ? outputs : outputs.slice(0, 1)).map(
+        ({ resourceId, amount, chance, variant }, index) => {
+          const percent = formatChance(chance);
+          return (
+            <ResourceRow
+              key={index}
+              view={view}
+              resourceId={resourceId}
+              amount={amount}
+              details={[
+                variant && view.labels.translateName(variant),
+                percent && t('recipe.chance', { percent }),
+              ]}
+              onPress={() => view.openResource(resourceId)}
+            />
+          );
+        },
+      )}
+      {!isExpanded && (
+        <Button
+          variant="plain"
+          size="compact"
+          label={t('recipe.showOutputs', { total: outputs.length })}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
     </>
   );
 }

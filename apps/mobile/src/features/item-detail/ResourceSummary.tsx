@@ -1,14 +1,25 @@
 import type { CatalogItem } from '@village-planner/catalog/items';
 import type { RecipeBook } from '@village-planner/catalog/recipes';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ResourceSlot } from '../../catalog/ResourceSlot.tsx';
 import type { ResourceLabels } from '../../catalog/use-resource-labels.ts';
 import { joinDetails, useLanguage, useTranslation } from '../../i18n/index.ts';
 import { Heading, spacing, Text } from '../../ui/index.ts';
 import { describeItemSource } from '../catalog/index.ts';
 
-/** Longer names use a smaller heading, so that their words fit beside the slot. */
-const MAX_LARGE_NAME_LENGTH = 11;
+const SLOT_SIZE = 88;
+const MAX_SHORT_NAME_LENGTH = 14;
+/** The mean width of a bold letter, as a share of the font size. */
+const LETTER_WIDTH_RATIO = 0.58;
+
+/** Shrinks the heading until its longest word fits in `width`, so that no word is broken. */
+function getHeadingStyle(name: string, width: number) {
+  const longestWordLength = Math.max(...name.split(' ').map((word) => word.length));
+  const fittingSize = Math.floor(width / (longestWordLength * LETTER_WIDTH_RATIO));
+  const preferredSize = name.length > MAX_SHORT_NAME_LENGTH ? 24 : 30;
+  const fontSize = Math.max(16, Math.min(preferredSize, fittingSize));
+  return { fontSize, lineHeight: fontSize + 6 };
+}
 
 interface ResourceSummaryProps {
   book: RecipeBook;
@@ -21,6 +32,7 @@ interface ResourceSummaryProps {
 export function ResourceSummary({ book, labels, resourceId, item }: ResourceSummaryProps) {
   const { t } = useTranslation('itemDetail');
   const language = useLanguage();
+  const headingWidth = useWindowDimensions().width - SLOT_SIZE - spacing.md - 2 * spacing.lg;
   const name = labels.getResourceName(resourceId);
   const gameName = labels.findResourceGameName(resourceId);
 
@@ -39,13 +51,13 @@ export function ResourceSummary({ book, labels, resourceId, item }: ResourceSumm
 
   return (
     <View style={styles.summary}>
-      <ResourceSlot book={book} resourceId={resourceId} size={88} />
+      <ResourceSlot book={book} resourceId={resourceId} size={SLOT_SIZE} />
       <View style={styles.texts}>
         <Heading
           level={1}
           variant="display"
           maxFontSizeMultiplier={1.3}
-          style={name.length > MAX_LARGE_NAME_LENGTH && styles.longName}
+          style={getHeadingStyle(name, headingWidth)}
         >
           {name}
         </Heading>
@@ -66,5 +78,4 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.xs,
   },
   texts: { flex: 1 },
-  longName: { fontSize: 23, lineHeight: 28 },
 });

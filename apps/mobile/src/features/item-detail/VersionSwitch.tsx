@@ -20,7 +20,7 @@ export function VersionSwitch({ gameVersions, value, onChange }: VersionSwitchPr
   const { t } = useTranslation('itemDetail');
   if (gameVersions.length < 2) return null;
   return (
-    <ChipRow isWrapping label={t('versions.label')}>
+    <ChipRow label={t('versions.label')}>
       {[...gameVersions].reverse().map((version) => {
         const count = countMods(version);
         return (

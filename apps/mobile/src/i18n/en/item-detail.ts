@@ -19,6 +19,7 @@ export const itemDetail = {
     input: 'Takes {{name}} {{amount}}',
     output: 'Makes {{name}} {{amount}}',
     outputs: 'Makes',
+    showOutputs: 'Show all {{total}} results',
     requirements: 'Needs',
     alternatives_one: 'or {{count, number}} alternative',
     alternatives_other: 'or {{count, number}} alternatives',
