@@ -4,6 +4,8 @@ import type { Sandbox } from './sandbox.ts';
 export const MAX_LATENCY_MS = 10_000;
 const USUAL_LATENCY_MS = 200;
 
+type ApiMethod = (...args: unknown[]) => Promise<unknown>;
+
 function createNetworkError(): SyncApiError {
   return new SyncApiError({ code: 'NETWORK', message: 'Simulated network failure.' });
 }
@@ -21,15 +23,14 @@ export class NetworkLink {
 
   /** Once `signal` is aborted, sent requests still arrive but never settle, as after a crash. */
   createApi(signal: AbortSignal): SyncApi {
-    const methods = Object.entries(this.sandbox.backend.api).map(
-      ([name, method]: [string, (...args: unknown[]) => Promise<unknown>]) => [
-        name,
-        (...args: unknown[]) =>
-          this.transmitRequest(() => method(...args)).finally(() =>
-            signal.aborted ? new Promise(() => undefined) : undefined,
-          ),
-      ],
-    );
+    const { api } = this.sandbox.backend;
+    const methods = (Object.keys(api) as (keyof SyncApi)[]).map((name) => [
+      name,
+      (...args: unknown[]) =>
+        this.transmitRequest(() => (api[name] as ApiMethod)(...args)).finally(() =>
+          signal.aborted ? new Promise(() => undefined) : undefined,
+        ),
+    ]);
     return { ...(Object.fromEntries(methods) as SyncApi), openLiveConnection: this.openSocket };
   }
 

@@ -3,4 +3,4 @@ export { useIsSharingAvailable } from './sharing-context.ts';
 export { DetachNotices } from './status/DetachNotices.tsx';
 export { DetachRedirect } from './status/DetachRedirect.tsx';
 export { MemberStrip } from './status/MemberStrip.tsx';
-export { SyncStatusText, useSyncStatusText } from './status/SyncStatusText.tsx';
+export { SyncStatusText } from './status/SyncStatusText.tsx';
