@@ -32,7 +32,7 @@ function compileRecipeFile(fields, tagValues = {}) {
   const createTagFile = (name) => ({
     'data/c/tags/items/test.json': { values: tagValues[name] ?? [] },
   });
-  const mod = createArchive('ae2', { 'data/ae2/recipes/test.json': recipe });
+  const mod = createArchive('goety', { 'data/goety/recipes/test.json': recipe });
   const packArchives = [
     createArchive('minecraft', createTagFile('minecraft')),
     createArchive('create', createTagFile('create')),
@@ -50,17 +50,17 @@ function compileRecipeFile(fields, tagValues = {}) {
 
 describe('errors', () => {
   it.each([
-    [{ type: 'ae2:teleporting' }, 'Unknown recipe type "ae2:teleporting"'],
+    [{ type: 'goety:teleporting' }, 'Unknown recipe type "goety:teleporting"'],
     [{ ingredients: [{ type: 'forge:custom' }] }, 'Unknown ingredient type "forge:custom"'],
     [{ conditions: [{ type: 'forge:custom' }] }, 'Unknown condition type "forge:custom"'],
     [{ ingredients: ['#c:missing'] }, '#c:missing resolves to nothing'],
     [{ ingredients: ['minecraft:missing'] }, 'minecraft:missing resolves to nothing'],
-    [{ result: { id: 'ae2:missing' } }, 'ae2:missing resolves to nothing'],
+    [{ result: { id: 'goety:missing' } }, 'goety:missing resolves to nothing'],
     [{ result: { id: 'minecraft:stone', count: 0 } }, 'outputs must have positive integer amounts'],
     [{ result: { id: 'minecraft:stone', count: '2' } }, '$.result.count must be a number'],
   ])('reports %j with its file', (fields, message) => {
     expect(compileRecipeFile(fields).errors).toEqual([
-      expect.stringContaining(`ae2.zip, data/ae2/recipes/test.json: ${message}`),
+      expect.stringContaining(`goety.zip, data/goety/recipes/test.json: ${message}`),
     ]);
   });
 });
