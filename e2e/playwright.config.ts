@@ -4,6 +4,8 @@ import { findChromium, PHONE_VIEWPORT } from './support/chromium.ts';
 export default defineConfig({
   testMatch: '*.spec.ts',
   globalSetup: './support/global-setup.ts',
+  // Playwright's Babel rewrites `schema?.(value)` to `schema.call(…)`, which arktype's types lack.
+  build: { external: ['**/apps/server/**', '**/packages/domain/**'] },
   fullyParallel: true,
   forbidOnly: true,
   timeout: 120_000,

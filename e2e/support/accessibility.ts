@@ -9,3 +9,28 @@ export async function expectAccessible(page: Page) {
   );
   expect(findings).toEqual([]);
 }
+
+/** Runs in the page. Text in a horizontal scroll view may extend past the window. */
+function listClippedTexts() {
+  const isInHorizontalScrollView = (element: Element | null): boolean => {
+    if (!element) return false;
+    const { overflowX, overflowY } = getComputedStyle(element);
+    return (
+      (overflowX === 'auto' && overflowY === 'hidden') ||
+      isInHorizontalScrollView(element.parentElement)
+    );
+  };
+  return Array.from(document.querySelectorAll('[dir=auto]'))
+    .filter((text) => text.checkVisibility() && !isInHorizontalScrollView(text))
+    .filter(
+      (text) =>
+        text.getBoundingClientRect().right > window.innerWidth ||
+        text.scrollWidth > text.clientWidth + 1 ||
+        text.scrollHeight > text.clientHeight + 4,
+    )
+    .map((text) => text.textContent);
+}
+
+export async function expectNoClippedText(page: Page) {
+  expect(await page.evaluate(listClippedTexts)).toEqual([]);
+}

@@ -3,6 +3,7 @@ import { DefaultTheme, NavigationContainer, useIsFocused } from '@react-navigati
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
+import { DetachRedirect } from '../features/sharing/index.ts';
 import { WorldListScreen } from '../features/worlds/WorldListScreen.tsx';
 import { getRouteWorldId, type StackParamList } from '../navigation/index.ts';
 import { ToastHost, useIsWide, useTheme } from '../ui/index.ts';
@@ -92,6 +93,7 @@ export function RootNavigator() {
       <FocusedWorldThemeScope>
         <ToastHost />
       </FocusedWorldThemeScope>
+      <DetachRedirect />
     </NavigationContainer>
   );
 }

@@ -10,7 +10,7 @@ import { useActivityText } from './use-activity-text.ts';
 function LatestActivity({ group }: { group: ActivityGroup }) {
   const { memberName, action } = useActivityText(group);
   return (
-    <Text variant="caption" color="muted" numberOfLines={1}>
+    <Text variant="caption" color="muted">
       {joinDetails(memberName, action)}
     </Text>
   );
@@ -24,7 +24,7 @@ export function ActivityLink({ worldId }: { worldId: string }) {
   return (
     <Row
       hasChevron
-      position="only"
+
       icon={Activity}
       title={t('title')}
       subtitle={latestGroup ? <LatestActivity group={latestGroup} /> : t('linkHint')}

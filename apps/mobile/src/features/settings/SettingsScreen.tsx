@@ -19,6 +19,7 @@ import {
   SwitchRow,
   Text,
 } from '../../ui/index.ts';
+import { AccountSection } from '../sharing/index.ts';
 
 const LANGUAGE_SETTINGS = ['system', 'en', 'es'] as const;
 
@@ -72,6 +73,7 @@ export function SettingsScreen() {
       <Header variant="large" title={t('common:tabs.settings')} />
       <ScreenScrollView>
         <Preferences />
+        <AccountSection />
         <SectionLabel>{t('common:appName')}</SectionLabel>
         <RowGroup>
           <Row

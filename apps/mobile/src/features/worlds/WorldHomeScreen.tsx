@@ -19,6 +19,7 @@ import {
   useTheme,
 } from '../../ui/index.ts';
 import { QuickRequestSheet } from '../lists/index.ts';
+import { useIsSharingAvailable } from '../sharing/index.ts';
 import { ListMenu } from './lists/ListMenu.tsx';
 import { ListSections } from './lists/ListSections.tsx';
 import { DeleteListDialog, NewListSheet, RenameListSheet } from './lists/ListSheets.tsx';
@@ -32,6 +33,7 @@ const TITLE_SCROLL_OFFSET = 130;
 function SkyHeader({ world, hasTitle }: { world: World; hasTitle: boolean }) {
   const { t } = useTranslation('worlds');
   const navigation = useAppNavigation();
+  const isSharingAvailable = useIsSharingAvailable();
   const isFocused = useIsFocused();
   const { biomeId, appearance } = useTheme();
   const sky = getSky(biomeId, appearance);
@@ -46,11 +48,13 @@ function SkyHeader({ world, hasTitle }: { world: World; hasTitle: boolean }) {
           title={world.name}
           actions={
             <>
-              <IconButton
-                icon={UserPlus}
-                label={t('home.share')}
-                onPress={() => navigation.navigate('Share', params)}
-              />
+              {isSharingAvailable && (
+                <IconButton
+                  icon={UserPlus}
+                  label={t('home.share')}
+                  onPress={() => navigation.navigate('Share', params)}
+                />
+              )}
               <IconButton
                 icon={Settings}
                 label={t('settings.title')}

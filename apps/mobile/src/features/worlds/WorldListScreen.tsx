@@ -20,6 +20,7 @@ import {
   ThemeScope,
   useColumnCount,
 } from '../../ui/index.ts';
+import { DetachNotices, useIsSharingAvailable } from '../sharing/index.ts';
 import { WorldEditorSheet } from './editor/WorldEditorSheet.tsx';
 import { Skyline } from './skyline/Skyline.tsx';
 import { WorldCard } from './WorldCard.tsx';
@@ -56,6 +57,7 @@ export function WorldListScreen() {
   const { t } = useTranslation(['worlds', 'common']);
   const navigation = useAppNavigation();
   const worlds = useQuery(observeWorlds(useStore()));
+  const isSharingAvailable = useIsSharingAvailable();
   const columnCount = useColumnCount();
   const [isCreating, setIsCreating] = useState(false);
   const openEditor = () => setIsCreating(true);
@@ -66,12 +68,14 @@ export function WorldListScreen() {
         variant="large"
         title={t('common:tabs.worlds')}
         actions={
-          <Button
-            variant="plain"
-            size="compact"
-            label={t('joinWithCode')}
-            onPress={() => navigation.navigate('Join')}
-          />
+          isSharingAvailable && (
+            <Button
+              variant="plain"
+              size="compact"
+              label={t('joinWithCode')}
+              onPress={() => navigation.navigate('Join')}
+            />
+          )
         }
       />
       {!worlds && <LoadingState />}
@@ -83,6 +87,7 @@ export function WorldListScreen() {
             data={splitIntoRows(worlds, columnCount)}
             keyExtractor={(row) => row.map(({ id }) => id).join()}
             extraData={columnCount}
+            ListHeaderComponent={DetachNotices}
             estimatedItemSize={ESTIMATED_CARD_HEIGHT}
             renderItem={({ item: row }) => (
               <GridRow columnCount={columnCount}>

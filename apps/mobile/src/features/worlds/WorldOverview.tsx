@@ -3,23 +3,29 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import FileInput from 'lucide-react-native/icons/file-input';
 import ListPlus from 'lucide-react-native/icons/list-plus';
-import { StyleSheet, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { joinDetails, useFormatters, useLanguage, useTranslation } from '../../i18n/index.ts';
 import { useAppNavigation } from '../../navigation/index.ts';
 import { observeWorldPercent } from '../../store/queries/worlds.ts';
 import { useQuery, useStore } from '../../store/use-query.ts';
 import {
+  createStyles,
   Heading,
   Icon,
-  PressableCard,
+  radii,
+  RowGroup,
   spacing,
   Text,
+  Touchable,
   useIsWide,
   type IconComponent,
 } from '../../ui/index.ts';
 import { ActivityLink } from '../activity/index.ts';
+import { MemberStrip, SyncStatusText } from '../sharing/index.ts';
 import { describeWorld } from './describe-world.ts';
 import { Skyline } from './skyline/Skyline.tsx';
+
+const MAX_FONT_SCALE_IN_ONE_ROW = 1.3;
 
 interface ShortcutProps {
   icon: IconComponent;
@@ -28,14 +34,19 @@ interface ShortcutProps {
 }
 
 function Shortcut({ icon, label, onPress }: ShortcutProps) {
+  const styles = useStyles();
   const isWide = useIsWide();
+  const { fontScale } = useWindowDimensions();
   return (
-    <PressableCard style={[styles.shortcut, !isWide && styles.halfWidth]} onPress={onPress}>
+    <Touchable
+      style={[styles.shortcut, fontScale > MAX_FONT_SCALE_IN_ONE_ROW && styles.halfWidth]}
+      onPress={onPress}
+    >
       <Icon icon={icon} size={20} color="accent" />
-      <Text variant="label" style={styles.shortcutLabel}>
+      <Text variant={isWide ? 'label' : 'micro'} align="center">
         {label}
       </Text>
-    </PressableCard>
+    </Touchable>
   );
 }
 
@@ -46,6 +57,7 @@ interface WorldOverviewProps {
 
 /** The part of World Home above the lists. */
 export function WorldOverview({ world, onQuickRequest }: WorldOverviewProps) {
+  const styles = useStyles();
   const { t } = useTranslation('worlds');
   const language = useLanguage();
   const { formatPercent } = useFormatters();
@@ -67,42 +79,55 @@ export function WorldOverview({ world, onQuickRequest }: WorldOverviewProps) {
           <Text variant="caption" color="muted">
             {joinDetails(formatPercent(percent), describeWorld(world, language))}
           </Text>
+          <SyncStatusText worldId={world.id} />
         </View>
+        <MemberStrip worldId={world.id} />
       </View>
-      <View style={styles.links}>
-        <View style={isWide ? styles.wideActivityLink : styles.fullWidth}>
-          <ActivityLink worldId={world.id} />
+      <RowGroup>
+        <View style={isWide && styles.columns}>
+          <View style={isWide && styles.column}>
+            <ActivityLink worldId={world.id} />
+          </View>
+          <View style={[styles.shortcuts, isWide ? styles.shortcutsBeside : styles.shortcutsBelow]}>
+            <Shortcut icon={ListPlus} label={t('home.quickRequest')} onPress={onQuickRequest} />
+            <Shortcut
+              icon={FileInput}
+              label={t('home.importList')}
+              onPress={() => navigation.navigate('ImportList', params)}
+            />
+            <Shortcut
+              icon={ChartColumn}
+              label={t('home.totals')}
+              onPress={() => navigation.navigate('WorldTotals', params)}
+            />
+            <Shortcut
+              icon={BookOpen}
+              label={t('home.catalog')}
+              onPress={() => navigation.navigate('WorldCatalog', params)}
+            />
+          </View>
         </View>
-        <Shortcut icon={ListPlus} label={t('home.quickRequest')} onPress={onQuickRequest} />
-        <Shortcut
-          icon={FileInput}
-          label={t('home.importList')}
-          onPress={() => navigation.navigate('ImportList', params)}
-        />
-        <Shortcut
-          icon={ChartColumn}
-          label={t('home.totals')}
-          onPress={() => navigation.navigate('WorldTotals', params)}
-        />
-        <Shortcut
-          icon={BookOpen}
-          label={t('home.catalog')}
-          onPress={() => navigation.navigate('WorldCatalog', params)}
-        />
-      </View>
+      </RowGroup>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   overview: { gap: spacing.md, paddingBottom: spacing.md },
   skyline: { marginHorizontal: -spacing.lg },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   titles: { flex: 1 },
-  links: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  fullWidth: { width: '100%' },
-  halfWidth: { minWidth: '48%' },
-  wideActivityLink: { flexGrow: 4, flexBasis: 180 },
-  shortcut: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
-  shortcutLabel: { flexShrink: 1 },
-});
+  columns: { flexDirection: 'row' },
+  column: { flex: 1 },
+  shortcuts: { flexDirection: 'row', flexWrap: 'wrap', borderColor: colors.sunken },
+  shortcutsBelow: { borderTopWidth: 1 },
+  shortcutsBeside: { flex: 1, borderLeftWidth: 1 },
+  shortcut: {
+    width: '25%',
+    alignItems: 'center',
+    gap: spacing.xxs,
+    paddingVertical: 9,
+    borderRadius: radii.lg,
+  },
+  halfWidth: { width: '50%' },
+}));

@@ -22,6 +22,7 @@ import {
   SectionLabel,
   Text,
 } from '../../ui/index.ts';
+import { useIsSharingAvailable } from '../sharing/index.ts';
 import { WorldEditorSheet } from './editor/WorldEditorSheet.tsx';
 import { WorldGate } from './WorldGate.tsx';
 
@@ -77,6 +78,7 @@ function DeleteWorldDialog({ world, onClose }: { world: World; onClose: () => vo
 function WorldSettings({ world }: { world: World }) {
   const { t } = useTranslation('worlds');
   const navigation = useAppNavigation();
+  const isSharingAvailable = useIsSharingAvailable();
   const isOwner = isWorldOwner(world, useSelfMemberId(world.id));
   const [dialog, setDialog] = useState<'edit' | 'delete'>();
   const closeDialog = () => setDialog(undefined);
@@ -98,13 +100,15 @@ function WorldSettings({ world }: { world: World }) {
             subtitle={t('settings.editHint')}
             onPress={() => setDialog('edit')}
           />
-          <Row
-            hasChevron
-            icon={Users}
-            title={t('settings.members')}
-            subtitle={world.shared ? t('shared') : t('settings.notShared')}
-            onPress={() => navigation.navigate('Share', { worldId: world.id })}
-          />
+          {isSharingAvailable && (
+            <Row
+              hasChevron
+              icon={Users}
+              title={t('settings.members')}
+              subtitle={world.shared ? t('shared') : t('settings.notShared')}
+              onPress={() => navigation.navigate('Share', { worldId: world.id })}
+            />
+          )}
         </RowGroup>
         <SectionLabel>{t('editor.packs')}</SectionLabel>
         <PackRows world={world} />

@@ -118,6 +118,6 @@ export const worlds = {
     ownerDeletes: 'Only the owner can delete a shared world.',
     deleteMessage: 'Its lists and activity will be deleted too. This can’t be undone.',
     deleteSharedMessage:
-      'It will be deleted from this device and from the server, and nobody will share it any more. This can’t be undone.',
+      'It will be deleted from this device and from the server. Other members can keep a copy of their own. This can’t be undone.',
   },
 } as const;

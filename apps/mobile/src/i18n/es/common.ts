@@ -70,7 +70,7 @@ export const common: Translation<typeof english> = {
     shulkerBoxes_other: '{{count, number}} cajas de shulker',
   },
   time: {
-    justNow: 'ahora mismo',
+    justNow: 'ahora',
     minutesAgo: 'hace {{minutes}} min',
     hoursAgo: 'hace {{hours}} h',
     daysAgo_one: 'hace {{count, number}} día',

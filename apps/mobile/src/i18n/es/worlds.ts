@@ -121,6 +121,6 @@ export const worlds: Translation<typeof english> = {
     ownerDeletes: 'Solo el propietario puede eliminar un mundo compartido.',
     deleteMessage: 'También se eliminarán sus listas y su actividad. No se puede deshacer.',
     deleteSharedMessage:
-      'Se eliminará de este dispositivo y del servidor, y dejará de estar compartido. No se puede deshacer.',
+      'Se eliminará de este dispositivo y del servidor. Los demás miembros pueden conservar su propia copia. No se puede deshacer.',
   },
 };

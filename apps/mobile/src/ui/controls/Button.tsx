@@ -51,7 +51,7 @@ export function Button({
         variant="headline"
         color={color}
         align="center"
-        style={[styles.label, size === 'compact' && styles.compactLabel]}
+        style={[styles.label, size === 'regular' && styles.regularLabel]}
       >
         {label}
       </Text>
@@ -105,7 +105,7 @@ const useStyles = createStyles(({ colors }) => ({
   plain: { paddingHorizontal: spacing.sm },
   danger: { backgroundColor: colors.dangerTint },
   label: { flexShrink: 1 },
-  compactLabel: { fontSize: 15 },
+  regularLabel: { fontSize: 16 },
   iconButton: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

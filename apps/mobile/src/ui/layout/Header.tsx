@@ -73,5 +73,5 @@ const styles = StyleSheet.create({
   },
   titles: { flex: 1, justifyContent: 'center', minHeight: sizes.touchTarget },
   large: { marginLeft: spacing.sm },
-  actions: { flexDirection: 'row', alignItems: 'center', maxWidth: '48%' },
+  actions: { flexDirection: 'row', alignItems: 'center', maxWidth: '52%' },
 });

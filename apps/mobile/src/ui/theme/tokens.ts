@@ -16,7 +16,7 @@ export const typography = {
   display: { fontSize: 30, lineHeight: 36, fontWeight: '800', letterSpacing: -0.6 },
   title: { fontSize: 19, lineHeight: 24, fontWeight: '600', letterSpacing: -0.2 },
   number: { fontSize: 18, lineHeight: 24, fontWeight: '700', fontVariant: ['tabular-nums'] },
-  headline: { fontSize: 16, lineHeight: 21, fontWeight: '600' },
+  headline: { fontSize: 15, lineHeight: 21, fontWeight: '600' },
   body: { fontSize: 16, lineHeight: 23, fontWeight: '400' },
   label: { fontSize: 14, lineHeight: 19, fontWeight: '600' },
   caption: { fontSize: 13, lineHeight: 18, fontWeight: '400' },

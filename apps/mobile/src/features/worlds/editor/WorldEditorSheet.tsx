@@ -18,7 +18,7 @@ import {
 import { useNameForm } from '../use-name-form.ts';
 import { IconPicker, ThemePicker } from './AppearancePickers.tsx';
 import { GameVersionPicker, PackPicker } from './PackPickers.tsx';
-import { createDraft, getChangedSettings } from './world-draft.ts';
+import { changeTheme, createDraft, getChangedSettings } from './world-draft.ts';
 
 function Field({ label, children }: { label: string; children: ReactNode }) {
   return (
@@ -101,7 +101,7 @@ export function WorldEditorSheet({ world, onClose, onSaved }: WorldEditorSheetPr
             <ThemePicker
               worldId={worldId}
               value={draft.theme}
-              onChange={(theme) => setDraft({ ...draft, theme })}
+              onChange={(theme) => setDraft(changeTheme(draft, theme))}
             />
           </Field>
           <Field label={t('editor.icon')}>

@@ -1,6 +1,7 @@
 import { loadItemCatalog } from '@village-planner/catalog/items-node';
 import { describe, expect, it } from 'vitest';
 import {
+  changeTheme,
   createDraft,
   getChangedSettings,
   getWorldIconItemId,
@@ -30,6 +31,17 @@ describe('togglePack', () => {
   it('keeps a pack that this app version does not know', () => {
     const draft = createDraft({ ...createDraft(), enabledPacks: ['minecraft', 'future'] });
     expect(togglePack(draft, 'create').enabledPacks).toContain('future');
+  });
+});
+
+describe('changeTheme', () => {
+  it('changes a default icon with the theme', () => {
+    expect(changeTheme(createDraft(), 'nether').icon).toBe('minecraft:netherrack');
+  });
+
+  it('keeps an icon that the player picked', () => {
+    const draft = { ...createDraft(), icon: 'minecraft:bell' };
+    expect(changeTheme(draft, 'nether').icon).toBe('minecraft:bell');
   });
 });
 

@@ -4,6 +4,7 @@ import {
   listGameVersions,
 } from '@village-planner/catalog/items';
 import type { OpArgs } from '@village-planner/domain';
+import { BIOME_IDS } from '../../../ui/theme/palettes.ts';
 
 export type WorldSettings = OpArgs<'world.create'>;
 
@@ -12,6 +13,7 @@ export interface WorldDraft extends WorldSettings {
   preferredVersion?: string;
 }
 
+/** The first eight are the default icons of the themes, in the order of `BIOME_IDS`. */
 export const WORLD_ICONS = [
   'grass_block',
   'cherry_sapling',
@@ -31,11 +33,22 @@ export function getWorldIconItemId(icon: (typeof WORLD_ICONS)[number]): string {
   return `${BASE_PACK_ID}:${icon}`;
 }
 
+function getDefaultIcon(theme: string) {
+  const themeIndex = BIOME_IDS.findIndex((biomeId) => biomeId === theme);
+  return getWorldIconItemId(WORLD_ICONS[themeIndex] ?? 'grass_block');
+}
+
+/** The icon follows the theme while it is still the previous theme's default. */
+export function changeTheme(draft: WorldDraft, theme: string): WorldDraft {
+  const hasDefaultIcon = draft.icon === getDefaultIcon(draft.theme);
+  return { ...draft, theme, icon: hasDefaultIcon ? getDefaultIcon(theme) : draft.icon };
+}
+
 export function createDraft(world?: WorldSettings): WorldDraft {
   const enabledPacks = world?.enabledPacks ?? [BASE_PACK_ID];
   return {
     name: world?.name ?? '',
-    icon: world?.icon ?? getWorldIconItemId('grass_block'),
+    icon: world?.icon ?? getDefaultIcon('plains'),
     theme: world?.theme ?? 'plains',
     enabledPacks,
     gameVersion: world?.gameVersion ?? findNewestGameVersion(enabledPacks) ?? '',

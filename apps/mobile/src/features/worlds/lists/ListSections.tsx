@@ -37,7 +37,8 @@ function createSectionRows(summaries: readonly ListSummary[], columnCount: numbe
   });
 }
 
-function FirstListPrompt({ kind, onPress }: { kind: ListKind; onPress: () => void }) {
+/** Fills the first free cell of a section. */
+function AddListPrompt({ kind, onPress }: { kind: ListKind; onPress: () => void }) {
   const styles = useStyles();
   const { t } = useTranslation('worlds');
   return (
@@ -80,10 +81,7 @@ export function ListSections({
   const summaries = useQuery(observeListSummaries(useStore(), worldId));
 
   function renderCards({ kind, summaries: rowSummaries }: SectionRow) {
-    if (rowSummaries.length === 0) {
-      return [<FirstListPrompt key={kind} kind={kind} onPress={() => onCreateList(kind)} />];
-    }
-    return rowSummaries.map(({ list, totals }) => (
+    const cards = rowSummaries.map(({ list, totals }) => (
       <ListCard
         key={list.id}
         list={list}
@@ -92,6 +90,8 @@ export function ListSections({
         onOpenMenu={onOpenMenu && (() => onOpenMenu(list.id))}
       />
     ));
+    if (cards.length === columnCount) return cards;
+    return [...cards, <AddListPrompt key={kind} kind={kind} onPress={() => onCreateList(kind)} />];
   }
 
   function renderRow({ item: row }: { item: SectionRow }) {
@@ -124,6 +124,7 @@ export function ListSections({
 const useStyles = createStyles(({ colors }) => ({
   heading: { padding: spacing.xs, paddingBottom: spacing.sm },
   prompt: {
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

@@ -59,7 +59,7 @@ export const BIOME_SCENERY: Record<BiomeId, BiomeScenery> = {
   ocean: {
     sky: '#cfecfb', farHills: '#b4dcf2', nearHills: '#96cbe6', surface: '#55aae8', soil: '#2a76c4',
     groundRelief: 0,
-    plant: [['#f4fbff', [-3, 0, 6, 1], [-2, 1, 3, 1], [-1, 2, 1, 1]]],
+    plant: [['#f4fbff', [-3, 0, 6, 0.5], [-2, 0.5, 3, 0.5]]],
     landmark: [
       ['#6b4a2c', [-4, 0, 8, 1], [-5, 1, 10, 1], [-1, 2, 1, 7]],
       ['#ffffff', [0, 3, 4, 2], [0, 5, 3, 1], [0, 6, 2, 1], [0, 7, 1, 1]],

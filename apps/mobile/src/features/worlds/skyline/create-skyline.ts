@@ -70,7 +70,7 @@ function createHillHeights(random: Random, name: string, baseHeight: number) {
 
 function drawClouds(random: Random) {
   return mapColumns(CLOUD_SPACING, (index) => {
-    const left = index * CLOUD_SPACING + 12 + Math.floor(random(`cloud x ${index}`) * 18);
+    const left = index * CLOUD_SPACING + 23 + Math.floor(random(`cloud x ${index}`) * 18);
     const bottom = 15 + Math.floor(random(`cloud y ${index}`) * 4);
     return drawRectangle(left, bottom, 10, 1.5) + drawRectangle(left + 2, bottom + 1.5, 5, 1);
   }).join('');
@@ -132,7 +132,7 @@ export function createSkyline(
   const shade = createShader(biomeId, appearance);
   const sun = {
     color: '#fffdf0',
-    path: drawRectangle(2 + Math.floor(random('sun') * 6), 16, 4, 4),
+    path: drawRectangle(SKYLINE_WIDTH / 2 + 12 + Math.floor(random('sun') * 6), 16, 4, 4),
   };
 
   return [

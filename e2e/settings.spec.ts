@@ -1,0 +1,47 @@
+import { PACKS } from '@village-planner/catalog/items';
+import { expect, test } from './support/fixtures.ts';
+import { openTab } from './support/worlds.ts';
+
+async function switchToSpanish(page) {
+  await page.goto('/settings');
+  await page.getByRole('radio', { name: 'Español' }).click();
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText('Ajustes');
+}
+
+test('acceptance 12: Spanish changes the labels and the item names', async ({ page }) => {
+  await switchToSpanish(page);
+  await expect(page.getByRole('tab')).toHaveText(['Mundos', 'Catálogo', 'Favoritos', 'Ajustes']);
+  await openTab(page, 'Catálogo');
+  await page.getByRole('searchbox', { name: 'Buscar objetos' }).fill('quartz');
+  await expect(page.getByText('Cuarzo del Nether', { exact: true })).toBeVisible();
+});
+
+test('the language survives a restart', async ({ page }) => {
+  await switchToSpanish(page);
+  await page.reload();
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText('Ajustes');
+  await expect(page.locator('html')).toHaveAttribute('lang', 'es');
+});
+
+test.describe('on a device set to Mexican Spanish', () => {
+  test.use({ locale: 'es-MX' });
+
+  test('the System language is Spanish', async ({ page }) => {
+    await page.goto('/settings');
+    await expect(page.getByRole('radio', { name: 'Sistema' })).toBeChecked();
+  });
+});
+
+test('About says that the app is unofficial', async ({ page }) => {
+  await page.goto('/settings/about');
+  await expect(page.getByRole('main')).toContainText(
+    'not approved by or associated with Mojang or Microsoft',
+  );
+});
+
+test('About credits every pack and its translators', async ({ page }) => {
+  await page.goto('/settings/about');
+  await expect(page.getByRole('button', { name: 'translators' })).toContainText(
+    PACKS.map(({ nameEn }) => nameEn),
+  );
+});

@@ -1,0 +1,140 @@
+import { expect, test } from './support/fixtures.ts';
+import { createList, createWorld, getButton, goBack } from './support/worlds.ts';
+
+async function openNewWorldSheet(page, name) {
+  await page.goto('/');
+  await getButton(page, 'New world').click();
+  await page.getByRole('textbox', { name: 'Name' }).fill(name);
+}
+
+async function createWorldWithLists(page, listNames) {
+  await createWorld(page);
+  for (const listName of listNames) {
+    await createList(page, listName);
+    await goBack(page);
+  }
+}
+
+async function chooseCardAction(page, listName, action) {
+  await getButton(page, `Options for ${listName}`).click();
+  await getButton(page, action).click();
+}
+
+test('acceptance 1: a first world with Create shows as one card at 0%', async ({ page }) => {
+  await createWorld(page, 'Survival', { packs: ['Create'] });
+  await goBack(page);
+  await expect(page.getByTestId('world-card')).toHaveAccessibleName('Survival 1.21.1 · Create 0%');
+});
+
+test('a world survives an immediate reload', async ({ page }) => {
+  await createWorld(page, 'Survival');
+  await page.goto('/');
+  await expect(page.getByTestId('world-card')).toContainText('Survival');
+});
+
+for (const [name, message] of [
+  ['   ', 'Enter a name.'],
+  ['x'.repeat(41), 'Use 40 characters or fewer.'],
+]) {
+  test(`the editor refuses a name with "${message}"`, async ({ page }) => {
+    await openNewWorldSheet(page, name);
+    await getButton(page, 'Save').click();
+    await expect(page.getByRole('dialog').getByRole('alert')).toHaveText(message);
+  });
+}
+
+test('a name is trimmed and counted in graphemes', async ({ page }) => {
+  const name = '👨‍👩‍👧'.repeat(40);
+  await openNewWorldSheet(page, `  ${name} `);
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText(name);
+});
+
+test('a double click on Save creates one world', async ({ page }) => {
+  await openNewWorldSheet(page, 'Survival');
+  await getButton(page, 'Save').evaluate((button) => {
+    button.click();
+    button.click();
+  });
+  await goBack(page);
+  await expect(page.getByTestId('world-card')).toHaveCount(1);
+});
+
+test('a dismissed sheet keeps typed text when the player continues editing', async ({ page }) => {
+  await openNewWorldSheet(page, 'Half typed');
+  await page.keyboard.press('Escape');
+  await getButton(page, 'Keep editing').click();
+  await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Half typed');
+});
+
+test('discarding a sheet saves nothing', async ({ page }) => {
+  await openNewWorldSheet(page, 'Half typed');
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Discard').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(page.getByText('Plan your first world')).toBeVisible();
+});
+
+test('saving an edited world returns to World Home with the changes', async ({ page }) => {
+  await createWorld(page);
+  await getButton(page, 'World settings').click();
+  await page.getByRole('button', { name: 'Edit world' }).click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Mana farm');
+  await page.getByRole('checkbox', { name: 'Botania' }).click();
+  await expect(page.getByText('will move from 26.2 to 1.20.1')).toBeVisible();
+  await getButton(page, 'Save').click();
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText('Mana farm');
+  await expect(page.getByRole('main')).toContainText('0% · 1.20.1 · Botania');
+});
+
+test('the tab bar takes the accent of the open world', async ({ page }) => {
+  const tabLabel = page.getByRole('tab', { name: 'Worlds' }).getByText('Worlds');
+  await createWorld(page, 'Hub', { theme: 'Nether' });
+  await page.reload();
+  await expect(tabLabel).toHaveCSS('color', 'rgb(181, 45, 28)');
+  await goBack(page);
+  await expect(tabLabel).toHaveCSS('color', 'rgb(43, 117, 46)');
+});
+
+test('a world is deleted after confirmation', async ({ page }) => {
+  await createWorld(page);
+  await getButton(page, 'World settings').click();
+  await getButton(page, 'Delete world').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete world' }).click();
+  await expect(page.getByText('Plan your first world')).toBeVisible();
+});
+
+test('a list is renamed from its card', async ({ page }) => {
+  await createWorldWithLists(page, ['Barn']);
+  await chooseCardAction(page, 'Barn', 'Rename list');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Stables');
+  await getButton(page, 'Save').click();
+  await expect(page.getByTestId('list-card')).toContainText('Stables');
+});
+
+test('a moved list keeps its position after a reload', async ({ page }) => {
+  const expectedOrder = [/^Mill/, /^Barn/, /^Dock/];
+  await createWorldWithLists(page, ['Barn', 'Dock', 'Mill']);
+  await chooseCardAction(page, 'Mill', 'Move to top');
+  await expect(page.getByTestId('list-card')).toHaveText(expectedOrder);
+  await page.reload();
+  await expect(page.getByTestId('list-card')).toHaveText(expectedOrder);
+});
+
+test('a list is deleted after confirmation', async ({ page }) => {
+  await createWorldWithLists(page, ['Barn', 'Dock']);
+  await chooseCardAction(page, 'Barn', 'Delete list');
+  await page
+    .getByRole('dialog', { name: 'Delete “Barn”?' })
+    .getByRole('button', { name: 'Delete list' })
+    .click();
+  await expect(page.getByTestId('list-card')).toHaveText([/^Dock/]);
+});
+
+test('cancelling the confirmation keeps the list', async ({ page }) => {
+  await createWorldWithLists(page, ['Barn']);
+  await chooseCardAction(page, 'Barn', 'Delete list');
+  await getButton(page, 'Cancel').click();
+  await page.reload();
+  await expect(page.getByTestId('list-card')).toHaveText([/^Barn/]);
+});
