@@ -8,7 +8,7 @@ import type { DynamicDraft, FormatReader } from '../../draft.ts';
 import { readSelector } from '../../parsing/stacks.ts';
 import { BREWING, CRAFTING, SMITHING } from './processes.ts';
 
-export const TOOLS_AND_ARMOR = [
+const TOOLS_AND_ARMOR = [
   '#minecraft:swords',
   '#minecraft:pickaxes',
   '#minecraft:axes',

@@ -89,8 +89,8 @@ export const DYNAMIC_READERS = {
     ],
     'spectrum:memory_dementia': [
       ['spectrum:memory'],
-      'A memory that burns in primordial fire no longer shows which creature it holds.',
-      'Un recuerdo que arde en fuego primordial deja de mostrar qué criatura guarda.',
+      'A memory that burns in primordial fire loses the creature that it holds.',
+      'Un recuerdo que arde en fuego primordial pierde la criatura que guarda.',
     ],
   }),
   ...defineDynamicFormats(defineDipping('dragonrot'), {
