@@ -1,0 +1,56 @@
+import { breakCycle, findCycle } from './break-cycles.ts';
+import {
+  addContainerLoops,
+  addReturnedContainers,
+  extractRefills,
+  type ContainerRefill,
+} from './containers.ts';
+import { expandGoals, type CycleBreaks, type ExpansionSettings } from './expand-goals.ts';
+import type { PlanGraph, StepNode } from './nodes.ts';
+import { orderSteps, type ByProduct } from './order-steps.ts';
+
+/** Terminates because each iteration adds a new entry to `cycleBreaks`, and the book is finite. */
+function expandWithoutCycles(goalItemIds: readonly string[], settings: ExpansionSettings) {
+  const cycleBreaks: CycleBreaks = { gatheredIds: new Set(), defaultedIngredients: new Set() };
+  for (;;) {
+    const graph = expandGoals(goalItemIds, settings, cycleBreaks);
+    const cycle = findCycle(graph);
+    if (!cycle) return graph;
+    breakCycle(cycle, settings.choices, cycleBreaks);
+  }
+}
+
+function linkRecycledOutputs({ inputs, outputs }: StepNode): void {
+  for (const input of inputs) {
+    input.recycledOutput = outputs.find((output) => output.resource === input.resource);
+  }
+}
+
+/** The acyclic, ordered graph of everything that the goals can need. All amounts are still 0. */
+export function buildGraph(goalItemIds: readonly string[], settings: ExpansionSettings): PlanGraph {
+  const graph = expandWithoutCycles(goalItemIds, settings);
+  const refills: ContainerRefill[] = [];
+  const byProducts: ByProduct[] = [];
+  for (const step of graph.steps) {
+    addReturnedContainers(settings.book, graph, step);
+    if (step.outputs.length > 1) {
+      refills.push(...extractRefills(settings.book, step));
+      byProducts.push(...step.outputs.filter(({ resource }) => resource.producer !== step));
+      linkRecycledOutputs(step);
+    }
+    for (const input of step.inputs) input.resource.consumers.push(input);
+    for (const output of step.outputs) output.resource.suppliers.push(output);
+  }
+  for (const { emptyingInput, containerInput } of refills) {
+    // A filled container from stock is emptied without being refilled.
+    if (settings.stockedItemIds.has(emptyingInput.resource.id)) {
+      byProducts.push({ step: emptyingInput.step, resource: containerInput.resource });
+    }
+  }
+  const steps = orderSteps(graph.steps, byProducts);
+  steps.forEach((step, index) => {
+    step.index = index;
+  });
+  addContainerLoops(refills);
+  return { ...graph, steps };
+}

@@ -1,0 +1,79 @@
+import { LIMITS } from '@village-planner/domain';
+import * as fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { loadItemCatalog } from '../items-node/index.ts';
+import { GAME_VERSIONS } from '../items/index.ts';
+import { loadRecipeBook } from '../recipes/index.ts';
+import { createPlan } from './index.ts';
+import { createInstructions, findShortage } from './test-support/execute-plan.ts';
+import { findPlanDefect } from './test-support/plan-defects.ts';
+import { generateRequest } from './test-support/random-requests.ts';
+
+const TIMEOUT_MS = 120_000;
+const RANDOM_RUNS = { seed: 20270108, numRuns: 200, endOnFailure: true };
+
+describe.each(GAME_VERSIONS)(
+  'in %s with every pack',
+  { timeout: TIMEOUT_MS },
+  async (gameVersion) => {
+    const book = await loadRecipeBook({ gameVersion });
+    const itemIds = loadItemCatalog()
+      .listItems({ gameVersion })
+      .map((item) => item.id);
+    const createRequest = (itemId: string, target: number) => ({
+      goals: [{ itemId, target, have: 0 }],
+    });
+
+    test('the plan of every item alone is feasible and minimal', () => {
+      const defects = itemIds.flatMap((itemId) => {
+        const defect = findPlanDefect(book, createRequest(itemId, 7));
+        return defect ? [`${itemId}: ${defect}`] : [];
+      });
+      expect(defects).toEqual([]);
+    });
+
+    async function expectNoDefectInRandomPlans(goalItemIds: string[]) {
+      await fc.assert(
+        fc.property(fc.gen(), (generate) => {
+          const request = generateRequest(generate, book, goalItemIds);
+          expect(findPlanDefect(book, request), JSON.stringify(request)).toBeNull();
+        }),
+        RANDOM_RUNS,
+      );
+    }
+
+    test('plans of random lists, stock and choices are feasible and minimal', async () => {
+      await expectNoDefectInRandomPlans(itemIds);
+    });
+
+    test('random plans with by-products and containers are feasible and minimal', async () => {
+      const hasByProducts = (itemId: string) =>
+        createPlan(book, createRequest(itemId, 1)).graph.steps.some(
+          (step) => step.containerLoop !== null || step.outputs.length > 1,
+        );
+      await expectNoDefectInRandomPlans(itemIds.filter(hasByProducts));
+    });
+
+    test('the plan of all items together is feasible', () => {
+      const request = { goals: itemIds.map((itemId) => ({ itemId, target: 3, have: 0 })) };
+      expect(findShortage(book, createInstructions(createPlan(book, request), request))).toBeNull();
+    });
+
+    test('default recipes form no cycle', () => {
+      const cycleBreakIds = itemIds.flatMap((itemId) => [
+        ...createPlan(book, createRequest(itemId, 1)).graph.cycleBreakIds,
+      ]);
+      expect([...new Set(cycleBreakIds)]).toEqual([]);
+    });
+
+    test('amounts stay exact when every item has the largest target', () => {
+      const goals = itemIds.map((itemId) => ({ itemId, target: LIMITS.amount, have: 0 }));
+      const { materials, substances, steps } = createPlan(book, { goals });
+      const amounts = [
+        ...[...materials, ...substances].map(({ amount }) => amount),
+        ...steps.map(({ productAmount }) => productAmount),
+      ];
+      expect(amounts.filter((amount) => !Number.isSafeInteger(amount))).toEqual([]);
+    });
+  },
+);

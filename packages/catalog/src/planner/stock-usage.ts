@@ -1,0 +1,209 @@
+import type { StockChange } from '@village-planner/domain';
+import { getRunCount, hasChanceYield, isItemId } from '../recipes/index.ts';
+import { FUEL_ITEM_ID, getFuelAmount } from './fuel.ts';
+import {
+  getDemand,
+  getProducedAmount,
+  type OutputEdge,
+  type PlanGraph,
+  type ResourceNode,
+  type StepNode,
+} from './graph/nodes.ts';
+import { getMinimumBalance } from './run-counts.ts';
+import { allocateStock } from './stock-allocation.ts';
+import type { Plan } from './types.ts';
+
+/** What one log entry does to one resource. */
+interface ResourceUsage {
+  /** The demand that stock covers. */
+  usedAmount: number;
+  /** The demand that stock does not cover, which the resource's producer is assumed to have made. */
+  missingAmount: number;
+  /** Leftovers, by-products and containers that the entry leaves behind. */
+  addedAmount: number;
+}
+
+class UsageTable {
+  readonly usageByResource = new Map<ResourceNode, ResourceUsage>();
+  /** Last step first. */
+  readonly runCountByStep = new Map<StepNode, number>();
+
+  getUsage(resource: ResourceNode): ResourceUsage {
+    let usage = this.usageByResource.get(resource);
+    if (!usage) {
+      usage = { usedAmount: 0, missingAmount: 0, addedAmount: 0 };
+      this.usageByResource.set(resource, usage);
+    }
+    return usage;
+  }
+
+  getMissingAmount(resource: ResourceNode): number {
+    return this.usageByResource.get(resource)?.missingAmount ?? 0;
+  }
+
+  getRunCount(step: StepNode): number {
+    return this.runCountByStep.get(step) ?? 0;
+  }
+
+  /** Returns the part of `amount` that the stock does not cover. */
+  takeStock(resource: ResourceNode, amount: number): number {
+    const usage = this.getUsage(resource);
+    const takenAmount = Math.min(amount, resource.stockAmount - usage.usedAmount);
+    usage.usedAmount += takenAmount;
+    return amount - takenAmount;
+  }
+
+  addDemand(resource: ResourceNode, amount: number): void {
+    this.getUsage(resource).missingAmount += this.takeStock(resource, amount);
+  }
+
+  listStockChanges(): StockChange[] {
+    return [...this.usageByResource]
+      .map(([{ id }, usage]) => ({ itemId: id, delta: usage.addedAmount - usage.usedAmount }))
+      .filter(({ delta }) => delta !== 0);
+  }
+}
+
+/** False for a substance and for a chance output, whose real amount the entry does not tell. */
+function isStockable({ step, resource }: OutputEdge): boolean {
+  return isItemId(resource.id) && !hasChanceYield(step.recipe, resource.id);
+}
+
+function listProducts(step: StepNode): OutputEdge[] {
+  return step.outputs.filter(({ resource }) => resource.producer === step);
+}
+
+/** The whole runs that make what is missing. Their surplus goes to stock. */
+function getWholeRunCount(table: UsageTable, step: StepNode): number {
+  return Math.max(
+    ...listProducts(step).map(({ resource, yieldPerRun }) =>
+      getRunCount(table.getMissingAmount(resource), yieldPerRun),
+    ),
+  );
+}
+
+/**
+ * The runs that leave the plan once what is missing has been made. Without a surplus in stock,
+ * rounding every entry up would use more inputs for four entries of 1 than for one entry of 4.
+ */
+function getCompletedRunCount(table: UsageTable, step: StepNode): number {
+  let runCountBefore = 0;
+  let runCountAfter = 0;
+  for (const { resource, yieldPerRun, producedAmount } of listProducts(step)) {
+    const madeAmount = table.getMissingAmount(resource);
+    const plannedAmount = producedAmount - getMinimumBalance(resource, step.index);
+    const amountBefore = Math.max(plannedAmount, madeAmount);
+    runCountBefore = Math.max(runCountBefore, getRunCount(amountBefore, yieldPerRun));
+    runCountAfter = Math.max(runCountAfter, getRunCount(amountBefore - madeAmount, yieldPerRun));
+  }
+  return runCountBefore - runCountAfter;
+}
+
+function consumeContainers(table: UsageTable, step: StepNode): void {
+  if (!step.containerLoop) return;
+  const { containerInput, emptyingInputs } = step.containerLoop;
+  const emptiedAmount = emptyingInputs.reduce(
+    (sum, input) => sum + input.amountPerRun * table.getRunCount(input.step),
+    0,
+  );
+  const netFilledAmount = table.getRunCount(step) - emptiedAmount;
+  if (netFilledAmount <= 0) {
+    // 30 logged fillings may be 3 buckets used 10 times, so no more return than the plan can use.
+    const { resource: container } = containerInput;
+    const usableAmount =
+      getDemand(container) + Math.max(...emptyingInputs.map((input) => input.amountPerRun));
+    table.getUsage(container).addedAmount += Math.min(-netFilledAmount, usableAmount);
+    return;
+  }
+  // Containers that the plan lists as tools were not crafted from stock.
+  const craftedAmount = Math.min(netFilledAmount, containerInput.consumedAmount);
+  table.addDemand(containerInput.resource, craftedAmount);
+  table.takeStock(containerInput.resource, netFilledAmount - craftedAmount);
+}
+
+function keepsSurplus(step: StepNode, loggedStep: StepNode | null): boolean {
+  return step !== loggedStep && listProducts(step).every(isStockable);
+}
+
+function consumeInputs(table: UsageTable, graph: PlanGraph, loggedStep: StepNode | null): void {
+  for (const step of [...graph.steps].reverse()) {
+    const isRun = step.outputs.some(
+      ({ resource }) => resource.producer === step && table.getMissingAmount(resource) > 0,
+    );
+    if (isRun) {
+      const runCount = keepsSurplus(step, loggedStep)
+        ? getWholeRunCount(table, step)
+        : getCompletedRunCount(table, step);
+      table.runCountByStep.set(step, runCount);
+      for (const input of step.inputs) {
+        if (input === step.containerLoop?.containerInput) continue;
+        table.addDemand(input.resource, runCount * input.amountPerRun);
+      }
+    }
+    consumeContainers(table, step);
+  }
+}
+
+/** A step that used no stock adds none, because the player may have found or traded its product. */
+function addSurplus(table: UsageTable, loggedStep: StepNode | null): void {
+  const stockedSteps = new Set<StepNode | null>();
+  for (const [step, runCount] of [...table.runCountByStep].reverse()) {
+    const hasUsedStock = step.inputs.some(
+      ({ resource }) =>
+        table.getUsage(resource).usedAmount > 0 || stockedSteps.has(resource.producer),
+    );
+    if (!hasUsedStock && step !== loggedStep) continue;
+    stockedSteps.add(step);
+    for (const { resource, yieldPerRun } of step.outputs.filter(isStockable)) {
+      if (resource.producer === step && !keepsSurplus(step, loggedStep)) continue;
+      const usage = table.getUsage(resource);
+      const producedAmount = getProducedAmount(runCount, yieldPerRun);
+      const consumedAmount = Math.min(producedAmount, usage.missingAmount);
+      usage.missingAmount -= consumedAmount;
+      usage.addedAmount += producedAmount - consumedAmount;
+    }
+  }
+}
+
+function consumeFuel(table: UsageTable, graph: PlanGraph): void {
+  const fuel = graph.resources.get(FUEL_ITEM_ID);
+  if (!fuel) return;
+  const fuelAmountAfter = getFuelAmount(graph.steps, (step) =>
+    Math.max(step.runCount - table.getRunCount(step), 0),
+  );
+  table.takeStock(
+    fuel,
+    Math.min(fuel.fuelAmount - fuelAmountAfter, allocateStock(fuel).fuelAmount),
+  );
+}
+
+function completeUsage(table: UsageTable, graph: PlanGraph, loggedStep: StepNode | null) {
+  consumeInputs(table, graph, loggedStep);
+  addSurplus(table, loggedStep);
+  consumeFuel(table, graph);
+  return table.listStockChanges();
+}
+
+/** The stock changes that go with a rise of `amount` in the goal line of `itemId`. */
+export function getGoalStockChanges(plan: Plan, itemId: string, amount: number): StockChange[] {
+  const resource = plan.graph.resources.get(itemId);
+  if (!resource || amount <= 0) return [];
+  // The item's own stock moves to the line, except what steps, tools and fuel need of it.
+  const reservedAmount = resource.consumedAmount + resource.toolAmount + resource.fuelAmount;
+  const movedAmount = Math.min(Math.max(resource.stockAmount - reservedAmount, 0), amount);
+  const table = new UsageTable();
+  table.takeStock(resource, movedAmount);
+  table.getUsage(resource).missingAmount = amount - movedAmount;
+  return completeUsage(table, plan.graph, null);
+}
+
+/** The changes to other items' stock that go with having crafted `amount` of `itemId`. */
+export function getStepStockChanges(plan: Plan, itemId: string, amount: number): StockChange[] {
+  const resource = plan.graph.resources.get(itemId);
+  if (!resource || amount <= 0) return [];
+  const table = new UsageTable();
+  table.getUsage(resource).missingAmount = amount;
+  return completeUsage(table, plan.graph, resource.producer).filter(
+    (change) => change.itemId !== itemId,
+  );
+}
