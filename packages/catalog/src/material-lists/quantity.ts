@@ -35,6 +35,7 @@ function parseNumber(text: string): number {
 
 /** Parses "64", "x64", "1.200", "1.5k", "3 x 64 + 12", "2 sb" or "3 stacks and 12". */
 export function parseQuantity(input: string): Quantity | QuantityError {
+  if (/^\d{1,9}$/.test(input)) return { stacks: 0, items: Number(input) };
   if (input.length > MAX_QUANTITY_LENGTH) return 'notNumeric';
   const text = input
     .normalize('NFKC')

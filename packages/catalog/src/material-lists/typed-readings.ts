@@ -3,6 +3,7 @@ import type { Reading } from './types.ts';
 
 /** What may stand between an amount and a name. The last two split "64stone" and "stone×64". */
 const SEPARATOR_PATTERN = /\s*(?:[:=→]|->|,\s)\s*|\s+[-–—]\s+|\s+|(?<=\d)(?=[a-z]{3})|(?=×)/gi;
+const AMOUNT_START_PATTERN = /^.?\s*\d/;
 const LEADING_PREPOSITION_PATTERN = /^(of|de)\s+/i;
 const TRAILING_BRACKETS_PATTERN = /^(.*\S)\s*[([]([^()[\]]+)[)\]]$/;
 // "2 shulker boxes + 3 stacks + 12" has eight words.
@@ -10,7 +11,7 @@ const MAX_QUANTITY_WORDS = 12;
 
 /** Empty unless `amount` is a quantity, or a negative number that the player must see refused. */
 function createReadings(name: string, amount: string): Reading[] {
-  if (name === '' || !/\d/.test(amount)) return [];
+  if (name === '' || !AMOUNT_START_PATTERN.test(amount)) return [];
   const quantity = parseQuantity(amount);
   return isQuantity(quantity) || quantity === 'negative' ? [{ name, quantity }] : [];
 }

@@ -1,6 +1,6 @@
 import type { CatalogItem } from '../items/index.ts';
-import type { IndexedName, NameIndex } from './name-index.ts';
-import { listSingularForms, splitContentWords } from './words.ts';
+import type { NameIndex } from './name-index.ts';
+import { createStemKey, listSingularForms, splitContentWords } from './words.ts';
 
 export interface EqualName {
   readonly item: CatalogItem;
@@ -18,22 +18,9 @@ function isSameWord(left: string, right: string): boolean {
   );
 }
 
-/** The names that have the rarest of `words`, in the singular or the plural. */
-function listCandidates({ namesByWord }: NameIndex, words: readonly string[]): IndexedName[] {
-  const nameGroupsByWord = words.map((word) => {
-    const forms = [word, `${word}s`, `${word}es`, ...listSingularForms(word)];
-    const nameGroups = forms.map((form) => namesByWord.get(form) ?? []);
-    return { nameGroups, nameCount: nameGroups.reduce((sum, names) => sum + names.length, 0) };
-  });
-  const [rarest] = nameGroupsByWord.sort((left, right) => left.nameCount - right.nameCount);
-  return (rarest?.nameGroups ?? []).flatMap((names) =>
-    names.filter((name) => name.words.length === words.length),
-  );
-}
-
 export function findEqualNames(index: NameIndex, text: string): EqualName[] {
   const words = splitContentWords(text);
-  return listCandidates(index, words)
+  return (index.namesByStemKey.get(createStemKey(words)) ?? [])
     .filter((name) => name.words.every((word, position) => isSameWord(word, words[position] ?? '')))
     .map((name) => ({
       item: name.item,

@@ -1,6 +1,6 @@
 import { BASE_PACK_ID, findFormerItemId, getItemPath, type CatalogItem } from '../items/index.ts';
 import { COSTS } from './costs.ts';
-import { isStopWord, splitWords } from './words.ts';
+import { createStemKey, isStopWord, splitWords } from './words.ts';
 
 /** One of an item's names, or its id. */
 export interface IndexedName {
@@ -18,10 +18,11 @@ export interface IndexedName {
 export interface NameIndex {
   readonly nameCount: number;
   readonly namesByWord: ReadonlyMap<string, readonly IndexedName[]>;
+  readonly namesByStemKey: ReadonlyMap<string, readonly IndexedName[]>;
   readonly sortedWords: readonly string[];
 }
 
-const ITEMS_PER_STEP = 200;
+const ITEMS_PER_STEP = 150;
 const MAX_COUNTED_ID_WORDS = 3;
 
 function listSearchableTexts(item: CatalogItem): Set<string> {
@@ -45,9 +46,16 @@ function getItemCost(item: CatalogItem): number {
   );
 }
 
+function appendName(namesByKey: Map<string, IndexedName[]>, key: string, name: IndexedName): void {
+  const names = namesByKey.get(key);
+  if (names) names.push(name);
+  else namesByKey.set(key, [name]);
+}
+
 /** Yields after each short step of work, so that the caller can spread the build over frames. */
 export function* buildNameIndex(items: readonly CatalogItem[]): Generator<void, NameIndex> {
   const namesByWord = new Map<string, IndexedName[]>();
+  const namesByStemKey = new Map<string, IndexedName[]>();
   let nameCount = 0;
   for (const [itemIndex, item] of items.entries()) {
     const itemCost = getItemCost(item);
@@ -58,13 +66,10 @@ export function* buildNameIndex(items: readonly CatalogItem[]): Generator<void, 
       const words = allWords.filter((word) => !isStopWord(word));
       const baseCost = itemCost + Math.max(words.length, minWordCount) * COSTS.nameWord;
       const name = { nameIndex: nameCount++, itemIndex, item, text, words, baseCost };
-      for (const word of allWords) {
-        const names = namesByWord.get(word);
-        if (names) names.push(name);
-        else namesByWord.set(word, [name]);
-      }
+      for (const word of allWords) appendName(namesByWord, word, name);
+      appendName(namesByStemKey, createStemKey(words), name);
     }
     if ((itemIndex + 1) % ITEMS_PER_STEP === 0) yield;
   }
-  return { nameCount, namesByWord, sortedWords: [...namesByWord.keys()].sort() };
+  return { nameCount, namesByWord, namesByStemKey, sortedWords: [...namesByWord.keys()].sort() };
 }

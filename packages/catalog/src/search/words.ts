@@ -10,6 +10,8 @@ const PLURAL_ENDINGS = [
   { plural: 'ves', singular: 'f' },
   { plural: 'ces', singular: 'z' },
 ];
+// The letters of PLURAL_ENDINGS.
+const ENDING_LETTERS_PATTERN = /[cefisvyz]+\b/g;
 const MIN_SINGULAR_LENGTH = 3;
 
 /** Lowercase words without accents or punctuation. */
@@ -32,4 +34,9 @@ export function listSingularForms(word: string): string[] {
   return PLURAL_ENDINGS.filter(({ plural }) => word.endsWith(plural))
     .map(({ plural, singular }) => word.slice(0, -plural.length) + singular)
     .filter((form) => form.length >= MIN_SINGULAR_LENGTH);
+}
+
+/** Equal for names that differ only in plurals, and for a few that differ otherwise. */
+export function createStemKey(words: readonly string[]): string {
+  return words.join(' ').replace(ENDING_LETTERS_PATTERN, '');
 }
