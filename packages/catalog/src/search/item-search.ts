@@ -103,17 +103,16 @@ function moveExactIdFirst(results: CatalogItem[], query: string): CatalogItem[] 
 
 export function createItemSearch(items: readonly CatalogItem[]): ItemSearch {
   const indexBuilder = buildNameIndex(items);
-  let index: NameIndex | undefined;
+  let buildStep: IteratorResult<void, NameIndex> = { done: false, value: undefined };
 
   function advanceIndex(): boolean {
-    const step = index ? undefined : indexBuilder.next();
-    if (step?.done) index = step.value;
-    return index !== undefined;
+    if (!buildStep.done) buildStep = indexBuilder.next();
+    return buildStep.done === true;
   }
 
   function getIndex(): NameIndex {
-    while (!index) advanceIndex();
-    return index;
+    while (!buildStep.done) buildStep = indexBuilder.next();
+    return buildStep.value;
   }
 
   function search(query: string, { language, scope = {}, limit }: SearchOptions): CatalogItem[] {
