@@ -10,6 +10,8 @@ export interface Phrase {
 
 const COPIED_RUN_LENGTH = 7;
 const MIN_CONTENT_WORD_LENGTH = 4;
+/** Nearly every instruction names the mouse button, in the only words there are for it. */
+const IGNORED_WORD_PATTERN = /^(right|derecho|clic.*)$/;
 const STEM_LENGTH = 5;
 /** Two shared stems are usually just a machine's name. */
 const MIN_SHARED_STEM_COUNT = 3;
@@ -18,7 +20,9 @@ const REWORDING_THRESHOLD = 0.6;
 
 export function createPhrase(text: string): Phrase {
   const words = splitWords(text);
-  const contentWords = words.filter((word) => word.length >= MIN_CONTENT_WORD_LENGTH);
+  const contentWords = words.filter(
+    (word) => word.length >= MIN_CONTENT_WORD_LENGTH && !IGNORED_WORD_PATTERN.test(word),
+  );
   const runs = words
     .slice(COPIED_RUN_LENGTH - 1)
     .map((_, index) => words.slice(index, index + COPIED_RUN_LENGTH).join(' '));

@@ -1,4 +1,5 @@
 import type { Guide } from '@village-planner/catalog/guides';
+import { StyleSheet } from 'react-native';
 import { useItemName } from '../../catalog/items.ts';
 import { joinDetails, useLanguage, useTranslation } from '../../i18n/index.ts';
 import { Row, type RowPosition } from '../../ui/index.ts';
@@ -24,6 +25,9 @@ export function GuideRow({ guide, position, onOpenGuide }: GuideRowProps) {
       position={position}
       hasChevron
       onPress={() => onOpenGuide(guide)}
+      style={styles.row}
     />
   );
 }
+
+const styles = StyleSheet.create({ row: { flexGrow: 1 } });

@@ -65,7 +65,7 @@ export const ORDERING_GUIDES: readonly Guide[] = [
     steps: [
       {
         en: 'Right-click one of your Stock Links with a Stock Ticker, then place the ticker where you want the counter. On its own it takes no orders: it needs a clerk.',
-        es: 'Haz clic derecho en uno de tus enlaces con un telégrafo de stock y colócalo donde quieras el mostrador. Por sí solo no acepta pedidos: necesita un dependiente.',
+        es: 'Tu mostrador será un telégrafo de stock. Antes de ponerlo, haz clic derecho con él en uno de tus enlaces. Por sí solo no acepta pedidos: necesita un dependiente.',
         picture: [
           addPart('chest', [0, 0, 0]),
           addPart('packager', [1, 0, 0]),

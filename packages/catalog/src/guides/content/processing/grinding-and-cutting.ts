@@ -39,7 +39,7 @@ export const GRINDING_AND_CUTTING_GUIDES: readonly Guide[] = [
       },
       {
         en: 'The flour never pops out by itself, so the mill can look stuck. Right-click it with an empty hand to collect what is inside.',
-        es: 'La harina nunca sale sola, por eso el molino puede parecer atascado. Haz clic derecho con la mano vacía para recoger lo que hay dentro.',
+        es: 'La harina nunca sale sola, por eso el molino puede parecer atascado. Recógela con un clic derecho, sin llevar nada en la mano.',
         picture: [
           removeParts([1, 2.9, 0]),
           showMistake([1, 1.4, 0], 'The flour stays inside', 'La harina se queda dentro'),

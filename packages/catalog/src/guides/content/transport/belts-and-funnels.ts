@@ -23,8 +23,8 @@ export const BELT_AND_FUNNEL_GUIDES: readonly Guide[] = [
     scenes: ['belt_transport', 'depot'],
     steps: [
       {
-        en: 'Drop something on a running belt and it rides to the far end. So do mobs, and so do you. To grab a stack back, right-click it with an empty hand.',
-        es: 'Suelta algo en una cinta en marcha y viajará hasta el otro extremo. Las criaturas también, y tú. Para recuperar una pila, haz clic derecho en ella con la mano vacía.',
+        en: 'Drop something on a running belt and it rides to the far end. So do mobs, and so do you. Changed your mind? A bare-handed right-click snatches it back.',
+        es: 'Suelta algo en una cinta en marcha y viajará hasta el otro extremo. Las criaturas también, y tú. ¿Te arrepientes? Un clic derecho sin nada en la mano lo recupera.',
         picture: [
           addBelt([0, 0, 0], [3, 0, 0]),
           addPart('motor', [0, 0, -1]),

@@ -195,7 +195,7 @@ export const SORTING_GUIDES: readonly Guide[] = [
     scenes: ['weighted_ejector', 'weighted_ejector_redstone', 'weighted_ejector_tunnel'],
     steps: [
       {
-        en: 'Choose the landing spot first: crouch and right-click it with the Weighted Ejector in hand. It may be higher or lower. Then walk back, place the ejector and give it a shaft to wind its spring.',
+        en: 'Before you place a Weighted Ejector, crouch and right-click the landing spot with it. It may be higher or lower. Then walk back, place the ejector and give it a shaft to wind its spring.',
         es: 'Elige primero dónde caerán las cosas: agáchate y haz clic derecho ahí con el eyector de peso en la mano. Puede estar más alto o más bajo. Luego retrocede, coloca el eyector y ponle un eje que tense su muelle.',
         picture: [
           addPart('ejector', [0, 0, 0], 'east'),
