@@ -100,6 +100,14 @@ test.describe('guide reader', () => {
     });
   });
 
+  test('keeps its step across a reload', async ({ page }) => {
+    await page.goto(PRESS_GUIDE_PATH);
+    await getButton(page, 'Next').click();
+    await expect(page).toHaveURL(/step=2$/);
+    await page.reload();
+    await expectStep(page, 2);
+  });
+
   test('keeps its step when the window is resized', async ({ page }) => {
     await page.goto(`${PRESS_GUIDE_PATH}?step=3`);
     await expectStep(page, 3);

@@ -1,4 +1,4 @@
-import { findGuide, resolveStepIndex, type Guide } from '@village-planner/catalog/guides';
+import { findGuide, type Guide } from '@village-planner/catalog/guides';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import { useRef, type ComponentRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -17,12 +17,13 @@ import { GuideParts } from './GuideParts.tsx';
 import { StepControls } from './StepControls.tsx';
 import { StepPager } from './StepPager.tsx';
 import { useArrowKeys } from './use-arrow-keys.ts';
+import { useStepIndex } from './use-step-index.ts';
 
 export function GuideReaderScreen({ route }: ScreenProps<'GuideReader'>) {
   const { guideId, worldId, step } = route.params;
   const guide = findGuide(guideId);
   if (!guide) return <GuideNotFound worldId={worldId} />;
-  return <GuideReader guide={guide} stepIndex={resolveStepIndex(guide, step)} worldId={worldId} />;
+  return <GuideReader key={guideId} guide={guide} stepParam={step} worldId={worldId} />;
 }
 
 function GuideNotFound({ worldId }: { worldId?: string }) {
@@ -48,14 +49,14 @@ function GuideNotFound({ worldId }: { worldId?: string }) {
 
 interface GuideReaderProps {
   guide: Guide;
-  stepIndex: number;
+  stepParam?: number;
   worldId?: string;
 }
 
-function GuideReader({ guide, stepIndex, worldId }: GuideReaderProps) {
+function GuideReader({ guide, stepParam, worldId }: GuideReaderProps) {
   const { t } = useTranslation('guides');
   const language = useLanguage();
-  const navigation = useAppNavigation();
+  const [stepIndex, setStepIndex] = useStepIndex(guide, stepParam);
   const isWide = useIsWide();
   const itemName = useItemName(guide.itemIds[0]);
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
@@ -63,7 +64,7 @@ function GuideReader({ guide, stepIndex, worldId }: GuideReaderProps) {
   function changeStep(index: number) {
     const step = guide.steps[index];
     if (!step) return;
-    navigation.setParams({ step: index + 1 });
+    setStepIndex(index);
     scrollViewRef.current?.scrollTo({ y: 0, animated: false });
     announceMessage(
       joinDetails(

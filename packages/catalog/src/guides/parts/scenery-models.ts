@@ -147,6 +147,8 @@ export const SCENERY_MODELS = {
   ]),
   bricks: defineModel([], () => [createFramedBox('#a2584a', '#bd6d5b')]),
   planks: defineModel([], () => [createPlanks([0, 0, 0], [16, 16, 16])]),
+  woodBeam: defineModel([], () => [createBox(DARK_WOOD, [5, 5, 0], [11, 11, 16])]),
+  redBeam: defineModel([], () => [createBox(RED_CLOTH, [5.5, 5.5, 0], [10.5, 10.5, 16])]),
   redBlock: defineModel([], () => [createBox(RED_CLOTH)]),
   log: defineModel([], () => [
     addDecals(

@@ -87,7 +87,7 @@ export const DELIVERY_GUIDES: readonly Guide[] = [
     steps: [
       {
         en: 'Raise two Chain Conveyors on posts. With a stack of ordinary chains, right-click one wheel and then the other.',
-        es: 'Levanta dos cadenas transportadoras sobre postes. Con una pila de cadenas normales, haz clic derecho en una rueda y luego en la otra.',
+        es: 'Levanta dos cadenas transportadoras sobre postes. Con un stack de cadenas normales, haz clic derecho en una rueda y luego en la otra.',
         picture: [
           addParts('shaft', [0, 0, 0], [0, 2, 0], 'up'),
           addParts('shaft', [5, 0, 0], [5, 2, 0], 'up'),

@@ -136,7 +136,7 @@ export const GRINDING_AND_CUTTING_GUIDES: readonly Guide[] = [
       },
       {
         en: 'Swap the water for lava and you have a furnace that takes whole stacks and needs no fuel.',
-        es: 'Cambia el agua por lava y tendrás un horno que acepta pilas enteras y no gasta combustible.',
+        es: 'Cambia el agua por lava y tendrás un horno que acepta stacks enteros y no gasta combustible.',
         picture: [
           addPart('lava', [2, 1, 0]),
           addPart('copperIngot', [4, 1, 0]),

@@ -130,14 +130,15 @@ export const PRESS_AND_BASIN_GUIDES: readonly Guide[] = [
         picture: [
           addPart('support', [0, 0, 0]),
           addPart('filledBasin', [0, 1, 0]),
-          addPart('mixer', [0, 3, 0]),
-          highlightParts([0, 1, 0]),
+          addPart('goldIngot', [0, 2.05, 0]),
+          showLabel([0, 1.5, 0], 'Stays inside', 'Se queda dentro'),
         ],
       },
       {
         en: 'Put a depot, a belt or another basin one block out and one block down. A little spout appears and pours each finished batch into it.',
         es: 'Pon un depósito, una cinta u otra cuenca un bloque hacia fuera y uno hacia abajo. Aparece un caño que vierte ahí cada tanda terminada.',
         picture: [
+          removeParts([0, 2.05, 0]),
           addPart('basinWithSpout', [0, 1, 0]),
           addPart('depot', [0, 0, 1]),
           addPart('goldIngot', [0, 1, 1.2]),

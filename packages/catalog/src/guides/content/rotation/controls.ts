@@ -86,7 +86,7 @@ export const ROTATION_CONTROL_GUIDES: readonly Guide[] = [
           addPart('clutchOn', [2, 0, 0], 'east'),
           addPart('leverOn', [2, 0, 1]),
           showRotation([0.4, 0, 0], 'x', 'cw'),
-          showMistake([3.2, 0, 0], 'On means stopped', 'Encendido es parado'),
+          showMistake([3.2, 0, 0], 'On means stopped', 'Con señal, se para'),
         ],
       },
       {

@@ -23,7 +23,7 @@ export const TRAIN_BUILDING_GUIDES: readonly Guide[] = [
     steps: [
       {
         en: 'Trains need Train Track, not minecart rails. Put one piece down, right-click it with the rest of the stack, then click where the stretch should end. Blocks in your off hand become the track bed.',
-        es: 'Los trenes necesitan vías de tren, no raíles de vagoneta. Pon una, haz clic derecho en ella con el resto de la pila y luego donde deba acabar el tramo. Los bloques de tu otra mano forman la base.',
+        es: 'Los trenes necesitan vías de tren, no raíles de vagoneta. Pon una, haz clic derecho en ella con el resto del stack y luego donde deba acabar el tramo. Los bloques de tu otra mano forman la base.',
         picture: [
           addParts('track', [0, 0, 0], [3, 0, 0]),
           showClick([0, -0.4, 0], 'Start', 'Inicio'),

@@ -44,7 +44,7 @@ export const BELT_AND_FUNNEL_GUIDES: readonly Guide[] = [
       },
       {
         en: 'End it at a Depot, a table for one stack. A right-click puts items on it or takes them off, a press or spout can work on them, and an arm can reach them.',
-        es: 'Termínala en un depósito, una mesa para una sola pila. Puedes poner y quitar objetos con un clic derecho, una prensa o un surtidor puede trabajarlos y un brazo puede alcanzarlos.',
+        es: 'Termínala en un depósito, una mesa para un solo stack. Puedes poner y quitar objetos con un clic derecho, una prensa o un surtidor puede trabajarlos y un brazo puede alcanzarlos.',
         picture: [
           moveParts([4.3, 0, 0], [4.3, 1, 0], [-0.3, 0.8, 0]),
           addPart('depot', [4, 0, 0]),
@@ -92,7 +92,7 @@ export const BELT_AND_FUNNEL_GUIDES: readonly Guide[] = [
           removeParts([0, 2, 0]),
           addPart('support', [2, 0, 0]),
           addPart('chest', [2, 1, 0]),
-          showMistake([0.9, 1, 0.45], 'No transfer', 'No pasa nada'),
+          showMistake([0.9, 1, 0.45], 'No transfer', 'Sin traspaso'),
         ],
       },
       {
@@ -136,7 +136,7 @@ export const BELT_AND_FUNNEL_GUIDES: readonly Guide[] = [
       },
       {
         en: 'Swap in a Brass Funnel to move whole stacks. Hold the use button on its panel to choose a smaller batch.',
-        es: 'Cámbialo por un embudo de latón para mover pilas enteras. Mantén el botón de usar sobre su panel para elegir una tanda menor.',
+        es: 'Cámbialo por un embudo de latón para mover stacks enteros. Mantén el botón de usar sobre su panel para elegir una tanda menor.',
         picture: [
           addPart('brassOutputFunnel', [1, 1, 0], 'east'),
           addPart('copperStack', [2.4, 1, 0]),

@@ -18,14 +18,14 @@ import type { Guide } from '../../types.ts';
 export const SORTING_GUIDES: readonly Guide[] = [
   {
     id: 'andesite-tunnel',
-    title: { en: 'Peel one item off a stack', es: 'Aparta un objeto de cada pila' },
+    title: { en: 'Peel one item off a stack', es: 'Aparta un objeto de cada stack' },
     thumbnail: 'tunnel',
     itemIds: ['create:andesite_tunnel'],
     scenes: ['andesite_tunnel'],
     steps: [
       {
         en: 'Set an Andesite Tunnel on a level belt. So far it is just a hood, and stacks pass through whole.',
-        es: 'Pon un túnel de andesita sobre una cinta llana. De momento solo es una cubierta, y las pilas lo cruzan enteras.',
+        es: 'Pon un túnel de andesita sobre una cinta llana. De momento solo es una cubierta, y los stacks lo cruzan enteros.',
         picture: [
           addBelt([0, 0, 0], [4, 0, 0]),
           addPart('tunnel', [2, 1, 0]),
@@ -36,7 +36,7 @@ export const SORTING_GUIDES: readonly Guide[] = [
       },
       {
         en: 'Start a second belt at the tunnel’s side, running away from it. Every stack gives up a single item to the branch and carries on.',
-        es: 'Saca una segunda cinta desde el lateral del túnel, alejándose de él. Cada pila cede un único objeto al ramal y sigue adelante.',
+        es: 'Saca una segunda cinta desde el lateral del túnel, alejándose de él. Cada stack cede un único objeto al ramal y sigue adelante.',
         picture: [
           addBelt([2, 0, 1], [2, 0, 3]),
           addPart('copperIngot', [2, 1, 2.8]),
@@ -89,7 +89,7 @@ export const SORTING_GUIDES: readonly Guide[] = [
       },
       {
         en: 'Where several exits would do, the panel on top decides. Split cuts a stack into even shares.',
-        es: 'Cuando valen varias salidas, decide el panel de arriba. El modo de dividir corta la pila en partes iguales.',
+        es: 'Cuando valen varias salidas, decide el panel de arriba. El modo de dividir corta el stack en partes iguales.',
         picture: [
           addParts('copperIngot', [3, 1, 0], [3, 1, 2]),
           showFlow('item', [1.7, 0.4, 0], [2.4, 0.4, 0]),
@@ -100,7 +100,7 @@ export const SORTING_GUIDES: readonly Guide[] = [
       },
       {
         en: 'Other modes send a stack out in one piece: Round Robin takes turns, Prefer Nearest picks the closest exit and Randomize rolls the dice. Synchronize Inputs holds every lane until all of them have something.',
-        es: 'Otros modos sacan la pila de una pieza: por turnos, por la salida más cercana o al azar. El de sincronizar entradas retiene cada carril hasta que todos tengan algo.',
+        es: 'Otros modos sacan el stack de una pieza: por turnos, por la salida más cercana o al azar. El de sincronizar entradas retiene cada carril hasta que todos tengan algo.',
         picture: [
           removeParts([3, 1, 0], [3, 1, 2]),
           addPart('copperStack', [4, 1, 0]),
@@ -238,7 +238,7 @@ export const SORTING_GUIDES: readonly Guide[] = [
       },
       {
         en: 'To count out exact portions, put it beside a Brass Tunnel set to Prefer Nearest. The ejector takes its set amount from a passing stack and the belt keeps the rest.',
-        es: 'Para separar raciones exactas, ponlo junto a un túnel de latón que prefiera la salida más cercana. El eyector toma su cantidad de la pila que pasa y la cinta se queda el resto.',
+        es: 'Para separar raciones exactas, ponlo junto a un túnel de latón que prefiera la salida más cercana. El eyector toma su cantidad del stack que pasa y la cinta se queda el resto.',
         picture: [
           clearScene(),
           addBelt([0, 0, 0], [4, 0, 0]),
