@@ -93,7 +93,7 @@ test('a toast says that an amount reached a removed line', async ({ page, openDe
   const { friend } = await shareWithFriend(page, openDevice);
   await setOffline(friend, true);
 
-  await chooseLineAction(page, QUARTZ, 'Remove');
+  await chooseLineAction(page, QUARTZ, 'Delete');
   await goBack(page);
   await expect(page.getByText('Synced')).toBeVisible();
   await tapQuickButton(friend, QUARTZ, '+16');

@@ -13,7 +13,7 @@ import type { Sandbox } from './sandbox.ts';
 
 export class SimulatedStorageError extends Error {}
 
-function createMemoryStorage(): SecureStorage {
+export function createMemoryStorage(): SecureStorage {
   let storedSecret: string | null = null;
   const setSecret = (secret: string | null) => {
     storedSecret = secret;

@@ -48,16 +48,22 @@ function isSettledHistoryRow(serverRow: WorldRow, predictedRow: WorldRow | undef
   );
 }
 
+function indexById<Row extends { id: string }>(rows: readonly Row[]): Map<string, Row> {
+  return new Map(rows.map((row) => [row.id, row]));
+}
+
 /** Stores pulled rows without a replay. A predicted row stays as it is until the next replay. */
 async function stageRowsKeepingPredictions(transaction: Transaction, rows: RowSet): Promise<void> {
   const { tables } = transaction;
   for (const table of TABLE_NAMES) {
     const rowIds = rows[table].map(({ id }) => id);
-    await tables[table].loadRowsById(rowIds);
-    await tables.confirmedRows.loadRowsById(rowIds.map((id) => getConfirmedRowId(table, id)));
+    const shownRows = indexById<WorldRow>(await tables[table].loadRowsById(rowIds));
+    // Only a row that the device already shows can be a predicted one.
+    const confirmedRowIds = Array.from(shownRows.keys(), (id) => getConfirmedRowId(table, id));
+    const confirmedRows = indexById(await tables.confirmedRows.loadRowsById(confirmedRowIds));
     for (const row of rows[table]) {
-      const confirmedRow = tables.confirmedRows.getLoadedRow(getConfirmedRowId(table, row.id));
-      if (confirmedRow && !isSettledHistoryRow(row, tables[table].getLoadedRow(row.id))) {
+      const confirmedRow = confirmedRows.get(getConfirmedRowId(table, row.id));
+      if (confirmedRow && !isSettledHistoryRow(row, shownRows.get(row.id))) {
         transaction.putCheckedRow('confirmedRows', { ...confirmedRow, row });
       } else {
         transaction.putCheckedRow(table, row);
