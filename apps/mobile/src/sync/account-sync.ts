@@ -83,7 +83,7 @@ export class AccountSync {
     if (!this.isForeground) return;
     this.stopLiveConnection = maintainLiveConnection(this.environment, this.session, {
       onReady: () => this.getAllLoops().forEach((loop) => loop.skipBackoff()),
-      onWorldChanged: (worldId, cursor) => this.handleWorldChange(worldId, cursor),
+      onWorldChanged: (worldId, cursor) => void this.handleWorldChange(worldId, cursor),
     });
     this.schedulePoll();
   }
@@ -100,11 +100,13 @@ export class AccountSync {
     }, POLL_INTERVAL_MS);
   }
 
-  private handleWorldChange(worldId: string, cursor: string): void {
+  private async handleWorldChange(worldId: string, cursor: string): Promise<void> {
     const loop = this.worldLoops.get(worldId);
+    if (!loop) return this.discoveryLoop.requestRun();
+    // The notification of this device's own edit arrives before the response has been stored.
+    await loop.waitForRunEnd();
     const replica = this.environment.store.tables.replicas.getLoadedRow(worldId);
-    if (!loop) this.discoveryLoop.requestRun();
-    else if (replica?.cursor !== cursor) loop.requestRun();
+    if (replica?.cursor !== cursor) loop.requestRun();
   }
 
   /** Downloads the worlds that the account shared or joined on another device. */

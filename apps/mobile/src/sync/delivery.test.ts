@@ -13,6 +13,18 @@ test('the outbox survives a restart', async () => {
   expect(friend.readLine().have).toBe(16);
 });
 
+test('a tap costs one exchange on each device', async () => {
+  const { owner, backend, waitForSync } = await createSharedWorld();
+  const syncWorld = vi.spyOn(backend.api, 'syncWorld');
+
+  for (let index = 0; index < 4; index++) {
+    await owner.dispatchOp('line.collect', { amount: 1 });
+    await waitForSync();
+  }
+
+  expect(syncWorld).toHaveBeenCalledTimes(8);
+});
+
 test('an app in the background catches up when it returns to the foreground', async () => {
   const { owner, friend, waitForSync } = await createSharedWorld();
   friend.events.emit('foreground', false);

@@ -46,6 +46,11 @@ export class RetryLoop {
     return (this.activeRun ??= Promise.resolve().then(() => this.runSteps()));
   }
 
+  /** Resolves when the present run, if there is one, has succeeded or failed. */
+  async waitForRunEnd(): Promise<void> {
+    await this.activeRun?.catch(() => undefined);
+  }
+
   stop(): void {
     this.isStopped = true;
     this.clearRetry();
