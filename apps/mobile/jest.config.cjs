@@ -1,0 +1,38 @@
+/** Packages that publish ES modules or untranspiled sources, by name prefix. */
+const TRANSFORMED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  'standard-navigation',
+  'expo',
+  '@expo',
+  '@ark',
+  'ark',
+  '@formatjs',
+  '@gorhom',
+  'lucide-react-native',
+  'uuid',
+];
+
+function createProject(platform) {
+  const { transform } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    preset: `jest-expo/${platform}`,
+    // `*.test.ts` files run under vitest.
+    testMatch: ['<rootDir>/src/**/*.test.tsx'],
+    roots: ['<rootDir>/src'],
+    resolver: 'react-native-reanimated/jest/resolver',
+    setupFilesAfterEnv: [
+      '<rootDir>/src/app/test-support/mock-native-modules.ts',
+      '<rootDir>/src/app/test-support/remove-non-hermes-apis.ts',
+    ],
+    transform: { '\\.m?[jt]sx?$': transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+  };
+}
+
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  // The first test of a file also transpiles the app.
+  testTimeout: 300_000,
+};
