@@ -1,5 +1,6 @@
 import { parseArgs } from 'node:util';
-import { spawnExpo } from './expo-cli.ts';
+import { spawnExpo } from '../tools/expo-cli.ts';
+import { prepareDevProject } from './expo-project.ts';
 import { startDevBackend } from './server/index.ts';
 
 const STORAGE_DESCRIPTIONS = {
@@ -30,10 +31,11 @@ console.log(`Backend: ${backend.url} (${STORAGE_DESCRIPTIONS[backend.storage]})`
 console.log('Sign-in: a stand-in for Apple, where each name is an account');
 if (values.lan) console.warn('Anyone on this network can sign in to this backend as anyone.');
 
-const expo = spawnExpo(['start', values.lan ? '--lan' : '--localhost', '--port', values.port], {
-  stdio: 'inherit',
-  env: { EXPO_PUBLIC_DEV_SERVER_URL: backend.url },
-});
+const expo = spawnExpo(
+  await prepareDevProject({ EXPO_PUBLIC_DEV_SERVER_URL: backend.url }),
+  ['start', values.lan ? '--lan' : '--localhost', '--port', values.port],
+  'inherit',
+);
 for (const signal of ['SIGINT', 'SIGTERM'] as const) process.on(signal, () => expo.kill(signal));
 expo.on('exit', (exitCode) => {
   process.exitCode = exitCode ?? 0;

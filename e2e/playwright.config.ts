@@ -14,6 +14,8 @@ export default defineConfig({
   use: {
     viewport: PHONE_VIEWPORT,
     locale: 'en-US',
+    // Precaching downloads the whole app. A spec that needs it sets serviceWorkers: 'allow'.
+    serviceWorkers: 'block',
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: findChromium() },

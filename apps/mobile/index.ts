@@ -1,19 +1,26 @@
 import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 import { createApp } from './src/app/create-app.tsx';
+import { startMonitor } from './src/platform/monitoring/start-monitor';
 import { secureStorage } from './src/platform/secure-storage';
 import { browserSignIn } from './src/platform/sign-in/browser-sign-in';
 import { nativeSignIn } from './src/platform/sign-in/native-sign-in.ts';
 import { openExpoSqlConnection } from './src/store/database/expo-sql-connection.ts';
 import { createHttpSyncApi } from './src/sync/http-sync-api.ts';
 
-const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL;
+// The web app shares through the server that serves it, unless the setting is present.
+const serverUrl =
+  process.env.EXPO_PUBLIC_SERVER_URL ?? (Platform.OS === 'web' ? location.origin : undefined);
+
+const embraceAppId = Platform.select({
+  ios: process.env.EXPO_PUBLIC_EMBRACE_IOS_APP_ID,
+  android: process.env.EXPO_PUBLIC_EMBRACE_ANDROID_APP_ID,
+});
 
 registerRootComponent(
   createApp({
     openSqlConnection: openExpoSqlConnection,
-    reportCrash: console.error,
-    reportSyncFailure: console.warn,
+    monitor: startMonitor(embraceAppId),
     sharing: serverUrl
       ? {
           api: createHttpSyncApi(serverUrl),

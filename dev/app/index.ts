@@ -11,8 +11,7 @@ const serverUrl = process.env.EXPO_PUBLIC_DEV_SERVER_URL ?? location.origin;
 registerRootComponent(
   createApp({
     openSqlConnection: openExpoSqlConnection,
-    reportCrash: console.error,
-    reportSyncFailure: console.warn,
+    monitor: { recordEvent: (event) => console.warn('Monitor event:', event) },
     // The dev backend sends the browser flow to its stand-in for Apple, so iOS uses that flow too.
     sharing: { api: createHttpSyncApi(serverUrl), signInProvider: browserSignIn, secureStorage },
   }),

@@ -1,9 +1,8 @@
-import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
 import { parseGrid } from './rendering/grid.ts';
 
-const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../../apps/mobile/assets');
+const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../../apps/mobile');
 const PLAINS_ACCENT = '#2f7d32';
 
 const HOUSE = parseGrid(`
@@ -60,16 +59,21 @@ const HOUSE_ON_ACCENT = { colors: COLORS_ON_ACCENT, background: PLAINS_ACCENT };
 
 /** Adaptive, maskable and splash images keep the house inside the circle that Android may crop to. */
 const APP_IMAGES: Readonly<Record<string, AppImage>> = {
-  'icon.png': { size: 1024, scale: 36, ...HOUSE_ON_ACCENT },
-  'adaptive-icon.png': { size: 1024, scale: 24, colors: COLORS_ON_ACCENT },
-  'adaptive-icon-background.png': { size: 1024, scale: 24, colors: {}, background: PLAINS_ACCENT },
-  'adaptive-icon-monochrome.png': { size: 1024, scale: 24, colors: SILHOUETTE_COLORS },
-  'splash-light.png': { size: 1152, scale: 30, colors: COLORS_ON_LIGHT },
-  'splash-dark.png': { size: 1152, scale: 30, colors: COLORS_ON_DARK },
-  'favicon.png': { size: 48, scale: 2, ...HOUSE_ON_ACCENT },
-  'web-icon-192.png': { size: 192, scale: 7, ...HOUSE_ON_ACCENT },
-  'web-icon-512.png': { size: 512, scale: 18, ...HOUSE_ON_ACCENT },
-  'web-icon-maskable-512.png': { size: 512, scale: 15, ...HOUSE_ON_ACCENT },
+  'assets/icon.png': { size: 1024, scale: 36, ...HOUSE_ON_ACCENT },
+  'assets/adaptive-icon.png': { size: 1024, scale: 24, colors: COLORS_ON_ACCENT },
+  'assets/adaptive-icon-background.png': {
+    size: 1024,
+    scale: 24,
+    colors: {},
+    background: PLAINS_ACCENT,
+  },
+  'assets/adaptive-icon-monochrome.png': { size: 1024, scale: 24, colors: SILHOUETTE_COLORS },
+  'assets/splash-light.png': { size: 1152, scale: 30, colors: COLORS_ON_LIGHT },
+  'assets/splash-dark.png': { size: 1152, scale: 30, colors: COLORS_ON_DARK },
+  'assets/favicon.png': { size: 48, scale: 2, ...HOUSE_ON_ACCENT },
+  'public/icons/icon-192.png': { size: 192, scale: 7, ...HOUSE_ON_ACCENT },
+  'public/icons/icon-512.png': { size: 512, scale: 18, ...HOUSE_ON_ACCENT },
+  'public/icons/icon-maskable-512.png': { size: 512, scale: 15, ...HOUSE_ON_ACCENT },
 };
 
 function formatHouseSvg({ size, scale, colors }: AppImage): string {
@@ -87,7 +91,6 @@ function formatHouseSvg({ size, scale, colors }: AppImage): string {
   </svg>`;
 }
 
-await mkdir(OUTPUT_DIRECTORY, { recursive: true });
 for (const [fileName, appImage] of Object.entries(APP_IMAGES)) {
   const image = sharp(Buffer.from(formatHouseSvg(appImage)));
   // Flattening also removes the alpha channel, which the App Store rejects in an icon.

@@ -1,6 +1,7 @@
 import { NavigationContext } from '@react-navigation/native';
 import { use, type ReactNode } from 'react';
 import { useTranslation } from '../i18n/index.ts';
+import { redactError } from '../platform/monitoring/redact-error.ts';
 import { useServices } from '../platform/services.ts';
 import { Button, ErrorState, Screen } from '../ui/index.ts';
 import { ErrorBoundary } from './ErrorBoundary.tsx';
@@ -30,10 +31,12 @@ function CrashScreen({ onRetry }: { onRetry: () => void }) {
 
 /** Reports a render error in its subtree and offers a retry and a way back. */
 export function CrashGuard({ children }: { children: ReactNode }) {
-  const { reportCrash } = useServices();
+  const { monitor } = useServices();
   return (
     <ErrorBoundary
-      onError={reportCrash}
+      onError={(error) =>
+        monitor.recordEvent({ type: 'crash', phase: 'render', error: redactError(error) })
+      }
       renderFallback={(retry) => <CrashScreen onRetry={retry} />}
     >
       {children}

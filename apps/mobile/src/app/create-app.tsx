@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ComponentType } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { setSlowCatalogLoadListener } from '../catalog/load-timing.ts';
 import { SharingProvider } from '../features/sharing/SharingProvider.tsx';
 import { getSystemLanguage, initializeI18n } from '../i18n/index.ts';
 import { ServicesContext, type Services } from '../platform/services.ts';
@@ -12,11 +13,15 @@ import { CrashGuard } from './CrashGuard.tsx';
 import { RootNavigator } from './RootNavigator.tsx';
 import { beginStartup } from './startup.ts';
 import { StartupGate } from './StartupGate.tsx';
+import { UpdateBar } from './UpdateBar.tsx';
 
 export function createApp(services: Services): ComponentType {
   void SplashScreen.preventAutoHideAsync();
   const startup = beginStartup(services);
   initializeI18n(getSystemLanguage());
+  setSlowCatalogLoadListener((slowLoad) =>
+    services.monitor.recordEvent({ type: 'slowCatalogLoad', ...slowLoad }),
+  );
   const returnedSignIn = services.sharing?.signInProvider.takeReturnedSignIn?.();
 
   return function App() {
@@ -31,6 +36,7 @@ export function createApp(services: Services): ComponentType {
                   <SharingProvider returnedSignIn={returnedSignIn}>
                     <RootNavigator />
                   </SharingProvider>
+                  <UpdateBar />
                 </StartupGate>
               </CrashGuard>
             </ThemeScope>

@@ -1,10 +1,12 @@
 import { databaseLock } from '../platform/database-lock';
+import { redactError } from '../platform/monitoring/redact-error.ts';
 import type { Services } from '../platform/services.ts';
 import { observeSettings } from '../store/queries/device.ts';
 import { fetchQueryValue, type LiveQuery } from '../store/queries/live-query.ts';
 import { observeAllLists, observeAllListTotals, observeWorlds } from '../store/queries/worlds.ts';
 import { openStore, type Store } from '../store/store.ts';
 import { followLanguageSetting } from './follow-language-setting.ts';
+import { protectStoredWorlds } from './protect-stored-worlds.ts';
 
 export type StartupState =
   | { status: 'opening' }
@@ -45,12 +47,13 @@ export function beginStartup(services: Services): Startup {
     const store = await openStore(await services.openSqlConnection());
     await preloadOverview(store);
     followLanguageSetting(store);
+    protectStoredWorlds(store);
     setState({ status: 'ready', store });
   }
 
   openDatabase().catch((error: unknown) => {
     setState({ status: 'failed', error });
-    services.reportCrash(error);
+    services.monitor.recordEvent({ type: 'crash', phase: 'startup', error: redactError(error) });
   });
 
   return {

@@ -1,8 +1,9 @@
 import { createItemCatalog, type ItemCatalog } from '@village-planner/catalog/items';
 import { useLanguage } from '../i18n/index.ts';
 import { createLazyResource, useLazyResource } from './lazy-resource.ts';
+import { timeCatalogLoad } from './load-timing.ts';
 
-const itemCatalogResource = createLazyResource(async () => {
+async function importItemCatalog(): Promise<ItemCatalog> {
   // The bundler needs a literal path in each import().
   const [{ parseItemFile }, ...itemFiles] = await Promise.all([
     import('@village-planner/catalog/item-file'),
@@ -16,7 +17,9 @@ const itemCatalogResource = createLazyResource(async () => {
     import('@village-planner/catalog/data/items/primalmagick.json'),
   ]);
   return createItemCatalog(itemFiles.flatMap((itemFile) => parseItemFile(itemFile.default)));
-});
+}
+
+const itemCatalogResource = createLazyResource(() => timeCatalogLoad('items', importItemCatalog));
 
 export const loadItemCatalog = itemCatalogResource.load;
 

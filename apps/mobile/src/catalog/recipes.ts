@@ -5,6 +5,7 @@ import {
   type RecipeScope,
 } from '@village-planner/catalog/recipes';
 import { useEffect, useState, useSyncExternalStore } from 'react';
+import { timeCatalogLoad } from './load-timing.ts';
 
 const listeners = new Set<() => void>();
 
@@ -25,7 +26,8 @@ export function useRecipeBook(scope: RecipeScope | undefined): RecipeBook | unde
   const book = useSyncExternalStore(subscribeToLoads, () => scope && findLoadedRecipeBook(scope));
   const [loadError, setLoadError] = useState<Error>();
   useEffect(() => {
-    if (scope && !book) loadRecipeBook(scope).then(notifyListeners, setLoadError);
+    if (!scope || book) return;
+    timeCatalogLoad('recipes', () => loadRecipeBook(scope)).then(notifyListeners, setLoadError);
   }, [scope, book]);
   if (loadError) throw loadError;
   return book;

@@ -1,7 +1,8 @@
 import { createContext, use } from 'react';
 import type { SqlConnection } from '../store/database/sql-connection.ts';
-import type { SecureStorage, SyncEnvironment } from '../sync/environment.ts';
+import type { SecureStorage } from '../sync/environment.ts';
 import type { SyncApi } from '../sync/sync-api.ts';
+import type { Monitor } from './monitoring/monitor.ts';
 import type { SignInProvider } from './sign-in/sign-in-provider.ts';
 
 export interface SharingServices {
@@ -15,9 +16,7 @@ export interface SharingServices {
 /** What an entry point hands to `createApp`. The dev entry point hands in stand-ins. */
 export interface Services {
   openSqlConnection: () => Promise<SqlConnection>;
-  /** Receives an error that a screen threw while rendering. */
-  reportCrash: (error: unknown) => void;
-  reportSyncFailure: SyncEnvironment['reportFailure'];
+  monitor: Monitor;
   /** Null in a build that has no server. */
   sharing: SharingServices | null;
 }

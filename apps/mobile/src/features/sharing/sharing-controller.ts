@@ -26,7 +26,7 @@ export interface SharingController {
 /** Loads the sync engine only for a player who signs in, so that a solo player never pays for it. */
 export function createSharingController(
   store: Store,
-  { sharing, reportSyncFailure }: Services,
+  { sharing, monitor }: Services,
 ): SharingController | null {
   if (!sharing) return null;
   const { api, signInProvider } = sharing;
@@ -41,7 +41,7 @@ export function createSharingController(
 
   const engineResource = createLazyResource(async () => {
     const { startAppEngine } = await import('./start-app-engine.ts');
-    const engine = await startAppEngine(store, sharing, reportSyncFailure);
+    const engine = await startAppEngine(store, sharing, monitor);
     updateState({ engine });
     return engine;
   });

@@ -1,10 +1,11 @@
 import { AppState } from 'react-native';
 import { i18n } from '../../i18n/index.ts';
 import { subscribeToConnectivity } from '../../platform/connectivity';
+import { createSyncFailureEvent, type Monitor } from '../../platform/monitoring/monitor.ts';
 import type { SharingServices } from '../../platform/services.ts';
 import type { Store } from '../../store/store.ts';
 import { getRefusalMessage } from '../../store/use-dispatch.ts';
-import type { SyncEnvironment, SyncNotice } from '../../sync/environment.ts';
+import type { SyncNotice } from '../../sync/environment.ts';
 import { startSyncEngine, type SyncEngine } from '../../sync/sync-engine.ts';
 import { showToast } from '../../ui/index.ts';
 
@@ -27,13 +28,14 @@ function subscribeToForeground(listener: (isForeground: boolean) => void): () =>
 export function startAppEngine(
   store: Store,
   { api, secureStorage }: SharingServices,
-  reportFailure: SyncEnvironment['reportFailure'],
+  monitor: Monitor,
 ): Promise<SyncEngine> {
   return startSyncEngine({
     store,
     api,
     secureStorage,
-    reportFailure,
+    reportFailure: (operation, error) =>
+      monitor.recordEvent(createSyncFailureEvent(operation, error)),
     subscribeToConnectivity,
     subscribeToForeground,
     getRandomNumber: Math.random,

@@ -35,6 +35,7 @@ export const common = {
     message: 'Everything you saved is still there.',
     goBack: 'Go back',
   },
+  update: { message: 'A new version is ready.', reload: 'Reload', dismiss: 'Later' },
   openElsewhere: {
     title: 'Village Planner is open in another tab',
     message:

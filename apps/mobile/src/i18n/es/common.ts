@@ -38,6 +38,7 @@ export const common: Translation<typeof english> = {
     message: 'Todo lo que guardaste sigue ahí.',
     goBack: 'Volver',
   },
+  update: { message: 'Hay una versión nueva.', reload: 'Recargar', dismiss: 'Más tarde' },
   openElsewhere: {
     title: 'Village Planner está abierto en otra pestaña',
     message:

@@ -1,0 +1,2 @@
+/** A phone never evicts an app's database. */
+export function requestPersistentStorage(): void {}
