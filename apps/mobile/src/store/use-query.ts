@@ -22,8 +22,9 @@ export function useQuerySelector<Value, Selection>(
   const navigation = use(NavigationContext);
   const subscribe = useCallback(
     (listener: () => void) => {
-      let unsubscribeFromQuery = query.subscribe(listener);
-      const removeBlurListener = navigation?.addListener('blur', () => unsubscribeFromQuery());
+      const isCovered = navigation?.isFocused() === false;
+      let unsubscribeFromQuery = isCovered ? undefined : query.subscribe(listener);
+      const removeBlurListener = navigation?.addListener('blur', () => unsubscribeFromQuery?.());
       const removeFocusListener = navigation?.addListener('focus', () => {
         unsubscribeFromQuery = query.subscribe(listener);
         listener();
@@ -31,7 +32,7 @@ export function useQuerySelector<Value, Selection>(
       return () => {
         removeBlurListener?.();
         removeFocusListener?.();
-        unsubscribeFromQuery();
+        unsubscribeFromQuery?.();
       };
     },
     [navigation, query],

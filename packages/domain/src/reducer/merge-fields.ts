@@ -8,7 +8,7 @@ export function mergeFields<Row extends { fieldTimes: Record<string, number> }>(
   at: number,
 ): Row {
   let merged = row;
-  for (const [field, value] of Object.entries(changes)) {
+  for (const [field, value] of Object.entries<unknown>(changes)) {
     if (value === undefined || at < (row.fieldTimes[field] ?? 0)) continue;
     merged = { ...merged, [field]: value, fieldTimes: { ...merged.fieldTimes, [field]: at } };
   }

@@ -47,10 +47,9 @@ export function useUndoableDispatch(worldId: string, listId: string) {
     if (ops.length === 0) return true;
     const change = { listId, description, inverseOps: ops.map(createInverseOp).reverse() };
     rememberChange(change);
-    showToast({
-      message: description,
-      action: { label: t('common:undo'), onPress: () => void undoChange(change) },
-    });
+    const action = { label: t('common:undo'), onPress: () => void undoChange(change) };
+    // The changed row is painted first.
+    requestAnimationFrame(() => showToast({ message: description, action }));
     return true;
   }
 

@@ -4,7 +4,7 @@ import {
   encodeSchema,
 } from '@nozbe/watermelondb/adapters/sqlite/encodeSchema/index.js';
 import type { SchemaMigrations } from '@nozbe/watermelondb/Schema/migrations';
-import { runInTransaction, type SqlConnection } from './sql-connection.ts';
+import { executeTransaction, type SqlConnection } from './sql-connection.ts';
 
 function encodeUpgrade(
   storedVersion: number,
@@ -33,7 +33,5 @@ export async function migrateDatabase(
   const storedVersion = Number(versionRow?.user_version);
   if (storedVersion === schema.version) return;
   const sql = encodeUpgrade(storedVersion, schema, migrations);
-  await runInTransaction(connection, () =>
-    connection.executeScript(`${sql} pragma user_version = ${schema.version};`),
-  );
+  await executeTransaction(connection, `${sql} pragma user_version = ${schema.version}`);
 }

@@ -5,18 +5,13 @@ export type SqlRow = Record<string, unknown>;
 export interface SqlConnection {
   /** Runs one or more statements that have no parameters. */
   executeScript(sql: string): Promise<void>;
-  runStatement(sql: string, parameters: SqlValue[]): Promise<void>;
   selectRows(sql: string, parameters: SqlValue[]): Promise<SqlRow[]>;
 }
 
-export async function runInTransaction(
-  connection: SqlConnection,
-  action: () => Promise<void>,
-): Promise<void> {
-  await connection.executeScript('begin immediate');
+/** Runs `script` atomically, in one call, because each call waits for another thread. */
+export async function executeTransaction(connection: SqlConnection, script: string): Promise<void> {
   try {
-    await action();
-    await connection.executeScript('commit');
+    await connection.executeScript(`begin immediate; ${script}; commit`);
   } catch (error) {
     // After some errors, such as a full disk, SQLite has already rolled back and `rollback` fails.
     await connection.executeScript('rollback').catch(() => undefined);

@@ -2,8 +2,8 @@ import type { AppSchema, RawRecord } from '@nozbe/watermelondb';
 import encodeQueryExport from '@nozbe/watermelondb/adapters/sqlite/encodeQuery/index.js';
 import type { DatabaseAdapter } from '@nozbe/watermelondb/adapters/type';
 import type { ResultCallback } from '@nozbe/watermelondb/utils/fp/Result';
-import { encodeBatchStatements, type SqlStatement } from './batch-statements.ts';
-import { runInTransaction, type SqlConnection, type SqlRow } from './sql-connection.ts';
+import { encodeBatchScript } from './batch-script.ts';
+import { executeTransaction, type SqlConnection, type SqlRow } from './sql-connection.ts';
 
 const encodeQuery = 'default' in encodeQueryExport ? encodeQueryExport.default : encodeQueryExport;
 
@@ -35,16 +35,6 @@ export function createSqliteAdapter(connection: SqlConnection, schema: AppSchema
     return raw;
   }
 
-  function runStatements(statements: SqlStatement[]): Promise<void> {
-    return runInTransaction(connection, async () => {
-      for (const statement of statements) await connection.runStatement(...statement);
-    });
-  }
-
-  async function selectIds(...statement: SqlStatement): Promise<string[]> {
-    return (await connection.selectRows(...statement)).map((row) => row.id as string);
-  }
-
   return {
     schema,
     dbName: 'village-planner',
@@ -58,7 +48,11 @@ export function createSqliteAdapter(connection: SqlConnection, schema: AppSchema
         const rows = await connection.selectRows(...encodeQuery(query));
         return rows.map((row) => toCachedResult(query.table, row));
       }),
-    queryIds: (query, callback) => enqueueCall(callback, () => selectIds(...encodeQuery(query))),
+    queryIds: (query, callback) =>
+      enqueueCall(callback, async () => {
+        const rows = await connection.selectRows(...encodeQuery(query));
+        return rows.map((row) => row.id as string);
+      }),
     unsafeQueryRaw: (query, callback) =>
       enqueueCall(callback, () => connection.selectRows(...encodeQuery(query))),
     count: (query, callback) =>
@@ -68,7 +62,7 @@ export function createSqliteAdapter(connection: SqlConnection, schema: AppSchema
       }),
     batch: (operations, callback) =>
       enqueueCall(callback, async () => {
-        await runStatements(encodeBatchStatements(schema, operations));
+        await executeTransaction(connection, encodeBatchScript(schema, operations));
         for (const [, table, rawOrId] of operations) {
           if (typeof rawOrId === 'string') cachedRecordKeys.delete(`${table}/${rawOrId}`);
           else cachedRecordKeys.add(`${table}/${rawOrId.id}`);

@@ -9,9 +9,6 @@ function toNodeParameters(parameters: SqlValue[]) {
 export function createNodeSqlConnection(database = new DatabaseSync(':memory:')): SqlConnection {
   return {
     executeScript: async (sql) => database.exec(sql),
-    runStatement: async (sql, parameters) => {
-      database.prepare(sql).run(...toNodeParameters(parameters));
-    },
     selectRows: async (sql, parameters) =>
       database.prepare(sql).all(...toNodeParameters(parameters)),
   };

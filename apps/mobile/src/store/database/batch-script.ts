@@ -1,8 +1,6 @@
 import type { AppSchema } from '@nozbe/watermelondb';
 import type { BatchOperation } from '@nozbe/watermelondb/adapters/type';
-import type { SqlRow, SqlValue } from './sql-connection.ts';
-
-export type SqlStatement = [sql: string, parameters: SqlValue[]];
+import type { SqlRow } from './sql-connection.ts';
 
 interface OperationGroup {
   action: 'upsert' | 'markAsDeleted' | 'destroyPermanently';
@@ -12,15 +10,21 @@ interface OperationGroup {
   values: unknown[];
 }
 
-function encodeGroup({ action, table, columns }: OperationGroup): string {
-  const idFilter = 'where id in (select value from json_each(?))';
+/** In an SQLite string only the quote is special, and JSON text holds no NUL. */
+function encodeJsonLiteral(value: unknown): string {
+  return `'${JSON.stringify(value).replace(/'/g, "''")}'`;
+}
+
+function encodeGroup({ action, table, columns, values }: OperationGroup): string {
+  const source = `json_each(${encodeJsonLiteral(values)})`;
+  const idFilter = `where id in (select value from ${source})`;
   if (action === 'destroyPermanently') return `delete from "${table}" ${idFilter}`;
   if (action === 'markAsDeleted') return `update "${table}" set _status = 'deleted' ${idFilter}`;
   const names = columns.map((column) => `"${column}"`);
-  const values = columns.map((_, index) => `value ->> ${index}`);
+  const selectors = columns.map((_, index) => `value ->> ${index}`);
   const updates = names.slice(1).map((name) => `${name} = excluded.${name}`);
   // SQLite's parser needs a `where` clause between `select` and `on conflict`.
-  return `insert into "${table}" (${names.join()}) select ${values.join()} from json_each(?) where true
+  return `insert into "${table}" (${names.join()}) select ${selectors.join()} from ${source} where true
     on conflict (id) do update set ${updates.join()}`;
 }
 
@@ -28,10 +32,7 @@ function encodeGroup({ action, table, columns }: OperationGroup): string {
  * Encodes each run of similar operations as one statement. WatermelonDB's `encodeBatch` needs one
  * call into SQLite per record, and rebuilds every index for a batch of 1,000 records.
  */
-export function encodeBatchStatements(
-  schema: AppSchema,
-  operations: BatchOperation[],
-): SqlStatement[] {
+export function encodeBatchScript(schema: AppSchema, operations: BatchOperation[]): string {
   const groups: OperationGroup[] = [];
   for (const [type, table, rawOrId] of operations) {
     const action = type === 'create' || type === 'update' ? 'upsert' : type;
@@ -52,5 +53,5 @@ export function encodeBatchStatements(
         : group.columns.map((column) => (rawOrId as SqlRow)[column]),
     );
   }
-  return groups.map((group) => [encodeGroup(group), [JSON.stringify(group.values)]]);
+  return groups.map(encodeGroup).join(';');
 }
