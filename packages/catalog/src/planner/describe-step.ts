@@ -17,6 +17,8 @@ export interface StepInput extends ResourceAmount {
 export interface StepDetails {
   /** The runs that the stock allows now, if this step goes first. */
   readonly readyRunCount: number;
+  /** The amount of the product that those runs make. */
+  readonly readyAmount: number;
   /** Totals over all runs. */
   readonly inputs: readonly StepInput[];
   readonly tools: readonly StepInput[];
@@ -74,9 +76,11 @@ function describeInput({ resource, recipeInputs }: InputEdge, amount: number): S
 export function describeStep(plan: Plan, { index, productId }: PlanStep): StepDetails {
   const step = plan.graph.steps[index];
   if (!step) throw new Error(`The plan has no step at index ${index}.`);
-  const containerInput = step.containerLoop?.containerInput;
+  const readyRunCount = getReadyRunCount(step);
+  const product = step.outputs.find(({ resource }) => resource.id === productId);
   return {
-    readyRunCount: getReadyRunCount(step),
+    readyRunCount,
+    readyAmount: product ? getProducedAmount(readyRunCount, product.yieldPerRun) : 0,
     inputs: step.inputs.map((input) => describeInput(input, input.amountPerRun * step.runCount)),
     tools: step.tools.map((tool) => describeInput(tool, tool.amountPerRun)),
     byProducts: step.outputs
@@ -87,6 +91,6 @@ export function describeStep(plan: Plan, { index, productId }: PlanStep): StepDe
       })),
     hasChanceYield: hasChanceYield(step.recipe, productId),
     refillsContainers:
-      containerInput !== undefined && containerInput.consumedAmount < step.runCount,
+      step.containerLoop?.emptyingInputs.some((input) => input.step.runCount > 0) ?? false,
   };
 }

@@ -83,6 +83,22 @@ export function listToolGoalIds(plan: Plan, itemId: string): string[] {
   return listDependentGoalIds(listToolSteps(plan, itemId));
 }
 
+/** The number of other resources that every step accepts in place of this ingredient or tool. */
+export function countAlternatives(plan: Plan, resourceId: string, isKept: boolean): number {
+  const resource = plan.graph.resources.get(resourceId);
+  const edges = isKept
+    ? listToolSteps(plan, resourceId).flatMap((step) =>
+        step.tools.filter((tool) => tool.resource === resource),
+      )
+    : (resource?.consumers.filter((input) => input.consumedAmount > 0) ?? []);
+  const [first, ...others] = new Set(
+    edges.flatMap((edge) => edge.recipeInputs.map((input) => input.ingredient)),
+  );
+  const isAlternative = (memberId: string) =>
+    memberId !== resourceId && others.every(({ members }) => members.includes(memberId));
+  return first?.members.filter(isAlternative).length ?? 0;
+}
+
 /** True when the goals consume the resource without crafting it, even if no more is needed now. */
 export function isRawMaterial(plan: Plan, resourceId: string): boolean {
   const resource = plan.graph.resources.get(resourceId);
@@ -139,5 +155,7 @@ export function listMemberSelections(plan: Plan, resourceId: string): MemberSele
       }
     }
   }
-  return [...selections.values()];
+  return [...selections.values()].sort(
+    (left, right) => right.ingredient.members.length - left.ingredient.members.length,
+  );
 }

@@ -1,4 +1,86 @@
 import type { plan as english } from '../en/plan.ts';
 import type { Translation } from '../translation.ts';
 
-export const plan: Translation<typeof english> = {};
+export const plan: Translation<typeof english> = {
+  sections: {
+    material: 'Materias primas',
+    fuel: 'Combustible',
+    substance: 'Fluidos y energía',
+    tool: 'Herramientas que conservas',
+    stock: 'En reserva',
+    station: 'Estaciones',
+    leftover: 'Sobrantes',
+    setting: 'En todas las listas de este mundo',
+  },
+  toGather: '{{amount}}, por reunir. Anotar una cantidad de {{item}}',
+  toCraft: '{{amount}}, por fabricar. Anotar una cantidad de {{item}}',
+  inStock: '{{amount}}, en reserva. Anotar una cantidad de {{item}}',
+  howToGet: 'Cómo conseguir {{item}}',
+  purpose: {
+    goal: 'En la lista',
+    ingredient: 'Para {{goals}}',
+    both: 'En la lista, y {{amount, number}} para {{goals}}',
+    twoGoals: '{{first}}, {{second}}',
+    manyGoals: '{{first}} y {{amount, number}} más',
+  },
+  alternatives_one: 'o {{count, number}} alternativa',
+  alternatives_other: 'o {{count, number}} alternativas',
+  fuel: {
+    purpose_one: '{{count, number}} objeto por fundir',
+    purpose_other: '{{count, number}} objetos por fundir',
+    shared: 'El carbón va primero a las recetas',
+  },
+  stock: {
+    needed: 'Hace falta más adelante',
+    forGoal_one: '{{count, number}} por anotar en la lista',
+    forGoal_other: '{{count, number}} por anotar en la lista',
+    unused: 'Ya no hace falta',
+    partlyUnused_one: 'Sobra {{count, number}}',
+    partlyUnused_other: 'Sobran {{count, number}}',
+  },
+  step: {
+    runs_one: '{{count, number}} vez',
+    runs_other: '{{count, number}} veces',
+    aboutRuns_one: '{{count, number}} vez, de media',
+    aboutRuns_other: 'Unas {{count, number}} veces',
+    ready: 'Ya se puede',
+    partlyReady_one: 'Da para {{count, number}} vez',
+    partlyReady_other: 'Da para {{count, number}} veces',
+    waiting: 'Aún no se puede',
+    done: 'Hecho',
+    logReady: 'Anotar {{amount, number}}',
+    kept: 'se conserva',
+    byProduct: 'También da {{item}}',
+    refills: 'Rellena los mismos recipientes según los vacíen los pasos siguientes.',
+    substance: 'Anota el paso que lo usa.',
+  },
+  stonecutter: {
+    title: 'Preferir el cortapiedras',
+    subtitle: 'Menos bloques para escaleras, muros y cobre cortado.',
+  },
+  choice: {
+    scope: 'Se aplica a todas las listas de este mundo',
+    source: 'Cómo conseguirlo',
+    members: 'Usar otra cosa',
+    gather: 'Lo reuniré yo',
+    default: 'Predeterminado',
+    makes: 'Da {{amount}}',
+    makesAbout: 'Da {{amount}} de media',
+    automatic: 'Automático',
+    automaticHint: 'Sigue lo que ya usa la lista.',
+    cycle:
+      'Lo reúnes porque su receta necesita algo que se fabrica con él. Para volver a fabricarlo, cambia en Fabricar cómo consigues ese objeto.',
+    viewItem: 'Recetas y usos',
+  },
+  empty: {
+    gather: {
+      title: 'No queda nada por reunir',
+      message: 'Añade objetos a la lista para ver las materias primas que necesitan.',
+    },
+    craft: {
+      title: 'No hay nada que fabricar',
+      message: 'Añade objetos con receta para ver sus pasos en orden.',
+    },
+    noMatch: { title: 'Nada del plan coincide', message: 'Prueba con otro nombre.' },
+  },
+};

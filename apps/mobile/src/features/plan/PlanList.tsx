@@ -1,0 +1,105 @@
+import { getDisplayName } from '@village-planner/catalog/items';
+import { splitContentWords } from '@village-planner/catalog/search';
+import Hammer from 'lucide-react-native/icons/hammer';
+import Pickaxe from 'lucide-react-native/icons/pickaxe';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useTranslation } from '../../i18n/index.ts';
+import { EmptyState, ScreenList, useIsWide } from '../../ui/index.ts';
+import { ProcessHeading, SectionHeading } from './Headings.tsx';
+import { createListItems, type ListItem } from './list-items.ts';
+import { usePlan, usePlanScreen } from './plan-context.ts';
+import { createRowArranger, type PlanRow, type PlanViewKind } from './plan-rows.ts';
+import { RequirementRow } from './RequirementRow.tsx';
+import { StepRow } from './StepRow.tsx';
+import { StockRow } from './StockRow.tsx';
+import { StonecutterSwitch } from './StonecutterSwitch.tsx';
+import { TileRow } from './TileRow.tsx';
+
+const EMPTY_STATE_ICONS = { gather: Pickaxe, craft: Hammer, noMatch: SearchX };
+const ESTIMATED_ROW_HEIGHTS = { gather: 160, craft: 220, compact: 80 };
+const LANGUAGES = ['en', 'es'] as const;
+const MIN_TWO_COLUMN_WIDTH = 350;
+
+function useTileColumnCount(): number {
+  const isWide = useIsWide();
+  const { width, fontScale } = useWindowDimensions();
+  if (isWide) return 3;
+  return width / fontScale >= MIN_TWO_COLUMN_WIDTH ? 2 : 1;
+}
+
+/** A row matches by its name in either language, as a line of the list does. */
+function useFilteredRows(rows: readonly PlanRow[], filterText: string): readonly PlanRow[] {
+  const { book, catalog } = usePlanScreen();
+  const filterWords = splitContentWords(filterText);
+  if (filterWords.length === 0) return rows;
+  return rows.filter(({ resourceId }) => {
+    const substance = book.getSubstance(resourceId);
+    const names = LANGUAGES.map((language) =>
+      substance ? getDisplayName(substance, language) : catalog.getName(resourceId, language),
+    );
+    const searchText = splitContentWords(names.join(' ')).join(' ');
+    return filterWords.every((word) => searchText.includes(word));
+  });
+}
+
+function renderListItem({ item }: { item: ListItem }) {
+  switch (item.type) {
+    case 'sectionHeading':
+      return <SectionHeading section={item.section} />;
+    case 'processHeading':
+      return <ProcessHeading process={item.process} />;
+    case 'tiles':
+      return <TileRow rows={item.rows} columnCount={item.columnCount} />;
+    case 'step':
+      return <StepRow recipe={item.recipe} />;
+    case 'material':
+    case 'fuel':
+    case 'tool':
+      return <RequirementRow kind={item.type} itemId={item.resourceId} />;
+    default:
+      return <StockRow itemId={item.resourceId} />;
+  }
+}
+
+interface PlanListProps {
+  view: PlanViewKind;
+  filterText: string;
+}
+
+function RowList({ view, filterText, rows }: PlanListProps & { rows: readonly PlanRow[] }) {
+  const { t } = useTranslation('plan');
+  const { isCompact } = usePlanScreen();
+  const columnCount = useTileColumnCount();
+  const filteredRows = useFilteredRows(rows, filterText);
+  if (filteredRows.length === 0) {
+    const reason = rows.length === 0 ? view : 'noMatch';
+    return (
+      <EmptyState
+        icon={EMPTY_STATE_ICONS[reason]}
+        title={t(`empty.${reason}.title`)}
+        message={t(`empty.${reason}.message`)}
+      />
+    );
+  }
+  return (
+    <ScreenList<ListItem>
+      // A new row size starts with no stale measurements.
+      key={String(isCompact)}
+      recycleItems
+      maintainVisibleContentPosition={filterText === ''}
+      data={createListItems(filteredRows, columnCount)}
+      keyExtractor={(item) => item.key}
+      getItemType={(item) => item.type}
+      estimatedItemSize={ESTIMATED_ROW_HEIGHTS[isCompact ? 'compact' : view]}
+      renderItem={renderListItem}
+      ListFooterComponent={filterText === '' ? <StonecutterSwitch /> : null}
+    />
+  );
+}
+
+export function PlanList({ view, filterText }: PlanListProps) {
+  const [arrangeRows] = useState(() => createRowArranger(view));
+  return <RowList view={view} filterText={filterText} rows={arrangeRows(usePlan())} />;
+}

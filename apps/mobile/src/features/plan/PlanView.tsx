@@ -1,0 +1,136 @@
+import type { ItemCatalog } from '@village-planner/catalog/items';
+import {
+  createPlanLogOps,
+  getLogAmounts,
+  type PlanLogTarget,
+} from '@village-planner/catalog/planner';
+import type { RecipeBook } from '@village-planner/catalog/recipes';
+import type { LogEntry } from '@village-planner/domain';
+import { useState, type ReactNode } from 'react';
+import { useItemCatalog } from '../../catalog/items.ts';
+import { useRecipeBook } from '../../catalog/recipes.ts';
+import { useResourceLabels } from '../../catalog/use-resource-labels.ts';
+import { useWorld } from '../../store/hooks.ts';
+import { observeSettings } from '../../store/queries/device.ts';
+import { observeMaterialLines, observeStocks } from '../../store/queries/lines.ts';
+import { observePlanChoices } from '../../store/queries/worlds.ts';
+import { useQuery, useQuerySelector, useStore } from '../../store/use-query.ts';
+import { LoadingState } from '../../ui/index.ts';
+import { AmountSheet, useLogEntry } from '../logging/index.ts';
+import { ChoiceSheet } from './ChoiceSheet.tsx';
+import { getPlan, loadPlan } from './load-plan.ts';
+import { PlanContext, PlanScreenContext, usePlan, usePlanScreen } from './plan-context.ts';
+import type { PlanViewKind } from './plan-rows.ts';
+import { PlanList } from './PlanList.tsx';
+
+interface PlanViewProps {
+  worldId: string;
+  listId: string;
+  view: PlanViewKind;
+  filterText: string;
+}
+
+interface LoadedPlanViewProps extends PlanViewProps {
+  book: RecipeBook;
+  catalog: ItemCatalog;
+  preferStonecutter: boolean;
+}
+
+/** Plans during render, so that a write that changes lines and stock together plans once. */
+function PlanProvider({ listId, children }: { listId: string; children: ReactNode }) {
+  const store = useStore();
+  const { worldId, book, preferStonecutter } = usePlanScreen();
+  const lines = useQuery(observeMaterialLines(store, listId));
+  const stocks = useQuery(observeStocks(store, listId));
+  const choices = useQuery(observePlanChoices(store, worldId));
+  if (!lines || !stocks || !choices) return <LoadingState />;
+  const plan = getPlan(book, lines, stocks, choices, preferStonecutter);
+  return <PlanContext value={plan}>{children}</PlanContext>;
+}
+
+function PlanAmountSheet({
+  logTarget,
+  onClose,
+}: {
+  logTarget: PlanLogTarget;
+  onClose: () => void;
+}) {
+  const { catalog, labels, logAmount } = usePlanScreen();
+  const { have, target } = getLogAmounts(usePlan(), logTarget);
+  const { itemId } = logTarget;
+  return (
+    <AmountSheet
+      itemId={itemId}
+      itemName={labels.getResourceName(itemId)}
+      stackSize={catalog.getStackSize(itemId)}
+      have={have}
+      target={target}
+      onLog={(entry) => logAmount(logTarget, entry)}
+      onClose={onClose}
+    />
+  );
+}
+
+function LoadedPlanView({
+  worldId,
+  listId,
+  view,
+  filterText,
+  book,
+  catalog,
+  preferStonecutter,
+}: LoadedPlanViewProps) {
+  const store = useStore();
+  const labels = useResourceLabels(book);
+  const logEntry = useLogEntry(worldId, listId);
+  const isCompact =
+    useQuerySelector(observeSettings(store), (settings) => settings.compactRows) ?? false;
+  const [amountTarget, setAmountTarget] = useState<PlanLogTarget | null>(null);
+  const [choiceResourceId, setChoiceResourceId] = useState<string | null>(null);
+
+  const logAmount = (logTarget: PlanLogTarget, entry: LogEntry) =>
+    logEntry(labels.getResourceName(logTarget.itemId), entry, async () =>
+      createPlanLogOps(await loadPlan(store, worldId, listId), listId, logTarget, entry),
+    );
+  const screen = {
+    worldId,
+    preferStonecutter,
+    book,
+    catalog,
+    labels,
+    isCompact,
+    logAmount,
+    openAmountSheet: setAmountTarget,
+    openChoiceSheet: setChoiceResourceId,
+  };
+
+  return (
+    <PlanScreenContext value={screen}>
+      <PlanProvider listId={listId}>
+        <PlanList key={view} view={view} filterText={filterText} />
+        {amountTarget && (
+          <PlanAmountSheet logTarget={amountTarget} onClose={() => setAmountTarget(null)} />
+        )}
+        {choiceResourceId !== null && (
+          <ChoiceSheet resourceId={choiceResourceId} onClose={() => setChoiceResourceId(null)} />
+        )}
+      </PlanProvider>
+    </PlanScreenContext>
+  );
+}
+
+/** The Gather or Craft view of a list. */
+export function PlanView(props: PlanViewProps) {
+  const world = useWorld(props.worldId);
+  const book = useRecipeBook(world ?? undefined);
+  const catalog = useItemCatalog();
+  if (!world || !book || !catalog) return <LoadingState />;
+  return (
+    <LoadedPlanView
+      {...props}
+      book={book}
+      catalog={catalog}
+      preferStonecutter={world.preferStonecutter}
+    />
+  );
+}

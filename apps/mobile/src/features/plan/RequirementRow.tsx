@@ -1,0 +1,94 @@
+import { getLogAmounts, getStockStatus, type Plan } from '@village-planner/catalog/planner';
+import { getRemaining } from '@village-planner/domain';
+import { StyleSheet, View } from 'react-native';
+import { joinDetails, useFormatters } from '../../i18n/index.ts';
+import { ProgressBar, spacing, Text, useIsWide } from '../../ui/index.ts';
+import { QuickButtons, useAmountTexts } from '../logging/index.ts';
+import { usePlan, usePlanScreen } from './plan-context.ts';
+import { AmountPill, ChoiceButton, PlanCard } from './PlanCard.tsx';
+import { usePurposeText, type RequirementKind } from './use-purpose-text.ts';
+
+interface RequirementRowProps {
+  kind: RequirementKind;
+  itemId: string;
+}
+
+interface RequirementCardProps extends RequirementRowProps {
+  have: number;
+  target: number;
+  purpose: string;
+}
+
+/** This row's share of the item's pile. A material also counts what its own goal line holds. */
+function getRowAmounts(plan: Plan, kind: RequirementKind, itemId: string) {
+  const requirements = { material: plan.materials, tool: plan.tools, fuel: [plan.fuel] }[kind];
+  const requirement = requirements.find((candidate) => candidate?.resourceId === itemId);
+  const stock = getStockStatus(plan, itemId);
+  const lineHave =
+    kind === 'material' ? getLogAmounts(plan, { kind, itemId }).have - stock.amount : 0;
+  const target = lineHave + (requirement?.requiredAmount ?? 0);
+  return { target, have: target - (requirement?.amount ?? 0) + stock.unusedAmount };
+}
+
+function RequirementCard({ kind, itemId, have, target, purpose }: RequirementCardProps) {
+  const isWide = useIsWide();
+  const { formatStacks } = useFormatters();
+  const { formatStatus } = useAmountTexts();
+  const { catalog, labels, isCompact, logAmount, openAmountSheet } = usePlanScreen();
+  const name = labels.getResourceName(itemId);
+  const remaining = getRemaining({ have, target });
+  const stacks = formatStacks(remaining, catalog.getStackSize(itemId));
+  return (
+    <PlanCard
+      testID={`plan-${kind}`}
+      resourceId={itemId}
+      caption={isCompact ? joinDetails(stacks, purpose) : purpose}
+      amount={
+        <AmountPill
+          amount={remaining}
+          meaning="toGather"
+          itemName={name}
+          onPress={() => openAmountSheet({ kind, itemId })}
+        />
+      }
+    >
+      {!isCompact && (
+        <View style={isWide ? styles.wideControls : styles.controls}>
+          <View style={[styles.progress, isWide && styles.wideProgress]}>
+            <Text variant="label" color={remaining > 0 ? 'text' : 'accent'}>
+              {stacks ?? formatStatus({ have, target })}
+            </Text>
+            <ProgressBar fraction={remaining > 0 ? have / target : 1} />
+          </View>
+          <View style={isWide && styles.wideButtons}>
+            <QuickButtons
+              itemName={name}
+              isComplete={remaining === 0}
+              onLog={(entry) => void logAmount({ kind, itemId }, entry)}
+            >
+              <ChoiceButton resourceId={itemId} />
+            </QuickButtons>
+          </View>
+        </View>
+      )}
+    </PlanCard>
+  );
+}
+
+/** Reduces the plan to primitive props, so that an entry renders only the cards that it changes. */
+export function RequirementRow({ kind, itemId }: RequirementRowProps) {
+  const plan = usePlan();
+  const purpose = usePurposeText(plan, kind, itemId);
+  const { have, target } = getRowAmounts(plan, kind, itemId);
+  return (
+    <RequirementCard kind={kind} itemId={itemId} have={have} target={target} purpose={purpose} />
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { gap: spacing.sm },
+  wideControls: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  progress: { gap: spacing.xs },
+  wideProgress: { flex: 1 },
+  wideButtons: { width: 340 },
+});

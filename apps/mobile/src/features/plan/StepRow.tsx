@@ -1,0 +1,125 @@
+import { describeStep, findStep } from '@village-planner/catalog/planner';
+import { isItemId, type Recipe } from '@village-planner/catalog/recipes';
+import type { LogEntry } from '@village-planner/domain';
+import { StyleSheet, View } from 'react-native';
+import { joinDetails, useTranslation } from '../../i18n/index.ts';
+import { Badge, Button, sizes, spacing, Text, useIsWide } from '../../ui/index.ts';
+import { QuickButtons } from '../logging/index.ts';
+import { usePlan, usePlanScreen } from './plan-context.ts';
+import { AmountPill, ChoiceButton, PlanCard } from './PlanCard.tsx';
+import { StepResources } from './StepResources.tsx';
+
+function ReadinessBadge({ runCount, readyRunCount }: { runCount: number; readyRunCount: number }) {
+  const { t } = useTranslation('plan');
+  if (runCount === 0) return <Badge tone="accent" label={t('step.done')} />;
+  if (readyRunCount === runCount) return <Badge tone="accent" label={t('step.ready')} />;
+  if (readyRunCount === 0) return <Badge label={t('step.waiting')} />;
+  return <Badge tone="warning" label={t('step.partlyReady', { count: readyRunCount })} />;
+}
+
+interface StepControlsProps {
+  itemId: string;
+  runCount: number;
+  readyRunCount: number;
+  readyAmount: number;
+}
+
+function StepControls({ itemId, runCount, readyRunCount, readyAmount }: StepControlsProps) {
+  const { t } = useTranslation('plan');
+  const isWide = useIsWide();
+  const { labels, isCompact, logAmount } = usePlanScreen();
+  const name = labels.getResourceName(itemId);
+  const logEntry = (entry: LogEntry) => void logAmount({ kind: 'step', itemId }, entry);
+  const logReadyLabel = t('step.logReady', { amount: readyAmount });
+  return (
+    <View style={isWide && styles.wideControls}>
+      <View style={[styles.readiness, isWide && styles.fill]}>
+        <View style={styles.fill}>
+          <ReadinessBadge runCount={runCount} readyRunCount={readyRunCount} />
+        </View>
+        {readyAmount > 0 && (
+          <Button
+            variant="plain"
+            size="compact"
+            label={logReadyLabel}
+            aria-label={`${logReadyLabel}, ${name}`}
+            onPress={() => logEntry({ mode: 'collected', amount: readyAmount })}
+          />
+        )}
+      </View>
+      {!isCompact && (
+        <View style={isWide && styles.wideButtons}>
+          <QuickButtons itemName={name} isComplete={runCount === 0} onLog={logEntry}>
+            <ChoiceButton resourceId={itemId} />
+          </QuickButtons>
+        </View>
+      )}
+    </View>
+  );
+}
+
+export function StepRow({ recipe }: { recipe: Recipe }) {
+  const { t } = useTranslation('plan');
+  const { labels, openAmountSheet } = usePlanScreen();
+  const plan = usePlan();
+  const step = findStep(plan, recipe);
+  // After a choice, the list renders a row once more before it receives the new rows.
+  if (!step) return null;
+
+  const { productId, productAmount, runCount } = step;
+  const details = describeStep(plan, step);
+  const { readyRunCount, readyAmount } = details;
+  const isItem = isItemId(productId);
+  const note = joinDetails(
+    ...recipe.requirements.map(labels.translateName),
+    details.refillsContainers && t('step.refills'),
+    !isItem && t('step.substance'),
+  );
+  const amount = isItem ? (
+    <AmountPill
+      amount={productAmount}
+      meaning="toCraft"
+      itemName={labels.getResourceName(productId)}
+      onPress={() => openAmountSheet({ kind: 'step', itemId: productId })}
+    />
+  ) : (
+    <Text isTabular variant="headline">
+      {labels.formatAmount(productId, productAmount)}
+    </Text>
+  );
+
+  return (
+    <PlanCard
+      testID="plan-step"
+      resourceId={productId}
+      caption={t(details.hasChanceYield && runCount > 0 ? 'step.aboutRuns' : 'step.runs', {
+        count: runCount,
+      })}
+      amount={amount}
+    >
+      <StepResources details={details} />
+      {note !== '' && (
+        <Text variant="caption" color="muted">
+          {note}
+        </Text>
+      )}
+      {isItem ? (
+        <StepControls
+          itemId={productId}
+          runCount={runCount}
+          readyRunCount={readyRunCount}
+          readyAmount={readyAmount}
+        />
+      ) : (
+        <ReadinessBadge runCount={runCount} readyRunCount={readyRunCount} />
+      )}
+    </PlanCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  readiness: { flexDirection: 'row', alignItems: 'center', minHeight: sizes.touchTarget },
+  fill: { flex: 1 },
+  wideControls: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  wideButtons: { width: 340 },
+});

@@ -1,0 +1,2 @@
+export { loadStockChanges } from './load-plan.ts';
+export { PlanView } from './PlanView.tsx';

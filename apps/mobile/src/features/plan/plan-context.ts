@@ -1,0 +1,35 @@
+import type { ItemCatalog } from '@village-planner/catalog/items';
+import type { Plan, PlanLogTarget } from '@village-planner/catalog/planner';
+import type { RecipeBook } from '@village-planner/catalog/recipes';
+import type { LogEntry } from '@village-planner/domain';
+import { createContext, use } from 'react';
+import type { ResourceLabels } from '../../catalog/use-resource-labels.ts';
+
+/** What does not change when an amount is logged. */
+interface PlanScreen {
+  worldId: string;
+  preferStonecutter: boolean;
+  book: RecipeBook;
+  catalog: ItemCatalog;
+  labels: ResourceLabels;
+  isCompact: boolean;
+  /** Resolves with whether the entry was saved. */
+  logAmount: (logTarget: PlanLogTarget, entry: LogEntry) => Promise<boolean>;
+  openAmountSheet: (logTarget: PlanLogTarget) => void;
+  openChoiceSheet: (resourceId: string) => void;
+}
+
+export const PlanScreenContext = createContext<PlanScreen | null>(null);
+export const PlanContext = createContext<Plan | null>(null);
+
+export function usePlanScreen(): PlanScreen {
+  const screen = use(PlanScreenContext);
+  if (!screen) throw new Error('usePlanScreen must be called inside a PlanScreenContext provider.');
+  return screen;
+}
+
+export function usePlan(): Plan {
+  const plan = use(PlanContext);
+  if (!plan) throw new Error('usePlan must be called inside a PlanContext provider.');
+  return plan;
+}

@@ -1,0 +1,18 @@
+import { parseChoices, type PlanChoiceEntry } from '@village-planner/catalog/planner';
+import { observePlanChoices } from '../../store/queries/worlds.ts';
+import { useDispatch } from '../../store/use-dispatch.ts';
+import { useQuery, useStore } from '../../store/use-query.ts';
+import { usePlanScreen } from './plan-context.ts';
+
+/** The world's choices, and a function that saves one and then calls `onSaved`. */
+export function usePlanChoices(onSaved: () => void) {
+  const dispatch = useDispatch();
+  const { worldId } = usePlanScreen();
+  const rows = useQuery(observePlanChoices(useStore(), worldId));
+
+  async function saveChoice(choice: PlanChoiceEntry): Promise<void> {
+    if (await dispatch(worldId, [{ kind: 'plan.choose', args: choice }])) onSaved();
+  }
+
+  return { choices: parseChoices(rows ? [...rows.values()] : []), saveChoice };
+}
