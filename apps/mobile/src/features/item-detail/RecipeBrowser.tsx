@@ -77,6 +77,7 @@ export function RecipeBrowser({
     book,
     items,
     labels,
+    pageResourceId: resourceId,
     openResource: (id) => (id === resourceId ? selectTab('recipes') : onOpenResource(id)),
     showAlternatives: setShownIngredient,
     addIngredients: isItemId(resourceId) ? setRecipeToAdd : undefined,

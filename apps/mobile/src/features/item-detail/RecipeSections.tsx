@@ -87,29 +87,30 @@ export function RecipeOutputs({ view, outputs }: RecipeOutputsProps) {
   const styles = useStyles();
   const formatChance = useChanceFormatter();
   const [isExpanded, setIsExpanded] = useState(outputs.length <= MAX_EXPANDED_OUTPUT_COUNT);
+  const visibleOutputs = outputs.filter(
+    ({ resourceId }, index) => isExpanded || index === 0 || resourceId === view.pageResourceId,
+  );
   return (
     <>
       <Heading level={3} variant="label" color="muted" style={styles.outputsTitle}>
         {t('recipe.outputs')}
       </Heading>
-      {(isExpanded ? outputs : outputs.slice(0, 1)).map(
-        ({ resourceId, amount, chance, variant }, index) => {
-          const percent = formatChance(chance);
-          return (
-            <ResourceRow
-              key={index}
-              view={view}
-              resourceId={resourceId}
-              amount={amount}
-              details={[
-                variant && view.labels.translateName(variant),
-                percent && t('recipe.chance', { percent }),
-              ]}
-              onPress={() => view.openResource(resourceId)}
-            />
-          );
-        },
-      )}
+      {visibleOutputs.map(({ resourceId, amount, chance, variant }, index) => {
+        const percent = formatChance(chance);
+        return (
+          <ResourceRow
+            key={index}
+            view={view}
+            resourceId={resourceId}
+            amount={amount}
+            details={[
+              variant && view.labels.translateName(variant),
+              percent && t('recipe.chance', { percent }),
+            ]}
+            onPress={() => view.openResource(resourceId)}
+          />
+        );
+      })}
       {!isExpanded && (
         <Button
           variant="plain"

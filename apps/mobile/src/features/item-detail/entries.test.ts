@@ -5,10 +5,11 @@ import { listRecipeEntries, listUsageEntries } from './entries.ts';
 const book = await loadRecipeBook({ gameVersion: '1.20.1', enabledPacks: ['create', 'ae2'] });
 
 describe('listRecipeEntries', () => {
-  it('puts a way to make an item before ways to repack it', () => {
-    expect(listRecipeEntries(book, 'create:brass_ingot')[0].recipe.id).toBe(
-      'create:mixing/brass_ingot',
-    );
+  it.each([
+    ['minecraft:iron_ingot', 'minecraft:iron_ingot_from_smelting_raw_iron'],
+    ['create:brass_ingot', 'create:mixing/brass_ingot'],
+  ])('puts the usual recipe of %s first', (itemId, recipeId) => {
+    expect(listRecipeEntries(book, itemId)[0].recipe.id).toBe(recipeId);
   });
 
   it('puts by-products last', () => {

@@ -1,3 +1,4 @@
+import { getDefaultRecipe } from '@village-planner/catalog/planner';
 import type { DynamicRecipe, Process, Recipe, RecipeBook } from '@village-planner/catalog/recipes';
 
 export interface UsageEntry {
@@ -24,25 +25,16 @@ function removeDuplicates<Value>(
   return [...valueByKey.values()];
 }
 
-function isMadeOnlyFrom(recipe: Recipe, resourceId: string): boolean {
-  return recipe.inputs.every(({ ingredient }) => ingredient.members.includes(resourceId));
-}
-
-/** True for packing and unpacking, as between ingots and their block. */
-function isReversible(book: RecipeBook, recipe: Recipe, resourceId: string): boolean {
-  const sourceId = recipe.inputs[0]?.ingredient.members[0];
-  if (sourceId === undefined || !isMadeOnlyFrom(recipe, sourceId)) return false;
-  return book
-    .getRecipesByOutput(sourceId)
-    .some((other) => other.process.id === recipe.process.id && isMadeOnlyFrom(other, resourceId));
-}
-
-/** Ways to make the resource, then ways to repack it, by-products, and dynamic recipes. */
+/** The recipe that a plan would use comes first; by-products and dynamic recipes come last. */
 export function listRecipeEntries(book: RecipeBook, resourceId: string): Entry[] {
   const recipes = book.getRecipesByOutput(resourceId);
   const mainRecipes = recipes.filter((recipe) => recipe.outputs[0]?.resourceId === resourceId);
-  const productiveRecipes = mainRecipes.filter((recipe) => !isReversible(book, recipe, resourceId));
-  const orderedRecipes = new Set([...productiveRecipes, ...mainRecipes, ...recipes]);
+  const defaultRecipe = getDefaultRecipe(book, resourceId, false);
+  const orderedRecipes = new Set([
+    ...(defaultRecipe ? [defaultRecipe] : []),
+    ...mainRecipes,
+    ...recipes,
+  ]);
   // Each armor trim is a recipe of its own, with the same note.
   const dynamicRecipes = removeDuplicates(
     book.getDynamicRecipes(resourceId),

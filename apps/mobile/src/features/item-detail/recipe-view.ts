@@ -7,6 +7,8 @@ export interface RecipeView {
   book: RecipeBook;
   items: ItemCatalog;
   labels: ResourceLabels;
+  /** The resource whose page this is. */
+  pageResourceId: string;
   openResource: (resourceId: string) => void;
   showAlternatives: (ingredient: Ingredient) => void;
   /** Undefined on the page of a substance, which cannot be requested. */
