@@ -22,8 +22,8 @@ export function StepPager({ guide, stepIndex, onChangeStep }: StepPagerProps) {
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const scrolledIndexRef = useRef(stepIndex);
   const [pageWidth, setPageWidth] = useState(0);
-  // The adjacent pictures, which a swipe reveals, are drawn after the current one has painted.
-  const deferredIndex = useDeferredValue<number | null>(stepIndex, null);
+  // The other steps' pictures are drawn in the background, so that a turn only has to scroll.
+  const hasAllPictures = useDeferredValue(pageWidth > 0);
 
   useLayoutEffect(() => {
     // A change that came from a swipe is already on screen, and scrolling would interrupt it.
@@ -71,10 +71,7 @@ export function StepPager({ guide, stepIndex, onChangeStep }: StepPagerProps) {
               guide={guide}
               step={step}
               stepIndex={index}
-              hasPicture={
-                index === stepIndex ||
-                (deferredIndex !== null && Math.abs(index - deferredIndex) <= 1)
-              }
+              hasPicture={index === stepIndex || hasAllPictures}
             />
           </View>
         ))}

@@ -188,7 +188,7 @@ export const REDSTONE_MODELS = {
     createPrism(IRON, 'z', [6, 8], createStrip([8, 3.4], [10, 12], 2)),
     createBox(BRASS, [8.4, 12, 4.5], [11.6, 14.5, 9.5]),
   ]),
-  button: defineModel(['minecraft:stone_button'], () => [createBox(STONE, [4, 0, 5], [12, 3, 11])]),
+  button: defineModel(['minecraft:oak_button'], () => [createBox(PLANKS, [4, 0, 5], [12, 3, 11])]),
   wire: defineModel(['minecraft:redstone'], () => [
     createBox(REDSTONE_OFF, [6.4, 0, 0], [9.6, 0.5, 16]),
   ]),

@@ -54,7 +54,7 @@ export const DELIVERY_GUIDES: readonly Guide[] = [
           addPart('support', [4, 0, -1]),
           addPart('packager', [4, 1, -1]),
           addPart('brassInputFunnel', [4, 1, 0]),
-          showClick([4, 1.2, 0.1], 'Filter: Forge', 'Filtro: Forja'),
+          showClick([4, 1.2, 0.1], 'Filter: Forge', 'Filtro: Forja', 'create:package_filter'),
         ],
       },
       {
@@ -155,7 +155,7 @@ export const DELIVERY_GUIDES: readonly Guide[] = [
         picture: [
           addPart('hangingPackage', [2, 2, 0.8]),
           showFlow('item', [1, 0.7, 2], [1.7, 1.7, 1.1]),
-          showMistake([2.4, 2.1, 0.8], 'No frog named Forge', 'Ningún sapo es Forja'),
+          showMistake([2.4, 2.1, 0.8], 'No frog named Forge', 'Nadie se llama Forja'),
         ],
       },
       {

@@ -81,7 +81,12 @@ export const ASSEMBLY_GUIDES: readonly Guide[] = [
           addPart('logItem', [2, 1, 0]),
           showRotation([3, 2, 0], 'x', 'cw'),
           showGap([2, 1, 0]),
-          showClick([2, 1.1, 0.2], 'Andesite Alloy', 'Aleación de andesita'),
+          showClick(
+            [2, 1.1, 0.2],
+            'Andesite Alloy',
+            'Aleación de andesita',
+            'create:andesite_alloy',
+          ),
         ],
       },
       {

@@ -209,7 +209,7 @@ export const PRESS_AND_BASIN_GUIDES: readonly Guide[] = [
         picture: [
           addPart('superheatedBurner', [2, 0, 0]),
           addPart('deployer', [0, 0, 0], 'east'),
-          showLabel([2, -0.1, 0.4], 'Superheated', 'Supercalentado'),
+          showClick([2, -0.1, 0.4], 'Blaze Cake', 'Pastel de blaze', 'create:blaze_cake'),
         ],
       },
     ],

@@ -38,7 +38,7 @@ export const TRAIN_AUTOMATION_GUIDES: readonly Guide[] = [
         es: 'Usa una programación de tren en la mano para anotar las paradas, dásela al maquinista y el tren arrancará. Haz clic derecho en él cuando quieras recuperarla.',
         picture: [
           addPart('paper', [0, 3.3, 1]),
-          showClick([1, 2.4, 0.3], 'Train Schedule', 'Programación de tren'),
+          showClick([1, 2.4, 0.3], 'Train Schedule', 'Programación de tren', 'create:schedule'),
           showFlow('motion', [1.5, -0.4, 1.2], [3.4, -0.4, 1.2]),
         ],
       },
