@@ -217,6 +217,11 @@ describe('tags', () => {
     expect(planAmounts(baseBook, { torch: 4, dark_oak_log: 1 }).gather.coal).toBe(1);
   });
 
+  test('a member that is made from the default one is not used as an ingredient', () => {
+    const goals = { 'create:cut_granite': 4, 'create:layered_granite': 4 };
+    expect(planAmounts(moddedBook, goals).runCounts).toEqual(goals);
+  });
+
   test('wool is dyed from white wool, whatever colors the list has', () => {
     expect(planAmounts(baseBook, { red_wool: 2, black_wool: 3 }).gather).toEqual({
       white_wool: 5,

@@ -1,18 +1,10 @@
-import { getRemaining } from '@village-planner/domain';
 import { isItemId, type RecipeBook } from '../recipes/index.ts';
-import { parseChoices } from './choices.ts';
 import { createPlanStep } from './describe-step.ts';
-import { FUEL_ITEM_ID, getFuelAmount } from './fuel.ts';
-import { buildGraph } from './graph/build-graph.ts';
-import {
-  getDemand,
-  getOrCreateResource,
-  type PlanGraph,
-  type ResourceNode,
-} from './graph/nodes.ts';
-import { assignRunCounts, getTotalProduced } from './run-counts.ts';
+import { FUEL_ITEM_ID } from './fuel.ts';
+import { getDemand, type PlanGraph, type ResourceNode } from './graph/nodes.ts';
+import { getTotalProduced } from './run-counts.ts';
+import { Solver } from './solver.ts';
 import { allocateStock, getRequiredAmount } from './stock-allocation.ts';
-import { assignToolAmounts } from './tools.ts';
 import type {
   FuelRequirement,
   Plan,
@@ -21,32 +13,6 @@ import type {
   Requirement,
   ResourceAmount,
 } from './types.ts';
-
-function solveGraph(book: RecipeBook, request: PlanRequest): PlanGraph {
-  const { goals, stocks = [], choices = [], preferStonecutter = false } = request;
-  const graph = buildGraph(
-    goals.map((goal) => goal.itemId),
-    {
-      book,
-      choices: parseChoices(choices),
-      preferStonecutter,
-      stockedItemIds: new Set(stocks.filter(({ have }) => have > 0).map(({ itemId }) => itemId)),
-    },
-  );
-  for (const goal of goals) {
-    const resource = getOrCreateResource(graph.resources, goal.itemId);
-    resource.goal = goal;
-    resource.goalAmount += getRemaining(goal);
-  }
-  for (const { itemId, have } of stocks) {
-    getOrCreateResource(graph.resources, itemId).stockAmount += have;
-  }
-  assignRunCounts(graph);
-  assignToolAmounts(graph);
-  const fuel = getOrCreateResource(graph.resources, FUEL_ITEM_ID);
-  fuel.fuelAmount = getFuelAmount(graph.steps, (step) => step.runCount);
-  return graph;
-}
 
 function getMaterialRequirement(resource: ResourceNode): Requirement {
   const requiredAmount = getRequiredAmount(resource);
@@ -94,16 +60,25 @@ function listStationItemIds(steps: readonly PlanStep[]): string[] {
   return [...new Set([...processes].flatMap((process) => process.stationItemIds))];
 }
 
-/** Works out what to gather and what to craft for what the goals still lack. */
-export function createPlan(book: RecipeBook, request: PlanRequest): Plan {
-  const graph = solveGraph(book, request);
+const solverByPlan = new WeakMap<Plan, Solver>();
+
+/**
+ * Works out what to gather and what to craft for what the goals still lack. `previousPlan` does not
+ * affect the result; it saves selecting recipes again when only amounts have changed.
+ */
+export function createPlan(book: RecipeBook, request: PlanRequest, previousPlan?: Plan): Plan {
+  const previousSolver = previousPlan && solverByPlan.get(previousPlan);
+  const solver = previousSolver?.canSolve(book, request)
+    ? previousSolver
+    : new Solver(book, request);
+  const graph = solver.solveGraph(request);
   const resources = [...graph.resources.values()];
   const requirements = resources
     .filter((resource) => resource.isUsed && !resource.producer)
     .map(getMaterialRequirement)
     .filter(({ requiredAmount }) => requiredAmount > 0);
   const steps = graph.steps.filter((step) => step.runCount > 0).map(createPlanStep);
-  return {
+  const plan = {
     materials: requirements.filter(({ resourceId }) => isItemId(resourceId)),
     substances: requirements.filter(({ resourceId }) => !isItemId(resourceId)),
     fuel: getFuelRequirement(graph),
@@ -111,6 +86,10 @@ export function createPlan(book: RecipeBook, request: PlanRequest): Plan {
     stationItemIds: listStationItemIds(steps),
     steps,
     leftovers: listLeftovers(resources),
-    graph,
+    get graph() {
+      return solver.solveGraph(request);
+    },
   };
+  solverByPlan.set(plan, solver);
+  return plan;
 }

@@ -4,7 +4,7 @@ import { describe, expect, test } from 'vitest';
 import { loadItemCatalog } from '../items-node/index.ts';
 import { GAME_VERSIONS } from '../items/index.ts';
 import { loadRecipeBook } from '../recipes/index.ts';
-import { createPlan } from './index.ts';
+import { createPlan, describeStep } from './index.ts';
 import { createInstructions, findShortage } from './test-support/execute-plan.ts';
 import { findPlanDefect } from './test-support/plan-defects.ts';
 import { generateRequest } from './test-support/random-requests.ts';
@@ -52,6 +52,34 @@ describe.each(GAME_VERSIONS)(
           (step) => step.containerLoop !== null || step.outputs.length > 1,
         );
       await expectNoDefectInRandomPlans(itemIds.filter(hasByProducts));
+    });
+
+    test('passing the previous plan changes neither plan', async () => {
+      const summarizePlan = (plan) => {
+        const { materials, substances, fuel, tools, leftovers, steps } = plan;
+        const stepDetails = steps.map((step) => [
+          step.recipe.id,
+          step.runCount,
+          describeStep(plan, step),
+        ]);
+        return { materials, substances, fuel, tools, leftovers, stepDetails };
+      };
+      await fc.assert(
+        fc.property(fc.gen(), (generate) => {
+          const request = generateRequest(generate, book, itemIds);
+          const changeHave = (counter) => ({ ...counter, have: generate(fc.nat, 5) });
+          const nextRequest = {
+            ...request,
+            goals: request.goals.map(changeHave),
+            stocks: request.stocks.map(changeHave),
+          };
+          const plan = createPlan(book, request);
+          const nextPlan = createPlan(book, nextRequest, plan);
+          expect(summarizePlan(plan)).toEqual(summarizePlan(createPlan(book, request)));
+          expect(summarizePlan(nextPlan)).toEqual(summarizePlan(createPlan(book, nextRequest)));
+        }),
+        RANDOM_RUNS,
+      );
     });
 
     test('the plan of all items together is feasible', () => {

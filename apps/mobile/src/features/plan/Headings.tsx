@@ -5,7 +5,7 @@ import { Heading, ItemIcon, SectionLabel, spacing } from '../../ui/index.ts';
 import { usePlanScreen } from './plan-context.ts';
 import type { ResourceRowType } from './plan-rows.ts';
 
-export function SectionHeading({ section }: { section: ResourceRowType | 'setting' }) {
+export function SectionHeading({ section }: { section: ResourceRowType }) {
   const { t } = useTranslation('plan');
   return <SectionLabel>{t(`sections.${section}`)}</SectionLabel>;
 }

@@ -83,6 +83,7 @@ function RowList({ view, filterText, rows }: PlanListProps & { rows: readonly Pl
       />
     );
   }
+  const stonecutterSwitch = filterText === '' ? <StonecutterSwitch /> : null;
   return (
     <ScreenList<ListItem>
       // A new row size starts with no stale measurements.
@@ -94,7 +95,8 @@ function RowList({ view, filterText, rows }: PlanListProps & { rows: readonly Pl
       getItemType={(item) => item.type}
       estimatedItemSize={ESTIMATED_ROW_HEIGHTS[isCompact ? 'compact' : view]}
       renderItem={renderListItem}
-      ListFooterComponent={filterText === '' ? <StonecutterSwitch /> : null}
+      ListHeaderComponent={view === 'craft' ? stonecutterSwitch : null}
+      ListFooterComponent={view === 'gather' ? stonecutterSwitch : null}
     />
   );
 }

@@ -1,7 +1,7 @@
+import { StyleSheet } from 'react-native';
 import { useTranslation } from '../../i18n/index.ts';
 import { useDispatch } from '../../store/use-dispatch.ts';
-import { ItemSlot, SwitchRow } from '../../ui/index.ts';
-import { SectionHeading } from './Headings.tsx';
+import { ItemSlot, spacing, SwitchRow } from '../../ui/index.ts';
 import { usePlanScreen } from './plan-context.ts';
 
 export function StonecutterSwitch() {
@@ -9,18 +9,18 @@ export function StonecutterSwitch() {
   const dispatch = useDispatch();
   const { worldId, preferStonecutter } = usePlanScreen();
   return (
-    <>
-      <SectionHeading section="setting" />
-      <SwitchRow
-        position="only"
-        title={t('stonecutter.title')}
-        subtitle={t('stonecutter.subtitle')}
-        leading={<ItemSlot itemId="minecraft:stonecutter" />}
-        isChecked={preferStonecutter}
-        onChange={(isChecked) =>
-          void dispatch(worldId, [{ kind: 'world.update', args: { preferStonecutter: isChecked } }])
-        }
-      />
-    </>
+    <SwitchRow
+      position="only"
+      style={styles.row}
+      title={t('stonecutter.title')}
+      subtitle={t('stonecutter.subtitle')}
+      leading={<ItemSlot itemId="minecraft:stonecutter" />}
+      isChecked={preferStonecutter}
+      onChange={(isChecked) =>
+        void dispatch(worldId, [{ kind: 'world.update', args: { preferStonecutter: isChecked } }])
+      }
+    />
   );
 }
+
+const styles = StyleSheet.create({ row: { marginVertical: spacing.sm } });

@@ -27,14 +27,14 @@ let cached: { inputs: PlanInputs; plan: Plan } | undefined;
 export function getPlan(...inputs: PlanInputs): Plan {
   if (!cached?.inputs.every((input, index) => input === inputs[index])) {
     const [book, lines, stocks, choices, preferStonecutter] = inputs;
-    const plan = createPlan(book, {
+    const request = {
       // Sorted, so that every device of a shared world derives the same plan.
       goals: [...lines.values()].filter((line) => !line.removed).sort(compareByOrder),
       stocks: [...stocks.values()],
       choices: [...choices.values()],
       preferStonecutter,
-    });
-    cached = { inputs, plan };
+    };
+    cached = { inputs, plan: createPlan(book, request, cached?.plan) };
   }
   return cached.plan;
 }

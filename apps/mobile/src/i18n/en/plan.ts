@@ -7,7 +7,6 @@ export const plan = {
     stock: 'In stock',
     station: 'Stations',
     leftover: 'Left over',
-    setting: 'For the whole world',
   },
   toGather: '{{amount}}, left to gather. Enter an amount of {{item}}',
   toCraft: '{{amount}}, left to make. Enter an amount of {{item}}',
@@ -53,7 +52,7 @@ export const plan = {
   },
   stonecutter: {
     title: 'Prefer the stonecutter',
-    subtitle: 'Fewer blocks for stairs, walls and cut copper.',
+    subtitle: 'Saves blocks, in every list of this world',
   },
   choice: {
     scope: 'Applies to every list in this world',

@@ -10,7 +10,6 @@ export const plan: Translation<typeof english> = {
     stock: 'En reserva',
     station: 'Estaciones',
     leftover: 'Sobrantes',
-    setting: 'En todas las listas de este mundo',
   },
   toGather: '{{amount}}, por reunir. Anotar una cantidad de {{item}}',
   toCraft: '{{amount}}, por fabricar. Anotar una cantidad de {{item}}',
@@ -56,7 +55,7 @@ export const plan: Translation<typeof english> = {
   },
   stonecutter: {
     title: 'Preferir el cortapiedras',
-    subtitle: 'Menos bloques para escaleras, muros y cobre cortado.',
+    subtitle: 'Ahorra bloques en las listas de este mundo',
   },
   choice: {
     scope: 'Se aplica a todas las listas de este mundo',

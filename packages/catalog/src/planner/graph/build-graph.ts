@@ -43,7 +43,7 @@ export function buildGraph(goalItemIds: readonly string[], settings: ExpansionSe
   }
   for (const { emptyingInput, containerInput } of refills) {
     // A filled container from stock is emptied without being refilled.
-    if (settings.stockedItemIds.has(emptyingInput.resource.id)) {
+    if (settings.isStocked(emptyingInput.resource.id)) {
       byProducts.push({ step: emptyingInput.step, resource: containerInput.resource });
     }
   }

@@ -1,6 +1,6 @@
 import {
-  addFractions,
   createFraction,
+  getExpectedYield,
   type Ingredient,
   type Recipe,
   type RecipeBook,
@@ -9,6 +9,7 @@ import {
 import { GATHER_SOURCE, type PlanChoices } from '../choices.ts';
 import { getDefaultMember, getFallbackMember, getFixedMember } from '../defaults/default-member.ts';
 import { getDefaultRecipe } from '../defaults/default-recipe.ts';
+import { memoizeByBook } from '../memoize-by-book.ts';
 import { listUsableRecipes } from '../usable-recipes.ts';
 import { findMatchingMember } from './match-member.ts';
 import {
@@ -23,7 +24,7 @@ export interface ExpansionSettings {
   readonly book: RecipeBook;
   readonly choices: PlanChoices;
   readonly preferStonecutter: boolean;
-  readonly stockedItemIds: ReadonlySet<string>;
+  readonly isStocked: (itemId: string) => boolean;
 }
 
 /** Decisions that remove the cycles that an earlier expansion had. */
@@ -59,16 +60,17 @@ function selectRecipe(expansion: Expansion, resourceId: string): Recipe | null {
   return chosenRecipe ?? getDefaultRecipe(book, resourceId, preferStonecutter);
 }
 
-function addOutputs({ resources }: Expansion, step: StepNode): void {
-  for (const { resourceId, amount, chance } of step.recipe.outputs) {
+const listYields = memoizeByBook((_, recipe: Recipe) =>
+  [...new Set(recipe.outputs.map((output) => output.resourceId))].map((resourceId) => ({
+    resourceId,
+    yieldPerRun: getExpectedYield(recipe, resourceId),
+  })),
+);
+
+function addOutputs({ book, resources }: Expansion, step: StepNode): void {
+  for (const { resourceId, yieldPerRun } of listYields(book, step.recipe)) {
     const resource = getOrCreateResource(resources, resourceId);
-    const yieldPerRun = createFraction(amount * chance.numerator, chance.denominator);
-    const existingOutput = step.outputs.find((output) => output.resource === resource);
-    if (existingOutput) {
-      existingOutput.yieldPerRun = addFractions(existingOutput.yieldPerRun, yieldPerRun);
-    } else {
-      step.outputs.push({ step, resource, yieldPerRun, producedAmount: 0 });
-    }
+    step.outputs.push({ step, resource, yieldPerRun, producedAmount: 0 });
   }
 }
 
@@ -165,11 +167,11 @@ function addInput(expansion: Expansion, step: StepNode, input: RecipeInput): voi
 }
 
 function selectMember(expansion: Expansion, recipe: Recipe, ingredient: Ingredient): string {
-  const { book, resources, stockedItemIds, cycleBreaks } = expansion;
+  const { book, resources, isStocked, cycleBreaks } = expansion;
   if (cycleBreaks.defaultedIngredients.has(ingredient)) return getDefaultMember(ingredient);
   return (
     findMatchingMember(book, ingredient, (id) => resources.get(id)?.isUsed === true) ??
-    findMatchingMember(book, ingredient, (id) => stockedItemIds.has(id)) ??
+    findMatchingMember(book, ingredient, isStocked) ??
     getFallbackMember(recipe, ingredient)
   );
 }

@@ -27,7 +27,10 @@ const listMemberSources = memoizeByBook((book, ingredient: Ingredient) => {
   );
 });
 
-/** The first member that satisfies `isMatch`, or else the first that is made from a match. */
+/**
+ * The first member that satisfies `isMatch`, or else the first that is made from a match. A member
+ * that is made from the default one, as stained glass is from glass, only costs more and is skipped.
+ */
 export function findMatchingMember(
   book: RecipeBook,
   ingredient: Ingredient,
@@ -36,7 +39,7 @@ export function findMatchingMember(
   const defaultId = getDefaultMember(ingredient);
   if (isMatch(defaultId)) return defaultId;
   return (
-    ingredient.members.find(isMatch) ??
+    ingredient.members.find((id) => isMatch(id) && !getSourceChain(book, id).includes(defaultId)) ??
     listMemberSources(book, ingredient).find(({ sourceId }) => sourceId && isMatch(sourceId))
       ?.memberId
   );

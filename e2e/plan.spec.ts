@@ -1,0 +1,232 @@
+import type { Page } from '@playwright/test';
+import { expectAccessible } from './support/accessibility.ts';
+import { expect, test } from './support/fixtures.ts';
+import {
+  chooseLineAction,
+  createListWithItems,
+  getAmount,
+  requestItems,
+  tapQuickButton,
+} from './support/lists.ts';
+import { setOffline, shareWithFriend } from './support/sharing.ts';
+import { createList, createWorld, getButton, goBack } from './support/worlds.ts';
+
+const BRICKS = 'Stone Bricks';
+const COBBLESTONE = 'Cobblestone';
+
+type RowType = 'material' | 'fuel' | 'tool' | 'stock' | 'step';
+
+async function openView(page: Page, name: 'List' | 'Gather' | 'Craft') {
+  await page.getByRole('radio', { name, exact: true }).click();
+}
+
+function getRow(page: Page, itemName: string, type: RowType = 'material') {
+  return page.getByTestId(`plan-${type}`).and(page.getByLabel(itemName, { exact: true }));
+}
+
+function getRowAmount(page: Page, itemName: string, type: RowType = 'material') {
+  return getRow(page, itemName, type).getByTestId('plan-amount');
+}
+
+async function submitAmountSheet(page: Page, mode: string, amount: number) {
+  await page.getByRole('radio', { name: mode }).click();
+  await page.getByRole('textbox', { name: 'Amount' }).fill(String(amount));
+  await getButton(page, 'Save').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+async function chooseOption(page: Page, itemName: string, option: RegExp) {
+  await getButton(page, `How to get ${itemName}`).click();
+  await page.getByRole('dialog').getByRole('radio', { name: option }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+test.describe('with 1,184 stone bricks', () => {
+  test.beforeEach(async ({ page }) => {
+    await createListWithItems(page, { [BRICKS]: 1184 });
+    await openView(page, 'Gather');
+  });
+
+  test('Gather shows the raw material in stacks, its purpose, fuel and stations', async ({
+    page,
+  }) => {
+    await expect(getRowAmount(page, COBBLESTONE)).toHaveText('1,184');
+    await expect(getRow(page, COBBLESTONE)).toContainText('18 stacks + 32');
+    await expect(getRow(page, COBBLESTONE)).toContainText('For Stone Bricks');
+    await expect(getRowAmount(page, 'Coal', 'fuel')).toHaveText('148');
+    await expect(page.getByTestId('plan-station')).toHaveText(['Furnace', 'Crafting Table']);
+  });
+
+  test('500 cobblestone and then 500 bricks leave 684 cobblestone', async ({ page }) => {
+    await getRowAmount(page, COBBLESTONE).click();
+    await submitAmountSheet(page, 'Collected', 500);
+    await openView(page, 'List');
+    // After a restart, the entry itself has to load the recipes.
+    await page.reload();
+    await getAmount(page, BRICKS).click();
+    await submitAmountSheet(page, 'Collected', 500);
+    await openView(page, 'Gather');
+
+    await expect(getRowAmount(page, COBBLESTONE)).toHaveText('684');
+  });
+
+  test('each of 20 simultaneous taps sees the stock that the one before left', async ({ page }) => {
+    await tapQuickButton(page, COBBLESTONE, '+64');
+    await openView(page, 'List');
+    await getButton(page, `+1, ${BRICKS}`).evaluate((button: HTMLElement) => {
+      for (let index = 0; index < 20; index++) button.click();
+    });
+    await expect(getAmount(page, BRICKS)).toHaveText('20/1,184');
+    await openView(page, 'Craft');
+
+    await expect(getRow(page, 'Stone', 'step')).toContainText('44/1,164');
+  });
+
+  test('logging the ready runs of a step makes the next step ready, until it is undone', async ({
+    page,
+  }) => {
+    await tapQuickButton(page, COBBLESTONE, '+64');
+    await openView(page, 'Craft');
+
+    await getButton(page, 'Log 64, Stone').click();
+    await expect(getRow(page, BRICKS, 'step')).toContainText('16 runs ready');
+
+    await getButton(page, 'Undo').click();
+    await expect(getRow(page, BRICKS, 'step')).toContainText('Not ready');
+    await expect(getRow(page, 'Stone', 'step')).toContainText('64 runs ready');
+  });
+
+  test('stock that a choice made unnecessary stays visible and can be corrected', async ({
+    page,
+  }) => {
+    await tapQuickButton(page, COBBLESTONE, '+64');
+    await openView(page, 'Craft');
+    await chooseOption(page, 'Stone', /I will gather this/);
+    await openView(page, 'Gather');
+    await expect(getRowAmount(page, 'Stone')).toHaveText('1,184');
+    await expect(getRow(page, COBBLESTONE, 'stock')).toContainText('No longer needed');
+
+    await getRowAmount(page, COBBLESTONE, 'stock').click();
+    await submitAmountSheet(page, 'Total held', 5);
+
+    await expect(getRowAmount(page, COBBLESTONE, 'stock')).toHaveText('5');
+  });
+
+  test('two friends gather for one plan', async ({ page, openDevice }) => {
+    const { friend, friendName } = await shareWithFriend(page, openDevice);
+    await expect(getRowAmount(friend, COBBLESTONE)).toHaveText('1,184');
+    await setOffline(friend, true);
+
+    await tapQuickButton(page, COBBLESTONE, '+64');
+    await tapQuickButton(friend, COBBLESTONE, '+16');
+    await setOffline(friend, false);
+    await expect(getRowAmount(page, COBBLESTONE)).toHaveText('1,104');
+    await expect(getRowAmount(friend, COBBLESTONE)).toHaveText('1,104');
+
+    await openView(friend, 'List');
+    await tapQuickButton(friend, BRICKS, '+64');
+    await openView(page, 'Craft');
+    await expect(getRow(page, 'Stone', 'step')).toContainText('16/1,120');
+
+    await goBack(page);
+    await page.getByRole('button', { name: /^Activity/ }).click();
+    const stockEvent = page.getByTestId('activity-row').filter({ hasText: `+16 ${COBBLESTONE}` });
+    await expect(stockEvent).toContainText(friendName);
+  });
+
+  test("a friend's choice changes the plan", async ({ page, openDevice }) => {
+    const { friend } = await shareWithFriend(page, openDevice);
+    await openView(friend, 'Craft');
+
+    await chooseOption(friend, 'Stone', /I will gather this/);
+
+    await expect(getRowAmount(page, 'Stone')).toHaveText('1,184');
+  });
+});
+
+test('3 shafts added one at a time take one run from 2 andesite alloy', async ({ page }) => {
+  await createWorld(page, 'Survival', { packs: ['Create'] });
+  await createList(page);
+  for (let index = 0; index < 3; index++) await requestItems(page, { Shaft: 1 });
+  await openView(page, 'Craft');
+
+  await getButton(page, 'Filter and sort').click();
+  await page.getByRole('searchbox').fill('shaft');
+
+  await expect(getRow(page, 'Shaft', 'step')).toContainText('1 run');
+  await expect(getRow(page, 'Shaft', 'step').getByTestId('step-resource')).toHaveText(
+    'Andesite Alloy0/2',
+  );
+});
+
+test('no row moves when logging finishes the one above it', async ({ page }) => {
+  await createListWithItems(page, { 'Spruce Log': 82, Chest: 1, Glass: 20 });
+  await openView(page, 'Gather');
+  await expect(getRowAmount(page, 'Spruce Log')).toHaveText('84');
+  await getRow(page, 'Sand').hover();
+  const expectedBox = await getRow(page, 'Sand').boundingBox();
+
+  await tapQuickButton(page, 'Spruce Log', 'Mark done');
+
+  await expect(getRow(page, 'Spruce Log')).toContainText('Complete');
+  expect(await getRow(page, 'Sand').boundingBox()).toEqual(expectedBox);
+});
+
+test('deleting a goal leaves nothing stale', async ({ page }) => {
+  await createListWithItems(page, { Chest: 1, Glass: 20 });
+  await openView(page, 'Gather');
+  await expect(getRow(page, 'Sand')).toBeVisible();
+  await openView(page, 'List');
+
+  await chooseLineAction(page, 'Glass', 'Delete');
+  await openView(page, 'Gather');
+
+  await expect(page.getByTestId('plan-material')).toHaveText([/Oak Log/]);
+});
+
+test('another member of a tag changes the wood', async ({ page }) => {
+  await createListWithItems(page, { Chest: 1 });
+  await openView(page, 'Gather');
+
+  await getButton(page, 'How to get Oak Log').click();
+  await page.getByRole('button', { name: /^Oak Planks/ }).click();
+  await page.getByRole('radio', { name: 'Birch Planks' }).click();
+
+  await expect(getRowAmount(page, 'Birch Log')).toHaveText('2');
+  await expect(getRow(page, 'Oak Log')).not.toBeInViewport();
+});
+
+test('iron ingots chosen from iron blocks leave iron blocks to gather', async ({ page }) => {
+  await createListWithItems(page, { 'Iron Ingot': 10 });
+  await openView(page, 'Craft');
+
+  await chooseOption(page, 'Iron Ingot', /^Block of Iron/);
+  await openView(page, 'Gather');
+
+  await expect(getRowAmount(page, 'Block of Iron')).toHaveText('2');
+});
+
+test('the stonecutter switch saves cobblestone on stairs', async ({ page }) => {
+  await createListWithItems(page, { 'Cobblestone Stairs': 40 });
+  await openView(page, 'Gather');
+  await expect(getRowAmount(page, COBBLESTONE)).toHaveText('60');
+
+  await page.getByRole('switch', { name: 'Prefer the stonecutter' }).click();
+
+  await expect(getRowAmount(page, COBBLESTONE)).toHaveText('40');
+});
+
+test('Gather, Craft and the choices are accessible', async ({ page }) => {
+  await createListWithItems(page, { Cake: 10, Chest: 1 });
+  await openView(page, 'Gather');
+  await expect(getRow(page, 'Wheat')).toBeVisible();
+  await expectAccessible(page);
+
+  await openView(page, 'Craft');
+  await expect(getRow(page, 'Milk Bucket', 'step')).toContainText('30 runs');
+  await expectAccessible(page);
+
+  await getButton(page, 'How to get Milk Bucket').click();
+  await expect(page.getByRole('radio', { name: /I will gather this/ })).toBeVisible();
+  await expectAccessible(page);
+});
