@@ -33,10 +33,24 @@ function findWrittenId(name: string, catalog: ItemCatalog): string | undefined {
   return catalog.findItem(id.toLowerCase())?.id ?? (isWellFormed ? id : undefined);
 }
 
-function matchReading(reading: Reading, { catalog, itemSearch }: MatchContext): MatchedReading {
-  const writtenId = findWrittenId(reading.name, catalog);
-  const equalNames = writtenId === undefined ? itemSearch.findEqualNames(reading.name) : [];
-  return { name: reading.name, quantity: reading.quantity, writtenId, equalNames };
+function isOneItem(names: readonly EqualName[]): boolean {
+  return names.length > 0 && names.every(({ item }) => item === names[0]?.item);
+}
+
+/** Stops at the first reading that names exactly one item, since no later one can be chosen. */
+function matchReadings(
+  { readings }: ParsedRow,
+  { catalog, itemSearch }: MatchContext,
+): MatchedReading[] {
+  const matchedReadings: MatchedReading[] = [];
+  for (const { name, quantity } of readings) {
+    if (name.length > IMPORT_LIMITS.rowLength) continue;
+    const writtenId = findWrittenId(name, catalog);
+    const equalNames = writtenId === undefined ? itemSearch.findEqualNames(name) : [];
+    matchedReadings.push({ name, quantity, writtenId, equalNames });
+    if (writtenId !== undefined || isOneItem(equalNames)) break;
+  }
+  return matchedReadings;
 }
 
 function isNameInLocale({ item, text }: EqualName, locale: GameLocale): boolean {
@@ -64,9 +78,7 @@ function chooseItemId(
   locales: readonly GameLocale[],
   scope: CatalogScope,
 ): string | undefined {
-  const isOneItem = (candidates: readonly EqualName[]) =>
-    candidates.every(({ item }) => item === candidates[0]?.item);
-  if (isOneItem(names)) return names[0]?.item.id;
+  if (names.length === 0 || isOneItem(names)) return names[0]?.item.id;
 
   const preferences: ((name: EqualName) => boolean)[] = [
     ({ item }) => isItemInScope(item, scope),
@@ -98,11 +110,7 @@ function chooseReading(
 }
 
 export function matchRows(rows: readonly ParsedRow[], context: MatchContext): ImportRow[] {
-  const readingsByRow = rows.map(({ readings }) =>
-    readings
-      .filter(({ name }) => name.length <= IMPORT_LIMITS.rowLength)
-      .map((reading) => matchReading(reading, context)),
-  );
+  const readingsByRow = rows.map((row) => matchReadings(row, context));
   const locales = rankLocales(readingsByRow);
   return rows.flatMap(({ text, placed = 0, inventory = 0, isPreamble }, index) => {
     const { reading, itemId } = chooseReading(readingsByRow[index] ?? [], locales, context.scope);

@@ -14,7 +14,7 @@ const CSV_DELIMITER_PATTERN =
   /[^\d\s]\s*([,;])\s*"?\d[\d.]*"?\s*(?:[,;]|$)|^"?\d+"?([,;])\s*[^\d\s]/;
 const GROUPED_AMOUNT_PATTERN = /^([^,]*[^,\d]),( ?)\d{1,3},\d{3}$/;
 const ROW_NUMBER_PATTERN = /^(\d+)[\t,;]/;
-const ENTRY_SEPARATOR_PATTERN = /[,;]\s+/;
+const ENTRY_SEPARATOR_PATTERN = /[,;]\s+(?:and |y )?| (?:and|y) (?=\d)/;
 
 /** A row copied without its header: each name takes the number beside it. */
 function parseCells(cells: readonly string[]): ParsedRow {
@@ -61,7 +61,8 @@ function parseLine(line: string): ParsedRow[] {
   if (name !== undefined) {
     return [space ? parseEntry(text) : { text, readings: [{ name, quantity: 'ambiguous' }] }];
   }
-  const csvMatch = CSV_DELIMITER_PATTERN.exec(text);
+  // In "Stone: 2 stacks, 5" the comma is part of the amount.
+  const csvMatch = /^[^",;]*: \d/.test(text) ? null : CSV_DELIMITER_PATTERN.exec(text);
   const delimiter = /[\t|]/.exec(text)?.[0] ?? csvMatch?.[1] ?? csvMatch?.[2];
   return delimiter === undefined ? parseEntries(text) : [parseCells(splitCells(text, delimiter))];
 }

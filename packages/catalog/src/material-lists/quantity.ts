@@ -3,29 +3,32 @@ import { parseAmount } from '@village-planner/domain/validation';
 import type { Quantity, QuantityError } from './types.ts';
 
 const UNITS = [
+  { names: '|x|×|items?|blocks?|pcs|uds?|unidad(es)?|objetos?|bloques?', stacks: 0, items: 1 },
+  { names: 's|st|stks?|stacks?|pilas?', stacks: 1, items: 0 },
   {
-    pattern: /^(x|×|items?|blocks?|pcs|uds?|unidad(es)?|objetos?|bloques?)?$/,
-    stacks: 0,
-    items: 1,
-  },
-  { pattern: /^k$/, stacks: 0, items: 1000 },
-  { pattern: /^(s|st|stks?|stacks?|pilas?)$/, stacks: 1, items: 0 },
-  {
-    pattern: /^(sbs?|shulkers?|(shulker ?)?box(es)?|cajas?( (de )?shulkers?)?)$/,
+    names: 'sbs?|shulkers?|(shulker ?)?box(es)?|cajas?( (de )?shulkers?)?',
     stacks: STACKS_PER_SHULKER_BOX,
     items: 0,
   },
-  { pattern: /^(dcs?|double chests?|cofres? dobles?)$/, stacks: 54, items: 0 },
-];
+  { names: 'dcs?|double chests?|cofres? dobles?', stacks: 54, items: 0 },
+  { names: 'k', stacks: 0, items: 1000 },
+].map((unit) => ({ ...unit, pattern: new RegExp(`^(${unit.names})$`) }));
 
+const QUANTITY_START_PATTERN = /^.?\s*\d/;
+const QUANTITY_END_PATTERN = new RegExp(
+  `\\d\\s*(${UNITS.map(({ names }) => names).join('|')})$`,
+  'i',
+);
 const MAX_QUANTITY_LENGTH = 80;
 /** A number, then an optional "x 64", then whatever precedes the next number. */
 const TERM_PATTERN =
   /(\d{1,3}(?: \d{3})+(?!\d)|\d+(?:[.,'’]\d+)*(?:e[+-]?\d+)?)(?: ?[x×*] ?(\d+))?(\D*)/g;
+const DIGITS_PATTERN = /^\d{1,9}$/;
 const CONJUNCTION_PATTERN = /([+,&]| and| y) ?$/;
 
 /** "1.200" is 1200, as in the amount sheet, and "1,5" is 1.5. NaN for anything else. */
 function parseNumber(text: string): number {
+  if (DIGITS_PATTERN.test(text)) return Number(text);
   const amount = parseAmount(text);
   if (amount.ok) return amount.value;
   return amount.reason === 'tooLarge'
@@ -33,9 +36,14 @@ function parseNumber(text: string): number {
     : Number(text.replace(',', '.'));
 }
 
+/** A quick test that spares `parseQuantity` most of the text that it would refuse. */
+export function resemblesQuantity(text: string): boolean {
+  return QUANTITY_START_PATTERN.test(text) && QUANTITY_END_PATTERN.test(text);
+}
+
 /** Parses "64", "x64", "1.200", "1.5k", "3 x 64 + 12", "2 sb" or "3 stacks and 12". */
 export function parseQuantity(input: string): Quantity | QuantityError {
-  if (/^\d{1,9}$/.test(input)) return { stacks: 0, items: Number(input) };
+  if (DIGITS_PATTERN.test(input)) return { stacks: 0, items: Number(input) };
   if (input.length > MAX_QUANTITY_LENGTH) return 'notNumeric';
   const text = input
     .normalize('NFKC')

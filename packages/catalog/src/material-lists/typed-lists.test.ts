@@ -25,6 +25,9 @@ describe('amounts', () => {
     ['3 stacks, 12 oak planks', { oak_planks: 204 }],
     ['oak planks: 3 x 64 + 12', { oak_planks: 204 }],
     ['1.5 stacks of glass', { glass: 96 }],
+    ['a stack of glass', { glass: 64 }],
+    ['medio stack de arena', { sand: 32 }],
+    ['glass: 2 stacks, 5', { glass: 133 }],
     ['2 sb cobblestone', { cobblestone: 3456 }],
     ['2 cajas de shulker de roca', { cobblestone: 3456 }],
     ['1 double chest of sand', { sand: 3456 }],
@@ -90,6 +93,7 @@ describe('layout', () => {
     ['ordinals', '1. 64 stone\n2) dirt x2'],
     ['checkboxes', '[ ] 64 stone\n- [x] 2 dirt'],
     ['Markdown', '```\n**64** stone\n`2 dirt`\n```'],
+    ['a conjunction', '64 stone and 2 dirt'],
     ['one line', '64 stone, 2 dirt.'],
     ['blank lines and old Mac line ends', '\r64 stone\r  \r2 dirt\r'],
   ])('reads a list with %s', (_layout, text) => {

@@ -1,17 +1,18 @@
-import { isQuantity, parseQuantity } from './quantity.ts';
+import { isQuantity, parseQuantity, resemblesQuantity } from './quantity.ts';
 import type { Reading } from './types.ts';
 
 /** What may stand between an amount and a name. The last two split "64stone" and "stone×64". */
 const SEPARATOR_PATTERN = /\s*(?:[:=→]|->|,\s)\s*|\s+[-–—]\s+|\s+|(?<=\d)(?=[a-z]{3})|(?=×)/gi;
-const AMOUNT_START_PATTERN = /^.?\s*\d/;
 const LEADING_PREPOSITION_PATTERN = /^(of|de)\s+/i;
+const HALF_UNIT_PATTERN = /^(half a|half|medio|media)(?= (stack|shulker|pila|caja)\b)/i;
+const ONE_UNIT_PATTERN = /^(a|one|una?)(?= (stack|shulker|pila|caja)\b)/i;
 const TRAILING_BRACKETS_PATTERN = /^(.*\S)\s*[([]([^()[\]]+)[)\]]$/;
 // "2 shulker boxes + 3 stacks + 12" has eight words.
 const MAX_QUANTITY_WORDS = 12;
 
 /** Empty unless `amount` is a quantity, or a negative number that the player must see refused. */
 function createReadings(name: string, amount: string): Reading[] {
-  if (name === '' || !AMOUNT_START_PATTERN.test(amount)) return [];
+  if (name === '' || !resemblesQuantity(amount)) return [];
   const quantity = parseQuantity(amount);
   return isQuantity(quantity) || quantity === 'negative' ? [{ name, quantity }] : [];
 }
@@ -45,9 +46,10 @@ function listSplits(text: string): Reading[] {
 }
 
 /** Reads "64 stone", "stone x64", "Roca: 1.200", "stone (64)" and "stone: 76 (1 stack + 12)". */
-export function listTypedReadings(text: string): Reading[] {
+export function listTypedReadings(input: string): Reading[] {
+  const text = input.replace(HALF_UNIT_PATTERN, '0.5').replace(ONE_UNIT_PATTERN, '1');
   const [, outside = '', inside = ''] = TRAILING_BRACKETS_PATTERN.exec(text) ?? [];
-  const bracketedReadings = createReadings(outside, inside);
+  const bracketedReadings = createReadings(outside, inside.trim());
   return bracketedReadings.length > 0
     ? [...listSplits(outside), ...bracketedReadings]
     : listSplits(text);
