@@ -5,6 +5,7 @@ import type {
   TemporaryRepository,
   Transaction,
   UploadKey,
+  WorldRepository,
 } from '@village-planner/server/service/store.ts';
 import { createMemoryState, UndoLog, type MemoryState } from './memory-state.ts';
 import { createMemoryWorldRepository, listTableRows } from './memory-world-repository.ts';
@@ -165,5 +166,12 @@ export class MemoryStore implements Store {
     });
     this.lastTask = task.catch(() => undefined);
     return task;
+  }
+
+  runSmallWorldWrite<Result>(
+    worldId: string,
+    action: (repository: WorldRepository) => Promise<Result>,
+  ): Promise<Result> {
+    return this.runTransaction('write', (transaction) => action(transaction.getWorld(worldId)));
   }
 }

@@ -6,7 +6,7 @@ import { createPlayerName } from '../../../../dev/server/test-support/test-devic
 const SIGN_IN_FAILED = { code: 'SIGN_IN_FAILED' };
 const RETURN_URL = 'villageplanner://sign-in';
 
-const backend = setUpHttpBackend();
+const backend = setUpHttpBackend({ log: { level: 'silent' } });
 
 afterEach(() => {
   backend.apple.isAvailable = true;

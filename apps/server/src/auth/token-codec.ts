@@ -2,6 +2,7 @@ import { errors, jwtVerify, SignJWT } from 'jose';
 
 const ISSUER = 'village-planner';
 const ALGORITHM = 'HS256';
+const MAX_CACHED_TOKEN_COUNT = 10_000;
 
 type TokenKind = 'access' | 'refresh';
 
@@ -25,6 +26,23 @@ interface JwtClaims {
   exp: number;
 }
 
+async function verifyJwt(key: CryptoKey, kind: TokenKind, token: string, now: number) {
+  try {
+    const { payload } = await jwtVerify<JwtClaims>(token, key, {
+      algorithms: [ALGORITHM],
+      issuer: ISSUER,
+      audience: `${ISSUER}:${kind}`,
+      requiredClaims: ['sub', 'sid', 'gen', 'exp'],
+      currentDate: new Date(now),
+    });
+    const { sub, sid, gen, exp } = payload;
+    return { userId: sub, sessionId: sid, generation: gen, expiresAt: exp * 1000 };
+  } catch (error) {
+    if (error instanceof errors.JOSEError) return undefined;
+    throw error;
+  }
+}
+
 export async function createJwtCodec(secret: string): Promise<TokenCodec> {
   const key = await crypto.subtle.importKey(
     'raw',
@@ -33,6 +51,8 @@ export async function createJwtCodec(secret: string): Promise<TokenCodec> {
     false,
     ['sign', 'verify'],
   );
+  // A device sends one access token many times, and checking it costs a tenth of an exchange.
+  const claimsByAccessToken = new Map<string, TokenClaims>();
   return {
     signToken: (kind, { userId, sessionId, generation, expiresAt }) =>
       new SignJWT({ sid: sessionId, gen: generation })
@@ -44,20 +64,12 @@ export async function createJwtCodec(secret: string): Promise<TokenCodec> {
         .sign(key),
 
     async verifyToken(kind, token, now) {
-      try {
-        const { payload } = await jwtVerify<JwtClaims>(token, key, {
-          algorithms: [ALGORITHM],
-          issuer: ISSUER,
-          audience: `${ISSUER}:${kind}`,
-          requiredClaims: ['sub', 'sid', 'gen', 'exp'],
-          currentDate: new Date(now),
-        });
-        const { sub, sid, gen, exp } = payload;
-        return { userId: sub, sessionId: sid, generation: gen, expiresAt: exp * 1000 };
-      } catch (error) {
-        if (error instanceof errors.JOSEError) return undefined;
-        throw error;
-      }
+      if (kind === 'refresh') return verifyJwt(key, kind, token, now);
+      const claims = claimsByAccessToken.get(token) ?? (await verifyJwt(key, kind, token, now));
+      if (!claims || now >= claims.expiresAt) return undefined;
+      if (claimsByAccessToken.size >= MAX_CACHED_TOKEN_COUNT) claimsByAccessToken.clear();
+      claimsByAccessToken.set(token, claims);
+      return claims;
     },
   };
 }

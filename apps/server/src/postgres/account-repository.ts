@@ -1,12 +1,12 @@
 import type { MaterialLine, Member, World } from '@village-planner/domain';
 import type { Account } from '@village-planner/domain/wire';
 import type { AccountRepository, AppleGrant, SessionRecord } from '../service/store.ts';
-import type { RunQuery } from './connection.ts';
+import type { TransactionConnection } from './connection.ts';
 
-export function createAccountRepository(
-  runQuery: RunQuery,
-  mode: 'read' | 'write',
-): AccountRepository {
+export function createAccountRepository({
+  mode,
+  runQuery,
+}: TransactionConnection): AccountRepository {
   /** `source` names the selected table `selected`. */
   async function selectRows<Row>(source: string, values: unknown[]): Promise<Row[]> {
     const text = `select to_jsonb(selected) - 'version' as "row" from ${source}`;

@@ -1,8 +1,8 @@
 import type { Invite } from '@village-planner/domain/wire';
 import type { InviteRepository } from '../service/store.ts';
-import type { RunQuery } from './connection.ts';
+import type { TransactionConnection } from './connection.ts';
 
-export function createInviteRepository(runQuery: RunQuery): InviteRepository {
+export function createInviteRepository({ runQuery }: TransactionConnection): InviteRepository {
   return {
     async findInvite(code) {
       const [invite] = await runQuery<Invite>(

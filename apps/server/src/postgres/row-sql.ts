@@ -18,12 +18,14 @@ export const SELECT_ROWS = mapTables(
     from "${table}" where ${getWorldIdColumn(table)} = $1`,
 );
 
-/** $2 is the limit, followed by one version for each table. */
+/** $2 is the limit, followed by one version for each table. `version > 0` selects the index. */
 export const LIST_CHANGES = `
   select "table", version, "row" from (${TABLE_NAMES.map(
     (table, index) => `
       select ${index} as "tableIndex", *
-      from (${SELECT_ROWS[table]} and version > $${index + 3} order by version limit $2) page`,
+      from (
+        ${SELECT_ROWS[table]} and version > 0 and version > $${index + 3} order by version limit $2
+      ) page`,
   ).join(' union all ')}
   ) changes order by "tableIndex", version limit $2`;
 

@@ -1,5 +1,5 @@
 import type { TemporaryRepository, UploadKey } from '../service/store.ts';
-import type { RunQuery } from './connection.ts';
+import type { TransactionConnection } from './connection.ts';
 
 const EXPIRING_TABLES = ['tickets', 'attempts', 'snapshotChunks', 'sessions', 'invites'];
 const UPLOAD_CONDITION = '"userId" = $1 and "worldId" = $2 and "uploadId" = $3';
@@ -8,7 +8,9 @@ function getUploadValues({ userId, worldId, uploadId }: UploadKey): string[] {
   return [userId, worldId, uploadId];
 }
 
-export function createTemporaryRepository(runQuery: RunQuery): TemporaryRepository {
+export function createTemporaryRepository({
+  runQuery,
+}: TransactionConnection): TemporaryRepository {
   return {
     async saveTicket(key, value, expiresAt) {
       const text = 'insert into tickets (key, value, "expiresAt") values ($1, $2, $3)';

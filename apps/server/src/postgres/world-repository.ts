@@ -2,7 +2,7 @@ import { mapTables, TABLE_NAMES } from '@village-planner/domain';
 import type { RowByTable, RowSet, TableName } from '@village-planner/domain';
 import type { Invite } from '@village-planner/domain/wire';
 import type { RowChange, WorldHead, WorldRepository, WorldState } from '../service/store.ts';
-import type { RunQuery } from './connection.ts';
+import type { TransactionConnection } from './connection.ts';
 import {
   getFetchRowsSql,
   getSaveCommitSql,
@@ -33,8 +33,7 @@ const READ_STATE = `
   from "worldHeads" where "worldId" = $1`;
 
 export function createWorldRepository(
-  runQuery: RunQuery,
-  mode: 'read' | 'write',
+  { mode, runQuery, enqueueWrite }: TransactionConnection,
   worldId: string,
 ): WorldRepository {
   async function selectRows<Table extends TableName>(
@@ -70,16 +69,14 @@ export function createWorldRepository(
       return insertedRows.length > 0;
     },
 
-    async saveCommit({ head: { seq, clock, version, token }, changes, opRecords }) {
+    saveCommit({ head: { seq, clock, version, token }, changes, opRecords }) {
       const changesByTable = Map.groupBy(changes, (change) => change.table);
       const tableValues = Array.from(changesByTable.values(), (tableChanges) =>
         JSON.stringify(tableChanges.map((change) => ({ ...change.row, version: change.version }))),
       );
       const commitValues = [worldId, seq, clock, version, token, JSON.stringify(opRecords)];
-      await runQuery(getSaveCommitSql([...changesByTable.keys()]), [
-        ...commitValues,
-        ...tableValues,
-      ]);
+      enqueueWrite(getSaveCommitSql([...changesByTable.keys()]), [...commitValues, ...tableValues]);
+      return Promise.resolve();
     },
 
     async fetchRows(ids) {
@@ -94,9 +91,11 @@ export function createWorldRepository(
 
     async fetchEntriesOfOps(opIds) {
       const changes = await runQuery<{ row: RowByTable['counterEntries'] }>(
-        // `offset 0` keeps the subquery as one index scan for each array element.
-        `select found."row" from unnest($2::uuid[]) "requestedId",
-           lateral (${SELECT_ROWS.counterEntries} and "opId" = "requestedId" offset 0) found`,
+        // An entry's id is `${opId}:${index}`, and ";" follows ":", so this scans the primary key.
+        `select found."row" from unnest($2::text[]) "requestedId", lateral (
+           ${SELECT_ROWS.counterEntries}
+           and id > "requestedId" || ':' and id < "requestedId" || ';' order by id
+         ) found`,
         [worldId, opIds],
       );
       return changes.map(({ row }) => row);

@@ -9,7 +9,9 @@ import type { ServiceContext, WorldNotification } from './context.ts';
 import { createCursorMismatchError, decodeCursor, encodeCursor, type Cursor } from './cursor.ts';
 import type { Commit, WorldRepository, WorldState } from './store.ts';
 
-export type ExchangeResults = Map<Exchange, SyncResponse | ApiError>;
+const MAX_OPS_PER_SMALL_WRITE = 32;
+
+type ExchangeResults = Map<Exchange, SyncResponse | ApiError>;
 
 function isCursorInHistory({ commit }: Cursor, { commits }: WorldState): boolean {
   return (
@@ -46,7 +48,9 @@ async function processExchanges(
     opIds: exchanges.flatMap(({ ops }) => ops.map((op) => op.id)),
     versions: [...cursors.values()].flatMap((cursor) => cursor?.commit?.version ?? []),
   });
-  if (!state) throw createForbiddenError();
+  if (!state) {
+    return { results: new Map(exchanges.map((exchange) => [exchange, createForbiddenError()])) };
+  }
 
   const results: ExchangeResults = new Map();
   const acceptedCursors = new Map<Exchange, Cursor>();
@@ -95,10 +99,15 @@ export async function runExchanges(
   worldId: string,
   exchanges: Exchange[],
 ): Promise<ExchangeResults> {
-  const mode = exchanges.some(({ ops }) => ops.length > 0) ? 'write' : 'read';
-  const { results, notification } = await context.store.runTransaction(mode, (transaction) =>
-    processExchanges(context, transaction.getWorld(worldId), exchanges),
-  );
+  const action = (repository: WorldRepository) => processExchanges(context, repository, exchanges);
+  const opCount = exchanges.reduce((count, { ops }) => count + ops.length, 0);
+  const mode = opCount > 0 ? 'write' : 'read';
+  const { results, notification } =
+    mode === 'write' && opCount <= MAX_OPS_PER_SMALL_WRITE
+      ? await context.store.runSmallWorldWrite(worldId, action)
+      : await context.store.runTransaction(mode, (transaction) =>
+          action(transaction.getWorld(worldId)),
+        );
   if (notification) context.publishNotification(notification);
   return results;
 }

@@ -11,6 +11,9 @@ import type { SnapshotRows } from '@village-planner/domain/wire';
 import { ApiError } from './api-error.ts';
 import type { UploadKey } from './store.ts';
 
+/** Includes deleted lists, which `LIMITS.listsPerWorld` does not count. */
+const MAX_LIST_ROW_COUNT = 50_000;
+
 export function createSnapshotRefusedError(problem: string): ApiError {
   return new ApiError('SNAPSHOT_REFUSED', `The snapshot cannot be stored: ${problem}.`);
 }
@@ -59,6 +62,7 @@ export class SnapshotConverter {
       throw createSnapshotRefusedError('the first chunk must hold the world row');
     }
     this.lists.push(...(chunk.lists ?? []));
+    if (this.lists.length > MAX_LIST_ROW_COUNT) throw createSnapshotRefusedError('LIST_LIMIT');
     return {
       world: this.world,
       lists: this.lists,

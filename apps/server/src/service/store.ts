@@ -153,4 +153,12 @@ export interface Store {
     mode: 'read' | 'write',
     action: (transaction: Transaction) => Promise<Result>,
   ): Promise<Result>;
+  /**
+   * A write transaction that the store may share between worlds. `action` must call `readState`
+   * before its first `await`, and must be idempotent, because it can run twice.
+   */
+  runSmallWorldWrite<Result>(
+    worldId: string,
+    action: (repository: WorldRepository) => Promise<Result>,
+  ): Promise<Result>;
 }

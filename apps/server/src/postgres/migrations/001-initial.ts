@@ -3,6 +3,9 @@ import type { Migration } from 'kysely/migration';
 
 // The tables of a world have no foreign keys: every write holds the world's lock and comes from
 // the reducer, which checks references, and a second check per row would slow each commit.
+//
+// `version > 0` is always true. As an index predicate it keeps the planner from choosing that index
+// for a look-up by id, which it does while its statistics say that every world is tiny.
 const WORLD_TABLES = `
   create table "worldHeads" (
     "worldId" uuid primary key,
@@ -61,7 +64,7 @@ const WORLD_TABLES = `
     "leftAt" bigint,
     primary key ("worldId", id)
   );
-  create index on members ("worldId", version);
+  create index on members ("worldId", version) where version > 0;
   create index on members ("userId");
 
   create table lists (
@@ -78,7 +81,7 @@ const WORLD_TABLES = `
     "fieldTimes" jsonb not null,
     primary key ("worldId", id)
   );
-  create index on lists ("worldId", version);
+  create index on lists ("worldId", version) where version > 0;
 
   create table "materialLines" (
     "worldId" uuid not null,
@@ -97,7 +100,7 @@ const WORLD_TABLES = `
     "fieldTimes" jsonb not null,
     primary key ("worldId", id)
   );
-  create index on "materialLines" ("worldId", version);
+  create index on "materialLines" ("worldId", version) where version > 0;
   create index on "materialLines" ("listId");
 
   create table "taskLines" (
@@ -116,7 +119,7 @@ const WORLD_TABLES = `
     "fieldTimes" jsonb not null,
     primary key ("worldId", id)
   );
-  create index on "taskLines" ("worldId", version);
+  create index on "taskLines" ("worldId", version) where version > 0;
   create index on "taskLines" ("listId");
 
   create table stocks (
@@ -130,7 +133,7 @@ const WORLD_TABLES = `
     "updatedBy" uuid not null,
     primary key ("worldId", id)
   );
-  create index on stocks ("worldId", version);
+  create index on stocks ("worldId", version) where version > 0;
 
   create table "planChoices" (
     "worldId" uuid not null,
@@ -141,7 +144,7 @@ const WORLD_TABLES = `
     "fieldTimes" jsonb not null,
     primary key ("worldId", id)
   );
-  create index on "planChoices" ("worldId", version);
+  create index on "planChoices" ("worldId", version) where version > 0;
 
   create table "counterEntries" (
     "worldId" uuid not null,
@@ -163,8 +166,7 @@ const WORLD_TABLES = `
     undone boolean not null,
     primary key ("worldId", id)
   );
-  create index on "counterEntries" ("worldId", version);
-  create index on "counterEntries" ("opId");
+  create index on "counterEntries" ("worldId", version) where version > 0;
   create index on "counterEntries" ("counterId", at);
 
   create table "activityEvents" (
@@ -185,7 +187,7 @@ const WORLD_TABLES = `
     undone boolean not null,
     primary key ("worldId", id)
   );
-  create index on "activityEvents" ("worldId", version);
+  create index on "activityEvents" ("worldId", version) where version > 0;
   create index on "activityEvents" ("worldId", "createdAt", "order") where not undone;
 
   create table invites (
