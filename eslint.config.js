@@ -35,6 +35,18 @@ const FORBIDDEN_IMPORTS = {
   node: { regex: '^node:', message: 'Node built-ins are unavailable on Hermes and in browsers.' },
 };
 
+const PROPERTIES_MISSING_ON_HERMES = [
+  ...['toSorted', 'toReversed', 'toSpliced', 'formatToParts', 'isSubsetOf', 'isSupersetOf'].map(
+    (property) => ({ property }),
+  ),
+  ...Object.entries({
+    Intl: ['Segmenter', 'RelativeTimeFormat', 'ListFormat', 'DisplayNames', 'Locale'],
+    Object: ['groupBy'],
+    Map: ['groupBy'],
+    crypto: ['randomUUID', 'subtle'],
+  }).flatMap(([object, properties]) => properties.map((property) => ({ object, property }))),
+].map((restriction) => ({ ...restriction, message: 'Hermes may lack this API.' }));
+
 function restrictImports(files, patternNames) {
   const patterns = patternNames.map((name) => FORBIDDEN_IMPORTS[name]);
   return {
@@ -83,8 +95,18 @@ export default defineConfig(
             'JSXOpeningElement[name.name=/^(Pressable|TextInput|Switch)$/]:not(:has(JSXAttribute[name.name=/^(aria-label|accessibilityLabel|aria-hidden)$/]))',
           message: 'Every control needs a translated aria-label.',
         },
+        {
+          selector:
+            'JSXOpeningElement[name.name="ScrollView"]:not(:has(JSXSpreadAttribute, JSXAttribute[name.name="keyboardShouldPersistTaps"]))',
+          message: 'Without keyboardShouldPersistTaps, the first tap only closes the keyboard.',
+        },
       ],
     },
+  },
+  {
+    files: ['apps/mobile/src/**', 'packages/*/src/**'],
+    ignores: [...TEST_FILES, '**/*.web.*'],
+    rules: { 'no-restricted-properties': ['error', ...PROPERTIES_MISSING_ON_HERMES] },
   },
   restrictImports(['packages/domain/**'], ['dev', 'catalog', 'mobile', 'server', 'node']),
   restrictImports(['packages/catalog/**'], ['dev', 'mobile', 'server']),

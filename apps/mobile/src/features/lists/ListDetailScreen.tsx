@@ -20,6 +20,7 @@ import {
   SegmentedControl,
   Toolbar,
 } from '../../ui/index.ts';
+import { PlanView } from '../plan/index.ts';
 import { WorldGate, WorldListsPane } from '../worlds/index.ts';
 import { NO_FILTERS, type LineFilters } from './arrange-lines.ts';
 import { EmptyList } from './EmptyList.tsx';
@@ -70,6 +71,16 @@ function ListDetail({ world, list, view, onChangeView }: ListDetailProps) {
   const renderContent = () => {
     if (list.lineCount === 0)
       return <EmptyList kind={list.kind} onImport={openImport} onAddTask={openTaskSheet} />;
+    if (shownView !== 'list') {
+      return (
+        <PlanView
+          worldId={world.id}
+          listId={list.id}
+          view={shownView}
+          filterText={filters?.text ?? ''}
+        />
+      );
+    }
     if (!catalog) return <LoadingState />;
     return (
       <LineList

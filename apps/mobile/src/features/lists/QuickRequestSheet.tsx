@@ -102,6 +102,7 @@ export function QuickRequestSheet({ world, listId, onClose }: QuickRequestSheetP
           setQuery(text);
           setPickedItemId(null);
         }}
+        submitBehavior="submit"
         onSubmitEditing={pickBestMatch}
       />
       <ItemChoiceList itemIds={choices} onPick={pickItem}>

@@ -47,6 +47,7 @@ export function RequestedItemRow({
             enterKeyHint="next"
             value={quantityText}
             onChangeText={onChangeQuantity}
+            submitBehavior="submit"
             onSubmitEditing={onSubmitQuantity}
             style={styles.quantity}
             inputStyle={styles.quantityInput}

@@ -1,5 +1,6 @@
 import {
   createLogOp,
+  getHaveAfterEntry,
   type LogEntry,
   type MaterialLine,
   type OpInput,
@@ -7,13 +8,16 @@ import {
 } from '@village-planner/domain';
 import { useTranslation } from '../../i18n/index.ts';
 import { useDispatch } from '../../store/use-dispatch.ts';
+import { useStore } from '../../store/use-query.ts';
 import { playHaptic } from '../../ui/index.ts';
 import { useLogEntry, useUndoableDispatch } from '../logging/index.ts';
+import { loadStockChanges } from '../plan/index.ts';
 import { isTask, type Line } from './arrange-lines.ts';
 
 /** The edits that a player makes to one line of a list. */
 export function useLineActions(worldId: string, listId: string) {
   const { t } = useTranslation('lists');
+  const store = useStore();
   const dispatch = useDispatch();
   const logEntry = useLogEntry(worldId, listId);
   const { dispatchUndoable } = useUndoableDispatch(worldId, listId);
@@ -23,7 +27,9 @@ export function useLineActions(worldId: string, listId: string) {
       logEntry(itemName, entry, async (transaction) => {
         // Earlier taps may still have been in the write queue when this one was made.
         const line = (await transaction.loadRow('materialLines', shownLine.id)) ?? shownLine;
-        return [createLogOp('line', line, entry)];
+        const haveDelta = getHaveAfterEntry(line, entry) - line.have;
+        const stockChanges = await loadStockChanges(store, worldId, listId, line.itemId, haveDelta);
+        return [createLogOp('line', line, entry, stockChanges)];
       }),
 
     setTarget: ({ itemId }: MaterialLine, itemName: string, target: number) =>
