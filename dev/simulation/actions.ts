@@ -25,7 +25,7 @@ function createBackup(scenario: Scenario): void {
   const backup = sandbox.backend.createBackup();
   scenario.restoreBackup = () => {
     for (const { opId, outcome } of sandbox.backend.getOpLog(worldId)) {
-      if (outcome.status === 'refused') scenario.discardedRefusals.add(opId);
+      scenario.discardedStatuses.set(opId, outcome.status);
     }
     sandbox.backend.restoreBackup(backup);
     scenario.ownerships = ownerships;

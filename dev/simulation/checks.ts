@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { mapTables, type RowSet } from '@village-planner/domain';
+import { getOpListId, mapTables, type RowSet } from '@village-planner/domain';
 import { WorldModel, type WorldDescription } from './model.ts';
 import { MAX_LATENCY_MS } from './network-link.ts';
 import type { Player } from './player.ts';
@@ -29,7 +29,7 @@ function describeRows(rows: RowSet): WorldDescription {
   return description;
 }
 
-export function sortRowsById(rows: RowSet): RowSet {
+function sortRowsById(rows: RowSet): RowSet {
   return mapTables((table) =>
     rows[table].toSorted((left, right) => (left.id < right.id ? -1 : 1)),
   ) as RowSet;
@@ -61,6 +61,22 @@ function checkServerAgainstModel(scenario: Scenario): WorldModel {
   return model;
 }
 
+/** An op that was applied before a restore must be applied again, unless its list is deleted. */
+function checkResentOps({ sandbox, worldId, dispatchedOps, discardedStatuses }: Scenario): void {
+  const { worlds, lists } = sandbox.backend.getRows(worldId);
+  if (worlds.some(({ deleted }) => deleted)) return;
+  const exemptListIds = new Set(lists.filter(({ deleted }) => deleted).map(({ id }) => id));
+  for (const { opId, outcome } of sandbox.backend.getOpLog(worldId)) {
+    const op = dispatchedOps.get(opId)?.op;
+    const listId = op && getOpListId(op);
+    if (outcome.status === 'applied' || listId === undefined) continue;
+    // A replacement depends on the order of arrival, and later ops depend on the line that it makes.
+    if (op?.kind === 'line.replace') exemptListIds.add(listId);
+    const wasApplied = discardedStatuses.get(opId) === 'applied';
+    assert(!wasApplied || exemptListIds.has(listId), `Op ${opId} was lost in a restore.`);
+  }
+}
+
 function checkOpsArrived(scenario: Scenario, player: Player, model: WorldModel): void {
   const { sandbox, worldId } = scenario;
   const serverTimes = new Map(sandbox.backend.getOpLog(worldId).map(({ opId, at }) => [opId, at]));
@@ -77,7 +93,8 @@ function checkOpsArrived(scenario: Scenario, player: Player, model: WorldModel):
     const serverTime = serverTimes.get(id);
     if (serverTime === undefined) {
       const isBlocked = unsentEntries.some((entry) => entry.id === id);
-      assert(isBlocked || scenario.discardedRefusals.has(id), `${kind} ${id} was lost.`);
+      const wasRefused = scenario.discardedStatuses.get(id) === 'refused';
+      assert(isBlocked || wasRefused, `${kind} ${id} was lost.`);
     } else if (!scenario.unsteadyPlayers.has(player)) {
       const errorMs = serverTime - (scenario.dispatchedOps.get(id)?.trueTime ?? 0);
       assert(Math.abs(errorMs) <= MAX_LATENCY_MS, `The time of op ${id} is ${errorMs} ms off.`);
@@ -89,6 +106,7 @@ function checkOpsArrived(scenario: Scenario, player: Player, model: WorldModel):
 export function checkFinalState(scenario: Scenario): void {
   const { sandbox, worldId } = scenario;
   const model = checkServerAgainstModel(scenario);
+  checkResentOps(scenario);
   const serverRows = sortRowsById(sandbox.backend.getRows(worldId));
   const isWorldDeleted = serverRows.worlds.some(({ deleted }) => deleted);
 

@@ -1,4 +1,10 @@
-import { getOpListId, OpRefusedError, type Op, type OpInput } from '@village-planner/domain';
+import {
+  getOpListId,
+  OpRefusedError,
+  type Op,
+  type OpInput,
+  type OpOutcome,
+} from '@village-planner/domain';
 import { SyncApiError } from '@village-planner/mobile/src/sync/sync-api.ts';
 import { SimulatedStorageError } from './device.ts';
 import { Player } from './player.ts';
@@ -35,8 +41,8 @@ export class Scenario {
   readonly unsteadyPlayers = new Set<Player>();
   /** Each owner, and how many ops the server had when they became the owner. */
   ownerships: { ownerId: string | null | undefined; opCount: number }[] = [];
-  /** Ops that the server refused in a history that a restore has since discarded. */
-  readonly discardedRefusals = new Set<string>();
+  /** Each op's latest status in the histories that restores have discarded. */
+  readonly discardedStatuses = new Map<string, OpOutcome['status']>();
   restoreBackup: (() => void) | undefined;
 
   constructor(seed: number) {
