@@ -93,7 +93,11 @@ function openWebSocket(options: HttpOptions, accessToken: string, listener: Live
     if (isClosed) return;
     restartIdleTimer();
     socket = new WebSocket(options.baseUrl.replace(/^http/, 'ws') + LIVE_PATH);
-    socket.onopen = () => socket?.send(JSON.stringify({ accessToken }));
+    socket.onopen = () => {
+      // Android ignores close() on a socket that is still connecting.
+      if (isClosed) socket?.close();
+      else socket?.send(JSON.stringify({ accessToken }));
+    };
     socket.onerror = () => reportFailure('NETWORK');
     socket.onclose = ({ code }) =>
       reportFailure(code === LIVE_UNAUTHENTICATED_CLOSE_CODE ? 'UNAUTHENTICATED' : 'NETWORK');
