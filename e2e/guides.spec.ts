@@ -2,7 +2,8 @@ import type { Page } from '@playwright/test';
 import { expectAccessible } from './support/accessibility.ts';
 import { expect, test } from './support/fixtures.ts';
 import { getAmount } from './support/lists.ts';
-import { createList, createWorld, getButton, goBack } from './support/worlds.ts';
+import { waitForServiceWorker } from './support/service-worker.ts';
+import { createList, createWorld, getButton, goBack, openTab } from './support/worlds.ts';
 
 const PRESS_GUIDE_PATH = '/catalog/guides/press';
 const PRESS_GUIDE_TITLE = 'Press ingots into sheets';
@@ -44,6 +45,25 @@ function hasLoadedScriptWithText(page: Page, text: string) {
     return sources.some((source) => source.includes(expectedText));
   }, text);
 }
+
+test.describe('without a network', () => {
+  test.use({ serviceWorkers: 'allow' });
+
+  test('acceptance 8: the catalog is searched and a guide opens', async ({ page, context }) => {
+    await page.goto('/');
+    await waitForServiceWorker(page);
+    await context.setOffline(true);
+    await page.reload();
+
+    await openTab(page, 'Catalog');
+    await page.getByRole('searchbox', { name: 'Search items' }).fill('cogwheel');
+    await expect(page.getByTestId('item-row').first()).toContainText('Cogwheel');
+
+    await getButton(page, 'Ponder guides').click();
+    await getButton(page, '1 Power from a stream').click();
+    await expectStep(page, 1);
+  });
+});
 
 test.describe('guide list', () => {
   test('starts a beginner at the first generator', async ({ page }) => {

@@ -83,7 +83,7 @@ function GuideReader({ guide, stepParam, worldId }: GuideReaderProps) {
         <Header title={guide.title[language]} subtitle={itemName} />
         <View style={styles.columns}>
           <View style={styles.stepColumn}>
-            <ScrollView ref={scrollViewRef}>
+            <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
               <StepPager guide={guide} stepIndex={stepIndex} onChangeStep={changeStep} />
               {!isWide && parts}
             </ScrollView>
@@ -94,7 +94,11 @@ function GuideReader({ guide, stepParam, worldId }: GuideReaderProps) {
               onChangeStep={changeStep}
             />
           </View>
-          {isWide && <ScrollView style={styles.partsColumn}>{parts}</ScrollView>}
+          {isWide && (
+            <ScrollView keyboardShouldPersistTaps="handled" style={styles.partsColumn}>
+              {parts}
+            </ScrollView>
+          )}
         </View>
       </View>
     </Screen>
