@@ -24,6 +24,7 @@ import {
   GLASS,
   IRON,
   LEAVES,
+  PLANKS,
   REDSTONE_OFF,
   REDSTONE_ON,
   RUBBER,
