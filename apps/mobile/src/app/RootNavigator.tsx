@@ -1,11 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer, useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ComponentType } from 'react';
+import { useEffect, type ComponentType } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { DetachRedirect } from '../features/sharing/index.ts';
 import { WorldListScreen } from '../features/worlds/WorldListScreen.tsx';
-import { getRouteWorldId, type StackParamList } from '../navigation/index.ts';
+import { getRouteWorldId, type RouteName, type StackParamList } from '../navigation/index.ts';
 import { ToastHost, useIsWide, useTheme } from '../ui/index.ts';
 import { CrashGuard } from './CrashGuard.tsx';
 import { createLazyScreen } from './create-lazy-screen.tsx';
@@ -22,20 +22,30 @@ const FIRST_SCREENS = {
   WorldList: WorldListScreen,
   Catalog: createLazyScreen(
     async () => (await import('../features/catalog/CatalogScreen.tsx')).CatalogScreen,
-  ),
+  ).component,
   Favorites: createLazyScreen(
     async () => (await import('../features/favorites/FavoritesScreen.tsx')).FavoritesScreen,
-  ),
+  ).component,
   Settings: createLazyScreen(
     async () => (await import('../features/settings/SettingsScreen.tsx')).SettingsScreen,
-  ),
+  ).component,
 };
 
 // FeatureRoute has already checked each screen's props against its route name.
 const FEATURE_SCREENS = FEATURE_ROUTES.map(({ name, loadScreen }) => ({
   name,
-  component: createLazyScreen(loadScreen as () => Promise<ComponentType>),
+  ...createLazyScreen(loadScreen as () => Promise<ComponentType>),
 }));
+
+/** The screens between a start and the first logged amount. */
+const PRELOADED_ROUTE_NAMES: readonly RouteName[] = ['WorldHome', 'ListDetail'];
+const PRELOAD_DELAY_MS = 300;
+
+function preloadScreens() {
+  for (const { name, preload } of FEATURE_SCREENS) {
+    if (PRELOADED_ROUTE_NAMES.includes(name)) void preload();
+  }
+}
 
 function TabStack({ firstRouteName }: Pick<Tab, 'firstRouteName'>) {
   // Browsers keep an unfocused tab in the focus order unless it is removed from layout.
@@ -51,8 +61,8 @@ function TabStack({ firstRouteName }: Pick<Tab, 'firstRouteName'>) {
         )}
       >
         <Stack.Screen name={firstRouteName} component={FIRST_SCREENS[firstRouteName]} />
-        {FEATURE_SCREENS.map((screen) => (
-          <Stack.Screen key={screen.name} {...screen} />
+        {FEATURE_SCREENS.map(({ name, component }) => (
+          <Stack.Screen key={name} name={name} component={component} />
         ))}
       </Stack.Navigator>
     </View>
@@ -67,6 +77,11 @@ export function RootNavigator() {
     dark: appearance === 'dark',
     colors: { ...DefaultTheme.colors, background: colors.background },
   };
+
+  useEffect(() => {
+    const timeoutId = setTimeout(preloadScreens, PRELOAD_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
 
   return (
     <NavigationContainer

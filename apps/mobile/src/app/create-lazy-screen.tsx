@@ -9,7 +9,7 @@ type LoadResult<Props> = { Component: ComponentType<Props> } | { error: unknown 
  */
 export function createLazyScreen<Props extends object>(
   loadScreen: () => Promise<ComponentType<Props>>,
-): ComponentType<Props> {
+) {
   let cachedResult: LoadResult<Props> | undefined;
 
   async function loadResult(): Promise<LoadResult<Props>> {
@@ -21,7 +21,7 @@ export function createLazyScreen<Props extends object>(
     }
   }
 
-  return function LazyScreen(props: Props) {
+  function LazyScreen(props: Props) {
     const [result, setResult] = useState(cachedResult);
     useEffect(() => {
       if (!result) void loadResult().then(setResult);
@@ -36,5 +36,7 @@ export function createLazyScreen<Props extends object>(
     }
     if ('error' in result) throw result.error;
     return <result.Component {...props} />;
-  };
+  }
+
+  return { component: LazyScreen, preload: loadResult };
 }

@@ -5,7 +5,7 @@ import {
   type TextProps as NativeTextProps,
 } from 'react-native';
 import type { ColorName } from './theme/palettes.ts';
-import { useTheme } from './theme/ThemeScope.tsx';
+import { createStyles } from './theme/ThemeScope.tsx';
 import { typography } from './theme/tokens.ts';
 
 /** react-native-web's default font stack omits `system-ui`. */
@@ -27,7 +27,7 @@ export function Text({
   style,
   ...props
 }: TextProps) {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   return (
     <NativeText
       {...props}
@@ -36,7 +36,7 @@ export function Text({
         styles[variant],
         align && styles[align],
         isTabular && styles.tabular,
-        { color: colors[color] },
+        colorStyles[color],
         style,
       ]}
     />
@@ -47,6 +47,11 @@ export function Text({
 export function Heading({ level = 2, ...props }: TextProps & { level?: 1 | 2 | 3 }) {
   return <Text role="heading" aria-level={level} variant="title" {...props} />;
 }
+
+// react-native-web caches the class names of registered styles, but compiles inline ones each time.
+const useColorStyles = createStyles(({ colors }) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
 
 const styles = StyleSheet.create({
   ...typography,

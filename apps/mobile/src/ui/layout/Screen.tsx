@@ -88,7 +88,7 @@ export function ScreenList<Item>({
   return (
     <LegendList
       {...KEYBOARD_SCROLL_PROPS}
-      style={styles.fill}
+      style={styles.list}
       {...props}
       contentContainerStyle={[getContentPadding(hasFloatingAction), props.contentContainerStyle]}
     />
@@ -101,4 +101,6 @@ const useStyles = createStyles(({ colors }) => ({
   column: { width: '100%', maxWidth: sizes.contentMaxWidth, alignSelf: 'center' },
   toolbar: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   scrollContent: { flexGrow: 1 },
+  // Browsers scroll an opaque list without repainting it.
+  list: { flex: 1, backgroundColor: colors.background },
 }));
