@@ -57,6 +57,15 @@ test.describe('with 1,184 stone bricks', () => {
     await expect(page.getByTestId('plan-station')).toHaveText(['Furnace', 'Crafting Table']);
   });
 
+  test('Gather and its stock survive a restart', async ({ page }) => {
+    await tapQuickButton(page, COBBLESTONE, '+64');
+    await expect(getRowAmount(page, COBBLESTONE)).toHaveText('1,120');
+
+    await page.reload();
+
+    await expect(getRowAmount(page, COBBLESTONE)).toHaveText('1,120');
+  });
+
   test('500 cobblestone and then 500 bricks leave 684 cobblestone', async ({ page }) => {
     await getRowAmount(page, COBBLESTONE).click();
     await submitAmountSheet(page, 'Collected', 500);

@@ -90,7 +90,6 @@ export function describeStep(plan: Plan, { index, productId }: PlanStep): StepDe
         amount: getProducedAmount(step.runCount, yieldPerRun),
       })),
     hasChanceYield: hasChanceYield(step.recipe, productId),
-    refillsContainers:
-      step.containerLoop?.emptyingInputs.some((input) => input.step.runCount > 0) ?? false,
+    refillsContainers: step.containerLoop !== null,
   };
 }

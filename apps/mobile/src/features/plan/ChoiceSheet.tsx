@@ -129,6 +129,7 @@ export function ChoiceSheet({ resourceId, onClose }: { resourceId: string; onClo
   const header = (
     <>
       {isCycleBreak && <Notice tone="warning" icon={Repeat} message={t('choice.cycle')} />}
+      {!hasSource && <Notice message={t('choice.notPlanned')} />}
       <MemberRows resourceId={resourceId} onOpen={setOpenSelection} />
       {hasSource && (
         <>

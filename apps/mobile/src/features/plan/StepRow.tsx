@@ -1,6 +1,7 @@
 import { describeStep, findStep } from '@village-planner/catalog/planner';
 import { isItemId, type Recipe } from '@village-planner/catalog/recipes';
 import type { LogEntry } from '@village-planner/domain';
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { joinDetails, useTranslation } from '../../i18n/index.ts';
 import { Badge, Button, sizes, spacing, Text, useIsWide } from '../../ui/index.ts';
@@ -17,6 +18,31 @@ function ReadinessBadge({ runCount, readyRunCount }: { runCount: number; readyRu
   return <Badge tone="warning" label={t('step.partlyReady', { count: readyRunCount })} />;
 }
 
+function LogReadyButton({ itemId, amount }: { itemId: string; amount: number }) {
+  const { t } = useTranslation('plan');
+  const { labels, logAmount } = usePlanScreen();
+  const isSaving = useRef(false);
+
+  /** The first tap uses the stock up, so the second tap of a double tap must not log it again. */
+  async function logReadyAmount(): Promise<void> {
+    if (isSaving.current) return;
+    isSaving.current = true;
+    await logAmount({ kind: 'step', itemId }, { mode: 'collected', amount });
+    isSaving.current = false;
+  }
+
+  const label = t('step.logReady', { amount });
+  return (
+    <Button
+      variant="plain"
+      size="compact"
+      label={label}
+      aria-label={`${label}, ${labels.getResourceName(itemId)}`}
+      onPress={() => void logReadyAmount()}
+    />
+  );
+}
+
 interface StepControlsProps {
   itemId: string;
   runCount: number;
@@ -25,27 +51,17 @@ interface StepControlsProps {
 }
 
 function StepControls({ itemId, runCount, readyRunCount, readyAmount }: StepControlsProps) {
-  const { t } = useTranslation('plan');
   const isWide = useIsWide();
   const { labels, isCompact, logAmount } = usePlanScreen();
   const name = labels.getResourceName(itemId);
   const logEntry = (entry: LogEntry) => void logAmount({ kind: 'step', itemId }, entry);
-  const logReadyLabel = t('step.logReady', { amount: readyAmount });
   return (
     <View style={isWide && styles.wideControls}>
       <View style={[styles.readiness, isWide && styles.fill]}>
         <View style={styles.fill}>
           <ReadinessBadge runCount={runCount} readyRunCount={readyRunCount} />
         </View>
-        {readyAmount > 0 && (
-          <Button
-            variant="plain"
-            size="compact"
-            label={logReadyLabel}
-            aria-label={`${logReadyLabel}, ${name}`}
-            onPress={() => logEntry({ mode: 'collected', amount: readyAmount })}
-          />
-        )}
+        {readyAmount > 0 && <LogReadyButton itemId={itemId} amount={readyAmount} />}
       </View>
       {!isCompact && (
         <View style={isWide && styles.wideButtons}>

@@ -15,7 +15,7 @@ function Tile({ row: { type, resourceId }, amount }: { row: PlanRow; amount: num
       : openChoiceSheet(resourceId);
   return (
     <PressableCard testID={`plan-${type}`} onPress={openResource} style={styles.tile}>
-      <ResourceSlot book={book} resourceId={resourceId} />
+      <ResourceSlot book={book} resourceId={resourceId} size={33} />
       <View style={styles.texts}>
         <Text variant="label">{labels.getResourceName(resourceId)}</Text>
         {amount !== null && (

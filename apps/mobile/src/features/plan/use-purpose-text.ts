@@ -1,6 +1,7 @@
 import {
   countAlternatives,
   getPurpose,
+  getStockStatus,
   listToolGoalIds,
   type Plan,
 } from '@village-planner/catalog/planner';
@@ -34,9 +35,12 @@ export function usePurposeText(plan: Plan, kind: RequirementKind, itemId: string
     kind === 'tool'
       ? { isGoal: false, ingredientAmount: 0, goalItemIds: listToolGoalIds(plan, itemId) }
       : getPurpose(plan, itemId);
-  if (goalItemIds.length === 0) return t(isGoal ? 'purpose.goal' : 'stock.unused');
+  const { goalAmount } = getStockStatus(plan, itemId);
+  const stockHint = isGoal && goalAmount > 0 && t('stock.forGoal', { count: goalAmount });
+  if (goalItemIds.length === 0)
+    return joinDetails(t(isGoal ? 'purpose.goal' : 'stock.unused'), stockHint);
   const goals = formatGoals(goalItemIds);
-  if (isGoal) return t('purpose.both', { amount: ingredientAmount, goals });
+  if (isGoal) return joinDetails(t('purpose.both', { amount: ingredientAmount, goals }), stockHint);
   const alternativeCount = countAlternatives(plan, itemId, kind === 'tool');
   return joinDetails(
     t('purpose.ingredient', { goals }),

@@ -52,7 +52,7 @@ export const plan = {
   },
   stonecutter: {
     title: 'Prefer the stonecutter',
-    subtitle: 'Saves blocks, in every list of this world',
+    subtitle: 'Saves blocks across this world',
   },
   choice: {
     scope: 'Applies to every list in this world',
@@ -66,6 +66,7 @@ export const plan = {
     automaticHint: 'Follows what the list already uses.',
     cycle:
       'You gather this because its recipe needs something that is made from it. To craft it again, change how you get that item in Craft.',
+    notPlanned: 'The plan does not craft this. To count its materials too, add it to the list.',
     viewItem: 'Recipes and uses',
   },
   empty: {

@@ -69,6 +69,7 @@ export const plan: Translation<typeof english> = {
     automaticHint: 'Sigue lo que ya usa la lista.',
     cycle:
       'Lo reúnes porque su receta necesita algo que se fabrica con él. Para volver a fabricarlo, cambia en Fabricar cómo consigues ese objeto.',
+    notPlanned: 'El plan no fabrica esto. Para contar también sus materiales, añádelo a la lista.',
     viewItem: 'Recetas y usos',
   },
   empty: {
