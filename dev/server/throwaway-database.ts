@@ -33,7 +33,7 @@ async function runQuery<Row extends QueryResultRow>(url: string, text: string, v
 
 /** Creates an empty database on the server at `serverUrl`, whose own database stays untouched. */
 export async function createThrowawayDatabase(
-  serverUrl: string = process.env.DATABASE_URL || DEFAULT_DATABASE_URL,
+  serverUrl = String(process.env.DATABASE_URL || DEFAULT_DATABASE_URL),
 ): Promise<ThrowawayDatabase> {
   const name = `village_planner_test_${randomBytes(8).toString('hex')}`;
   await runQuery(serverUrl, `create database ${name} template template0 encoding 'UTF8'`);

@@ -6,7 +6,7 @@ import { createMemoryBackend } from '../memory-backend.ts';
 export const MINUTE_MS = 60_000;
 export const DAY_MS = 24 * 60 * MINUTE_MS;
 
-export async function listTableNames(database) {
+async function listTableNames(database) {
   const tables = await database.runQuery(
     `select tablename from pg_tables
      where schemaname = 'public' and tablename not like 'kysely%' order by tablename`,
