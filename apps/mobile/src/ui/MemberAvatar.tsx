@@ -1,4 +1,5 @@
 import { StyleSheet, Text, View } from 'react-native';
+import { getInitials } from './get-initials.ts';
 import { hashString } from './hash-string.ts';
 import { SYSTEM_FONT_FAMILY } from './Text.tsx';
 import { MEMBER_COLORS } from './theme/palettes.ts';
@@ -14,7 +15,6 @@ interface MemberAvatarProps {
 }
 
 export function MemberAvatar({ memberId, name, size = 30 }: MemberAvatarProps) {
-  const [initial = '?'] = name.trim();
   const backgroundColor = getMemberColor(memberId);
   return (
     <View
@@ -26,8 +26,8 @@ export function MemberAvatar({ memberId, name, size = 30 }: MemberAvatarProps) {
         { width: size, height: size, borderRadius: size * 0.28, backgroundColor },
       ]}
     >
-      <Text allowFontScaling={false} style={[styles.initial, { fontSize: size * 0.45 }]}>
-        {initial.toUpperCase()}
+      <Text allowFontScaling={false} style={[styles.initial, { fontSize: size * 0.4 }]}>
+        {getInitials(name)}
       </Text>
     </View>
   );

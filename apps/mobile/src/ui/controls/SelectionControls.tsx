@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { Platform, Switch, View } from 'react-native';
+import { Platform, Switch, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon } from '../Icon.tsx';
 import { Row, type RowPosition } from '../layout/Row.tsx';
 import { createStyles, useTheme } from '../theme/ThemeScope.tsx';
@@ -49,6 +49,7 @@ interface SelectionRowProps {
   subtitle?: string;
   leading?: ReactNode;
   position?: RowPosition;
+  style?: StyleProp<ViewStyle>;
 }
 
 export function CheckboxRow({ isChecked, onChange, ...props }: SelectionRowProps & ToggleProps) {
