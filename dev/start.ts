@@ -17,7 +17,7 @@ const { values } = parseArgs({
 });
 
 const backend = await startDevBackend({
-  databaseUrl: process.env.DATABASE_URL,
+  databaseUrl: process.env.DATABASE_URL as string | undefined,
   host: values.lan ? '0.0.0.0' : '127.0.0.1',
   port: Number(values['server-port']),
 }).catch((error: unknown) => {

@@ -90,6 +90,5 @@ export async function runRandomAction(scenario: Scenario): Promise<void> {
   const { sandbox, players } = scenario;
   const name = sandbox.random.pickWeightedKey(ACTION_WEIGHTS);
   sandbox.countEvent(`action ${name}`);
-  const action: Action = ACTIONS[name];
-  await action(scenario, sandbox.random.pickItem(players));
+  await ACTIONS[name](scenario, sandbox.random.pickItem(players));
 }

@@ -44,8 +44,10 @@ export function InviteSection({ world }: { world: World }) {
 
   async function revokeInvite(code: string) {
     await worlds.revokeInvite(world.id, code);
+    setInvites((previous) =>
+      Array.isArray(previous) ? previous.filter((invite) => invite.code !== code) : previous,
+    );
     showToast({ message: t('invite.revoked') });
-    await reloadInvites();
   }
 
   if (invites === 'loading') {
