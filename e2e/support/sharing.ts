@@ -45,16 +45,23 @@ export async function redeemInvite(
   await getButton(page, 'Join').click();
 }
 
+/** Returns once the sync engine and the screen have loaded, so that the page can go offline. */
+async function loadSharedScreen(page: Page, screenUrl: string, lineCount: number) {
+  await Promise.all([page.waitForEvent('websocket', { timeout: 60_000 }), page.goto(screenUrl)]);
+  if (lineCount > 0) await expect(page.getByTestId('line-amount').first()).toBeVisible();
+}
+
 /** Shares the world that `page` is in with a second player. Both end on the screen that it showed. */
 export async function shareWithFriend(page: Page, openDevice: () => Promise<Page>) {
   const screenUrl = page.url();
+  const lineCount = await page.getByTestId('line-amount').count();
   const ownerName = createPlayerName('Owner');
   const friendName = createPlayerName('Friend');
   const code = await shareWorld(page, ownerName);
   const friend = await openDevice();
   await redeemInvite(friend, code, friendName);
   await expect(friend).toHaveURL(/\/worlds\//);
-  await Promise.all([page.goto(screenUrl), friend.goto(screenUrl)]);
+  await Promise.all([page, friend].map((device) => loadSharedScreen(device, screenUrl, lineCount)));
   return { friend, ownerName, friendName, code };
 }
 
