@@ -54,6 +54,7 @@ export function StepPager({ guide, stepIndex, onChangeStep }: StepPagerProps) {
       ref={scrollViewRef}
       horizontal
       pagingEnabled
+      keyboardShouldPersistTaps="handled"
       role="group"
       aria-label={t('stepCount', { count: guide.steps.length })}
       tabIndex={0}
