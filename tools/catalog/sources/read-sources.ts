@@ -12,7 +12,7 @@ export interface PackArchive extends Archive {
 }
 
 /** A mod loader's common tags (`forge:`, `c:`) at one game version. */
-export interface LoaderTagArchive extends Archive {
+interface LoaderTagArchive extends Archive {
   readonly loader: string;
   readonly gameVersion: string;
 }
