@@ -19,8 +19,9 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useTranslation } from '../../i18n/index.ts';
+import { useLiveRegionFallback } from '../feedback/use-live-region-fallback.ts';
 import { Icon } from '../Icon.tsx';
-import { IsInsideSheetContext } from '../overlays/sheet-context.ts';
+import { CanAutoFocusContext, IsInsideSheetContext } from '../overlays/sheet-context.ts';
 import { SYSTEM_FONT_FAMILY, Text } from '../Text.tsx';
 import { createStyles, useTheme } from '../theme/ThemeScope.tsx';
 import { radii, sizes, spacing } from '../theme/tokens.ts';
@@ -71,15 +72,16 @@ function InputBox({
   const [isFocused, setIsFocused] = useState(false);
   const inputRef = useRef<TextInputInstance>(null);
   const Input = use(IsInsideSheetContext) ? SheetTextInput : TextInput;
+  const shouldFocus = use(CanAutoFocusContext) && autoFocus;
 
   useImperativeHandle(ref, () => ({ focus: () => focusInput(inputRef.current) }), []);
 
   // Deferred by a frame, so that an enclosing sheet first records where to return focus.
   useEffect(() => {
-    if (!autoFocus) return undefined;
+    if (!shouldFocus) return undefined;
     const frameId = requestAnimationFrame(() => focusInput(inputRef.current));
     return () => cancelAnimationFrame(frameId);
-  }, [autoFocus]);
+  }, [shouldFocus]);
 
   return (
     <View
@@ -123,6 +125,7 @@ interface TextFieldProps extends Omit<InputBoxProps, 'isInvalid'> {
 
 export function TextField({ isLabelHidden = false, hint, error, style, ...props }: TextFieldProps) {
   const styles = useStyles();
+  useLiveRegionFallback(error);
   return (
     <View style={[styles.field, style]}>
       {!isLabelHidden && (

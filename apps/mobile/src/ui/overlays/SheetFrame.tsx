@@ -1,6 +1,6 @@
 import BottomSheet, { type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { createContext, use, useRef, type ReactNode } from 'react';
+import { createContext, use, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
@@ -10,7 +10,7 @@ import { IconButton } from '../controls/Button.tsx';
 import { Heading, Text } from '../Text.tsx';
 import { createStyles } from '../theme/ThemeScope.tsx';
 import { radii, sizes, spacing } from '../theme/tokens.ts';
-import { IsInsideSheetContext } from './sheet-context.ts';
+import { CanAutoFocusContext, IsInsideSheetContext } from './sheet-context.ts';
 import { SheetWindow } from './SheetWindow.tsx';
 import { ToastHost } from './ToastHost.tsx';
 
@@ -78,6 +78,7 @@ export function SheetFrame({
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
   const hasOpenedRef = useRef(false);
+  const [canAutoFocus, setCanAutoFocus] = useState(Platform.OS !== 'android');
   const animatedIndex = useSharedValue(-1);
 
   function closeSheet() {
@@ -114,10 +115,13 @@ export function SheetFrame({
               topInset={insets.top + spacing.xl}
               onChange={() => {
                 hasOpenedRef.current = true;
+                setCanAutoFocus(true);
               }}
               onClose={onClose}
             >
-              <IsInsideSheetContext value>{children}</IsInsideSheetContext>
+              <IsInsideSheetContext value>
+                <CanAutoFocusContext value={canAutoFocus}>{children}</CanAutoFocusContext>
+              </IsInsideSheetContext>
             </BottomSheet>
           </View>
         </DismissSheetContext>

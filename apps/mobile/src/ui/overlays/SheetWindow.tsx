@@ -1,5 +1,5 @@
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
-import { Modal, Platform } from 'react-native';
+import { Keyboard, Modal, Platform } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
 const SetParentCoveredContext = createContext<((isCovered: boolean) => void) | null>(null);
@@ -17,6 +17,16 @@ interface SheetWindowProps {
 export function SheetWindow({ label, onRequestClose, children }: SheetWindowProps) {
   const [isCovered, setIsCovered] = useState(false);
   const setParentCovered = use(SetParentCoveredContext);
+  // UIKit refuses to present while a Modal that this one replaces is still up, so iOS waits a frame.
+  const [isPresented, setIsPresented] = useState(Platform.OS !== 'ios');
+
+  useEffect(() => {
+    if (Platform.OS === 'web') return undefined;
+    // The keyboard of an input underneath would otherwise cover this sheet.
+    Keyboard.dismiss();
+    const frameId = requestAnimationFrame(() => setIsPresented(true));
+    return () => cancelAnimationFrame(frameId);
+  }, []);
 
   useEffect(() => {
     setParentCovered?.(true);
@@ -35,6 +45,7 @@ export function SheetWindow({ label, onRequestClose, children }: SheetWindowProp
   return (
     <Modal
       transparent
+      visible={isPresented}
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
