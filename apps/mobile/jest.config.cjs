@@ -16,6 +16,12 @@ const TRANSFORMED_PACKAGES = [
 
 function createProject(platform) {
   const { transform } = require(`jest-expo/${platform}/jest-preset`);
+  const [babelJest, babelOptions] = transform['\\.[jt]sx?$'];
+  // Metro turns import() into require() in a phone's bundle. This plugin does the same for Jest.
+  const transformer = [
+    babelJest,
+    { ...babelOptions, plugins: ['@babel/plugin-transform-dynamic-import'] },
+  ];
   return {
     preset: `jest-expo/${platform}`,
     // `*.test.ts` files run under vitest.
@@ -26,7 +32,7 @@ function createProject(platform) {
       '<rootDir>/src/app/test-support/mock-native-modules.ts',
       '<rootDir>/src/app/test-support/remove-non-hermes-apis.ts',
     ],
-    transform: { '\\.m?[jt]sx?$': transform['\\.[jt]sx?$'] },
+    transform: { '\\.m?[jt]sx?$': transformer },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
   };
 }

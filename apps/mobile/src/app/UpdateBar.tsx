@@ -1,18 +1,24 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '../i18n/index.ts';
 import { appUpdates } from '../platform/app-updates';
 import { Button, createStyles, spacing, Text } from '../ui/index.ts';
+import type { Startup } from './startup.ts';
 
 /** Offers a reload into a newer version. It sits below the app, so that no list row moves. */
-export function UpdateBar() {
+export function UpdateBar({ startup }: { startup: Startup }) {
   const styles = useStyles();
   const { t } = useTranslation('common');
   const insets = useSafeAreaInsets();
   const [isVisible, setIsVisible] = useState(false);
+  const isStarting = useSyncExternalStore(startup.subscribe, startup.getState).status === 'opening';
 
-  useEffect(() => appUpdates.watchForUpdates(() => setIsVisible(true)), []);
+  // A failed start also watches, because a newer version may be what fixes it.
+  useEffect(
+    () => (isStarting ? undefined : appUpdates.watchForUpdates(() => setIsVisible(true))),
+    [isStarting],
+  );
 
   if (!isVisible) return null;
   return (

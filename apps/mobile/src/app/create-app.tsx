@@ -36,9 +36,9 @@ export function createApp(services: Services): ComponentType {
                   <SharingProvider returnedSignIn={returnedSignIn}>
                     <RootNavigator />
                   </SharingProvider>
-                  <UpdateBar />
                 </StartupGate>
               </CrashGuard>
+              <UpdateBar startup={startup} />
             </ThemeScope>
           </SafeAreaProvider>
         </GestureHandlerRootView>

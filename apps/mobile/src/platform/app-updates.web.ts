@@ -6,7 +6,8 @@ const UPDATE_CHECK_INTERVAL_MS = 60 * 60 * 1000;
 
 let registration: ServiceWorkerRegistration | undefined;
 
-async function registerServiceWorker(onUpdateReady: () => void, signal: AbortSignal) {
+/** Registering again is harmless, and retries an installation that failed. */
+async function registerServiceWorker(onUpdateReady: () => void) {
   const tag = document.querySelector<HTMLMetaElement>('meta[name="service-worker"]');
   if (!tag) return;
   registration = await navigator.serviceWorker.register(tag.content);
@@ -14,10 +15,11 @@ async function registerServiceWorker(onUpdateReady: () => void, signal: AbortSig
   function watchPendingWorker() {
     // The first worker also passes through `waiting`, but with no active worker before it.
     if (registration?.waiting && registration.active) onUpdateReady();
-    registration?.installing?.addEventListener('statechange', watchPendingWorker, { signal });
+    if (registration?.installing) registration.installing.onstatechange = watchPendingWorker;
   }
-  registration.addEventListener('updatefound', watchPendingWorker, { signal });
+  registration.onupdatefound = watchPendingWorker;
   watchPendingWorker();
+  await registration.update();
 }
 
 /** A page that no worker controls loads its chunks from the server, where a release replaces them. */
@@ -33,9 +35,8 @@ export const appUpdates: AppUpdates = {
     const { signal } = listeners;
 
     function checkForUpdate() {
-      const check = registration?.update() ?? registerServiceWorker(onUpdateReady, signal);
       // The check fails offline and where service workers are disabled. The app runs either way.
-      check.catch(() => undefined);
+      registerServiceWorker(onUpdateReady).catch(() => undefined);
     }
 
     async function checkFailedResource({ target }: Event) {

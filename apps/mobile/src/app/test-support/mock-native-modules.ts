@@ -15,3 +15,13 @@ jest.mock('react-native-worklets', () => ({
 jest.mock('expo-crypto', () => ({
   getRandomValues: jest.requireActual('node:crypto').getRandomValues,
 }));
+// Metro bundles this package's "react-native" entry. Jest would load its "main" entry.
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
+
+// The bottom sheet library passes dependencies for the web, and mocked views have no native handle.
+const EXPECTED_WARNING_PATTERN =
+  /Dependencies should only be used on the web|scrollable node handle/;
+const logWarning = console.warn;
+console.warn = (...args) => {
+  if (!EXPECTED_WARNING_PATTERN.test(String(args[0]))) logWarning(...args);
+};
