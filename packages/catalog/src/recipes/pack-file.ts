@@ -1,4 +1,4 @@
-import { scope } from 'arktype';
+import { type as arkType } from 'arktype';
 
 /*
  * The format of `data/recipes/GAME_VERSION/PACK.json`. Each large table is one string of rows, and
@@ -9,7 +9,7 @@ import { scope } from 'arktype';
 export const ROW_SEPARATOR = ' ';
 
 // A screen validates so few rows that compiling the validators would cost more than it saves.
-const { type } = scope({}, { jitless: true });
+const { type } = arkType.scope({}, { jitless: true });
 
 const localizedName = type({
   nameEn: 'string > 0',
