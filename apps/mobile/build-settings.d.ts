@@ -1,0 +1,12 @@
+/** The build settings that docs/releasing.md describes. Expo types every other variable as `any`. */
+declare namespace NodeJS {
+  interface ProcessEnv {
+    APP_IDENTIFIER?: string;
+    EAS_PROJECT_ID?: string;
+    EMBRACE_API_TOKEN?: string;
+    EXPO_PUBLIC_EMBRACE_ANDROID_APP_ID?: string;
+    EXPO_PUBLIC_EMBRACE_IOS_APP_ID?: string;
+    EXPO_PUBLIC_SERVER_URL?: string;
+    EXPO_PUBLIC_WEB_APP_URL?: string;
+  }
+}
