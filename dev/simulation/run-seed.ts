@@ -125,7 +125,7 @@ async function waitUntilQuiescent({ sandbox, players, worldId }: Scenario): Prom
   for (let attempt = 1; attempt <= MAX_ATTEMPT_COUNT; attempt++) {
     const previousOpCount = sandbox.backend.getOpLog(worldId).length;
     for (const { device, accountName } of getSignedOutPlayers()) await device.signIn(accountName);
-    await sandbox.scheduler.advanceTime(MINUTE_MS + 1_000);
+    await sandbox.scheduler.advanceTime(MINUTE_MS + 5_000);
     const hasNewOps = sandbox.backend.getOpLog(worldId).length > previousOpCount;
     if (!hasNewOps && getSignedOutPlayers().length === 0) return;
   }

@@ -95,7 +95,7 @@ export class AccountSync {
 
   private schedulePoll(): void {
     this.cancelPoll = this.environment.startTimer(() => {
-      for (const loop of this.worldLoops.values()) loop.requestRun();
+      for (const loop of this.getAllLoops()) loop.requestRun();
       this.schedulePoll();
     }, POLL_INTERVAL_MS);
   }
@@ -115,8 +115,9 @@ export class AccountSync {
     const worlds = await this.session.authorizeRequest((accessToken) =>
       api.listWorlds(accessToken),
     );
+    const replicas = await fetchAccountReplicas(store, this.session.accountId);
     for (const { id } of worlds) {
-      if (this.worldLoops.has(id)) continue;
+      if (replicas.some((replica) => replica.id === id) && this.worldLoops.has(id)) continue;
       await attachServerWorld(store, id, this.session.accountId);
       this.getWorldLoop(id).requestRun();
     }

@@ -2,7 +2,7 @@ import { expect, test, vi } from 'vitest';
 import { fetchQueryValue } from '../store/queries/live-query.ts';
 import { observeWorlds } from '../store/queries/worlds.ts';
 import { SyncApiError } from './sync-api.ts';
-import { createLocalWorld, createSharedWorld } from './test-support/shared-world.ts';
+import { createLocalWorld, createSharedWorld, MINUTE_MS } from './test-support/shared-world.ts';
 
 /** More lines than one chunk or one page holds. */
 const LARGE_LINE_COUNT = 2_500;
@@ -100,6 +100,18 @@ test('leaving sends the last edits first', async () => {
 
   expect(owner.readLine().have).toBe(300);
   expect(friend.readTable('worlds')).toMatchObject([{ shared: false }]);
+});
+
+test('a device that left twice downloads the world when its account rejoins elsewhere', async () => {
+  const { friend, worldId, code, scheduler, openDevice } = await createSharedWorld();
+  await scheduler.runUntilSettled(friend.engine.worlds.leaveWorld(worldId));
+  await scheduler.runUntilSettled(friend.engine.worlds.leaveWorld(worldId));
+
+  const secondDevice = await openDevice('Friend');
+  await scheduler.runUntilSettled(secondDevice.engine.worlds.joinWorld(code));
+  await scheduler.advanceTime(2 * MINUTE_MS);
+
+  expect(friend.readWorld(worldId).materialLines).toHaveLength(1);
 });
 
 test('a deleted world leaves nothing on the deleting device, and a copy on the others', async () => {
