@@ -1,9 +1,9 @@
 import { describeStep, findStep } from '@village-planner/catalog/planner';
 import { isItemId, type Recipe } from '@village-planner/catalog/recipes';
 import type { LogEntry } from '@village-planner/domain';
-import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { joinDetails, useTranslation } from '../../i18n/index.ts';
+import { useSubmit } from '../../store/use-submit.ts';
 import { Badge, Button, sizes, spacing, Text, useIsWide } from '../../ui/index.ts';
 import { QuickButtons } from '../logging/index.ts';
 import { usePlan, usePlanScreen } from './plan-context.ts';
@@ -21,16 +21,11 @@ function ReadinessBadge({ runCount, readyRunCount }: { runCount: number; readyRu
 function LogReadyButton({ itemId, amount }: { itemId: string; amount: number }) {
   const { t } = useTranslation('plan');
   const { labels, logAmount } = usePlanScreen();
-  const isSaving = useRef(false);
-
-  /** The first tap uses the stock up, so the second tap of a double tap must not log it again. */
-  async function logReadyAmount(): Promise<void> {
-    if (isSaving.current) return;
-    isSaving.current = true;
-    await logAmount({ kind: 'step', itemId }, { mode: 'collected', amount });
-    isSaving.current = false;
-  }
-
+  // The first tap uses the stock up, so the second tap of a double tap must not log it again.
+  const { submit } = useSubmit(
+    () => logAmount({ kind: 'step', itemId }, { mode: 'collected', amount }),
+    () => undefined,
+  );
   const label = t('step.logReady', { amount });
   return (
     <Button
@@ -38,7 +33,7 @@ function LogReadyButton({ itemId, amount }: { itemId: string; amount: number }) 
       size="compact"
       label={label}
       aria-label={`${label}, ${labels.getResourceName(itemId)}`}
-      onPress={() => void logReadyAmount()}
+      onPress={submit}
     />
   );
 }
