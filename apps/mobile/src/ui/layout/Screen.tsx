@@ -88,6 +88,7 @@ export function ScreenList<Item>({
   return (
     <LegendList
       {...KEYBOARD_SCROLL_PROPS}
+      recycleItems={false}
       style={styles.list}
       {...props}
       contentContainerStyle={[getContentPadding(hasFloatingAction), props.contentContainerStyle]}

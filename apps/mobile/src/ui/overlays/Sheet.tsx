@@ -90,6 +90,7 @@ export function SheetList<Item>(props: VirtualizedListProps<Item>) {
     <View style={styles.edgeToEdge}>
       <LegendList
         {...KEYBOARD_SCROLL_PROPS}
+        recycleItems={false}
         renderScrollComponent={renderScrollComponent}
         style={styles.fill}
         contentContainerStyle={styles.gutters}
