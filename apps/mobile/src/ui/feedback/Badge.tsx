@@ -5,6 +5,7 @@ import { Text } from '../Text.tsx';
 import type { ColorName } from '../theme/palettes.ts';
 import { useTheme } from '../theme/ThemeScope.tsx';
 import { radii, spacing } from '../theme/tokens.ts';
+import { useLiveRegionFallback } from './use-live-region-fallback.ts';
 
 const TONE_COLORS = {
   neutral: { foreground: 'text', background: 'sunken' },
@@ -43,9 +44,12 @@ interface NoticeProps extends ToneProps {
 export function Notice({ title, message, tone = 'neutral', icon, style, children }: NoticeProps) {
   const { colors } = useTheme();
   const { foreground, background } = TONE_COLORS[tone];
+  const isAlert = tone === 'danger';
+  useLiveRegionFallback(isAlert ? message : null);
   return (
     <View
-      role={tone === 'danger' ? 'alert' : undefined}
+      role={isAlert ? 'alert' : undefined}
+      aria-live={isAlert ? 'assertive' : undefined}
       style={[styles.notice, { backgroundColor: colors[background] }, style]}
     >
       {icon && <Icon icon={icon} size={20} color={foreground} />}
