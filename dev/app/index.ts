@@ -6,7 +6,7 @@ import { createHttpSyncApi } from '@village-planner/mobile/src/sync/http-sync-ap
 import { registerRootComponent } from 'expo';
 
 // `npm run dev` sets the address. A web export is served by the backend itself.
-const serverUrl = process.env.EXPO_PUBLIC_DEV_SERVER_URL ?? location.origin;
+const serverUrl = (process.env.EXPO_PUBLIC_DEV_SERVER_URL as string | undefined) ?? location.origin;
 
 registerRootComponent(
   createApp({
