@@ -187,6 +187,13 @@ describe('logging a material', () => {
     expect(list.getLineHave('sand')).toBe(16);
   });
 
+  test("does not reroute a tag through another mod's machine", async () => {
+    const list = await createTestList(moddedBook, { 'mekanism:dust_refined_obsidian': 8 });
+    const expectedStationIds = list.getPlan().stationItemIds;
+    await list.logRow('material', 'obsidian', 1);
+    expect(list.getPlan().stationItemIds).toEqual(expectedStationIds);
+  });
+
   test('as done does not claim the fuel', async () => {
     const list = await createTestList(baseBook, { torch: 20, glass: 80 });
     await list.logRow('material', 'coal', DONE);

@@ -169,10 +169,11 @@ function addInput(expansion: Expansion, step: StepNode, input: RecipeInput): voi
 function selectMember(expansion: Expansion, recipe: Recipe, ingredient: Ingredient): string {
   const { book, resources, isStocked, cycleBreaks } = expansion;
   if (cycleBreaks.defaultedIngredients.has(ingredient)) return getDefaultMember(ingredient);
+  const fallbackId = getFallbackMember(recipe, ingredient);
   return (
-    findMatchingMember(book, ingredient, (id) => resources.get(id)?.isUsed === true) ??
-    findMatchingMember(book, ingredient, isStocked) ??
-    getFallbackMember(recipe, ingredient)
+    findMatchingMember(book, ingredient, fallbackId, (id) => resources.get(id)?.isUsed === true) ??
+    findMatchingMember(book, ingredient, fallbackId, isStocked) ??
+    fallbackId
   );
 }
 

@@ -1,5 +1,5 @@
 import type { Ingredient, RecipeBook } from '../../recipes/index.ts';
-import { getDefaultMember } from '../defaults/default-member.ts';
+import { memoize } from '../../recipes/memoize.ts';
 import { getDefaultRecipe, getSourceChain } from '../defaults/default-recipe.ts';
 import { memoizeByBook } from '../memoize-by-book.ts';
 
@@ -14,8 +14,7 @@ function getRecipeSignature(book: RecipeBook, itemId: string): string {
  * Pairs each member with what it is made from, nearest sources first. Only members that are made
  * like the default member count, so that spruce logs select spruce planks but not charcoal.
  */
-const listMemberSources = memoizeByBook((book, ingredient: Ingredient) => {
-  const defaultId = getDefaultMember(ingredient);
+function listMemberSources(book: RecipeBook, ingredient: Ingredient, defaultId: string) {
   const defaultChain = getSourceChain(book, defaultId);
   if (defaultChain.length === 0) return [];
   const signature = getRecipeSignature(book, defaultId);
@@ -25,7 +24,11 @@ const listMemberSources = memoizeByBook((book, ingredient: Ingredient) => {
   return defaultChain.flatMap((_, depth) =>
     memberIds.map((memberId) => ({ memberId, sourceId: getSourceChain(book, memberId)[depth] })),
   );
-});
+}
+
+const getMemberSourceLookup = memoizeByBook((book, ingredient: Ingredient) =>
+  memoize((defaultId: string) => listMemberSources(book, ingredient, defaultId)),
+);
 
 /**
  * The first member that satisfies `isMatch`, or else the first that is made from a match. A member
@@ -34,13 +37,15 @@ const listMemberSources = memoizeByBook((book, ingredient: Ingredient) => {
 export function findMatchingMember(
   book: RecipeBook,
   ingredient: Ingredient,
+  defaultId: string,
   isMatch: (resourceId: string) => boolean,
 ): string | undefined {
-  const defaultId = getDefaultMember(ingredient);
   if (isMatch(defaultId)) return defaultId;
   return (
     ingredient.members.find((id) => isMatch(id) && !getSourceChain(book, id).includes(defaultId)) ??
-    listMemberSources(book, ingredient).find(({ sourceId }) => sourceId && isMatch(sourceId))
-      ?.memberId
+    getMemberSourceLookup(
+      book,
+      ingredient,
+    )(defaultId).find(({ sourceId }) => sourceId && isMatch(sourceId))?.memberId
   );
 }
