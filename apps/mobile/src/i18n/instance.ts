@@ -1,5 +1,4 @@
 import { createInstance } from 'i18next';
-import { initReactI18next } from 'react-i18next';
 import { en } from './en/index.ts';
 import { es } from './es/index.ts';
 import { addManyPluralForms } from './translation.ts';
@@ -14,7 +13,7 @@ declare module 'i18next' {
 export const i18n = createInstance();
 
 export function initializeI18n(language: string): void {
-  void i18n.use(initReactI18next).init({
+  void i18n.init({
     lng: language,
     fallbackLng: 'en',
     ns: Object.keys(en),

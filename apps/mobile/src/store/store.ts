@@ -20,7 +20,7 @@ export interface Store extends StoreEnvironment {
 
 // The web build has no shared memory, so its write-ahead log needs the exclusive locking mode.
 const CONNECTION_PRAGMAS = `pragma locking_mode = exclusive; pragma journal_mode = wal;
-  pragma synchronous = full; pragma temp_store = memory;`;
+  pragma synchronous = full; pragma temp_store = memory; pragma cache_size = -16000;`;
 
 /** Rejects, and leaves the file as it is, when the database cannot be opened or migrated. */
 export async function openStore(

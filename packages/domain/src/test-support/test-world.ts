@@ -11,7 +11,7 @@ import {
 } from '../index.ts';
 import { isValidOp, rowSchemas } from '../validation/index.ts';
 
-export const QUARTZ = 'minecraft:quartz';
+const QUARTZ = 'minecraft:quartz';
 export const STONE = 'minecraft:stone';
 export const MEMBER_A = '00000000-0000-4000-8000-00000000000a';
 export const MEMBER_B = '00000000-0000-4000-8000-00000000000b';

@@ -4,7 +4,7 @@ import { Sandbox } from '../../../../../dev/simulation/sandbox.ts';
 
 export { DAY_MS, MINUTE_MS, YEAR_MS } from '../../../../../dev/simulation/scheduler.ts';
 
-export const QUARTZ = 'minecraft:quartz';
+const QUARTZ = 'minecraft:quartz';
 const SYNC_DURATION_MS = 10_000;
 
 /** A local world with a line of 0/72 quartz, on the device of a signed-in player. */
