@@ -31,6 +31,7 @@ console.log(`Backend: ${backend.url} (${STORAGE_DESCRIPTIONS[backend.storage]})`
 console.log('Sign-in: a stand-in for Apple, where each name is an account');
 if (values.lan) console.warn('Anyone on this network can sign in to this backend as anyone.');
 
+// Lazy bundling must stay on: with EXPO_NO_METRO_LAZY, Metro does not serve SQLite's web worker.
 const expo = spawnExpo(
   await prepareDevProject({ EXPO_PUBLIC_DEV_SERVER_URL: backend.url }),
   ['start', values.lan ? '--lan' : '--localhost', '--port', values.port],

@@ -2,7 +2,7 @@ import { BottomSheetScrollView, useBottomSheetScrollableCreator } from '@gorhom/
 import { LegendList } from '@legendapp/list/react-native';
 import { NavigationContext } from '@react-navigation/native';
 import { use, useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '../../i18n/index.ts';
 import { Button } from '../controls/Button.tsx';
@@ -85,7 +85,13 @@ export function Sheet({
 
 /** The virtualized list of a tall sheet. */
 export function SheetList<Item>(props: VirtualizedListProps<Item>) {
-  const renderScrollComponent = useBottomSheetScrollableCreator();
+  const renderScrollable = useBottomSheetScrollableCreator();
+  // The sheet spreads a style array into StyleSheet.compose, which takes two styles; LegendList's has four.
+  const renderScrollComponent = ({ contentContainerStyle, ...scrollProps }: ScrollViewProps) =>
+    renderScrollable({
+      ...scrollProps,
+      contentContainerStyle: StyleSheet.flatten(contentContainerStyle),
+    });
   return (
     <View style={styles.edgeToEdge}>
       <LegendList
