@@ -15,6 +15,7 @@ import {
   Touchable,
   useIsWide,
 } from '../../ui/index.ts';
+import { describeAlternatives } from './describe-alternatives.ts';
 import type { RecipeView } from './recipe-view.ts';
 import { RecipeDiagram } from './RecipeDiagram.tsx';
 import { RecipeOutputs, RecipeRequirements, RecipeSteps } from './RecipeSections.tsx';
@@ -95,9 +96,7 @@ function InputRow({ view, recipe, input }: RecipeCardProps & { input: RecipeInpu
         isKept && t('recipe.kept'),
         containerId && t('recipe.returns', { container: view.labels.getResourceName(containerId) }),
       ]}
-      alternativesHint={
-        alternativeCount > 0 && t('recipe.alternatives', { count: alternativeCount })
-      }
+      alternativesHint={alternativeCount > 0 && describeAlternatives(ingredient, t)}
       onPress={() =>
         alternativeCount > 0 ? view.showAlternatives(ingredient) : view.openResource(resourceId)
       }
