@@ -116,6 +116,20 @@ test("a ticked task counts toward its project's progress", async ({ page }) => {
   await expect(page.getByText('25% · 1 of 2 lines done')).toBeVisible();
 });
 
+test('Enter saves a task and clears the field for the next one', async ({ page }) => {
+  await createWorld(page);
+  await createList(page, 'Weekend', 'Tasks');
+  await getButton(page, 'Add task').click();
+  const field = page.getByRole('textbox', { name: 'Task' });
+  for (const title of ['Dig the moat', 'Light the mine']) {
+    await expect(field).toBeFocused();
+    await page.keyboard.type(`${title}\n`, { delay: 10 });
+    await expect(field).toHaveValue('');
+  }
+  await getButton(page, 'Done').click();
+  await expect(page.getByText('0 of 2 tasks done')).toBeVisible();
+});
+
 test('a deleted task can be restored', async ({ page }) => {
   await createWorld(page);
   await createList(page, 'Weekend', 'Tasks');

@@ -1,1 +1,2 @@
+export { ActivityAnnouncer } from './ActivityAnnouncer.tsx';
 export { ActivityLink } from './ActivityLink.tsx';

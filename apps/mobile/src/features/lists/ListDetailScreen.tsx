@@ -20,7 +20,9 @@ import {
   SegmentedControl,
   Toolbar,
 } from '../../ui/index.ts';
+import { ActivityAnnouncer } from '../activity/index.ts';
 import { PlanView } from '../plan/index.ts';
+import { SyncProblemBar } from '../sharing/index.ts';
 import { WorldGate, WorldListsPane } from '../worlds/index.ts';
 import { NO_FILTERS, type LineFilters } from './arrange-lines.ts';
 import { EmptyList } from './EmptyList.tsx';
@@ -134,6 +136,8 @@ function ListDetail({ world, list, view, onChangeView }: ListDetailProps) {
       {sheet && sheet !== 'menu' && catalog && (
         <ListSheet kind={sheet} world={world} list={list} catalog={catalog} onClose={closeSheet} />
       )}
+      {world.shared && <SyncProblemBar worldId={world.id} />}
+      {world.shared && <ActivityAnnouncer worldId={world.id} listId={list.id} />}
       <KeepAwake />
     </>
   );

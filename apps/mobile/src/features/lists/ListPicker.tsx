@@ -1,16 +1,33 @@
 import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
 import { useInputErrors, useTranslation } from '../../i18n/index.ts';
-import { Chip, Notice, TextField } from '../../ui/index.ts';
+import { Button, Chip, Notice, TextField } from '../../ui/index.ts';
+import { WorldEditorSheet } from '../worlds/index.ts';
 import { LabeledChips } from './LabeledChips.tsx';
 import { NEW_LIST, type ListPickerState } from './use-list-picker.ts';
+
+function FirstWorldPrompt({ onCreated }: { onCreated: (worldId: string) => void }) {
+  const { t } = useTranslation(['lists', 'worlds']);
+  const [isCreating, setIsCreating] = useState(false);
+  return (
+    <Notice title={t('picker.noWorldTitle')} message={t('picker.noWorldMessage')}>
+      <Button
+        size="compact"
+        icon={Plus}
+        label={t('worlds:newWorld')}
+        onPress={() => setIsCreating(true)}
+      />
+      {isCreating && <WorldEditorSheet onClose={() => setIsCreating(false)} onSaved={onCreated} />}
+    </Notice>
+  );
+}
 
 /** Lets the player pick the list that items go to, or name a new one. */
 export function ListPicker({ picker }: { picker: ListPickerState }) {
   const { t } = useTranslation('lists');
   const { getTextErrorMessage } = useInputErrors();
   const { worlds, world, lists, list, parsedName } = picker;
-  if (!world)
-    return <Notice title={t('picker.noWorldTitle')} message={t('picker.noWorldMessage')} />;
+  if (!world) return <FirstWorldPrompt onCreated={picker.pickWorld} />;
 
   return (
     <>

@@ -1,15 +1,12 @@
 import type { ItemCatalog } from '@village-planner/catalog/items';
 import type { List, World } from '@village-planner/domain';
-import { useTranslation } from '../../i18n/index.ts';
 import { useAppNavigation } from '../../navigation/index.ts';
-import { useDispatch } from '../../store/use-dispatch.ts';
-import { useStore } from '../../store/use-query.ts';
 import { ExportListSheet } from '../transfer/index.ts';
 import { DeleteListDialog, RenameListSheet } from '../worlds/index.ts';
+import { AddTaskSheet } from './AddTaskSheet.tsx';
 import { QuickRequestSheet } from './QuickRequestSheet.tsx';
 import { ReplaceFamilySheet } from './ReplaceFamilySheet.tsx';
 import { DuplicateListSheet, ScaleListSheet } from './ScaleSheets.tsx';
-import { TextSheet } from './TextSheet.tsx';
 
 export type ListSheetKind =
   'request' | 'addTask' | 'export' | 'replaceFamily' | 'scale' | 'duplicate' | 'rename' | 'delete';
@@ -24,28 +21,13 @@ interface ListSheetProps {
 
 /** The open sheet that acts on the whole list. */
 export function ListSheet({ kind, world, list, catalog, onClose }: ListSheetProps) {
-  const { t } = useTranslation('lists');
-  const store = useStore();
-  const dispatch = useDispatch();
   const navigation = useAppNavigation();
-  const createTask = (title: string) =>
-    dispatch(world.id, [
-      { kind: 'task.create', args: { listId: list.id, taskId: store.createId(), title } },
-    ]);
 
   switch (kind) {
     case 'request':
       return <QuickRequestSheet world={world} listId={list.id} onClose={onClose} />;
     case 'addTask':
-      return (
-        <TextSheet
-          title={t('task.add')}
-          field="taskTitle"
-          label={t('task.title')}
-          onSave={createTask}
-          onClose={onClose}
-        />
-      );
+      return <AddTaskSheet list={list} onClose={onClose} />;
     case 'export':
       return <ExportListSheet worldId={world.id} listId={list.id} onClose={onClose} />;
     case 'replaceFamily':

@@ -54,7 +54,13 @@ export const lists = {
     showItem: 'Recipes and details',
     deleted: '{{name}} deleted',
   },
-  task: { add: 'Add task', edit: 'Edit task', title: 'Task' },
+  task: {
+    add: 'Add task',
+    edit: 'Edit task',
+    title: 'Task',
+    addAnother: 'Save and add another',
+    added: 'Added: {{title}}',
+  },
   menu: {
     title: 'List options',
     undo: 'Undo last change',
@@ -89,7 +95,7 @@ export const lists = {
     newList: 'New list',
     defaultListName: 'Materials',
     noWorldTitle: 'Create a world first',
-    noWorldMessage: 'Lists belong to a world. Make one in the Worlds tab, then come back.',
+    noWorldMessage: 'Lists belong to a world. Make one for your save or server.',
     added_one: '{{count, number}} item added to {{list}}',
     added_other: '{{count, number}} items added to {{list}}',
     open: 'Open',

@@ -60,7 +60,13 @@ export const lists: Translation<typeof english> = {
     showItem: 'Recetas y detalles',
     deleted: 'Se eliminó {{name}}',
   },
-  task: { add: 'Añadir tarea', edit: 'Editar tarea', title: 'Tarea' },
+  task: {
+    add: 'Añadir tarea',
+    edit: 'Editar tarea',
+    title: 'Tarea',
+    addAnother: 'Guardar y añadir otra',
+    added: 'Añadida: {{title}}',
+  },
   menu: {
     title: 'Opciones de la lista',
     undo: 'Deshacer el último cambio',
@@ -95,7 +101,7 @@ export const lists: Translation<typeof english> = {
     newList: 'Nueva lista',
     defaultListName: 'Materiales',
     noWorldTitle: 'Crea antes un mundo',
-    noWorldMessage: 'Las listas pertenecen a un mundo. Crea uno en la pestaña Mundos y vuelve.',
+    noWorldMessage: 'Las listas pertenecen a un mundo. Crea uno para tu partida o servidor.',
     added_one: '{{count, number}} objeto añadido a {{list}}',
     added_other: '{{count, number}} objetos añadidos a {{list}}',
     open: 'Abrir',

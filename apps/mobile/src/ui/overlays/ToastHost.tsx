@@ -12,6 +12,8 @@ import { hideToast, restoreToast, type ToastContent } from './toast.ts';
 
 const AVERAGE_CHARACTER_WIDTH = 7;
 const MAX_ANCHORED_LINE_COUNT = 3;
+/** Larger text would grow the toast over the controls below the header. */
+const MAX_FONT_SCALE = 1.3;
 
 /** A message too long for the title area takes the window's width and lets touches through. */
 function getAnchoredStyle({ anchorFrame, message, action }: ToastContent) {
@@ -39,7 +41,14 @@ function ToastCard({ content }: { content: ToastContent }) {
       style={[styles.card, tone === 'error' && styles.errorCard, getAnchoredStyle(content)]}
     >
       <View style={[styles.messageArea, !action && styles.messageAreaWithoutAction]}>
-        <Text variant="caption" color="background" style={styles.message}>
+        {/* A live region announces a repeated message only if its node is new. */}
+        <Text
+          key={content.id}
+          variant="caption"
+          color="background"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.message}
+        >
           {message}
         </Text>
       </View>
@@ -52,7 +61,12 @@ function ToastCard({ content }: { content: ToastContent }) {
             action.onPress();
           }}
         >
-          <Text variant="label" color="background" style={tone !== 'error' && styles.actionLabel}>
+          <Text
+            variant="label"
+            color="background"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={tone !== 'error' && styles.actionLabel}
+          >
             {action.label}
           </Text>
         </Touchable>

@@ -9,6 +9,7 @@ export interface ToastOptions {
 }
 
 export interface ToastContent extends ToastOptions {
+  id: number;
   /** Horizontal extent of the focused header's title, in window coordinates. */
   anchorFrame?: { x: number; width: number };
 }
@@ -17,6 +18,7 @@ const DURATION_MS = { info: 5000, error: 9000 };
 
 let anchorRef: RefObject<ViewInstance | null> | undefined;
 let visibleToast: ToastContent | undefined;
+let nextToastId = 0;
 
 /** Toasts appear over the header's title, the one area of a screen that holds no control. */
 export function registerToastAnchor(ref: RefObject<ViewInstance | null>): () => void {
@@ -40,12 +42,13 @@ function presentToast(content: ToastContent) {
 
 /** Replaces the current toast. Screen readers announce `message`. */
 export function showToast(options: ToastOptions): void {
+  const content = { ...options, id: nextToastId++ };
   const anchor = anchorRef?.current;
   if (!anchor) {
-    presentToast(options);
+    presentToast(content);
     return;
   }
-  anchor.measureInWindow((x, _y, width) => presentToast({ ...options, anchorFrame: { x, width } }));
+  anchor.measureInWindow((x, _y, width) => presentToast({ ...content, anchorFrame: { x, width } }));
 }
 
 export function hideToast(): void {

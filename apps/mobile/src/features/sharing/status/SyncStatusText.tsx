@@ -7,7 +7,7 @@ import { Text } from '../../../ui/index.ts';
 import { useIsOnline, useSyncState } from '../sharing-context.ts';
 
 /** Returns why the world cannot sync now, or null if it can. */
-function useSyncProblem(worldId: string) {
+export function useSyncProblem(worldId: string) {
   const state = useSyncState();
   const isOnline = useIsOnline();
   if (state?.isSessionEnded) return 'sessionEnded';

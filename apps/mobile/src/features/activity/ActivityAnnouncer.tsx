@@ -1,0 +1,60 @@
+import { useIsFocused } from '@react-navigation/native';
+import {
+  compareActivityEvents,
+  type ActivityEvent,
+  type ActivityGroup,
+} from '@village-planner/domain';
+import { useEffect, useState } from 'react';
+import { joinDetails } from '../../i18n/index.ts';
+import { useSelfMemberId } from '../../store/hooks.ts';
+import { observeActivityFeed } from '../../store/queries/activity.ts';
+import { useQuery, useStore } from '../../store/use-query.ts';
+import { announceMessage } from '../../ui/index.ts';
+import { useActivityText } from './use-activity-text.ts';
+
+function EventAnnouncement({ event }: { event: ActivityEvent }) {
+  const group: ActivityGroup = {
+    event,
+    entryCount: 1,
+    totalDelta: event.delta,
+    listIds: [event.listId],
+  };
+  const { memberName, action } = useActivityText(group);
+  const message = joinDetails(memberName, action);
+  useEffect(() => announceMessage(message), [message]);
+  return null;
+}
+
+/** Returns the newest event since the feed loaded. An undo, which reveals an older one, is ignored. */
+function useNewEvent(worldId: string): ActivityEvent | undefined {
+  const feed = useQuery(observeActivityFeed(useStore(), worldId, 'all', 1));
+  const latestEvent = feed?.groups[0]?.event;
+  const [newest, setNewest] = useState<{ event: ActivityEvent | undefined; isNew: boolean }>();
+
+  if (!newest) {
+    if (feed) setNewest({ event: latestEvent, isNew: false });
+  } else if (
+    latestEvent &&
+    (!newest.event || compareActivityEvents(latestEvent, newest.event) < 0)
+  ) {
+    setNewest({ event: latestEvent, isNew: true });
+  }
+  return newest?.isNew ? newest.event : undefined;
+}
+
+interface ActivityAnnouncerProps {
+  worldId: string;
+  listId: string;
+}
+
+function FriendEventListener({ worldId, listId }: ActivityAnnouncerProps) {
+  const selfMemberId = useSelfMemberId(worldId);
+  const event = useNewEvent(worldId);
+  if (event?.listId !== listId || event.memberId === selfMemberId) return null;
+  return <EventAnnouncement key={event.id} event={event} />;
+}
+
+/** Tells a screen reader what friends log to the list while its screen is focused. */
+export function ActivityAnnouncer(props: ActivityAnnouncerProps) {
+  return useIsFocused() && <FriendEventListener {...props} />;
+}
