@@ -5,6 +5,8 @@
 export const COSTS = {
   /** Per query term that matches only after a correction. */
   typo: 20_000,
+  /** Two query terms match as the one word that they spell: "red stone". */
+  extraSpace: 2_000,
   /** Per query term that matches only the start of a word. */
   prefix: 1_200,
   /** Per word of the matched name. */
@@ -18,4 +20,8 @@ export const COSTS = {
   idWord: 50,
   /** Falls by one for each recipe that mentions the item. */
   neverMentioned: 49,
+  /** Neither oak nor white, the variants that "door" and "bed" usually mean. */
+  uncommonVariant: 35,
+  /** Not an ingot, a log or a crystal, the forms that "brass" and "spruce" usually mean. */
+  derivedForm: 35,
 };

@@ -16,6 +16,11 @@ describe.each(['en', 'es'])('with the interface in %s', (language) => {
     ['the plain item', 'cuarzo', 'minecraft:quartz'],
     ['the plain item', 'iron', 'minecraft:iron_ingot'],
     ['the plain item', 'mechanism', 'create:precision_mechanism'],
+    ['the ingot of a metal', 'brass', 'create:brass_ingot'],
+    ['the ingot of a metal', 'acero', 'mekanism:ingot_steel'],
+    ['the oak variant', 'planks', 'minecraft:oak_planks'],
+    ['the oak variant', 'puerta', 'minecraft:oak_door'],
+    ['the white variant', 'concrete', 'minecraft:white_concrete'],
     ['a name without its accent', 'tuberia', 'create:fluid_pipe'],
     ['capitals and a decomposed accent', 'TUBERI\u0301A', 'create:fluid_pipe'],
     ['words in another order', 'planks oak', 'minecraft:oak_planks'],
@@ -33,6 +38,7 @@ describe.each(['en', 'es'])('with the interface in %s', (language) => {
     ['a wrong first letter', 'kobblestone', 'minecraft:cobblestone'],
     ['swapped letters', 'oka planks', 'minecraft:oak_planks'],
     ['an extra space', 'cobble stone', 'minecraft:cobblestone'],
+    ['an extra space that also matches a longer name', 'red stone', 'minecraft:redstone'],
     ['a missing space', 'ironingot', 'minecraft:iron_ingot'],
   ])('ranks first %s: %j', (_description, query, expectedId) => {
     expect(searchIds(query, { language })[0]).toBe(expectedId);

@@ -9,7 +9,7 @@ import { COSTS } from './costs.ts';
 import { findEqualNames, type EqualName } from './equal-names.ts';
 import { matchNames, type NameMatches } from './match-names.ts';
 import { buildNameIndex, type NameIndex } from './name-index.ts';
-import { listRespacings, parseQuery } from './query.ts';
+import { listJoinedTerms, listSplitTerms, parseQuery } from './query.ts';
 
 interface SearchOptions {
   /** The language on screen. Names in both languages match; this one's rank higher. */
@@ -35,6 +35,12 @@ export interface ItemSearch {
 /** With fewer prefix matches than this, the query may as well be a typo: "wol" for "wool". */
 const MIN_CONVINCING_MATCH_COUNT = 20;
 
+function matchNamesAtCost(index: NameIndex, terms: readonly string[], cost: number): NameMatches {
+  const { names, termCosts } = matchNames(index, terms, false);
+  for (const { nameIndex } of names) termCosts[nameIndex] = (termCosts[nameIndex] ?? 0) + cost;
+  return { names, termCosts };
+}
+
 function findMatches(
   index: NameIndex,
   terms: readonly string[],
@@ -46,17 +52,19 @@ function findMatches(
       (position >= MIN_CONVINCING_MATCH_COUNT || matches.termCosts[name.nameIndex] === 0) &&
       isIncluded(name.item),
   );
-  if (isConvincing) return [matches];
-  const respacings = listRespacings(terms, (word) => index.namesByWord.has(word));
+  const isKnownWord = (word: string) => index.namesByWord.has(word);
+  const joinedMatches = listJoinedTerms(terms, isKnownWord).map((joinedTerms) =>
+    matchNamesAtCost(index, joinedTerms, COSTS.extraSpace),
+  );
+  if (isConvincing) return [matches, ...joinedMatches];
+  const respacings = [
+    ...listJoinedTerms(terms, (word) => !isKnownWord(word)),
+    ...listSplitTerms(terms, isKnownWord),
+  ];
   return [
     matchNames(index, terms, true),
-    ...respacings.map((respacedTerms) => {
-      const { names, termCosts } = matchNames(index, respacedTerms, false);
-      for (const { nameIndex } of names) {
-        termCosts[nameIndex] = (termCosts[nameIndex] ?? 0) + COSTS.typo;
-      }
-      return { names, termCosts };
-    }),
+    ...joinedMatches,
+    ...respacings.map((respacedTerms) => matchNamesAtCost(index, respacedTerms, COSTS.typo)),
   ];
 }
 

@@ -24,6 +24,8 @@ export interface NameIndex {
 
 const ITEMS_PER_STEP = 150;
 const MAX_COUNTED_ID_WORDS = 3;
+const COMMON_VARIANT_PATTERN = /:(oak|white)_/;
+const BASE_FORM_PATTERN = /:ingot_|_(ingot|log|crystal)$/;
 
 function listSearchableTexts(item: CatalogItem): Set<string> {
   return new Set([
@@ -42,7 +44,9 @@ function getItemCost(item: CatalogItem): number {
   return (
     (item.packId === BASE_PACK_ID ? 0 : COSTS.modItem) +
     idWordCount * COSTS.idWord +
-    Math.max(COSTS.neverMentioned - item.mentionCount, 0)
+    Math.max(COSTS.neverMentioned - item.mentionCount, 0) +
+    (COMMON_VARIANT_PATTERN.test(item.id) ? 0 : COSTS.uncommonVariant) +
+    (BASE_FORM_PATTERN.test(item.id) ? 0 : COSTS.derivedForm)
   );
 }
 

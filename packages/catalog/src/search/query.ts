@@ -20,20 +20,32 @@ export function parseQuery(query: string): ParsedQuery {
   return { terms, packId: pack?.id };
 }
 
-/** `terms` with one space removed ("cobble stone") or inserted after a known word ("ironingot"). */
-export function listRespacings(
+/** Each way to remove one space from `terms` ("cobble stone") that forms an accepted word. */
+export function listJoinedTerms(
+  terms: readonly string[],
+  isAcceptedWord: (word: string) => boolean,
+): string[][] {
+  return terms.slice(1).flatMap((nextTerm, index) => {
+    const word = (terms[index] ?? '') + nextTerm;
+    return isAcceptedWord(word)
+      ? [[...terms.slice(0, index), word, ...terms.slice(index + 2)]]
+      : [];
+  });
+}
+
+/** Each way to insert one space into `terms` after a known word ("ironingot"). */
+export function listSplitTerms(
   terms: readonly string[],
   isKnownWord: (word: string) => boolean,
 ): string[][] {
   return terms.flatMap((term, index) => {
     const before = terms.slice(0, index);
     const after = terms.slice(index + 1);
-    const respacings =
-      after[0] === undefined ? [] : [[...before, term + after[0], ...after.slice(1)]];
+    const splitTerms: string[][] = [];
     for (let length = 2; length < term.length - 1; length++) {
       const head = term.slice(0, length);
-      if (isKnownWord(head)) respacings.push([...before, head, term.slice(length), ...after]);
+      if (isKnownWord(head)) splitTerms.push([...before, head, term.slice(length), ...after]);
     }
-    return respacings;
+    return splitTerms;
   });
 }
