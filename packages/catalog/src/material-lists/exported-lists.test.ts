@@ -62,6 +62,8 @@ describe('spreadsheets', () => {
     ],
     ['a Markdown table', '| Block | Amount |\n|:--|--:|\n| Stone | 1200 |\n| Dirt | 5 |'],
     ['amounts in stacks', 'Item\tAmount\nStone\t18 stacks + 48\nDirt\t5'],
+    ['columns of stacks and items', 'Block,Stacks,Items\nStone,18,48\nDirt,,5'],
+    ['a total beside its stacks', 'Item,Stacks,Extra,Total\nStone,19,0,1200\nDirt,1,0,5'],
     ['row numbers under ID', 'ID,Item,Total\n1,Stone,1200\n2,Dirt,5'],
     ['a line typed under the table', 'Item,Total\nStone,1200\n5 dirt'],
     ['copied cells', 'Stone\t1,200\nDirt\t5'],
@@ -74,6 +76,15 @@ describe('spreadsheets', () => {
       { row: { itemId: 'minecraft:stone' }, target: 1200 },
       { row: { itemId: 'minecraft:dirt' }, target: 5 },
     ]);
+  });
+
+  test.each([
+    ['Block,Stacks\nStone,3', 192],
+    ['Stacks,Items\n3,Stone', 192],
+    ['Item,Amount (stacks)\nStone,3', 192],
+    ['Bloque;Cajas;Pilas;Resto\nPiedra;1;2;3', 1859],
+  ])('takes the unit from the headings of %j', (text, expectedTarget) => {
+    expect(importTargets(text)).toEqual({ stone: expectedTarget });
   });
 
   test('counts progress once when a sheet has both Have and Missing', () => {

@@ -14,6 +14,8 @@ const CSV_DELIMITER_PATTERN =
   /[^\d\s]\s*([,;])\s*"?\d[\d.]*"?\s*(?:[,;]|$)|^"?\d+"?([,;])\s*[^\d\s]/;
 const GROUPED_AMOUNT_PATTERN = /^([^,]*[^,\d]),( ?)\d{1,3},\d{3}$/;
 const ROW_NUMBER_PATTERN = /^(\d+)[\t,;]/;
+/** Held and target, as a line shows them: "Stone 10/64". */
+const PROGRESS_PATTERN = /^(.*[^\d\s])\s+(\d{1,7}) ?\/ ?(\d[\d.,]*)$/;
 const ENTRY_SEPARATOR_PATTERN = /[,;]\s+(?:and |y )?| (?:and|y) (?=\d)/;
 
 /** A row copied without its header: each name takes the number beside it. */
@@ -38,6 +40,10 @@ function parseCells(cells: readonly string[]): ParsedRow {
 
 function parseEntry(text: string): ParsedRow {
   if (text.length > IMPORT_LIMITS.rowLength) return { text, readings: [] };
+  const [, name, held, target] = PROGRESS_PATTERN.exec(text) ?? [];
+  if (name !== undefined && target !== undefined) {
+    return { text, readings: listTypedReadings(`${name} ${target}`), inventory: Number(held) };
+  }
   return { text, readings: [...listTypedReadings(text), { name: text, quantity: 'empty' }] };
 }
 

@@ -1,86 +1,17 @@
-import { splitContentWords } from '../search/index.ts';
 import { formatCells, splitCells, splitRows } from './cells.ts';
 import { parseLines } from './parse-lines.ts';
 import { convertRecords, type MaterialRecord } from './records.ts';
+import { findColumns, type Columns } from './table-columns.ts';
 import type { ParsedList } from './types.ts';
 
 const DELIMITERS = ['\t', '|', ';', ','];
 const MAX_PREAMBLE_LINES = 30;
 const MAX_HEADER_LENGTH = 2_000;
 
-/** The headings of each column, in order of preference. */
-const HEADINGS = {
-  id: ['id', 'item id', 'block id'],
-  name: [
-    'item',
-    'items',
-    'item name',
-    'block',
-    'block name',
-    'material',
-    'materials',
-    'name',
-    'resource',
-    'objeto',
-    'objetos',
-    'bloque',
-    'materiales',
-    'nombre',
-    'articulo',
-    'recurso',
-    'blocks',
-    'bloques',
-  ],
-  total: [
-    'total',
-    'total needed',
-    'amount',
-    'quantity',
-    'qty',
-    'count',
-    'needed',
-    'need',
-    'required',
-    'target',
-    'goal',
-    'cantidad',
-    'cantidad total',
-    'cant',
-    'necesario',
-    'necesarios',
-    'meta',
-    'unidades',
-  ],
-  missing: ['missing', 'remaining', 'left', 'falta', 'faltan', 'faltante', 'faltantes', 'restante'],
-  available: ['available', 'disponible', 'disponibles'],
-  collected: ['have', 'collected', 'gathered', 'tengo', 'tenemos', 'recogido', 'conseguido'],
-};
-
-/** The index of each column, or -1. */
-type Columns = Record<'id' | 'name' | 'total' | 'missing' | 'inventory', number>;
-
 const TOTALS_ROW_PATTERN = /^((grand |sub)?totals?|totales|sum|suma):?$/i;
 const QUOTED_TITLE_PATTERN = /(?:^|\s)'(.+)'/;
 // A spreadsheet, and the CSV writer, put this before text that would start a formula.
 const FORMULA_ESCAPE_PATTERN = /^'(?=[=+\-@])/;
-
-function findColumns(cells: readonly string[]): Columns | undefined {
-  // A multiplied list has the heading "Total (x2)".
-  const headings = cells.map((cell) => splitContentWords(cell.replace(/\(.*\)/, '')).join(' '));
-  const findColumn = (names: string[]) =>
-    names.map((name) => headings.indexOf(name)).find((index) => index >= 0) ?? -1;
-  const id = findColumn(HEADINGS.id);
-  const name = findColumn(HEADINGS.name);
-  const total = findColumn([...HEADINGS.total, ...HEADINGS.missing]);
-  if (total < 0 || (id < 0 && name < 0)) return undefined;
-
-  const available = findColumn(HEADINGS.available);
-  const collected = findColumn(HEADINGS.collected);
-  // In a player's own sheet, Missing is Total less Have, so reading both would count progress twice.
-  return available < 0 && collected >= 0
-    ? { id, name, total, missing: -1, inventory: collected }
-    : { id, name, total, missing: findColumn(HEADINGS.missing), inventory: available };
-}
 
 function findHeader(lines: readonly string[]) {
   for (const [lineIndex, line] of lines.slice(0, MAX_PREAMBLE_LINES).entries()) {
@@ -94,6 +25,12 @@ function findHeader(lines: readonly string[]) {
   return undefined;
 }
 
+/** Text for `parseQuantity`, such as "3 stacks + 12". */
+function joinUnitCells(boxes: string, stacks: string, remainder: string): string {
+  const terms = [boxes && `${boxes} sb`, stacks && `${stacks} stacks`, remainder];
+  return terms.filter((term) => term !== '').join(' + ');
+}
+
 function createRecord(cells: readonly string[], columns: Columns): MaterialRecord {
   const getCell = (column: keyof Columns) => cells[columns[column]] ?? '';
   // An "ID" column may hold row numbers instead of item ids.
@@ -101,7 +38,10 @@ function createRecord(cells: readonly string[], columns: Columns): MaterialRecor
   return {
     text: formatCells(cells),
     names: [id, getCell('name')].map((name) => name.replace(FORMULA_ESCAPE_PATTERN, '')),
-    total: getCell('total'),
+    total:
+      columns.total >= 0
+        ? getCell('total')
+        : joinUnitCells(getCell('boxes'), getCell('stacks'), getCell('remainder')),
     missing: getCell('missing'),
     inventory: getCell('inventory'),
   };

@@ -24,11 +24,14 @@ const MAX_QUANTITY_LENGTH = 80;
 const TERM_PATTERN =
   /(\d{1,3}(?: \d{3})+(?!\d)|\d+(?:[.,'’]\d+)*(?:e[+-]?\d+)?)(?: ?[x×*] ?(\d+))?(\D*)/g;
 const DIGITS_PATTERN = /^\d{1,9}$/;
+/** What a spreadsheet's number format appends: "1,200.00" and "1.200,00". */
+const ZERO_DECIMALS_PATTERN = /(?<=[, ]\d{3})\.00?$|(?<=[. ]\d{3}),00?$/;
 const CONJUNCTION_PATTERN = /([+,&]| and| y) ?$/;
 
 /** "1.200" is 1200, as in the amount sheet, and "1,5" is 1.5. NaN for anything else. */
-function parseNumber(text: string): number {
-  if (DIGITS_PATTERN.test(text)) return Number(text);
+function parseNumber(input: string): number {
+  if (DIGITS_PATTERN.test(input)) return Number(input);
+  const text = input.replace(ZERO_DECIMALS_PATTERN, '');
   const amount = parseAmount(text);
   if (amount.ok) return amount.value;
   return amount.reason === 'tooLarge'

@@ -19,6 +19,8 @@ describe('amounts', () => {
     ['stone, 1,200', { stone: 1200 }],
     ['1,200 stone', { stone: 1200 }],
     ['1 200 stone', { stone: 1200 }],
+    ['stone\t1,200.00', { stone: 1200 }],
+    ['piedra\t1.200,00', { stone: 1200 }],
     ['1.1k stone', { stone: 1100 }],
     ['- 3 stacks + 12 oak planks', { oak_planks: 204 }],
     ['3 stacks and 12 oak planks', { oak_planks: 204 }],
@@ -57,6 +59,10 @@ describe('amounts', () => {
     expect(importText(text).rows).toMatchObject([
       { status: 'unresolved', target: expected, row: { itemId: 'minecraft:stone' } },
     ]);
+  });
+
+  test.each(['Stone 10/64', 'stone: 10 / 64'])('reads what is held from %j', (text) => {
+    expect(importText(text).lines).toEqual([{ itemId: 'minecraft:stone', target: 64, have: 10 }]);
   });
 
   test('sums the rows of one item', () => {
