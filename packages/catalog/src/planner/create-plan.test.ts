@@ -107,6 +107,12 @@ describe('tools and containers', () => {
     expect(planAmounts(baseBook, { water_bucket: 2 }).gather).toEqual({ raw_iron: 6 });
   });
 
+  test('a bucket that a step empties is filled for a goal before another is crafted', async () => {
+    const book = await loadRecipeBook({ gameVersion: '1.21.1' });
+    const goals = { 'mekanism:upgrade_stone_generator': 1, water_bucket: 4 };
+    expect(planAmounts(book, goals, { stock: { lava_bucket: 1 } }).runCounts.bucket).toBe(3);
+  });
+
   test('a bucket that an item drain empties is a tool', () => {
     const { tools, gather } = planAmounts(moddedBook, { 'create:bar_of_chocolate': 64 });
     expect(tools).toEqual({ bucket: 1 });

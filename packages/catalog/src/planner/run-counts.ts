@@ -10,14 +10,21 @@ import {
   type StepNode,
 } from './graph/nodes.ts';
 
-/** The amount of `resource` on hand once the step at `stepIndex` has taken its inputs. */
+/** The containers that a refilling step fills for a goal line. It can do so after all other steps. */
+function getDeferredAmount(input: InputEdge): number {
+  const loop = input.step.containerLoop;
+  if (loop?.containerInput !== input) return 0;
+  return Math.min(input.consumedAmount, loop.emptyingInputs[0]?.resource.goalAmount ?? 0);
+}
+
+/** The amount of `resource` that is available once the step at `stepIndex` has taken its inputs. */
 function getBalance(resource: ResourceNode, stepIndex: number): number {
   let balance = resource.stockAmount;
   for (const output of resource.suppliers) {
     if (output.step.index < stepIndex) balance += output.producedAmount;
   }
   for (const input of resource.consumers) {
-    if (input.step.index <= stepIndex) balance -= input.consumedAmount;
+    if (input.step.index <= stepIndex) balance -= input.consumedAmount - getDeferredAmount(input);
   }
   return balance;
 }
