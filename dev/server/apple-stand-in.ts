@@ -92,7 +92,7 @@ export class AppleStandIn {
       .sign(signingKeys.privateKey);
   }
 
-  /** Returns what Apple hands over when `name` signs in. The default client is the native flow's. */
+  /** Returns the credential that Apple issues to `name`. The default client is the native flow's. */
   async createCredential(
     name: string,
     nonce: string | undefined,

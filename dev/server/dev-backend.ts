@@ -44,7 +44,7 @@ function getPublicHostname(host: string): string {
   return lanInterface?.address ?? '127.0.0.1';
 }
 
-/** Starts the real server with the Apple stand-in handed in. */
+/** Starts the real server with the Apple stand-in as its Apple client. */
 export async function startDevBackend({
   databaseUrl,
   host = '127.0.0.1',

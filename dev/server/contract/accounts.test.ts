@@ -98,7 +98,7 @@ describeContract('accounts', (backend) => {
     expect(await getStoredText()).not.toContain(friend.displayName);
   });
 
-  test("deleting an owner's account hands over the world with its amounts", async () => {
+  test("deleting an owner's account transfers the world with its amounts", async () => {
     const { owner, friend } = await shareWorldWithFriend(backend);
     await owner.sendOp('line.collect', { amount: 16 });
 

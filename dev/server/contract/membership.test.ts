@@ -140,7 +140,7 @@ describeContract('membership', (backend) => {
     expect(rejoinedFriend.getMember(friend.userId).leftAt).toBeNull();
   });
 
-  test('an owner who leaves hands the world to the longest-standing member', async () => {
+  test('an owner who leaves transfers the world to the longest-standing member', async () => {
     const { owner, friend } = await shareWorldWithFriend(backend);
     const newcomer = await joinWorld(backend, owner);
 
@@ -152,14 +152,17 @@ describeContract('membership', (backend) => {
     expect(owners).toMatchObject([{ userId: friend.userId }]);
   });
 
-  test("a stranger's exchange does not fail a member's concurrent one", async () => {
+  test("a non-member's exchange does not fail a member's concurrent one", async () => {
     const owner = await shareWorld(backend);
-    const stranger = await signInNewPlayer(backend);
-    const strangerRequest = { cursor: null, ops: [owner.createOp('line.collect', { amount: 64 })] };
+    const nonMember = await signInNewPlayer(backend);
+    const nonMemberRequest = {
+      cursor: null,
+      ops: [owner.createOp('line.collect', { amount: 64 })],
+    };
 
     const results = await Promise.allSettled([
       owner.sendOp('line.collect', { amount: 1 }),
-      backend.api.syncWorld(stranger.accessToken, owner.worldId, strangerRequest),
+      backend.api.syncWorld(nonMember.accessToken, owner.worldId, nonMemberRequest),
       owner.sendOp('line.collect', { amount: 1 }),
     ]);
 

@@ -13,7 +13,7 @@ export interface SharingServices {
   webAppUrl?: string;
 }
 
-/** What an entry point hands to `createApp`. The dev entry point hands in stand-ins. */
+/** The dependencies of `createApp`. The dev entry point passes stand-ins. */
 export interface Services {
   openSqlConnection: () => Promise<SqlConnection>;
   monitor: Monitor;

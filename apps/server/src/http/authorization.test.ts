@@ -71,7 +71,7 @@ describe.each(listRouteNames('account', 'member', 'owner'))('%s', (name) => {
 });
 
 describe.each(Object.keys(ROUTES).filter((name) => takesAnyId(name, ['worldId'])))('%s', (name) => {
-  test('forbids a stranger who owns another world', async () => {
+  test('forbids a non-member who owns another world', async () => {
     const { ids } = await shareSampleWorld(backend);
 
     await expectForbidden(name, ids, await shareWorld(backend));
@@ -86,7 +86,7 @@ describe.each(Object.keys(ROUTES).filter((name) => takesAnyId(name, ['worldId'])
 });
 
 test.each(listRouteNames('member', 'owner'))(
-  '%s answers for an unknown world as it answers a stranger',
+  '%s answers for an unknown world as it answers a non-member',
   async (name) => {
     await expectForbidden(name, createUnknownIds(), await shareWorld(backend));
   },

@@ -32,7 +32,7 @@ export async function requireAccount(transaction: Transaction, userId: string): 
   return account;
 }
 
-/** A stranger gets the same error whether or not the world exists. */
+/** A non-member gets the same error whether or not the world exists. */
 export async function createNonMemberError(
   repository: WorldRepository,
   userId: string,

@@ -117,8 +117,8 @@ function convertCallbackToCredential(callback: AppleCallback): AppleCredential {
 }
 
 /**
- * Handles Apple's cross-site form post, which carries no cookie. Returns the URL that hands the app
- * a one-time code, or tells it of the failure, whose cause is `error`.
+ * Handles Apple's cross-site form post, which carries no cookie. `redirectUrl` contains either a
+ * one-time code or an error parameter. `error` is the cause of a failure.
  */
 export async function acceptAppleCallback(
   context: ServiceContext,

@@ -9,7 +9,7 @@ import {
 import type { Plan, PlanStep, ResourceAmount } from './types.ts';
 
 export interface StepInput extends ResourceAmount {
-  /** The part of `amount` that is on hand. */
+  /** The part of `amount` that is in stock. */
   readonly availableAmount: number;
   readonly variant: LocalizedName | null;
 }

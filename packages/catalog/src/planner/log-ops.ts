@@ -43,7 +43,7 @@ function getStockTarget(resource: ResourceNode, { kind }: PlanLogTarget): number
   );
 }
 
-/** The amounts that Total held, Missing and Mark done refer to. `have` is the whole pile. */
+/** The amounts that Total held, Missing and Mark done refer to. `have` is line plus stock. */
 export function getLogAmounts(plan: Plan, logTarget: PlanLogTarget): LineAmounts {
   const resource = plan.graph.resources.get(logTarget.itemId);
   if (!resource) return { have: 0, target: 0 };

@@ -12,7 +12,7 @@ export interface StockAllocation {
   readonly unusedAmount: number;
 }
 
-/** What must be on hand of a gathered resource before the first step, by-products considered. */
+/** The amount of a gathered resource that is required before the first step, net of by-products. */
 export function getRequiredAmount(resource: ResourceNode): number {
   return Math.max(resource.stockAmount - getMinimumBalance(resource, START_INDEX), 0);
 }

@@ -98,7 +98,7 @@ const taskLineSchema = type({
 export type TaskLine = typeof taskLineSchema.infer;
 
 const stockSchema = type({ ...worldRowFields, ...counterFields, listId: uuidSchema });
-/** Ingredients on hand for a list's plan. What a material line holds is never stock. */
+/** Ingredients available to a list's plan. What a material line holds is never stock. */
 export type Stock = typeof stockSchema.infer;
 
 const planChoiceSchema = type({

@@ -25,7 +25,7 @@ export const STATUS_BY_ERROR_CODE = {
 } as const;
 export type ErrorCode = keyof typeof STATUS_BY_ERROR_CODE;
 
-/** Only a present or former member gets a reason. To a stranger, every world is unknown. */
+/** Only a present or former member gets a reason. To a non-member, every world is unknown. */
 const forbiddenReasonSchema = type('"MEMBERSHIP_ENDED" | "OWNER_ONLY" | "WORLD_DELETED"');
 export type ForbiddenReason = typeof forbiddenReasonSchema.infer;
 

@@ -27,7 +27,7 @@ function ClaimantButton({ line, label, onPress }: ClaimantButtonProps) {
   );
 }
 
-/** Opens a line's menu, the visible twin of swipe and long press. It shows who claimed the line. */
+/** Opens a line's menu, which has the swipe and long-press actions, and shows the claimant. */
 export function LineMenuButton({ line, name }: { line: Line; name: string }) {
   const { t } = useTranslation('lists');
   const { openLineSheet } = useListContext();

@@ -19,7 +19,7 @@ interface RequirementCardProps extends RequirementRowProps {
   purpose: string;
 }
 
-/** This row's share of the item's pile. A material also counts what its own goal line holds. */
+/** This row's share of the item's stock. A material also counts what its own goal line holds. */
 function getRowAmounts(plan: Plan, kind: RequirementKind, itemId: string) {
   const requirements = { material: plan.materials, tool: plan.tools, fuel: [plan.fuel] }[kind];
   const requirement = requirements.find((candidate) => candidate?.resourceId === itemId);

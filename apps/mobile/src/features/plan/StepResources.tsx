@@ -34,7 +34,7 @@ function ResourceLine({ resourceId, label, amountText, isCovered = false }: Reso
   );
 }
 
-/** A step's inputs and tools with the stock on hand, and its by-products. */
+/** A step's inputs and tools with the available stock, and its by-products. */
 export function StepResources({ details }: { details: StepDetails }) {
   const { t } = useTranslation('plan');
   const { formatNumber } = useFormatters();

@@ -20,7 +20,7 @@ import {
 } from '../../ui/index.ts';
 import { QuickRequestSheet } from '../lists/index.ts';
 import { useIsSharingAvailable } from '../sharing/index.ts';
-import { ListMenu } from './lists/ListMenu.tsx';
+import { ListCardMenu } from './lists/ListCardMenu.tsx';
 import { ListSections } from './lists/ListSections.tsx';
 import { DeleteListDialog, NewListSheet, RenameListSheet } from './lists/ListSheets.tsx';
 import { getSky } from './skyline/create-skyline.ts';
@@ -84,7 +84,7 @@ function ListDialog({ type, listId, onChange }: ListDialogProps) {
   if (type === 'rename') return <RenameListSheet list={list} onClose={closeDialog} />;
   if (type === 'delete') return <DeleteListDialog list={list} onClose={closeDialog} />;
   return (
-    <ListMenu
+    <ListCardMenu
       list={list}
       onRename={() => onChange({ type: 'rename', listId })}
       onDelete={() => onChange({ type: 'delete', listId })}

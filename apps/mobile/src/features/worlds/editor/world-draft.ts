@@ -68,7 +68,7 @@ export function togglePack(draft: WorldDraft, packId: string): WorldDraft {
   return { ...draft, enabledPacks, gameVersion: gameVersion ?? draft.gameVersion };
 }
 
-/** Sending only these leaves in place what a friend changed while the editor was open. */
+/** Sending only these preserves what another member changed while the editor was open. */
 export function getChangedSettings(initial: WorldDraft, draft: WorldDraft): Partial<WorldSettings> {
   const changes: Partial<WorldSettings> = {};
   for (const field of ['name', 'icon', 'theme', 'gameVersion'] as const) {

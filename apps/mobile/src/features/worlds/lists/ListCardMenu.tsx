@@ -11,14 +11,14 @@ import { useQuery, useStore } from '../../../store/use-query.ts';
 import { ActionMenu, announceMessage } from '../../../ui/index.ts';
 import { createMoveOps } from './list-order.ts';
 
-interface ListMenuProps {
+interface ListCardMenuProps {
   list: List;
   onRename: () => void;
   onDelete: () => void;
   onClose: () => void;
 }
 
-export function ListMenu({ list, onRename, onDelete, onClose }: ListMenuProps) {
+export function ListCardMenu({ list, onRename, onDelete, onClose }: ListCardMenuProps) {
   const { t } = useTranslation('worlds');
   const dispatch = useDispatch();
   const lists = useQuery(observeLists(useStore(), list.worldId)) ?? [];
