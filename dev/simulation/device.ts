@@ -135,7 +135,7 @@ export class Device {
     return {
       ...connection,
       executeScript: (sql) =>
-        sql === 'commit' && this.sandbox.drawFault('failedWrite', 0.1)
+        sql.startsWith('begin immediate; insert') && this.sandbox.drawFault('failedWrite', 0.1)
           ? Promise.reject(new SimulatedStorageError('Simulated commit failure.'))
           : connection.executeScript(sql),
     };

@@ -3,9 +3,12 @@ import { DefaultTheme, NavigationContainer, useIsFocused } from '@react-navigati
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, type ComponentType } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
+import { loadItemCatalog } from '../catalog/items.ts';
 import { DetachRedirect } from '../features/sharing/index.ts';
 import { WorldListScreen } from '../features/worlds/WorldListScreen.tsx';
 import { getRouteWorldId, type RouteName, type StackParamList } from '../navigation/index.ts';
+import { runInBackground } from '../platform/run-in-background.ts';
+import { prepareOpValidation } from '../store/dispatch.ts';
 import { ToastHost, useIsWide, useTheme } from '../ui/index.ts';
 import { CrashGuard } from './CrashGuard.tsx';
 import { createLazyScreen } from './create-lazy-screen.tsx';
@@ -37,15 +40,16 @@ const FEATURE_SCREENS = FEATURE_ROUTES.map(({ name, loadScreen }) => ({
   ...createLazyScreen(loadScreen as () => Promise<ComponentType>),
 }));
 
-/** The screens between a start and the first logged amount. */
-const PRELOADED_ROUTE_NAMES: readonly RouteName[] = ['WorldHome', 'ListDetail'];
-const PRELOAD_DELAY_MS = 300;
+const PRELOADED_ROUTE_NAMES: readonly RouteName[] = ['WorldHome', 'ListDetail', 'ItemDetail'];
 
-function preloadScreens() {
-  for (const { name, preload } of FEATURE_SCREENS) {
-    if (PRELOADED_ROUTE_NAMES.includes(name)) void preload();
-  }
-}
+/** What a player needs between a start and the first logged amount or recipe. */
+const PRELOAD_TASKS = [
+  ...FEATURE_SCREENS.filter(({ name }) => PRELOADED_ROUTE_NAMES.includes(name)).map(
+    ({ preload }) => preload,
+  ),
+  () => loadItemCatalog(),
+  () => prepareOpValidation(),
+];
 
 function TabStack({ firstRouteName }: Pick<Tab, 'firstRouteName'>) {
   // Browsers keep an unfocused tab in the focus order unless it is removed from layout.
@@ -78,10 +82,7 @@ export function RootNavigator() {
     colors: { ...DefaultTheme.colors, background: colors.background },
   };
 
-  useEffect(() => {
-    const timeoutId = setTimeout(preloadScreens, PRELOAD_DELAY_MS);
-    return () => clearTimeout(timeoutId);
-  }, []);
+  useEffect(() => runInBackground(PRELOAD_TASKS), []);
 
   return (
     <NavigationContainer

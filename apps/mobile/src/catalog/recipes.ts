@@ -5,6 +5,7 @@ import {
   type RecipeScope,
 } from '@village-planner/catalog/recipes';
 import { useEffect, useState, useSyncExternalStore } from 'react';
+import { runInBackground } from '../platform/run-in-background.ts';
 import { timeCatalogLoad } from './load-timing.ts';
 
 const listeners = new Set<() => void>();
@@ -14,7 +15,8 @@ function subscribeToLoads(listener: () => void): () => void {
   return () => listeners.delete(listener);
 }
 
-function notifyListeners(): void {
+async function loadTimedRecipeBook(scope: RecipeScope): Promise<void> {
+  await timeCatalogLoad('recipes', () => loadRecipeBook(scope));
   for (const listener of listeners) listener();
 }
 
@@ -27,8 +29,16 @@ export function useRecipeBook(scope: RecipeScope | undefined): RecipeBook | unde
   const [loadError, setLoadError] = useState<Error>();
   useEffect(() => {
     if (!scope || book) return;
-    timeCatalogLoad('recipes', () => loadRecipeBook(scope)).then(notifyListeners, setLoadError);
+    loadTimedRecipeBook(scope).catch(setLoadError);
   }, [scope, book]);
   if (loadError) throw loadError;
   return book;
+}
+
+/** Loads the recipes of `scope` in the background. `useRecipeBook` retries and reports a failure. */
+export function usePrefetchedRecipes({ gameVersion, enabledPacks }: Partial<RecipeScope>): void {
+  useEffect(() => {
+    if (gameVersion === undefined) return undefined;
+    return runInBackground([() => loadTimedRecipeBook({ gameVersion, enabledPacks })]);
+  }, [gameVersion, enabledPacks]);
 }

@@ -17,6 +17,11 @@ import type { Store } from './store.ts';
 export type OpSource =
   readonly OpInput[] | ((transaction: Transaction) => Promise<readonly OpInput[]>);
 
+/** Builds the op schemas, which the first dispatch would otherwise wait for. */
+export function prepareOpValidation(): void {
+  isValidOp({ id: '', kind: 'line.collect', args: {}, at: 0 });
+}
+
 /**
  * The only path by which the player edits a world. Stores every op's effect, and for a shared world
  * the ops themselves, in one batch. Rejects with `OpRefusedError`, storing nothing, if any is refused.

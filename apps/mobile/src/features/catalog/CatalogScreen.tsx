@@ -3,6 +3,7 @@ import { getDisplayName, PACKS } from '@village-planner/catalog/items';
 import type { World } from '@village-planner/domain';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, useEffect, useRef, useState } from 'react';
+import { usePrefetchedRecipes } from '../../catalog/recipes.ts';
 import { useItemSearch } from '../../catalog/search.ts';
 import { joinDetails, useLanguage, useTranslation } from '../../i18n/index.ts';
 import { useAppNavigation, type ScreenProps } from '../../navigation/index.ts';
@@ -37,6 +38,8 @@ function Results({ query, packId, world, onClearFilters }: ResultsProps) {
     gameVersion: world?.gameVersion,
     enabledPacks: packId ? [packId] : world?.enabledPacks,
   });
+
+  usePrefetchedRecipes(world ?? { gameVersion: items?.[0]?.gameVersions.at(-1) });
 
   useEffect(() => {
     void listRef.current?.scrollToOffset({ offset: 0, animated: false });

@@ -3,18 +3,17 @@ import StickyNote from 'lucide-react-native/icons/sticky-note';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '../../i18n/index.ts';
 import { Icon, IconButton, MemberAvatar, sizes, spacing, Text, Touchable } from '../../ui/index.ts';
-import type { Line } from './arrange-lines.ts';
 import { useListContext } from './list-context.ts';
 import { useClaimant } from './use-claimant.ts';
 
 interface ClaimantButtonProps {
-  line: Line;
+  memberId: string;
   label: string;
   onPress: () => void;
 }
 
-function ClaimantButton({ line, label, onPress }: ClaimantButtonProps) {
-  const claimant = useClaimant(line);
+function ClaimantButton({ memberId, label, onPress }: ClaimantButtonProps) {
+  const claimant = useClaimant(useListContext().world.id, memberId);
   if (!claimant) return null;
   return (
     <Touchable
@@ -27,15 +26,21 @@ function ClaimantButton({ line, label, onPress }: ClaimantButtonProps) {
   );
 }
 
+interface LineMenuButtonProps {
+  lineId: string;
+  claimedBy: string | null;
+  name: string;
+}
+
 /** Opens a line's menu, which has the swipe and long-press actions, and shows the claimant. */
-export function LineMenuButton({ line, name }: { line: Line; name: string }) {
+export function LineMenuButton({ lineId, claimedBy, name }: LineMenuButtonProps) {
   const { t } = useTranslation('lists');
   const { openLineSheet } = useListContext();
   const buttonProps = {
     label: t('line.options', { name }),
-    onPress: () => openLineSheet('menu', line.id),
+    onPress: () => openLineSheet('menu', lineId),
   };
-  if (line.claimedBy !== null) return <ClaimantButton line={line} {...buttonProps} />;
+  if (claimedBy !== null) return <ClaimantButton memberId={claimedBy} {...buttonProps} />;
   return <IconButton icon={Ellipsis} color="muted" {...buttonProps} />;
 }
 

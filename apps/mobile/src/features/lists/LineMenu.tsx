@@ -24,7 +24,7 @@ export function LineMenu({
   const { t } = useTranslation(['lists', 'common']);
   const navigation = useAppNavigation();
   const { catalog, actions, openLineSheet } = useListContext();
-  const claimant = useClaimant(line);
+  const claimant = useClaimant(line.worldId, line.claimedBy);
   const item = isTask(line) ? undefined : catalog.findItem(line.itemId);
   const createOpener = (kind: LineSheetKind) => () => openLineSheet(kind, line.id);
   return (
@@ -66,7 +66,8 @@ export function LineMenu({
           icon: Trash2,
           label: t('common:delete'),
           isDestructive: true,
-          onPress: () => void actions.removeLine(line, name),
+          onPress: () =>
+            void (isTask(line) ? actions.removeTask(line) : actions.removeLine(line.itemId, name)),
         },
       ]}
     />

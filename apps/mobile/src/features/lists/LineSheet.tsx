@@ -69,7 +69,7 @@ export function LineSheet({ kind, lineId, onClose }: LineSheetProps) {
       stackSize={catalog.getStackSize(line.itemId)}
       have={line.have}
       target={line.target}
-      onLog={(entry) => actions.logAmount(line, name, entry)}
+      onLog={(entry) => actions.logAmount(line.itemId, name, entry)}
       onClose={onClose}
     />
   );

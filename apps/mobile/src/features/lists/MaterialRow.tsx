@@ -41,9 +41,19 @@ function LineStatus({ line, isBrief }: { line: MaterialLine; isBrief: boolean })
   );
 }
 
-export function MaterialRow({ lineId, isCollapsed }: { lineId: string; isCollapsed: boolean }) {
+interface MaterialRowProps {
+  lineId: string;
+  isCollapsed: boolean;
+}
+
+/** No callback here depends on `line`, so that an entry redraws only the amounts and the bar. */
+function MaterialCard({
+  lineId,
+  isCollapsed,
+  itemId,
+  name,
+}: MaterialRowProps & { itemId: string; name: string }) {
   const styles = useStyles();
-  const language = useLanguage();
   const isWide = useIsWide();
   const { world, listId, catalog, isCompact, actions, openLineSheet } = useListContext();
   const line = useQuerySelector(observeMaterialLines(useStore(), listId), (lines) =>
@@ -51,10 +61,9 @@ export function MaterialRow({ lineId, isCollapsed }: { lineId: string; isCollaps
   );
   if (!line) return null;
 
-  const name = catalog.getName(line.itemId, language);
-  const availability = catalog.getAvailability(line.itemId, world);
+  const availability = catalog.getAvailability(itemId, world);
   const isBrief = isCompact || isCollapsed;
-  const menuButton = <LineMenuButton line={line} name={name} />;
+  const menuButton = <LineMenuButton lineId={lineId} claimedBy={line.claimedBy} name={name} />;
   const details = (
     <>
       <LineStatus line={line} isBrief={isBrief} />
@@ -64,56 +73,72 @@ export function MaterialRow({ lineId, isCollapsed }: { lineId: string; isCollaps
   );
 
   return (
-    <View style={isCompact ? styles.compactSpacing : styles.spacing}>
-      <SwipeToDelete onDelete={() => actions.removeLine(line, name)}>
-        <View
-          role="group"
-          aria-label={name}
-          testID="material-line"
-          style={[styles.card, isCompact && styles.compactCard]}
-        >
-          <View>
-            <View style={[styles.summary, isBrief && styles.briefSummary]}>
-              <Touchable
-                onPress={() => openLineSheet('menu', lineId)}
-                onLongPress={() => openLineSheet('target', lineId)}
-                style={styles.item}
-              >
-                <ItemSlot itemId={line.itemId} size={isCompact ? 33 : 44} />
-                <View style={[styles.texts, !isBrief && styles.textsAboveDetails]}>
-                  <Text variant="headline">{name}</Text>
-                  {isBrief && details}
-                </View>
-              </Touchable>
-              <View style={!isBrief && styles.amountAboveDetails}>
-                <AmountButton
-                  have={line.have}
-                  target={line.target}
-                  itemName={name}
-                  onPress={() => openLineSheet('amount', lineId)}
-                />
-              </View>
-              {isBrief && menuButton}
+    <View
+      role="group"
+      aria-label={name}
+      testID="material-line"
+      style={[styles.card, isCompact && styles.compactCard]}
+    >
+      <View>
+        <View style={[styles.summary, isBrief && styles.briefSummary]}>
+          <Touchable
+            onPress={() => openLineSheet('menu', lineId)}
+            onLongPress={() => openLineSheet('target', lineId)}
+            style={styles.item}
+          >
+            <ItemSlot itemId={itemId} size={isCompact ? 33 : 44} />
+            <View style={[styles.texts, !isBrief && styles.textsAboveDetails]}>
+              <Text variant="headline">{name}</Text>
+              {isBrief && details}
             </View>
-            {!isBrief && <View style={styles.details}>{details}</View>}
+          </Touchable>
+          <View style={!isBrief && styles.amountAboveDetails}>
+            <AmountButton
+              have={line.have}
+              target={line.target}
+              itemName={name}
+              onPress={() => openLineSheet('amount', lineId)}
+            />
           </View>
-          {!isBrief && (
-            <View style={isWide ? styles.wideControls : styles.controls}>
-              <View style={isWide && styles.half}>
-                <ProgressBar fraction={line.have / line.target} />
-              </View>
-              <View style={isWide && styles.wideButtons}>
-                <QuickButtons
-                  itemName={name}
-                  isComplete={isComplete(line)}
-                  onLog={(entry) => void actions.logAmount(line, name, entry)}
-                >
-                  {menuButton}
-                </QuickButtons>
-              </View>
-            </View>
-          )}
+          {isBrief && menuButton}
         </View>
+        {!isBrief && <View style={styles.details}>{details}</View>}
+      </View>
+      {!isBrief && (
+        <View style={isWide ? styles.wideControls : styles.controls}>
+          <View style={isWide && styles.half}>
+            <ProgressBar fraction={line.have / line.target} />
+          </View>
+          <View style={isWide && styles.wideButtons}>
+            <QuickButtons
+              itemName={name}
+              isComplete={isComplete(line)}
+              onLog={(entry) => void actions.logAmount(itemId, name, entry)}
+            >
+              {menuButton}
+            </QuickButtons>
+          </View>
+        </View>
+      )}
+    </View>
+  );
+}
+
+export function MaterialRow({ lineId, isCollapsed }: MaterialRowProps) {
+  const styles = useStyles();
+  const language = useLanguage();
+  const { listId, catalog, isCompact, actions } = useListContext();
+  const itemId = useQuerySelector(
+    observeMaterialLines(useStore(), listId),
+    (lines) => lines.get(lineId)?.itemId,
+  );
+  if (itemId === undefined) return null;
+
+  const name = catalog.getName(itemId, language);
+  return (
+    <View style={isCompact ? styles.compactSpacing : styles.spacing}>
+      <SwipeToDelete onDelete={() => actions.removeLine(itemId, name)}>
+        <MaterialCard lineId={lineId} isCollapsed={isCollapsed} itemId={itemId} name={name} />
       </SwipeToDelete>
     </View>
   );

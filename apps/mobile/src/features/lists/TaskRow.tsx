@@ -13,7 +13,7 @@ export function TaskRow({ taskId }: { taskId: string }) {
   if (!task) return null;
   return (
     <View style={styles.spacing}>
-      <SwipeToDelete onDelete={() => actions.removeLine(task, task.title)}>
+      <SwipeToDelete onDelete={() => actions.removeTask(task)}>
         <View role="group" aria-label={task.title} testID="task-line" style={styles.card}>
           <Checkbox
             label={task.title}
@@ -26,7 +26,7 @@ export function TaskRow({ taskId }: { taskId: string }) {
             </Text>
             {task.note !== '' && <LineNote note={task.note} />}
           </Touchable>
-          <LineMenuButton line={task} name={task.title} />
+          <LineMenuButton lineId={taskId} claimedBy={task.claimedBy} name={task.title} />
         </View>
       </SwipeToDelete>
     </View>

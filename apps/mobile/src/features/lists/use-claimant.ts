@@ -2,10 +2,9 @@ import { isSelf } from '@village-planner/domain';
 import { useTranslation } from '../../i18n/index.ts';
 import { useSelfMemberId } from '../../store/hooks.ts';
 import { useMemberNames } from '../../store/use-member-names.ts';
-import type { Line } from './arrange-lines.ts';
 
 /** Null when nobody has claimed the line. */
-export function useClaimant({ worldId, claimedBy: memberId }: Line) {
+export function useClaimant(worldId: string, memberId: string | null) {
   const { t } = useTranslation('lists');
   const getMemberName = useMemberNames(worldId);
   const selfMemberId = useSelfMemberId(worldId);

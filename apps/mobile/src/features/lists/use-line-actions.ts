@@ -1,9 +1,10 @@
 import {
   createLogOp,
   getHaveAfterEntry,
+  getLineId,
+  OpRefusedError,
   type LogEntry,
   type MaterialLine,
-  type OpInput,
   type TaskLine,
 } from '@village-planner/domain';
 import { useTranslation } from '../../i18n/index.ts';
@@ -23,12 +24,13 @@ export function useLineActions(worldId: string, listId: string) {
   const { dispatchUndoable } = useUndoableDispatch(worldId, listId);
 
   return {
-    logAmount: (shownLine: MaterialLine, itemName: string, entry: LogEntry) =>
+    logAmount: (itemId: string, itemName: string, entry: LogEntry) =>
       logEntry(itemName, entry, async (transaction) => {
         // Earlier taps may still have been in the write queue when this one was made.
-        const line = (await transaction.loadRow('materialLines', shownLine.id)) ?? shownLine;
+        const line = await transaction.loadRow('materialLines', getLineId(listId, itemId));
+        if (!line) throw new OpRefusedError('GONE');
         const haveDelta = getHaveAfterEntry(line, entry) - line.have;
-        const stockChanges = await loadStockChanges(store, worldId, listId, line.itemId, haveDelta);
+        const stockChanges = await loadStockChanges(store, worldId, listId, itemId, haveDelta);
         return [createLogOp('line', line, entry, stockChanges)];
       }),
 
@@ -38,12 +40,17 @@ export function useLineActions(worldId: string, listId: string) {
         t('line.targetChanged', { item: itemName, target }),
       ),
 
-    removeLine: (line: Line, name: string) => {
-      const op: OpInput = isTask(line)
-        ? { kind: 'task.update', args: { listId, taskId: line.id, removed: true } }
-        : { kind: 'line.remove', args: { listId, itemId: line.itemId } };
-      return dispatchUndoable([op], t('line.deleted', { name }));
-    },
+    removeLine: (itemId: string, name: string) =>
+      dispatchUndoable(
+        [{ kind: 'line.remove', args: { listId, itemId } }],
+        t('line.deleted', { name }),
+      ),
+
+    removeTask: ({ id: taskId, title: name }: TaskLine) =>
+      dispatchUndoable(
+        [{ kind: 'task.update', args: { listId, taskId, removed: true } }],
+        t('line.deleted', { name }),
+      ),
 
     annotateLine: (line: Line, changes: { claimed?: boolean; note?: string }) =>
       dispatch(worldId, [
