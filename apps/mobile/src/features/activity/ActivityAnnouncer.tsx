@@ -8,18 +8,19 @@ import { useEffect, useState } from 'react';
 import { joinDetails } from '../../i18n/index.ts';
 import { useSelfMemberId } from '../../store/hooks.ts';
 import { observeActivityFeed } from '../../store/queries/activity.ts';
+import { useMemberNames } from '../../store/use-member-names.ts';
 import { useQuery, useStore } from '../../store/use-query.ts';
 import { announceMessage } from '../../ui/index.ts';
 import { useActivityText } from './use-activity-text.ts';
 
-function EventAnnouncement({ event }: { event: ActivityEvent }) {
+function EventAnnouncement({ event, memberName }: { event: ActivityEvent; memberName: string }) {
   const group: ActivityGroup = {
     event,
     entryCount: 1,
     totalDelta: event.delta,
     listIds: [event.listId],
   };
-  const { memberName, action } = useActivityText(group);
+  const { action } = useActivityText(group);
   const message = joinDetails(memberName, action);
   useEffect(() => announceMessage(message), [message]);
   return null;
@@ -49,9 +50,13 @@ interface ActivityAnnouncerProps {
 
 function FriendEventListener({ worldId, listId }: ActivityAnnouncerProps) {
   const selfMemberId = useSelfMemberId(worldId);
+  // Subscribed before any event arrives, so that the name has loaded by then.
+  const getMemberName = useMemberNames(worldId);
   const event = useNewEvent(worldId);
   if (event?.listId !== listId || event.memberId === selfMemberId) return null;
-  return <EventAnnouncement key={event.id} event={event} />;
+  return (
+    <EventAnnouncement key={event.id} event={event} memberName={getMemberName(event.memberId)} />
+  );
 }
 
 /** Tells a screen reader what friends log to the list while its screen is focused. */

@@ -103,7 +103,9 @@ export function QuickRequestSheet({ world, listId, onClose }: QuickRequestSheetP
           setPickedItemId(null);
         }}
         submitBehavior="submit"
-        onSubmitEditing={pickBestMatch}
+        // react-native-web does not implement submitBehavior.
+        blurOnSubmit={false}
+        onSubmitEditing={query === '' && draft.length > 0 ? submit : pickBestMatch}
       />
       <ItemChoiceList itemIds={choices} onPick={pickItem}>
         {query === '' && draft.length > 0 && (

@@ -44,6 +44,7 @@ export function RequestedItemRow({
             autoFocus={autoFocus}
             label={t('request.quantity', { item: name })}
             inputMode="numeric"
+            maxFontSizeMultiplier={1.4}
             enterKeyHint="next"
             value={quantityText}
             onChangeText={onChangeQuantity}

@@ -1,9 +1,12 @@
 import type { LineAmounts } from '@village-planner/domain';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useFormatters, useTranslation } from '../../i18n/index.ts';
 import { createStyles, radii, sizes, spacing, Text, Touchable } from '../../ui/index.ts';
 
 const DIGIT_WIDTH = 9.5;
+const MAX_FONT_SCALE = 1.5;
+/** Past this share of the window's width, the target goes on a second line to leave room for the name. */
+const MAX_WIDTH_RATIO = 0.36;
 
 interface AmountButtonProps extends LineAmounts {
   itemName: string;
@@ -15,10 +18,13 @@ export function AmountButton({ have, target, itemName, onPress }: AmountButtonPr
   const styles = useStyles();
   const { t } = useTranslation('logging');
   const { formatNumber } = useFormatters();
+  const { width, fontScale } = useWindowDimensions();
   const haveText = formatNumber(Math.min(have, target));
   const targetText = formatNumber(target);
   // Sized for a complete line, so that logging never makes the name beside it wrap.
-  const minWidth = targetText.length * 2 * DIGIT_WIDTH + spacing.xl;
+  const numberWidth = targetText.length * DIGIT_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
+  const isStacked = 2 * numberWidth + spacing.xl > width * MAX_WIDTH_RATIO;
+  const minWidth = (isStacked ? 1 : 2) * numberWidth + spacing.xl;
   return (
     <Touchable
       testID="line-amount"
@@ -26,11 +32,11 @@ export function AmountButton({ have, target, itemName, onPress }: AmountButtonPr
       onPress={onPress}
       style={styles.touchTarget}
     >
-      <View style={[styles.pill, { minWidth }]}>
-        <Text isTabular color="muted" align="center" maxFontSizeMultiplier={1.5}>
-          <Text isTabular style={styles.have}>
-            {haveText}
-          </Text>
+      <View style={[styles.pill, !isStacked && styles.inlinePill, { minWidth }]}>
+        <Text isTabular maxFontSizeMultiplier={MAX_FONT_SCALE} style={[styles.number, styles.have]}>
+          {haveText}
+        </Text>
+        <Text isTabular color="muted" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.number}>
           /{targetText}
         </Text>
       </View>
@@ -39,12 +45,20 @@ export function AmountButton({ have, target, itemName, onPress }: AmountButtonPr
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  touchTarget: { justifyContent: 'center', minHeight: sizes.touchTarget, borderRadius: radii.md },
+  touchTarget: {
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    paddingVertical: 6,
+    borderRadius: radii.md,
+  },
   pill: {
-    paddingVertical: spacing.xs,
+    alignItems: 'flex-end',
+    paddingVertical: 6,
     paddingHorizontal: spacing.sm,
     borderRadius: radii.sm,
     backgroundColor: colors.sunken,
   },
+  inlinePill: { flexDirection: 'row', justifyContent: 'center' },
+  number: { lineHeight: 19 },
   have: { fontWeight: '700' },
 }));

@@ -43,7 +43,13 @@ export function AmountField({
         onChangeText={onChangeText}
         onSubmitEditing={onSubmit}
         trailing={
-          <Text variant="caption" color="muted" align="right" style={styles.stacks}>
+          <Text
+            variant="caption"
+            color="muted"
+            align="right"
+            maxFontSizeMultiplier={1.4}
+            style={styles.stacks}
+          >
             {parsed.ok && formatStacks(parsed.value, stackSize)}
           </Text>
         }
@@ -66,7 +72,7 @@ export function AmountField({
 }
 
 const styles = StyleSheet.create({
-  stacks: { maxWidth: '42%' },
+  stacks: { maxWidth: '38%' },
   increments: { flexDirection: 'row', gap: spacing.sm },
   increment: { flex: 1 },
 });

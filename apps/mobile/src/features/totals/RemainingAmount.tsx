@@ -14,10 +14,10 @@ export function RemainingAmount({ remaining }: { remaining: number }) {
   }
   return (
     <View>
-      <Text variant="number" align="right">
+      <Text variant="number" align="right" maxFontSizeMultiplier={1.4}>
         {formatNumber(remaining)}
       </Text>
-      <Text variant="caption" color="muted" align="right">
+      <Text variant="caption" color="muted" align="right" maxFontSizeMultiplier={1.4}>
         {t('stillNeeded')}
       </Text>
     </View>

@@ -43,7 +43,7 @@ function Shortcut({ icon, label, onPress }: ShortcutProps) {
       onPress={onPress}
     >
       <Icon icon={icon} size={20} color="accent" />
-      <Text variant={isWide ? 'label' : 'micro'} align="center">
+      <Text variant={isWide ? 'label' : 'micro'} align="center" style={styles.shortcutLabel}>
         {label}
       </Text>
     </Touchable>
@@ -129,5 +129,6 @@ const useStyles = createStyles(({ colors }) => ({
     paddingVertical: 9,
     borderRadius: radii.lg,
   },
+  shortcutLabel: { alignSelf: 'stretch' },
   halfWidth: { width: '50%' },
 }));

@@ -19,8 +19,8 @@ export const plan = {
     twoGoals: '{{first}} and {{second}}',
     manyGoals: '{{first}} and {{amount, number}} more',
   },
-  alternatives_one: 'or {{count, number}} other',
-  alternatives_other: 'or {{count, number}} others',
+  alternatives_one: '{{count, number}} alternative',
+  alternatives_other: '{{count, number}} alternatives',
   fuel: {
     purpose_one: '{{count, number}} item to smelt',
     purpose_other: '{{count, number}} items to smelt',

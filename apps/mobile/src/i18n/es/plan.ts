@@ -22,8 +22,8 @@ export const plan: Translation<typeof english> = {
     twoGoals: '{{first}}, {{second}}',
     manyGoals: '{{first}} y {{amount, number}} más',
   },
-  alternatives_one: 'o {{count, number}} alternativa',
-  alternatives_other: 'o {{count, number}} alternativas',
+  alternatives_one: '{{count, number}} alternativa',
+  alternatives_other: '{{count, number}} alternativas',
   fuel: {
     purpose_one: '{{count, number}} objeto por fundir',
     purpose_other: '{{count, number}} objetos por fundir',

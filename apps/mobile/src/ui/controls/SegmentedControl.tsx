@@ -34,7 +34,12 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && styles.selectedSegment]}
           >
-            <Text variant="label" align="center" color={isSelected ? 'text' : 'muted'}>
+            <Text
+              variant="label"
+              align="center"
+              maxFontSizeMultiplier={1.4}
+              color={isSelected ? 'text' : 'muted'}
+            >
               {option.label}
             </Text>
           </Touchable>

@@ -95,6 +95,7 @@ function InputBox({
         placeholderTextColor={colors.muted}
         cursorColor={colors.accent}
         keyboardAppearance={appearance}
+        maxFontSizeMultiplier={size === 'large' ? 1.2 : undefined}
         {...props}
         onFocus={(event) => {
           setIsFocused(true);

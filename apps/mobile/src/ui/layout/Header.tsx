@@ -37,7 +37,7 @@ export function Header({ title, subtitle, variant = 'stack', actions }: HeaderPr
   }, [isFocused, t, title]);
 
   return (
-    <View style={[styles.header, { paddingTop: insets.top + spacing.md }]}>
+    <View style={[styles.header, { paddingTop: insets.top + spacing.lg }]}>
       {!isLarge && (
         <IconButton icon={ChevronLeft} label={t('back')} onPress={() => navigation.goBack()} />
       )}
@@ -73,5 +73,5 @@ const styles = StyleSheet.create({
   },
   titles: { flex: 1, justifyContent: 'center', minHeight: sizes.touchTarget },
   large: { marginLeft: spacing.sm },
-  actions: { flexDirection: 'row', alignItems: 'center', maxWidth: '52%' },
+  actions: { flexDirection: 'row', alignItems: 'center', maxWidth: '48%' },
 });

@@ -8,6 +8,7 @@ import {
   type ScrollViewProps,
   type ViewProps,
 } from 'react-native';
+import { useLanguage } from '../../i18n/index.ts';
 import { createStyles } from '../theme/ThemeScope.tsx';
 import { sizes, spacing } from '../theme/tokens.ts';
 import { useIsWide } from '../theme/use-is-wide.ts';
@@ -85,8 +86,11 @@ export function ScreenList<Item>({
   ...props
 }: VirtualizedListProps<Item> & FloatingActionClearanceProps) {
   const styles = useStyles();
+  const language = useLanguage();
   return (
     <LegendList
+      // LegendList keeps a rendered row until its item changes, whatever its language.
+      key={language}
       {...KEYBOARD_SCROLL_PROPS}
       recycleItems={false}
       style={styles.list}

@@ -4,7 +4,7 @@ import { NavigationContext } from '@react-navigation/native';
 import { use, useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useTranslation } from '../../i18n/index.ts';
+import { useLanguage, useTranslation } from '../../i18n/index.ts';
 import { Button } from '../controls/Button.tsx';
 import { KEYBOARD_SCROLL_PROPS, type VirtualizedListProps } from '../layout/Screen.tsx';
 import { Text } from '../Text.tsx';
@@ -85,6 +85,7 @@ export function Sheet({
 
 /** The virtualized list of a tall sheet. */
 export function SheetList<Item>(props: VirtualizedListProps<Item>) {
+  const language = useLanguage();
   const renderScrollable = useBottomSheetScrollableCreator();
   // The sheet spreads a style array into StyleSheet.compose, which takes two styles; LegendList's has four.
   const renderScrollComponent = ({ contentContainerStyle, ...scrollProps }: ScrollViewProps) =>
@@ -95,6 +96,7 @@ export function SheetList<Item>(props: VirtualizedListProps<Item>) {
   return (
     <View style={styles.edgeToEdge}>
       <LegendList
+        key={language}
         {...KEYBOARD_SCROLL_PROPS}
         recycleItems={false}
         renderScrollComponent={renderScrollComponent}

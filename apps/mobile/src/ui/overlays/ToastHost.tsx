@@ -22,7 +22,13 @@ function getAnchoredStyle({ anchorFrame, message, action }: ToastContent) {
   const lineWidth = anchorFrame.width - actionWidth - spacing.md;
   const isFitting = message.length * AVERAGE_CHARACTER_WIDTH <= lineWidth * MAX_ANCHORED_LINE_COUNT;
   return isFitting
-    ? ({ alignSelf: 'flex-start', marginLeft: anchorFrame.x, width: anchorFrame.width } as const)
+    ? ({
+        alignSelf: 'flex-start',
+        // Widened, so that the rounded corner covers the title's first letter.
+        marginLeft: anchorFrame.x - spacing.xs,
+        width: anchorFrame.width + spacing.xs,
+        minHeight: anchorFrame.height,
+      } as const)
     : undefined;
 }
 
@@ -94,18 +100,18 @@ const TOAST_CONFIG: ToastConfig = {
 export function ToastHost() {
   const insets = useSafeAreaInsets();
   useEffect(() => restoreToast, []);
-  return <Toast type="notice" config={TOAST_CONFIG} topOffset={insets.top + spacing.md - 2} />;
+  return <Toast type="notice" config={TOAST_CONFIG} topOffset={insets.top + spacing.lg} />;
 }
 
 const useStyles = createStyles(({ colors, biomeId, appearance }) => ({
-  region: { width: '100%', minHeight: sizes.touchTarget + 4, pointerEvents: 'box-none' },
+  region: { width: '100%', minHeight: sizes.touchTarget, pointerEvents: 'box-none' },
   card: {
     flexDirection: 'row',
     alignItems: 'center',
     alignSelf: 'center',
     width: '94%',
     maxWidth: sizes.sheetMaxWidth,
-    minHeight: sizes.touchTarget + 4,
+    minHeight: sizes.touchTarget,
     borderRadius: radii.md,
     backgroundColor: colors.text,
     pointerEvents: 'box-none',

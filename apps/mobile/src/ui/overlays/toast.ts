@@ -10,8 +10,8 @@ export interface ToastOptions {
 
 export interface ToastContent extends ToastOptions {
   id: number;
-  /** Horizontal extent of the focused header's title, in window coordinates. */
-  anchorFrame?: { x: number; width: number };
+  /** Extent of the focused header's title, in window coordinates. */
+  anchorFrame?: { x: number; width: number; height: number };
 }
 
 const DURATION_MS = { info: 5000, error: 9000 };
@@ -48,7 +48,9 @@ export function showToast(options: ToastOptions): void {
     presentToast(content);
     return;
   }
-  anchor.measureInWindow((x, _y, width) => presentToast({ ...content, anchorFrame: { x, width } }));
+  anchor.measureInWindow((x, _y, width, height) =>
+    presentToast({ ...content, anchorFrame: { x, width, height } }),
+  );
 }
 
 export function hideToast(): void {

@@ -44,7 +44,14 @@ export function InviteCard({ invite, worldName, onRevoke }: InviteCardProps) {
   return (
     <Card style={styles.card}>
       <View style={styles.codeBox}>
-        <Text selectable testID="invite-code" variant="display" align="center" style={styles.code}>
+        <Text
+          selectable
+          testID="invite-code"
+          variant="display"
+          align="center"
+          maxFontSizeMultiplier={1.3}
+          style={styles.code}
+        >
           {code}
         </Text>
         <Text variant="caption" color="muted" align="center">

@@ -14,6 +14,7 @@ import {
   Text,
   TextField,
   ThemeScope,
+  useIsWide,
 } from '../../../ui/index.ts';
 import { useNameForm } from '../use-name-form.ts';
 import { IconPicker, ThemePicker } from './AppearancePickers.tsx';
@@ -40,6 +41,7 @@ interface WorldEditorSheetProps {
 
 export function WorldEditorSheet({ world, onClose, onSaved }: WorldEditorSheetProps) {
   const { t } = useTranslation(['worlds', 'common']);
+  const isWide = useIsWide();
   const store = useStore();
   const dispatch = useDispatch();
   const [worldId] = useState(() => world?.id ?? store.createId());
@@ -77,6 +79,8 @@ export function WorldEditorSheet({ world, onClose, onSaved }: WorldEditorSheetPr
       >
         <TextField
           {...fieldProps}
+          // A phone's keyboard would cover the packs and themes.
+          autoFocus={!world && isWide}
           placeholder={t('editor.namePlaceholder')}
           readOnly={!canRename}
           hint={canRename ? undefined : t('editor.ownerRenames')}
