@@ -13,10 +13,12 @@ function defineRule(stackSize: number, globs: string): StackSizeRule {
   return { stackSize, pattern: new RegExp(`^(${alternatives})$`) };
 }
 
-const COMMON_BLOCK_RULES = [defineRule(16, '*_sign *_banner')];
+const COMMON_BLOCK_RULES = [defineRule(16, '*_sign *_banner'), defineRule(1, '*_bed')];
 
 const PACK_BLOCK_RULES: Readonly<Record<string, readonly StackSizeRule[]>> = {
+  create: [defineRule(1, '*_backtank')],
   mekanism: [defineRule(1, '*_energy_cube *_chemical_tank')],
+  spectrum: [defineRule(1, 'bottomless_bundle')],
 };
 
 /** The kinds of item that the base game does not stack either. */
@@ -36,7 +38,7 @@ const PACK_ITEM_RULES: Readonly<Record<string, readonly StackSizeRule[]>> = {
     defineRule(16, 'builders_tea'),
     defineRule(
       1,
-      `*_backtank *_contraption *sand_paper cardboard_package_* rare_*_package extendo_grip
+      `*_contraption *sand_paper cardboard_package_* rare_*_package extendo_grip
        handheld_worldshaper incomplete_* linked_controller potato_cannon schedule schematic
        empty_schematic schematic_and_quill shopping_list super_glue unprocessed_obsidian_sheet
        wand_of_symmetry`,
@@ -77,7 +79,7 @@ const PACK_ITEM_RULES: Readonly<Record<string, readonly StackSizeRule[]>> = {
       1,
       `*_bident *_workstaff *_greatsword *_twinsword *_blade *_falchion *_lance *_rod *_circlet
        circlet_of_* *_gloves gloves_of_* *_pin *_cookbook* *_handbook *_structure_placer
-       *ink_assortment *_palette artisans_atlas azuresque_dike_core bag_of_holding bottomless_bundle
+       *ink_assortment *_palette artisans_atlas azuresque_dike_core bag_of_holding
        celestial_pocketwatch crafting_tablet dragon_talon dreamflayer guidebook heartsingers_reward
        ink_flask jeopardant knowledge_gem laurels_of_serenity multitool omni_accelerator paintbrush
        primordial_lighter staff_of_remembrance tuning_stamp`,

@@ -52,6 +52,8 @@ describe('compiled items', () => {
     ['minecraft:water_bucket', 1],
     ['create:wrench', 1],
     ['create:belt_connector', 64],
+    ['create:copper_backtank', 1],
+    ['spectrum:effulgent_bed', 1],
     ['mekanismtools:steel_paxel', 1],
     ['goety:haunted_sign', 16],
     ['goety:haunted_chest', 64],
