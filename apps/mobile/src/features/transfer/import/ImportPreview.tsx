@@ -68,7 +68,7 @@ export function ImportPreview({
   const dispatch = useDispatch();
   const [newListId] = useState(useStore().createId);
   const [nameText, setNameText] = useState(
-    original.title?.slice(0, LIMITS.nameLength) ?? t('preview.defaultName'),
+    [...(original.title ?? t('preview.defaultName'))].slice(0, LIMITS.nameLength).join(''),
   );
   const [choices, setChoices] = useState(DEFAULT_CHOICES);
   const [editedRow, setEditedRow] = useState<ImportRow>();
