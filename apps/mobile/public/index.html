@@ -37,6 +37,12 @@
       #root {
         display: flex;
       }
+      [data-touchable] {
+        touch-action: manipulation;
+      }
+      [data-touchable]:active {
+        opacity: 0.6;
+      }
     </style>
   </head>
   <body>

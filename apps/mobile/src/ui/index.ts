@@ -3,7 +3,7 @@ export { Chip, ChipRow } from './controls/Chip.tsx';
 export { SegmentedControl } from './controls/SegmentedControl.tsx';
 export { Checkbox, CheckboxRow, RadioRow, SwitchRow } from './controls/SelectionControls.tsx';
 export { SearchField, TextField, type TextFieldHandle } from './controls/TextField.tsx';
-export { Touchable } from './controls/Touchable.tsx';
+export { Touchable } from './controls/Touchable';
 export { announceMessage } from './feedback/announce';
 export { Badge, Notice } from './feedback/Badge.tsx';
 export { playHaptic } from './feedback/haptics.ts';

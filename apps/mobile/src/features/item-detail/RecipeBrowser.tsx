@@ -6,7 +6,7 @@ import {
   type RecipeBook,
 } from '@village-planner/catalog/recipes';
 import Pickaxe from 'lucide-react-native/icons/pickaxe';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ResourceLabels } from '../../catalog/use-resource-labels.ts';
 import { useTranslation } from '../../i18n/index.ts';
@@ -62,11 +62,17 @@ export function RecipeBrowser({
   const [recipeToAdd, setRecipeToAdd] = useState<Recipe>();
 
   const recipeEntries = listRecipeEntries(book, resourceId);
-  const usageEntries = listUsageEntries(book, resourceId);
+  // The first frame has the summary and the first recipe. Everything else follows it.
+  const isFullyRendered = useDeferredValue(true, false);
+  const usageEntries = isFullyRendered ? listUsageEntries(book, resourceId) : [];
   const tabEntries = tab === 'recipes' ? recipeEntries : usageEntries;
   const processes = tabEntries.length < MIN_FILTERED_COUNTS[tab] ? [] : listProcesses(tabEntries);
   const processId = processes.find(({ id }) => id === pickedProcessId)?.id;
   const entries = tabEntries.filter(({ recipe }) => !processId || recipe.process.id === processId);
+
+  // A list's header is drawn at once, and its items only after they have been measured.
+  const firstRecipeEntry = tab === 'recipes' ? entries[0] : undefined;
+  const listEntries = isFullyRendered ? entries.filter((entry) => entry !== firstRecipeEntry) : [];
 
   function selectTab(nextTab: Tab) {
     setTab(nextTab);
@@ -99,51 +105,61 @@ export function RecipeBrowser({
   return (
     <>
       <ScreenList
-        data={entries}
+        data={listEntries}
         extraData={renderEntry}
         keyExtractor={(entry) => `${entry.kind} ${entry.recipe.id}`}
         getItemType={(entry) => entry.kind}
         estimatedItemSize={ESTIMATED_ENTRY_HEIGHTS[tab]}
         renderItem={renderEntry}
         ListHeaderComponent={
-          <View style={styles.header}>
-            {header}
-            <SegmentedControl
-              label={t('tabs.label')}
-              options={[
-                { value: 'recipes', label: t('tabs.recipes', { total: recipeEntries.length }) },
-                { value: 'uses', label: t('tabs.uses', { total: usageEntries.length }) },
-              ]}
-              value={tab}
-              onChange={selectTab}
-            />
-            {processes.length > 1 && (
-              <ChipRow key={tab} label={t('filter.label')}>
-                <Chip
-                  label={t('filter.all')}
-                  isSelected={!processId}
-                  onPress={() => setPickedProcessId(undefined)}
-                />
-                {processes.map((process) => (
+          <View>
+            <View style={styles.header}>
+              {header}
+              <SegmentedControl
+                label={t('tabs.label')}
+                options={[
+                  { value: 'recipes', label: t('tabs.recipes', { total: recipeEntries.length }) },
+                  {
+                    value: 'uses',
+                    label: t(isFullyRendered ? 'tabs.uses' : 'tabs.usesPending', {
+                      total: usageEntries.length,
+                    }),
+                  },
+                ]}
+                value={tab}
+                onChange={selectTab}
+              />
+              {processes.length > 1 && (
+                <ChipRow key={tab} label={t('filter.label')}>
                   <Chip
-                    key={process.id}
-                    label={labels.translateName(process)}
-                    isSelected={process.id === processId}
-                    onPress={() => setPickedProcessId(process.id)}
+                    label={t('filter.all')}
+                    isSelected={!processId}
+                    onPress={() => setPickedProcessId(undefined)}
                   />
-                ))}
-              </ChipRow>
-            )}
+                  {processes.map((process) => (
+                    <Chip
+                      key={process.id}
+                      label={labels.translateName(process)}
+                      isSelected={process.id === processId}
+                      onPress={() => setPickedProcessId(process.id)}
+                    />
+                  ))}
+                </ChipRow>
+              )}
+            </View>
+            {firstRecipeEntry && renderEntry({ item: firstRecipeEntry, index: 0 })}
           </View>
         }
         ListEmptyComponent={
-          <EmptyState
-            icon={Pickaxe}
-            title={t(`empty.${tab}.title`)}
-            message={t(`empty.${tab}.message`)}
-          />
+          entries.length > 0 ? null : (
+            <EmptyState
+              icon={Pickaxe}
+              title={t(`empty.${tab}.title`)}
+              message={t(`empty.${tab}.message`)}
+            />
+          )
         }
-        ListFooterComponent={<View>{footer}</View>}
+        ListFooterComponent={<View>{isFullyRendered && footer}</View>}
       />
       {shownIngredient && (
         <AlternativesSheet

@@ -1,5 +1,5 @@
 import { getPercent, type List } from '@village-planner/domain';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { joinDetails, useFormatters, useTranslation } from '../../i18n/index.ts';
 import { useListTotals } from '../../store/hooks.ts';
 import { Header } from '../../ui/index.ts';
@@ -7,7 +7,8 @@ import { Header } from '../../ui/index.ts';
 export function ListHeader({ list, actions }: { list: List; actions: ReactNode }) {
   const { t } = useTranslation('lists');
   const { formatPercent } = useFormatters();
-  const totals = useListTotals(list.id);
+  // After a tap, the changed row is painted first.
+  const totals = useDeferredValue(useListTotals(list.id));
   const subtitle =
     totals &&
     joinDetails(

@@ -14,6 +14,7 @@ export const itemDetail: Translation<typeof english> = {
   tabs: {
     label: 'Recetas o usos',
     recipes: 'Recetas {{total, number}}',
+    usesPending: 'Se usa en …',
     uses: 'Se usa en {{total, number}}',
   },
   filter: { label: 'Estación', all: 'Todo' },

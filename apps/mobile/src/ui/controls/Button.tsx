@@ -4,7 +4,7 @@ import { Text } from '../Text.tsx';
 import type { ColorName } from '../theme/palettes.ts';
 import { createStyles, useTheme } from '../theme/ThemeScope.tsx';
 import { radii, sizes, spacing } from '../theme/tokens.ts';
-import { Touchable, type TouchableProps } from './Touchable.tsx';
+import { Touchable, type TouchableProps } from './Touchable';
 
 const CONTENT_COLORS = {
   primary: 'onAccent',

@@ -5,7 +5,7 @@ import { Text } from '../Text.tsx';
 import { createStyles } from '../theme/ThemeScope.tsx';
 import { radii, sizes, spacing } from '../theme/tokens.ts';
 import { useIsWide } from '../theme/use-is-wide.ts';
-import { Touchable } from './Touchable.tsx';
+import { Touchable } from './Touchable';
 
 interface ChipProps {
   label: string;

@@ -2,7 +2,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Text } from '../Text.tsx';
 import { createStyles } from '../theme/ThemeScope.tsx';
 import { radii, sizes, spacing } from '../theme/tokens.ts';
-import { Touchable } from './Touchable.tsx';
+import { Touchable } from './Touchable';
 
 interface SegmentedControlProps<Value extends string> {
   /** Names the group for screen readers. */

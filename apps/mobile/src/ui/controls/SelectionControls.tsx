@@ -5,7 +5,7 @@ import { Icon } from '../Icon.tsx';
 import { Row, type RowPosition } from '../layout/Row.tsx';
 import { createStyles, useTheme } from '../theme/ThemeScope.tsx';
 import { radii, sizes } from '../theme/tokens.ts';
-import { Touchable } from './Touchable.tsx';
+import { Touchable } from './Touchable';
 
 function CheckMark({ isChecked, isRound = false }: { isChecked: boolean; isRound?: boolean }) {
   const styles = useStyles();

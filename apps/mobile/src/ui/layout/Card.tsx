@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { Touchable, type TouchableProps } from '../controls/Touchable.tsx';
+import { Touchable, type TouchableProps } from '../controls/Touchable';
 import { Heading } from '../Text.tsx';
 import { createStyles } from '../theme/ThemeScope.tsx';
 import { radii, spacing } from '../theme/tokens.ts';

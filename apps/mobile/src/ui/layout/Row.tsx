@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { use, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { Touchable, type TouchableProps } from '../controls/Touchable.tsx';
+import { Touchable, type TouchableProps } from '../controls/Touchable';
 import { Icon, type IconComponent } from '../Icon.tsx';
 import { IsInsideSheetContext } from '../overlays/sheet-context.ts';
 import { Text } from '../Text.tsx';

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
-import { Touchable } from '../controls/Touchable.tsx';
+import { Touchable } from '../controls/Touchable';
 import { announceMessage } from '../feedback/announce';
 import { Text } from '../Text.tsx';
 import { getTheme } from '../theme/palettes.ts';
