@@ -23,17 +23,18 @@ import { AmountButton, QuickButtons, useAmountTexts } from '../logging/index.ts'
 import { AvailabilityBadge } from './AvailabilityBadge.tsx';
 import { LineMenuButton, LineNote } from './LineAnnotations.tsx';
 import { useListContext } from './list-context.ts';
-import { SwipeToDelete } from './SwipeToDelete.tsx';
+import { SwipeToDelete } from './SwipeToDelete';
 
 function LineStatus({ line, isBrief }: { line: MaterialLine; isBrief: boolean }) {
   const { catalog } = useListContext();
+  const isWide = useIsWide();
   const { formatStacks } = useFormatters();
   const { formatStatus } = useAmountTexts();
   const stackSize = catalog.getStackSize(line.itemId);
   const status = formatStatus(line);
   const stacks = isBrief ? null : formatStacks(getRemaining(line), stackSize);
   // The line count depends on the target alone, so that logging never changes the row's height.
-  const hasTwoLines = !isBrief && line.target > stackSize * STACKS_PER_SHULKER_BOX;
+  const hasTwoLines = !isBrief && !isWide && line.target > stackSize * STACKS_PER_SHULKER_BOX;
   return (
     <Text variant="caption" color="muted">
       {hasTwoLines ? `${status}\n${stacks ?? '\u00a0'}` : joinDetails(status, stacks)}
@@ -169,7 +170,7 @@ const useStyles = createStyles(({ colors }) => ({
   },
   texts: { flex: 1 },
   textsAboveDetails: { paddingBottom: DETAILS_OVERLAP },
-  amountAboveDetails: { marginTop: -11 },
+  amountAboveDetails: { marginTop: -11, paddingBottom: 11 },
   details: {
     gap: spacing.xxs,
     marginTop: -DETAILS_OVERLAP,

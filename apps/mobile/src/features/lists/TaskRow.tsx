@@ -4,7 +4,7 @@ import { useQuerySelector, useStore } from '../../store/use-query.ts';
 import { Checkbox, createStyles, radii, sizes, spacing, Text, Touchable } from '../../ui/index.ts';
 import { LineMenuButton, LineNote } from './LineAnnotations.tsx';
 import { useListContext } from './list-context.ts';
-import { SwipeToDelete } from './SwipeToDelete.tsx';
+import { SwipeToDelete } from './SwipeToDelete';
 
 export function TaskRow({ taskId }: { taskId: string }) {
   const styles = useStyles();

@@ -20,6 +20,9 @@ export class RecordTable<Table extends StoredTable> {
   private readonly collection: Collection<Model>;
   /** The records that writes have touched, so that a repeated tap reads nothing from SQLite. */
   private readonly recordsById = new Map<string, Model>();
+  /** Ids that are known to match no row, unless `recordsById` has them. */
+  private readonly absentIds = new Set<string>();
+  private readonly decodedRows = new WeakMap<Model, { data: string; row: StoredRow<Table> }>();
   private readonly listeners = new Set<(changes: RowChanges<StoredRow<Table>>) => void>();
 
   constructor(table: Table, collection: Collection<Model>) {
@@ -72,9 +75,11 @@ export class RecordTable<Table extends StoredTable> {
   /** Inside a write: like `loadRows`, by id. An id that matches no row is left out. */
   async loadRowsById(ids: readonly string[]): Promise<StoredRow<Table>[]> {
     const cachedRows = ids.flatMap((id) => this.getLoadedRow(id) ?? []);
-    const missingIds = ids.filter((id) => !this.recordsById.has(id));
-    if (missingIds.length === 0) return cachedRows;
-    return [...cachedRows, ...(await this.loadRows(Q.where('id', Q.oneOf(missingIds))))];
+    const unknownIds = ids.filter((id) => !this.recordsById.has(id) && !this.absentIds.has(id));
+    if (unknownIds.length === 0) return cachedRows;
+    const loadedRows = await this.loadRows(Q.where('id', Q.oneOf(unknownIds)));
+    for (const id of unknownIds) if (!this.recordsById.has(id)) this.absentIds.add(id);
+    return [...cachedRows, ...loadedRows];
   }
 
   getLoadedRow(id: string): StoredRow<Table> | undefined {
@@ -102,8 +107,12 @@ export class RecordTable<Table extends StoredTable> {
       records,
       confirm: () => {
         for (const record of records) {
-          if (changes.get(record.id)) this.recordsById.set(record.id, record);
-          else this.recordsById.delete(record.id);
+          if (changes.get(record.id)) {
+            this.recordsById.set(record.id, record);
+          } else {
+            this.recordsById.delete(record.id);
+            this.absentIds.add(record.id);
+          }
         }
       },
       // WatermelonDB changes its cached records before the batch, and keeps the changes if it fails.
@@ -114,7 +123,13 @@ export class RecordTable<Table extends StoredTable> {
   }
 
   private decodeRow(record: Model): StoredRow<Table> {
-    return JSON.parse(record._getRaw('data') as string) as StoredRow<Table>;
+    const data = record._getRaw('data') as string;
+    let decoded = this.decodedRows.get(record);
+    if (decoded?.data !== data) {
+      decoded = { data, row: JSON.parse(data) as StoredRow<Table> };
+      this.decodedRows.set(record, decoded);
+    }
+    return decoded.row;
   }
 }
 

@@ -28,7 +28,8 @@ export async function stageConfirmedRows(
     })),
   );
   const storedRows = await transaction.tables.confirmedRows.loadRowsById(
-    candidates.map(({ id }) => id),
+    // A row that this op creates has no earlier version to look up.
+    candidates.filter(({ row }) => row !== null).map(({ id }) => id),
   );
   const storedIds = new Set(storedRows.map(({ id }) => id));
   for (const candidate of candidates) {

@@ -1,7 +1,6 @@
 import {
   findFileRefusal,
   IMPORT_LIMITS,
-  readMaterialList,
   type ImportedList,
   type ListRefusal,
   type MatchContext,
@@ -31,6 +30,7 @@ import {
   Text,
   TextField,
 } from '../../../ui/index.ts';
+import { useListReader } from './use-list-reader.ts';
 
 const SOURCE_TIPS = [
   { key: 'litematica', itemId: 'minecraft:map' },
@@ -80,6 +80,7 @@ export function ImportSource({ text, matchContext, onChangeText, onRead }: Impor
   const { t } = useTranslation('transfer');
   const styles = useStyles();
   const [problem, setProblem] = useState<Problem>();
+  const readList = useListReader(text, matchContext);
 
   function reportProblem(newProblem: Problem): void {
     playHaptic('error');
@@ -89,7 +90,7 @@ export function ImportSource({ text, matchContext, onChangeText, onRead }: Impor
   function readText(content: string, file?: PickedFile): void {
     Keyboard.dismiss();
     const origin = file ? 'file' : 'text';
-    const result = readMaterialList(content, matchContext);
+    const result = readList(content);
     if (!result.ok) return reportProblem({ origin, reason: result.reason });
     const list = { ...result.list, title: result.list.title ?? file?.name.replace(/\.\w+$/, '') };
     if (list.isOtherLanguage) reportProblem({ origin, reason: 'otherLanguage', list });
