@@ -4,6 +4,7 @@ import { browserSignIn } from '@village-planner/mobile/src/platform/sign-in/brow
 import { openExpoSqlConnection } from '@village-planner/mobile/src/store/database/expo-sql-connection.ts';
 import { createHttpSyncApi } from '@village-planner/mobile/src/sync/http-sync-api.ts';
 import { registerRootComponent } from 'expo';
+import './include-screens.ts';
 
 // `npm run dev` sets the address. A web export is served by the backend itself.
 const serverUrl = (process.env.EXPO_PUBLIC_DEV_SERVER_URL as string | undefined) ?? location.origin;

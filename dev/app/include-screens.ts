@@ -1,0 +1,16 @@
+declare const require: {
+  context: (directory: string, isRecursive: boolean, pattern: RegExp) => unknown;
+};
+
+// Metro's dev server answers each import() with a bundle that repeats every shared module, which
+// takes seconds per screen. A module that the first bundle contains needs no request. The context
+// only adds modules to that bundle: each is still evaluated on its first import.
+if (__DEV__) {
+  require.context(
+    '../../apps/mobile/src/features',
+    true,
+    /(Screen\.tsx|-screens\.ts|start-app-engine\.ts)$/,
+  );
+}
+
+export {};
