@@ -2,7 +2,7 @@ import { BottomSheetScrollView, useBottomSheetScrollableCreator } from '@gorhom/
 import { LegendList } from '@legendapp/list/react-native';
 import { NavigationContext } from '@react-navigation/native';
 import { use, useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLanguage, useTranslation } from '../../i18n/index.ts';
 import { Button } from '../controls/Button.tsx';
@@ -86,6 +86,8 @@ export function Sheet({
 /** The virtualized list of a tall sheet. */
 export function SheetList<Item>(props: VirtualizedListProps<Item>) {
   const language = useLanguage();
+  // Until the sheet has been measured its height is unbounded, and the list would render every row.
+  const maxHeight = useWindowDimensions().height;
   const renderScrollable = useBottomSheetScrollableCreator();
   // The sheet spreads a style array into StyleSheet.compose, which takes two styles; LegendList's has four.
   const renderScrollComponent = ({ contentContainerStyle, ...scrollProps }: ScrollViewProps) =>
@@ -94,7 +96,7 @@ export function SheetList<Item>(props: VirtualizedListProps<Item>) {
       contentContainerStyle: StyleSheet.flatten(contentContainerStyle),
     });
   return (
-    <View style={styles.edgeToEdge}>
+    <View style={[styles.edgeToEdge, { maxHeight }]}>
       <LegendList
         key={language}
         {...KEYBOARD_SCROLL_PROPS}
