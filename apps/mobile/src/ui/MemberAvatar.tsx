@@ -1,21 +1,20 @@
 import { StyleSheet, Text, View } from 'react-native';
 import { getInitials } from './get-initials.ts';
-import { hashString } from './hash-string.ts';
 import { SYSTEM_FONT_FAMILY } from './Text.tsx';
 import { MEMBER_COLORS } from './theme/palettes.ts';
 
-export function getMemberColor(memberId: string): string {
-  return MEMBER_COLORS[hashString(memberId) % MEMBER_COLORS.length] ?? MEMBER_COLORS[0];
+export function getMemberColor(colorIndex: number): string {
+  return MEMBER_COLORS[colorIndex % MEMBER_COLORS.length] ?? MEMBER_COLORS[0];
 }
 
 interface MemberAvatarProps {
-  memberId: string;
+  colorIndex?: number;
   name: string;
   size?: number;
 }
 
-export function MemberAvatar({ memberId, name, size = 30 }: MemberAvatarProps) {
-  const backgroundColor = getMemberColor(memberId);
+export function MemberAvatar({ colorIndex = 0, name, size = 30 }: MemberAvatarProps) {
+  const backgroundColor = getMemberColor(colorIndex);
   return (
     <View
       accessible

@@ -36,7 +36,7 @@ export function ActivityRow({ group, indexInDay, dayRowCount, now }: FeedRow & {
   const { t } = useTranslation('activity');
   const { formatDay, formatRelativeTime, formatTime } = useFormatters();
   const navigation = useAppNavigation();
-  const { action, memberName, avatarName } = useActivityText(group);
+  const { action, memberName, avatar } = useActivityText(group);
   const { event, listIds } = group;
   const { worldId, listId, createdAt } = event;
   const list = useQuerySelector(observeAllLists(useStore()), (lists) => lists.get(listId));
@@ -49,7 +49,7 @@ export function ActivityRow({ group, indexInDay, dayRowCount, now }: FeedRow & {
         position={getRowPosition(indexInDay, dayRowCount)}
         leading={
           <View aria-hidden>
-            <MemberAvatar memberId={event.memberId} name={avatarName} />
+            <MemberAvatar {...avatar} />
           </View>
         }
         title={action}

@@ -2,7 +2,7 @@ import type { ActivityGroup } from '@village-planner/domain';
 import { useItemName } from '../../catalog/items.ts';
 import { useTranslation } from '../../i18n/index.ts';
 import { useMemberNames } from '../../store/use-member-names.ts';
-import { useAvatarNames } from '../sharing/index.ts';
+import { useMemberAvatars } from '../sharing/index.ts';
 import { describeActivity } from './describe-activity.ts';
 
 export function useActivityText(group: ActivityGroup) {
@@ -10,11 +10,11 @@ export function useActivityText(group: ActivityGroup) {
   const { worldId, memberId, itemId } = group.event;
   const itemName = useItemName(itemId ?? '');
   const memberName = useMemberNames(worldId)(memberId);
-  const avatarName = useAvatarNames(worldId)(memberId);
+  const avatar = useMemberAvatars(worldId)(memberId);
 
   return {
     action: describeActivity(group, itemName, t),
     memberName,
-    avatarName,
+    avatar,
   };
 }

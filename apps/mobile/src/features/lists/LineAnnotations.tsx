@@ -21,7 +21,7 @@ function ClaimantButton({ memberId, label, onPress }: ClaimantButtonProps) {
       onPress={onPress}
       style={styles.claimant}
     >
-      <MemberAvatar memberId={claimant.memberId} name={claimant.name} />
+      <MemberAvatar {...claimant.avatar} />
     </Touchable>
   );
 }

@@ -19,6 +19,7 @@ import {
 import { ActionError } from './ActionError.tsx';
 import { useSyncEngine } from './sharing-context.ts';
 import { useCurrentMembers } from './use-current-members.ts';
+import { useMemberAvatars } from './use-member-avatars.ts';
 import { useServerAction } from './use-server-action.ts';
 
 function LeaveRow({ world, otherMembers }: { world: World; otherMembers: Member[] }) {
@@ -66,6 +67,7 @@ export function MemberSection({ world }: { world: World }) {
   const { runAction, errorMessage } = useServerAction();
   const [removingMember, setRemovingMember] = useState<Member>();
   const members = useCurrentMembers(world.id);
+  const getAvatar = useMemberAvatars(world.id);
   const selfId = useSelfMemberId(world.id);
 
   async function removeMember({ userId, displayName }: Member) {
@@ -96,7 +98,7 @@ export function MemberSection({ world }: { world: World }) {
             )}
             leading={
               <View aria-hidden>
-                <MemberAvatar memberId={member.userId} name={member.displayName} />
+                <MemberAvatar {...getAvatar(member.userId)} />
               </View>
             }
             action={

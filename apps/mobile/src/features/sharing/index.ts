@@ -5,4 +5,4 @@ export { DetachRedirect } from './status/DetachRedirect.tsx';
 export { MemberStrip } from './status/MemberStrip.tsx';
 export { SyncProblemBar } from './status/SyncProblemBar.tsx';
 export { SyncStatusText } from './status/SyncStatusText.tsx';
-export { useAvatarNames } from './use-avatar-names.ts';
+export { useMemberAvatars } from './use-member-avatars.ts';

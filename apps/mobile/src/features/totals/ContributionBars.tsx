@@ -14,7 +14,7 @@ import {
   spacing,
   Text,
 } from '../../ui/index.ts';
-import { useAvatarNames } from '../sharing/index.ts';
+import { useMemberAvatars } from '../sharing/index.ts';
 
 interface ContributionBarsProps {
   worldId: string;
@@ -27,7 +27,7 @@ export function ContributionBars({ worldId, title, since }: ContributionBarsProp
   const styles = useStyles();
   const { t } = useTranslation('totals');
   const getMemberName = useMemberNames(worldId);
-  const getAvatarName = useAvatarNames(worldId);
+  const getAvatar = useMemberAvatars(worldId);
   const contributions = useQuery(observeContributions(useStore(), worldId, since));
   const maxItemCount = Math.max(contributions?.[0]?.itemCount ?? 0, 1);
   return (
@@ -38,7 +38,7 @@ export function ContributionBars({ worldId, title, since }: ContributionBarsProp
         {contributions?.length === 0 && <Text color="muted">{t('noContributions')}</Text>}
         {contributions?.map(({ memberId, itemCount, taskCount }) => (
           <View key={memberId} testID="contribution" style={styles.row}>
-            <MemberAvatar memberId={memberId} name={getAvatarName(memberId)} size={36} />
+            <MemberAvatar {...getAvatar(memberId)} size={36} />
             <View style={styles.details}>
               <View style={styles.texts}>
                 <Text variant="headline" style={styles.name}>
@@ -57,7 +57,7 @@ export function ContributionBars({ worldId, title, since }: ContributionBarsProp
                     styles.bar,
                     {
                       width: `${(100 * itemCount) / maxItemCount}%`,
-                      backgroundColor: getMemberColor(memberId),
+                      backgroundColor: getMemberColor(getAvatar(memberId).colorIndex),
                     },
                   ]}
                 />

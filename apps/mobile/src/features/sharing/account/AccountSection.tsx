@@ -87,7 +87,7 @@ function SignedInAccount({ account }: { account: Account }) {
             hasChevron
             title={name}
             subtitle={t('account.signedIn')}
-            leading={<MemberAvatar memberId={account.userId} name={name} />}
+            leading={<MemberAvatar name={name} />}
             onPress={() => setOpenSheet('name')}
           />
         )}
