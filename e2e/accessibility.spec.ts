@@ -1,69 +1,63 @@
-import { expectAccessible, expectNoClippedText } from './support/accessibility.ts';
-import { expect, test } from './support/fixtures.ts';
-import { requestItems, tapQuickButton } from './support/lists.ts';
-import { createList, createWorld, getButton, openTab } from './support/worlds.ts';
+import { expectAccessible } from './support/accessibility.ts';
+import { DESKTOP_VIEWPORT, PHONE_VIEWPORT } from './support/chromium.ts';
+import { test } from './support/fixtures.ts';
+import { importList } from './support/import-list.ts';
+import { tapQuickButton } from './support/lists.ts';
+import { expectNoClippedText, runWithFontScale, setSystemLanguage } from './support/text-layout.ts';
+import { createViewChecker } from './support/view-checker.ts';
+import { VIEW_SCENARIOS } from './support/view-scenarios.ts';
+import { createWorld, goBack } from './support/worlds.ts';
 
-const LONG_NAME = 'The Grand Central Overworld Rail Station';
+const THEMES = ['Plains', 'Cherry', 'Nether', 'Ocean', 'Desert', 'Taiga', 'Swamp', 'The End'];
+const SMALL_PHONE_VIEWPORT = { width: 320, height: 640 };
 
-/** Returns the address of each screen, with a selector that matches once it has loaded. */
-async function prepareScreens(page, theme) {
-  const worldId = await createWorld(page, LONG_NAME, { theme, packs: ['Create', 'Goety'] });
-  await createList(page, 'Platforms, tunnels and the signal tower');
-  await requestItems(page, { Rail: 64 });
-  await tapQuickButton(page, 'Rail', '+64');
-  await expect(page.getByTestId('line-amount')).toHaveText('64/64');
-  return [
-    ['/', '[data-testid=world-card]'],
-    [`/worlds/${worldId}`, '[data-testid=list-card]'],
-    [`/worlds/${worldId}/settings`, 'h2'],
-    [`/worlds/${worldId}/activity`, '[data-testid=activity-row]'],
-    [`/worlds/${worldId}/catalog`, '[data-testid=item-row]'],
-    ['/catalog', '[data-testid=item-row]'],
-    ['/favorites', 'h2'],
-    ['/settings', 'h2'],
-    ['/settings/about', 'h2'],
-  ];
+async function expectSpanishTextToFit(page) {
+  await setSystemLanguage(page, 'es');
+  await runWithFontScale(page, 2, () => expectNoClippedText(page));
+  await page.setViewportSize(SMALL_PHONE_VIEWPORT);
+  await expectNoClippedText(page);
+  await page.setViewportSize(PHONE_VIEWPORT);
+  await setSystemLanguage(page, 'en');
 }
 
-async function checkScreens(page, screens, checkPage) {
-  for (const [address, selector] of screens) {
-    await test.step(address, async () => {
-      await page.goto(address);
-      await page.getByRole('main').locator(selector).first().waitFor();
-      await checkPage(page);
-    });
+async function expectAccessibleInBothAppearances(page) {
+  for (const colorScheme of ['dark', 'light']) {
+    await page.emulateMedia({ colorScheme });
+    await expectAccessible(page);
   }
 }
 
-for (const [colorScheme, theme, viewport] of [
-  ['light', 'Nether', { width: 390, height: 844 }],
-  ['dark', 'Cherry', { width: 1280, height: 800 }],
+// Sheets open and close without animation, which shortens every scenario.
+test.use({ reducedMotion: 'reduce' });
+
+for (const [title, options, checkPage] of [
+  ['axe finds no violation on a light phone', { colorScheme: 'light' }, expectAccessible],
+  [
+    'axe finds no violation on a dark desktop',
+    { colorScheme: 'dark', viewport: DESKTOP_VIEWPORT },
+    expectAccessible,
+  ],
+  ['Spanish text is not cut off at 200% or at 320 points', {}, expectSpanishTextToFit],
 ]) {
-  test.describe(`in the ${colorScheme} appearance at ${viewport.width} points`, () => {
-    test.use({ colorScheme, viewport });
-
-    test('axe finds no violation on the tabs and world screens', async ({ page }) => {
-      await checkScreens(page, await prepareScreens(page, theme), expectAccessible);
-    });
-
-    test('axe finds no violation in the world editor and its confirmation', async ({ page }) => {
-      await page.goto('/');
-      await getButton(page, 'New world').click();
-      await page.getByRole('radio', { name: theme, exact: true }).click();
-      await getButton(page, 'Save').click();
-      await expectAccessible(page);
-      await getButton(page, 'Close').click();
-      await getButton(page, 'Discard').hover();
-      await expectAccessible(page);
-    });
+  test.describe(title, () => {
+    test.use(options);
+    for (const [area, visitViews] of Object.entries(VIEW_SCENARIOS)) {
+      test(`in ${area}`, async ({ page, openDevice }) => {
+        await visitViews({ page, openDevice, ...createViewChecker(checkPage) });
+      });
+    }
   });
 }
 
-test('no text is cut off at 320 points in Spanish', async ({ page }) => {
-  const screens = await prepareScreens(page, 'Ocean');
-  await openTab(page, 'Settings');
-  await page.getByRole('radio', { name: 'Español' }).click();
-  await expect(page.getByRole('radio', { name: 'Español' })).toBeChecked();
-  await page.setViewportSize({ width: 320, height: 640 });
-  await checkScreens(page, screens, expectNoClippedText);
-});
+for (const theme of THEMES) {
+  test(`axe finds no violation in the ${theme} theme`, async ({ page }) => {
+    await createWorld(page, 'Survival', { theme });
+    await importList(page, '64 stone\n20 glass');
+    await tapQuickButton(page, 'Stone', '+64');
+    await page.getByText('+64 Stone', { exact: true }).waitFor();
+    await expectAccessibleInBothAppearances(page);
+    await goBack(page);
+    await page.getByText('Stone complete').waitFor();
+    await expectAccessibleInBothAppearances(page);
+  });
+}

@@ -52,7 +52,6 @@ test('the worlds of an account appear on a new device', async ({ page, openDevic
 
   const secondDevice = await openDevice();
   await signInFromSettings(secondDevice, playerName);
-  await expectAccessible(secondDevice);
   await openTab(secondDevice, 'Worlds');
 
   await expect(secondDevice.getByTestId('world-card')).toContainText('Survival');

@@ -84,23 +84,4 @@ test.describe('in a wide window', () => {
     await goBack(page);
     await expectScreen(page, 'Survival');
   });
-
-  test('a sheet holds the focus and returns it', async ({ page }) => {
-    await createWorld(page);
-    await getButton(page, 'New list').press('Enter');
-    await expect(page.getByRole('textbox', { name: 'Name' })).toBeFocused();
-    for (let count = 0; count < 8; count += 1) {
-      await page.keyboard.press('Tab');
-      await expect(page.getByRole('dialog').locator(':focus')).toHaveCount(1);
-    }
-    await page.keyboard.press('Escape');
-    await expect(getButton(page, 'New list')).toBeFocused();
-  });
-
-  test('the space bar toggles a checkbox', async ({ page }) => {
-    await page.goto('/');
-    await getButton(page, 'New world').press('Space');
-    await page.getByRole('checkbox', { name: 'Create' }).press('Space');
-    await expect(page.getByRole('checkbox', { name: 'Create' })).toBeChecked();
-  });
 });

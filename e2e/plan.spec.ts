@@ -1,5 +1,4 @@
 import type { Page } from '@playwright/test';
-import { expectAccessible } from './support/accessibility.ts';
 import { expect, test } from './support/fixtures.ts';
 import {
   chooseLineAction,
@@ -223,19 +222,4 @@ test('the stonecutter switch saves cobblestone on stairs', async ({ page }) => {
   await page.getByRole('switch', { name: 'Prefer the stonecutter' }).click();
 
   await expect(getRowAmount(page, COBBLESTONE)).toHaveText('40');
-});
-
-test('Gather, Craft and the choices are accessible', async ({ page }) => {
-  await createListWithItems(page, { Cake: 10, Chest: 1 });
-  await openView(page, 'Gather');
-  await expect(getRow(page, 'Wheat')).toBeVisible();
-  await expectAccessible(page);
-
-  await openView(page, 'Craft');
-  await expect(getRow(page, 'Milk Bucket', 'step')).toContainText('30 runs');
-  await expectAccessible(page);
-
-  await getButton(page, 'How to get Milk Bucket').click();
-  await expect(page.getByRole('radio', { name: /I will gather this/ })).toBeVisible();
-  await expectAccessible(page);
 });

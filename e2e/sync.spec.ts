@@ -7,12 +7,29 @@ import {
   getAmount,
   tapQuickButton,
 } from './support/lists.ts';
-import { setOffline, shareWithFriend } from './support/sharing.ts';
+import { setOffline, shareWithFriend, shareWorld } from './support/sharing.ts';
 import { goBack } from './support/worlds.ts';
 
 const QUARTZ = 'Nether Quartz';
 
 test.beforeEach(({ page }) => createListWithItems(page, { [QUARTZ]: 72 }));
+
+test('a list shows that it is offline without moving a row', async ({ page }) => {
+  await createListWithItems(page, { [QUARTZ]: 72 });
+  const listUrl = page.url();
+  await shareWorld(page);
+  await Promise.all([page.waitForEvent('websocket'), page.goto(listUrl)]);
+  await tapQuickButton(page, QUARTZ, '+1');
+  await expect(getAmount(page, QUARTZ)).toHaveText('1/72');
+  const expectedBox = await getAmount(page, QUARTZ).boundingBox();
+
+  await setOffline(page, true);
+
+  await expect(page.getByTestId('sync-problem')).toContainText('Offline');
+  expect(await getAmount(page, QUARTZ).boundingBox()).toEqual(expectedBox);
+  await setOffline(page, false);
+  await expect(page.getByTestId('sync-problem')).toBeHidden();
+});
 
 test('acceptance 9: a friend sees +16 and its activity row after reconnecting', async ({
   page,
