@@ -50,7 +50,7 @@ for (const [title, options, checkPage] of [
 }
 
 for (const theme of THEMES) {
-  test(`axe finds no violation in the ${theme} theme`, async ({ page }) => {
+  test(`axe finds no violation in the theme ${theme}`, async ({ page }) => {
     await createWorld(page, 'Survival', { theme });
     await importList(page, '64 stone\n20 glass');
     await tapQuickButton(page, 'Stone', '+64');

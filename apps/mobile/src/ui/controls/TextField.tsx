@@ -61,6 +61,7 @@ function InputBox({
   trailing,
   isInvalid = false,
   autoFocus = false,
+  selectTextOnFocus = false,
   style,
   inputStyle,
   onFocus,
@@ -73,6 +74,8 @@ function InputBox({
   const inputRef = useRef<TextInputInstance>(null);
   const Input = use(IsInsideSheetContext) ? SheetTextInput : TextInput;
   const shouldFocus = use(CanAutoFocusContext) && autoFocus;
+  // react-native-web selects in a timeout, so a digit typed at once would be appended to the old text.
+  const selectsSynchronously = Platform.OS === 'web' && autoFocus && selectTextOnFocus;
 
   useImperativeHandle(ref, () => ({ focus: () => focusInput(inputRef.current) }), []);
 
@@ -97,7 +100,9 @@ function InputBox({
         keyboardAppearance={appearance}
         maxFontSizeMultiplier={size === 'large' ? 1.2 : undefined}
         {...props}
+        selectTextOnFocus={selectTextOnFocus && !selectsSynchronously}
         onFocus={(event) => {
+          if (selectsSynchronously) (event.target as unknown as HTMLInputElement).select();
           setIsFocused(true);
           onFocus?.(event);
         }}
