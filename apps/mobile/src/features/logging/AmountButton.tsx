@@ -32,12 +32,18 @@ export function AmountButton({ have, target, itemName, onPress }: AmountButtonPr
       onPress={onPress}
       style={styles.touchTarget}
     >
-      <View style={[styles.pill, !isStacked && styles.inlinePill, { minWidth }]}>
-        <Text isTabular maxFontSizeMultiplier={MAX_FONT_SCALE} style={[styles.number, styles.have]}>
-          {haveText}
-        </Text>
-        <Text isTabular color="muted" maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.number}>
-          /{targetText}
+      <View style={[styles.pill, { minWidth }]}>
+        <Text
+          isTabular
+          color="muted"
+          align={isStacked ? 'right' : 'center'}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.number}
+        >
+          <Text isTabular style={[styles.number, styles.have]}>
+            {haveText}
+          </Text>
+          {isStacked && '\n'}/{targetText}
         </Text>
       </View>
     </Touchable>
@@ -52,13 +58,11 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radii.md,
   },
   pill: {
-    alignItems: 'flex-end',
     paddingVertical: 6,
     paddingHorizontal: spacing.sm,
     borderRadius: radii.sm,
     backgroundColor: colors.sunken,
   },
-  inlinePill: { flexDirection: 'row', justifyContent: 'center' },
   number: { lineHeight: 19 },
   have: { fontWeight: '700' },
 }));
