@@ -15,7 +15,7 @@ export const COSTS = {
   /** The matched name is not the one on screen: another language's, a regional one or the id. */
   hiddenName: 200,
   /** Per query term that matches as the plural of a word. */
-  plural: 180,
+  plural: 155,
   /** Per word of the id. The plain item has the short id: `quartz` against `quartz_block`. */
   idWord: 50,
   /** Falls by one for each recipe that mentions the item. */
@@ -23,5 +23,5 @@ export const COSTS = {
   /** Neither oak nor white, the variants that "door" and "bed" usually mean. */
   uncommonVariant: 35,
   /** Not an ingot, a log or a crystal, the forms that "brass" and "spruce" usually mean. */
-  derivedForm: 35,
+  derivedForm: 60,
 };

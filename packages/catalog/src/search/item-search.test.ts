@@ -17,7 +17,7 @@ describe.each(['en', 'es'])('with the interface in %s', (language) => {
     ['the plain item', 'iron', 'minecraft:iron_ingot'],
     ['the plain item', 'mechanism', 'create:precision_mechanism'],
     ['the ingot of a metal', 'brass', 'create:brass_ingot'],
-    ['the ingot of a metal', 'certus', 'ae2:certus_quartz_crystal'],
+    ['a crystal, not its block', 'certus', 'ae2:certus_quartz_crystal'],
     ['the ingot of a metal', 'acero', 'mekanism:ingot_steel'],
     ['the oak variant', 'planks', 'minecraft:oak_planks'],
     ['the oak variant', 'puerta', 'minecraft:oak_door'],

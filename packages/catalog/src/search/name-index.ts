@@ -40,10 +40,7 @@ function listSearchableTexts(item: CatalogItem): Set<string> {
 }
 
 function getItemCost(item: CatalogItem): number {
-  // A storage block is never the plain item, however short its id.
-  const idWordCount = item.id.endsWith('_block')
-    ? MAX_COUNTED_ID_WORDS
-    : Math.min(item.id.split('_').length, MAX_COUNTED_ID_WORDS);
+  const idWordCount = Math.min(item.id.split('_').length, MAX_COUNTED_ID_WORDS);
   return (
     (item.packId === BASE_PACK_ID ? 0 : COSTS.modItem) +
     idWordCount * COSTS.idWord +
