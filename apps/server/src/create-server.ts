@@ -19,8 +19,8 @@ import { createService } from './service/service.ts';
 import type { Storage } from './storage.ts';
 
 const REQUEST_TIMEOUT_MS = 120_000;
-/** A smaller body fits in TCP's first window, so compressing it would save no round trip. */
-const COMPRESSION_THRESHOLD_BYTES = 12_000;
+/** Above a busy world's usual sync response, which takes longer to compress than to produce. */
+const COMPRESSION_THRESHOLD_BYTES = 32_000;
 /** How long requests in progress may take to finish at shutdown. */
 const DRAIN_TIMEOUT_MS = 5_000;
 

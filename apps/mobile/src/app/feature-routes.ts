@@ -3,7 +3,6 @@ import { catalogRoutes } from '../features/catalog/routes.ts';
 import { guidesRoutes } from '../features/guides/routes.ts';
 import { itemDetailRoutes } from '../features/item-detail/routes.ts';
 import { listsRoutes } from '../features/lists/routes.ts';
-import { planRoutes } from '../features/plan/routes.ts';
 import { settingsRoutes } from '../features/settings/routes.ts';
 import { sharingRoutes } from '../features/sharing/routes.ts';
 import { totalsRoutes } from '../features/totals/routes.ts';
@@ -14,7 +13,6 @@ import type { FeatureRoute } from '../navigation/index.ts';
 export const FEATURE_ROUTES: readonly FeatureRoute[] = [
   ...worldsRoutes,
   ...listsRoutes,
-  ...planRoutes,
   ...totalsRoutes,
   ...activityRoutes,
   ...catalogRoutes,

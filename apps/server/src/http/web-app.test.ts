@@ -12,7 +12,7 @@ const FILES = {
   '/index.html': '<!doctype html><title>App</title>',
   '/service-worker.js': '// Service worker',
   [BUNDLE_PATH]: '// Bundle\n'.repeat(5_000),
-  [WASM_PATH]: 'wasm'.repeat(5_000),
+  [WASM_PATH]: 'wasm'.repeat(10_000),
 };
 const NAVIGATION_HEADERS = { Accept: 'text/html,application/xhtml+xml,*/*;q=0.8' };
 

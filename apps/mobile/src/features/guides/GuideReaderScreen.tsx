@@ -1,6 +1,6 @@
 import { findGuide, type Guide } from '@village-planner/catalog/guides';
 import BookOpen from 'lucide-react-native/icons/book-open';
-import { useRef, type ComponentRef } from 'react';
+import { useRef, type ComponentRef, type PropsWithChildren } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useItemName } from '../../catalog/items.ts';
 import { joinDetails, useLanguage, useTranslation } from '../../i18n/index.ts';
@@ -53,47 +53,57 @@ interface GuideReaderProps {
   worldId?: string;
 }
 
-function GuideReader({ guide, stepParam, worldId }: GuideReaderProps) {
+/** Holds the step, so that a turn does not render the rest of the screen. */
+function StepColumn({ guide, stepParam, worldId, children }: PropsWithChildren<GuideReaderProps>) {
   const { t } = useTranslation('guides');
   const language = useLanguage();
   const [stepIndex, setStepIndex] = useStepIndex(guide, stepParam);
-  const isWide = useIsWide();
-  const itemName = useItemName(guide.itemIds[0]);
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+
+  function announceStep(index: number, text: string) {
+    const position = t('stepPosition', { step: index + 1, total: guide.steps.length });
+    announceMessage(joinDetails(position, text));
+  }
 
   function changeStep(index: number) {
     const step = guide.steps[index];
     if (!step) return;
     setStepIndex(index);
     scrollViewRef.current?.scrollTo({ y: 0, animated: false });
-    announceMessage(
-      joinDetails(
-        t('stepPosition', { step: index + 1, total: guide.steps.length }),
-        step[language],
-      ),
-    );
+    // The new step is painted first.
+    requestAnimationFrame(() => setTimeout(() => announceStep(index, step[language])));
   }
 
   useArrowKeys((offset) => changeStep(stepIndex + offset));
 
+  return (
+    <View style={styles.stepColumn}>
+      <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
+        <StepPager guide={guide} stepIndex={stepIndex} onChangeStep={changeStep} />
+        {children}
+      </ScrollView>
+      <StepControls
+        guide={guide}
+        stepIndex={stepIndex}
+        worldId={worldId}
+        onChangeStep={changeStep}
+      />
+    </View>
+  );
+}
+
+function GuideReader(props: GuideReaderProps) {
+  const { guide, worldId } = props;
+  const language = useLanguage();
+  const isWide = useIsWide();
+  const itemName = useItemName(guide.itemIds[0]);
   const parts = <GuideParts guide={guide} worldId={worldId} />;
   return (
     <Screen isFullWidth>
       <View style={[styles.reader, isWide && styles.wideReader]}>
         <Header title={guide.title[language]} subtitle={itemName} />
         <View style={styles.columns}>
-          <View style={styles.stepColumn}>
-            <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
-              <StepPager guide={guide} stepIndex={stepIndex} onChangeStep={changeStep} />
-              {!isWide && parts}
-            </ScrollView>
-            <StepControls
-              guide={guide}
-              stepIndex={stepIndex}
-              worldId={worldId}
-              onChangeStep={changeStep}
-            />
-          </View>
+          <StepColumn {...props}>{!isWide && parts}</StepColumn>
           {isWide && (
             <ScrollView keyboardShouldPersistTaps="handled" style={styles.partsColumn}>
               {parts}

@@ -10,7 +10,7 @@ import { LIMITS, type List, type OpInput, type World } from '@village-planner/do
 import { parseText } from '@village-planner/domain/validation';
 import Check from 'lucide-react-native/icons/check';
 import Info from 'lucide-react-native/icons/info';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 import { joinDetails, useFormatters, useInputErrors, useTranslation } from '../../../i18n/index.ts';
 import { useAppNavigation } from '../../../navigation/index.ts';
@@ -36,6 +36,9 @@ import { createChangeSections, createRowSection, type PreviewEntry } from './pre
 import { LineRow, PreviewRow } from './PreviewRows.tsx';
 import { RowEditorSheet } from './RowEditorSheet.tsx';
 import { UnresolvedRowsMenu } from './UnresolvedRowsMenu.tsx';
+
+/** The other entries follow in the background. */
+const FIRST_FRAME_ENTRY_COUNT = 3;
 
 interface ImportPreviewProps {
   world: World;
@@ -73,6 +76,7 @@ export function ImportPreview({
   const [choices, setChoices] = useState(DEFAULT_CHOICES);
   const [editedRow, setEditedRow] = useState<ImportRow>();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const isFullyRendered = useDeferredValue(true, false);
 
   const listId = existingList?.id ?? newListId;
   const storedLines = useListLines(listId);
@@ -191,7 +195,7 @@ export function ImportPreview({
     <>
       <ScreenList
         hasFloatingAction
-        data={entries}
+        data={isFullyRendered ? entries : entries.slice(0, FIRST_FRAME_ENTRY_COUNT)}
         extraData={matchContext}
         keyExtractor={(entry) => entry.key}
         getItemType={(entry) => entry.type}

@@ -1,3 +1,0 @@
-import type { FeatureRoute } from '../../navigation/index.ts';
-
-export const planRoutes: FeatureRoute[] = [];
