@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '../../../ui/index.ts';
@@ -6,6 +7,9 @@ import { createSkyline, getSky, SKYLINE_HEIGHT, SKYLINE_WIDTH } from './create-s
 /** The landscape of the enclosing theme's biome. `cellSize` is the side of one cell in points. */
 export function Skyline({ worldId, cellSize }: { worldId: string; cellSize: number }) {
   const { biomeId, appearance } = useTheme();
+  // The terrain follows the first frame, which a screen of world cards would otherwise wait for.
+  const isTerrainDrawn = useDeferredValue(true, false);
+  const layers = isTerrainDrawn ? createSkyline(worldId, biomeId, appearance) : [];
   return (
     <View aria-hidden style={{ backgroundColor: getSky(biomeId, appearance).color }}>
       <Svg
@@ -14,7 +18,7 @@ export function Skyline({ worldId, cellSize }: { worldId: string; cellSize: numb
         viewBox={`0 0 ${SKYLINE_WIDTH} ${SKYLINE_HEIGHT}`}
         preserveAspectRatio="xMidYMax slice"
       >
-        {createSkyline(worldId, biomeId, appearance).map(({ color, path }, index) => (
+        {layers.map(({ color, path }, index) => (
           <Path key={index} d={path} fill={color} />
         ))}
       </Svg>
