@@ -9,7 +9,7 @@ import { useSubmit } from '../../store/use-submit.ts';
 import { Button, Sheet, TextField } from '../../ui/index.ts';
 import { useUndoableDispatch } from '../logging/index.ts';
 import { createDuplicateOps, createScaleOps, getMaxScaleFactor } from './scale-list.ts';
-import { useLiveMaterialLines, useLiveTasks } from './use-live-lines.ts';
+import { useLiveMaterialLines, useLiveTasks } from '../../store/use-live-lines.ts';
 
 interface ScaleSheetProps {
   list: List;

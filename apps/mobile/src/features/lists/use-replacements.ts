@@ -2,7 +2,7 @@ import type { ItemCatalog } from '@village-planner/catalog/items';
 import type { MaterialLine, OpInput } from '@village-planner/domain';
 import { useLanguage, useTranslation } from '../../i18n/index.ts';
 import { useUndoableDispatch } from '../logging/index.ts';
-import { useLiveMaterialLines } from './use-live-lines.ts';
+import { useLiveMaterialLines } from '../../store/use-live-lines.ts';
 
 export interface Replacement {
   line: MaterialLine;

@@ -7,10 +7,10 @@ import {
   type Stock,
   type StockChange,
 } from '@village-planner/domain';
-import { observeMaterialLines, observeStocks } from '../../store/queries/lines.ts';
+import { listLiveLines, observeMaterialLines, observeStocks } from '../../store/queries/lines.ts';
 import { fetchQueryValue } from '../../store/queries/live-query.ts';
 import type { RowsById } from '../../store/queries/table-queries.ts';
-import { compareByOrder, observePlanChoices, observeWorlds } from '../../store/queries/worlds.ts';
+import { observePlanChoices, observeWorlds } from '../../store/queries/worlds.ts';
 import type { Store } from '../../store/store.ts';
 
 type PlanInputs = [
@@ -29,7 +29,7 @@ export function getPlan(...inputs: PlanInputs): Plan {
     const [book, lines, stocks, choices, preferStonecutter] = inputs;
     const request = {
       // Sorted, so that every device of a shared world derives the same plan.
-      goals: [...lines.values()].filter((line) => !line.removed).sort(compareByOrder),
+      goals: listLiveLines(lines),
       stocks: [...stocks.values()],
       choices: [...choices.values()],
       preferStonecutter,

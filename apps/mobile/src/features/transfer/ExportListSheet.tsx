@@ -20,7 +20,7 @@ import { joinDetails, useFormatters, useLanguage, useTranslation } from '../../i
 import { exportFile } from '../../platform/files';
 import { useList, useWorld } from '../../store/hooks.ts';
 import { LoadingState, Notice, Row, RowGroup, Sheet, showToast } from '../../ui/index.ts';
-import { useListLines } from './use-list-lines.ts';
+import { useLiveMaterialLines } from '../../store/use-live-lines.ts';
 
 interface ExportActionsProps {
   listExport: ListExport;
@@ -96,7 +96,7 @@ export function ExportListSheet({ worldId, listId, onClose }: ExportListSheetPro
   const language = useLanguage();
   const world = useWorld(worldId);
   const list = useList(listId);
-  const lines = useListLines(listId)?.filter((line) => !isComplete(line));
+  const lines = useLiveMaterialLines(listId)?.filter((line) => !isComplete(line));
   const catalog = useItemCatalog();
   const itemSearch = useItemSearchIndex();
 

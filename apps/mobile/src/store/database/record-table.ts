@@ -48,10 +48,6 @@ export class RecordTable<Table extends StoredTable> {
     return rawRecords.map(({ data }) => JSON.parse(data) as StoredRow<Table>);
   }
 
-  countRows(...clauses: Q.Clause[]): Promise<number> {
-    return this.collection.query(clauses).fetchCount();
-  }
-
   /** For aggregates, which WatermelonDB's query language lacks. */
   querySql<Result>(sql: string, parameters: SqlValue[]): Promise<Result[]> {
     return this.collection.query(Q.unsafeSqlQuery(sql, parameters)).unsafeFetchRaw() as Promise<

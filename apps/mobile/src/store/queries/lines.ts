@@ -1,9 +1,9 @@
 import { Q } from '@nozbe/watermelondb';
-import type { MaterialLine } from '@village-planner/domain';
+import type { MaterialLine, TaskLine } from '@village-planner/domain';
 import type { Store } from '../store.ts';
 import { deriveQuery, memoizeQuery, type LiveQuery } from './live-query.ts';
-import { observeFetchedValue, observeRows } from './table-queries.ts';
-import { observeAllLists } from './worlds.ts';
+import { observeFetchedValue, observeRows, type RowsById } from './table-queries.ts';
+import { compareByOrder, observeAllLists } from './worlds.ts';
 
 const PREVIEW_ITEM_COUNT = 3;
 
@@ -16,6 +16,11 @@ export const observeMaterialLines = memoizeQuery((store, listId: string) =>
 export const observeTaskLines = memoizeQuery((store, listId: string) =>
   observeRows(store, 'taskLines', { field: 'listId', id: listId }),
 );
+
+/** The lines that are not removed, in list order, which is the same on every device. */
+export function listLiveLines<Line extends MaterialLine | TaskLine>(lines: RowsById<Line>): Line[] {
+  return [...lines.values()].filter((line) => !line.removed).sort(compareByOrder);
+}
 
 /** A list's stocks by id. */
 export const observeStocks = memoizeQuery((store, listId: string) =>

@@ -44,7 +44,7 @@ export async function countUnsentOps(
   tables: RecordTables,
   { id, accountId }: OutboxKey,
 ): Promise<number> {
-  // Unlike `countRows`, this statement reads only the index.
+  // Unlike `fetchCount`, this statement reads only the index.
   const [result] = await tables.outbox.querySql<{ count: number }>(
     `select count(*) as count from outbox
      where world_id = ? and account_id = ? and status in ('pending', 'blocked')`,

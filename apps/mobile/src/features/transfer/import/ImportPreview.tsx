@@ -29,7 +29,7 @@ import {
   spacing,
   TextField,
 } from '../../../ui/index.ts';
-import { useListLines } from '../use-list-lines.ts';
+import { useLiveMaterialLines } from '../../../store/use-live-lines.ts';
 import { AvailabilityNotices } from './AvailabilityNotices.tsx';
 import { DEFAULT_CHOICES, ImportOptions } from './ImportOptions.tsx';
 import { createChangeSections, createRowSection, type PreviewEntry } from './preview-entries.ts';
@@ -79,7 +79,7 @@ export function ImportPreview({
   const isFullyRendered = useDeferredValue(true, false);
 
   const listId = existingList?.id ?? newListId;
-  const storedLines = useListLines(listId);
+  const storedLines = useLiveMaterialLines(listId);
   const review = reviewImport(rows, matchContext.catalog, choices);
   const existingLines = (existingList && storedLines) ?? [];
   const isUpdate = existingLines.length > 0;
