@@ -115,16 +115,18 @@ export function findShortage(book: RecipeBook, instructions: Instructions): stri
   }
 
   function runStep(step: Instruction, runCount: number): string | null {
+    const getUsableAmount = step.onDemandProductId ? getAmount : getFreeAmount;
     for (let pendingCount = runCount; pendingCount > 0;) {
       let batchSize = pendingCount;
       for (const [id, amount] of step.consumedPerRun) {
         const filling = instructions.steps.find((other) => other.onDemandProductId === id);
         if (filling) {
-          runStep(filling, Math.min(amount - getAmount(id), getRemainingRunCount(filling)));
+          const missingAmount = amount - getUsableAmount(id);
+          runStep(filling, Math.min(missingAmount, getRemainingRunCount(filling)));
         }
       }
       for (const [id, amount] of step.consumedPerRun) {
-        const usableAmount = step.onDemandProductId ? getAmount(id) : getFreeAmount(id);
+        const usableAmount = getUsableAmount(id);
         if (usableAmount < amount && !isSelfSustaining(step, id))
           return `${step.recipe.id} lacks ${id}`;
         if (getAmount(id) < amount) return `${step.recipe.id} lacks its first ${id}`;
