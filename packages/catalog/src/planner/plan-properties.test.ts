@@ -4,7 +4,8 @@ import { describe, expect, test } from 'vitest';
 import { loadItemCatalog } from '../items-node/index.ts';
 import { GAME_VERSIONS } from '../items/index.ts';
 import { loadRecipeBook } from '../recipes/index.ts';
-import { createPlan, describeStep } from './index.ts';
+import { createPlan, describeStep, type PlanRequest } from './index.ts';
+import { generateContainerRequest } from './test-support/container-requests.ts';
 import { createInstructions, findShortage } from './test-support/execute-plan.ts';
 import { findPlanDefect } from './test-support/plan-defects.ts';
 import { generateRequest } from './test-support/random-requests.ts';
@@ -32,10 +33,12 @@ describe.each(GAME_VERSIONS)(
       expect(defects).toEqual([]);
     });
 
-    async function expectNoDefectInRandomPlans(goalItemIds: string[]) {
+    async function expectNoDefectInRandomPlans(
+      createRandomRequest: (generate: fc.GeneratorValue) => PlanRequest,
+    ) {
       await fc.assert(
         fc.property(fc.gen(), (generate) => {
-          const request = generateRequest(generate, book, goalItemIds);
+          const request = createRandomRequest(generate);
           expect(findPlanDefect(book, request), JSON.stringify(request)).toBeNull();
         }),
         RANDOM_RUNS,
@@ -43,7 +46,7 @@ describe.each(GAME_VERSIONS)(
     }
 
     test('plans of random lists, stock and choices are feasible and minimal', async () => {
-      await expectNoDefectInRandomPlans(itemIds);
+      await expectNoDefectInRandomPlans((generate) => generateRequest(generate, book, itemIds));
     });
 
     test('random plans with by-products and containers are feasible and minimal', async () => {
@@ -51,7 +54,12 @@ describe.each(GAME_VERSIONS)(
         createPlan(book, createRequest(itemId, 1)).graph.steps.some(
           (step) => step.containerLoop !== null || step.outputs.length > 1,
         );
-      await expectNoDefectInRandomPlans(itemIds.filter(hasByProducts));
+      const goalItemIds = itemIds.filter(hasByProducts);
+      await expectNoDefectInRandomPlans((generate) => generateRequest(generate, book, goalItemIds));
+    });
+
+    test('random plans that empty and use up stocked containers are feasible and minimal', async () => {
+      await expectNoDefectInRandomPlans((generate) => generateContainerRequest(generate, book));
     });
 
     test('passing the previous plan changes neither plan', async () => {

@@ -1,4 +1,5 @@
 import { getRunCount } from '../recipes/index.ts';
+import { getMinimumBalance } from './balances.ts';
 import {
   getDemand,
   getProducedAmount,
@@ -6,59 +7,24 @@ import {
   type InputEdge,
   type OutputEdge,
   type PlanGraph,
-  type ResourceNode,
   type StepNode,
 } from './graph/nodes.ts';
 
-/** The containers that a refilling step fills for a goal line. It can do so after all other steps. */
-function getDeferredAmount(input: InputEdge): number {
-  const loop = input.step.containerLoop;
-  if (loop?.containerInput !== input) return 0;
-  return Math.min(input.consumedAmount, loop.emptyingInputs[0]?.resource.goalAmount ?? 0);
-}
+export { getTotalProduced } from './balances.ts';
 
-/** The amount of `resource` that is available once the step at `stepIndex` has taken its inputs. */
-function getBalance(resource: ResourceNode, stepIndex: number): number {
-  let balance = resource.stockAmount;
-  for (const output of resource.suppliers) {
-    if (output.step.index < stepIndex) balance += output.producedAmount;
-  }
-  for (const input of resource.consumers) {
-    if (input.step.index <= stepIndex) balance -= input.consumedAmount - getDeferredAmount(input);
-  }
-  return balance;
-}
-
-export function getTotalProduced(resource: ResourceNode): number {
-  let total = 0;
-  for (const output of resource.suppliers) total += output.producedAmount;
-  return total;
-}
-
-/**
- * The lowest balance of `resource` after the step at `stepIndex`, before anything is gathered.
- * A balance only falls between two suppliers, so its minimum is at a supplier or at the end.
- */
-export function getMinimumBalance(resource: ResourceNode, stepIndex: number): number {
-  let minimum = resource.stockAmount + getTotalProduced(resource) - getDemand(resource);
-  for (const { step, producedAmount } of resource.suppliers) {
-    if (step.index > stepIndex && producedAmount > 0) {
-      minimum = Math.min(minimum, getBalance(resource, step.index));
-    }
-  }
-  return minimum;
-}
-
-function updateContainerLoop({ containerInput, emptyingInputs, surplusOutput }: ContainerLoop) {
+function updateContainerLoop(loop: ContainerLoop): void {
+  const { containerInput, emptyingInputs } = loop;
   const emptiedAmount = emptyingInputs.reduce((sum, input) => sum + input.consumedAmount, 0);
   const refilledAmount = Math.min(emptiedAmount, containerInput.consumedAmount);
   containerInput.consumedAmount -= refilledAmount;
-  surplusOutput.producedAmount = emptiedAmount - refilledAmount;
+  loop.surplusAmount = emptiedAmount - refilledAmount;
 }
 
 /** What every run but the last gives back, such as the obsidian that survives crushing. */
 function subtractRecycledAmount(input: InputEdge, output: OutputEdge): void {
-  const amount = getProducedAmount(Math.max(input.step.runCount - 1, 0), output.yieldPerRun);
+  const runCount = Math.max(input.step.runCount - 1, 0);
+  const returnedAmount = getProducedAmount(runCount, output.yieldPerRun);
+  const amount = Math.min(returnedAmount, runCount * input.amountPerRun);
   input.consumedAmount -= amount;
   output.producedAmount -= amount;
 }
@@ -100,7 +66,10 @@ function getMinimumRunCount(step: StepNode): number {
 }
 
 function hasSharedProduct(step: StepNode): boolean {
-  return step.outputs.some(({ resource }) => resource.producer && resource.suppliers.length > 1);
+  return step.outputs.some(
+    ({ resource }) =>
+      resource.producer && resource.suppliers.length + resource.containerLoops.length > 1,
+  );
 }
 
 /**

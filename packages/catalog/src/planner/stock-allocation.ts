@@ -1,5 +1,5 @@
+import { getMinimumBalance } from './balances.ts';
 import { getDemand, type ResourceNode } from './graph/nodes.ts';
-import { getMinimumBalance } from './run-counts.ts';
 
 /** The index before the first step. */
 const START_INDEX = -1;
@@ -12,14 +12,16 @@ export interface StockAllocation {
   readonly unusedAmount: number;
 }
 
-/** The amount of a gathered resource that is required before the first step, net of by-products. */
+/** The amount of `resource` that is required before the first step, net of by-products. */
 export function getRequiredAmount(resource: ResourceNode): number {
   return Math.max(resource.stockAmount - getMinimumBalance(resource, START_INDEX), 0);
 }
 
 /** Stock covers goals and ingredients first, then tools, then fuel. */
 export function allocateStock(resource: ResourceNode): StockAllocation {
-  const demand = resource.producer ? getDemand(resource) : getRequiredAmount(resource);
+  const requiredAmount = getRequiredAmount(resource);
+  // The demand is net of refilled containers, so more than that can be in use at one time.
+  const demand = resource.producer ? Math.max(getDemand(resource), requiredAmount) : requiredAmount;
   const demandAmount = Math.min(resource.stockAmount, demand);
   const toolAmount = Math.min(resource.stockAmount - demandAmount, resource.toolAmount);
   const remainingAmount = resource.stockAmount - demandAmount - toolAmount;

@@ -1,5 +1,6 @@
 import type { StockChange } from '@village-planner/domain';
 import { getRunCount, hasChanceYield, isItemId } from '../recipes/index.ts';
+import { getMinimumBalance } from './balances.ts';
 import { FUEL_ITEM_ID, getFuelAmount } from './fuel.ts';
 import {
   getDemand,
@@ -9,7 +10,6 @@ import {
   type ResourceNode,
   type StepNode,
 } from './graph/nodes.ts';
-import { getMinimumBalance } from './run-counts.ts';
 import { allocateStock } from './stock-allocation.ts';
 import type { Plan } from './types.ts';
 

@@ -88,23 +88,15 @@ export function extractRefills(book: RecipeBook, step: StepNode): ContainerRefil
   return stepRefills;
 }
 
-/** Requires ordered steps, because a loop's surplus belongs to its last emptying step. */
 export function addContainerLoops(refills: readonly ContainerRefill[]): void {
-  for (const containerInput of new Set(refills.map((refill) => refill.containerInput))) {
+  for (const { containerInput, emptyingInput } of refills) {
+    if (containerInput.step.containerLoop) continue;
     const emptyingInputs = refills
       .filter((refill) => refill.containerInput === containerInput)
       .map((refill) => refill.emptyingInput);
-    const lastStep = emptyingInputs
-      .map((input) => input.step)
-      .reduce((left, right) => (left.index > right.index ? left : right));
-    const { resource } = containerInput;
-    const surplusOutput = {
-      step: lastStep,
-      resource,
-      yieldPerRun: createFraction(0),
-      producedAmount: 0,
-    };
-    resource.suppliers.push(surplusOutput);
-    containerInput.step.containerLoop = { containerInput, emptyingInputs, surplusOutput };
+    const filledItem = emptyingInput.resource;
+    const loop = { filledItem, containerInput, emptyingInputs, surplusAmount: 0 };
+    containerInput.step.containerLoop = loop;
+    containerInput.resource.containerLoops.push(loop);
   }
 }

@@ -9,6 +9,8 @@ export interface ResourceNode {
   readonly consumers: InputEdge[];
   /** Every output that yields the resource, the producer's included. */
   readonly suppliers: OutputEdge[];
+  /** The loops in which the resource is the empty container. */
+  readonly containerLoops: ContainerLoop[];
   goal: { target: number; have: number } | null;
   /** What the goal line still lacks. */
   goalAmount: number;
@@ -41,12 +43,13 @@ export interface OutputEdge {
 
 /** Containers that circulate between a step that fills them and the steps that empty them. */
 export interface ContainerLoop {
+  readonly filledItem: ResourceNode;
   /** The filling step's input of empty containers. */
   readonly containerInput: InputEdge;
   /** Inputs that consume the filled item and return its container. */
   readonly emptyingInputs: readonly InputEdge[];
-  /** Emptied containers that are not refilled. They are available after the last emptying step. */
-  readonly surplusOutput: OutputEdge;
+  /** Emptied containers that are not refilled. */
+  surplusAmount: number;
 }
 
 export interface StepNode {
@@ -83,6 +86,7 @@ export function getOrCreateResource(
       producer: null,
       consumers: [],
       suppliers: [],
+      containerLoops: [],
       goal: null,
       goalAmount: 0,
       stockAmount: 0,

@@ -24,16 +24,19 @@ interface PlanOptions extends Pick<PlanRequest, 'choices' | 'preferStonecutter'>
   stock?: Amounts;
 }
 
-export function planAmounts(
-  book: RecipeBook,
+export function createPlanRequest(
   goals: Amounts,
   { stock = {}, ...options }: PlanOptions = {},
-) {
-  const plan = createPlan(book, {
+): PlanRequest {
+  return {
     ...options,
     goals: Object.entries(goals).map(([id, target]) => ({ itemId: expandId(id), target, have: 0 })),
     stocks: Object.entries(stock).map(([id, have]) => ({ itemId: expandId(id), have })),
-  });
+  };
+}
+
+export function planAmounts(book: RecipeBook, goals: Amounts, options?: PlanOptions) {
+  const plan = createPlan(book, createPlanRequest(goals, options));
   return {
     plan,
     gather: indexAmounts(plan.materials),

@@ -9,7 +9,11 @@ import {
   type PlanRequest,
 } from '../index.ts';
 
-function pickSome<Value>(generate: fc.GeneratorValue, values: readonly Value[], maxLength: number) {
+export function pickSome<Value>(
+  generate: fc.GeneratorValue,
+  values: readonly Value[],
+  maxLength: number,
+) {
   if (values.length === 0) return [];
   return generate(() => fc.uniqueArray(fc.nat(values.length - 1), { minLength: 1, maxLength })).map(
     (index) => values[index] as Value,
