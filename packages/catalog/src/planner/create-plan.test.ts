@@ -11,7 +11,8 @@ import {
   getStockStatus,
   listMemberSelections,
 } from './index.ts';
-import { indexAmounts, planAmounts, shortenId } from './test-support/plans.ts';
+import { findPlanDefect } from './test-support/plan-defects.ts';
+import { createPlanRequest, indexAmounts, planAmounts, shortenId } from './test-support/plans.ts';
 
 const baseBook = await loadRecipeBook({ gameVersion: '1.21.1', enabledPacks: ['minecraft'] });
 const moddedBook = await loadRecipeBook({ gameVersion: '1.20.1' });
@@ -149,6 +150,15 @@ describe('fuel, substances and stations', () => {
     );
     expect(gather.coal).toBeUndefined();
     expect(plan.fuel?.amount).toBe(8);
+  });
+
+  test('coal that a later step yields does not replace the fuel of an earlier one', () => {
+    const choices = [
+      createSourceChoice('minecraft:diamond', 'spectrum:cinderhearth/vanilla_ores/coal'),
+      createSourceChoice('minecraft:coal_ore', 'mekanism:processing/coal/to_ore'),
+    ];
+    const request = createPlanRequest({ glass: 1, diamond: 1 }, { choices });
+    expect(findPlanDefect(moddedBook, request)).toBeNull();
   });
 
   test('a chemical expands to the items that make it', () => {

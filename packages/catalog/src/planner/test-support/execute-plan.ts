@@ -21,6 +21,7 @@ interface Instruction {
   readonly onDemandProductId: string | null;
 }
 
+const COAL_ID = 'minecraft:coal';
 const TICKS_PER_COAL: Record<string, number> = {
   'minecraft:blasting': 800,
   'minecraft:smoking': 800,
@@ -91,6 +92,15 @@ function isSelfSustaining({ recipe, consumedPerRun }: Instruction, resourceId: s
   return getTotalYield(recipe, resourceId, 1) >= (consumedPerRun.get(resourceId) ?? 0);
 }
 
+/** The coal that the furnaces burn, rounded up for each process. */
+function getBurnedAmount(ticksByProcessId: ReadonlyMap<string, number>): number {
+  let amount = 0;
+  for (const [processId, ticks] of ticksByProcessId) {
+    amount += Math.ceil(ticks / (TICKS_PER_COAL[processId] ?? 1600));
+  }
+  return amount;
+}
+
 /** Follows the instructions with an inventory. Returns the first shortage, or null on success. */
 export function findShortage(book: RecipeBook, instructions: Instructions): string | null {
   const inventory = new Map(instructions.supplies);
@@ -146,20 +156,21 @@ export function findShortage(book: RecipeBook, instructions: Instructions): stri
     ...instructions.steps.filter((step) => step.onDemandProductId === null),
     ...instructions.steps.filter((step) => step.onDemandProductId !== null),
   ];
+  let burnedAmount = 0;
   for (const step of orderedSteps) {
-    const shortage = runStep(step, getRemainingRunCount(step));
-    if (shortage) return shortage;
     const { process, durationTicks } = step.recipe;
     if (process.usesFuel) {
       addAmount(ticksByProcessId, process.id, step.runCount * (durationTicks ?? NaN));
+      const totalAmount = getBurnedAmount(ticksByProcessId);
+      addAmount(inventory, COAL_ID, burnedAmount - totalAmount);
+      burnedAmount = totalAmount;
+      const hasFuel = burnedAmount <= instructions.fuelAmount && getAmount(COAL_ID) >= 0;
+      if (!hasFuel) return `${step.recipe.id} lacks fuel`;
     }
+    const shortage = runStep(step, getRemainingRunCount(step));
+    if (shortage) return shortage;
   }
-  let burnedAmount = 0;
-  for (const [processId, ticks] of ticksByProcessId) {
-    burnedAmount += Math.ceil(ticks / (TICKS_PER_COAL[processId] ?? 1600));
-  }
-  if (!(burnedAmount <= instructions.fuelAmount)) return 'The furnaces lack fuel';
-  addAmount(inventory, 'minecraft:coal', -instructions.fuelAmount);
+  addAmount(inventory, COAL_ID, burnedAmount - instructions.fuelAmount);
   for (const id of new Set([...inventory.keys(), ...instructions.goalAmounts.keys()])) {
     const isEnough = getFreeAmount(id) >= (instructions.goalAmounts.get(id) ?? 0);
     if (!isEnough) return `The result lacks ${id}`;
