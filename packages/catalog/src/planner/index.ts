@@ -12,7 +12,6 @@ export {
   isRawMaterial,
   isTool,
   listMemberSelections,
-  listStockedItemIds,
   listToolGoalIds,
   type MemberSelection,
 } from './queries.ts';

@@ -4,7 +4,7 @@ import { describe, expect, test } from 'vitest';
 import { loadItemCatalog } from '../items-node/index.ts';
 import { GAME_VERSIONS } from '../items/index.ts';
 import { loadRecipeBook } from '../recipes/index.ts';
-import { createPlan, describeStep, type PlanRequest } from './index.ts';
+import { createPlan, describeStep, getPurpose, type PlanRequest } from './index.ts';
 import { generateContainerRequest } from './test-support/container-requests.ts';
 import { createInstructions, findShortage } from './test-support/execute-plan.ts';
 import { findPlanDefect } from './test-support/plan-defects.ts';
@@ -12,6 +12,25 @@ import { generateRequest } from './test-support/random-requests.ts';
 
 const TIMEOUT_MS = 120_000;
 const RANDOM_RUNS = { seed: 20270108, numRuns: 150, endOnFailure: true };
+
+function summarizePlan(plan) {
+  const { materials, substances, fuel, tools, leftovers, steps } = plan;
+  const stepDetails = steps.map((step) => [
+    step.recipe.id,
+    step.runCount,
+    describeStep(plan, step),
+  ]);
+  const purposes = materials.map(({ resourceId }) => getPurpose(plan, resourceId));
+  return { materials, substances, fuel, tools, leftovers, stepDetails, purposes };
+}
+
+function mapCounters(request, mapCounter) {
+  return {
+    ...request,
+    goals: request.goals.map(mapCounter),
+    stocks: request.stocks.map(mapCounter),
+  };
+}
 
 describe.each(GAME_VERSIONS)(
   'in %s with every pack',
@@ -62,29 +81,35 @@ describe.each(GAME_VERSIONS)(
       await expectNoDefectInRandomPlans((generate) => generateContainerRequest(generate, book));
     });
 
-    test('passing the previous plan changes neither plan', async () => {
-      const summarizePlan = (plan) => {
-        const { materials, substances, fuel, tools, leftovers, steps } = plan;
-        const stepDetails = steps.map((step) => [
-          step.recipe.id,
-          step.runCount,
-          describeStep(plan, step),
-        ]);
-        return { materials, substances, fuel, tools, leftovers, stepDetails };
-      };
+    function expectSamePlansWithReuse(request, nextRequest) {
+      const plan = createPlan(book, request);
+      const nextPlan = createPlan(book, nextRequest, plan);
+      expect(summarizePlan(plan)).toEqual(summarizePlan(createPlan(book, request)));
+      expect(summarizePlan(nextPlan)).toEqual(summarizePlan(createPlan(book, nextRequest)));
+    }
+
+    test('passing the previous plan changes neither plan when every amount changes', async () => {
       await fc.assert(
         fc.property(fc.gen(), (generate) => {
           const request = generateRequest(generate, book, itemIds);
           const changeHave = (counter) => ({ ...counter, have: generate(fc.nat, 5) });
-          const nextRequest = {
-            ...request,
-            goals: request.goals.map(changeHave),
-            stocks: request.stocks.map(changeHave),
-          };
-          const plan = createPlan(book, request);
-          const nextPlan = createPlan(book, nextRequest, plan);
-          expect(summarizePlan(plan)).toEqual(summarizePlan(createPlan(book, request)));
-          expect(summarizePlan(nextPlan)).toEqual(summarizePlan(createPlan(book, nextRequest)));
+          expectSamePlansWithReuse(request, mapCounters(request, changeHave));
+        }),
+        RANDOM_RUNS,
+      );
+    });
+
+    test('passing the previous plan changes neither plan when one amount changes', async () => {
+      await fc.assert(
+        fc.property(fc.gen(), fc.boolean(), (generate, hasContainers) => {
+          const request = hasContainers
+            ? generateContainerRequest(generate, book)
+            : generateRequest(generate, book, itemIds);
+          const counters = [...request.goals, ...request.stocks];
+          const changedCounter = counters[generate(fc.nat, counters.length - 1)];
+          const changeHave = (counter) =>
+            counter === changedCounter ? { ...counter, have: generate(fc.nat, 20) } : counter;
+          expectSamePlansWithReuse(request, mapCounters(request, changeHave));
         }),
         RANDOM_RUNS,
       );

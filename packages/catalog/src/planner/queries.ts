@@ -34,6 +34,17 @@ export interface MemberSelection {
   readonly productId: string;
 }
 
+/** For a query that depends only on the run counts, which plans with the same `steps` share. */
+function memoizeBySteps<Result>(query: (plan: Plan, resourceId: string) => Result): typeof query {
+  const resultsBySteps = new WeakMap<Plan['steps'], Map<string, Result>>();
+  return (plan, resourceId) => {
+    const results = resultsBySteps.get(plan.steps) ?? new Map<string, Result>();
+    const result = results.get(resourceId) ?? query(plan, resourceId);
+    resultsBySteps.set(plan.steps, results.set(resourceId, result));
+    return result;
+  };
+}
+
 function listProducts(step: StepNode): ResourceNode[] {
   return step.outputs.map(({ resource }) => resource).filter(({ producer }) => producer === step);
 }
@@ -49,9 +60,9 @@ function keepsTool({ tools, containerLoop }: StepNode, itemId: string): boolean 
   );
 }
 
-function listToolSteps(plan: Plan, itemId: string): StepNode[] {
-  return plan.graph.steps.filter((step) => step.runCount > 0 && keepsTool(step, itemId));
-}
+const listToolSteps = memoizeBySteps((plan, itemId): readonly StepNode[] =>
+  plan.graph.steps.filter((step) => step.runCount > 0 && keepsTool(step, itemId)),
+);
 
 function listDependentGoalIds(firstSteps: readonly StepNode[]): string[] {
   const goals: ResourceNode[] = [];
@@ -69,19 +80,24 @@ function listDependentGoalIds(firstSteps: readonly StepNode[]): string[] {
   return goals.sort((left, right) => right.goalAmount - left.goalAmount).map(({ id }) => id);
 }
 
+const listIngredientGoalIds = memoizeBySteps((plan, resourceId) => {
+  const resource = plan.graph.resources.get(resourceId);
+  return listDependentGoalIds(resource ? listConsumingSteps(resource) : []);
+});
+
 export function getPurpose(plan: Plan, resourceId: string): ResourcePurpose {
   const resource = plan.graph.resources.get(resourceId);
   return {
     isGoal: Boolean(resource?.goal),
     ingredientAmount: resource?.consumedAmount ?? 0,
-    goalItemIds: listDependentGoalIds(resource ? listConsumingSteps(resource) : []),
+    goalItemIds: listIngredientGoalIds(plan, resourceId),
   };
 }
 
 /** The goals whose steps keep `itemId` as a tool. */
-export function listToolGoalIds(plan: Plan, itemId: string): string[] {
-  return listDependentGoalIds(listToolSteps(plan, itemId));
-}
+export const listToolGoalIds = memoizeBySteps((plan, itemId): readonly string[] =>
+  listDependentGoalIds(listToolSteps(plan, itemId)),
+);
 
 /** The number of other resources that every step accepts in place of this ingredient or tool. */
 export function countAlternatives(plan: Plan, resourceId: string, isKept: boolean): number {
@@ -106,15 +122,9 @@ export function isRawMaterial(plan: Plan, resourceId: string): boolean {
 }
 
 /** True when a step keeps the item, even if that step needs no run now. */
-export function isTool(plan: Plan, itemId: string): boolean {
-  return plan.graph.steps.some((step) => keepsTool(step, itemId));
-}
-
-export function listStockedItemIds(plan: Plan): string[] {
-  return [...plan.graph.resources.values()]
-    .filter((resource) => resource.stockAmount > 0)
-    .map((resource) => resource.id);
-}
+export const isTool = memoizeBySteps((plan, itemId) =>
+  plan.graph.steps.some((step) => keepsTool(step, itemId)),
+);
 
 export function getStockStatus(plan: Plan, itemId: string): StockStatus {
   const resource = plan.graph.resources.get(itemId);

@@ -10,8 +10,6 @@ import {
   type StepNode,
 } from './graph/nodes.ts';
 
-export { getTotalProduced } from './balances.ts';
-
 function updateContainerLoop(loop: ContainerLoop): void {
   const { containerInput, emptyingInputs } = loop;
   const emptiedAmount = emptyingInputs.reduce((sum, input) => sum + input.consumedAmount, 0);

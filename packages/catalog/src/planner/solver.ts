@@ -1,14 +1,12 @@
 import { getRemaining } from '@village-planner/domain';
 import type { RecipeBook } from '../recipes/index.ts';
 import { parseChoices } from './choices.ts';
-import { FUEL_ITEM_ID, getFuelAmount } from './fuel.ts';
 import { buildGraph } from './graph/build-graph.ts';
-import { getOrCreateResource, type PlanGraph } from './graph/nodes.ts';
-import { assignRunCounts } from './run-counts.ts';
-import { assignToolAmounts } from './tools.ts';
+import { getOrCreateResource, type PlanGraph, type ResourceNode } from './graph/nodes.ts';
+import { affectsSchedule, assignSchedule, type Schedule } from './schedule.ts';
 import type { PlanRequest } from './types.ts';
 
-function getStockedItemIds({ stocks = [] }: PlanRequest): Set<string> {
+export function getStockedItemIds({ stocks = [] }: PlanRequest): Set<string> {
   return new Set(stocks.filter(({ have }) => have > 0).map(({ itemId }) => itemId));
 }
 
@@ -17,30 +15,44 @@ function areArraysEqual<Value>(
   right: readonly Value[],
   getKey: (value: Value) => string,
 ): boolean {
-  const rightKeys = right.map(getKey);
+  const areEqual = (value: Value, other: Value) =>
+    value === other || getKey(value) === getKey(other);
   return (
-    left.length === right.length && left.every((value, index) => getKey(value) === rightKeys[index])
+    left.length === right.length &&
+    left.every((value, index) => areEqual(value, right[index] as Value))
   );
 }
 
-function assignAmounts(graph: PlanGraph, { goals, stocks = [] }: PlanRequest): void {
-  for (const resource of graph.resources.values()) {
-    resource.goalAmount = 0;
-    resource.stockAmount = 0;
-    resource.toolAmount = 0;
-  }
-  for (const goal of goals) {
-    const resource = getOrCreateResource(graph.resources, goal.itemId);
+const EMPTY_REQUEST: PlanRequest = { goals: [] };
+
+/** Replaces the amounts of `previousRequest` with those of `request`. Returns what has changed. */
+function updateAmounts(
+  { resources }: PlanGraph,
+  previousRequest: PlanRequest,
+  request: PlanRequest,
+): ResourceNode[] {
+  const changedResources: ResourceNode[] = [];
+  request.goals.forEach((goal, index) => {
+    const previousGoal = previousRequest.goals[index];
+    if (goal === previousGoal) return;
+    const resource = getOrCreateResource(resources, goal.itemId);
+    const delta = getRemaining(goal) - (previousGoal ? getRemaining(previousGoal) : 0);
     resource.goal = goal;
-    resource.goalAmount += getRemaining(goal);
+    resource.goalAmount += delta;
+    if (delta !== 0) changedResources.push(resource);
+  });
+
+  const stockDeltas = new Map<string, number>();
+  const addStockDelta = (itemId: string, delta: number) =>
+    stockDeltas.set(itemId, (stockDeltas.get(itemId) ?? 0) + delta);
+  for (const { itemId, have } of previousRequest.stocks ?? []) addStockDelta(itemId, -have);
+  for (const { itemId, have } of request.stocks ?? []) addStockDelta(itemId, have);
+  for (const [itemId, delta] of stockDeltas) {
+    const resource = getOrCreateResource(resources, itemId);
+    resource.stockAmount += delta;
+    if (delta !== 0) changedResources.push(resource);
   }
-  for (const { itemId, have } of stocks) {
-    getOrCreateResource(graph.resources, itemId).stockAmount += have;
-  }
-  assignRunCounts(graph);
-  assignToolAmounts(graph);
-  const fuel = getOrCreateResource(graph.resources, FUEL_ITEM_ID);
-  fuel.fuelAmount = getFuelAmount(graph.steps, (step) => step.runCount);
+  return changedResources;
 }
 
 /** One graph, shared by all requests that differ only in their amounts. */
@@ -50,6 +62,8 @@ export class Solver {
   /** The items whose stock the graph's structure depends on. */
   private readonly isStockedByItemId = new Map<string, boolean>();
   private solvedRequest: PlanRequest;
+  /** Of the request that was solved last. */
+  schedule: Schedule;
 
   constructor(book: RecipeBook, request: PlanRequest) {
     const { goals, choices = [], preferStonecutter = false } = request;
@@ -65,7 +79,8 @@ export class Solver {
       settings,
     );
     this.solvedRequest = request;
-    assignAmounts(this.graph, request);
+    updateAmounts(this.graph, EMPTY_REQUEST, request);
+    this.schedule = assignSchedule(this.graph);
   }
 
   canSolve(book: RecipeBook, request: PlanRequest): boolean {
@@ -88,7 +103,9 @@ export class Solver {
 
   /** The graph with the amounts of `request`. They are valid until the next call. */
   solveGraph(request: PlanRequest): PlanGraph {
-    if (request !== this.solvedRequest) assignAmounts(this.graph, request);
+    if (request === this.solvedRequest) return this.graph;
+    const changedResources = updateAmounts(this.graph, this.solvedRequest, request);
+    if (changedResources.some(affectsSchedule)) this.schedule = assignSchedule(this.graph);
     this.solvedRequest = request;
     return this.graph;
   }

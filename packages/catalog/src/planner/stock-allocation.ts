@@ -1,4 +1,4 @@
-import { getMinimumBalance } from './balances.ts';
+import { getMinimumBalance, getTotalProduced } from './balances.ts';
 import { getDemand, type ResourceNode } from './graph/nodes.ts';
 
 /** The index before the first step. */
@@ -27,4 +27,13 @@ export function allocateStock(resource: ResourceNode): StockAllocation {
   const remainingAmount = resource.stockAmount - demandAmount - toolAmount;
   const fuelAmount = Math.min(remainingAmount, resource.fuelAmount);
   return { demandAmount, toolAmount, fuelAmount, unusedAmount: remainingAmount - fuelAmount };
+}
+
+/** What the steps make of `resource` beyond the demand. */
+export function getLeftoverAmount(resource: ResourceNode): number {
+  const demand = getDemand(resource);
+  const initialAmount = resource.producer
+    ? Math.min(resource.stockAmount, demand)
+    : getRequiredAmount(resource);
+  return initialAmount + getTotalProduced(resource) - demand;
 }

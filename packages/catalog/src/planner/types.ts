@@ -57,6 +57,7 @@ export interface Plan {
   readonly fuel: FuelRequirement | null;
   readonly tools: readonly Requirement[];
   readonly stationItemIds: readonly string[];
+  readonly stockedItemIds: readonly string[];
   /** In execution order, with steps of one process adjacent where dependencies allow. */
   readonly steps: readonly PlanStep[];
   /** What the steps make beyond the demand. */

@@ -72,3 +72,13 @@ test('each run of steps at one station gets one heading', () => {
     'step',
   ]);
 });
+
+test('a new stock gets a row although the steps are unchanged', () => {
+  const arrangeRows = createRowArranger('gather');
+  const plan = planWithStock();
+  arrangeRows(plan);
+  const stocks = [{ itemId: 'minecraft:diamond', have: 1 }];
+  const nextPlan = createPlan(book, { goals: GOALS, stocks }, plan);
+  expect(nextPlan.steps).toBe(plan.steps);
+  expect(listIds(arrangeRows(nextPlan), 'stock')).toEqual(['diamond']);
+});

@@ -2,7 +2,6 @@ import {
   findStep,
   isRawMaterial,
   isTool,
-  listStockedItemIds,
   type Plan,
   type ResourceAmount,
 } from '@village-planner/catalog/planner';
@@ -57,7 +56,7 @@ function listGatherRows(plan: Plan, retainedRows: readonly PlanRow[]): PlanRow[]
     ...createRows('substance', sortIdsByAmount(plan.substances)),
     ...createRows(
       'stock',
-      listStockedItemIds(plan).filter((itemId) => !idsWithRow.has(itemId)),
+      plan.stockedItemIds.filter((itemId) => !idsWithRow.has(itemId)),
     ),
     ...createRows('station', plan.stationItemIds),
     ...createRows(
@@ -99,13 +98,33 @@ function getSortIndex(plan: Plan, row: PlanRow): number {
     : RESOURCE_ROW_TYPES.indexOf(row.type);
 }
 
+function haveSameIds(left: readonly ResourceAmount[], right: readonly ResourceAmount[]): boolean {
+  return (
+    left.length === right.length &&
+    left.every(({ resourceId }, index) => resourceId === right[index]?.resourceId)
+  );
+}
+
+/** True after most entries on a raw material. */
+function haveSameRows(left: Plan, right: Plan): boolean {
+  return (
+    left.steps === right.steps &&
+    haveSameIds(left.materials, right.materials) &&
+    haveSameIds(left.leftovers, right.leftovers) &&
+    left.stockedItemIds.join() === right.stockedItemIds.join()
+  );
+}
+
 /**
  * Returns a function from a plan to its rows. A row that it has returned once keeps its position
  * whatever is logged afterwards, and an unchanged result keeps its identity.
  */
 export function createRowArranger(view: PlanViewKind): (plan: Plan) => readonly PlanRow[] {
   let rows: readonly PlanRow[] = [];
+  let arrangedPlan: Plan | undefined;
   return (plan) => {
+    if (arrangedPlan && haveSameRows(arrangedPlan, plan)) return rows;
+    arrangedPlan = plan;
     const retainedRows = new Set(rows.filter((row) => isRetainedRow(plan, row)));
     const currentRows =
       view === 'gather' ? listGatherRows(plan, [...retainedRows]) : listCraftRows(plan);

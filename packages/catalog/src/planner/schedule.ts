@@ -1,0 +1,53 @@
+import { createPlanStep } from './describe-step.ts';
+import { FUEL_ITEM_ID, getFuelAmount } from './fuel.ts';
+import { getOrCreateResource, type PlanGraph, type ResourceNode } from './graph/nodes.ts';
+import { assignRunCounts } from './run-counts.ts';
+import { getLeftoverAmount } from './stock-allocation.ts';
+import { assignToolAmounts } from './tools.ts';
+import type { PlanStep } from './types.ts';
+
+/** The part of a plan that an entry on a gathered resource leaves as it is. */
+export interface Schedule {
+  readonly steps: readonly PlanStep[];
+  readonly stationItemIds: readonly string[];
+  /** The number of runs that burn fuel. */
+  readonly fuelRunCount: number;
+  readonly gatheredResources: readonly ResourceNode[];
+  readonly toolResources: readonly ResourceNode[];
+  /** The resources of which some may be left over. */
+  readonly surplusResources: readonly ResourceNode[];
+}
+
+/** True when the resource's goal or stock can change a run count or a tool amount. */
+export function affectsSchedule(resource: ResourceNode): boolean {
+  return resource.producer !== null || resource.containerLoops.length > 0;
+}
+
+function canHaveSurplus(resource: ResourceNode): boolean {
+  return affectsSchedule(resource)
+    ? getLeftoverAmount(resource) > 0
+    : resource.suppliers.length > 0;
+}
+
+/** Assigns the run counts, tool amounts and fuel that the graph's goals and stock require. */
+export function assignSchedule(graph: PlanGraph): Schedule {
+  const fuel = getOrCreateResource(graph.resources, FUEL_ITEM_ID);
+  const resources = [...graph.resources.values()];
+  for (const resource of resources) resource.toolAmount = 0;
+  assignRunCounts(graph);
+  assignToolAmounts(graph);
+  fuel.fuelAmount = getFuelAmount(graph.steps, (step) => step.runCount);
+
+  const steps = graph.steps.filter((step) => step.runCount > 0).map(createPlanStep);
+  const processes = new Set(steps.map((step) => step.recipe.process));
+  return {
+    steps,
+    stationItemIds: [...new Set([...processes].flatMap((process) => process.stationItemIds))],
+    fuelRunCount: steps
+      .filter((step) => step.recipe.process.usesFuel)
+      .reduce((sum, step) => sum + step.runCount, 0),
+    gatheredResources: resources.filter((resource) => resource.isUsed && !resource.producer),
+    toolResources: resources.filter((resource) => resource.toolAmount > 0),
+    surplusResources: resources.filter(canHaveSurplus),
+  };
+}
