@@ -37,6 +37,10 @@
       #root {
         display: flex;
       }
+      .sprite {
+        flex-shrink: 0;
+        image-rendering: pixelated;
+      }
       [data-touchable] {
         touch-action: manipulation;
       }

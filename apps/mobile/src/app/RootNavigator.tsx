@@ -9,7 +9,7 @@ import { WorldListScreen } from '../features/worlds/WorldListScreen.tsx';
 import { getRouteWorldId, type RouteName, type StackParamList } from '../navigation/index.ts';
 import { runInBackground } from '../platform/run-in-background.ts';
 import { prepareOpValidation } from '../store/dispatch.ts';
-import { ToastHost, useIsWide, useTheme } from '../ui/index.ts';
+import { preloadSheetLibraries, ToastHost, useIsWide, useTheme } from '../ui/index.ts';
 import { CrashGuard } from './CrashGuard.tsx';
 import { createLazyScreen } from './create-lazy-screen.tsx';
 import { FEATURE_ROUTES } from './feature-routes.ts';
@@ -49,6 +49,7 @@ const PRELOAD_TASKS = [
   ),
   () => loadItemCatalog(),
   () => prepareOpValidation(),
+  () => preloadSheetLibraries(),
 ];
 
 function TabStack({ firstRouteName }: Pick<Tab, 'firstRouteName'>) {
@@ -94,9 +95,9 @@ export function RootNavigator() {
       <Tabs.Navigator
         backBehavior="history"
         screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
-        tabBar={(props) => (
+        tabBar={({ state, navigation }) => (
           <FocusedWorldThemeScope>
-            <TabBar {...props} />
+            <TabBar selectedIndex={state.index} navigation={navigation} />
           </FocusedWorldThemeScope>
         )}
       >

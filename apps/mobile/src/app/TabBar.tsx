@@ -4,26 +4,32 @@ import Earth from 'lucide-react-native/icons/earth';
 import Settings from 'lucide-react-native/icons/settings';
 import Star from 'lucide-react-native/icons/star';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '../i18n/index.ts';
 import { createStyles, Icon, radii, spacing, Text, Touchable, useIsWide } from '../ui/index.ts';
 import { TABS, type Tab } from './tabs.ts';
 
 const TAB_ICONS = { worlds: Earth, catalog: BookOpen, favorites: Star, settings: Settings };
 
+interface TabBarProps extends Pick<BottomTabBarProps, 'navigation'> {
+  selectedIndex: number;
+}
+
 /** A bottom bar in a narrow window and a side rail in a wide one. */
-export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+export function TabBar({ selectedIndex, navigation }: TabBarProps) {
   const styles = useStyles();
   const { t } = useTranslation('common');
   const isWide = useIsWide();
+  const insets = useSafeAreaInsets();
 
   function selectTab(tab: Tab, index: number) {
     // The focused tab's stack answers this event by returning to its first screen.
     navigation.emit({
       type: 'tabPress',
-      target: state.routes[index]?.key,
+      target: navigation.getState().routes[index]?.key,
       canPreventDefault: true,
     });
-    if (index !== state.index) navigation.navigate(tab.name);
+    if (index !== selectedIndex) navigation.navigate(tab.name);
   }
 
   return (
@@ -39,7 +45,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     >
       <View role="tablist" style={isWide ? styles.railTabs : styles.barTabs}>
         {TABS.map((tab, index) => {
-          const isSelected = index === state.index;
+          const isSelected = index === selectedIndex;
           const color = isSelected ? 'accent' : 'muted';
           const label = t(`tabs.${tab.name}`);
           return (

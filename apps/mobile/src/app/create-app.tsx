@@ -1,19 +1,29 @@
 import '../platform/polyfills';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import type { ComponentType } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { setSlowCatalogLoadListener } from '../catalog/load-timing.ts';
 import { SharingProvider } from '../features/sharing/SharingProvider.tsx';
-import { getSystemLanguage, initializeI18n } from '../i18n/index.ts';
+import { getSystemLanguage, initializeI18n, LanguageScope } from '../i18n/index.ts';
 import { ServicesContext, type Services } from '../platform/services.ts';
-import { ThemeScope } from '../ui/index.ts';
+import { ThemeScope, WindowScope } from '../ui/index.ts';
 import { CrashGuard } from './CrashGuard.tsx';
 import { RootNavigator } from './RootNavigator.tsx';
 import { beginStartup } from './startup.ts';
 import { StartupGate } from './StartupGate.tsx';
 import { UpdateBar } from './UpdateBar.tsx';
+
+function DisplayScope({ children }: { children: ReactNode }) {
+  return (
+    <LanguageScope>
+      <WindowScope>
+        <ThemeScope>{children}</ThemeScope>
+      </WindowScope>
+    </LanguageScope>
+  );
+}
 
 export function createApp(services: Services): ComponentType {
   void SplashScreen.preventAutoHideAsync();
@@ -29,7 +39,7 @@ export function createApp(services: Services): ComponentType {
       <ServicesContext value={services}>
         <GestureHandlerRootView>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-            <ThemeScope>
+            <DisplayScope>
               <StatusBar />
               <CrashGuard>
                 <StartupGate startup={startup}>
@@ -39,7 +49,7 @@ export function createApp(services: Services): ComponentType {
                 </StartupGate>
               </CrashGuard>
               <UpdateBar startup={startup} />
-            </ThemeScope>
+            </DisplayScope>
           </SafeAreaProvider>
         </GestureHandlerRootView>
       </ServicesContext>

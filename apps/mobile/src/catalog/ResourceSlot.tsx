@@ -2,15 +2,13 @@ import type { RecipeBook } from '@village-planner/catalog/recipes';
 import Droplet from 'lucide-react-native/icons/droplet';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { Icon, ItemSlot } from '../ui/index.ts';
+import { Icon, ItemSlot, type ItemSlotProps } from '../ui/index.ts';
 
 const SUBSTANCE_ICONS = { fluid: Droplet, chemical: FlaskConical, energy: Sparkles };
 
-interface ResourceSlotProps {
+interface ResourceSlotProps extends Omit<ItemSlotProps, 'itemId' | 'children'> {
   book: RecipeBook | undefined;
   resourceId: string;
-  size?: number;
-  count?: number;
 }
 
 /** An `ItemSlot` that also shows fluids, chemicals and energy. */

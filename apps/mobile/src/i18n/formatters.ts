@@ -1,6 +1,7 @@
 import type { Language } from '@village-planner/catalog/items';
 import { splitAmount } from '@village-planner/domain';
-import { i18n } from './instance.ts';
+import { formatNumberIn } from './format-number.ts';
+import { getTranslator } from './translators.ts';
 
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
@@ -20,17 +21,14 @@ function createLazily<Value>(createValue: () => Value): () => Value {
 }
 
 function createFormatters(language: Language) {
-  const t = i18n.getFixedT(language, 'common');
+  const t = getTranslator(language, 'common');
   const createDateFormat = (options: Intl.DateTimeFormatOptions) =>
     createLazily(() => new Intl.DateTimeFormat(language, options));
-  const getNumberFormat = createLazily(
-    () => new Intl.NumberFormat(language, { maximumFractionDigits: 2 }),
-  );
   const getTimeFormat = createDateFormat({ hour: 'numeric', minute: '2-digit' });
   const getDayFormat = createDateFormat({ day: 'numeric', month: 'long' });
   const getDateFormat = createDateFormat({ day: 'numeric', month: 'long', year: 'numeric' });
 
-  const formatNumber = (value: number) => getNumberFormat().format(value);
+  const formatNumber = (value: number) => formatNumberIn(language, value);
   const formatTime = (timestamp: number) => getTimeFormat().format(timestamp);
   const formatDate = (timestamp: number) => getDateFormat().format(timestamp);
 

@@ -1,6 +1,7 @@
 import { createInstance } from 'i18next';
 import { en } from './en/index.ts';
 import { es } from './es/index.ts';
+import { formatNumberIn } from './format-number.ts';
 import { addManyPluralForms } from './translation.ts';
 
 declare module 'i18next' {
@@ -23,4 +24,8 @@ export function initializeI18n(language: string): void {
     // React escapes text when it renders.
     interpolation: { escapeValue: false },
   });
+  // The built-in format constructs an Intl.NumberFormat for each distinct set of options.
+  i18n.services.formatter?.add('number', (value: number, textLanguage = language) =>
+    formatNumberIn(textLanguage, value),
+  );
 }

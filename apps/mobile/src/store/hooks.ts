@@ -1,17 +1,6 @@
-import {
-  EMPTY_TOTALS,
-  LOCAL_MEMBER_ID,
-  type List,
-  type ListTotals,
-  type World,
-} from '@village-planner/domain';
+import { LOCAL_MEMBER_ID, type List, type World } from '@village-planner/domain';
 import { observeFavorites } from './queries/device.ts';
-import {
-  observeAllLists,
-  observeAllListTotals,
-  observeSelfMemberId,
-  observeWorlds,
-} from './queries/worlds.ts';
+import { observeAllLists, observeSelfMemberId, observeWorlds } from './queries/worlds.ts';
 import { useQuery, useQuerySelector, useStore } from './use-query.ts';
 
 /** Undefined while loading. Null when the world is missing, deleted or another account's. */
@@ -28,13 +17,6 @@ export function useList(listId: string): List | null | undefined {
     const list = lists.get(listId);
     return list && !list.deleted ? list : null;
   });
-}
-
-export function useListTotals(listId: string): ListTotals | undefined {
-  return useQuerySelector(
-    observeAllListTotals(useStore()),
-    (totals) => totals.get(listId) ?? EMPTY_TOTALS,
-  );
 }
 
 export function useSelfMemberId(worldId: string): string {

@@ -5,15 +5,11 @@ export function ItemIconSprite({ atlas, atlasSize, x, y, size }: ItemIconSpriteP
   const { uri } = atlas as { uri: string };
   return (
     <div
-      aria-hidden
+      className="sprite"
       style={{
         width: size,
         height: size,
-        flexShrink: 0,
-        backgroundImage: `url("${uri}")`,
-        backgroundPosition: `${-x}px ${-y}px`,
-        backgroundSize: atlasSize,
-        imageRendering: 'pixelated',
+        background: `url("${uri}") ${-x}px ${-y}px / ${atlasSize}px`,
       }}
     />
   );

@@ -1,41 +1,60 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { Touchable, type TouchableProps } from './controls/Touchable';
 import { ItemIcon } from './ItemIcon.tsx';
 import { Text } from './Text.tsx';
 import { createStyles } from './theme/ThemeScope.tsx';
 
+const DEFAULT_SIZE = 44;
 const ICON_TO_SLOT_RATIO = 8 / 11;
 
-interface ItemSlotProps {
+export interface ItemSlotProps {
   /** Omitted: an empty slot, or one that shows `children`. */
   itemId?: string | null;
   size?: number;
   /** Drawn in the corner, as in an inventory. */
   count?: number | string;
+  /** Makes the slot a control. */
+  buttonProps?: Omit<TouchableProps, 'style'> & { 'aria-label': string };
   children?: ReactNode;
 }
 
-/** Hidden from screen readers: name the item in text or on the enclosing control. */
-export function ItemSlot({ itemId, size = 44, count, children }: ItemSlotProps) {
+function getSizeStyle(size: number) {
+  return { width: size, height: size, borderRadius: size / 5 };
+}
+
+/** Without `buttonProps` it is hidden from screen readers: name the item in text beside it. */
+export function ItemSlot({
+  itemId,
+  size = DEFAULT_SIZE,
+  count,
+  buttonProps,
+  children,
+}: ItemSlotProps) {
   const styles = useStyles();
+  const Frame = buttonProps ? Touchable : View;
   return (
-    <View aria-hidden style={[styles.slot, { width: size, height: size, borderRadius: size / 5 }]}>
+    <Frame
+      {...(buttonProps ?? { 'aria-hidden': true })}
+      style={size === DEFAULT_SIZE ? styles.slot : [styles.slot, getSizeStyle(size)]}
+    >
       {itemId ? (
         <ItemIcon itemId={itemId} size={Math.round(size * ICON_TO_SLOT_RATIO)} />
       ) : (
         children
       )}
       {count !== undefined && (
-        <Text variant="micro" allowFontScaling={false} style={styles.count}>
+        <Text aria-hidden variant="micro" allowFontScaling={false} style={styles.count}>
           {count}
         </Text>
       )}
-    </View>
+    </Frame>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
   slot: {
+    ...getSizeStyle(DEFAULT_SIZE),
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: colors.slot,

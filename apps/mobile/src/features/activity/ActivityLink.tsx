@@ -24,7 +24,6 @@ export function ActivityLink({ worldId }: { worldId: string }) {
   return (
     <Row
       hasChevron
-
       icon={Activity}
       title={t('title')}
       subtitle={latestGroup ? <LatestActivity group={latestGroup} /> : t('linkHint')}

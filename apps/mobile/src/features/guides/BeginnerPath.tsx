@@ -1,7 +1,14 @@
 import { BEGINNER_GUIDES, type Guide } from '@village-planner/catalog/guides';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useFormatters, useLanguage, useTranslation } from '../../i18n/index.ts';
-import { Badge, PressableCard, SectionLabel, spacing, Text } from '../../ui/index.ts';
+import {
+  Badge,
+  PressableCard,
+  SectionLabel,
+  spacing,
+  Text,
+  useWindowMetrics,
+} from '../../ui/index.ts';
 import { GuideThumbnail } from './GuideThumbnail.tsx';
 
 const CARD_WIDTH = 136;
@@ -11,7 +18,7 @@ export function BeginnerPath({ onOpenGuide }: { onOpenGuide: (guide: Guide) => v
   const { t } = useTranslation('guides');
   const language = useLanguage();
   const { formatNumber } = useFormatters();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowMetrics();
   return (
     <View>
       <SectionLabel>{t('startHere')}</SectionLabel>

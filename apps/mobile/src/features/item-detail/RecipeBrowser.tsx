@@ -6,10 +6,11 @@ import {
   type RecipeBook,
 } from '@village-planner/catalog/recipes';
 import Pickaxe from 'lucide-react-native/icons/pickaxe';
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ResourceLabels } from '../../catalog/use-resource-labels.ts';
 import { useTranslation } from '../../i18n/index.ts';
+import { useHasPainted } from '../../platform/after-paint.ts';
 import {
   Chip,
   ChipRow,
@@ -62,8 +63,9 @@ export function RecipeBrowser({
   const [recipeToAdd, setRecipeToAdd] = useState<Recipe>();
 
   const recipeEntries = listRecipeEntries(book, resourceId);
-  // The first frame has the summary and the first recipe. Everything else follows it.
-  const isFullyRendered = useDeferredValue(true, false);
+  // The first frame ends at the first recipe's diagram. Its details follow, and then the rest.
+  const hasDetails = useHasPainted();
+  const isFullyRendered = useHasPainted(hasDetails);
   const usageEntries = isFullyRendered ? listUsageEntries(book, resourceId) : [];
   const tabEntries = tab === 'recipes' ? recipeEntries : usageEntries;
   const processes = tabEntries.length < MIN_FILTERED_COUNTS[tab] ? [] : listProcesses(tabEntries);
@@ -92,7 +94,7 @@ export function RecipeBrowser({
   function renderEntry({ item: entry, index }: { item: Entry; index: number }) {
     switch (entry.kind) {
       case 'recipe':
-        return <RecipeCard view={view} recipe={entry.recipe} />;
+        return <RecipeCard view={view} recipe={entry.recipe} hasDetails={hasDetails} />;
       case 'dynamic':
         return <DynamicRecipeCard view={view} recipe={entry.recipe} />;
       case 'use':

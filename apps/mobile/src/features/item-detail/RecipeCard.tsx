@@ -104,45 +104,72 @@ function InputRow({ view, recipe, input }: RecipeCardProps & { input: RecipeInpu
   );
 }
 
-export function RecipeCard({ view, recipe }: RecipeCardProps) {
+function RecipeRows({ view, recipe }: RecipeCardProps) {
   const { t } = useTranslation('itemDetail');
-  const { formatNumber } = useFormatters();
-  const isWide = useIsWide();
   const { addIngredients } = view;
-  const { durationTicks, requirements, sequence, outputs } = recipe;
-  const duration = durationTicks
-    ? t('recipe.seconds', { seconds: formatNumber(durationTicks / TICKS_PER_SECOND) })
-    : undefined;
   // The diagram says all there is to say about one certain item.
-  const hasOutputDetails = outputs.some(
+  const hasOutputDetails = recipe.outputs.some(
     ({ resourceId, chance, variant }, index) =>
       index > 0 || chance.denominator > 1 || variant || view.book.getSubstance(resourceId),
   );
+  return (
+    <>
+      {recipe.inputs.map((input, index) => (
+        <InputRow key={index} view={view} recipe={recipe} input={input} />
+      ))}
+      {hasOutputDetails && <RecipeOutputs view={view} outputs={recipe.outputs} />}
+      {addIngredients && (
+        <Button
+          label={t('recipe.add')}
+          onPress={() => addIngredients(recipe)}
+          style={styles.footer}
+        />
+      )}
+    </>
+  );
+}
+
+/** Without `hasDetails`, the card ends after its diagram. */
+export function RecipeCard({
+  view,
+  recipe,
+  hasDetails,
+}: RecipeCardProps & { hasDetails: boolean }) {
+  const { t } = useTranslation('itemDetail');
+  const { formatNumber } = useFormatters();
+  const isWide = useIsWide();
+  const { durationTicks, requirements, sequence } = recipe;
+  const duration = durationTicks
+    ? t('recipe.seconds', { seconds: formatNumber(durationTicks / TICKS_PER_SECOND) })
+    : undefined;
+
+  const overview = (
+    <>
+      <RecipeDiagram view={view} recipe={recipe} />
+      {hasDetails && sequence && (
+        <RecipeSteps view={view} inputs={recipe.inputs} sequence={sequence} />
+      )}
+      {hasDetails && requirements.length > 0 && (
+        <RecipeRequirements view={view} requirements={requirements} />
+      )}
+    </>
+  );
+  // Beside the diagram, rows that came later would move it.
+  const rows = (hasDetails || isWide) && <RecipeRows view={view} recipe={recipe} />;
 
   return (
     <CardFrame view={view} recipe={recipe} duration={duration}>
-      <View style={isWide && styles.columns}>
-        <View style={isWide && styles.column}>
-          <RecipeDiagram view={view} recipe={recipe} />
-          {sequence && <RecipeSteps view={view} inputs={recipe.inputs} sequence={sequence} />}
-          {requirements.length > 0 && (
-            <RecipeRequirements view={view} requirements={requirements} />
-          )}
+      {isWide ? (
+        <View style={styles.columns}>
+          <View style={styles.column}>{overview}</View>
+          <View style={styles.column}>{rows}</View>
         </View>
-        <View style={isWide && styles.column}>
-          {recipe.inputs.map((input, index) => (
-            <InputRow key={index} view={view} recipe={recipe} input={input} />
-          ))}
-          {hasOutputDetails && <RecipeOutputs view={view} outputs={outputs} />}
-          {addIngredients && (
-            <Button
-              label={t('recipe.add')}
-              onPress={() => addIngredients(recipe)}
-              style={styles.footer}
-            />
-          )}
-        </View>
-      </View>
+      ) : (
+        <>
+          {overview}
+          {rows}
+        </>
+      )}
     </CardFrame>
   );
 }

@@ -3,7 +3,7 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { StyleSheet, View } from 'react-native';
 import { ResourceSlot } from '../../catalog/ResourceSlot.tsx';
 import { useTranslation } from '../../i18n/index.ts';
-import { Icon, ItemSlot, sizes, spacing, Text, Touchable } from '../../ui/index.ts';
+import { Icon, ItemSlot, sizes, spacing, Text } from '../../ui/index.ts';
 import { layOutGrid } from './grid-layout.ts';
 import type { RecipeView } from './recipe-view.ts';
 import { useChanceFormatter } from './use-chance-formatter.ts';
@@ -18,13 +18,16 @@ interface SlotButtonProps {
 /** The rows under the diagram offer the same links, so the Tab key skips the slots. */
 function SlotButton({ view, resourceId, label, count }: SlotButtonProps) {
   return (
-    <Touchable aria-label={label} tabIndex={-1} onPress={() => view.openResource(resourceId)}>
-      <ResourceSlot
-        book={view.book}
-        resourceId={resourceId}
-        count={isItemId(resourceId) ? count : undefined}
-      />
-    </Touchable>
+    <ResourceSlot
+      book={view.book}
+      resourceId={resourceId}
+      count={isItemId(resourceId) ? count : undefined}
+      buttonProps={{
+        'aria-label': label,
+        tabIndex: -1,
+        onPress: () => view.openResource(resourceId),
+      }}
+    />
   );
 }
 

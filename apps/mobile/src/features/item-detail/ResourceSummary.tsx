@@ -1,10 +1,10 @@
 import type { CatalogItem } from '@village-planner/catalog/items';
 import type { RecipeBook } from '@village-planner/catalog/recipes';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ResourceSlot } from '../../catalog/ResourceSlot.tsx';
 import type { ResourceLabels } from '../../catalog/use-resource-labels.ts';
 import { joinDetails, useLanguage, useTranslation } from '../../i18n/index.ts';
-import { Heading, spacing, Text } from '../../ui/index.ts';
+import { Heading, spacing, Text, useWindowMetrics } from '../../ui/index.ts';
 import { describeItemSource } from '../catalog/index.ts';
 
 const SLOT_SIZE = 88;
@@ -32,7 +32,7 @@ interface ResourceSummaryProps {
 export function ResourceSummary({ book, labels, resourceId, item }: ResourceSummaryProps) {
   const { t } = useTranslation('itemDetail');
   const language = useLanguage();
-  const headingWidth = useWindowDimensions().width - SLOT_SIZE - spacing.md - 2 * spacing.lg;
+  const headingWidth = useWindowMetrics().width - SLOT_SIZE - spacing.md - 2 * spacing.lg;
   const name = labels.getResourceName(resourceId);
   const gameName = labels.findResourceGameName(resourceId);
 

@@ -1,14 +1,25 @@
-import { getPercent, type List } from '@village-planner/domain';
-import { useDeferredValue, type ReactNode } from 'react';
+import { EMPTY_TOTALS, getPercent, type List } from '@village-planner/domain';
+import type { ReactNode } from 'react';
 import { joinDetails, useFormatters, useTranslation } from '../../i18n/index.ts';
-import { useListTotals } from '../../store/hooks.ts';
+import { runAfterPaint } from '../../platform/after-paint.ts';
+import { memoizeQuery } from '../../store/queries/live-query.ts';
+import { observeAllListTotals } from '../../store/queries/worlds.ts';
+import { useQuerySelector, useStore } from '../../store/use-query.ts';
 import { Header } from '../../ui/index.ts';
+
+/** Notifies one frame late, so that after a tap the changed row is painted first. */
+const observeTotalsAfterPaint = memoizeQuery((store) => {
+  const { getValue, subscribe } = observeAllListTotals(store);
+  return { getValue, subscribe: (listener) => subscribe(() => runAfterPaint(listener)) };
+});
 
 export function ListHeader({ list, actions }: { list: List; actions: ReactNode }) {
   const { t } = useTranslation('lists');
   const { formatPercent } = useFormatters();
-  // After a tap, the changed row is painted first.
-  const totals = useDeferredValue(useListTotals(list.id));
+  const totals = useQuerySelector(
+    observeTotalsAfterPaint(useStore()),
+    (totalsByListId) => totalsByListId.get(list.id) ?? EMPTY_TOTALS,
+  );
   const subtitle =
     totals &&
     joinDetails(

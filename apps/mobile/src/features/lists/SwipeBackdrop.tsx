@@ -9,6 +9,7 @@ export const DELETE_DISTANCE = 110;
 export interface SwipeToDeleteProps {
   /** Resolves with whether the row was deleted. */
   onDelete: () => Promise<boolean>;
+  marginBottom: number;
   children: ReactNode;
 }
 

@@ -12,7 +12,7 @@ import {
 
 const RETURN_DURATION_MS = 160;
 
-export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps) {
+export function SwipeToDelete({ onDelete, marginBottom, children }: SwipeToDeleteProps) {
   const offset = useSharedValue(0);
   const [isSwiping, setIsSwiping] = useState(false);
 
@@ -43,7 +43,7 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps) {
 
   return (
     <GestureDetector gesture={panGesture} touchAction="pan-y">
-      <View collapsable={false}>
+      <View collapsable={false} style={{ marginBottom }}>
         {isSwiping && <SwipeBackdrop />}
         <Animated.View style={animatedStyle}>{children}</Animated.View>
       </View>

@@ -13,7 +13,7 @@ const CONTAINER_STYLE: CSSProperties = {
 };
 
 /** Uses pointer events, because the gesture library's web build slows every row and every tap. */
-export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps) {
+export function SwipeToDelete({ onDelete, marginBottom, children }: SwipeToDeleteProps) {
   const startXRef = useRef<number | null>(null);
   /** Null while no swipe is in progress. */
   const [offset, setOffset] = useState<number | null>(null);
@@ -39,7 +39,7 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps) {
 
   return (
     <div
-      style={CONTAINER_STYLE}
+      style={{ ...CONTAINER_STYLE, marginBottom }}
       onPointerDown={(event) =>
         (startXRef.current = event.button === 0 && event.isPrimary ? event.clientX : null)
       }

@@ -12,29 +12,26 @@ export function TaskRow({ taskId }: { taskId: string }) {
   const task = useQuerySelector(observeTaskLines(useStore(), listId), (tasks) => tasks.get(taskId));
   if (!task) return null;
   return (
-    <View style={styles.spacing}>
-      <SwipeToDelete onDelete={() => actions.removeTask(task)}>
-        <View role="group" aria-label={task.title} testID="task-line" style={styles.card}>
-          <Checkbox
-            label={task.title}
-            isChecked={task.done}
-            onChange={(done) => void actions.updateTask(task, { done })}
-          />
-          <Touchable onPress={() => openLineSheet('title', taskId)} style={styles.texts}>
-            <Text color={task.done ? 'muted' : 'text'} style={task.done && styles.doneTitle}>
-              {task.title}
-            </Text>
-            {task.note !== '' && <LineNote note={task.note} />}
-          </Touchable>
-          <LineMenuButton lineId={taskId} claimedBy={task.claimedBy} name={task.title} />
-        </View>
-      </SwipeToDelete>
-    </View>
+    <SwipeToDelete marginBottom={6} onDelete={() => actions.removeTask(task)}>
+      <View role="group" aria-label={task.title} testID="task-line" style={styles.card}>
+        <Checkbox
+          label={task.title}
+          isChecked={task.done}
+          onChange={(done) => void actions.updateTask(task, { done })}
+        />
+        <Touchable onPress={() => openLineSheet('title', taskId)} style={styles.texts}>
+          <Text color={task.done ? 'muted' : 'text'} style={task.done && styles.doneTitle}>
+            {task.title}
+          </Text>
+          {task.note !== '' && <LineNote note={task.note} />}
+        </Touchable>
+        <LineMenuButton lineId={taskId} claimedBy={task.claimedBy} name={task.title} />
+      </View>
+    </SwipeToDelete>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  spacing: { paddingBottom: 6 },
   card: {
     flexDirection: 'row',
     alignItems: 'center',

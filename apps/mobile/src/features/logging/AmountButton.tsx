@@ -1,24 +1,32 @@
 import type { LineAmounts } from '@village-planner/domain';
-import { useWindowDimensions, View } from 'react-native';
+import type { ViewProps } from 'react-native';
 import { useFormatters, useTranslation } from '../../i18n/index.ts';
-import { createStyles, radii, sizes, spacing, Text, Touchable } from '../../ui/index.ts';
+import {
+  createStyles,
+  radii,
+  sizes,
+  spacing,
+  Text,
+  Touchable,
+  useWindowMetrics,
+} from '../../ui/index.ts';
 
 const DIGIT_WIDTH = 9.5;
 const MAX_FONT_SCALE = 1.5;
 /** Past this share of the window's width, the target goes on a second line to leave room for the name. */
 const MAX_WIDTH_RATIO = 0.36;
 
-interface AmountButtonProps extends LineAmounts {
+interface AmountButtonProps extends LineAmounts, Pick<ViewProps, 'style'> {
   itemName: string;
   onPress: () => void;
 }
 
 /** Shows have/target and opens the amount sheet. */
-export function AmountButton({ have, target, itemName, onPress }: AmountButtonProps) {
+export function AmountButton({ have, target, itemName, onPress, style }: AmountButtonProps) {
   const styles = useStyles();
   const { t } = useTranslation('logging');
   const { formatNumber } = useFormatters();
-  const { width, fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowMetrics();
   const haveText = formatNumber(Math.min(have, target));
   const targetText = formatNumber(target);
   // Sized for a complete line, so that logging never makes the name beside it wrap.
@@ -30,22 +38,20 @@ export function AmountButton({ have, target, itemName, onPress }: AmountButtonPr
       testID="line-amount"
       aria-label={t('enterAmount', { fraction: `${haveText}/${targetText}`, item: itemName })}
       onPress={onPress}
-      style={styles.touchTarget}
+      style={[styles.touchTarget, style]}
     >
-      <View style={[styles.pill, { minWidth }]}>
-        <Text
-          isTabular
-          color="muted"
-          align={isStacked ? 'right' : 'center'}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={styles.number}
-        >
-          <Text isTabular style={[styles.number, styles.have]}>
-            {haveText}
-          </Text>
-          {isStacked && '\n'}/{targetText}
+      <Text
+        isTabular
+        color="muted"
+        align={isStacked ? 'right' : 'center'}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={[styles.number, styles.pill, { minWidth }]}
+      >
+        <Text isTabular style={[styles.number, styles.have]}>
+          {haveText}
         </Text>
-      </View>
+        {`${isStacked ? '\n' : ''}/${targetText}`}
+      </Text>
     </Touchable>
   );
 }

@@ -1,5 +1,6 @@
 import type { LogEntry, Op, OpInput } from '@village-planner/domain';
 import { useTranslation } from '../../i18n/index.ts';
+import { runAfterPaint } from '../../platform/after-paint.ts';
 import type { OpSource } from '../../store/dispatch.ts';
 import { useDispatch } from '../../store/use-dispatch.ts';
 import { playHaptic, showToast } from '../../ui/index.ts';
@@ -49,7 +50,7 @@ export function useUndoableDispatch(worldId: string, listId: string) {
     rememberChange(change);
     const action = { label: t('common:undo'), onPress: () => void undoChange(change) };
     // The changed row is painted first.
-    requestAnimationFrame(() => showToast({ message: description, action }));
+    runAfterPaint(() => showToast({ message: description, action }));
     return true;
   }
 

@@ -1,18 +1,8 @@
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { ResourceSlot } from '../../catalog/ResourceSlot.tsx';
 import { useFormatters, useTranslation } from '../../i18n/index.ts';
-import {
-  Card,
-  createStyles,
-  IconButton,
-  radii,
-  sizes,
-  spacing,
-  Text,
-  Touchable,
-} from '../../ui/index.ts';
+import { Card, createStyles, radii, sizes, spacing, Text, Touchable } from '../../ui/index.ts';
 import { usePlanScreen } from './plan-context.ts';
 
 /** Wide enough for "99,999", so that logging does not change how the name beside it wraps. */
@@ -32,23 +22,26 @@ export function PlanCard({ testID, resourceId, caption, amount, children }: Plan
   const { book, labels, isCompact, openChoiceSheet } = usePlanScreen();
   const name = labels.getResourceName(resourceId);
   return (
-    <View style={isCompact ? styles.compactSpacing : styles.spacing}>
-      <Card role="group" aria-label={name} testID={testID} style={isCompact && styles.compactCard}>
-        <View style={styles.summary}>
-          <Touchable onPress={() => openChoiceSheet(resourceId)} style={styles.resource}>
-            <ResourceSlot book={book} resourceId={resourceId} size={isCompact ? 33 : 44} />
-            <View style={styles.texts}>
-              <Text variant="headline">{name}</Text>
-              <Text variant="caption" color="muted">
-                {caption}
-              </Text>
-            </View>
-          </Touchable>
-          {amount}
-        </View>
-        {children}
-      </Card>
-    </View>
+    <Card
+      role="group"
+      aria-label={name}
+      testID={testID}
+      style={isCompact ? styles.compactCard : styles.card}
+    >
+      <View style={styles.summary}>
+        <Touchable onPress={() => openChoiceSheet(resourceId)} style={styles.resource}>
+          <ResourceSlot book={book} resourceId={resourceId} size={isCompact ? 33 : 44} />
+          <View style={styles.texts}>
+            <Text variant="headline">{name}</Text>
+            <Text variant="caption" color="muted">
+              {caption}
+            </Text>
+          </View>
+        </Touchable>
+        {amount}
+      </View>
+      {children}
+    </Card>
   );
 }
 
@@ -77,23 +70,14 @@ export function AmountPill({ amount, meaning, itemName, onPress }: AmountPillPro
   );
 }
 
-export function ChoiceButton({ resourceId }: { resourceId: string }) {
-  const { t } = useTranslation('plan');
-  const { labels, openChoiceSheet } = usePlanScreen();
-  return (
-    <IconButton
-      icon={ArrowLeftRight}
-      color="muted"
-      label={t('howToGet', { item: labels.getResourceName(resourceId) })}
-      onPress={() => openChoiceSheet(resourceId)}
-    />
-  );
-}
-
 const useStyles = createStyles(({ colors }) => ({
-  spacing: { paddingBottom: 10 },
-  compactSpacing: { paddingBottom: spacing.xs },
-  compactCard: { gap: spacing.xs, paddingVertical: spacing.sm, borderRadius: radii.md },
+  card: { marginBottom: 10 },
+  compactCard: {
+    marginBottom: spacing.xs,
+    gap: spacing.xs,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.md,
+  },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   resource: {
     flex: 1,

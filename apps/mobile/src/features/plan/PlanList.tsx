@@ -4,9 +4,8 @@ import Hammer from 'lucide-react-native/icons/hammer';
 import Pickaxe from 'lucide-react-native/icons/pickaxe';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { useTranslation } from '../../i18n/index.ts';
-import { EmptyState, ScreenList, useIsWide } from '../../ui/index.ts';
+import { EmptyState, ScreenList, useIsWide, useWindowMetrics } from '../../ui/index.ts';
 import { ProcessHeading, SectionHeading } from './Headings.tsx';
 import { createListItems, type ListItem } from './list-items.ts';
 import { usePlan, usePlanScreen } from './plan-context.ts';
@@ -24,7 +23,7 @@ const MIN_TWO_COLUMN_WIDTH = 350;
 
 function useTileColumnCount(): number {
   const isWide = useIsWide();
-  const { width, fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowMetrics();
   if (isWide) return 3;
   return width / fontScale >= MIN_TWO_COLUMN_WIDTH ? 2 : 1;
 }

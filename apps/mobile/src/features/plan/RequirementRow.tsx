@@ -2,10 +2,11 @@ import { getLogAmounts, getStockStatus, type Plan } from '@village-planner/catal
 import { getRemaining } from '@village-planner/domain';
 import { StyleSheet, View } from 'react-native';
 import { joinDetails, useFormatters } from '../../i18n/index.ts';
-import { ProgressBar, spacing, Text, useIsWide } from '../../ui/index.ts';
-import { QuickButtons, useAmountTexts } from '../logging/index.ts';
+import { ProgressBar, spacing, Text } from '../../ui/index.ts';
+import { ControlsLayout, useAmountTexts } from '../logging/index.ts';
 import { usePlan, usePlanScreen } from './plan-context.ts';
-import { AmountPill, ChoiceButton, PlanCard } from './PlanCard.tsx';
+import { AmountPill, PlanCard } from './PlanCard.tsx';
+import { PlanQuickButtons } from './PlanQuickButtons.tsx';
 import { usePurposeText, type RequirementKind } from './use-purpose-text.ts';
 
 interface RequirementRowProps {
@@ -31,7 +32,6 @@ function getRowAmounts(plan: Plan, kind: RequirementKind, itemId: string) {
 }
 
 function RequirementCard({ kind, itemId, have, target, purpose }: RequirementCardProps) {
-  const isWide = useIsWide();
   const { formatStacks } = useFormatters();
   const { formatStatus } = useAmountTexts();
   const { catalog, labels, isCompact, logAmount, openAmountSheet } = usePlanScreen();
@@ -53,23 +53,17 @@ function RequirementCard({ kind, itemId, have, target, purpose }: RequirementCar
       }
     >
       {!isCompact && (
-        <View style={isWide ? styles.wideControls : styles.controls}>
-          <View style={[styles.progress, isWide && styles.wideProgress]}>
-            <Text variant="label" color={remaining > 0 ? 'text' : 'accent'}>
-              {stacks ?? formatStatus({ have, target })}
-            </Text>
-            <ProgressBar fraction={remaining > 0 ? have / target : 1} />
-          </View>
-          <View style={isWide && styles.wideButtons}>
-            <QuickButtons
-              itemName={name}
-              isComplete={remaining === 0}
-              onLog={(entry) => void logAmount({ kind, itemId }, entry)}
-            >
-              <ChoiceButton resourceId={itemId} />
-            </QuickButtons>
-          </View>
-        </View>
+        <ControlsLayout
+          progress={
+            <View style={styles.progress}>
+              <Text variant="label" color={remaining > 0 ? 'text' : 'accent'}>
+                {stacks ?? formatStatus({ have, target })}
+              </Text>
+              <ProgressBar fraction={remaining > 0 ? have / target : 1} />
+            </View>
+          }
+          buttons={<PlanQuickButtons kind={kind} itemId={itemId} isComplete={remaining === 0} />}
+        />
       )}
     </PlanCard>
   );
@@ -85,10 +79,4 @@ export function RequirementRow({ kind, itemId }: RequirementRowProps) {
   );
 }
 
-const styles = StyleSheet.create({
-  controls: { gap: spacing.sm },
-  wideControls: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  progress: { gap: spacing.xs },
-  wideProgress: { flex: 1 },
-  wideButtons: { width: 340 },
-});
+const styles = StyleSheet.create({ progress: { gap: spacing.xs } });

@@ -1,13 +1,13 @@
 import { describeStep, findStep } from '@village-planner/catalog/planner';
 import { isItemId, type Recipe } from '@village-planner/catalog/recipes';
-import type { LogEntry } from '@village-planner/domain';
 import { StyleSheet, View } from 'react-native';
 import { joinDetails, useTranslation } from '../../i18n/index.ts';
 import { useSubmit } from '../../store/use-submit.ts';
-import { Badge, Button, sizes, spacing, Text, useIsWide } from '../../ui/index.ts';
-import { QuickButtons } from '../logging/index.ts';
+import { Badge, Button, sizes, Text } from '../../ui/index.ts';
+import { ControlsLayout } from '../logging/index.ts';
 import { usePlan, usePlanScreen } from './plan-context.ts';
-import { AmountPill, ChoiceButton, PlanCard } from './PlanCard.tsx';
+import { AmountPill, PlanCard } from './PlanCard.tsx';
+import { PlanQuickButtons } from './PlanQuickButtons.tsx';
 import { StepResources } from './StepResources.tsx';
 
 function ReadinessBadge({ runCount, readyRunCount }: { runCount: number; readyRunCount: number }) {
@@ -46,25 +46,22 @@ interface StepControlsProps {
 }
 
 function StepControls({ itemId, runCount, readyRunCount, readyAmount }: StepControlsProps) {
-  const isWide = useIsWide();
-  const { labels, isCompact, logAmount } = usePlanScreen();
-  const name = labels.getResourceName(itemId);
-  const logEntry = (entry: LogEntry) => void logAmount({ kind: 'step', itemId }, entry);
+  const { isCompact } = usePlanScreen();
   return (
-    <View style={isWide && styles.wideControls}>
-      <View style={[styles.readiness, isWide && styles.fill]}>
-        <View style={styles.fill}>
-          <ReadinessBadge runCount={runCount} readyRunCount={readyRunCount} />
-        </View>
-        {readyAmount > 0 && <LogReadyButton itemId={itemId} amount={readyAmount} />}
-      </View>
-      {!isCompact && (
-        <View style={isWide && styles.wideButtons}>
-          <QuickButtons itemName={name} isComplete={runCount === 0} onLog={logEntry}>
-            <ChoiceButton resourceId={itemId} />
-          </QuickButtons>
-        </View>
-      )}
+    <View>
+      <ControlsLayout
+        progress={
+          <View style={styles.readiness}>
+            <View style={styles.fill}>
+              <ReadinessBadge runCount={runCount} readyRunCount={readyRunCount} />
+            </View>
+            {readyAmount > 0 && <LogReadyButton itemId={itemId} amount={readyAmount} />}
+          </View>
+        }
+        buttons={
+          !isCompact && <PlanQuickButtons kind="step" itemId={itemId} isComplete={runCount === 0} />
+        }
+      />
     </View>
   );
 }
@@ -131,6 +128,4 @@ export function StepRow({ recipe }: { recipe: Recipe }) {
 const styles = StyleSheet.create({
   readiness: { flexDirection: 'row', alignItems: 'center', minHeight: sizes.touchTarget },
   fill: { flex: 1 },
-  wideControls: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  wideButtons: { width: 340 },
 });

@@ -21,7 +21,7 @@ type PlanInputs = [
   preferStonecutter: boolean,
 ];
 
-let cached: { inputs: PlanInputs; plan: Plan } | undefined;
+let cached: { inputs: PlanInputs; goals: MaterialLine[]; plan: Plan } | undefined;
 
 /** Remembers the last plan, so that an entry reuses the plan that is on screen. */
 export function getPlan(...inputs: PlanInputs): Plan {
@@ -29,12 +29,12 @@ export function getPlan(...inputs: PlanInputs): Plan {
     const [book, lines, stocks, choices, preferStonecutter] = inputs;
     const request = {
       // Sorted, so that every device of a shared world derives the same plan.
-      goals: listLiveLines(lines),
+      goals: lines === cached?.inputs[1] ? cached.goals : listLiveLines(lines),
       stocks: [...stocks.values()],
       choices: [...choices.values()],
       preferStonecutter,
     };
-    cached = { inputs, plan: createPlan(book, request, cached?.plan) };
+    cached = { inputs, goals: request.goals, plan: createPlan(book, request, cached?.plan) };
   }
   return cached.plan;
 }

@@ -3,7 +3,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import FileInput from 'lucide-react-native/icons/file-input';
 import ListPlus from 'lucide-react-native/icons/list-plus';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { joinDetails, useFormatters, useLanguage, useTranslation } from '../../i18n/index.ts';
 import { useAppNavigation } from '../../navigation/index.ts';
 import { observeWorldPercent } from '../../store/queries/worlds.ts';
@@ -19,6 +19,7 @@ import {
   Touchable,
   useIsWide,
   type IconComponent,
+  useWindowMetrics,
 } from '../../ui/index.ts';
 import { ActivityLink } from '../activity/index.ts';
 import { MemberStrip, SyncStatusText } from '../sharing/index.ts';
@@ -36,7 +37,7 @@ interface ShortcutProps {
 function Shortcut({ icon, label, onPress }: ShortcutProps) {
   const styles = useStyles();
   const isWide = useIsWide();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowMetrics();
   return (
     <Touchable
       style={[styles.shortcut, fontScale > MAX_FONT_SCALE_IN_ONE_ROW && styles.halfWidth]}

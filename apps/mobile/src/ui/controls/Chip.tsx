@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Icon, type IconComponent } from '../Icon.tsx';
+import { useIsWide } from '../layout/WindowScope.tsx';
 import { Text } from '../Text.tsx';
 import { createStyles } from '../theme/ThemeScope.tsx';
 import { radii, sizes, spacing } from '../theme/tokens.ts';
-import { useIsWide } from '../theme/use-is-wide.ts';
 import { Touchable } from './Touchable';
 
 interface ChipProps {

@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '../theme/ThemeScope.tsx';
 
@@ -14,7 +13,8 @@ const MIN_VISIBLE_LENGTH = 3;
 function getFillLength(fraction: number) {
   if (!(fraction > 0)) return 0;
   if (fraction >= 1) return TRACK_LENGTH;
-  return MIN_VISIBLE_LENGTH + fraction * (TRACK_LENGTH - 2 * MIN_VISIBLE_LENGTH);
+  // Rounded, so that an entry too small to see does not draw the bar again.
+  return MIN_VISIBLE_LENGTH + Math.round(fraction * (TRACK_LENGTH - 2 * MIN_VISIBLE_LENGTH));
 }
 
 function renderSegments(length: number, color: string) {
@@ -28,20 +28,23 @@ function renderSegments(length: number, color: string) {
   );
 }
 
-/** `fraction` runs from 0 to 1. Hidden from screen readers: state the figure in text beside it. */
-export function ProgressBar({ fraction }: { fraction: number }) {
+function SegmentedBar({ fillLength }: { fillLength: number }) {
   const { colors } = useTheme();
   return (
-    <View aria-hidden>
-      <Svg
-        width="100%"
-        height={BAR_HEIGHT}
-        viewBox={`0 0 ${TRACK_LENGTH} ${BAR_HEIGHT}`}
-        preserveAspectRatio="none"
-      >
-        {renderSegments(TRACK_LENGTH, colors.line)}
-        {renderSegments(getFillLength(fraction), colors.accent)}
-      </Svg>
-    </View>
+    <Svg
+      aria-hidden
+      width="100%"
+      height={BAR_HEIGHT}
+      viewBox={`0 0 ${TRACK_LENGTH} ${BAR_HEIGHT}`}
+      preserveAspectRatio="none"
+    >
+      {renderSegments(TRACK_LENGTH, colors.line)}
+      {renderSegments(fillLength, colors.accent)}
+    </Svg>
   );
+}
+
+/** `fraction` runs from 0 to 1. Hidden from screen readers: state the figure in text beside it. */
+export function ProgressBar({ fraction }: { fraction: number }) {
+  return <SegmentedBar fillLength={getFillLength(fraction)} />;
 }

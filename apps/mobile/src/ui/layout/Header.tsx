@@ -1,6 +1,6 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useCallback, useRef, type ReactNode } from 'react';
 import { Platform, StyleSheet, View, type ViewInstance } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '../../i18n/index.ts';
@@ -25,16 +25,16 @@ interface HeaderProps {
 export function Header({ title, subtitle, variant = 'stack', actions }: HeaderProps) {
   const { t } = useTranslation('common');
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const titleRef = useRef<ViewInstance>(null);
   const isLarge = variant === 'large';
 
-  useEffect(() => (isFocused ? registerToastAnchor(titleRef) : undefined), [isFocused]);
-
-  useEffect(() => {
-    if (isFocused && Platform.OS === 'web') document.title = t('documentTitle', { title });
-  }, [isFocused, t, title]);
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS === 'web') document.title = t('documentTitle', { title });
+      return registerToastAnchor(titleRef);
+    }, [t, title]),
+  );
 
   return (
     <View style={[styles.header, { paddingTop: insets.top + spacing.lg }]}>

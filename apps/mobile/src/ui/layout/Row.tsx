@@ -72,19 +72,20 @@ export function Row({
     </>
   );
 
+  const Body = touchableProps.onPress ? Touchable : View;
+  const frameStyle = [styles.frame, styles[position], style];
+  if (!action) {
+    return (
+      <Body testID={testID} {...touchableProps} style={[bodyStyle, frameStyle]}>
+        {content}
+      </Body>
+    );
+  }
   return (
-    <View testID={testID} style={[styles.row, styles[position], style]}>
-      {touchableProps.onPress ? (
-        <Touchable
-          {...touchableProps}
-
-          style={bodyStyle}
-        >
-          {content}
-        </Touchable>
-      ) : (
-        <View style={bodyStyle}>{content}</View>
-      )}
+    <View testID={testID} style={frameStyle}>
+      <Body {...touchableProps} style={[bodyStyle, styles.bodyBesideAction]}>
+        {content}
+      </Body>
       {action}
     </View>
   );
@@ -103,7 +104,7 @@ export function RowGroup({ style, children, ...props }: ViewProps) {
 const SEPARATOR_WIDTH = 1;
 
 const useStyles = createStyles(({ colors }) => ({
-  row: {
+  frame: {
     flexDirection: 'row',
     alignItems: 'center',
     borderColor: colors.sunken,
@@ -118,15 +119,14 @@ const useStyles = createStyles(({ colors }) => ({
     borderBottomRightRadius: radii.lg,
   },
   body: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     minHeight: 54,
     paddingVertical: spacing.sm,
     paddingHorizontal: spacing.md,
-    borderRadius: radii.lg,
   },
+  bodyBesideAction: { flex: 1, borderRadius: radii.lg },
   sheetBody: { paddingHorizontal: spacing.xs },
   texts: { flex: 1 },
   group: { overflow: 'hidden', borderRadius: radii.lg, backgroundColor: colors.card },

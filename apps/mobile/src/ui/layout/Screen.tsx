@@ -1,17 +1,22 @@
 import { LegendList, type LegendListProps, type LegendListRef } from '@legendapp/list/react-native';
-import type { ReactNode, Ref } from 'react';
+import type { ComponentType, ReactNode, Ref } from 'react';
 import {
   KeyboardAvoidingView,
   Platform,
   ScrollView,
   View,
+  type KeyboardAvoidingViewProps,
   type ScrollViewProps,
   type ViewProps,
 } from 'react-native';
 import { useLanguage } from '../../i18n/index.ts';
 import { createStyles } from '../theme/ThemeScope.tsx';
 import { sizes, spacing } from '../theme/tokens.ts';
-import { useIsWide } from '../theme/use-is-wide.ts';
+import { useIsWide } from './WindowScope.tsx';
+
+// A browser resizes the page for its keyboard.
+const ScreenFrame: ComponentType<KeyboardAvoidingViewProps> =
+  Platform.OS === 'web' ? View : KeyboardAvoidingView;
 
 interface ScreenProps {
   /** Shown left of the content in a wide window, and not mounted otherwise. */
@@ -26,12 +31,10 @@ export function Screen({ sidePane, isFullWidth = false, children }: ScreenProps)
   const styles = useStyles();
   const isWide = useIsWide();
   return (
-    <View role="main" style={styles.screen}>
+    <ScreenFrame role="main" behavior="padding" style={styles.screen}>
       {isWide && sidePane}
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <View style={[styles.fill, !isFullWidth && styles.column]}>{children}</View>
-      </KeyboardAvoidingView>
-    </View>
+      <View style={[styles.fill, !isFullWidth && styles.column]}>{children}</View>
+    </ScreenFrame>
   );
 }
 
@@ -78,6 +81,9 @@ export function ScreenScrollView({
   );
 }
 
+/** With the default of 250 points, a fast fling on a slow phone outruns the rendered rows. */
+const DRAW_DISTANCE = 450;
+
 export type VirtualizedListProps<Item> = LegendListProps<Item> & { ref?: Ref<LegendListRef> };
 
 /** A `LegendList` with the screen's gutters. */
@@ -93,6 +99,7 @@ export function ScreenList<Item>({
       key={language}
       {...KEYBOARD_SCROLL_PROPS}
       recycleItems={false}
+      drawDistance={DRAW_DISTANCE}
       style={styles.list}
       {...props}
       contentContainerStyle={[getContentPadding(hasFloatingAction), props.contentContainerStyle]}
@@ -103,7 +110,7 @@ export function ScreenList<Item>({
 const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, flexDirection: 'row', backgroundColor: colors.background },
   fill: { flex: 1 },
-  column: { width: '100%', maxWidth: sizes.contentMaxWidth, alignSelf: 'center' },
+  column: { maxWidth: sizes.contentMaxWidth, marginHorizontal: 'auto' },
   toolbar: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   scrollContent: { flexGrow: 1 },
   // Browsers scroll an opaque list without repainting it.

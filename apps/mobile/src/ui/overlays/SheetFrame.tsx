@@ -17,6 +17,11 @@ import { ToastHost } from './ToastHost.tsx';
 const ANIMATION_CONFIG = { duration: 220, easing: Easing.out(Easing.cubic) };
 const TALL_SNAP_POINTS = ['100%'];
 
+/** Evaluates the sheet, gesture and animation libraries, which load on their first use. */
+export function preloadSheetLibraries(): unknown {
+  return BottomSheet;
+}
+
 // A browser scrolls an `overflow: hidden` box to reveal the focused control, which would displace
 // the sheet while it slides in. `clip` forbids that scrolling.
 const CONTAINER_STYLE = Platform.select({

@@ -14,6 +14,8 @@ const AVERAGE_CHARACTER_WIDTH = 7;
 const MAX_ANCHORED_LINE_COUNT = 3;
 /** Larger text would grow the toast over the controls below the header. */
 const MAX_FONT_SCALE = 1.3;
+/** Except on iOS the animation runs in JavaScript, and the default spring lasts into the next taps. */
+const ANIMATION = { type: 'timing', duration: 120 } as const;
 
 /** A message too long for the title area takes the window's width and lets touches through. */
 function getAnchoredStyle({ anchorFrame, message, action }: ToastContent) {
@@ -100,7 +102,14 @@ const TOAST_CONFIG: ToastConfig = {
 export function ToastHost() {
   const insets = useSafeAreaInsets();
   useEffect(() => restoreToast, []);
-  return <Toast type="notice" config={TOAST_CONFIG} topOffset={insets.top + spacing.lg} />;
+  return (
+    <Toast
+      type="notice"
+      config={TOAST_CONFIG}
+      animationConfig={ANIMATION}
+      topOffset={insets.top + spacing.lg}
+    />
+  );
 }
 
 const useStyles = createStyles(({ colors, biomeId, appearance }) => ({

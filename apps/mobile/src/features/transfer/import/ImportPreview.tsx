@@ -10,10 +10,11 @@ import { LIMITS, type List, type OpInput, type World } from '@village-planner/do
 import { parseText } from '@village-planner/domain/validation';
 import Check from 'lucide-react-native/icons/check';
 import Info from 'lucide-react-native/icons/info';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { joinDetails, useFormatters, useInputErrors, useTranslation } from '../../../i18n/index.ts';
 import { useAppNavigation } from '../../../navigation/index.ts';
+import { useHasPainted } from '../../../platform/after-paint.ts';
 import { getRefusalMessage, useDispatch } from '../../../store/use-dispatch.ts';
 import { useStore } from '../../../store/use-query.ts';
 import { useSubmit } from '../../../store/use-submit.ts';
@@ -76,7 +77,7 @@ export function ImportPreview({
   const [choices, setChoices] = useState(DEFAULT_CHOICES);
   const [editedRow, setEditedRow] = useState<ImportRow>();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const isFullyRendered = useDeferredValue(true, false);
+  const isFullyRendered = useHasPainted();
 
   const listId = existingList?.id ?? newListId;
   const storedLines = useLiveMaterialLines(listId);

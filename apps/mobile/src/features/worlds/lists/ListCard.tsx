@@ -1,6 +1,6 @@
 import { getPercent, type ListTotals } from '@village-planner/domain';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { joinDetails, useFormatters, useTranslation } from '../../../i18n/index.ts';
 import { useAppNavigation } from '../../../navigation/index.ts';
 import { observePreviewItemIds } from '../../../store/queries/lines.ts';
@@ -14,6 +14,7 @@ import {
   ProgressBar,
   spacing,
   Text,
+  useWindowMetrics,
 } from '../../../ui/index.ts';
 
 /** Below this window width, in text-scaled points, the name needs the previews' room. */
@@ -62,7 +63,7 @@ export function ListCard({ list, totals, isSelected = false, onOpenMenu }: ListC
   const { t } = useTranslation('worlds');
   const { formatPercent } = useFormatters();
   const navigation = useAppNavigation();
-  const { width, fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowMetrics();
   const percent = getPercent(totals);
   const hasPreviews =
     onOpenMenu && totals.materialCount > 0 && width / fontScale >= MIN_WIDTH_FOR_PREVIEWS;

@@ -1,6 +1,6 @@
-import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { useHasPainted } from '../../../platform/after-paint.ts';
 import { useTheme } from '../../../ui/index.ts';
 import { createSkyline, getSky, SKYLINE_HEIGHT, SKYLINE_WIDTH } from './create-skyline.ts';
 
@@ -8,7 +8,7 @@ import { createSkyline, getSky, SKYLINE_HEIGHT, SKYLINE_WIDTH } from './create-s
 export function Skyline({ worldId, cellSize }: { worldId: string; cellSize: number }) {
   const { biomeId, appearance } = useTheme();
   // The terrain follows the first frame, which a screen of world cards would otherwise wait for.
-  const isTerrainDrawn = useDeferredValue(true, false);
+  const isTerrainDrawn = useHasPainted();
   const layers = isTerrainDrawn ? createSkyline(worldId, biomeId, appearance) : [];
   return (
     <View aria-hidden style={{ backgroundColor: getSky(biomeId, appearance).color }}>

@@ -1,9 +1,10 @@
 import type { Language } from '@village-planner/catalog/items';
 import type { FlatNamespace, TFunction } from 'i18next';
-import { useSyncExternalStore } from 'react';
+import { createContext, use, useSyncExternalStore, type ReactNode } from 'react';
 import { findBestLanguageTag } from 'react-native-localize';
 import { getFormatters, type Formatters } from './formatters.ts';
 import { i18n } from './instance.ts';
+import { getTranslator } from './translators.ts';
 
 /** A key without a namespace prefix belongs to the first namespace. */
 type Namespaces = FlatNamespace | readonly [FlatNamespace, ...FlatNamespace[]];
@@ -21,23 +22,22 @@ function getLanguage(): Language {
   return i18n.language === 'es' ? 'es' : 'en';
 }
 
-export function useLanguage(): Language {
-  return useSyncExternalStore(subscribeToLanguage, getLanguage);
+const LanguageContext = createContext<Language>('en');
+
+export function LanguageScope({ children }: { children: ReactNode }) {
+  const language = useSyncExternalStore(subscribeToLanguage, getLanguage);
+  return <LanguageContext value={language}>{children}</LanguageContext>;
 }
 
-const translatorsByKey = new Map<string, { t: unknown }>();
-
-function getTranslator(language: Language, namespace: FlatNamespace) {
-  const key = `${language} ${namespace}`;
-  const translator = translatorsByKey.get(key) ?? { t: i18n.getFixedT(language, namespace) };
-  translatorsByKey.set(key, translator);
-  return translator;
+export function useLanguage(): Language {
+  return use(LanguageContext);
 }
 
 /** react-i18next's hook runs a dozen hooks of its own, and one list row calls this ten times. */
 export function useTranslation<const Names extends Namespaces>(namespaces: Names) {
   const namespace: FlatNamespace = typeof namespaces === 'string' ? namespaces : namespaces[0];
-  return getTranslator(useLanguage(), namespace) as { t: TFunction<Names> };
+  const t: unknown = getTranslator(useLanguage(), namespace);
+  return { t: t as TFunction<Names> };
 }
 
 export function useFormatters(): Formatters {
