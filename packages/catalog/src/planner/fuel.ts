@@ -1,4 +1,6 @@
-import type { StepNode } from './graph/nodes.ts';
+import { getBalance, getTotalProduced } from './balances.ts';
+import { getDemand, type ResourceNode, type StepNode } from './graph/nodes.ts';
+import { getRequiredAmount } from './stock-allocation.ts';
 
 export const FUEL_ITEM_ID = 'minecraft:coal';
 
@@ -24,4 +26,20 @@ export function getFuelAmount(
     fuelAmount += Math.ceil(ticks / TICKS_PER_FUEL_ITEM);
   }
   return fuelAmount;
+}
+
+/** Divides what `steps` burn into the surplus of earlier steps and what the player supplies. */
+export function assignFuelAmounts(fuel: ResourceNode, steps: readonly StepNode[]): void {
+  const getBurnedAmount = (stepCount: number) =>
+    getFuelAmount(steps.slice(0, stepCount), (step) => step.runCount);
+  const burnedAmount = getBurnedAmount(steps.length);
+  let minimumBalance = fuel.stockAmount + getTotalProduced(fuel) - getDemand(fuel) - burnedAmount;
+  // A balance only falls between two suppliers, so its minimum is at a supplier or at the end.
+  for (const { step } of fuel.suppliers) {
+    const balance = getBalance(fuel, step.index) - getBurnedAmount(step.index + 1);
+    minimumBalance = Math.min(minimumBalance, balance);
+  }
+  const initialAmount = fuel.stockAmount - minimumBalance;
+  fuel.fuelAmount = Math.max(initialAmount - getRequiredAmount(fuel), 0);
+  fuel.surplusFuelAmount = burnedAmount - fuel.fuelAmount;
 }

@@ -1,5 +1,5 @@
 import { createPlanStep } from './describe-step.ts';
-import { FUEL_ITEM_ID, getFuelAmount } from './fuel.ts';
+import { assignFuelAmounts, FUEL_ITEM_ID } from './fuel.ts';
 import { getOrCreateResource, type PlanGraph, type ResourceNode } from './graph/nodes.ts';
 import { assignRunCounts } from './run-counts.ts';
 import { getLeftoverAmount } from './stock-allocation.ts';
@@ -18,9 +18,10 @@ export interface Schedule {
   readonly surplusResources: readonly ResourceNode[];
 }
 
-/** True when the resource's goal or stock can change a run count or a tool amount. */
+/** True when the resource's goal or stock can change a run count, a tool amount or the fuel. */
 export function affectsSchedule(resource: ResourceNode): boolean {
-  return resource.producer !== null || resource.containerLoops.length > 0;
+  const isSuppliedFuel = resource.id === FUEL_ITEM_ID && resource.suppliers.length > 0;
+  return resource.producer !== null || resource.containerLoops.length > 0 || isSuppliedFuel;
 }
 
 function canHaveSurplus(resource: ResourceNode): boolean {
@@ -36,7 +37,7 @@ export function assignSchedule(graph: PlanGraph): Schedule {
   for (const resource of resources) resource.toolAmount = 0;
   assignRunCounts(graph);
   assignToolAmounts(graph);
-  fuel.fuelAmount = getFuelAmount(graph.steps, (step) => step.runCount);
+  assignFuelAmounts(fuel, graph.steps);
 
   const steps = graph.steps.filter((step) => step.runCount > 0).map(createPlanStep);
   const processes = new Set(steps.map((step) => step.recipe.process));

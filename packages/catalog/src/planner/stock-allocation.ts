@@ -17,11 +17,18 @@ export function getRequiredAmount(resource: ResourceNode): number {
   return Math.max(resource.stockAmount - getMinimumBalance(resource, START_INDEX), 0);
 }
 
+/** True for a crafted item, unless its stock is needed as fuel where steps cover the demand. */
+function usesStockBeforeOutput(resource: ResourceNode): boolean {
+  return resource.producer !== null && resource.fuelAmount === 0;
+}
+
 /** Stock covers goals and ingredients first, then tools, then fuel. */
 export function allocateStock(resource: ResourceNode): StockAllocation {
   const requiredAmount = getRequiredAmount(resource);
   // The demand is net of refilled containers, so more than that can be in use at one time.
-  const demand = resource.producer ? Math.max(getDemand(resource), requiredAmount) : requiredAmount;
+  const demand = usesStockBeforeOutput(resource)
+    ? Math.max(getDemand(resource), requiredAmount)
+    : requiredAmount;
   const demandAmount = Math.min(resource.stockAmount, demand);
   const toolAmount = Math.min(resource.stockAmount - demandAmount, resource.toolAmount);
   const remainingAmount = resource.stockAmount - demandAmount - toolAmount;
@@ -29,11 +36,11 @@ export function allocateStock(resource: ResourceNode): StockAllocation {
   return { demandAmount, toolAmount, fuelAmount, unusedAmount: remainingAmount - fuelAmount };
 }
 
-/** What the steps make of `resource` beyond the demand. */
+/** What the steps make of `resource` beyond the demand and do not burn. */
 export function getLeftoverAmount(resource: ResourceNode): number {
   const demand = getDemand(resource);
-  const initialAmount = resource.producer
+  const initialAmount = usesStockBeforeOutput(resource)
     ? Math.min(resource.stockAmount, demand)
     : getRequiredAmount(resource);
-  return initialAmount + getTotalProduced(resource) - demand;
+  return initialAmount + getTotalProduced(resource) - demand - resource.surplusFuelAmount;
 }

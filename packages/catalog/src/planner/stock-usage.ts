@@ -10,7 +10,7 @@ import {
   type ResourceNode,
   type StepNode,
 } from './graph/nodes.ts';
-import { allocateStock } from './stock-allocation.ts';
+import { getRequiredAmount } from './stock-allocation.ts';
 import type { Plan } from './types.ts';
 
 /** What one log entry does to one resource. */
@@ -165,16 +165,20 @@ function addSurplus(table: UsageTable, loggedStep: StepNode | null): void {
   }
 }
 
+/** Burns stock and the entry's own surplus, except what goals, ingredients and tools need. */
 function consumeFuel(table: UsageTable, graph: PlanGraph): void {
   const fuel = graph.resources.get(FUEL_ITEM_ID);
   if (!fuel) return;
   const fuelAmountAfter = getFuelAmount(graph.steps, (step) =>
     Math.max(step.runCount - table.getRunCount(step), 0),
   );
-  table.takeStock(
-    fuel,
-    Math.min(fuel.fuelAmount - fuelAmountAfter, allocateStock(fuel).fuelAmount),
-  );
+  const burnedAmount = fuel.fuelAmount + fuel.surplusFuelAmount - fuelAmountAfter;
+  const usage = table.getUsage(fuel);
+  const spareAmount =
+    Math.max(fuel.stockAmount - getRequiredAmount(fuel) - fuel.toolAmount, 0) +
+    Math.min(usage.addedAmount, fuel.surplusFuelAmount);
+  const remainingAmount = fuel.stockAmount + usage.addedAmount - usage.usedAmount;
+  usage.usedAmount += Math.min(burnedAmount, spareAmount, remainingAmount);
 }
 
 function completeUsage(table: UsageTable, graph: PlanGraph, loggedStep: StepNode | null) {

@@ -32,8 +32,9 @@ export interface Requirement extends ResourceAmount {
   readonly requiredAmount: number;
 }
 
+/** The fuel that the surplus of steps does not cover. */
 export interface FuelRequirement extends Requirement {
-  /** The number of runs that burn the fuel. */
+  /** The number of runs that burn fuel, from any source. */
   readonly runCount: number;
 }
 
@@ -60,7 +61,7 @@ export interface Plan {
   readonly stockedItemIds: readonly string[];
   /** In execution order, with steps of one process adjacent where dependencies allow. */
   readonly steps: readonly PlanStep[];
-  /** What the steps make beyond the demand. */
+  /** What the steps make beyond the demand and do not burn. */
   readonly leftovers: readonly ResourceAmount[];
   /** Input for this module's queries; other modules do not read it. */
   readonly graph: PlanGraph;

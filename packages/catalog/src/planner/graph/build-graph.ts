@@ -1,3 +1,4 @@
+import { FUEL_ITEM_ID } from '../fuel.ts';
 import { breakCycle, findCycle } from './break-cycles.ts';
 import {
   addContainerLoops,
@@ -47,7 +48,7 @@ export function buildGraph(goalItemIds: readonly string[], settings: ExpansionSe
       byProducts.push({ step: emptyingInput.step, resource: containerInput.resource });
     }
   }
-  const steps = orderSteps(graph.steps, byProducts);
+  const steps = orderSteps(graph.steps, byProducts, graph.resources.get(FUEL_ITEM_ID));
   steps.forEach((step, index) => {
     step.index = index;
   });

@@ -18,7 +18,10 @@ export interface ResourceNode {
   /** The sum of `consumedAmount` over `consumers`. */
   consumedAmount: number;
   toolAmount: number;
+  /** The fuel that is gathered or in stock. */
   fuelAmount: number;
+  /** The rest of the fuel, which the surplus of steps covers. */
+  surplusFuelAmount: number;
 }
 
 export interface InputEdge {
@@ -93,6 +96,7 @@ export function getOrCreateResource(
       consumedAmount: 0,
       toolAmount: 0,
       fuelAmount: 0,
+      surplusFuelAmount: 0,
     };
     resources.set(id, resource);
   }

@@ -27,18 +27,30 @@ function collectDependencies(node: OrderNode, collected: Set<OrderNode>): Set<Or
   return collected;
 }
 
-/** Puts the step before the consumers of its by-product, except those that it depends on. */
-function addByProductDependencies(
+/** Puts `step` before `consumingSteps`, except those that it depends on. */
+function addSupplierDependencies(
   nodes: readonly OrderNode[],
-  { step, resource }: ByProduct,
+  step: StepNode,
+  consumingSteps: readonly StepNode[],
 ): void {
   const supplier = nodes[step.index];
-  if (!supplier || resource.consumers.length === 0) return;
+  if (!supplier || consumingSteps.length === 0) return;
   const dependencies = collectDependencies(supplier, new Set());
-  for (const input of resource.consumers) {
-    const consumer = nodes[input.step.index];
+  for (const { index } of consumingSteps) {
+    const consumer = nodes[index];
     if (consumer && !dependencies.has(consumer)) addDependency(consumer, supplier);
   }
+}
+
+/** Puts the steps that yield `fuel` before the steps that burn it. */
+function addFuelDependencies(nodes: readonly OrderNode[], fuel: ResourceNode): void {
+  if (fuel.suppliers.length === 0) return;
+  const furnaceSteps = nodes.map(({ step }) => step).filter((step) => step.recipe.process.usesFuel);
+  for (const { step } of fuel.suppliers) {
+    if (step !== fuel.producer) addSupplierDependencies(nodes, step, furnaceSteps);
+  }
+  // The producer is last, because it may be a furnace that can burn the by-product of the others.
+  if (fuel.producer) addSupplierDependencies(nodes, fuel.producer, furnaceSteps);
 }
 
 function createOrderNodes(steps: readonly StepNode[]): OrderNode[] {
@@ -66,6 +78,7 @@ function selectNextProcessId(processIds: string[]): string | undefined {
 export function orderSteps(
   steps: readonly StepNode[],
   byProducts: readonly ByProduct[],
+  fuel: ResourceNode | undefined,
 ): StepNode[] {
   const queueByProcessId = new Map<string, OrderNode[]>();
   function enqueueNode(node: OrderNode): void {
@@ -76,7 +89,11 @@ export function orderSteps(
   }
 
   const nodes = createOrderNodes(steps);
-  for (const byProduct of byProducts) addByProductDependencies(nodes, byProduct);
+  for (const { step, resource } of byProducts) {
+    const consumingSteps = resource.consumers.map((input) => input.step);
+    addSupplierDependencies(nodes, step, consumingSteps);
+  }
+  if (fuel) addFuelDependencies(nodes, fuel);
   for (const node of nodes) {
     if (node.pendingDependencyCount === 0) enqueueNode(node);
   }

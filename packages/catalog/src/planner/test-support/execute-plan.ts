@@ -7,7 +7,7 @@ export interface Instructions {
   readonly goalAmounts: ReadonlyMap<string, number>;
   /** Part of the supplies. Only a step that refills containers may take them. */
   readonly toolAmounts: ReadonlyMap<string, number>;
-  /** The coal that is set aside for burning. */
+  /** The supplied coal that is set aside for burning. Coal that steps yield may be burned too. */
   readonly fuelAmount: number;
   readonly steps: readonly Instruction[];
 }
@@ -151,6 +151,14 @@ export function findShortage(book: RecipeBook, instructions: Instructions): stri
     return null;
   }
 
+  function getBurnableAmount(): number {
+    let amount = instructions.fuelAmount;
+    for (const [{ recipe }, runCount] of completedRunCounts) {
+      amount += getTotalYield(recipe, COAL_ID, runCount);
+    }
+    return amount;
+  }
+
   const ticksByProcessId = new Map<string, number>();
   const orderedSteps = [
     ...instructions.steps.filter((step) => step.onDemandProductId === null),
@@ -164,13 +172,14 @@ export function findShortage(book: RecipeBook, instructions: Instructions): stri
       const totalAmount = getBurnedAmount(ticksByProcessId);
       addAmount(inventory, COAL_ID, burnedAmount - totalAmount);
       burnedAmount = totalAmount;
-      const hasFuel = burnedAmount <= instructions.fuelAmount && getAmount(COAL_ID) >= 0;
+      const hasFuel = burnedAmount <= getBurnableAmount() && getFreeAmount(COAL_ID) >= 0;
       if (!hasFuel) return `${step.recipe.id} lacks fuel`;
     }
     const shortage = runStep(step, getRemainingRunCount(step));
     if (shortage) return shortage;
   }
-  addAmount(inventory, COAL_ID, burnedAmount - instructions.fuelAmount);
+  const unburnedAmount = Math.max(instructions.fuelAmount - burnedAmount, 0);
+  addAmount(inventory, COAL_ID, -unburnedAmount);
   for (const id of new Set([...inventory.keys(), ...instructions.goalAmounts.keys()])) {
     const isEnough = getFreeAmount(id) >= (instructions.goalAmounts.get(id) ?? 0);
     if (!isEnough) return `The result lacks ${id}`;

@@ -17,7 +17,8 @@ export function findPlanDefect(book: RecipeBook, request: PlanRequest): string |
       return `${reducedStep.recipe.id} could run once fewer`;
     }
   }
-  for (const { resourceId } of plan.materials.filter(({ amount }) => amount > 0)) {
+  const requirements = plan.fuel ? [...plan.materials, plan.fuel] : plan.materials;
+  for (const { resourceId } of requirements.filter(({ amount }) => amount > 0)) {
     const supplies = new Map(instructions.supplies);
     supplies.set(resourceId, (supplies.get(resourceId) ?? 0) - 1);
     if (!findShortage(book, { ...instructions, supplies })) {

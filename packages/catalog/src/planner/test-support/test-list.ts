@@ -6,7 +6,13 @@ import {
 } from '@village-planner/domain';
 import { createTestWorld } from '../../../../domain/src/test-support/test-world.ts';
 import type { RecipeBook } from '../../recipes/index.ts';
-import { createPlan, createPlanLogOps, getGoalStockChanges, type PlanLogTarget } from '../index.ts';
+import {
+  createPlan,
+  createPlanLogOps,
+  getGoalStockChanges,
+  type PlanChoiceEntry,
+  type PlanLogTarget,
+} from '../index.ts';
 import { expandId, indexAmounts, type Amounts } from './plans.ts';
 
 /** A number is a Collected entry. */
@@ -15,7 +21,12 @@ function toEntry(entry: LogEntry | number): LogEntry {
 }
 
 /** A list whose entries go through the real reducer. */
-export async function createTestList(book: RecipeBook, goals: Amounts, stock: Amounts = {}) {
+export async function createTestList(
+  book: RecipeBook,
+  goals: Amounts,
+  stock: Amounts = {},
+  choices: readonly PlanChoiceEntry[] = [],
+) {
   const world = await createTestWorld();
   for (const [id, amount] of Object.entries(goals)) {
     await world.apply('line.add', { itemId: expandId(id), amount });
@@ -25,7 +36,11 @@ export async function createTestList(book: RecipeBook, goals: Amounts, stock: Am
   }
 
   const getPlan = () =>
-    createPlan(book, { goals: world.listRows('materialLines'), stocks: world.listRows('stocks') });
+    createPlan(book, {
+      goals: world.listRows('materialLines'),
+      stocks: world.listRows('stocks'),
+      choices,
+    });
 
   /** Resolves with the ids of the ops. */
   async function applyOps(ops: OpInput[]): Promise<string[]> {
