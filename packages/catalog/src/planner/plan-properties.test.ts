@@ -7,6 +7,7 @@ import { loadRecipeBook } from '../recipes/index.ts';
 import { createPlan, describeStep, getPurpose, type PlanRequest } from './index.ts';
 import { generateContainerRequest } from './test-support/container-requests.ts';
 import { createInstructions, findShortage } from './test-support/execute-plan.ts';
+import { generateFuelRequest } from './test-support/fuel-requests.ts';
 import { findPlanDefect } from './test-support/plan-defects.ts';
 import { generateRequest } from './test-support/random-requests.ts';
 
@@ -22,6 +23,12 @@ function summarizePlan(plan) {
   ]);
   const purposes = materials.map(({ resourceId }) => getPurpose(plan, resourceId));
   return { materials, substances, fuel, tools, leftovers, stepDetails, purposes };
+}
+
+/** What two plans with the same `steps` array must have in common. */
+function summarizeSchedule({ tools, substances, stationItemIds, fuel }) {
+  const toolIds = tools.map(({ resourceId }) => resourceId);
+  return { toolIds, substances, stationItemIds, hasFuel: fuel !== null };
 }
 
 function mapCounters(request, mapCounter) {
@@ -81,11 +88,18 @@ describe.each(GAME_VERSIONS)(
       await expectNoDefectInRandomPlans((generate) => generateContainerRequest(generate, book));
     });
 
+    test('random plans that yield and burn coal are feasible and minimal', async () => {
+      await expectNoDefectInRandomPlans((generate) => generateFuelRequest(generate, book));
+    });
+
     function expectSamePlansWithReuse(request, nextRequest) {
       const plan = createPlan(book, request);
       const nextPlan = createPlan(book, nextRequest, plan);
       expect(summarizePlan(plan)).toEqual(summarizePlan(createPlan(book, request)));
       expect(summarizePlan(nextPlan)).toEqual(summarizePlan(createPlan(book, nextRequest)));
+      if (nextPlan.steps === plan.steps) {
+        expect(summarizeSchedule(nextPlan)).toEqual(summarizeSchedule(plan));
+      }
     }
 
     test('passing the previous plan changes neither plan when every amount changes', async () => {
@@ -109,6 +123,20 @@ describe.each(GAME_VERSIONS)(
           const changedCounter = counters[generate(fc.nat, counters.length - 1)];
           const changeHave = (counter) =>
             counter === changedCounter ? { ...counter, have: generate(fc.nat, 20) } : counter;
+          expectSamePlansWithReuse(request, mapCounters(request, changeHave));
+        }),
+        RANDOM_RUNS,
+      );
+    });
+
+    test('passing the previous plan changes neither plan when the amounts of coal change', async () => {
+      await fc.assert(
+        fc.property(fc.gen(), (generate) => {
+          const request = generateFuelRequest(generate, book);
+          const changeHave = (counter) =>
+            counter.itemId === 'minecraft:coal'
+              ? { ...counter, have: generate(fc.nat, 20) }
+              : counter;
           expectSamePlansWithReuse(request, mapCounters(request, changeHave));
         }),
         RANDOM_RUNS,
