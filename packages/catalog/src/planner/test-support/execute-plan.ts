@@ -7,7 +7,7 @@ export interface Instructions {
   readonly goalAmounts: ReadonlyMap<string, number>;
   /** Part of the supplies. Only a step that refills containers may take them. */
   readonly toolAmounts: ReadonlyMap<string, number>;
-  /** The supplied coal that is set aside for burning. Coal that steps yield may be burned too. */
+  /** The supplied coal that may only be burned. Coal that steps yield may be burned too. */
   readonly fuelAmount: number;
   readonly steps: readonly Instruction[];
 }
@@ -105,8 +105,12 @@ function getBurnedAmount(ticksByProcessId: ReadonlyMap<string, number>): number 
 export function findShortage(book: RecipeBook, instructions: Instructions): string | null {
   const inventory = new Map(instructions.supplies);
   const completedRunCounts = new Map<Instruction, number>();
+  let burnedAmount = 0;
   const getAmount = (id: string) => inventory.get(id) ?? 0;
-  const getFreeAmount = (id: string) => getAmount(id) - (instructions.toolAmounts.get(id) ?? 0);
+  const getUnburnedAmount = (id: string) =>
+    id === COAL_ID ? Math.max(instructions.fuelAmount - burnedAmount, 0) : 0;
+  const getFreeAmount = (id: string) =>
+    getAmount(id) - (instructions.toolAmounts.get(id) ?? 0) - getUnburnedAmount(id);
   const getRemainingRunCount = (step: Instruction) =>
     step.runCount - (completedRunCounts.get(step) ?? 0);
 
@@ -164,7 +168,6 @@ export function findShortage(book: RecipeBook, instructions: Instructions): stri
     ...instructions.steps.filter((step) => step.onDemandProductId === null),
     ...instructions.steps.filter((step) => step.onDemandProductId !== null),
   ];
-  let burnedAmount = 0;
   for (const step of orderedSteps) {
     const { process, durationTicks } = step.recipe;
     if (process.usesFuel) {
@@ -178,8 +181,6 @@ export function findShortage(book: RecipeBook, instructions: Instructions): stri
     const shortage = runStep(step, getRemainingRunCount(step));
     if (shortage) return shortage;
   }
-  const unburnedAmount = Math.max(instructions.fuelAmount - burnedAmount, 0);
-  addAmount(inventory, COAL_ID, -unburnedAmount);
   for (const id of new Set([...inventory.keys(), ...instructions.goalAmounts.keys()])) {
     const isEnough = getFreeAmount(id) >= (instructions.goalAmounts.get(id) ?? 0);
     if (!isEnough) return `The result lacks ${id}`;
