@@ -1,4 +1,10 @@
-import { getDemand, type ContainerLoop, type InputEdge, type ResourceNode } from './graph/nodes.ts';
+import {
+  getDemand,
+  isFuelInput,
+  type ContainerLoop,
+  type InputEdge,
+  type ResourceNode,
+} from './graph/nodes.ts';
 
 /** What steps yield of `resource`, including the containers that are emptied and not refilled. */
 export function getTotalProduced(resource: ResourceNode): number {
@@ -16,12 +22,13 @@ export function getFilledAmount(loop: ContainerLoop, stepIndex: number): number 
   const { filledItem, containerInput } = loop;
   const fillingStep = containerInput.step;
   if (stepIndex <= fillingStep.index) return 0;
-  let deferredAmount = getBalance(filledItem, stepIndex);
+  let minimumBalance = getBalance(filledItem, stepIndex);
   for (const { step } of filledItem.suppliers) {
     if (step.index > fillingStep.index && step.index < stepIndex) {
-      deferredAmount = Math.min(deferredAmount, getBalance(filledItem, step.index));
+      minimumBalance = Math.min(minimumBalance, getBalance(filledItem, step.index));
     }
   }
+  const deferredAmount = minimumBalance - filledItem.reservedAmount;
   return Math.max(fillingStep.runCount - deferredAmount, 0);
 }
 
@@ -37,7 +44,7 @@ export function getNetFilledAmount(loop: ContainerLoop, stepIndex: number): numb
 /** What `input` has consumed once the step at `stepIndex` has taken its inputs. */
 function getConsumedAmount(input: InputEdge, stepIndex: number): number {
   const loop = input.step.containerLoop;
-  if (!loop) return input.step.index <= stepIndex ? input.consumedAmount : 0;
+  if (!loop || isFuelInput(input)) return input.step.index <= stepIndex ? input.consumedAmount : 0;
   if (input === loop.containerInput) return getNetFilledAmount(loop, stepIndex);
   return input.amountPerRun * getFilledAmount(loop, stepIndex);
 }

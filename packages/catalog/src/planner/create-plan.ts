@@ -1,5 +1,5 @@
 import { isItemId, type RecipeBook } from '../recipes/index.ts';
-import { FUEL_ITEM_ID } from './fuel.ts';
+import { FUEL_ITEM_ID, getBurnedStockAmount } from './fuel.ts';
 import type { PlanGraph, ResourceNode } from './graph/nodes.ts';
 import { getStockedItemIds, Solver } from './solver.ts';
 import { allocateStock, getLeftoverAmount, getRequiredAmount } from './stock-allocation.ts';
@@ -18,11 +18,13 @@ function getToolRequirement(resource: ResourceNode): Requirement {
 
 function getFuelRequirement(graph: PlanGraph, runCount: number): FuelRequirement | null {
   const fuel = graph.resources.get(FUEL_ITEM_ID);
-  if (!fuel || fuel.fuelAmount === 0) return null;
+  if (!fuel) return null;
+  const requiredAmount = fuel.fuelAmount + getBurnedStockAmount(fuel);
+  if (requiredAmount === 0) return null;
   return {
     resourceId: fuel.id,
     amount: fuel.fuelAmount - allocateStock(fuel).fuelAmount,
-    requiredAmount: fuel.fuelAmount,
+    requiredAmount,
     runCount,
   };
 }

@@ -31,7 +31,7 @@ function getCappedHave(line: LineAmounts | null): number {
   return line ? Math.min(line.have, line.target) : 0;
 }
 
-/** The stock at which the row is complete, given that stock covers demand, then tools, then fuel. */
+/** The stock at which the row is complete, given the order of `allocateStock`. */
 function getStockTarget(resource: ResourceNode, { kind }: PlanLogTarget): number {
   const output = resource.suppliers.find(({ step }) => step === resource.producer);
   if (kind === 'step') return resource.stockAmount + (output?.producedAmount ?? 0);

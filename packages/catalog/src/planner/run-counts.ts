@@ -1,5 +1,6 @@
 import { getRunCount } from '../recipes/index.ts';
 import { getMinimumBalance } from './balances.ts';
+import { updateFuelInputs } from './fuel.ts';
 import {
   getDemand,
   getProducedAmount,
@@ -39,6 +40,7 @@ function setRunCount(step: StepNode, runCount: number): void {
     if (input === step.containerLoop?.containerInput) updateContainerLoop(step.containerLoop);
     input.resource.consumedAmount += input.consumedAmount - previousAmount;
   }
+  if (step.fuelInput) updateFuelInputs(step.fuelInput.resource);
 }
 
 /** The runs that cover the step's own products when no other step supplies them. */
@@ -46,19 +48,23 @@ function getUpperRunCount(step: StepNode): number {
   let runCount = 0;
   for (const { resource, yieldPerRun } of step.outputs) {
     if (resource.producer !== step) continue;
-    const missingAmount = getDemand(resource) - resource.stockAmount;
+    const missingAmount = getDemand(resource) + resource.reservedAmount - resource.stockAmount;
     runCount = Math.max(runCount, getRunCount(missingAmount, yieldPerRun));
   }
   return runCount;
 }
 
-/** The fewest runs that keep the balance of every crafted output at 0 or more. */
+/** The part of `output` that keeps its resource's balance at `reservedAmount` or more. */
+export function getRequiredOutputAmount({ step, resource, producedAmount }: OutputEdge): number {
+  return producedAmount + resource.reservedAmount - getMinimumBalance(resource, step.index);
+}
+
+/** The fewest runs that yield the required amount of every crafted output. */
 function getMinimumRunCount(step: StepNode): number {
   let runCount = 0;
-  for (const { resource, yieldPerRun, producedAmount } of step.outputs) {
-    if (!resource.producer) continue;
-    const requiredAmount = producedAmount - getMinimumBalance(resource, step.index);
-    runCount = Math.max(runCount, getRunCount(requiredAmount, yieldPerRun));
+  for (const output of step.outputs) {
+    if (!output.resource.producer) continue;
+    runCount = Math.max(runCount, getRunCount(getRequiredOutputAmount(output), output.yieldPerRun));
   }
   return runCount;
 }

@@ -2,7 +2,7 @@ import { createPlanStep } from './describe-step.ts';
 import { assignFuelAmounts, FUEL_ITEM_ID } from './fuel.ts';
 import { getOrCreateResource, type PlanGraph, type ResourceNode } from './graph/nodes.ts';
 import { assignRunCounts } from './run-counts.ts';
-import { getLeftoverAmount } from './stock-allocation.ts';
+import { getLeftoverAmount, raiseReservedAmounts } from './stock-allocation.ts';
 import { assignToolAmounts } from './tools.ts';
 import type { PlanStep } from './types.ts';
 
@@ -34,10 +34,14 @@ function canHaveSurplus(resource: ResourceNode): boolean {
 export function assignSchedule(graph: PlanGraph): Schedule {
   const fuel = getOrCreateResource(graph.resources, FUEL_ITEM_ID);
   const resources = [...graph.resources.values()];
-  for (const resource of resources) resource.toolAmount = 0;
-  assignRunCounts(graph);
-  assignToolAmounts(graph);
-  assignFuelAmounts(fuel, graph.steps);
+  for (const resource of resources) resource.reservedAmount = 0;
+  // Tools and fuel follow from the run counts, and the stock that they take can add runs.
+  do {
+    for (const resource of resources) resource.toolAmount = 0;
+    assignRunCounts(graph);
+    assignToolAmounts(graph);
+    assignFuelAmounts(fuel, graph.steps);
+  } while (raiseReservedAmounts(resources));
 
   const steps = graph.steps.filter((step) => step.runCount > 0).map(createPlanStep);
   const processes = new Set(steps.map((step) => step.recipe.process));

@@ -1,7 +1,6 @@
 import type { StockChange } from '@village-planner/domain';
 import { getRunCount, hasChanceYield, isItemId } from '../recipes/index.ts';
-import { getMinimumBalance } from './balances.ts';
-import { FUEL_ITEM_ID, getFuelAmount } from './fuel.ts';
+import { burnsGatheredFuel, FUEL_ITEM_ID, getFuelAmount } from './fuel.ts';
 import {
   getDemand,
   getProducedAmount,
@@ -10,7 +9,8 @@ import {
   type ResourceNode,
   type StepNode,
 } from './graph/nodes.ts';
-import { getRequiredAmount } from './stock-allocation.ts';
+import { getRequiredOutputAmount } from './run-counts.ts';
+import { getConsumableStock, getRequiredAmount } from './stock-allocation.ts';
 import type { Plan } from './types.ts';
 
 /** What one log entry does to one resource. */
@@ -45,16 +45,18 @@ class UsageTable {
     return this.runCountByStep.get(step) ?? 0;
   }
 
-  /** Returns the part of `amount` that the stock does not cover. */
-  takeStock(resource: ResourceNode, amount: number): number {
+  /** Takes up to `amount`, including the stock that covers tools and fuel. */
+  takeStock(resource: ResourceNode, amount: number): void {
     const usage = this.getUsage(resource);
-    const takenAmount = Math.min(amount, resource.stockAmount - usage.usedAmount);
-    usage.usedAmount += takenAmount;
-    return amount - takenAmount;
+    usage.usedAmount += Math.min(amount, resource.stockAmount - usage.usedAmount);
   }
 
   addDemand(resource: ResourceNode, amount: number): void {
-    this.getUsage(resource).missingAmount += this.takeStock(resource, amount);
+    const usage = this.getUsage(resource);
+    const availableAmount = Math.max(getConsumableStock(resource) - usage.usedAmount, 0);
+    const takenAmount = Math.min(amount, availableAmount);
+    usage.usedAmount += takenAmount;
+    usage.missingAmount += amount - takenAmount;
   }
 
   listStockChanges(): StockChange[] {
@@ -89,10 +91,10 @@ function getWholeRunCount(table: UsageTable, step: StepNode): number {
 function getCompletedRunCount(table: UsageTable, step: StepNode): number {
   let runCountBefore = 0;
   let runCountAfter = 0;
-  for (const { resource, yieldPerRun, producedAmount } of listProducts(step)) {
+  for (const output of listProducts(step)) {
+    const { resource, yieldPerRun } = output;
     const madeAmount = table.getMissingAmount(resource);
-    const plannedAmount = producedAmount - getMinimumBalance(resource, step.index);
-    const amountBefore = Math.max(plannedAmount, madeAmount);
+    const amountBefore = Math.max(getRequiredOutputAmount(output), madeAmount);
     runCountBefore = Math.max(runCountBefore, getRunCount(amountBefore, yieldPerRun));
     runCountAfter = Math.max(runCountAfter, getRunCount(amountBefore - madeAmount, yieldPerRun));
   }
@@ -125,8 +127,21 @@ function keepsSurplus(step: StepNode, loggedStep: StepNode | null): boolean {
   return step !== loggedStep && listProducts(step).every(isStockable);
 }
 
+/** The fuel that `steps` no longer need after the entry's runs. */
+function getBurnedAmount(table: UsageTable, steps: readonly StepNode[]): number {
+  return (
+    getFuelAmount(steps, (step) => step.runCount) -
+    getFuelAmount(steps, (step) => Math.max(step.runCount - table.getRunCount(step), 0))
+  );
+}
+
 function consumeInputs(table: UsageTable, graph: PlanGraph, loggedStep: StepNode | null): void {
+  const fuel = graph.resources.get(FUEL_ITEM_ID);
   for (const step of [...graph.steps].reverse()) {
+    if (step === fuel?.producer) {
+      const furnaceSteps = graph.steps.filter(({ fuelInput }) => fuelInput);
+      table.addDemand(fuel, getBurnedAmount(table, furnaceSteps));
+    }
     const isRun = step.outputs.some(
       ({ resource }) => resource.producer === step && table.getMissingAmount(resource) > 0,
     );
@@ -166,13 +181,10 @@ function addSurplus(table: UsageTable, loggedStep: StepNode | null): void {
 }
 
 /** Burns stock and the entry's own surplus, except what goals, ingredients and tools need. */
-function consumeFuel(table: UsageTable, graph: PlanGraph): void {
+function consumeGatheredFuel(table: UsageTable, graph: PlanGraph): void {
   const fuel = graph.resources.get(FUEL_ITEM_ID);
   if (!fuel) return;
-  const fuelAmountAfter = getFuelAmount(graph.steps, (step) =>
-    Math.max(step.runCount - table.getRunCount(step), 0),
-  );
-  const burnedAmount = fuel.fuelAmount + fuel.surplusFuelAmount - fuelAmountAfter;
+  const burnedAmount = getBurnedAmount(table, graph.steps.filter(burnsGatheredFuel));
   const usage = table.getUsage(fuel);
   const spareAmount =
     Math.max(fuel.stockAmount - getRequiredAmount(fuel) - fuel.toolAmount, 0) +
@@ -184,7 +196,7 @@ function consumeFuel(table: UsageTable, graph: PlanGraph): void {
 function completeUsage(table: UsageTable, graph: PlanGraph, loggedStep: StepNode | null) {
   consumeInputs(table, graph, loggedStep);
   addSurplus(table, loggedStep);
-  consumeFuel(table, graph);
+  consumeGatheredFuel(table, graph);
   return table.listStockChanges();
 }
 

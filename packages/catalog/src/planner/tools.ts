@@ -1,6 +1,6 @@
 import { getBalance, getFilledAmount, getNetFilledAmount } from './balances.ts';
 import type { ContainerLoop, PlanGraph, ResourceNode, StepNode } from './graph/nodes.ts';
-import { allocateStock, getRequiredAmount } from './stock-allocation.ts';
+import { getRequiredAmount } from './stock-allocation.ts';
 
 /** The steps before whose runs the loop's containers are filled. */
 function listSuppliedSteps({ filledItem }: ContainerLoop): StepNode[] {
@@ -27,9 +27,7 @@ function getSpareAmount(container: ResourceNode, step: StepNode): number {
     (sum, loop) => sum + Math.max(-getNetFilledAmount(loop, step.index), 0),
     0,
   );
-  const initialAmount = container.producer
-    ? allocateStock(container).demandAmount
-    : getRequiredAmount(container);
+  const initialAmount = getRequiredAmount(container);
   const balance = getBalance(container, step.index) - container.stockAmount + initialAmount;
   return Math.min(emptiedAmount, balance);
 }

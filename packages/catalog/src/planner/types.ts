@@ -32,7 +32,7 @@ export interface Requirement extends ResourceAmount {
   readonly requiredAmount: number;
 }
 
-/** The fuel that the surplus of steps does not cover. */
+/** The fuel that no step yields. Where the plan crafts its fuel, this is the stock that is burned. */
 export interface FuelRequirement extends Requirement {
   /** The number of runs that burn fuel, from any source. */
   readonly runCount: number;

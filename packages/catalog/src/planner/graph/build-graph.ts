@@ -7,7 +7,7 @@ import {
   type ContainerRefill,
 } from './containers.ts';
 import { expandGoals, type CycleBreaks, type ExpansionSettings } from './expand-goals.ts';
-import type { PlanGraph, StepNode } from './nodes.ts';
+import type { PlanGraph, ResourceNode, StepNode } from './nodes.ts';
 import { orderSteps, type ByProduct } from './order-steps.ts';
 
 /** Terminates because each iteration adds a new entry to `cycleBreaks`, and the book is finite. */
@@ -24,6 +24,25 @@ function expandWithoutCycles(goalItemIds: readonly string[], settings: Expansion
 function linkRecycledOutputs({ inputs, outputs }: StepNode): void {
   for (const input of inputs) {
     input.recycledOutput = outputs.find((output) => output.resource === input.resource);
+  }
+}
+
+/** Makes the furnace steps consumers of crafted `fuel`, unless crafting it takes a furnace. */
+function addFuelInputs(fuel: ResourceNode, steps: readonly StepNode[]): void {
+  const { producer } = fuel;
+  if (!producer) return;
+  const furnaceSteps = steps.filter((step) => step.recipe.process.usesFuel);
+  if (furnaceSteps.some((step) => step.index <= producer.index)) return;
+  for (const step of furnaceSteps) {
+    step.fuelInput = {
+      step,
+      resource: fuel,
+      recipeInputs: [],
+      amountPerRun: 0,
+      recycledOutput: undefined,
+      consumedAmount: 0,
+    };
+    fuel.consumers.push(step.fuelInput);
   }
 }
 
@@ -48,10 +67,12 @@ export function buildGraph(goalItemIds: readonly string[], settings: ExpansionSe
       byProducts.push({ step: emptyingInput.step, resource: containerInput.resource });
     }
   }
-  const steps = orderSteps(graph.steps, byProducts, graph.resources.get(FUEL_ITEM_ID));
+  const fuel = graph.resources.get(FUEL_ITEM_ID);
+  const steps = orderSteps(graph.steps, byProducts, fuel);
   steps.forEach((step, index) => {
     step.index = index;
   });
   addContainerLoops(refills);
+  if (fuel) addFuelInputs(fuel, steps);
   return { ...graph, steps };
 }

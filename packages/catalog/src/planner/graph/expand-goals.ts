@@ -88,6 +88,7 @@ function expandResource(expansion: Expansion, resource: ResourceNode): void {
     inputs: [],
     tools: [],
     outputs: [],
+    fuelInput: null,
     containerLoop: null,
     index: expansion.stepByRecipe.size,
     runCount: 0,

@@ -15,12 +15,14 @@ export interface ResourceNode {
   /** What the goal line still lacks. */
   goalAmount: number;
   stockAmount: number;
+  /** The part of `stockAmount` that replaces no run, because it is needed as tools or fuel. */
+  reservedAmount: number;
   /** The sum of `consumedAmount` over `consumers`. */
   consumedAmount: number;
   toolAmount: number;
-  /** The fuel that is gathered or in stock. */
+  /** The fuel that is gathered or in stock. Crafted fuel is part of `consumedAmount` instead. */
   fuelAmount: number;
-  /** The rest of the fuel, which the surplus of steps covers. */
+  /** The fuel that is not gathered because the surplus of steps covers it. */
   surplusFuelAmount: number;
 }
 
@@ -61,6 +63,8 @@ export interface StepNode {
   readonly inputs: InputEdge[];
   readonly tools: InputEdge[];
   outputs: OutputEdge[];
+  /** Set on a furnace step whose fuel the plan crafts. It is not one of `inputs`. */
+  fuelInput: InputEdge | null;
   /** Set on the step that fills the containers. */
   containerLoop: ContainerLoop | null;
   /** Position in `PlanGraph.steps`. */
@@ -93,6 +97,7 @@ export function getOrCreateResource(
       goal: null,
       goalAmount: 0,
       stockAmount: 0,
+      reservedAmount: 0,
       consumedAmount: 0,
       toolAmount: 0,
       fuelAmount: 0,
@@ -103,9 +108,13 @@ export function getOrCreateResource(
   return resource;
 }
 
-/** What goals and steps take of `resource`. Tools and fuel are counted apart. */
+/** What goals and steps take of `resource`. Tools and gathered fuel are counted apart. */
 export function getDemand(resource: ResourceNode): number {
   return resource.goalAmount + resource.consumedAmount;
+}
+
+export function isFuelInput(input: InputEdge): boolean {
+  return input === input.step.fuelInput;
 }
 
 export function getProducedAmount(runCount: number, yieldPerRun: Fraction): number {
