@@ -229,6 +229,13 @@ describe('tags', () => {
     });
   });
 
+  test('stock that the plan asked for selects no other member', () => {
+    // The campfire takes 3 dark oak logs, and its sticks take oak planks.
+    const choices = [createSourceChoice('minecraft:oak_planks', GATHER_SOURCE)];
+    const options = { choices, stock: { dark_oak_log: 3, coal: 1 } };
+    expect(planAmounts(baseBook, { campfire: 1 }, options).gather).toEqual({ oak_planks: 2 });
+  });
+
   test('logs in the list do not turn coal into charcoal', () => {
     expect(planAmounts(baseBook, { torch: 4, dark_oak_log: 1 }).gather.coal).toBe(1);
   });

@@ -21,6 +21,29 @@ function expandWithoutCycles(goalItemIds: readonly string[], settings: Expansion
   }
 }
 
+function involvesItem({ resources, steps }: PlanGraph, itemId: string): boolean {
+  return (
+    resources.has(itemId) ||
+    (itemId === FUEL_ITEM_ID && steps.some((step) => step.recipe.process.usesFuel))
+  );
+}
+
+/**
+ * Lets stock select members only when a tag matches a stocked item that the plan would otherwise
+ * not involve, so that logging the plan's own materials does not replace them with others.
+ */
+function expandWithStock(goalItemIds: readonly string[], settings: ExpansionSettings): PlanGraph {
+  const matchedIds: string[] = [];
+  const ignoreStock = (itemId: string) => {
+    if (settings.isStocked(itemId)) matchedIds.push(itemId);
+    return false;
+  };
+  const graph = expandWithoutCycles(goalItemIds, { ...settings, isStocked: ignoreStock });
+  return matchedIds.every((itemId) => involvesItem(graph, itemId))
+    ? graph
+    : expandWithoutCycles(goalItemIds, settings);
+}
+
 function linkRecycledOutputs({ inputs, outputs }: StepNode): void {
   for (const input of inputs) {
     input.recycledOutput = outputs.find((output) => output.resource === input.resource);
@@ -48,9 +71,10 @@ function addFuelInputs(fuel: ResourceNode, steps: readonly StepNode[]): void {
 
 /** The acyclic, ordered graph of everything that the goals can need. All amounts are still 0. */
 export function buildGraph(goalItemIds: readonly string[], settings: ExpansionSettings): PlanGraph {
-  const graph = expandWithoutCycles(goalItemIds, settings);
+  const graph = expandWithStock(goalItemIds, settings);
   const refills: ContainerRefill[] = [];
   const byProducts: ByProduct[] = [];
+  const tools = new Set<ResourceNode>();
   for (const step of graph.steps) {
     addReturnedContainers(settings.book, graph, step);
     if (step.outputs.length > 1) {
@@ -60,10 +84,12 @@ export function buildGraph(goalItemIds: readonly string[], settings: ExpansionSe
     }
     for (const input of step.inputs) input.resource.consumers.push(input);
     for (const output of step.outputs) output.resource.suppliers.push(output);
+    for (const { resource } of step.tools) tools.add(resource);
   }
   for (const { emptyingInput, containerInput } of refills) {
-    // A filled container from stock is emptied without being refilled.
-    if (settings.isStocked(emptyingInput.resource.id)) {
+    // A filled container from stock is emptied without being refilled. One that is a tool counts as
+    // stocked from the start, so that logging it does not reorder the steps.
+    if (tools.has(emptyingInput.resource) || settings.isStocked(emptyingInput.resource.id)) {
       byProducts.push({ step: emptyingInput.step, resource: containerInput.resource });
     }
   }
