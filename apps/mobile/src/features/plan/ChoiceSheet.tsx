@@ -113,7 +113,7 @@ export function ChoiceSheet({ resourceId, onClose }: { resourceId: string; onClo
 
   const { recipe: currentRecipe, isCycleBreak } = getSource(plan, resourceId);
   const defaultRecipe = getDefaultRecipe(book, resourceId, preferStonecutter);
-  // A tool or a fuel is never crafted by the plan, so a recipe for it would change nothing.
+  // An item that is only a tool or fuel is never crafted, so a recipe for it would change nothing.
   const hasSource = currentRecipe !== null || isRawMaterial(plan, resourceId);
   const otherRecipes = listUsableRecipes(book, resourceId).filter(
     (recipe) => recipe !== defaultRecipe,
