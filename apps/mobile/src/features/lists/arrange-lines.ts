@@ -1,5 +1,6 @@
 import { splitContentWords } from '@village-planner/catalog/search';
 import { getRemaining, isSelf, type MaterialLine, type TaskLine } from '@village-planner/domain';
+import { listChangedIds, type RowsById } from '../../store/queries/rows-by-id.ts';
 
 export type Line = MaterialLine | TaskLine;
 export type SortOrder = 'order' | 'name' | 'remaining';
@@ -55,6 +56,7 @@ function compareRows(left: LineRow, right: LineRow): number {
 export function createLineArranger({ filters, selfMemberId, getSearchText }: ArrangerOptions) {
   const filterWords = splitContentWords(filters.text);
   const rowsById = new Map<string, LineRow>();
+  let arrangedLines: RowsById<Line> = new Map();
   let sortedRows: LineRow[] = [];
 
   const matchesFilters = (line: Line) =>
@@ -67,29 +69,30 @@ export function createLineArranger({ filters, selfMemberId, getSearchText }: Arr
     return filters.sortOrder === 'remaining' ? -getLineRemaining(line) : line.order;
   }
 
-  return function arrangeLines(lines: ReadonlyMap<string, Line>): LineRow[] {
+  function getNextRow(line: Line | undefined, row: LineRow | undefined): LineRow | undefined {
+    if (!line || line.removed) return undefined;
+    const isComplete = getLineRemaining(line) === 0;
+    if (row) return row.isCollapsed && !isComplete ? { ...row, isCollapsed: false } : row;
+    if (!matchesFilters(line)) return undefined;
+    return {
+      type: isTask(line) ? 'task' : 'material',
+      id: line.id,
+      isCollapsed: isComplete,
+      sortKey: getSortKey(line),
+      order: line.order,
+    };
+  }
+
+  return function arrangeLines(lines: RowsById<Line>): LineRow[] {
     let hasChanged = false;
-    for (const row of rowsById.values()) {
-      const line = lines.get(row.id);
-      if (!line || line.removed) {
-        rowsById.delete(row.id);
-        hasChanged = true;
-      } else if (row.isCollapsed && getLineRemaining(line) > 0) {
-        rowsById.set(row.id, { ...row, isCollapsed: false });
-        hasChanged = true;
-      }
+    for (const id of listChangedIds(arrangedLines, lines)) {
+      const row = rowsById.get(id);
+      const nextRow = getNextRow(lines.get(id), row);
+      if (nextRow) rowsById.set(id, nextRow);
+      else rowsById.delete(id);
+      hasChanged ||= nextRow !== row;
     }
-    for (const line of lines.values()) {
-      if (line.removed || rowsById.has(line.id) || !matchesFilters(line)) continue;
-      rowsById.set(line.id, {
-        type: isTask(line) ? 'task' : 'material',
-        id: line.id,
-        isCollapsed: getLineRemaining(line) === 0,
-        sortKey: getSortKey(line),
-        order: line.order,
-      });
-      hasChanged = true;
-    }
+    arrangedLines = lines;
     if (hasChanged) sortedRows = [...rowsById.values()].sort(compareRows);
     return sortedRows;
   };

@@ -9,7 +9,7 @@ import {
 } from '@village-planner/domain';
 import { listLiveLines, observeMaterialLines, observeStocks } from '../../store/queries/lines.ts';
 import { fetchQueryValue } from '../../store/queries/live-query.ts';
-import type { RowsById } from '../../store/queries/table-queries.ts';
+import type { RowsById } from '../../store/queries/rows-by-id.ts';
 import { observePlanChoices, observeWorlds } from '../../store/queries/worlds.ts';
 import type { Store } from '../../store/store.ts';
 

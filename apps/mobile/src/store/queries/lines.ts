@@ -2,7 +2,8 @@ import { Q } from '@nozbe/watermelondb';
 import type { MaterialLine, TaskLine } from '@village-planner/domain';
 import type { Store } from '../store.ts';
 import { deriveQuery, memoizeQuery, type LiveQuery } from './live-query.ts';
-import { observeFetchedValue, observeRows, type RowsById } from './table-queries.ts';
+import type { RowsById } from './rows-by-id.ts';
+import { observeFetchedValue, observeRows } from './table-queries.ts';
 import { compareByOrder, observeAllLists } from './worlds.ts';
 
 const PREVIEW_ITEM_COUNT = 3;

@@ -2,6 +2,7 @@ import { Q } from '@nozbe/watermelondb';
 import type { StoredRow, StoredTable } from '../rows.ts';
 import type { Store } from '../store.ts';
 import type { LiveQuery } from './live-query.ts';
+import { patchRows, type RowsById } from './rows-by-id.ts';
 
 /** Holds the result of `fetchValue`, and fetches only while it is stale and has a subscriber. */
 class CachedQuery<Value> implements LiveQuery<Value> {
@@ -67,8 +68,6 @@ class CachedQuery<Value> implements LiveQuery<Value> {
 
 const COLUMN_BY_FIELD = { worldId: 'world_id', listId: 'list_id' };
 
-export type RowsById<Row> = ReadonlyMap<string, Row>;
-
 /**
  * The rows of a table, or those of one world or list. They are read once; after that each batch
  * patches the result, and an unchanged row keeps its identity.
@@ -85,13 +84,10 @@ export function observeRows<Table extends StoredTable>(
   });
   store.tables[table].observeChanges((changes) =>
     query.patchValue((rows) => {
-      let patchedRows: Map<string, StoredRow<Table>> | undefined;
-      for (const [id, row] of changes) {
-        if (row === null && rows.has(id)) (patchedRows ??= new Map(rows)).delete(id);
-        if (row && (!parent || row[parent.field] === parent.id))
-          (patchedRows ??= new Map(rows)).set(id, row);
-      }
-      return patchedRows ?? rows;
+      const ownChanges = [...changes].filter(([id, row]) =>
+        row === null ? rows.has(id) : !parent || row[parent.field] === parent.id,
+      );
+      return patchRows(rows, new Map(ownChanges));
     }),
   );
   return query;
