@@ -34,7 +34,7 @@ function getRowAmounts(plan: Plan, kind: RequirementKind, itemId: string) {
 function RequirementCard({ kind, itemId, have, target, purpose }: RequirementCardProps) {
   const { formatStacks } = useFormatters();
   const { formatStatus } = useAmountTexts();
-  const { catalog, labels, isCompact, logAmount, openAmountSheet } = usePlanScreen();
+  const { catalog, labels, isCompact, openAmountSheet } = usePlanScreen();
   const name = labels.getResourceName(itemId);
   const remaining = getRemaining({ have, target });
   const stacks = formatStacks(remaining, catalog.getStackSize(itemId));
