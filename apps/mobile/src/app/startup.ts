@@ -1,4 +1,5 @@
 import { databaseLock } from '../platform/database-lock';
+import { entryJournal } from '../platform/entry-journal';
 import { redactError } from '../platform/monitoring/redact-error.ts';
 import type { Services } from '../platform/services.ts';
 import { observeSettings } from '../store/queries/device.ts';
@@ -31,6 +32,13 @@ async function preloadOverview(store: Store) {
   await Promise.all(queries.map(fetchQueryValue));
 }
 
+/** The journal is nearly always empty, so the code that replays it is not part of the first load. */
+async function recoverInterruptedEntries(store: Store) {
+  if (entryJournal.listEntries().length === 0) return;
+  const { replayJournal } = await import('../features/plan/replay-journal.ts');
+  await replayJournal(store, entryJournal);
+}
+
 /** Starts to open the database at once, before React renders. */
 export function beginStartup(services: Services): Startup {
   let state: StartupState = { status: 'opening' };
@@ -45,6 +53,7 @@ export function beginStartup(services: Services): Startup {
     await databaseLock.acquire(() => setState({ status: 'blocked' }));
     setState({ status: 'opening' });
     const store = await openStore(await services.openSqlConnection());
+    await recoverInterruptedEntries(store);
     await preloadOverview(store);
     followLanguageSetting(store);
     protectStoredWorlds(store);

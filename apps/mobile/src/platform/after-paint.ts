@@ -1,10 +1,20 @@
 import { startTransition, useEffect, useState } from 'react';
 
+/** A hidden app paints no frames. */
+const PAINT_TIMEOUT_MS = 50;
+
 /** Runs `task` once the next frame is painted. Returns a function that cancels it. */
 export function runAfterPaint(task: () => void): () => void {
   // The first callback runs before that frame's paint.
   let frameId = requestAnimationFrame(() => (frameId = requestAnimationFrame(task)));
   return () => cancelAnimationFrame(frameId);
+}
+
+export function waitForPaint(): Promise<void> {
+  return new Promise((resolve) => {
+    runAfterPaint(resolve);
+    setTimeout(resolve, PAINT_TIMEOUT_MS);
+  });
 }
 
 /**

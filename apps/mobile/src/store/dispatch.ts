@@ -17,6 +17,12 @@ import type { Store } from './store.ts';
 export type OpSource =
   readonly OpInput[] | ((transaction: Transaction) => Promise<readonly OpInput[]>);
 
+/** The first op's id and the device's time, for an edit that was made before its dispatch. */
+export interface OpOrigin {
+  opId: string;
+  time: number;
+}
+
 /** Builds the op schemas, which the first dispatch would otherwise wait for. */
 export function prepareOpValidation(): void {
   isValidOp({ id: '', kind: 'line.collect', args: {}, at: 0 });
@@ -26,7 +32,12 @@ export function prepareOpValidation(): void {
  * The only path by which the player edits a world. Stores every op's effect, and for a shared world
  * the ops themselves, in one batch. Rejects with `OpRefusedError`, storing nothing, if any is refused.
  */
-export function dispatchOps(store: Store, worldId: string, opSource: OpSource): Promise<Op[]> {
+export function dispatchOps(
+  store: Store,
+  worldId: string,
+  opSource: OpSource,
+  origin?: OpOrigin,
+): Promise<Op[]> {
   return store.write(async (transaction) => {
     const inputs = typeof opSource === 'function' ? await opSource(transaction) : opSource;
     if (inputs.length === 0) return [];
@@ -34,11 +45,15 @@ export function dispatchOps(store: Store, worldId: string, opSource: OpSource): 
     const replica = await transaction.loadRow('replicas', worldId);
     const clock = (await transaction.loadRow('opClocks', worldId)) ?? { seq: 0, at: 0 };
     const at = Math.max(
-      store.getTime() + (replica?.serverOffset ?? 0),
+      (origin?.time ?? store.getTime()) + (replica?.serverOffset ?? 0),
       replica?.worldClock ?? 0,
       clock.at,
     );
-    const ops = inputs.map((input): Op => ({ ...input, id: store.createId(), at }));
+    const ops = inputs.map((input, index): Op => ({
+      ...input,
+      id: origin && index === 0 ? origin.opId : store.createId(),
+      at,
+    }));
     if (!ops.every(isValidOp)) throw new OpRefusedError('INVALID');
 
     const workingSet = await loadWorkingSet(createRowSource(transaction, worldId), worldId, ops);

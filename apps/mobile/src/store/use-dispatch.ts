@@ -1,7 +1,7 @@
 import { LIMITS, OpRefusedError, type Op, type RefusalReason } from '@village-planner/domain';
 import { i18n } from '../i18n/index.ts';
 import { playHaptic, showToast } from '../ui/index.ts';
-import { dispatchOps, type OpSource } from './dispatch.ts';
+import { dispatchOps, type OpOrigin, type OpSource } from './dispatch.ts';
 import { useStore } from './use-query.ts';
 
 export function getRefusalMessage(reason: RefusalReason): string {
@@ -20,10 +20,14 @@ export function reportWriteFailure(error: unknown): void {
 }
 
 /** `dispatchOps` for screens: resolves with null after it has shown the player a failure. */
-export function useDispatch(): (worldId: string, opSource: OpSource) => Promise<Op[] | null> {
+export function useDispatch(): (
+  worldId: string,
+  opSource: OpSource,
+  origin?: OpOrigin,
+) => Promise<Op[] | null> {
   const store = useStore();
-  return (worldId, opSource) =>
-    dispatchOps(store, worldId, opSource).catch((error: unknown) => {
+  return (worldId, opSource, origin) =>
+    dispatchOps(store, worldId, opSource, origin).catch((error: unknown) => {
       reportWriteFailure(error);
       return null;
     });

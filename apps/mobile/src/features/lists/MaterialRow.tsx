@@ -4,7 +4,12 @@ import { useLanguage } from '../../i18n/index.ts';
 import { observeMaterialLines } from '../../store/queries/lines.ts';
 import { useQuerySelector, useStore } from '../../store/use-query.ts';
 import { createStyles, ItemSlot, radii, sizes, spacing, Text, Touchable } from '../../ui/index.ts';
-import { ControlsLayout, QuickButtons } from '../logging/index.ts';
+import {
+  ControlsLayout,
+  QuickButtons,
+  usePendingHave,
+  type ShowPendingAmount,
+} from '../logging/index.ts';
 import { AvailabilityBadge } from './AvailabilityBadge.tsx';
 import {
   LineAmountButton,
@@ -24,6 +29,7 @@ interface MaterialRowProps {
 interface MaterialCardProps
   extends MaterialRowProps, Pick<MaterialLine, 'itemId' | 'note' | 'claimedBy'> {
   isLineComplete: boolean;
+  showPendingAmount: ShowPendingAmount;
 }
 
 function MaterialCard({
@@ -33,6 +39,7 @@ function MaterialCard({
   note,
   claimedBy,
   isLineComplete,
+  showPendingAmount,
 }: MaterialCardProps) {
   const styles = useStyles();
   const language = useLanguage();
@@ -52,7 +59,7 @@ function MaterialCard({
     <QuickButtons
       itemName={name}
       isComplete={isLineComplete}
-      onLog={(entry) => void actions.logAmount(itemId, name, entry)}
+      onLog={(entry) => void actions.logAmount(itemId, name, entry, showPendingAmount)}
     >
       {menuButton}
     </QuickButtons>
@@ -100,9 +107,11 @@ export function MaterialRow({ lineId, isCollapsed }: MaterialRowProps) {
   const line = useQuerySelector(observeMaterialLines(useStore(), listId), (lines) =>
     lines.get(lineId),
   );
+  const [have, showPendingAmount] = usePendingHave(lineId, line ?? { have: 0, target: 0 });
   if (!line) return null;
+  const { target } = line;
   return (
-    <LineAmountsContext value={line}>
+    <LineAmountsContext value={{ have, target }}>
       <MaterialCard
         lineId={lineId}
         isCollapsed={isCollapsed}
@@ -110,6 +119,7 @@ export function MaterialRow({ lineId, isCollapsed }: MaterialRowProps) {
         note={line.note}
         claimedBy={line.claimedBy}
         isLineComplete={isComplete(line)}
+        showPendingAmount={showPendingAmount}
       />
     </LineAmountsContext>
   );

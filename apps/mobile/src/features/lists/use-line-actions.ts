@@ -1,38 +1,25 @@
-import {
-  createLogOp,
-  getHaveAfterEntry,
-  getLineId,
-  OpRefusedError,
-  type LogEntry,
-  type MaterialLine,
-  type TaskLine,
-} from '@village-planner/domain';
+import type { LogEntry, MaterialLine, TaskLine } from '@village-planner/domain';
 import { useTranslation } from '../../i18n/index.ts';
 import { useDispatch } from '../../store/use-dispatch.ts';
-import { useStore } from '../../store/use-query.ts';
 import { playHaptic } from '../../ui/index.ts';
-import { useLogEntry, useUndoableDispatch } from '../logging/index.ts';
-import { loadStockChanges } from '../plan/index.ts';
+import { useLogEntry, useUndoableDispatch, type ShowPendingAmount } from '../logging/index.ts';
+import { createEntryOps } from '../plan/index.ts';
 import { isTask, type Line } from './arrange-lines.ts';
 
 /** The edits that a player makes to one line of a list. */
 export function useLineActions(worldId: string, listId: string) {
   const { t } = useTranslation('lists');
-  const store = useStore();
   const dispatch = useDispatch();
-  const logEntry = useLogEntry(worldId, listId);
+  const logEntry = useLogEntry(worldId, listId, createEntryOps);
   const { dispatchUndoable } = useUndoableDispatch(worldId, listId);
 
   return {
-    logAmount: (itemId: string, itemName: string, entry: LogEntry) =>
-      logEntry(itemName, entry, async (transaction) => {
-        // Earlier taps may still have been in the write queue when this one was made.
-        const line = await transaction.loadRow('materialLines', getLineId(listId, itemId));
-        if (!line) throw new OpRefusedError('GONE');
-        const haveDelta = getHaveAfterEntry(line, entry) - line.have;
-        const stockChanges = await loadStockChanges(store, worldId, listId, itemId, haveDelta);
-        return [createLogOp('line', line, entry, stockChanges)];
-      }),
+    logAmount: (
+      itemId: string,
+      itemName: string,
+      entry: LogEntry,
+      showPendingAmount?: ShowPendingAmount,
+    ) => logEntry({ kind: 'line', itemId, itemName, showPendingAmount }, entry),
 
     setTarget: ({ itemId }: MaterialLine, itemName: string, target: number) =>
       dispatchUndoable(

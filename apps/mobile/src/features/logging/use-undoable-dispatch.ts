@@ -1,9 +1,9 @@
-import type { LogEntry, Op, OpInput } from '@village-planner/domain';
+import type { Op, OpInput } from '@village-planner/domain';
 import { useTranslation } from '../../i18n/index.ts';
 import { runAfterPaint } from '../../platform/after-paint.ts';
-import type { OpSource } from '../../store/dispatch.ts';
+import type { OpOrigin, OpSource } from '../../store/dispatch.ts';
 import { useDispatch } from '../../store/use-dispatch.ts';
-import { playHaptic, showToast } from '../../ui/index.ts';
+import { showToast } from '../../ui/index.ts';
 
 const MAX_HISTORY_LENGTH = 100;
 
@@ -42,8 +42,12 @@ export function useUndoableDispatch(worldId: string, listId: string) {
   }
 
   /** For ops that `undo` takes back and for a task's removal. Resolves with whether they were saved. */
-  async function dispatchUndoable(opSource: OpSource, description: string): Promise<boolean> {
-    const ops = await dispatch(worldId, opSource);
+  async function dispatchUndoable(
+    opSource: OpSource,
+    description: string,
+    origin?: OpOrigin,
+  ): Promise<boolean> {
+    const ops = await dispatch(worldId, opSource, origin);
     if (!ops) return false;
     if (ops.length === 0) return true;
     const change = { listId, description, inverseOps: ops.map(createInverseOp).reverse() };
@@ -57,16 +61,4 @@ export function useUndoableDispatch(worldId: string, listId: string) {
   const findLastChange = () => undoHistory.filter((change) => change.listId === listId).at(-1);
 
   return { dispatchUndoable, findLastChange, undoChange };
-}
-
-/** Returns a function that dispatches the ops of one log entry, with a haptic and an Undo toast. */
-export function useLogEntry(worldId: string, listId: string) {
-  const { t } = useTranslation('logging');
-  const { dispatchUndoable } = useUndoableDispatch(worldId, listId);
-  return (itemName: string, entry: LogEntry, opSource: OpSource): Promise<boolean> => {
-    const amount = entry.mode === 'done' ? 0 : entry.amount;
-    if (entry.mode === 'collected' && amount === 0) return Promise.resolve(true);
-    playHaptic('tap');
-    return dispatchUndoable(opSource, t(`logged.${entry.mode}`, { item: itemName, amount }));
-  };
 }

@@ -2,15 +2,21 @@ import type { PlanLogTarget } from '@village-planner/catalog/planner';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { useTranslation } from '../../i18n/index.ts';
 import { IconButton } from '../../ui/index.ts';
-import { QuickButtons } from '../logging/index.ts';
+import { QuickButtons, type ShowPendingAmount } from '../logging/index.ts';
 import { usePlanScreen } from './plan-context.ts';
+
+interface PlanQuickButtonsProps extends PlanLogTarget {
+  isComplete: boolean;
+  showPendingAmount?: ShowPendingAmount;
+}
 
 /** A row's quick buttons, followed by the button that opens its choices. */
 export function PlanQuickButtons({
   kind,
   itemId,
   isComplete,
-}: PlanLogTarget & { isComplete: boolean }) {
+  showPendingAmount,
+}: PlanQuickButtonsProps) {
   const { t } = useTranslation('plan');
   const { labels, logAmount, openChoiceSheet } = usePlanScreen();
   const name = labels.getResourceName(itemId);
@@ -18,7 +24,7 @@ export function PlanQuickButtons({
     <QuickButtons
       itemName={name}
       isComplete={isComplete}
-      onLog={(entry) => void logAmount({ kind, itemId }, entry)}
+      onLog={(entry) => void logAmount({ kind, itemId }, entry, showPendingAmount)}
     >
       <IconButton
         icon={ArrowLeftRight}

@@ -1,9 +1,5 @@
 import type { ItemCatalog } from '@village-planner/catalog/items';
-import {
-  createPlanLogOps,
-  getLogAmounts,
-  type PlanLogTarget,
-} from '@village-planner/catalog/planner';
+import { getLogAmounts, type PlanLogTarget } from '@village-planner/catalog/planner';
 import type { RecipeBook } from '@village-planner/catalog/recipes';
 import type { LogEntry } from '@village-planner/domain';
 import { useState, type ReactNode } from 'react';
@@ -16,9 +12,10 @@ import { observeMaterialLines, observeStocks } from '../../store/queries/lines.t
 import { observePlanChoices } from '../../store/queries/worlds.ts';
 import { useQuery, useQuerySelector, useStore } from '../../store/use-query.ts';
 import { LoadingState } from '../../ui/index.ts';
-import { AmountSheet, useLogEntry } from '../logging/index.ts';
+import { AmountSheet, useLogEntry, type ShowPendingAmount } from '../logging/index.ts';
 import { ChoiceSheet } from './ChoiceSheet.tsx';
-import { getPlan, loadPlan } from './load-plan.ts';
+import { createEntryOps } from './entry-ops.ts';
+import { getPlan } from './load-plan.ts';
 import { PlanContext, PlanScreenContext, usePlan, usePlanScreen } from './plan-context.ts';
 import type { PlanViewKind } from './plan-rows.ts';
 import { PlanList } from './PlanList.tsx';
@@ -82,16 +79,18 @@ function LoadedPlanView({
 }: LoadedPlanViewProps) {
   const store = useStore();
   const labels = useResourceLabels(book);
-  const logEntry = useLogEntry(worldId, listId);
+  const logEntry = useLogEntry(worldId, listId, createEntryOps);
   const isCompact =
     useQuerySelector(observeSettings(store), (settings) => settings.compactRows) ?? false;
   const [amountTarget, setAmountTarget] = useState<PlanLogTarget | null>(null);
   const [choiceResourceId, setChoiceResourceId] = useState<string | null>(null);
 
-  const logAmount = (logTarget: PlanLogTarget, entry: LogEntry) =>
-    logEntry(labels.getResourceName(logTarget.itemId), entry, async () =>
-      createPlanLogOps(await loadPlan(store, worldId, listId), listId, logTarget, entry),
-    );
+  const logAmount = (
+    { kind, itemId }: PlanLogTarget,
+    entry: LogEntry,
+    showPendingAmount?: ShowPendingAmount,
+  ) =>
+    logEntry({ kind, itemId, itemName: labels.getResourceName(itemId), showPendingAmount }, entry);
   const screen = {
     worldId,
     preferStonecutter,

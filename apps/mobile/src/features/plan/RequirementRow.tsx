@@ -3,7 +3,12 @@ import { getRemaining } from '@village-planner/domain';
 import { StyleSheet, View } from 'react-native';
 import { joinDetails, useFormatters } from '../../i18n/index.ts';
 import { ProgressBar, spacing, Text } from '../../ui/index.ts';
-import { ControlsLayout, useAmountTexts } from '../logging/index.ts';
+import {
+  ControlsLayout,
+  useAmountTexts,
+  usePendingHave,
+  type ShowPendingAmount,
+} from '../logging/index.ts';
 import { usePlan, usePlanScreen } from './plan-context.ts';
 import { AmountPill, PlanCard } from './PlanCard.tsx';
 import { PlanQuickButtons } from './PlanQuickButtons.tsx';
@@ -18,6 +23,7 @@ interface RequirementCardProps extends RequirementRowProps {
   have: number;
   target: number;
   purpose: string;
+  showPendingAmount: ShowPendingAmount | undefined;
 }
 
 /** This row's share of the item's stock. A material also counts what its own goal line holds. */
@@ -31,7 +37,14 @@ function getRowAmounts(plan: Plan, kind: RequirementKind, itemId: string) {
   return { target, have: target - (requirement?.amount ?? 0) + stock.unusedAmount };
 }
 
-function RequirementCard({ kind, itemId, have, target, purpose }: RequirementCardProps) {
+function RequirementCard({
+  kind,
+  itemId,
+  have,
+  target,
+  purpose,
+  showPendingAmount,
+}: RequirementCardProps) {
   const { formatStacks } = useFormatters();
   const { formatStatus } = useAmountTexts();
   const { catalog, labels, isCompact, openAmountSheet } = usePlanScreen();
@@ -62,7 +75,14 @@ function RequirementCard({ kind, itemId, have, target, purpose }: RequirementCar
               <ProgressBar fraction={remaining > 0 ? have / target : 1} />
             </View>
           }
-          buttons={<PlanQuickButtons kind={kind} itemId={itemId} isComplete={remaining === 0} />}
+          buttons={
+            <PlanQuickButtons
+              kind={kind}
+              itemId={itemId}
+              isComplete={remaining === 0}
+              showPendingAmount={showPendingAmount}
+            />
+          }
         />
       )}
     </PlanCard>
@@ -73,9 +93,18 @@ function RequirementCard({ kind, itemId, have, target, purpose }: RequirementCar
 export function RequirementRow({ kind, itemId }: RequirementRowProps) {
   const plan = usePlan();
   const purpose = usePurposeText(plan, kind, itemId);
-  const { have, target } = getRowAmounts(plan, kind, itemId);
+  const amounts = getRowAmounts(plan, kind, itemId);
+  const [have, showPendingAmount] = usePendingHave(`${kind} ${itemId}`, amounts);
   return (
-    <RequirementCard kind={kind} itemId={itemId} have={have} target={target} purpose={purpose} />
+    <RequirementCard
+      kind={kind}
+      itemId={itemId}
+      have={have}
+      target={amounts.target}
+      purpose={purpose}
+      // Stock covers ingredients first, so an entry on a tool or fuel may leave its own row unchanged.
+      showPendingAmount={kind === 'material' ? showPendingAmount : undefined}
+    />
   );
 }
 

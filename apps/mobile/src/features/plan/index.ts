@@ -1,2 +1,2 @@
-export { loadStockChanges } from './load-plan.ts';
+export { createEntryOps } from './entry-ops.ts';
 export { PlanView } from './PlanView.tsx';

@@ -4,6 +4,7 @@ import type { RecipeBook } from '@village-planner/catalog/recipes';
 import type { LogEntry } from '@village-planner/domain';
 import { createContext, use } from 'react';
 import type { ResourceLabels } from '../../catalog/use-resource-labels.ts';
+import type { ShowPendingAmount } from '../logging/index.ts';
 
 /** What does not change when an amount is logged. */
 interface PlanScreen {
@@ -14,7 +15,11 @@ interface PlanScreen {
   labels: ResourceLabels;
   isCompact: boolean;
   /** Resolves with whether the entry was saved. */
-  logAmount: (logTarget: PlanLogTarget, entry: LogEntry) => Promise<boolean>;
+  logAmount: (
+    logTarget: PlanLogTarget,
+    entry: LogEntry,
+    showPendingAmount?: ShowPendingAmount,
+  ) => Promise<boolean>;
   openAmountSheet: (logTarget: PlanLogTarget) => void;
   openChoiceSheet: (resourceId: string) => void;
 }
