@@ -140,6 +140,24 @@ test('the list menu undoes entries one after another', async ({ page }) => {
   await expect(getAmount(page, QUARTZ)).toHaveText('1/200');
 });
 
+test('the list menu undoes an entry whose write is still queued', async ({ page }) => {
+  await createListWithItems(page, { [QUARTZ]: 200 });
+  await tapQuickButton(page, QUARTZ, '+1');
+  await expect(page.getByTestId('toast')).toContainText('+1');
+  const worker = await page.evaluateHandle(() => {
+    const { postMessage } = Worker.prototype;
+    const { promise, resolve } = Promise.withResolvers<undefined>();
+    Worker.prototype.postMessage = function (...args) {
+      void promise.then(() => postMessage.apply(this, args));
+    };
+    return { resume: () => resolve(undefined) };
+  });
+  await tapQuickButton(page, QUARTZ, '+16');
+  await chooseListAction(page, 'Undo last change');
+  await worker.evaluate(({ resume }) => resume());
+  await expect(getAmount(page, QUARTZ)).toHaveText('1/200');
+});
+
 test('completing a line moves no button', async ({ page }) => {
   await createListWithItems(page, { Stone: 2400, [QUARTZ]: 72 });
   const measureButtons = () =>

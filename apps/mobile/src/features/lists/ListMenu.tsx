@@ -7,13 +7,12 @@ import Scaling from 'lucide-react-native/icons/scaling';
 import Share from 'lucide-react-native/icons/share';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useState } from 'react';
 import { useTranslation } from '../../i18n/index.ts';
 import { observeSettings, updateSettings } from '../../store/queries/device.ts';
 import { reportWriteFailure } from '../../store/use-dispatch.ts';
 import { useQuery, useStore } from '../../store/use-query.ts';
 import { Row, RowGroup, Sheet, SwitchRow } from '../../ui/index.ts';
-import { useUndoableDispatch } from '../logging/index.ts';
+import { useLastChange, useUndoableDispatch } from '../logging/index.ts';
 import type { ListSheetKind } from './ListSheet.tsx';
 
 const MATERIAL_ACTIONS = [
@@ -33,8 +32,8 @@ export function ListMenu({ list, onOpenSheet, onImport, onClose }: ListMenuProps
   const { t } = useTranslation('lists');
   const store = useStore();
   const settings = useQuery(observeSettings(store));
-  const { findLastChange, undoChange } = useUndoableDispatch(list.worldId, list.id);
-  const [lastChange] = useState(findLastChange);
+  const { undoLastChange } = useUndoableDispatch(list.worldId, list.id);
+  const lastChange = useLastChange(list.id);
   const acceptsMaterials = list.kind !== 'tasks';
   const hasLines = list.lineCount > 0;
 
@@ -56,7 +55,7 @@ export function ListMenu({ list, onOpenSheet, onImport, onClose }: ListMenuProps
             subtitle={lastChange.description}
             onPress={() => {
               onClose();
-              void undoChange(lastChange);
+              void undoLastChange();
             }}
           />
         )}

@@ -4,24 +4,18 @@ import { runAfterPaint } from '../../platform/after-paint.ts';
 import type { OpOrigin, OpSource } from '../../store/dispatch.ts';
 import { useDispatch } from '../../store/use-dispatch.ts';
 import { showToast } from '../../ui/index.ts';
+import {
+  findLastChange,
+  forgetChange,
+  rememberChange,
+  type UndoableChange,
+} from './undo-history.ts';
 
-const MAX_HISTORY_LENGTH = 100;
+/** Settles once every change that has been dispatched is in the history. */
+let lastDispatch: Promise<unknown> = Promise.resolve();
 
-interface UndoableChange {
-  listId: string;
-  description: string;
-  inverseOps: OpInput[];
-}
-
-/** This device's changes since the app started, oldest first. */
-let undoHistory: UndoableChange[] = [];
-
-function rememberChange(change: UndoableChange): void {
-  undoHistory = [...undoHistory, change].slice(-MAX_HISTORY_LENGTH);
-}
-
-function forgetChange(change: UndoableChange): void {
-  undoHistory = undoHistory.filter((other) => other !== change);
+function trackDispatch(dispatch: Promise<unknown>): void {
+  lastDispatch = dispatch;
 }
 
 function createInverseOp(op: Op): OpInput {
@@ -41,8 +35,7 @@ export function useUndoableDispatch(worldId: string, listId: string) {
     }
   }
 
-  /** For ops that `undo` takes back and for a task's removal. Resolves with whether they were saved. */
-  async function dispatchUndoable(
+  async function saveChange(
     opSource: OpSource,
     description: string,
     origin?: OpOrigin,
@@ -58,7 +51,19 @@ export function useUndoableDispatch(worldId: string, listId: string) {
     return true;
   }
 
-  const findLastChange = () => undoHistory.filter((change) => change.listId === listId).at(-1);
+  /** For ops that `undo` takes back and for a task's removal. Resolves with whether they were saved. */
+  const dispatchUndoable: typeof saveChange = (opSource, description, origin) => {
+    const result = saveChange(opSource, description, origin);
+    trackDispatch(result);
+    return result;
+  };
 
-  return { dispatchUndoable, findLastChange, undoChange };
+  /** A row shows an entry before its commit, so the last change may still be queued. */
+  async function undoLastChange(): Promise<void> {
+    await lastDispatch;
+    const change = findLastChange(listId);
+    if (change) await undoChange(change);
+  }
+
+  return { dispatchUndoable, undoLastChange };
 }
