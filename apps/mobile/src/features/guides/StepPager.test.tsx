@@ -5,14 +5,23 @@ import { StepPager } from './StepPager.tsx';
 
 const PAGE_WIDTH = 390;
 
+function layOutPager(width: number) {
+  return fireEvent(screen.getByLabelText('4 steps'), 'layout', {
+    nativeEvent: { layout: { width } },
+  });
+}
+
+function layOutPages() {
+  return fireEvent(screen.getByLabelText('4 steps'), 'contentSizeChange');
+}
+
 async function renderPagerAtSecondStep() {
   const onChangeStep = jest.fn();
   await render(
     <StepPager guide={findGuide('press') as Guide} stepIndex={1} onChangeStep={onChangeStep} />,
   );
-  await fireEvent(screen.getByLabelText('4 steps'), 'layout', {
-    nativeEvent: { layout: { width: PAGE_WIDTH } },
-  });
+  await layOutPager(PAGE_WIDTH);
+  await layOutPages();
   return { onChangeStep };
 }
 
@@ -40,5 +49,20 @@ describe('StepPager', () => {
     const { onChangeStep } = await renderPagerAtSecondStep();
     await scrollPager(0, 2 * PAGE_WIDTH);
     expect(onChangeStep).not.toHaveBeenCalled();
+  });
+
+  it('keeps the step when resized pages report the scroll offset of the old width', async () => {
+    const { onChangeStep } = await renderPagerAtSecondStep();
+    await layOutPager(3 * PAGE_WIDTH);
+    await scrollPager(PAGE_WIDTH, 3 * PAGE_WIDTH);
+    expect(onChangeStep).not.toHaveBeenCalled();
+  });
+
+  it('follows a swipe after a resize', async () => {
+    const { onChangeStep } = await renderPagerAtSecondStep();
+    await layOutPager(3 * PAGE_WIDTH);
+    await layOutPages();
+    await scrollPager(6 * PAGE_WIDTH, 3 * PAGE_WIDTH);
+    expect(onChangeStep.mock.calls).toEqual([[2]]);
   });
 });

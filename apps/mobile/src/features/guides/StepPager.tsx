@@ -22,6 +22,8 @@ export function StepPager({ guide, stepIndex, onChangeStep }: StepPagerProps) {
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const scrolledIndexRef = useRef(stepIndex);
   const [pageWidth, setPageWidth] = useState(0);
+  // After a resize, the scroll offset counts in the old `pageWidth` until it is restored.
+  const restoredPageWidthRef = useRef(0);
   // The other steps' pictures are drawn in the background, so that a turn only has to scroll.
   const hasAllPictures = useDeferredValue(pageWidth > 0);
 
@@ -38,11 +40,14 @@ export function StepPager({ guide, stepIndex, onChangeStep }: StepPagerProps) {
   }
 
   function restoreScrollOffset() {
+    restoredPageWidthRef.current = pageWidth;
     scrollViewRef.current?.scrollTo({ x: stepIndex * pageWidth, animated: false });
   }
 
   const handleScroll: ScrollViewProps['onScroll'] = ({ nativeEvent }) => {
-    const isResizing = Math.abs(nativeEvent.layoutMeasurement.width - pageWidth) > 1;
+    const isResizing =
+      Math.abs(nativeEvent.layoutMeasurement.width - pageWidth) > 1 ||
+      restoredPageWidthRef.current !== pageWidth;
     const scrolledIndex = Math.round(nativeEvent.contentOffset.x / pageWidth);
     if (isResizing || scrolledIndex === scrolledIndexRef.current) return;
     scrolledIndexRef.current = scrolledIndex;
