@@ -9,12 +9,17 @@ import {
 } from '@village-planner/domain/wire';
 import { fetchQueryValue } from '../store/queries/live-query.ts';
 import { observeReplicas } from '../store/queries/worlds.ts';
-import { applySyncResponse } from '../store/replica/apply-response.ts';
+import {
+  advanceReplica,
+  applySyncResponse,
+  queryFollowingEntries,
+  type Exchange,
+} from '../store/replica/apply-response.ts';
 import { createOverlay, queryConfirmedWorld } from '../store/replica/confirmed-rows.ts';
 import { detachWorld, markUploadComplete } from '../store/replica/lifecycle.ts';
 import { pruneAcknowledgedOps, queryOutbox } from '../store/replica/outbox.ts';
 import { resetReplica } from '../store/replica/recovery.ts';
-import type { DetachReason, Replica } from '../store/rows.ts';
+import type { DetachReason, OutboxEntry, Replica } from '../store/rows.ts';
 import type { AccountSession } from './account-session.ts';
 import type { SyncEnvironment } from './environment.ts';
 import { hasErrorCode } from './errors.ts';
@@ -24,6 +29,12 @@ import { SyncApiError } from './sync-api.ts';
 /** Below the server's limit, because a tap waits while a response is being stored. */
 const OPS_PER_EXCHANGE = 250;
 const PRUNE_INTERVAL_MS = 24 * 60 * 60 * 1000;
+
+/** A request that was sent while the previous response was being stored. */
+interface PipelinedRequest {
+  cursor: string;
+  exchange: Promise<Exchange>;
+}
 
 /** Returns null for a failure that is worth a retry. */
 function getDetachReason(error: unknown, replica: Replica): DetachReason | null {
@@ -44,6 +55,7 @@ export class WorldSync {
   private readonly worldId: string;
   /** Kept between retries of an upload. */
   private snapshotChunks: SnapshotRows[] | undefined;
+  private pipelinedRequest: PipelinedRequest | undefined;
   private nextPruneTime = 0;
 
   constructor(environment: SyncEnvironment, session: AccountSession, worldId: string) {
@@ -109,14 +121,14 @@ export class WorldSync {
     }
   }
 
-  private async exchangeOps(replica: Replica): Promise<boolean> {
-    const { store, showNotices } = this.environment;
-    const queryPendingEntries = (limit: number) =>
-      queryOutbox(store.tables, replica, ['pending'], Q.take(limit));
+  private queryPendingEntries(replica: Replica, limit: number): Promise<OutboxEntry[]> {
+    return queryOutbox(this.environment.store.tables, replica, ['pending'], Q.take(limit));
+  }
 
-    const headEntries = replica.isDownloading ? [] : await queryPendingEntries(OPS_PER_EXCHANGE);
-    const ops = takeOpBatch(headEntries.map(({ op }) => op));
-    const sentEntries = headEntries.slice(0, ops.length);
+  /** Sends as many of `entries` as fit in one request. */
+  private async sendEntries(replica: Replica, entries: OutboxEntry[]): Promise<Exchange> {
+    const { store } = this.environment;
+    const ops = takeOpBatch(entries.map(({ op }) => op));
     const sentAt = store.getTime();
     const response = await this.sendSyncRequest(() => ({
       cursor: replica.cursor,
@@ -124,12 +136,40 @@ export class WorldSync {
       deviceTime: Math.max(store.getTime() + replica.serverOffset, 0),
       pulledClock: replica.worldClock,
     }));
-    const receivedAt = store.getTime();
-    await applySyncResponse(store, { replica, sentEntries, response, sentAt, receivedAt });
+    const sentEntries = entries.slice(0, ops.length);
+    return { replica, sentEntries, response, sentAt, receivedAt: store.getTime() };
+  }
+
+  private async fetchNextExchange(replica: Replica): Promise<Exchange> {
+    const request = this.pipelinedRequest;
+    this.pipelinedRequest = undefined;
+    if (request?.cursor === replica.cursor) return request.exchange;
+    if (replica.isDownloading) return this.sendEntries(replica, []);
+    return this.sendEntries(replica, await this.queryPendingEntries(replica, OPS_PER_EXCHANGE));
+  }
+
+  /** In a long outbox, lets the server apply the next batch while the device stores `previous`. */
+  private async pipelineNextRequest(previous: Exchange): Promise<PipelinedRequest | undefined> {
+    const { tables } = this.environment.store;
+    const entries = await queryFollowingEntries(tables, previous, OPS_PER_EXCHANGE);
+    if (entries.length === 0) return undefined;
+    const exchange = this.sendEntries(advanceReplica(previous), entries);
+    // The next step handles a failure. A request that no step awaits is like a lost reply.
+    exchange.catch(() => undefined);
+    return { cursor: previous.response.cursor, exchange };
+  }
+
+  private async exchangeOps(replica: Replica): Promise<boolean> {
+    const { store, showNotices } = this.environment;
+    const exchange = await this.fetchNextExchange(replica);
+    const { sentEntries, response } = exchange;
+    const nextRequest = await this.pipelineNextRequest(exchange);
+    await applySyncResponse(store, exchange);
+    this.pipelinedRequest = nextRequest;
     const notices = getNotices(sentEntries, response.results);
     if (notices.length > 0) showNotices(notices);
 
-    if (response.hasMore || (await queryPendingEntries(1)).length > 0) return true;
+    if (response.hasMore || (await this.queryPendingEntries(replica, 1)).length > 0) return true;
     if (response.serverTime >= this.nextPruneTime) {
       this.nextPruneTime = response.serverTime + PRUNE_INTERVAL_MS;
       await pruneAcknowledgedOps(store, replica, response.serverTime);

@@ -1,6 +1,7 @@
 import { Q } from '@nozbe/watermelondb';
 import { TABLE_NAMES, type RowSet } from '@village-planner/domain';
 import type { SyncResponse } from '@village-planner/domain/wire';
+import type { RecordTables } from '../database/record-table.ts';
 import type { Transaction } from '../database/transaction.ts';
 import type { OutboxEntry, Replica } from '../rows.ts';
 import type { Store } from '../store.ts';
@@ -107,7 +108,7 @@ async function stageClockCorrection(
 }
 
 async function hasLongOutbox(
-  { tables }: Transaction,
+  tables: RecordTables,
   { replica, sentEntries }: Exchange,
 ): Promise<boolean> {
   const offset = Q.skip(sentEntries.length + MAX_REPLAYED_OP_COUNT);
@@ -120,6 +121,34 @@ function hasWholeState({ replica, response: { hasMore, rows } }: Exchange): bool
   return !hasMore || (hasHistory && replica.cursor !== null);
 }
 
+/** Returns the replica as it is once the response has been stored. */
+export function advanceReplica(exchange: Exchange): Replica {
+  const { replica, response } = exchange;
+  return {
+    ...replica,
+    isDownloading: replica.isDownloading && !hasWholeState(exchange),
+    cursor: response.cursor,
+    worldClock: response.worldClock,
+    serverOffset: estimateServerOffset(replica.serverOffset, response.serverTime, exchange),
+  };
+}
+
+/**
+ * Returns up to `limit` entries that follow the sent ones, before the response is stored. Returns
+ * none if storing it could change them: a replay blocks ops, and a clock correction restamps them.
+ */
+export async function queryFollowingEntries(
+  tables: RecordTables,
+  exchange: Exchange,
+  limit: number,
+): Promise<OutboxEntry[]> {
+  const { replica, sentEntries, response } = exchange;
+  if (sentEntries.length < limit || !(await hasLongOutbox(tables, exchange))) return [];
+  const range = [Q.skip(sentEntries.length), Q.take(limit)];
+  const entries = await queryOutbox(tables, replica, ['pending'], ...range);
+  return entries.every(({ op }) => op.at <= response.worldClock) ? entries : [];
+}
+
 /** Stores a response's rows and cursor, and takes the answered ops off the queue, in one batch. */
 export function applySyncResponse(store: Store, exchange: Exchange): Promise<void> {
   const { replica, response } = exchange;
@@ -129,22 +158,16 @@ export function applySyncResponse(store: Store, exchange: Exchange): Promise<voi
       storedReplica?.accountId !== replica.accountId || storedReplica.cursor !== replica.cursor;
     if (isStale) return;
 
-    const serverOffset = estimateServerOffset(replica.serverOffset, response.serverTime, exchange);
-    transaction.putCheckedRow('replicas', {
-      ...replica,
-      isDownloading: replica.isDownloading && !hasWholeState(exchange),
-      cursor: response.cursor,
-      worldClock: response.worldClock,
-      serverOffset,
-    });
+    const advancedReplica = advanceReplica(exchange);
+    transaction.putCheckedRow('replicas', advancedReplica);
     stageResults(transaction, exchange);
     const correctedEntries = await stageClockCorrection(transaction, exchange, {
       deviceTime: store.getTime(),
-      serverOffset,
+      serverOffset: advancedReplica.serverOffset,
     });
 
     // In both cases another exchange follows at once, and the last one replays.
-    if (response.hasMore || (await hasLongOutbox(transaction, exchange))) {
+    if (response.hasMore || (await hasLongOutbox(transaction.tables, exchange))) {
       return stageRowsKeepingPredictions(transaction, response.rows);
     }
     await stageReplay(transaction, {

@@ -1,0 +1,58 @@
+import { expect, test, vi } from 'vitest';
+import { createSharedWorld, MINUTE_MS, YEAR_MS } from './test-support/shared-world.ts';
+
+const QUEUED_OP_COUNT = 1_500;
+
+async function createWorldWithLongOutbox({ clockErrorMs = 0 } = {}) {
+  const world = await createSharedWorld();
+  world.owner.setOnline(false);
+  world.owner.clockErrorMs = clockErrorMs;
+  await world.owner.collectOneByOne(QUEUED_OP_COUNT);
+  return world;
+}
+
+test('the second batch is sent before the first response is stored', async () => {
+  const { owner, backend, reconnectDevice } = await createWorldWithLongOutbox();
+  vi.spyOn(owner.store, 'write').mockReturnValue(new Promise(() => undefined));
+  const syncWorld = vi.spyOn(backend.api, 'syncWorld');
+
+  await reconnectDevice(owner);
+
+  const opCounts = syncWorld.mock.calls.map(([, , { ops }]) => ops.length);
+  expect(opCounts.filter((count) => count > 0)).toEqual([250, 250]);
+});
+
+test('each op is sent once, in order', async () => {
+  const { owner, backend, reconnectDevice } = await createWorldWithLongOutbox();
+  const entries = owner.readTable('outbox').sort((left, right) => left.position - right.position);
+  const syncWorld = vi.spyOn(backend.api, 'syncWorld');
+
+  await reconnectDevice(owner);
+
+  const sentOps = syncWorld.mock.calls.flatMap(([, , { ops }]) => ops);
+  expect(sentOps).toEqual(entries.map(({ op }) => op));
+});
+
+test('network and storage faults neither change the shown amount nor lose an op', async () => {
+  const { owner, friend, sandbox, scheduler, reconnectDevice } = await createWorldWithLongOutbox();
+  const shownAmounts = owner.recordShownAmounts();
+  vi.spyOn(owner.store, 'write').mockRejectedValueOnce(new Error('Injected.'));
+  sandbox.faultRate = 0.2;
+
+  await reconnectDevice(owner);
+  await scheduler.advanceTime(30 * MINUTE_MS);
+
+  expect(new Set([...shownAmounts, owner.readLine().have])).toEqual(new Set([QUEUED_OP_COUNT]));
+  expect(friend.readLine().have).toBe(QUEUED_OP_COUNT);
+});
+
+test('every batch from a clock that is a year ahead stays before a later total', async () => {
+  const world = await createWorldWithLongOutbox({ clockErrorMs: YEAR_MS });
+  await world.scheduler.advanceTime(5 * MINUTE_MS);
+  await world.friend.dispatchOp('line.setHave', { have: 50, mode: 'total' });
+  await world.waitForSync();
+
+  await world.reconnectDevice(world.owner);
+
+  expect(world.owner.readLine().have).toBe(50);
+});
