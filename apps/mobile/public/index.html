@@ -37,10 +37,6 @@
       #root {
         display: flex;
       }
-      .sprite {
-        flex-shrink: 0;
-        image-rendering: pixelated;
-      }
       [data-touchable] {
         touch-action: manipulation;
       }
