@@ -1,6 +1,6 @@
 import type { AppSchema, RawRecord } from '@nozbe/watermelondb';
 import encodeQueryExport from '@nozbe/watermelondb/adapters/sqlite/encodeQuery/index.js';
-import type { DatabaseAdapter } from '@nozbe/watermelondb/adapters/type';
+import type { BatchOperation, DatabaseAdapter } from '@nozbe/watermelondb/adapters/type';
 import type { ResultCallback } from '@nozbe/watermelondb/utils/fp/Result';
 import { encodeBatchScript } from './batch-script.ts';
 import { executeTransaction, type SqlConnection, type SqlRow } from './sql-connection.ts';
@@ -11,10 +11,16 @@ function rejectUnsupported(methodName: string, callback: ResultCallback<never>):
   callback({ error: new Error(`The SQLite adapter does not support ${methodName}.`) });
 }
 
+export interface SqliteAdapter extends DatabaseAdapter {
+  /** Stores `operations` atomically with the next batch. WatermelonDB does not learn of them. */
+  addToNextBatch(operations: BatchOperation[]): void;
+}
+
 /** WatermelonDB's `DatabaseAdapter` over a migrated SQLite connection. */
-export function createSqliteAdapter(connection: SqlConnection, schema: AppSchema): DatabaseAdapter {
+export function createSqliteAdapter(connection: SqlConnection, schema: AppSchema): SqliteAdapter {
   // WatermelonDB expects only the id of a record that it has already received.
   const cachedRecordKeys = new Set<string>();
+  let addedOperations: BatchOperation[] = [];
   let queueTail: Promise<unknown> = Promise.resolve();
 
   /** Serializes calls, so that none runs inside another's transaction. */
@@ -60,14 +66,20 @@ export function createSqliteAdapter(connection: SqlConnection, schema: AppSchema
         const [row] = await connection.selectRows(...encodeQuery(query, true));
         return Number(row?.count);
       }),
-    batch: (operations, callback) =>
+    addToNextBatch(operations) {
+      addedOperations = operations;
+    },
+    batch(operations, callback) {
+      const allOperations = [...operations, ...addedOperations];
+      addedOperations = [];
       enqueueCall(callback, async () => {
-        await executeTransaction(connection, encodeBatchScript(schema, operations));
+        await executeTransaction(connection, encodeBatchScript(schema, allOperations));
         for (const [, table, rawOrId] of operations) {
           if (typeof rawOrId === 'string') cachedRecordKeys.delete(`${table}/${rawOrId}`);
           else cachedRecordKeys.add(`${table}/${rawOrId.id}`);
         }
-      }),
+      });
+    },
 
     // The app never resets the database, keeps its settings in a table and has its own sync protocol.
     unsafeResetDatabase: (callback) => rejectUnsupported('unsafeResetDatabase', callback),

@@ -1,19 +1,20 @@
 import type { Database } from '@nozbe/watermelondb';
 import { addLineToTotals, EMPTY_TOTALS, TABLE_NAMES, type RowSet } from '@village-planner/domain';
 import type { ListTotalsRow, StoredRow, StoredTable } from '../rows.ts';
-import type { RecordTables } from './record-table.ts';
+import type { RowTables } from './row-table.ts';
 import { STORED_TABLES } from './schema.ts';
+import type { SqliteAdapter } from './sqlite-adapter.ts';
 
 type StagedRows = { [Table in StoredTable]?: Map<string, StoredRow<Table> | null> };
 
 /** Collects changes and stores them in one batch. Reads do not see the staged changes. */
 export class Transaction {
-  readonly tables: RecordTables;
+  readonly tables: RowTables;
   private readonly stagedRows: StagedRows = {};
   /** The ids that may exist in the database without having been loaded. */
   private readonly uncheckedIds = new Map<StoredTable, Set<string>>();
 
-  constructor(tables: RecordTables) {
+  constructor(tables: RowTables) {
     this.tables = tables;
   }
 
@@ -46,7 +47,7 @@ export class Transaction {
     this.markUnchecked(table, id);
   }
 
-  async commit(database: Database): Promise<void> {
+  async commit(database: Database, adapter: SqliteAdapter): Promise<void> {
     for (const [table, ids] of this.uncheckedIds) await this.tables[table].loadRowsById([...ids]);
     await this.stageListTotals();
     const prepareTable = <Table extends StoredTable>(table: Table) =>
@@ -54,12 +55,14 @@ export class Transaction {
     const preparedTables = STORED_TABLES.filter((table) => this.stagedRows[table]).map(
       prepareTable,
     );
-    const records = preparedTables.flatMap((prepared) => prepared.records);
-    if (records.length === 0) return;
+    const records = preparedTables.flatMap((prepared) => prepared.records ?? []);
+    const operations = preparedTables.flatMap((prepared) => prepared.operations ?? []);
+    if (records.length === 0 && operations.length === 0) return;
     try {
+      adapter.addToNextBatch(operations);
       await database.batch(records);
     } catch (error) {
-      for (const prepared of preparedTables) prepared.revert();
+      for (const prepared of preparedTables) prepared.revert?.();
       throw error;
     }
     for (const prepared of preparedTables) prepared.confirm();

@@ -1,4 +1,4 @@
-import type { RowChanges } from '../database/record-table.ts';
+import type { RowChanges } from '../database/row-table.ts';
 
 export type RowsById<Row> = ReadonlyMap<string, Row>;
 

@@ -1,7 +1,7 @@
 import { Q } from '@nozbe/watermelondb';
 import { TABLE_NAMES, type RowSet } from '@village-planner/domain';
 import type { SyncResponse } from '@village-planner/domain/wire';
-import type { RecordTables } from '../database/record-table.ts';
+import type { RowTables } from '../database/row-table.ts';
 import type { Transaction } from '../database/transaction.ts';
 import type { OutboxEntry, Replica } from '../rows.ts';
 import type { Store } from '../store.ts';
@@ -108,7 +108,7 @@ async function stageClockCorrection(
 }
 
 async function hasLongOutbox(
-  tables: RecordTables,
+  tables: RowTables,
   { replica, sentEntries }: Exchange,
 ): Promise<boolean> {
   const offset = Q.skip(sentEntries.length + MAX_REPLAYED_OP_COUNT);
@@ -138,7 +138,7 @@ export function advanceReplica(exchange: Exchange): Replica {
  * none if storing it could change them: a replay blocks ops, and a clock correction restamps them.
  */
 export async function queryFollowingEntries(
-  tables: RecordTables,
+  tables: RowTables,
   exchange: Exchange,
   limit: number,
 ): Promise<OutboxEntry[]> {

@@ -8,7 +8,7 @@ import {
   type RowSource,
   type TableName,
 } from '@village-planner/domain';
-import type { RecordTables } from '../database/record-table.ts';
+import type { RowTables } from '../database/row-table.ts';
 
 // A world's tables hold what the player sees. The server's version of a row is its `confirmedRows`
 // record if it has one, and otherwise the row itself.
@@ -34,7 +34,7 @@ function applyOverlay<Row extends WorldRow>(
 
 /** Returns the server's version of each row that a pending op has changed. */
 export async function queryConfirmedOverlay(
-  tables: RecordTables,
+  tables: RowTables,
   worldId: string,
 ): Promise<RowOverlay> {
   const overlay = createOverlay();
@@ -73,7 +73,7 @@ export function createOverlaySource(source: RowSource, overlay: RowOverlay): Row
  * Returns the whole world without the effects of pending ops. It needs no transaction, and so delays
  * no edit: an edit saves the version that it replaces, and those versions are read last.
  */
-export async function queryConfirmedWorld(tables: RecordTables, worldId: string): Promise<RowSet> {
+export async function queryConfirmedWorld(tables: RowTables, worldId: string): Promise<RowSet> {
   const storedRows = mapTables<WorldRow[]>(() => []);
   for (const table of TABLE_NAMES) {
     const column = table === 'worlds' ? 'id' : 'world_id';

@@ -1,6 +1,6 @@
 import { Q } from '@nozbe/watermelondb';
 import type { Op } from '@village-planner/domain';
-import type { RecordTables } from '../database/record-table.ts';
+import type { RowTables } from '../database/row-table.ts';
 import type { OutboxEntry, Replica } from '../rows.ts';
 import type { Store } from '../store.ts';
 
@@ -26,7 +26,7 @@ export function createOutboxEntry(replica: Replica, op: Op, position: number): O
 
 /** Returns the entries that have one of `statuses`, oldest first. */
 export function queryOutbox(
-  tables: RecordTables,
+  tables: RowTables,
   { id, accountId }: OutboxKey,
   statuses: OutboxEntry['status'][],
   ...clauses: Q.Clause[]
@@ -41,7 +41,7 @@ export function queryOutbox(
 }
 
 export async function countUnsentOps(
-  tables: RecordTables,
+  tables: RowTables,
   { id, accountId }: OutboxKey,
 ): Promise<number> {
   // Unlike `fetchCount`, this statement reads only the index.
