@@ -9,19 +9,21 @@ export function Skyline({ worldId, cellSize }: { worldId: string; cellSize: numb
   const { biomeId, appearance } = useTheme();
   // The terrain follows the first frame, which a screen of world cards would otherwise wait for.
   const isTerrainDrawn = useHasPainted();
-  const layers = isTerrainDrawn ? createSkyline(worldId, biomeId, appearance) : [];
+  const height = SKYLINE_HEIGHT * cellSize;
   return (
-    <View aria-hidden style={{ backgroundColor: getSky(biomeId, appearance).color }}>
-      <Svg
-        width="100%"
-        height={SKYLINE_HEIGHT * cellSize}
-        viewBox={`0 0 ${SKYLINE_WIDTH} ${SKYLINE_HEIGHT}`}
-        preserveAspectRatio="xMidYMax slice"
-      >
-        {layers.map(({ color, path }, index) => (
-          <Path key={index} d={path} fill={color} />
-        ))}
-      </Svg>
+    <View aria-hidden style={{ height, backgroundColor: getSky(biomeId, appearance).color }}>
+      {isTerrainDrawn && (
+        <Svg
+          width="100%"
+          height={height}
+          viewBox={`0 0 ${SKYLINE_WIDTH} ${SKYLINE_HEIGHT}`}
+          preserveAspectRatio="xMidYMax slice"
+        >
+          {createSkyline(worldId, biomeId, appearance).map(({ color, path }, index) => (
+            <Path key={index} d={path} fill={color} />
+          ))}
+        </Svg>
+      )}
     </View>
   );
 }
