@@ -46,6 +46,19 @@ export abstract class RowTable<Table extends StoredTable> {
     return rawRecords.map(({ data }) => JSON.parse(data) as StoredRow<Table>);
   }
 
+  /** Like `queryRows`, in no order. One JSON text leaves SQLite faster than many rows do. */
+  async queryRowsInBulk(filter?: {
+    column: 'world_id' | 'list_id';
+    id: string;
+  }): Promise<StoredRow<Table>[]> {
+    const condition = filter ? `${filter.column} = ?` : 'true';
+    const [result] = await this.querySql<{ data: string | null }>(
+      `select group_concat(data) as data from "${this.table}" where ${condition}`,
+      filter ? [filter.id] : [],
+    );
+    return JSON.parse(`[${result?.data ?? ''}]`) as StoredRow<Table>[];
+  }
+
   /** For aggregates, which WatermelonDB's query language lacks. */
   querySql<Result>(sql: string, parameters: SqlValue[]): Promise<Result[]> {
     return this.collection.query(Q.unsafeSqlQuery(sql, parameters)).unsafeFetchRaw() as Promise<

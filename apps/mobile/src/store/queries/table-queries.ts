@@ -1,4 +1,3 @@
-import { Q } from '@nozbe/watermelondb';
 import type { StoredRow, StoredTable } from '../rows.ts';
 import type { Store } from '../store.ts';
 import type { LiveQuery } from './live-query.ts';
@@ -66,7 +65,7 @@ class CachedQuery<Value> implements LiveQuery<Value> {
   }
 }
 
-const COLUMN_BY_FIELD = { worldId: 'world_id', listId: 'list_id' };
+const COLUMN_BY_FIELD = { worldId: 'world_id', listId: 'list_id' } as const;
 
 /**
  * The rows of a table, or those of one world or list. They are read once; after that each batch
@@ -78,8 +77,8 @@ export function observeRows<Table extends StoredTable>(
   parent?: { field: keyof typeof COLUMN_BY_FIELD & keyof StoredRow<Table>; id: string },
 ): LiveQuery<RowsById<StoredRow<Table>>> {
   const query = new CachedQuery<RowsById<StoredRow<Table>>>(async () => {
-    const clauses = parent ? [Q.where(COLUMN_BY_FIELD[parent.field], parent.id)] : [];
-    const rows = await store.tables[table].queryRows(...clauses);
+    const filter = parent && { column: COLUMN_BY_FIELD[parent.field], id: parent.id };
+    const rows = await store.tables[table].queryRowsInBulk(filter);
     return new Map(rows.map((row) => [row.id, row]));
   });
   store.tables[table].observeChanges((changes) =>
