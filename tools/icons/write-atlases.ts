@@ -2,14 +2,16 @@ import { mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
 import {
-  ATLAS_SCALE,
-  ATLAS_SIZE,
   CUSTOM_ITEM_CELL_INDEX,
   getAtlasFileName,
+  getAtlasSize,
   getCellLocation,
+  getCellsPerAtlas,
   ICON_SIZE,
-  ICONS_PER_ATLAS,
+  NATIVE_ATLAS_LAYOUT,
   UNKNOWN_ITEM_CELL_INDEX,
+  WEB_ATLAS_LAYOUT,
+  type AtlasLayout,
 } from '../../packages/catalog/src/icons/atlas-layout.ts';
 import { renderShape, RGBA_CHANNEL_COUNT } from './rendering/shape.ts';
 import { GENERIC_SHAPES } from './shapes/generic.ts';
@@ -46,23 +48,28 @@ function assignCells(icons: readonly ItemIcon[]) {
   return { cells, sections };
 }
 
-async function writeAtlasImage(cells: readonly Uint8Array[], filePath: string): Promise<void> {
-  const atlasPixels = new Uint8Array(ATLAS_SIZE * ATLAS_SIZE * RGBA_CHANNEL_COUNT);
+async function writeAtlasImage(
+  layout: AtlasLayout,
+  cells: readonly Uint8Array[],
+  filePath: string,
+): Promise<void> {
+  const atlasSize = getAtlasSize(layout);
+  const atlasPixels = new Uint8Array(atlasSize * atlasSize * RGBA_CHANNEL_COUNT);
   const rowByteCount = ICON_SIZE * RGBA_CHANNEL_COUNT;
   cells.forEach((pixels, cellIndex) => {
-    const { x, y } = getCellLocation(cellIndex);
+    const { x, y } = getCellLocation(layout, cellIndex);
     for (let row = 0; row < ICON_SIZE; row++) {
       atlasPixels.set(
         pixels.subarray(row * rowByteCount, (row + 1) * rowByteCount),
-        ((y + row) * ATLAS_SIZE + x) * RGBA_CHANNEL_COUNT,
+        ((y + row) * atlasSize + x) * RGBA_CHANNEL_COUNT,
       );
     }
   });
-  const raw = { width: ATLAS_SIZE, height: ATLAS_SIZE, channels: RGBA_CHANNEL_COUNT } as const;
+  const raw = { width: atlasSize, height: atlasSize, channels: RGBA_CHANNEL_COUNT } as const;
   await sharp(atlasPixels, { raw })
-    .resize({ width: ATLAS_SIZE * ATLAS_SCALE, kernel: 'nearest' })
+    .resize({ width: atlasSize * layout.scale, kernel: 'nearest' })
     // In lossless mode both options only trade encoding time for file size.
-    .webp({ lossless: true, effort: 1, quality: 1 })
+    .webp({ lossless: true, effort: 1, quality: 30 })
     .toFile(filePath);
 }
 
@@ -80,25 +87,42 @@ function formatLoadersModule(fileNames: readonly string[]): string {
   ].join('\n');
 }
 
-/** Replaces `outputDirectory` with the atlas images and the two modules that describe them. */
+async function writeAtlasSet(
+  layout: AtlasLayout,
+  cells: readonly Uint8Array[],
+  outputDirectory: string,
+): Promise<void> {
+  const cellsPerAtlas = getCellsPerAtlas(layout);
+  const atlasCount = Math.ceil(cells.length / cellsPerAtlas);
+  const fileNames = Array.from({ length: atlasCount }, (_, index) =>
+    getAtlasFileName(layout, index),
+  );
+  await Promise.all(
+    fileNames.map((fileName, atlasIndex) =>
+      writeAtlasImage(
+        layout,
+        cells.slice(atlasIndex * cellsPerAtlas, (atlasIndex + 1) * cellsPerAtlas),
+        path.join(outputDirectory, fileName),
+      ),
+    ),
+  );
+  await writeFile(
+    path.join(outputDirectory, `${layout.fileNamePrefix}-loaders.ts`),
+    formatLoadersModule(fileNames),
+  );
+}
+
+/** Replaces `outputDirectory` with the atlas images and the modules that describe them. */
 export async function writeAtlases(
   icons: readonly ItemIcon[],
   outputDirectory: string,
 ): Promise<void> {
   const { cells, sections } = assignCells(icons);
-  const atlasCount = Math.ceil(cells.length / ICONS_PER_ATLAS);
-  const fileNames = Array.from({ length: atlasCount }, (_, index) => getAtlasFileName(index));
-
   await rm(outputDirectory, { recursive: true, force: true });
   await mkdir(outputDirectory, { recursive: true });
   await Promise.all([
-    ...fileNames.map((fileName, atlasIndex) =>
-      writeAtlasImage(
-        cells.slice(atlasIndex * ICONS_PER_ATLAS, (atlasIndex + 1) * ICONS_PER_ATLAS),
-        path.join(outputDirectory, fileName),
-      ),
-    ),
+    writeAtlasSet(NATIVE_ATLAS_LAYOUT, cells, outputDirectory),
+    writeAtlasSet(WEB_ATLAS_LAYOUT, cells, outputDirectory),
     writeFile(path.join(outputDirectory, 'icon-index.ts'), formatIndexModule(sections)),
-    writeFile(path.join(outputDirectory, 'atlas-loaders.ts'), formatLoadersModule(fileNames)),
   ]);
 }

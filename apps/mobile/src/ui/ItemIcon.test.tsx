@@ -1,5 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
-import { ATLAS_SIZE, getIconLocation } from '@village-planner/catalog/icons';
+import { getAtlasSize, getIconLocation, NATIVE_ATLAS_LAYOUT } from '@village-planner/catalog/icons';
 import { ItemIcon } from './ItemIcon.tsx';
 
 describe('ItemIcon', () => {
@@ -9,12 +9,12 @@ describe('ItemIcon', () => {
   });
 
   it("scales the atlas and moves the item's cell into the viewport", async () => {
-    const { x, y } = getIconLocation('create:cogwheel');
+    const { x, y } = getIconLocation(NATIVE_ATLAS_LAYOUT, 'create:cogwheel');
     await render(<ItemIcon itemId="create:cogwheel" size={64} />);
     expect(screen.root.children[0]).toHaveStyle({
       left: -2 * x,
       top: -2 * y,
-      width: 2 * ATLAS_SIZE,
+      width: 2 * getAtlasSize(NATIVE_ATLAS_LAYOUT),
     });
   });
 });

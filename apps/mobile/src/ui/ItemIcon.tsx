@@ -1,25 +1,44 @@
 import { ATLAS_LOADERS } from '@village-planner/catalog/generated/icons/atlas-loaders.ts';
-import { ATLAS_SIZE, getIconLocation, ICON_SIZE } from '@village-planner/catalog/icons';
-import { memo } from 'react';
-import { ItemIconSprite } from './ItemIconSprite';
+import {
+  getAtlasSize,
+  getIconLocation,
+  ICON_SIZE,
+  NATIVE_ATLAS_LAYOUT,
+} from '@village-planner/catalog/icons';
+import { Image, StyleSheet, View, type ImageRequireSource } from 'react-native';
 
-interface ItemIconProps {
+export interface ItemIconProps {
   readonly itemId: string;
   /** Side in points. Multiples of 16 keep the art's pixels even. */
   readonly size: number;
 }
 
 /** Decorative: the enclosing row or control carries the item's name for screen readers. */
-export const ItemIcon = memo(function ItemIcon({ itemId, size }: ItemIconProps) {
-  const { atlasIndex, x, y } = getIconLocation(itemId);
+export function ItemIcon({ itemId, size }: ItemIconProps) {
+  const { atlasIndex, x, y } = getIconLocation(NATIVE_ATLAS_LAYOUT, itemId);
   const scale = size / ICON_SIZE;
+  const atlasSize = getAtlasSize(NATIVE_ATLAS_LAYOUT) * scale;
   return (
-    <ItemIconSprite
-      atlas={ATLAS_LOADERS[atlasIndex]?.()}
-      atlasSize={ATLAS_SIZE * scale}
-      x={x * scale}
-      y={y * scale}
-      size={size}
-    />
+    <View
+      aria-hidden
+      accessibilityIgnoresInvertColors
+      style={[styles.viewport, { width: size, height: size }]}
+    >
+      <Image
+        source={ATLAS_LOADERS[atlasIndex]?.() as ImageRequireSource}
+        // Android: decode each atlas once at full resolution, and show it without a fade.
+        resizeMethod="none"
+        fadeDuration={0}
+        style={[
+          styles.atlas,
+          { left: -x * scale, top: -y * scale, width: atlasSize, height: atlasSize },
+        ]}
+      />
+    </View>
   );
+}
+
+const styles = StyleSheet.create({
+  viewport: { overflow: 'hidden', pointerEvents: 'none' },
+  atlas: { position: 'absolute' },
 });

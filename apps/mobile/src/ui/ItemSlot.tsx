@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Touchable, type TouchableProps } from './controls/Touchable';
-import { ItemIcon } from './ItemIcon.tsx';
+import { ItemIcon } from './ItemIcon';
 import { Text } from './Text.tsx';
 import { createStyles } from './theme/ThemeScope.tsx';
 

@@ -10,7 +10,7 @@ export { playHaptic } from './feedback/haptics.ts';
 export { ProgressBar } from './feedback/ProgressBar.tsx';
 export { EmptyState, ErrorState, LoadingState } from './feedback/StateViews.tsx';
 export { Icon, type IconComponent } from './Icon.tsx';
-export { ItemIcon } from './ItemIcon.tsx';
+export { ItemIcon } from './ItemIcon';
 export { ItemSlot, type ItemSlotProps } from './ItemSlot.tsx';
 export { Card, PressableCard, SectionLabel } from './layout/Card.tsx';
 export { Header } from './layout/Header.tsx';

@@ -5,18 +5,37 @@ export const ICON_SIZE = 32;
 const CELL_PADDING = 1;
 const CELL_SIZE = ICON_SIZE + 2 * CELL_PADDING;
 
-/** A 6 x 6 atlas decodes to 1.5 MB, below the 2 MB entry limit of React Native's iOS image cache. */
-const COLUMN_COUNT = 6;
-export const ICONS_PER_ATLAS = COLUMN_COUNT * COLUMN_COUNT;
+/** A set of square atlases that holds every icon. A build bundles only its platform's set. */
+export interface AtlasLayout {
+  readonly fileNamePrefix: string;
+  readonly columnCount: number;
+  /** Image pixels per art pixel. */
+  readonly scale: number;
+}
+
+export const NATIVE_ATLAS_LAYOUT: AtlasLayout = {
+  fileNamePrefix: 'atlas',
+  // Decodes to 1.5 MB, below the 2 MB entry limit of React Native's iOS image cache.
+  columnCount: 6,
+  // React Native always interpolates when it scales an image, so this matches a 3x screen.
+  scale: 3,
+};
+
+/** A browser scales without interpolation, but pays for a request for each atlas. */
+export const WEB_ATLAS_LAYOUT: AtlasLayout = {
+  fileNamePrefix: 'web-atlas',
+  columnCount: 32,
+  scale: 1,
+};
 
 /** Side of an atlas, in art pixels. */
-export const ATLAS_SIZE = COLUMN_COUNT * CELL_SIZE;
+export function getAtlasSize({ columnCount }: AtlasLayout): number {
+  return columnCount * CELL_SIZE;
+}
 
-/**
- * Image pixels per art pixel. React Native always interpolates when it scales an image, so atlases
- * are stored already enlarged to the density of a 3x screen.
- */
-export const ATLAS_SCALE = 3;
+export function getCellsPerAtlas({ columnCount }: AtlasLayout): number {
+  return columnCount * columnCount;
+}
 
 export interface IconLocation {
   readonly atlasIndex: number;
@@ -25,17 +44,18 @@ export interface IconLocation {
   readonly y: number;
 }
 
-export function getCellLocation(cellIndex: number): IconLocation {
-  const indexInAtlas = cellIndex % ICONS_PER_ATLAS;
+export function getCellLocation(layout: AtlasLayout, cellIndex: number): IconLocation {
+  const cellsPerAtlas = getCellsPerAtlas(layout);
+  const indexInAtlas = cellIndex % cellsPerAtlas;
   return {
-    atlasIndex: Math.floor(cellIndex / ICONS_PER_ATLAS),
-    x: (indexInAtlas % COLUMN_COUNT) * CELL_SIZE + CELL_PADDING,
-    y: Math.floor(indexInAtlas / COLUMN_COUNT) * CELL_SIZE + CELL_PADDING,
+    atlasIndex: Math.floor(cellIndex / cellsPerAtlas),
+    x: (indexInAtlas % layout.columnCount) * CELL_SIZE + CELL_PADDING,
+    y: Math.floor(indexInAtlas / layout.columnCount) * CELL_SIZE + CELL_PADDING,
   };
 }
 
-export function getAtlasFileName(atlasIndex: number): string {
-  return `atlas-${atlasIndex}.webp`;
+export function getAtlasFileName(layout: AtlasLayout, atlasIndex: number): string {
+  return `${layout.fileNamePrefix}-${atlasIndex}.webp`;
 }
 
 /** The first cells hold the icons for ids that the catalog does not contain. */

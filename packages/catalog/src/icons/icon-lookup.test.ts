@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 import {
   CUSTOM_ITEM_CELL_INDEX,
   getCellLocation,
+  NATIVE_ATLAS_LAYOUT,
   UNKNOWN_ITEM_CELL_INDEX,
 } from './atlas-layout.ts';
 import { getIconLocation } from './icon-lookup.ts';
@@ -10,14 +11,18 @@ describe('getIconLocation', () => {
   it.each(['custom:Villagers', 'custom:minecraft:stone'])(
     'gives "%s" the custom item icon',
     (itemId) => {
-      expect(getIconLocation(itemId)).toEqual(getCellLocation(CUSTOM_ITEM_CELL_INDEX));
+      expect(getIconLocation(NATIVE_ATLAS_LAYOUT, itemId)).toEqual(
+        getCellLocation(NATIVE_ATLAS_LAYOUT, CUSTOM_ITEM_CELL_INDEX),
+      );
     },
   );
 
   it.each(['minecraft:unknown_item', 'other_mod:stone', 'constructor:name', 'stone', ''])(
     'gives "%s" the unknown item icon',
     (itemId) => {
-      expect(getIconLocation(itemId)).toEqual(getCellLocation(UNKNOWN_ITEM_CELL_INDEX));
+      expect(getIconLocation(NATIVE_ATLAS_LAYOUT, itemId)).toEqual(
+        getCellLocation(NATIVE_ATLAS_LAYOUT, UNKNOWN_ITEM_CELL_INDEX),
+      );
     },
   );
 });

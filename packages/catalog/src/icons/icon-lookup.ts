@@ -1,11 +1,12 @@
 import { ICON_INDEX } from '../../generated/icons/icon-index.ts';
 import {
-  ATLAS_SCALE,
   CUSTOM_ITEM_CELL_INDEX,
   getAtlasFileName,
   getCellLocation,
   ICON_SIZE,
+  NATIVE_ATLAS_LAYOUT,
   UNKNOWN_ITEM_CELL_INDEX,
+  type AtlasLayout,
   type IconLocation,
 } from './atlas-layout.ts';
 
@@ -34,13 +35,14 @@ function getCellIndex(itemId: string): number {
 }
 
 /** Custom items and unknown ids each resolve to a generic icon. */
-export function getIconLocation(itemId: string): IconLocation {
-  return getCellLocation(getCellIndex(itemId));
+export function getIconLocation(layout: AtlasLayout, itemId: string): IconLocation {
+  return getCellLocation(layout, getCellIndex(itemId));
 }
 
-/** Returns the atlas path, relative to this package, with the icon's region as a media fragment. */
+/** Returns the native atlas's path in this package, with the icon's region as a media fragment. */
 export function getIconRef(itemId: string): string {
-  const { atlasIndex, x, y } = getIconLocation(itemId);
-  const region = [x, y, ICON_SIZE, ICON_SIZE].map((value) => value * ATLAS_SCALE);
-  return `generated/icons/${getAtlasFileName(atlasIndex)}#xywh=${region.join(',')}`;
+  const layout = NATIVE_ATLAS_LAYOUT;
+  const { atlasIndex, x, y } = getIconLocation(layout, itemId);
+  const region = [x, y, ICON_SIZE, ICON_SIZE].map((value) => value * layout.scale);
+  return `generated/icons/${getAtlasFileName(layout, atlasIndex)}#xywh=${region.join(',')}`;
 }

@@ -1,2 +1,2 @@
-export { ATLAS_SIZE, ICON_SIZE } from './atlas-layout.ts';
+export { getAtlasSize, ICON_SIZE, NATIVE_ATLAS_LAYOUT, WEB_ATLAS_LAYOUT } from './atlas-layout.ts';
 export { getIconLocation, getIconRef } from './icon-lookup.ts';
