@@ -25,6 +25,8 @@ export function ItemIcon({ itemId, size }: ItemIconProps) {
       style={[styles.viewport, { width: size, height: size }]}
     >
       <Image
+        // iOS keeps the previous source on screen until the next has loaded: the wrong icon here.
+        key={atlasIndex}
         source={ATLAS_LOADERS[atlasIndex]?.() as ImageRequireSource}
         // Android: decode each atlas once at full resolution, and show it without a fade.
         resizeMethod="none"
