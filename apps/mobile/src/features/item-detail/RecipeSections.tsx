@@ -86,7 +86,8 @@ export function RecipeOutputs({ view, outputs }: RecipeOutputsProps) {
   const { t } = useTranslation('itemDetail');
   const styles = useStyles();
   const formatChance = useChanceFormatter();
-  const [isExpanded, setIsExpanded] = useState(outputs.length <= MAX_EXPANDED_OUTPUT_COUNT);
+  const [hasRequestedAll, setHasRequestedAll] = useState(false);
+  const isExpanded = hasRequestedAll || outputs.length <= MAX_EXPANDED_OUTPUT_COUNT;
   const visibleOutputs = outputs.filter(
     ({ resourceId }, index) => isExpanded || index === 0 || resourceId === view.pageResourceId,
   );
@@ -107,7 +108,7 @@ export function RecipeOutputs({ view, outputs }: RecipeOutputsProps) {
               variant && view.labels.translateName(variant),
               percent && t('recipe.chance', { percent }),
             ]}
-            onPress={() => view.openResource(resourceId)}
+            {...view.getLinkProps(resourceId)}
           />
         );
       })}
@@ -116,7 +117,7 @@ export function RecipeOutputs({ view, outputs }: RecipeOutputsProps) {
           variant="plain"
           size="compact"
           label={t('recipe.showOutputs', { total: outputs.length })}
-          onPress={() => setIsExpanded(true)}
+          onPress={() => setHasRequestedAll(true)}
         />
       )}
     </>
