@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Keyboard, Linking, Platform } from 'react-native';
 import { secureStorage } from '../platform/secure-storage';
 import { browserSignIn } from '../platform/sign-in/browser-sign-in';
@@ -9,6 +9,7 @@ import {
   createWorld,
   enterText,
   findControl,
+  findHiddenControl,
   findText,
   launchApp,
   pressControl,
@@ -68,6 +69,16 @@ describe('the other screens, with no server address', () => {
     await enterText('Search items', 'tuberia');
     await pressText('Fluid Pipe');
     expect(await findControl('button', /^Add ingredients/)).toBeOnTheScreen();
+  });
+
+  it('preloads an item while its row is pressed, and shows it on release', async () => {
+    await pressControl('tab', 'Catalog');
+    await enterText('Search items', 'hopper');
+    await fireEvent(await findText('Hopper'), 'pressIn');
+    const slotLabel = 'Chest, row 2, column 2';
+    const preloadedSlot = await findHiddenControl(slotLabel);
+    await pressText('Hopper');
+    expect(await findControl('button', slotLabel)).toBe(preloadedSlot);
   });
 
   it('lists a starred item in Favorites', async () => {

@@ -24,13 +24,16 @@ async function loadTimedRecipeBook(scope: RecipeScope): Promise<void> {
  * The recipes of `scope`, which may be a `World`. Undefined while they load or `scope` is
  * undefined. A failed load goes to the nearest error boundary.
  */
-export function useRecipeBook(scope: RecipeScope | undefined): RecipeBook | undefined {
+export function useRecipeBook(
+  scope: RecipeScope | undefined,
+  { shouldLoad = true } = {},
+): RecipeBook | undefined {
   const book = useSyncExternalStore(subscribeToLoads, () => scope && findLoadedRecipeBook(scope));
   const [loadError, setLoadError] = useState<Error>();
   useEffect(() => {
-    if (!scope || book) return;
+    if (!scope || book || !shouldLoad) return;
     loadTimedRecipeBook(scope).catch(setLoadError);
-  }, [scope, book]);
+  }, [scope, book, shouldLoad]);
   if (loadError) throw loadError;
   return book;
 }

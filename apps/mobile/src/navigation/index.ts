@@ -6,3 +6,4 @@ export {
   type StackParamList,
 } from './routes.ts';
 export { useAppNavigation } from './use-app-navigation.ts';
+export { usePreloadedItemDetail } from './use-preloaded-item-detail.ts';

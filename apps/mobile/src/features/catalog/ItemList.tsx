@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { findInGameName } from '../../catalog/in-game-name.ts';
 import { useItemCatalog, useItemName } from '../../catalog/items.ts';
 import { useLanguage, useTranslation } from '../../i18n/index.ts';
-import { useAppNavigation } from '../../navigation/index.ts';
+import { useAppNavigation, usePreloadedItemDetail } from '../../navigation/index.ts';
 import {
   getRowPosition,
   ItemSlot,
@@ -40,6 +40,7 @@ function ItemRow({
   const name = useItemName(itemId);
   const source = item ? describeItemSource(item, language, world?.gameVersion) : t('unknownItem');
   const gameName = findInGameName(item, language);
+  const params = { itemId, ...(world && { worldId: world.id }) };
 
   return (
     <Row
@@ -49,9 +50,8 @@ function ItemRow({
       leading={<ItemSlot itemId={itemId} />}
       title={name}
       subtitle={gameName ? `${gameName}\n${source}` : source}
-      onPress={() =>
-        navigation.navigate('ItemDetail', { itemId, ...(world && { worldId: world.id }) })
-      }
+      onPressIn={() => navigation.preload('ItemDetail', params)}
+      onPress={() => navigation.navigate('ItemDetail', params)}
       action={<FavoriteButton itemId={itemId} onUnstarred={onUnstarred} />}
     />
   );
@@ -66,6 +66,7 @@ interface ItemListProps extends ItemContextProps {
 export function ItemList({ items, ref, world, onUnstarred }: ItemListProps) {
   const columnCount = useColumnCount();
   const isGrid = columnCount > 1;
+  usePreloadedItemDetail({ worldId: world?.id });
 
   function renderItem({ item, index }: { item: { id: string }; index: number }) {
     const position = isGrid ? 'only' : getRowPosition(index, items.length);

@@ -1,101 +1,41 @@
+import { useIsFocused, useNavigationState } from '@react-navigation/native';
 import { resolveItemId } from '@village-planner/catalog/items';
 import { useItemCatalog } from '../../catalog/items.ts';
 import { useRecipeBook } from '../../catalog/recipes.ts';
 import { useResourceLabels } from '../../catalog/use-resource-labels.ts';
-import { useTranslation } from '../../i18n/index.ts';
-import type { ScreenProps } from '../../navigation/index.ts';
-import { useWorld } from '../../store/hooks.ts';
 import {
-  Button,
-  EmptyState,
-  Header,
-  LoadingState,
-  Screen,
-  ScreenScrollView,
-} from '../../ui/index.ts';
+  usePreloadedItemDetail,
+  type ScreenProps,
+  type StackParamList,
+} from '../../navigation/index.ts';
+import { useHasPainted } from '../../platform/after-paint.ts';
+import { useWorld } from '../../store/hooks.ts';
+import { Header, LoadingState, Screen } from '../../ui/index.ts';
 import { FavoriteButton } from '../catalog/index.ts';
-import { ItemGuideLinks } from '../guides/index.ts';
-import { ItemWorldTotals } from '../totals/index.ts';
 import { listResourceVersions } from './game-versions.ts';
-import { RecipeBrowser } from './RecipeBrowser.tsx';
-import { ResourceSummary } from './ResourceSummary.tsx';
-import { VersionSwitch } from './VersionSwitch.tsx';
+import { ResourcePage } from './ResourcePage.tsx';
+import { usePageKey } from './use-page-key.ts';
+import { useResourceLinks } from './use-resource-links.ts';
 
-/** The page of an item, a fluid, a chemical or a form of energy. */
-export function ItemDetailScreen({ route, navigation }: ScreenProps<'ItemDetail'>) {
-  const { t } = useTranslation('itemDetail');
-  const resourceId = resolveItemId(route.params.itemId);
+function ItemDetail(params: StackParamList['ItemDetail']) {
+  // A preloaded screen is not focused. It renders the first frame and starts no other work.
+  const isFocused = useIsFocused();
+  const hasPainted = useHasPainted(isFocused);
+  const resourceId = resolveItemId(params.itemId);
   const items = useItemCatalog();
-  const world = useWorld(route.params.worldId);
+  const world = useWorld(params.worldId);
   const item = items?.findItem(resourceId);
 
   const gameVersions = listResourceVersions(resourceId, item);
-  const requestedVersion = gameVersions.find((version) => version === route.params.gameVersion);
+  const requestedVersion = gameVersions.find((version) => version === params.gameVersion);
   const gameVersion = world?.gameVersion ?? requestedVersion ?? gameVersions.at(-1) ?? '';
   const scope = { gameVersion, enabledPacks: world?.enabledPacks };
-  const book = useRecipeBook(items && world !== undefined ? scope : undefined);
+  const book = useRecipeBook(items && world !== undefined ? scope : undefined, {
+    shouldLoad: isFocused,
+  });
   const labels = useResourceLabels(book);
-
-  const openResource = (itemId: string) =>
-    navigation.push('ItemDetail', world ? { itemId, worldId: world.id } : { itemId, gameVersion });
-  const showAllAction = {
-    label: t('versions.showAll'),
-    onPress: () => navigation.push('ItemDetail', { itemId: resourceId, gameVersion }),
-  };
-
-  function renderContent() {
-    if (!items || !book) return <LoadingState />;
-    const summary = (
-      <>
-        <ResourceSummary book={book} labels={labels} resourceId={resourceId} item={item} />
-        {world && <ItemWorldTotals worldId={world.id} itemId={resourceId} />}
-      </>
-    );
-    const availability = book.getSubstance(resourceId)
-      ? 'available'
-      : items.getAvailability(resourceId, scope);
-    if (availability !== 'available') {
-      return (
-        <ScreenScrollView>
-          {summary}
-          <EmptyState
-            title={t(`empty.${availability}.title`)}
-            message={t(`empty.${availability}.message`)}
-            action={item && showAllAction}
-          />
-        </ScreenScrollView>
-      );
-    }
-    return (
-      <RecipeBrowser
-        key={resourceId}
-        book={book}
-        items={items}
-        labels={labels}
-        resourceId={resourceId}
-        worldId={world?.id}
-        onOpenResource={openResource}
-        header={
-          <>
-            {summary}
-            {item && !world && (
-              <VersionSwitch
-                gameVersions={gameVersions}
-                value={gameVersion}
-                onChange={(version) => navigation.setParams({ gameVersion: version })}
-              />
-            )}
-          </>
-        }
-        footer={
-          <>
-            <ItemGuideLinks itemId={resourceId} worldId={world?.id} />
-            {item && world && <Button variant="plain" {...showAllAction} />}
-          </>
-        }
-      />
-    );
-  }
+  const links = useResourceLinks(resourceId, world?.id, gameVersion);
+  usePreloadedItemDetail({ worldId: world?.id, gameVersion });
 
   return (
     <Screen>
@@ -104,7 +44,26 @@ export function ItemDetailScreen({ route, navigation }: ScreenProps<'ItemDetail'
         title={labels.getResourceName(resourceId)}
         actions={item && <FavoriteButton itemId={item.id} />}
       />
-      {renderContent()}
+      {items && book ? (
+        <ResourcePage
+          book={book}
+          items={items}
+          labels={labels}
+          links={links}
+          resourceId={resourceId}
+          world={world ?? undefined}
+          hasPainted={hasPainted}
+        />
+      ) : (
+        <LoadingState />
+      )}
     </Screen>
   );
+}
+
+export function ItemDetailScreen({ route }: ScreenProps<'ItemDetail'>) {
+  // A jump back in a browser's history can make a shown screen the preloaded one again.
+  const isInStack = useNavigationState(({ routes }) => routes.some(({ key }) => key === route.key));
+  const pageKey = usePageKey(isInStack ? route.params.itemId : undefined);
+  return <ItemDetail key={pageKey} {...route.params} />;
 }

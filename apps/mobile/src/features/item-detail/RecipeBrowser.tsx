@@ -19,6 +19,7 @@ import {
   ScreenList,
   SegmentedControl,
   spacing,
+  useIsWide,
 } from '../../ui/index.ts';
 import { AddIngredientsSheet } from './AddIngredientsSheet.tsx';
 import { AlternativesSheet } from './AlternativesSheet.tsx';
@@ -26,6 +27,7 @@ import { listProcesses, listRecipeEntries, listUsageEntries, type Entry } from '
 import type { RecipeView } from './recipe-view.ts';
 import { DynamicRecipeCard, RecipeCard } from './RecipeCard.tsx';
 import { UsageRow } from './UsageRow.tsx';
+import type { ResourceLinks } from './use-resource-links.ts';
 
 type Tab = 'recipes' | 'uses';
 
@@ -34,15 +36,17 @@ const ESTIMATED_ENTRY_HEIGHTS = { recipes: 400, uses: 61 };
 /** Shorter lists are quicker to scroll than to filter. */
 const MIN_FILTERED_COUNTS = { recipes: 4, uses: 12 };
 
-interface RecipeBrowserProps {
+export interface RecipeBrowserProps {
   book: RecipeBook;
   items: ItemCatalog;
   labels: ResourceLabels;
+  links: ResourceLinks;
   resourceId: string;
   worldId: string | undefined;
   header: ReactNode;
   footer: ReactNode;
-  onOpenResource: (resourceId: string) => void;
+  /** False for the first frame, which ends at the first recipe's diagram. */
+  hasPainted: boolean;
 }
 
 /** The recipes that make a resource and those that use it, as one virtualized list. */
@@ -50,29 +54,31 @@ export function RecipeBrowser({
   book,
   items,
   labels,
+  links,
   resourceId,
   worldId,
   header,
   footer,
-  onOpenResource,
+  hasPainted,
 }: RecipeBrowserProps) {
   const { t } = useTranslation('itemDetail');
   const [tab, setTab] = useState<Tab>('recipes');
   const [pickedProcessId, setPickedProcessId] = useState<string>();
   const [shownIngredient, setShownIngredient] = useState<Ingredient>();
   const [recipeToAdd, setRecipeToAdd] = useState<Recipe>();
+  // The first recipe's details get a frame of their own before the other entries.
+  const isFullyRendered = useHasPainted(hasPainted);
+  // In a wide window, details that came later would move the diagram.
+  const hasDetails = useIsWide() || hasPainted;
 
   const recipeEntries = listRecipeEntries(book, resourceId);
-  // The first frame ends at the first recipe's diagram. Its details follow, and then the rest.
-  const hasDetails = useHasPainted();
-  const isFullyRendered = useHasPainted(hasDetails);
   const usageEntries = isFullyRendered ? listUsageEntries(book, resourceId) : [];
   const tabEntries = tab === 'recipes' ? recipeEntries : usageEntries;
   const processes = tabEntries.length < MIN_FILTERED_COUNTS[tab] ? [] : listProcesses(tabEntries);
   const processId = processes.find(({ id }) => id === pickedProcessId)?.id;
   const entries = tabEntries.filter(({ recipe }) => !processId || recipe.process.id === processId);
 
-  // A list's header is drawn at once, and its items only after they have been measured.
+  // The first recipe is part of the list's header, which needs no measuring before it is drawn.
   const firstRecipeEntry = tab === 'recipes' ? entries[0] : undefined;
   const listEntries = isFullyRendered ? entries.filter((entry) => entry !== firstRecipeEntry) : [];
 
@@ -81,12 +87,19 @@ export function RecipeBrowser({
     setPickedProcessId(undefined);
   }
 
+  const openResource = (id: string) =>
+    id === resourceId ? selectTab('recipes') : links.openResource(id);
+
   const view: RecipeView = {
     book,
     items,
     labels,
     pageResourceId: resourceId,
-    openResource: (id) => (id === resourceId ? selectTab('recipes') : onOpenResource(id)),
+    openResource,
+    getLinkProps: (id) => ({
+      onPress: () => openResource(id),
+      onPressIn: id === resourceId ? undefined : () => links.preloadResource(id),
+    }),
     showAlternatives: setShownIngredient,
     addIngredients: isItemId(resourceId) ? setRecipeToAdd : undefined,
   };
@@ -107,6 +120,7 @@ export function RecipeBrowser({
   return (
     <>
       <ScreenList
+        showImmediately
         data={listEntries}
         extraData={renderEntry}
         keyExtractor={(entry) => `${entry.kind} ${entry.recipe.id}`}
@@ -114,7 +128,7 @@ export function RecipeBrowser({
         estimatedItemSize={ESTIMATED_ENTRY_HEIGHTS[tab]}
         renderItem={renderEntry}
         ListHeaderComponent={
-          <View>
+          <>
             <View style={styles.header}>
               {header}
               <SegmentedControl
@@ -138,19 +152,20 @@ export function RecipeBrowser({
                     isSelected={!processId}
                     onPress={() => setPickedProcessId(undefined)}
                   />
-                  {processes.map((process) => (
-                    <Chip
-                      key={process.id}
-                      label={labels.translateName(process)}
-                      isSelected={process.id === processId}
-                      onPress={() => setPickedProcessId(process.id)}
-                    />
-                  ))}
+                  {hasDetails &&
+                    processes.map((process) => (
+                      <Chip
+                        key={process.id}
+                        label={labels.translateName(process)}
+                        isSelected={process.id === processId}
+                        onPress={() => setPickedProcessId(process.id)}
+                      />
+                    ))}
                 </ChipRow>
               )}
             </View>
             {firstRecipeEntry && renderEntry({ item: firstRecipeEntry, index: 0 })}
-          </View>
+          </>
         }
         ListEmptyComponent={
           entries.length > 0 ? null : (
@@ -161,7 +176,7 @@ export function RecipeBrowser({
             />
           )
         }
-        ListFooterComponent={<View>{isFullyRendered && footer}</View>}
+        ListFooterComponent={isFullyRendered ? <View>{footer}</View> : null}
       />
       {shownIngredient && (
         <AlternativesSheet

@@ -46,7 +46,7 @@ function CardFrame({ view, recipe, duration, children }: CardFrameProps) {
         {stationItemId ? (
           <Touchable
             aria-label={getResourceName(stationItemId)}
-            onPress={() => view.openResource(stationItemId)}
+            {...view.getLinkProps(stationItemId)}
             style={styles.station}
           >
             {icon}
@@ -86,6 +86,10 @@ function InputRow({ view, recipe, input }: RecipeCardProps & { input: RecipeInpu
   const [resourceId] = ingredient.members;
   const alternativeCount = ingredient.members.length - 1;
   const containerId = view.book.getReturnedContainer(recipe, resourceId);
+  const pressHandlers =
+    alternativeCount > 0
+      ? { onPress: () => view.showAlternatives(ingredient) }
+      : view.getLinkProps(resourceId);
   return (
     <ResourceRow
       view={view}
@@ -97,9 +101,7 @@ function InputRow({ view, recipe, input }: RecipeCardProps & { input: RecipeInpu
         containerId && t('recipe.returns', { container: view.labels.getResourceName(containerId) }),
       ]}
       alternativesHint={alternativeCount > 0 && describeAlternatives(ingredient, t)}
-      onPress={() =>
-        alternativeCount > 0 ? view.showAlternatives(ingredient) : view.openResource(resourceId)
-      }
+      {...pressHandlers}
     />
   );
 }
@@ -154,8 +156,7 @@ export function RecipeCard({
       )}
     </>
   );
-  // Beside the diagram, rows that came later would move it.
-  const rows = (hasDetails || isWide) && <RecipeRows view={view} recipe={recipe} />;
+  const rows = hasDetails && <RecipeRows view={view} recipe={recipe} />;
 
   return (
     <CardFrame view={view} recipe={recipe} duration={duration}>

@@ -25,7 +25,7 @@ function SlotButton({ view, resourceId, label, count }: SlotButtonProps) {
       buttonProps={{
         'aria-label': label,
         tabIndex: -1,
-        onPress: () => view.openResource(resourceId),
+        ...view.getLinkProps(resourceId),
       }}
     />
   );
@@ -38,21 +38,19 @@ interface RecipeDiagramProps {
 
 function InputGrid({ view, recipe, grid }: RecipeDiagramProps & { grid: RecipeGrid }) {
   const { t } = useTranslation('itemDetail');
+  const rows = layOutGrid(grid);
+  const columnCount = rows[0]?.length ?? 0;
   return (
-    <View style={styles.grid}>
-      {layOutGrid(grid).map((cells, rowIndex) => (
-        <View key={rowIndex} style={styles.gridRow}>
-          {cells.map((cell, columnIndex) => {
-            const resourceId = cell === null ? null : recipe.inputs[cell]?.ingredient.members[0];
-            if (!resourceId) return <ItemSlot key={columnIndex} />;
-            const name = view.labels.getResourceName(resourceId);
-            const label = t('recipe.cell', { name, row: rowIndex + 1, column: columnIndex + 1 });
-            return (
-              <SlotButton key={columnIndex} view={view} resourceId={resourceId} label={label} />
-            );
-          })}
-        </View>
-      ))}
+    <View style={[styles.grid, { width: columnCount * (sizes.touchTarget + spacing.xs) }]}>
+      {rows.flatMap((cells, rowIndex) =>
+        cells.map((cell, columnIndex) => {
+          const position = t('recipe.cellPosition', { row: rowIndex + 1, column: columnIndex + 1 });
+          const resourceId = cell === null ? null : recipe.inputs[cell]?.ingredient.members[0];
+          if (!resourceId) return <ItemSlot key={position} />;
+          const label = `${view.labels.getResourceName(resourceId)}, ${position}`;
+          return <SlotButton key={position} view={view} resourceId={resourceId} label={label} />;
+        }),
+      )}
     </View>
   );
 }
@@ -117,8 +115,7 @@ const styles = StyleSheet.create({
   },
   // A grid cannot shrink, so the output of a wide one moves below it.
   wrapping: { flexWrap: 'wrap' },
-  grid: { gap: spacing.xs },
-  gridRow: { flexDirection: 'row', gap: spacing.xs },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.xs },
   stacks: {
     flexDirection: 'row',
     flexWrap: 'wrap',

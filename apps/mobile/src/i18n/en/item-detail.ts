@@ -16,7 +16,7 @@ export const itemDetail = {
   },
   filter: { label: 'Station', all: 'All' },
   recipe: {
-    cell: '{{name}}, row {{row}}, column {{column}}',
+    cellPosition: 'row {{row}}, column {{column}}',
     input: 'Takes {{name}} {{amount}}',
     output: 'Makes {{name}} {{amount}}',
     outputs: 'Makes',

@@ -19,7 +19,7 @@ export const itemDetail: Translation<typeof english> = {
   },
   filter: { label: 'Estación', all: 'Todo' },
   recipe: {
-    cell: '{{name}}, fila {{row}}, columna {{column}}',
+    cellPosition: 'fila {{row}}, columna {{column}}',
     input: 'Lleva {{name}} {{amount}}',
     output: 'Produce {{name}} {{amount}}',
     outputs: 'Produce',

@@ -5,6 +5,7 @@ export interface TouchableProps extends ViewProps {
   'aria-label'?: string;
   disabled?: boolean;
   onPress?: () => void;
+  onPressIn?: () => void;
   onLongPress?: () => void;
 }
 

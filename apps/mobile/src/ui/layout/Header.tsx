@@ -4,6 +4,7 @@ import { useCallback, useRef, type ReactNode } from 'react';
 import { Platform, StyleSheet, View, type ViewInstance } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '../../i18n/index.ts';
+import { runAfterPaint } from '../../platform/after-paint.ts';
 import { IconButton } from '../controls/Button.tsx';
 import { registerToastAnchor } from '../overlays/toast.ts';
 import { Heading, Text } from '../Text.tsx';
@@ -29,10 +30,11 @@ export function Header({ title, subtitle, variant = 'stack', actions }: HeaderPr
   const titleRef = useRef<ViewInstance>(null);
   const isLarge = variant === 'large';
 
+  useFocusEffect(useCallback(() => registerToastAnchor(titleRef), []));
   useFocusEffect(
     useCallback(() => {
-      if (Platform.OS === 'web') document.title = t('documentTitle', { title });
-      return registerToastAnchor(titleRef);
+      if (Platform.OS !== 'web') return undefined;
+      return runAfterPaint(() => (document.title = t('documentTitle', { title })));
     }, [t, title]),
   );
 
