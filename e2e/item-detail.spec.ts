@@ -117,6 +117,15 @@ test('opens an ingredient from the grid', async ({ page }) => {
   await expect(getTitle(page)).toHaveText('Iron Ingot');
 });
 
+test('keeps the arrow beside the output when a wide grid pushes it down', async ({ page }) => {
+  await page.setViewportSize({ width: 375, height: 812 });
+  await openItem(page, 'create:crushing_wheel');
+  const card = page.getByRole('group', { name: 'Mechanical Crafting' });
+  const arrowBox = await card.locator('svg').boundingBox();
+  const outputBox = await card.getByRole('button', { name: /Crushing Wheel/ }).boundingBox();
+  expect(arrowBox.y + arrowBox.height / 2).toBeCloseTo(outputBox.y + outputBox.height / 2, 0);
+});
+
 test('keeps the page of a chemical across a reload', async ({ page }) => {
   await openItem(page, 'mekanism:hdpe_pellet');
   await page.getByRole('button', { name: /^Oxygen/ }).click();
