@@ -200,7 +200,12 @@ const styles = StyleSheet.create({
   },
   station: { padding: 6 },
   titles: { flex: 1 },
-  titleLine: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
   title: { flex: 1 },
   pack: { maxWidth: '40%' },
   columns: { flexDirection: 'row', alignItems: 'center' },
