@@ -1,11 +1,6 @@
 import { expect, test } from './support/fixtures.ts';
+import { ADD_ACTION, getTitle } from './support/item-detail.ts';
 import { createList, createWorld, getButton } from './support/worlds.ts';
-
-const ADD_ACTION = 'Add ingredients to list';
-
-function getTitle(page) {
-  return page.getByRole('heading', { level: 1 });
-}
 
 function getItemRow(page, itemName) {
   return page.getByRole('button', { name: new RegExp(`^${itemName} Base game`) });

@@ -1,15 +1,10 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures.ts';
+import { ADD_ACTION, getTitle } from './support/item-detail.ts';
 import { createList, createWorld, getButton } from './support/worlds.ts';
-
-const ADD_ACTION = 'Add ingredients to list';
 
 function openItem(page: Page, itemId: string, params: Record<string, string> = {}) {
   return page.goto(`/catalog/items/${itemId}?${new URLSearchParams(params)}`);
-}
-
-function getTitle(page: Page) {
-  return page.getByRole('heading', { level: 1 });
 }
 
 function getPreview(page: Page) {
