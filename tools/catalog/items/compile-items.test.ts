@@ -37,7 +37,8 @@ function compileJars(jars, dictionary = {}) {
   const { packArchives } = readSources(createSourceDirectory(jars));
   const { packId } = packArchives[0];
   const translator = createTranslator(packId, dictionary);
-  const items = compileItems(packId, packArchives.flatMap(readItems), translator);
+  const sourceItems = packArchives.flatMap((archive) => readItems(archive, {}));
+  const items = compileItems(packId, sourceItems, translator, {});
   translator.assertComplete();
   return items;
 }

@@ -5,9 +5,9 @@ import {
   getLocaleLanguage,
   type CatalogItem,
 } from '@village-planner/catalog/items';
+import { findQualifier, type ItemRules } from './item-rules.ts';
 import type { LocalizedText } from './language-files.ts';
 import type { Translator } from './model-translations.ts';
-import { findQualifier } from './qualifiers.ts';
 import type { SourceItem } from './read-items.ts';
 
 /** One item in every version that has it, newest first. */
@@ -41,6 +41,7 @@ function chooseDisplayNames(
   history: ItemHistory,
   sharedNames: ReadonlySet<string>,
   { translate }: Translator,
+  rules: ItemRules,
 ): DisplayNames {
   const [{ id, names, descriptions }] = history;
   const upstreamName = findUpstreamSpanish(
@@ -52,8 +53,8 @@ function chooseDisplayNames(
   const descriptionEs =
     descriptionEn && (findUpstreamSpanish(packId, [descriptions]) ?? translate(descriptionEn));
   return {
-    nameEn: appendQualifier(names.en_us, findQualifier(id, 'en') ?? descriptionEn),
-    nameEs: appendQualifier(spanishName, findQualifier(id, 'es') ?? descriptionEs),
+    nameEn: appendQualifier(names.en_us, findQualifier(id, 'en', rules) ?? descriptionEn),
+    nameEs: appendQualifier(spanishName, findQualifier(id, 'es', rules) ?? descriptionEs),
     isModelTranslated: upstreamName === undefined && spanishName !== names.en_us,
   };
 }
@@ -97,18 +98,19 @@ export function compileItems(
   packId: string,
   sourceItems: readonly SourceItem[],
   translator: Translator,
+  rules: ItemRules,
 ): CatalogItem[] {
   const histories = groupHistories(sourceItems);
   const sharedNames = findDuplicates(histories.map(([newest]) => newest.names.en_us));
   const drafts = histories.map((history) => ({
     history,
-    names: chooseDisplayNames(packId, history, sharedNames, translator),
+    names: chooseDisplayNames(packId, history, sharedNames, translator, rules),
   }));
 
   const [ambiguousName] = findDuplicates(drafts.map(({ names }) => names.nameEn));
   if (ambiguousName !== undefined) {
     throw new Error(
-      `Several ${packId} items are named "${ambiguousName}". Add them to qualifiers.ts.`,
+      `Several ${packId} items are named "${ambiguousName}". Add qualifiers to packs/${packId}/items.ts.`,
     );
   }
   // Where a translation merges two English names, the English name tells the items apart.

@@ -1,6 +1,6 @@
 import { existsSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { type } from 'arktype';
+import { getPackFilePath } from '../pack-registry.ts';
 
 export interface Translator {
   /** Returns `english` and records it as missing when the dictionary lacks it. */
@@ -11,9 +11,9 @@ export interface Translator {
 
 const dictionarySchema = type({ '[string]': 'string > 0' });
 
-/** Reads `translations/<packId>.json`: model-translated Spanish by English text. */
+/** Reads a pack's `translations.json`: model-translated Spanish by English text. */
 export function readDictionary(packId: string): Record<string, string> {
-  const filePath = join(import.meta.dirname, `../translations/${packId}.json`);
+  const filePath = getPackFilePath(packId, 'translations.json');
   if (!existsSync(filePath)) return {};
   return dictionarySchema.assert(JSON.parse(readFileSync(filePath, 'utf8')));
 }
@@ -23,9 +23,7 @@ export function createTranslator(packId: string, dictionary: Record<string, stri
 
   function assertEmpty(texts: string[], problem: string): void {
     if (texts.length === 0) return;
-    throw new Error(
-      `tools/catalog/translations/${packId}.json ${problem}: ${JSON.stringify(texts)}`,
-    );
+    throw new Error(`packs/${packId}/translations.json ${problem}: ${JSON.stringify(texts)}`);
   }
 
   return {

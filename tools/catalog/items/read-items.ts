@@ -1,7 +1,7 @@
 import { BASE_PACK_ID, getItemPath, resolveItemId } from '@village-planner/catalog/items';
 import { type } from 'arktype';
 import type { PackArchive } from '../sources/index.ts';
-import { GENERIC_NAMES, isTechnicalItem, listNameKeys } from './item-exceptions.ts';
+import { listNameKeys, type ItemRules } from './item-rules.ts';
 import { readLanguageFiles, type LocalizedText } from './language-files.ts';
 import { inferStackSize } from './stack-sizes.ts';
 
@@ -36,11 +36,14 @@ function listCandidateIds(archive: PackArchive): string[] {
   );
 }
 
-function createStackSizeLookup(archive: PackArchive): (itemId: string) => number | undefined {
+function createStackSizeLookup(
+  archive: PackArchive,
+  rules: ItemRules,
+): (itemId: string) => number | undefined {
   if (archive.packId !== BASE_PACK_ID) {
     return (itemId) => {
       const isBlock = archive.hasFile(`assets/${itemId.replace(':', '/blockstates/')}.json`);
-      return inferStackSize(archive.packId, itemId, isBlock);
+      return inferStackSize(itemId, isBlock, rules);
     };
   }
   const report = archive.hasFile(COMPONENT_REPORT_PATH)
@@ -58,17 +61,17 @@ function countRecipeMentions(archive: PackArchive): Map<string, number> {
   return counts;
 }
 
-export function readItems(archive: PackArchive): SourceItem[] {
+export function readItems(archive: PackArchive, rules: ItemRules): SourceItem[] {
   const findTexts = readLanguageFiles(archive);
-  const findStackSize = createStackSizeLookup(archive);
+  const findStackSize = createStackSizeLookup(archive, rules);
   const mentionCounts = countRecipeMentions(archive);
 
   return listCandidateIds(archive)
-    .filter((id) => !isTechnicalItem(id))
+    .filter((id) => !rules.technicalItemPattern?.test(id))
     .flatMap((id) => {
-      const nameKeys = listNameKeys(id);
+      const nameKeys = listNameKeys(id, rules);
       const names = findTexts(nameKeys);
-      const nameEn = names.en_us ?? GENERIC_NAMES[id];
+      const nameEn = names.en_us ?? rules.genericNames?.[id];
       if (nameEn === undefined) {
         if (archive.packId !== BASE_PACK_ID) return [];
         throw new Error(`${id} in ${archive.label} has no English name.`);

@@ -1,8 +1,10 @@
 import { parseItemFile } from '@village-planner/catalog/item-file';
 import type { CatalogItem, Pack } from '@village-planner/catalog/items';
-import { PACK_DEFINITIONS, type CatalogSources } from '../sources/index.ts';
+import { importPackModules, PACK_DEFINITIONS } from '../pack-registry.ts';
+import type { CatalogSources } from '../sources/index.ts';
 import { formatJsonRows, type StageOutput } from '../stage-output.ts';
 import { compileItems } from './compile-items.ts';
+import type { ItemRules } from './item-rules.ts';
 import { createTranslator, readDictionary } from './model-translations.ts';
 import { readItems } from './read-items.ts';
 
@@ -15,7 +17,8 @@ function formatReportLine(pack: Pack, items: readonly CatalogItem[]): string {
   return `${pack.id}: ${items.length} items (${versionCounts.join(', ')}), ${translatedCount} model-translated`;
 }
 
-export function buildStage(sources: CatalogSources): StageOutput {
+export async function buildStage(sources: CatalogSources): Promise<StageOutput> {
+  const modules = await importPackModules<{ itemRules: ItemRules }>('items.ts');
   const files: Record<string, string> = {};
   const reportLines: string[] = [];
   const packs: Pack[] = [];
@@ -26,7 +29,9 @@ export function buildStage(sources: CatalogSources): StageOutput {
     const pack = { ...definition, versions };
 
     const translator = createTranslator(pack.id, readDictionary(pack.id));
-    const items = parseItemFile(compileItems(pack.id, archives.flatMap(readItems), translator));
+    const rules = modules.get(pack.id)?.itemRules ?? {};
+    const sourceItems = archives.flatMap((archive) => readItems(archive, rules));
+    const items = parseItemFile(compileItems(pack.id, sourceItems, translator, rules));
     translator.assertComplete();
 
     packs.push(pack);

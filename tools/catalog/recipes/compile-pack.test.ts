@@ -7,7 +7,7 @@ import { createResourceRegistry } from './resource-registry.ts';
 
 const GAME_VERSION = '1.20.1';
 const items = loadItemCatalog();
-const formats = await loadFormatRegistry(['minecraft', 'ae2']);
+const formats = await loadFormatRegistry();
 
 function createArchive(packId, files = {}) {
   return {

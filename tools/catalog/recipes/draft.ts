@@ -78,7 +78,7 @@ export interface ReaderContext {
 /** Returns an empty array for a recipe that has no product. */
 export type FormatReader = (file: JsonNode, context: ReaderContext) => Draft | Draft[];
 
-/** What `formats/PACK_ID.ts` exports as `formats`. */
+/** What a pack's `recipes.ts` exports as `formats`. */
 export interface PackFormats {
   /** By the `type` of a recipe file. */
   readers: Readonly<Record<string, FormatReader>>;

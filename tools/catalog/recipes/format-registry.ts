@@ -1,3 +1,4 @@
+import { importPackModules } from '../pack-registry.ts';
 import type { FormatReader, PackFormats } from './draft.ts';
 
 export interface FormatRegistry {
@@ -8,23 +9,19 @@ export interface FormatRegistry {
   substanceNames: NonNullable<PackFormats['substanceNames']>;
 }
 
-/** Imports `formats/PACK_ID.ts` for each of `packIds`. */
-export async function loadFormatRegistry(packIds: readonly string[]): Promise<FormatRegistry> {
-  const formatsByPackId = new Map<string, PackFormats>();
-  for (const packId of packIds) {
-    const { formats } = (await import(`./formats/${packId}.ts`)) as { formats: PackFormats };
-    formatsByPackId.set(packId, formats);
-  }
-  const packs = [...formatsByPackId.values()];
+export async function loadFormatRegistry(): Promise<FormatRegistry> {
+  const modules = await importPackModules<{ formats: PackFormats }>('recipes.ts');
+  const packs = [...modules.values()].map((module) => module.formats);
   const readerByType = new Map(packs.flatMap((pack) => Object.entries(pack.readers)));
 
   return {
     getReader(type) {
       const reader = readerByType.get(type);
-      if (!reader) throw new Error(`Unknown recipe type "${type}". Add a reader under formats/.`);
+      if (!reader)
+        throw new Error(`Unknown recipe type "${type}". Add a reader to the pack's recipes.ts.`);
       return reader;
     },
-    getPackFormats: (packId) => formatsByPackId.get(packId) ?? { readers: {} },
+    getPackFormats: (packId) => modules.get(packId)?.formats ?? { readers: {} },
     toolItemIds: new Set(packs.flatMap((pack) => pack.toolItemIds ?? [])),
     substanceNames: Object.fromEntries(
       packs.flatMap((pack) => Object.entries(pack.substanceNames ?? {})),

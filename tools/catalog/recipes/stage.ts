@@ -48,7 +48,7 @@ function buildGameVersion(
 
 export async function buildStage(sources: CatalogSources): Promise<StageOutput> {
   const items = loadItemCatalog();
-  const formats = await loadFormatRegistry(sources.packArchives.map((archive) => archive.packId));
+  const formats = await loadFormatRegistry();
   const versions = sources.gameVersions.map((gameVersion) =>
     buildGameVersion(sources, items, formats, gameVersion),
   );

@@ -13,21 +13,46 @@ export interface Archive {
   readJson(path: string): unknown;
 }
 
-function readEntries(filePath: string): [string, Uint8Array][] {
+/** Calls `isSelected` with every path of the zip, and inflates the files that it accepts. */
+function readEntries(filePath: string, isSelected: (path: string) => boolean) {
   try {
-    return Object.entries(unzipSync(readFileSync(filePath)));
+    return Object.entries(
+      unzipSync(readFileSync(filePath), { filter: ({ name }) => isSelected(name) }),
+    );
   } catch (cause) {
     throw new Error(`Cannot read ${filePath} as a zip archive.`, { cause });
   }
 }
 
-/** Reads several zips as one archive, since a mod may be released as several jars. */
+function listEntryPaths(filePath: string): string[] {
+  const paths: string[] = [];
+  readEntries(filePath, (path) => {
+    if (!path.endsWith('/')) paths.push(path);
+    return false;
+  });
+  return paths;
+}
+
+/**
+ * Reads several zips as one archive, since a mod may be released as several jars. A directory such
+ * as `data/create/recipe` is inflated when one of its files is first read.
+ */
 export function openArchive(label: string, filePaths: readonly string[]): Archive {
-  const files = new Map(filePaths.flatMap(readEntries).filter(([path]) => !path.endsWith('/')));
-  const paths = [...files.keys()].sort();
+  const pathSet = new Set(filePaths.flatMap(listEntryPaths));
+  const paths = [...pathSet].sort();
+  const bytesByPath = new Map<string, Uint8Array>();
+
+  function inflateDirectory(prefix: string): void {
+    for (const filePath of filePaths) {
+      for (const [path, bytes] of readEntries(filePath, (name) => name.startsWith(prefix))) {
+        bytesByPath.set(path, bytes);
+      }
+    }
+  }
 
   function readBytes(path: string): Uint8Array {
-    const bytes = files.get(path);
+    if (!bytesByPath.has(path)) inflateDirectory(path.split('/', 3).join('/'));
+    const bytes = bytesByPath.get(path);
     if (!bytes) throw new Error(`${label} has no file ${path}.`);
     return bytes;
   }
@@ -44,7 +69,7 @@ export function openArchive(label: string, filePaths: readonly string[]): Archiv
   return {
     label,
     listPaths: (prefix = '') => paths.filter((path) => path.startsWith(prefix)),
-    hasFile: (path) => files.has(path),
+    hasFile: (path) => pathSet.has(path),
     readBytes,
     readJson,
   };

@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
+import { PACK_DEFINITIONS } from '../pack-registry.ts';
 import { openArchive, type Archive } from './archive.ts';
-import { PACK_DEFINITIONS } from './pack-definitions.ts';
 
 /** One pack at one game version. */
 export interface PackArchive extends Archive {
@@ -50,7 +50,7 @@ function listSourceFiles(directory: string, gameVersion: string): SourceFile[] {
       const isLoaderTags = tagsSuffix !== undefined;
       if (!isLoaderTags && !PACK_DEFINITIONS.some((pack) => pack.namespaces.includes(name))) {
         throw new Error(
-          `${label} matches no pack in pack-definitions.ts. ` +
+          `${label} matches no pack in tools/catalog/packs. ` +
             'Expected NAMESPACE-VERSION or LOADER-tags-VERSION, ending in .zip or .jar.',
         );
       }

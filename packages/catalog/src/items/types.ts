@@ -17,6 +17,8 @@ export interface Pack {
   readonly nameEs: string;
   /** The id namespaces of the pack's items. */
   readonly namespaces: readonly string[];
+  /** `license` is omitted for a pack that is under terms of its own. */
+  readonly credit: { readonly author: string; readonly license?: string; readonly url: string };
   /** Oldest game version first. */
   readonly versions: readonly { readonly gameVersion: string; readonly modVersion: string }[];
 }

@@ -1,0 +1,5 @@
+import type { ItemRules } from '../../items/item-rules.ts';
+
+export const itemRules: ItemRules = {
+  technicalItemPattern: /^minecraft:air$/,
+};
