@@ -5,7 +5,7 @@ import { importList } from './support/import-list.ts';
 import { tapQuickButton } from './support/lists.ts';
 import { expectNoClippedText, runWithFontScale, setSystemLanguage } from './support/text-layout.ts';
 import { createViewChecker } from './support/view-checker.ts';
-import { VIEW_SCENARIOS } from './support/view-scenarios.ts';
+import { VIEW_SCENARIOS } from './support/view-scenarios/index.ts';
 import { createWorld, goBack } from './support/worlds.ts';
 
 const THEMES = ['Plains', 'Cherry', 'Nether', 'Ocean', 'Desert', 'Taiga', 'Swamp', 'The End'];

@@ -1,4 +1,4 @@
-/** The build settings that docs/releasing.md describes. Expo types every other variable as `any`. */
+/** The build settings that docs/operators/releasing.md describes. Expo types every other variable as `any`. */
 declare namespace NodeJS {
   interface ProcessEnv {
     APP_IDENTIFIER?: string;

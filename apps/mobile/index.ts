@@ -1,12 +1,12 @@
 import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 import { createApp } from './src/app/create-app.tsx';
+import { openExpoSqlConnection } from './src/data/store/database/expo-sql-connection.ts';
+import { createHttpSyncApi } from './src/data/sync/http-sync-api.ts';
 import { startMonitor } from './src/platform/monitoring/start-monitor';
 import { secureStorage } from './src/platform/secure-storage';
 import { browserSignIn } from './src/platform/sign-in/browser-sign-in';
 import { nativeSignIn } from './src/platform/sign-in/native-sign-in.ts';
-import { openExpoSqlConnection } from './src/store/database/expo-sql-connection.ts';
-import { createHttpSyncApi } from './src/sync/http-sync-api.ts';
 
 // The web app shares through the server that serves it, unless the setting is present.
 const serverUrl =

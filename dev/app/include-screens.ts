@@ -7,7 +7,7 @@ declare const require: {
 // only adds modules to that bundle: each is still evaluated on its first import.
 if (__DEV__) {
   require.context(
-    '../../apps/mobile/src/features',
+    '../../apps/mobile/src',
     true,
     /(Screen\.tsx|-screens\.ts|start-app-engine\.ts)$/,
   );

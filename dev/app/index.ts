@@ -1,8 +1,8 @@
 import { createApp } from '@village-planner/mobile/src/app/create-app.tsx';
 import { secureStorage } from '@village-planner/mobile/src/platform/secure-storage';
 import { browserSignIn } from '@village-planner/mobile/src/platform/sign-in/browser-sign-in';
-import { openExpoSqlConnection } from '@village-planner/mobile/src/store/database/expo-sql-connection.ts';
-import { createHttpSyncApi } from '@village-planner/mobile/src/sync/http-sync-api.ts';
+import { openExpoSqlConnection } from '@village-planner/mobile/src/data/store/database/expo-sql-connection.ts';
+import { createHttpSyncApi } from '@village-planner/mobile/src/data/sync/http-sync-api.ts';
 import { registerRootComponent } from 'expo';
 import './include-screens.ts';
 

@@ -10,7 +10,7 @@ import {
   type LiveListener,
   type SendRequest,
   type SyncApi,
-} from '../../apps/mobile/src/sync/sync-api.ts';
+} from '../../apps/mobile/src/data/sync/sync-api.ts';
 import { AppleStandIn } from './apple-stand-in.ts';
 import { signInDirectly } from './direct-sign-in.ts';
 import { createMemoryState, type MemoryState } from './memory-state.ts';

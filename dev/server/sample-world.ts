@@ -7,7 +7,7 @@ import {
   type WorldSnapshot,
 } from '@village-planner/domain';
 import { splitSnapshot } from '@village-planner/domain/wire';
-import type { SyncApi } from '../../apps/mobile/src/sync/sync-api.ts';
+import type { SyncApi } from '../../apps/mobile/src/data/sync/sync-api.ts';
 
 export const QUARTZ = 'minecraft:quartz';
 

@@ -1,13 +1,20 @@
 import { EventEmitter } from 'node:events';
 import { DatabaseSync } from 'node:sqlite';
 import { mapTables, type Op, type OpInput, type RowSet } from '@village-planner/domain';
-import type { SqlConnection } from '@village-planner/mobile/src/store/database/sql-connection.ts';
-import { dispatchOps } from '@village-planner/mobile/src/store/dispatch.ts';
-import type { StoredRow, StoredTable } from '@village-planner/mobile/src/store/rows.ts';
-import { openStore, type Store } from '@village-planner/mobile/src/store/store.ts';
-import { createNodeSqlConnection } from '@village-planner/mobile/src/store/test-support/node-sql-connection.ts';
-import type { SecureStorage, SyncNotice } from '@village-planner/mobile/src/sync/environment.ts';
-import { startSyncEngine, type SyncEngine } from '@village-planner/mobile/src/sync/sync-engine.ts';
+import type { SqlConnection } from '@village-planner/mobile/src/data/store/database/sql-connection.ts';
+import { dispatchOps } from '@village-planner/mobile/src/data/store/dispatch.ts';
+import type {
+  StoredRow,
+  StoredTable,
+} from '@village-planner/mobile/src/data/store/database/rows.ts';
+import { openStore, type Store } from '@village-planner/mobile/src/data/store/store.ts';
+import { createNodeSqlConnection } from '@village-planner/mobile/src/data/store/test-support/node-sql-connection.ts';
+import type { SecureStorage } from '@village-planner/mobile/src/platform/secure-storage-types.ts';
+import type { SyncNotice } from '@village-planner/mobile/src/data/sync/environment.ts';
+import {
+  startSyncEngine,
+  type SyncEngine,
+} from '@village-planner/mobile/src/data/sync/sync-engine.ts';
 import { NetworkLink } from './network-link.ts';
 import type { Sandbox } from './sandbox.ts';
 

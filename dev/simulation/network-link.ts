@@ -1,4 +1,4 @@
-import { SyncApiError, type SyncApi } from '@village-planner/mobile/src/sync/sync-api.ts';
+import { SyncApiError, type SyncApi } from '@village-planner/mobile/src/data/sync/sync-api.ts';
 import type { Sandbox } from './sandbox.ts';
 
 export const MAX_LATENCY_MS = 10_000;

@@ -5,7 +5,7 @@ import {
   type OpInput,
   type OpOutcome,
 } from '@village-planner/domain';
-import { SyncApiError } from '@village-planner/mobile/src/sync/sync-api.ts';
+import { SyncApiError } from '@village-planner/mobile/src/data/sync/sync-api.ts';
 import { SimulatedStorageError } from './device.ts';
 import { Player } from './player.ts';
 import { createRandomOp } from './random-ops.ts';

@@ -13,7 +13,7 @@ const REQUIRED_SOURCES = [
   '/apps/mobile/index.ts',
   '/apps/mobile/src/platform/polyfills.ts',
   // A release bundle must contain the targets of import(), since it cannot download them.
-  '/apps/mobile/src/features/guides/GuideReaderScreen.tsx',
+  '/apps/mobile/src/screens/guide-reader/GuideReaderScreen.tsx',
   '/node_modules/@embrace-io/react-native/lib/src/index.js',
 ];
 

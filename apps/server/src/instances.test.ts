@@ -14,7 +14,7 @@ import {
   shareWorld,
   waitUntil,
 } from '../../../dev/server/test-support/test-device.ts';
-import { createHttpSyncApi } from '../../mobile/src/sync/http-sync-api.ts';
+import { createHttpSyncApi } from '../../mobile/src/data/sync/http-sync-api.ts';
 import { ATTEMPT_LIMITS } from './service/attempts.ts';
 
 let database;

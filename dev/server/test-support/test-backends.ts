@@ -1,5 +1,5 @@
 import { afterAll, beforeAll, beforeEach, describe } from 'vitest';
-import { createHttpSyncApi } from '../../../apps/mobile/src/sync/http-sync-api.ts';
+import { createHttpSyncApi } from '../../../apps/mobile/src/data/sync/http-sync-api.ts';
 import { createThrowawayDatabase, startDevBackend } from '../index.ts';
 import { createMemoryBackend } from '../memory-backend.ts';
 

@@ -1,8 +1,8 @@
 import { NavigationContext } from '@react-navigation/native';
 import { use, type ReactNode } from 'react';
+import { useServices } from '../data/services.ts';
 import { useTranslation } from '../i18n/index.ts';
 import { redactError } from '../platform/monitoring/redact-error.ts';
-import { useServices } from '../platform/services.ts';
 import { Button, ErrorState, Screen } from '../ui/index.ts';
 import { ErrorBoundary } from './ErrorBoundary.tsx';
 

@@ -3,17 +3,21 @@ import { DefaultTheme, NavigationContainer, useIsFocused } from '@react-navigati
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, type ComponentType } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { loadItemCatalog } from '../catalog/items.ts';
-import { DetachRedirect } from '../features/sharing/index.ts';
-import { WorldListScreen } from '../features/worlds/WorldListScreen.tsx';
-import { getRouteWorldId, type RouteName, type StackParamList } from '../navigation/index.ts';
+import { loadItemCatalog } from '../data/catalog/items.ts';
+import { prepareOpValidation } from '../data/store/dispatch.ts';
+import {
+  getRouteWorldId,
+  type RouteName,
+  type StackParamList,
+} from '../features/navigation/index.ts';
+import { DetachRedirect } from '../features/sync-status/DetachRedirect.tsx';
 import { runInBackground } from '../platform/run-in-background.ts';
-import { prepareOpValidation } from '../store/dispatch.ts';
+import { WorldListScreen } from '../screens/world-list/WorldListScreen.tsx';
 import { preloadSheetLibraries, ToastHost, useIsWide, useTheme } from '../ui/index.ts';
 import { CrashGuard } from './CrashGuard.tsx';
 import { createLazyScreen } from './create-lazy-screen.tsx';
-import { FEATURE_ROUTES } from './feature-routes.ts';
 import { linking } from './linking.ts';
+import { LAZY_ROUTES } from './routes.ts';
 import { TabBar } from './TabBar.tsx';
 import { TABS, type Tab, type TabParamList } from './tabs.ts';
 import { FocusedWorldThemeScope, WorldThemeScope } from './WorldThemeScope.tsx';
@@ -24,18 +28,18 @@ const Stack = createNativeStackNavigator<StackParamList>();
 const FIRST_SCREENS = {
   WorldList: WorldListScreen,
   Catalog: createLazyScreen(
-    async () => (await import('../features/catalog/CatalogScreen.tsx')).CatalogScreen,
+    async () => (await import('../screens/catalog/CatalogScreen.tsx')).CatalogScreen,
   ).component,
   Favorites: createLazyScreen(
-    async () => (await import('../features/favorites/FavoritesScreen.tsx')).FavoritesScreen,
+    async () => (await import('../screens/favorites/FavoritesScreen.tsx')).FavoritesScreen,
   ).component,
   Settings: createLazyScreen(
-    async () => (await import('../features/settings/SettingsScreen.tsx')).SettingsScreen,
+    async () => (await import('../screens/settings/SettingsScreen.tsx')).SettingsScreen,
   ).component,
 };
 
-// FeatureRoute has already checked each screen's props against its route name.
-const FEATURE_SCREENS = FEATURE_ROUTES.map(({ name, loadScreen }) => ({
+// LazyRoute has already checked each screen's props against its route name.
+const LAZY_SCREENS = LAZY_ROUTES.map(({ name, loadScreen }) => ({
   name,
   ...createLazyScreen(loadScreen as () => Promise<ComponentType>),
 }));
@@ -44,7 +48,7 @@ const PRELOADED_ROUTE_NAMES: readonly RouteName[] = ['WorldHome', 'ListDetail', 
 
 /** What a player needs between a start and the first logged amount or recipe. */
 const PRELOAD_TASKS = [
-  ...FEATURE_SCREENS.filter(({ name }) => PRELOADED_ROUTE_NAMES.includes(name)).map(
+  ...LAZY_SCREENS.filter(({ name }) => PRELOADED_ROUTE_NAMES.includes(name)).map(
     ({ preload }) => preload,
   ),
   () => loadItemCatalog(),
@@ -66,7 +70,7 @@ function TabStack({ firstRouteName }: Pick<Tab, 'firstRouteName'>) {
         )}
       >
         <Stack.Screen name={firstRouteName} component={FIRST_SCREENS[firstRouteName]} />
-        {FEATURE_SCREENS.map(({ name, component }) => (
+        {LAZY_SCREENS.map(({ name, component }) => (
           <Stack.Screen key={name} name={name} component={component} />
         ))}
       </Stack.Navigator>

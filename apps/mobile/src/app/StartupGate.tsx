@@ -2,9 +2,9 @@ import { reloadAppAsync } from 'expo';
 import * as SplashScreen from 'expo-splash-screen';
 import AppWindow from 'lucide-react-native/icons/app-window';
 import { useEffect, useSyncExternalStore, type ReactNode } from 'react';
+import { StoreContext } from '../data/store/hooks/use-query.ts';
 import { useTranslation } from '../i18n/index.ts';
 import { databaseLock } from '../platform/database-lock';
-import { StoreContext } from '../store/use-query.ts';
 import {
   EmptyState,
   ErrorState,

@@ -1,8 +1,8 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import { use, useEffect, useState, type ReactNode } from 'react';
-import { getRouteWorldId } from '../navigation/index.ts';
-import { observeWorlds } from '../store/queries/worlds.ts';
-import { useQuerySelector, useStore } from '../store/use-query.ts';
+import { useQuerySelector, useStore } from '../data/store/hooks/use-query.ts';
+import { observeWorlds } from '../data/store/queries/worlds.ts';
+import { getRouteWorldId } from '../features/navigation/index.ts';
 import { ThemeScope } from '../ui/index.ts';
 
 export function WorldThemeScope({ worldId, children }: { worldId?: string; children: ReactNode }) {

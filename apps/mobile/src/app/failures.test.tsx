@@ -1,8 +1,8 @@
 import { inspect } from 'node:util';
 import { Text } from 'react-native';
-import { ActivityScreen } from '../features/activity/ActivityScreen.tsx';
 import { createEmbraceMonitor } from '../platform/monitoring/embrace-monitor.ts';
 import { startMonitor } from '../platform/monitoring/start-monitor';
+import { ActivityScreen } from '../screens/activity/ActivityScreen.tsx';
 import {
   createListWithItem,
   createWorld,
@@ -13,7 +13,7 @@ import {
   pressText,
 } from './test-support/app-driver.tsx';
 
-jest.mock('../features/activity/ActivityScreen.tsx', () => ({ ActivityScreen: jest.fn() }));
+jest.mock('../screens/activity/ActivityScreen.tsx', () => ({ ActivityScreen: jest.fn() }));
 
 function throwError(): never {
   throw new TypeError('Cannot read Survival');

@@ -1,7 +1,7 @@
 import { AppState, Platform } from 'react-native';
+import { observeSettings } from '../data/store/queries/device.ts';
+import type { Store } from '../data/store/store.ts';
 import { getSystemLanguage, i18n } from '../i18n/index.ts';
-import { observeSettings } from '../store/queries/device.ts';
-import type { Store } from '../store/store.ts';
 
 /** Keeps the interface in the language of the stored setting for the life of the app. */
 export function followLanguageSetting(store: Store): void {

@@ -3,14 +3,14 @@ import {
   type LinkingOptions,
   type ParamListBase,
 } from '@react-navigation/native';
-import { getRouteWorldId } from '../navigation/index.ts';
-import { FEATURE_ROUTES } from './feature-routes.ts';
+import { getRouteWorldId } from '../features/navigation/index.ts';
+import { LAZY_ROUTES } from './routes.ts';
 import { TABS } from './tabs.ts';
 
 type LinkedState = NonNullable<ReturnType<typeof getStateFromPath>>;
 
 const featureScreens = Object.fromEntries(
-  FEATURE_ROUTES.map(({ name, path }) => [name, { path, parse: { step: Number } }]),
+  LAZY_ROUTES.map(({ name, path }) => [name, { path, parse: { step: Number } }]),
 );
 
 /** Puts World Home beneath a linked screen of that world, so that the back button leads there. */

@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Keyboard, Linking, Platform } from 'react-native';
+import { createHttpSyncApi } from '../data/sync/http-sync-api.ts';
 import { secureStorage } from '../platform/secure-storage';
 import { browserSignIn } from '../platform/sign-in/browser-sign-in';
 import { nativeSignIn } from '../platform/sign-in/native-sign-in.ts';
-import { createHttpSyncApi } from '../sync/http-sync-api.ts';
 import {
   createListWithItem,
   createWorld,

@@ -1,6 +1,6 @@
+import { observeWorlds } from '../data/store/queries/worlds.ts';
+import type { Store } from '../data/store/store.ts';
 import { requestPersistentStorage } from '../platform/persistent-storage';
-import { observeWorlds } from '../store/queries/worlds.ts';
-import type { Store } from '../store/store.ts';
 
 /** Requests persistent storage once a world exists. Firefox prompts, so a visitor is not asked. */
 export function protectStoredWorlds(store: Store): void {

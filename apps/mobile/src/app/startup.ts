@@ -1,11 +1,15 @@
+import type { Services } from '../data/services.ts';
+import { observeSettings } from '../data/store/queries/device.ts';
+import { fetchQueryValue, type LiveQuery } from '../data/store/queries/live-query.ts';
+import {
+  observeAllLists,
+  observeAllListTotals,
+  observeWorlds,
+} from '../data/store/queries/worlds.ts';
+import { openStore, type Store } from '../data/store/store.ts';
 import { databaseLock } from '../platform/database-lock';
 import { entryJournal } from '../platform/entry-journal';
 import { redactError } from '../platform/monitoring/redact-error.ts';
-import type { Services } from '../platform/services.ts';
-import { observeSettings } from '../store/queries/device.ts';
-import { fetchQueryValue, type LiveQuery } from '../store/queries/live-query.ts';
-import { observeAllLists, observeAllListTotals, observeWorlds } from '../store/queries/worlds.ts';
-import { openStore, type Store } from '../store/store.ts';
 import { followLanguageSetting } from './follow-language-setting.ts';
 import { protectStoredWorlds } from './protect-stored-worlds.ts';
 
@@ -35,7 +39,7 @@ async function preloadOverview(store: Store) {
 /** The journal is nearly always empty, so the code that replays it is not part of the first load. */
 async function recoverInterruptedEntries(store: Store) {
   if (entryJournal.listEntries().length === 0) return;
-  const { replayJournal } = await import('../features/plan/replay-journal.ts');
+  const { replayJournal } = await import('../data/commands/replay-journal.ts');
   await replayJournal(store, entryJournal);
 }
 

@@ -1,5 +1,5 @@
 import { File, Paths } from 'expo-file-system';
-import { EntryJournal } from '../store/entry-journal.ts';
+import { EntryJournal } from '../data/store/entry-journal.ts';
 
 const file = new File(Paths.document, 'entry-journal.json');
 

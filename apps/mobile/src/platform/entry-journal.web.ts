@@ -1,4 +1,4 @@
-import { EntryJournal } from '../store/entry-journal.ts';
+import { EntryJournal } from '../data/store/entry-journal.ts';
 
 const KEY = 'village-planner-entry-journal';
 

@@ -1,5 +1,5 @@
 import * as SecureStore from 'expo-secure-store';
-import type { SecureStorage } from '../sync/environment.ts';
+import type { SecureStorage } from './secure-storage-types.ts';
 
 const KEY = 'session';
 

@@ -1,4 +1,4 @@
-import type { SecureStorage } from '../sync/environment.ts';
+import type { SecureStorage } from './secure-storage-types.ts';
 
 const KEY = 'village-planner-session';
 

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { createThrowawayDatabase, startDevBackend } from '../../../../dev/server/index.ts';
-import { createHttpSyncApi } from '../../../mobile/src/sync/http-sync-api.ts';
+import { createHttpSyncApi } from '../../../mobile/src/data/sync/http-sync-api.ts';
 import { migrateDatabase } from './migrate.ts';
 import fixture from './test-support/format-1.json' with { type: 'json' };
 

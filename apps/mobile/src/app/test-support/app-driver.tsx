@@ -6,8 +6,8 @@ import {
   screen,
   waitFor,
 } from '@testing-library/react-native';
-import type { Services } from '../../platform/services.ts';
-import { createNodeSqlConnection } from '../../store/test-support/node-sql-connection.ts';
+import type { Services } from '../../data/services.ts';
+import { createNodeSqlConnection } from '../../data/store/test-support/node-sql-connection.ts';
 import { createApp } from '../create-app.tsx';
 
 const VIEWPORT_LAYOUT = { x: 0, y: 0, width: 390, height: 600 };

@@ -5,12 +5,12 @@ import {
   type ActivityGroup,
 } from '@village-planner/domain';
 import { useEffect, useState } from 'react';
+import { useQuery, useStore } from '../../data/store/hooks/use-query.ts';
+import { useSelfMemberId } from '../../data/store/hooks/use-rows.ts';
+import { observeActivityFeed } from '../../data/store/queries/activity.ts';
 import { joinDetails } from '../../i18n/index.ts';
-import { useSelfMemberId } from '../../store/hooks.ts';
-import { observeActivityFeed } from '../../store/queries/activity.ts';
-import { useMemberNames } from '../../store/use-member-names.ts';
-import { useQuery, useStore } from '../../store/use-query.ts';
 import { announceMessage } from '../../ui/index.ts';
+import { useMemberNames } from '../members/use-member-names.ts';
 import { useActivityText } from './use-activity-text.ts';
 
 function EventAnnouncement({ event, memberName }: { event: ActivityEvent; memberName: string }) {

@@ -1,10 +1,10 @@
 import type { ActivityGroup } from '@village-planner/domain';
 import Activity from 'lucide-react-native/icons/activity';
+import { useQuery, useStore } from '../../data/store/hooks/use-query.ts';
+import { observeActivityFeed } from '../../data/store/queries/activity.ts';
 import { joinDetails, useTranslation } from '../../i18n/index.ts';
-import { useAppNavigation } from '../../navigation/index.ts';
-import { observeActivityFeed } from '../../store/queries/activity.ts';
-import { useQuery, useStore } from '../../store/use-query.ts';
 import { Row, Text } from '../../ui/index.ts';
+import { useAppNavigation } from '../navigation/index.ts';
 import { useActivityText } from './use-activity-text.ts';
 
 function LatestActivity({ group }: { group: ActivityGroup }) {

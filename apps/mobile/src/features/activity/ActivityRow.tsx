@@ -2,10 +2,9 @@ import type { ActivityEvent } from '@village-planner/domain';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { View } from 'react-native';
+import { useQuerySelector, useStore } from '../../data/store/hooks/use-query.ts';
+import { observeAllLists } from '../../data/store/queries/worlds.ts';
 import { joinDetails, useFormatters, useTranslation } from '../../i18n/index.ts';
-import { useAppNavigation } from '../../navigation/index.ts';
-import { observeAllLists } from '../../store/queries/worlds.ts';
-import { useQuerySelector, useStore } from '../../store/use-query.ts';
 import {
   createStyles,
   getRowPosition,
@@ -17,6 +16,7 @@ import {
   SectionLabel,
   sizes,
 } from '../../ui/index.ts';
+import { useAppNavigation } from '../navigation/index.ts';
 import { isSameDay, type FeedRow } from './feed-rows.ts';
 import { useActivityText } from './use-activity-text.ts';
 

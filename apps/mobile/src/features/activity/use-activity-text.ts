@@ -1,8 +1,8 @@
 import type { ActivityGroup } from '@village-planner/domain';
-import { useItemName } from '../../catalog/items.ts';
+import { useItemName } from '../../data/catalog/items.ts';
 import { useTranslation } from '../../i18n/index.ts';
-import { useMemberNames } from '../../store/use-member-names.ts';
-import { useMemberAvatars } from '../sharing/index.ts';
+import { useMemberAvatars } from '../members/use-member-avatars.ts';
+import { useMemberNames } from '../members/use-member-names.ts';
 import { describeActivity } from './describe-activity.ts';
 
 export function useActivityText(group: ActivityGroup) {

@@ -1,11 +1,11 @@
 import Star from 'lucide-react-native/icons/star';
-import { useItemName } from '../../catalog/items.ts';
+import { useItemName } from '../../data/catalog/items.ts';
+import { useStore } from '../../data/store/hooks/use-query.ts';
+import { useIsFavorite } from '../../data/store/hooks/use-rows.ts';
+import { toggleFavorite } from '../../data/store/queries/device.ts';
 import { useTranslation } from '../../i18n/index.ts';
-import { useIsFavorite } from '../../store/hooks.ts';
-import { toggleFavorite } from '../../store/queries/device.ts';
-import { reportWriteFailure } from '../../store/use-dispatch.ts';
-import { useStore } from '../../store/use-query.ts';
 import { IconButton, playHaptic } from '../../ui/index.ts';
+import { reportWriteFailure } from '../save/use-dispatch.ts';
 
 interface FavoriteButtonProps {
   itemId: string;

@@ -2,10 +2,9 @@ import type { LegendListRef } from '@legendapp/list/react-native';
 import type { World } from '@village-planner/domain';
 import type { Ref } from 'react';
 import { StyleSheet } from 'react-native';
-import { findInGameName } from '../../catalog/in-game-name.ts';
-import { useItemCatalog, useItemName } from '../../catalog/items.ts';
+import { findInGameName } from '../../data/catalog/in-game-name.ts';
+import { useItemCatalog, useItemName } from '../../data/catalog/items.ts';
 import { useLanguage, useTranslation } from '../../i18n/index.ts';
-import { useAppNavigation, usePreloadedItemDetail } from '../../navigation/index.ts';
 import {
   getRowPosition,
   ItemSlot,
@@ -15,6 +14,7 @@ import {
   useColumnCount,
   type RowPosition,
 } from '../../ui/index.ts';
+import { useAppNavigation, usePreloadedItemDetail } from '../navigation/index.ts';
 import { describeItemSource } from './describe-item-source.ts';
 import { FavoriteButton } from './FavoriteButton.tsx';
 

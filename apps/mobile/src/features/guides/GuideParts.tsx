@@ -2,11 +2,11 @@ import { getGuideParts, type Guide, type GuidePart } from '@village-planner/cata
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useItemName } from '../../catalog/items.ts';
+import { useItemName } from '../../data/catalog/items.ts';
 import { useTranslation } from '../../i18n/index.ts';
-import { useAppNavigation } from '../../navigation/index.ts';
 import { Button, ItemSlot, Row, RowGroup, SectionLabel, spacing, Text } from '../../ui/index.ts';
-import { AddItemsSheet } from '../lists/index.ts';
+import { useAppNavigation } from '../navigation/index.ts';
+import { AddItemsSheet } from '../request/AddItemsSheet.tsx';
 
 function PartRow({ part: { itemId, amount }, worldId }: { part: GuidePart; worldId?: string }) {
   const { t } = useTranslation('guides');

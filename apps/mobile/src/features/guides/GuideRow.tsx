@@ -1,6 +1,6 @@
 import type { Guide } from '@village-planner/catalog/guides';
 import { StyleSheet } from 'react-native';
-import { useItemName } from '../../catalog/items.ts';
+import { useItemName } from '../../data/catalog/items.ts';
 import { joinDetails, useLanguage, useTranslation } from '../../i18n/index.ts';
 import { Row, type RowPosition } from '../../ui/index.ts';
 import { GuideThumbnail } from './GuideThumbnail.tsx';

@@ -2,8 +2,8 @@ import { listItemGuideLinks } from '@village-planner/catalog/guides/links';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import { View } from 'react-native';
 import { useLanguage, useTranslation } from '../../i18n/index.ts';
-import { useAppNavigation } from '../../navigation/index.ts';
 import { Row, RowGroup, SectionLabel } from '../../ui/index.ts';
+import { useAppNavigation } from '../navigation/index.ts';
 
 /** A section of links to the guides about an item. Renders nothing when there are none. */
 export function ItemGuideLinks({ itemId, worldId }: { itemId: string; worldId?: string }) {

@@ -1,7 +1,7 @@
 import type { Picture } from '@village-planner/catalog/guides';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import Svg, { G, Path, Text as SvgText } from 'react-native-svg';
-import { SYSTEM_FONT_FAMILY } from '../../ui/Text.tsx';
+import { SYSTEM_FONT_FAMILY } from '../../ui/primitives/Text.tsx';
 
 export function PictureView({ picture, style, ...props }: ViewProps & { picture: Picture }) {
   const { width, height, background, paths, texts } = picture;

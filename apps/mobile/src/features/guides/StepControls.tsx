@@ -1,8 +1,8 @@
 import { findNextGuide, type Guide } from '@village-planner/catalog/guides';
 import { View } from 'react-native';
 import { useTranslation } from '../../i18n/index.ts';
-import { useAppNavigation } from '../../navigation/index.ts';
 import { Button, createStyles, spacing } from '../../ui/index.ts';
+import { useAppNavigation } from '../navigation/index.ts';
 
 interface StepControlsProps {
   guide: Guide;

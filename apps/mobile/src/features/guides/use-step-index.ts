@@ -1,6 +1,6 @@
 import { resolveStepIndex, type Guide } from '@village-planner/catalog/guides';
 import { useEffect, useState } from 'react';
-import { useAppNavigation } from '../../navigation/index.ts';
+import { useAppNavigation } from '../navigation/index.ts';
 
 const ROUTE_UPDATE_DELAY_MS = 500;
 

@@ -18,9 +18,7 @@ import {
 } from '@village-planner/catalog/recipes';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useState } from 'react';
-import { ResourceSlot } from '../../catalog/ResourceSlot.tsx';
 import { joinDetails, useTranslation } from '../../i18n/index.ts';
-import { useAppNavigation } from '../../navigation/index.ts';
 import {
   Button,
   ItemSlot,
@@ -31,6 +29,8 @@ import {
   Sheet,
   SheetList,
 } from '../../ui/index.ts';
+import { ResourceSlot } from '../items/ResourceSlot.tsx';
+import { useAppNavigation } from '../navigation/index.ts';
 import { MemberSheet } from './MemberSheet.tsx';
 import { usePlan, usePlanScreen } from './plan-context.ts';
 import { usePlanChoices } from './use-plan-choices.ts';

@@ -1,7 +1,7 @@
 import { createMemberChoice, type MemberSelection } from '@village-planner/catalog/planner';
-import { ResourceSlot } from '../../catalog/ResourceSlot.tsx';
 import { useTranslation } from '../../i18n/index.ts';
 import { RadioRow, Sheet, SheetList } from '../../ui/index.ts';
+import { ResourceSlot } from '../items/ResourceSlot.tsx';
 import { usePlanScreen } from './plan-context.ts';
 import { usePlanChoices } from './use-plan-choices.ts';
 

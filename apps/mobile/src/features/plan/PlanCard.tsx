@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { ResourceSlot } from '../../catalog/ResourceSlot.tsx';
 import { useFormatters, useTranslation } from '../../i18n/index.ts';
 import { Card, createStyles, radii, sizes, spacing, Text, Touchable } from '../../ui/index.ts';
+import { ResourceSlot } from '../items/ResourceSlot.tsx';
 import { usePlanScreen } from './plan-context.ts';
 
 /** Wide enough for "99,999", so that logging does not change how the name beside it wraps. */

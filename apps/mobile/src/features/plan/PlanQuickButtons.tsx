@@ -2,7 +2,8 @@ import type { PlanLogTarget } from '@village-planner/catalog/planner';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { useTranslation } from '../../i18n/index.ts';
 import { IconButton } from '../../ui/index.ts';
-import { QuickButtons, type ShowPendingAmount } from '../logging/index.ts';
+import { QuickButtons } from '../log/QuickButtons.tsx';
+import type { ShowPendingAmount } from '../log/use-pending-have.ts';
 import { usePlanScreen } from './plan-context.ts';
 
 interface PlanQuickButtonsProps extends PlanLogTarget {

@@ -3,12 +3,9 @@ import { getRemaining } from '@village-planner/domain';
 import { StyleSheet, View } from 'react-native';
 import { joinDetails, useFormatters } from '../../i18n/index.ts';
 import { ProgressBar, spacing, Text } from '../../ui/index.ts';
-import {
-  ControlsLayout,
-  useAmountTexts,
-  usePendingHave,
-  type ShowPendingAmount,
-} from '../logging/index.ts';
+import { ControlsLayout } from '../log/ControlsLayout.tsx';
+import { useAmountTexts } from '../log/use-amount-texts.ts';
+import { usePendingHave, type ShowPendingAmount } from '../log/use-pending-have.ts';
 import { usePlan, usePlanScreen } from './plan-context.ts';
 import { AmountPill, PlanCard } from './PlanCard.tsx';
 import { PlanQuickButtons } from './PlanQuickButtons.tsx';

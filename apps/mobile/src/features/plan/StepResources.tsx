@@ -1,9 +1,9 @@
 import type { StepDetails, StepInput } from '@village-planner/catalog/planner';
 import { isItemId } from '@village-planner/catalog/recipes';
 import { StyleSheet, View } from 'react-native';
-import { ResourceSlot } from '../../catalog/ResourceSlot.tsx';
 import { joinDetails, useFormatters, useTranslation } from '../../i18n/index.ts';
 import { spacing, Text } from '../../ui/index.ts';
+import { ResourceSlot } from '../items/ResourceSlot.tsx';
 import { usePlanScreen } from './plan-context.ts';
 
 interface ResourceLineProps {

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { useTranslation } from '../../i18n/index.ts';
-import { useDispatch } from '../../store/use-dispatch.ts';
 import { ItemSlot, spacing, SwitchRow } from '../../ui/index.ts';
+import { useDispatch } from '../save/use-dispatch.ts';
 import { usePlanScreen } from './plan-context.ts';
 
 export function StonecutterSwitch() {

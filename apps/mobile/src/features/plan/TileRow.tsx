@@ -1,8 +1,8 @@
 import { isItemId } from '@village-planner/catalog/recipes';
 import { StyleSheet, View } from 'react-native';
-import { ResourceSlot } from '../../catalog/ResourceSlot.tsx';
-import { useAppNavigation } from '../../navigation/index.ts';
 import { GridRow, PressableCard, radii, spacing, Text } from '../../ui/index.ts';
+import { ResourceSlot } from '../items/ResourceSlot.tsx';
+import { useAppNavigation } from '../navigation/index.ts';
 import { usePlan, usePlanScreen } from './plan-context.ts';
 import type { PlanRow } from './plan-rows.ts';
 

@@ -3,8 +3,8 @@ import type { Plan, PlanLogTarget } from '@village-planner/catalog/planner';
 import type { RecipeBook } from '@village-planner/catalog/recipes';
 import type { LogEntry } from '@village-planner/domain';
 import { createContext, use } from 'react';
-import type { ResourceLabels } from '../../catalog/use-resource-labels.ts';
-import type { ShowPendingAmount } from '../logging/index.ts';
+import type { ResourceLabels } from '../../data/catalog/use-resource-labels.ts';
+import type { ShowPendingAmount } from '../log/use-pending-have.ts';
 
 /** What does not change when an amount is logged. */
 interface PlanScreen {

@@ -1,7 +1,7 @@
 import { parseChoices, type PlanChoiceEntry } from '@village-planner/catalog/planner';
-import { observePlanChoices } from '../../store/queries/worlds.ts';
-import { useDispatch } from '../../store/use-dispatch.ts';
-import { useQuery, useStore } from '../../store/use-query.ts';
+import { useQuery, useStore } from '../../data/store/hooks/use-query.ts';
+import { observePlanChoices } from '../../data/store/queries/worlds.ts';
+import { useDispatch } from '../save/use-dispatch.ts';
 import { usePlanScreen } from './plan-context.ts';
 
 /** The world's choices, and a function that saves one and then calls `onSaved`. */

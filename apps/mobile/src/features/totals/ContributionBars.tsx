@@ -1,8 +1,7 @@
 import { View } from 'react-native';
+import { useQuery, useStore } from '../../data/store/hooks/use-query.ts';
+import { observeContributions } from '../../data/store/queries/activity.ts';
 import { joinDetails, useTranslation } from '../../i18n/index.ts';
-import { observeContributions } from '../../store/queries/activity.ts';
-import { useMemberNames } from '../../store/use-member-names.ts';
-import { useQuery, useStore } from '../../store/use-query.ts';
 import {
   Card,
   createStyles,
@@ -14,7 +13,8 @@ import {
   spacing,
   Text,
 } from '../../ui/index.ts';
-import { useMemberAvatars } from '../sharing/index.ts';
+import { useMemberAvatars } from '../members/use-member-avatars.ts';
+import { useMemberNames } from '../members/use-member-names.ts';
 
 interface ContributionBarsProps {
   worldId: string;

@@ -1,9 +1,8 @@
 import Blocks from 'lucide-react-native/icons/blocks';
-import { useItemCatalog, useItemName } from '../../catalog/items.ts';
+import { useItemCatalog, useItemName } from '../../data/catalog/items.ts';
+import { useQuery, useStore } from '../../data/store/hooks/use-query.ts';
+import { observeWorldLines } from '../../data/store/queries/lines.ts';
 import { joinDetails, useTranslation } from '../../i18n/index.ts';
-import { useAppNavigation } from '../../navigation/index.ts';
-import { observeWorldLines } from '../../store/queries/lines.ts';
-import { useQuery, useStore } from '../../store/use-query.ts';
 import {
   EmptyState,
   getRowPosition,
@@ -13,6 +12,7 @@ import {
   ScreenList,
   type RowPosition,
 } from '../../ui/index.ts';
+import { useAppNavigation } from '../navigation/index.ts';
 import { sumLinesByItem, type ItemTotal } from './item-totals.ts';
 import { RemainingAmount } from './RemainingAmount.tsx';
 

@@ -1,10 +1,10 @@
+import { useQuery, useStore } from '../../data/store/hooks/use-query.ts';
+import { observeItemLines } from '../../data/store/queries/lines.ts';
+import { observeAllLists } from '../../data/store/queries/worlds.ts';
 import { useTranslation, joinDetails } from '../../i18n/index.ts';
-import { useAppNavigation } from '../../navigation/index.ts';
-import { observeItemLines } from '../../store/queries/lines.ts';
-import { observeAllLists } from '../../store/queries/worlds.ts';
-import { useQuery, useStore } from '../../store/use-query.ts';
 import { Row, RowGroup } from '../../ui/index.ts';
-import { useAmountTexts } from '../logging/index.ts';
+import { useAmountTexts } from '../log/use-amount-texts.ts';
+import { useAppNavigation } from '../navigation/index.ts';
 import { sumLinesByItem } from './item-totals.ts';
 import { RemainingAmount } from './RemainingAmount.tsx';
 

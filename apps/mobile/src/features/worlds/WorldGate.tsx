@@ -1,10 +1,10 @@
 import type { World } from '@village-planner/domain';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactNode } from 'react';
+import { useWorld } from '../../data/store/hooks/use-rows.ts';
 import { useTranslation } from '../../i18n/index.ts';
-import { useAppNavigation } from '../../navigation/index.ts';
-import { useWorld } from '../../store/hooks.ts';
 import { EmptyState, Header, LoadingState, Screen, ScreenScrollView } from '../../ui/index.ts';
+import { useAppNavigation } from '../navigation/index.ts';
 
 interface WorldGateProps {
   worldId: string;

@@ -1,7 +1,9 @@
-import type { CatalogPart } from '../../catalog/load-timing.ts';
-import type { SyncOperation } from '../../sync/environment.ts';
-import { SyncApiError } from '../../sync/sync-api.ts';
+import type { ErrorCode } from '@village-planner/domain/wire';
 import { redactError, type RedactedError } from './redact-error.ts';
+
+export type CatalogPart = 'items' | 'recipes';
+
+export type SyncOperation = 'syncWorld' | 'listWorlds' | 'loadSession';
 
 /** Every field is a number or a member of a closed set, so no name, note, id or code fits. */
 export type MonitorEvent =
@@ -10,7 +12,7 @@ export type MonitorEvent =
       type: 'syncFailure';
       operation: SyncOperation;
       /** `LOCAL`: the failure was on this device. */
-      code: SyncApiError['code'] | 'LOCAL';
+      code: ErrorCode | 'NETWORK' | 'LOCAL';
       error: RedactedError;
     }
   | { type: 'slowCatalogLoad'; part: CatalogPart; durationMs: number };
@@ -21,8 +23,3 @@ export interface Monitor {
 }
 
 export const DISABLED_MONITOR: Monitor = { recordEvent: () => undefined };
-
-export function createSyncFailureEvent(operation: SyncOperation, error: unknown): MonitorEvent {
-  const code = error instanceof SyncApiError ? error.code : 'LOCAL';
-  return { type: 'syncFailure', operation, code, error: redactError(error) };
-}

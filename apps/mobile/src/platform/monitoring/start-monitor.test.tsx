@@ -1,7 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 import { NativeModules } from 'react-native';
-import { SyncApiError } from '../../sync/sync-api.ts';
-import { createSyncFailureEvent } from './monitor.ts';
+import { createSyncFailureEvent } from '../../data/sync/failure-event.ts';
+import { SyncApiError } from '../../data/sync/sync-api.ts';
 import { startMonitor } from './start-monitor';
 
 // Embrace's real JavaScript runs against this stand-in, which records every call to a native method.

@@ -1,8 +1,17 @@
-import type { Session } from '@village-planner/domain/wire';
-import type { SyncApi } from '../../sync/sync-api.ts';
+import type { AppleCredential, BrowserSignIn, Session } from '@village-planner/domain/wire';
+
+/** The server calls that a sign-in flow makes. */
+export interface SignInApi {
+  /** Returns a single-use nonce, to pass unchanged to Apple's native sign-in. */
+  createNonce(): Promise<string>;
+  signInWithApple(credential: AppleCredential): Promise<Session>;
+  /** The browser ends at `returnUrl` with `?code=…`, `?error=cancelled` or `?error=failed`. */
+  startBrowserSignIn(returnUrl: string): Promise<BrowserSignIn>;
+  finishBrowserSignIn(code: string, verifier: string): Promise<Session>;
+}
 
 /** Resolves with null when the player cancels. */
-export type SignInAttempt = (api: SyncApi) => Promise<Session | null>;
+export type SignInAttempt = (api: SignInApi) => Promise<Session | null>;
 
 export interface SignInProvider {
   /** `native` uses Apple's own sheet and button. */
@@ -19,7 +28,7 @@ export const SIGN_IN_RETURN_PATH = 'sign-in';
 
 /** Exchanges the one-time code in the URL at which the browser flow ended. */
 export async function redeemReturnUrl(
-  api: SyncApi,
+  api: SignInApi,
   returnedUrl: string,
   verifier: string,
 ): Promise<Session | null> {

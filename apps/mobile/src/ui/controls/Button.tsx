@@ -1,10 +1,10 @@
 import { ActivityIndicator } from 'react-native';
-import { Icon, type IconComponent } from '../Icon.tsx';
-import { Text } from '../Text.tsx';
+import { Icon, type IconComponent } from '../primitives/Icon.tsx';
+import { Text } from '../primitives/Text.tsx';
+import { Touchable, type TouchableProps } from '../primitives/Touchable';
 import type { ColorName } from '../theme/palettes.ts';
 import { createStyles, useTheme } from '../theme/ThemeScope.tsx';
 import { radii, sizes, spacing } from '../theme/tokens.ts';
-import { Touchable, type TouchableProps } from './Touchable';
 
 const CONTENT_COLORS = {
   primary: 'onAccent',

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { Icon, type IconComponent } from '../Icon.tsx';
-import { useIsWide } from '../layout/WindowScope.tsx';
-import { Text } from '../Text.tsx';
+import { Icon, type IconComponent } from '../primitives/Icon.tsx';
+import { Text } from '../primitives/Text.tsx';
+import { Touchable } from '../primitives/Touchable';
 import { createStyles } from '../theme/ThemeScope.tsx';
 import { radii, sizes, spacing } from '../theme/tokens.ts';
-import { Touchable } from './Touchable';
+import { useIsWide } from '../theme/WindowScope.tsx';
 
 interface ChipProps {
   label: string;

@@ -1,8 +1,8 @@
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { Text } from '../Text.tsx';
+import { Text } from '../primitives/Text.tsx';
+import { Touchable } from '../primitives/Touchable';
 import { createStyles } from '../theme/ThemeScope.tsx';
 import { radii, sizes, spacing } from '../theme/tokens.ts';
-import { Touchable } from './Touchable';
 
 interface SegmentedControlProps<Value extends string> {
   /** Names the group for screen readers. */

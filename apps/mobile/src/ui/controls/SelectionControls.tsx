@@ -1,11 +1,11 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { Platform, Switch, View, type StyleProp, type ViewStyle } from 'react-native';
-import { Icon } from '../Icon.tsx';
-import { Row, type RowPosition } from '../layout/Row.tsx';
+import { Icon } from '../primitives/Icon.tsx';
+import { Touchable } from '../primitives/Touchable';
 import { createStyles, useTheme } from '../theme/ThemeScope.tsx';
 import { radii, sizes } from '../theme/tokens.ts';
-import { Touchable } from './Touchable';
+import { Row, type RowPosition } from './Row.tsx';
 
 function CheckMark({ isChecked, isRound = false }: { isChecked: boolean; isRound?: boolean }) {
   const styles = useStyles();

@@ -20,9 +20,9 @@ import {
 } from 'react-native';
 import { useTranslation } from '../../i18n/index.ts';
 import { useLiveRegionFallback } from '../feedback/use-live-region-fallback.ts';
-import { Icon } from '../Icon.tsx';
-import { CanAutoFocusContext, IsInsideSheetContext } from '../overlays/sheet-context.ts';
-import { SYSTEM_FONT_FAMILY, Text } from '../Text.tsx';
+import { Icon } from '../primitives/Icon.tsx';
+import { CanAutoFocusContext, IsInsideSheetContext } from '../primitives/sheet-context.ts';
+import { SYSTEM_FONT_FAMILY, Text } from '../primitives/Text.tsx';
 import { createStyles, useTheme } from '../theme/ThemeScope.tsx';
 import { radii, sizes, spacing } from '../theme/tokens.ts';
 import { IconButton } from './Button.tsx';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { Icon, type IconComponent } from '../Icon.tsx';
-import { Text } from '../Text.tsx';
+import { Icon, type IconComponent } from '../primitives/Icon.tsx';
+import { Text } from '../primitives/Text.tsx';
 import type { ColorName } from '../theme/palettes.ts';
 import { useTheme } from '../theme/ThemeScope.tsx';
 import { radii, spacing } from '../theme/tokens.ts';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { Touchable, type TouchableProps } from '../controls/Touchable';
-import { Heading } from '../Text.tsx';
+import { Heading } from '../primitives/Text.tsx';
+import { Touchable, type TouchableProps } from '../primitives/Touchable';
 import { createStyles } from '../theme/ThemeScope.tsx';
 import { radii, spacing } from '../theme/tokens.ts';
 

@@ -6,8 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '../../i18n/index.ts';
 import { runAfterPaint } from '../../platform/after-paint.ts';
 import { IconButton } from '../controls/Button.tsx';
-import { registerToastAnchor } from '../overlays/toast.ts';
-import { Heading, Text } from '../Text.tsx';
+import { registerToastAnchor } from '../feedback/toast.ts';
+import { Heading, Text } from '../primitives/Text.tsx';
 import { sizes, spacing } from '../theme/tokens.ts';
 
 interface HeaderProps {

@@ -12,7 +12,7 @@ import {
 import { useLanguage } from '../../i18n/index.ts';
 import { createStyles } from '../theme/ThemeScope.tsx';
 import { sizes, spacing } from '../theme/tokens.ts';
-import { useIsWide } from './WindowScope.tsx';
+import { useIsWide } from '../theme/WindowScope.tsx';
 
 // A browser resizes the page for its keyboard.
 const ScreenFrame: ComponentType<KeyboardAvoidingViewProps> =

@@ -1,4 +1,4 @@
-import { useWindowMetrics } from './WindowScope.tsx';
+import { useWindowMetrics } from '../theme/WindowScope.tsx';
 
 const MIN_COLUMN_WIDTH = 380;
 const MAX_COLUMN_COUNT = 5;

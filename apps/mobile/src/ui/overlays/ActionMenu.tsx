@@ -1,5 +1,5 @@
-import type { IconComponent } from '../Icon.tsx';
-import { Row, RowGroup } from '../layout/Row.tsx';
+import { Row, RowGroup } from '../controls/Row.tsx';
+import type { IconComponent } from '../primitives/Icon.tsx';
 import { Sheet } from './Sheet.tsx';
 import type { SheetHeaderProps } from './SheetFrame.tsx';
 

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLanguage, useTranslation } from '../../i18n/index.ts';
 import { Button } from '../controls/Button.tsx';
 import { KEYBOARD_SCROLL_PROPS, type VirtualizedListProps } from '../layout/Screen.tsx';
-import { Text } from '../Text.tsx';
+import { Text } from '../primitives/Text.tsx';
 import { spacing } from '../theme/tokens.ts';
 import { SheetFrame, SheetHeader, type SheetHeaderProps } from './SheetFrame.tsx';
 

@@ -7,10 +7,10 @@ import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '../../i18n/index.ts';
 import { IconButton } from '../controls/Button.tsx';
-import { Heading, Text } from '../Text.tsx';
+import { CanAutoFocusContext, IsInsideSheetContext } from '../primitives/sheet-context.ts';
+import { Heading, Text } from '../primitives/Text.tsx';
 import { createStyles } from '../theme/ThemeScope.tsx';
 import { radii, sizes, spacing } from '../theme/tokens.ts';
-import { CanAutoFocusContext, IsInsideSheetContext } from './sheet-context.ts';
 import { SheetWindow } from './SheetWindow.tsx';
 import { ToastHost } from './ToastHost.tsx';
 

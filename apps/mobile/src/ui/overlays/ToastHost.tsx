@@ -2,13 +2,13 @@ import { useEffect } from 'react';
 import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
-import { Touchable } from '../controls/Touchable';
 import { announceMessage } from '../feedback/announce';
-import { Text } from '../Text.tsx';
+import { hideToast, restoreToast, type ToastContent } from '../feedback/toast.ts';
+import { Text } from '../primitives/Text.tsx';
+import { Touchable } from '../primitives/Touchable';
 import { getTheme } from '../theme/palettes.ts';
 import { createStyles } from '../theme/ThemeScope.tsx';
 import { radii, sizes, spacing } from '../theme/tokens.ts';
-import { hideToast, restoreToast, type ToastContent } from './toast.ts';
 
 const AVERAGE_CHARACTER_WIDTH = 7;
 const MAX_ANCHORED_LINE_COUNT = 3;

@@ -1,0 +1,37 @@
+import type { CatalogItem, CatalogScope } from '@village-planner/catalog/items';
+import { createItemSearch, type ItemSearch } from '@village-planner/catalog/search';
+import { useMemo } from 'react';
+import { useLanguage } from '../../i18n/index.ts';
+import { loadItemCatalog } from './items.ts';
+import { createLazyResource, useLazyResource } from './lazy-resource.ts';
+
+/** One step per task, so that the index is ready before the first keystroke and drops no frame. */
+function buildIndexInBackground(itemSearch: ItemSearch): void {
+  setTimeout(() => {
+    if (!itemSearch.advanceIndex()) buildIndexInBackground(itemSearch);
+  });
+}
+
+const itemSearchResource = createLazyResource(async () => {
+  const itemSearch = createItemSearch((await loadItemCatalog()).items);
+  buildIndexInBackground(itemSearch);
+  return itemSearch;
+});
+
+/** Undefined while the items load. */
+export function useItemSearchIndex(): ItemSearch | undefined {
+  return useLazyResource(itemSearchResource);
+}
+
+/** Best match first; every item in `scope` for a blank `query`. Undefined while the items load. */
+export function useItemSearch(
+  query: string,
+  { gameVersion, enabledPacks }: CatalogScope = {},
+): readonly CatalogItem[] | undefined {
+  const itemSearch = useItemSearchIndex();
+  const language = useLanguage();
+  return useMemo(
+    () => itemSearch?.search(query, { language, scope: { gameVersion, enabledPacks } }),
+    [itemSearch, query, language, gameVersion, enabledPacks],
+  );
+}

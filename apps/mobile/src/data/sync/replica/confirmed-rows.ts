@@ -1,0 +1,89 @@
+import { Q } from '@nozbe/watermelondb';
+import {
+  mapTables,
+  TABLE_NAMES,
+  type CounterEntry,
+  type RowByTable,
+  type RowSet,
+  type RowSource,
+  type TableName,
+} from '@village-planner/domain';
+import type { RowTables } from '../../store/database/row-table.ts';
+
+// A world's tables hold what the player sees. The server's version of a row is its `confirmedRows`
+// record if it has one, and otherwise the row itself.
+
+export type WorldRow = RowByTable[TableName];
+
+/** Rows by id that take the place of the stored ones. Null: the row does not exist. */
+export type RowOverlay = Record<TableName, Map<string, WorldRow | null>>;
+
+export function createOverlay(rows?: RowSet): RowOverlay {
+  return mapTables((table) => new Map(rows?.[table].map((row) => [row.id, row])));
+}
+
+function applyOverlay<Row extends WorldRow>(
+  storedRows: readonly Row[],
+  overlayRows: ReadonlyMap<string, WorldRow | null>,
+): Row[] {
+  return [
+    ...storedRows.filter(({ id }) => !overlayRows.has(id)),
+    ...[...overlayRows.values()].filter((row): row is Row => row !== null),
+  ];
+}
+
+/** Returns the server's version of each row that a pending op has changed. */
+export async function queryConfirmedOverlay(
+  tables: RowTables,
+  worldId: string,
+): Promise<RowOverlay> {
+  const overlay = createOverlay();
+  const confirmedRows = await tables.confirmedRows.queryRows(Q.where('world_id', worldId));
+  for (const { table, rowId, row } of confirmedRows) overlay[table].set(rowId, row);
+  return overlay;
+}
+
+export function createOverlaySource(source: RowSource, overlay: RowOverlay): RowSource {
+  return {
+    async fetchRows(ids) {
+      const storedRows = await source.fetchRows(
+        mapTables((table) => ids[table].filter((id) => !overlay[table].has(id))),
+      );
+      return mapTables((table) => [
+        ...(storedRows[table] ?? []),
+        ...ids[table].flatMap((id) => overlay[table].get(id) ?? []),
+      ]) as RowSet;
+    },
+    async fetchEntriesOfOps(opIds) {
+      const opIdSet = new Set(opIds);
+      const entries = applyOverlay(await source.fetchEntriesOfOps(opIds), overlay.counterEntries);
+      return entries.filter(({ opId }) => opIdSet.has(opId));
+    },
+    async fetchEntriesInRanges(ranges) {
+      const startTimes = new Map(ranges.map(({ counterId, since }) => [counterId, since]));
+      const isInRange = ({ counterId, at }: CounterEntry) =>
+        at >= (startTimes.get(counterId) ?? Infinity);
+      const storedEntries = await source.fetchEntriesInRanges(ranges);
+      return applyOverlay(storedEntries, overlay.counterEntries).filter(isInRange);
+    },
+  };
+}
+
+/**
+ * Returns the whole world without the effects of pending ops. It needs no transaction, and so delays
+ * no edit: an edit saves the version that it replaces, and those versions are read last.
+ */
+export async function queryConfirmedWorld(tables: RowTables, worldId: string): Promise<RowSet> {
+  const storedRows = mapTables<WorldRow[]>(() => []);
+  for (const table of TABLE_NAMES) {
+    const column = table === 'worlds' ? 'id' : 'world_id';
+    storedRows[table] = await tables[table].queryRows(Q.where(column, worldId));
+  }
+  const overlay = await queryConfirmedOverlay(tables, worldId);
+  // Sorted, so that a resumed upload splits the world into the same chunks.
+  return mapTables((table) =>
+    applyOverlay(storedRows[table], overlay[table]).sort((left, right) =>
+      left.id < right.id ? -1 : 1,
+    ),
+  ) as RowSet;
+}

@@ -1,2 +1,0 @@
-export { ActivityAnnouncer } from './ActivityAnnouncer.tsx';
-export { ActivityLink } from './ActivityLink.tsx';

@@ -1,1 +1,0 @@
-export { ItemGuideLinks } from './ItemGuideLinks.tsx';

@@ -1,0 +1,60 @@
+import type { LogEntry, MaterialLine, TaskLine } from '@village-planner/domain';
+import { createEntryOps } from '../../data/commands/entry-ops.ts';
+import { useTranslation } from '../../i18n/index.ts';
+import { playHaptic } from '../../ui/index.ts';
+import { isTask, type Line } from '../filter/arrange-lines.ts';
+import { useLogEntry } from '../log/use-log-entry.ts';
+import type { ShowPendingAmount } from '../log/use-pending-have.ts';
+import { useDispatch } from '../save/use-dispatch.ts';
+import { useUndoableDispatch } from '../undo/use-undoable-dispatch.ts';
+
+/** The edits that a player makes to one line of a list. */
+export function useLineActions(worldId: string, listId: string) {
+  const { t } = useTranslation('lists');
+  const dispatch = useDispatch();
+  const logEntry = useLogEntry(worldId, listId, createEntryOps);
+  const { dispatchUndoable } = useUndoableDispatch(worldId, listId);
+
+  return {
+    logAmount: (
+      itemId: string,
+      itemName: string,
+      entry: LogEntry,
+      showPendingAmount?: ShowPendingAmount,
+    ) => logEntry({ kind: 'line', itemId, itemName, showPendingAmount }, entry),
+
+    setTarget: ({ itemId }: MaterialLine, itemName: string, target: number) =>
+      dispatchUndoable(
+        [{ kind: 'line.setTarget', args: { listId, itemId, target } }],
+        t('line.targetChanged', { item: itemName, target }),
+      ),
+
+    removeLine: (itemId: string, name: string) =>
+      dispatchUndoable(
+        [{ kind: 'line.remove', args: { listId, itemId } }],
+        t('line.deleted', { name }),
+      ),
+
+    removeTask: ({ id: taskId, title: name }: TaskLine) =>
+      dispatchUndoable(
+        [{ kind: 'task.update', args: { listId, taskId, removed: true } }],
+        t('line.deleted', { name }),
+      ),
+
+    annotateLine: (line: Line, changes: { claimed?: boolean; note?: string }) =>
+      dispatch(worldId, [
+        isTask(line)
+          ? { kind: 'task.update', args: { listId, taskId: line.id, ...changes } }
+          : { kind: 'line.update', args: { listId, itemId: line.itemId, ...changes } },
+      ]),
+
+    updateTask: (task: TaskLine, changes: { done?: boolean; title?: string }) => {
+      playHaptic(changes.done ? 'success' : 'tap');
+      return dispatch(worldId, [
+        { kind: 'task.update', args: { listId, taskId: task.id, ...changes } },
+      ]);
+    },
+  };
+}
+
+export type LineActions = ReturnType<typeof useLineActions>;

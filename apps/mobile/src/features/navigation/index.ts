@@ -1,0 +1,9 @@
+export {
+  getRouteWorldId,
+  type LazyRoute,
+  type RouteName,
+  type ScreenProps,
+  type StackParamList,
+} from './routes.ts';
+export { useAppNavigation } from './use-app-navigation.ts';
+export { usePreloadedItemDetail } from './use-preloaded-item-detail.ts';

@@ -1,0 +1,44 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
+
+/** Every tab's stack contains its own first screen and all the drill-down screens. */
+export type StackParamList = {
+  WorldList: undefined;
+  Catalog: undefined;
+  Favorites: undefined;
+  Settings: undefined;
+  About: undefined;
+  Activity: { worldId: string };
+  Backup: undefined;
+  GuideList: { worldId?: string } | undefined;
+  GuideReader: { guideId: string; worldId?: string; step?: number };
+  ImportList: { worldId: string; listId?: string };
+  ItemDetail: { itemId: string; worldId?: string; gameVersion?: string };
+  Join: { code?: string } | undefined;
+  ListDetail: { worldId: string; listId: string; view?: 'list' | 'gather' | 'craft' };
+  Share: { worldId: string };
+  WorldCatalog: { worldId: string };
+  WorldHome: { worldId: string };
+  WorldSettings: { worldId: string };
+  WorldTotals: { worldId: string };
+};
+
+export type RouteName = keyof StackParamList;
+
+export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<StackParamList, Name>;
+
+export type LazyRoute = {
+  [Name in RouteName]: {
+    name: Name;
+    /** Address pattern without a leading slash. Other params become the query string. */
+    path: string;
+    loadScreen: () => Promise<ComponentType<ScreenProps<Name>>>;
+  };
+}[RouteName];
+
+export function getRouteWorldId(route: { params?: object } | undefined): string | undefined {
+  const params = route?.params;
+  return params && 'worldId' in params && typeof params.worldId === 'string'
+    ? params.worldId
+    : undefined;
+}

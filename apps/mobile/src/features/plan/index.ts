@@ -1,2 +1,0 @@
-export { createEntryOps } from './entry-ops.ts';
-export { PlanView } from './PlanView.tsx';

@@ -1,0 +1,18 @@
+import type { ItemCatalog } from '@village-planner/catalog/items';
+import type { Ingredient, Recipe, RecipeBook } from '@village-planner/catalog/recipes';
+import type { ResourceLabels } from '../../data/catalog/use-resource-labels.ts';
+
+/** What every part of a recipe card needs from its screen. */
+export interface RecipeView {
+  book: RecipeBook;
+  items: ItemCatalog;
+  labels: ResourceLabels;
+  /** The resource whose page this is. */
+  pageResourceId: string;
+  openResource: (resourceId: string) => void;
+  /** The press handlers of a control that opens a resource's page. */
+  getLinkProps: (resourceId: string) => { onPress: () => void; onPressIn?: () => void };
+  showAlternatives: (ingredient: Ingredient) => void;
+  /** Undefined on the page of a substance, which cannot be requested. */
+  addIngredients: ((recipe: Recipe) => void) | undefined;
+}

@@ -1,0 +1,33 @@
+import { NavigationContainerRefContext } from '@react-navigation/native';
+import { use, useEffect } from 'react';
+import { useStore } from '../../data/store/hooks/use-query.ts';
+import { i18n } from '../../i18n/index.ts';
+import { showToast } from '../../ui/index.ts';
+import { getRouteWorldId } from '../navigation/index.ts';
+
+/**
+ * A world that stops being shared gets new ids, which ends its open screens. This leads from them
+ * to World List, where its notice is. Mount it once, inside the navigation container.
+ */
+export function DetachRedirect() {
+  const { tables } = useStore();
+  const navigation = use(NavigationContainerRefContext);
+
+  useEffect(
+    () =>
+      tables.detachNotices.observeChanges((notices) => {
+        const route = navigation?.getCurrentRoute();
+        for (const notice of notices.values()) {
+          if (!notice || route?.name === 'WorldList') continue;
+          if (getRouteWorldId(route) === notice.id) {
+            navigation?.resetRoot({ routes: [{ name: 'worlds' }] });
+          } else {
+            showToast({ message: i18n.t('detached.toast', { ns: 'sharing' }) });
+          }
+        }
+      }),
+    [navigation, tables],
+  );
+
+  return null;
+}

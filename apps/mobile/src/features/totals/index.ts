@@ -1,1 +1,0 @@
-export { ItemWorldTotals } from './ItemWorldTotals.tsx';

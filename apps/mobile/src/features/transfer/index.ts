@@ -1,1 +1,0 @@
-export { ExportListSheet } from './ExportListSheet.tsx';

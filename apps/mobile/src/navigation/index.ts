@@ -1,9 +1,0 @@
-export {
-  getRouteWorldId,
-  type FeatureRoute,
-  type RouteName,
-  type ScreenProps,
-  type StackParamList,
-} from './routes.ts';
-export { useAppNavigation } from './use-app-navigation.ts';
-export { usePreloadedItemDetail } from './use-preloaded-item-detail.ts';

@@ -1,0 +1,6 @@
+/** Holds one secret string. */
+export interface SecureStorage {
+  readSecret(): Promise<string | null>;
+  writeSecret(secret: string): Promise<void>;
+  deleteSecret(): Promise<void>;
+}

@@ -1,0 +1,67 @@
+import type { World } from '@village-planner/domain';
+import { ItemGuideLinks } from '../../features/guides/ItemGuideLinks.tsx';
+import { RecipeBrowser, type RecipeBrowserProps } from '../../features/recipes/RecipeBrowser.tsx';
+import { ItemWorldTotals } from '../../features/totals/ItemWorldTotals.tsx';
+import { useTranslation } from '../../i18n/index.ts';
+import { Button, EmptyState, ScreenScrollView } from '../../ui/index.ts';
+import { ResourceSummary } from './ResourceSummary.tsx';
+import { VersionSwitch } from './VersionSwitch.tsx';
+
+interface ResourcePageProps extends Omit<RecipeBrowserProps, 'worldId' | 'header' | 'footer'> {
+  world: World | undefined;
+}
+
+/** The page of an item, a fluid, a chemical or a form of energy. */
+export function ResourcePage({ world, ...browserProps }: ResourcePageProps) {
+  const { t } = useTranslation('itemDetail');
+  const { book, items, labels, links, resourceId } = browserProps;
+  const { gameVersion } = book;
+  const item = items.findItem(resourceId);
+  const availability = book.getSubstance(resourceId)
+    ? 'available'
+    : items.getAvailability(resourceId, { gameVersion, enabledPacks: world?.enabledPacks });
+  const showAllAction = { label: t('versions.showAll'), onPress: links.openWithAllPacks };
+  const summary = (
+    <>
+      <ResourceSummary book={book} labels={labels} resourceId={resourceId} item={item} />
+      {world && <ItemWorldTotals worldId={world.id} itemId={resourceId} />}
+    </>
+  );
+
+  if (availability !== 'available') {
+    return (
+      <ScreenScrollView>
+        {summary}
+        <EmptyState
+          title={t(`empty.${availability}.title`)}
+          message={t(`empty.${availability}.message`)}
+          action={item && showAllAction}
+        />
+      </ScreenScrollView>
+    );
+  }
+  return (
+    <RecipeBrowser
+      {...browserProps}
+      worldId={world?.id}
+      header={
+        <>
+          {summary}
+          {item && !world && (
+            <VersionSwitch
+              gameVersions={item.gameVersions}
+              value={gameVersion}
+              onChange={links.selectGameVersion}
+            />
+          )}
+        </>
+      }
+      footer={
+        <>
+          <ItemGuideLinks itemId={resourceId} worldId={world?.id} />
+          {item && world && <Button variant="plain" {...showAllAction} />}
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,93 @@
+import type { List } from '@village-planner/domain';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import Copy from 'lucide-react-native/icons/copy';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Replace from 'lucide-react-native/icons/replace';
+import Scaling from 'lucide-react-native/icons/scaling';
+import Share from 'lucide-react-native/icons/share';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useQuery, useStore } from '../../data/store/hooks/use-query.ts';
+import { observeSettings, updateSettings } from '../../data/store/queries/device.ts';
+import { reportWriteFailure } from '../../features/save/use-dispatch.ts';
+import { useLastChange } from '../../features/undo/undo-history.ts';
+import { useUndoableDispatch } from '../../features/undo/use-undoable-dispatch.ts';
+import { useTranslation } from '../../i18n/index.ts';
+import { Row, RowGroup, Sheet, SwitchRow } from '../../ui/index.ts';
+import type { ListSheetKind } from './ListSheet.tsx';
+
+const MATERIAL_ACTIONS = [
+  { kind: 'export', icon: Share },
+  { kind: 'replaceFamily', icon: Replace },
+  { kind: 'scale', icon: Scaling },
+] as const;
+
+interface ListMenuProps {
+  list: List;
+  onOpenSheet: (kind: ListSheetKind) => void;
+  onImport: () => void;
+  onClose: () => void;
+}
+
+export function ListMenu({ list, onOpenSheet, onImport, onClose }: ListMenuProps) {
+  const { t } = useTranslation('lists');
+  const store = useStore();
+  const settings = useQuery(observeSettings(store));
+  const { undoLastChange } = useUndoableDispatch(list.worldId, list.id);
+  const lastChange = useLastChange(list.id);
+  const acceptsMaterials = list.kind !== 'tasks';
+  const hasLines = list.lineCount > 0;
+
+  const renderSwitch = (setting: 'compactRows' | 'keepAwake') => (
+    <SwitchRow
+      title={t(`menu.${setting}`)}
+      isChecked={settings?.[setting] ?? false}
+      onChange={(isOn) => void updateSettings(store, { [setting]: isOn }).catch(reportWriteFailure)}
+    />
+  );
+
+  return (
+    <Sheet title={t('menu.title')} subtitle={list.name} onClose={onClose}>
+      <RowGroup>
+        {lastChange && (
+          <Row
+            icon={Undo2}
+            title={t('menu.undo')}
+            subtitle={lastChange.description}
+            onPress={() => {
+              onClose();
+              void undoLastChange();
+            }}
+          />
+        )}
+        {acceptsMaterials && (
+          <Row
+            icon={ClipboardPaste}
+            title={t(hasLines ? 'menu.update' : 'menu.import')}
+            onPress={onImport}
+          />
+        )}
+        {acceptsMaterials &&
+          hasLines &&
+          MATERIAL_ACTIONS.map(({ kind, icon }) => (
+            <Row
+              key={kind}
+              icon={icon}
+              title={t(`menu.${kind}`)}
+              onPress={() => onOpenSheet(kind)}
+            />
+          ))}
+        <Row icon={Copy} title={t('menu.duplicate')} onPress={() => onOpenSheet('duplicate')} />
+        <Row icon={Pencil} title={t('menu.rename')} onPress={() => onOpenSheet('rename')} />
+        <Row
+          isDestructive
+          icon={Trash2}
+          title={t('menu.delete')}
+          onPress={() => onOpenSheet('delete')}
+        />
+        {acceptsMaterials && renderSwitch('compactRows')}
+        {renderSwitch('keepAwake')}
+      </RowGroup>
+    </Sheet>
+  );
+}

@@ -1,0 +1,143 @@
+import type { ListKind, World } from '@village-planner/domain';
+import Plus from 'lucide-react-native/icons/plus';
+import Settings from 'lucide-react-native/icons/settings';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { useList } from '../../data/store/hooks/use-rows.ts';
+import { useIsSharingAvailable } from '../../features/account/sharing-context.ts';
+import { ListCardMenu } from '../../features/lists/ListCardMenu.tsx';
+import { ListSections } from '../../features/lists/ListSections.tsx';
+import {
+  DeleteListDialog,
+  NewListSheet,
+  RenameListSheet,
+} from '../../features/lists/ListSheets.tsx';
+import { useAppNavigation, type ScreenProps } from '../../features/navigation/index.ts';
+import { QuickRequestSheet } from '../../features/request/QuickRequestSheet.tsx';
+import { getSky } from '../../features/worlds/skyline/create-skyline.ts';
+import { WorldGate } from '../../features/worlds/WorldGate.tsx';
+import { useTranslation } from '../../i18n/index.ts';
+import {
+  FloatingAction,
+  Header,
+  IconButton,
+  Screen,
+  ThemeScope,
+  useColumnCount,
+  useTheme,
+} from '../../ui/index.ts';
+import { WorldOverview } from './WorldOverview.tsx';
+
+/** The scroll offset at which the world's name has passed under the header. */
+const TITLE_SCROLL_OFFSET = 130;
+
+function SkyHeader({ world, hasTitle }: { world: World; hasTitle: boolean }) {
+  const { t } = useTranslation('worlds');
+  const navigation = useAppNavigation();
+  const isSharingAvailable = useIsSharingAvailable();
+  const isFocused = useIsFocused();
+  const { biomeId, appearance } = useTheme();
+  const sky = getSky(biomeId, appearance);
+  const params = { worldId: world.id };
+
+  return (
+    <ThemeScope themeId={biomeId} appearance={sky.appearance}>
+      {isFocused && sky.appearance === 'dark' && <StatusBar style="light" />}
+      <View style={{ backgroundColor: sky.color }}>
+        <Header
+          variant={hasTitle ? 'stack' : 'bare'}
+          title={world.name}
+          actions={
+            <>
+              {isSharingAvailable && (
+                <IconButton
+                  icon={UserPlus}
+                  label={t('home.share')}
+                  onPress={() => navigation.navigate('Share', params)}
+                />
+              )}
+              <IconButton
+                icon={Settings}
+                label={t('settings.title')}
+                onPress={() => navigation.navigate('WorldSettings', params)}
+              />
+            </>
+          }
+        />
+      </View>
+    </ThemeScope>
+  );
+}
+
+interface ListDialogState {
+  type: 'menu' | 'rename' | 'delete';
+  listId: string;
+}
+
+interface ListDialogProps extends ListDialogState {
+  onChange: (dialog: ListDialogState | undefined) => void;
+}
+
+function ListDialog({ type, listId, onChange }: ListDialogProps) {
+  const list = useList(listId);
+  const closeDialog = () => onChange(undefined);
+  if (!list) return null;
+  if (type === 'rename') return <RenameListSheet list={list} onClose={closeDialog} />;
+  if (type === 'delete') return <DeleteListDialog list={list} onClose={closeDialog} />;
+  return (
+    <ListCardMenu
+      list={list}
+      onRename={() => onChange({ type: 'rename', listId })}
+      onDelete={() => onChange({ type: 'delete', listId })}
+      onClose={closeDialog}
+    />
+  );
+}
+
+function WorldHome({ world }: { world: World }) {
+  const { t } = useTranslation('worlds');
+  const columnCount = useColumnCount();
+  const [isScrolled, setIsScrolled] = useState(false);
+  const [isRequesting, setIsRequesting] = useState(false);
+  const [newListKind, setNewListKind] = useState<ListKind>();
+  const [listDialog, setListDialog] = useState<ListDialogState>();
+
+  return (
+    <Screen isFullWidth>
+      <SkyHeader world={world} hasTitle={isScrolled} />
+      <ListSections
+        worldId={world.id}
+        columnCount={columnCount}
+        header={<WorldOverview world={world} onQuickRequest={() => setIsRequesting(true)} />}
+        onCreateList={setNewListKind}
+        onOpenMenu={(listId) => setListDialog({ type: 'menu', listId })}
+        onScroll={({ nativeEvent }) =>
+          setIsScrolled(nativeEvent.contentOffset.y > TITLE_SCROLL_OFFSET)
+        }
+      />
+      <FloatingAction
+        icon={Plus}
+        label={t('list.new')}
+        onPress={() => setNewListKind('materials')}
+      />
+      {newListKind && (
+        <NewListSheet
+          worldId={world.id}
+          initialKind={newListKind}
+          onClose={() => setNewListKind(undefined)}
+        />
+      )}
+      {isRequesting && <QuickRequestSheet world={world} onClose={() => setIsRequesting(false)} />}
+      {listDialog && <ListDialog {...listDialog} onChange={setListDialog} />}
+    </Screen>
+  );
+}
+
+export function WorldHomeScreen({ route }: ScreenProps<'WorldHome'>) {
+  return (
+    <WorldGate worldId={route.params.worldId}>{(world) => <WorldHome world={world} />}</WorldGate>
+  );
+}

@@ -1,0 +1,20 @@
+import { visitCatalogViews } from './catalog.ts';
+import { visitImportViews } from './import.ts';
+import { visitLineViews } from './lines.ts';
+import { visitListViews } from './lists.ts';
+import { visitPlanViews } from './plan.ts';
+import { visitSettingsViews } from './settings.ts';
+import { visitSharingViews } from './sharing.ts';
+import { visitWorldViews } from './worlds.ts';
+
+/** Together these open every screen and sheet. Add a new one to the scenario of its area. */
+export const VIEW_SCENARIOS = {
+  worlds: visitWorldViews,
+  lists: visitListViews,
+  'lines and tasks': visitLineViews,
+  'Gather and Craft': visitPlanViews,
+  'the catalog and guides': visitCatalogViews,
+  import: visitImportViews,
+  'settings and backup': visitSettingsViews,
+  'sharing and the account': visitSharingViews,
+};
