@@ -82,6 +82,7 @@ function chooseItemId(
 
   const preferences: ((name: EqualName) => boolean)[] = [
     ({ item }) => isItemInScope(item, scope),
+    ({ isAlias }) => !isAlias,
     ({ isExact }) => isExact,
     ({ item }) => item.packId === BASE_PACK_ID,
     ...locales.map((locale) => (name: EqualName) => isNameInLocale(name, locale)),

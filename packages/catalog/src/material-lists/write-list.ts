@@ -44,14 +44,16 @@ function formatItemLabel(
   const item = catalog.findItem(itemId);
   if (!item) return itemId;
   const name = catalog.getName(itemId, language);
-  const isAmbiguous = itemSearch.findEqualNames(name).some(({ item: namesake, isExact }) => {
-    // The reader prefers the base game's item in every version that has it.
-    const isOutranked =
-      item.packId === BASE_PACK_ID &&
-      namesake.packId !== BASE_PACK_ID &&
-      namesake.gameVersions.every((gameVersion) => item.gameVersions.includes(gameVersion));
-    return isExact && namesake !== item && !isOutranked;
-  });
+  const isAmbiguous = itemSearch
+    .findEqualNames(name)
+    .some(({ item: namesake, isExact, isAlias }) => {
+      // The reader prefers the base game's item in every version that has it.
+      const isOutranked =
+        item.packId === BASE_PACK_ID &&
+        namesake.packId !== BASE_PACK_ID &&
+        namesake.gameVersions.every((gameVersion) => item.gameVersions.includes(gameVersion));
+      return isExact && !isAlias && namesake !== item && !isOutranked;
+    });
   return isAmbiguous ? `${name} [${item.id}]` : name;
 }
 

@@ -5,17 +5,21 @@
 export const COSTS = {
   /** Per query term that matches only after a correction. */
   typo: 20_000,
+  /** The matched text says what the item is or does, and does not name it. */
+  keyword: 4_000,
   /** Two query terms match as the one word that they spell: "red stone". */
   extraSpace: 2_000,
   /** Per query term that matches only the start of a word. */
   prefix: 1_200,
+  /** The matched name is the players', so any name of the game with those words comes first. */
+  alias: 1_000,
   /** Per word of the matched name. */
   nameWord: 1_000,
   modItem: 350,
   /** The matched name is not the one on screen: another language's, a regional one or the id. */
   hiddenName: 200,
-  /** Per query term that matches as the plural of a word. */
-  plural: 155,
+  /** Per query term that matches as the plural or a synonym of a word. */
+  equivalentWord: 155,
   /** Per word of the id. The plain item has the short id: `quartz` against `quartz_block`. */
   idWord: 50,
   /** Falls by one for each recipe that mentions the item. */

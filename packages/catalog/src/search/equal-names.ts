@@ -1,30 +1,59 @@
 import type { CatalogItem } from '../items/index.ts';
-import type { NameIndex } from './name-index.ts';
-import { createStemKey, listSingularForms, splitContentWords } from './words.ts';
+import type { IndexedName, NameIndex } from './name-index.ts';
+import { SYNONYMS } from './synonyms.ts';
+import { listPluralForms, listSingularForms, splitContentWords } from './words.ts';
 
 export interface EqualName {
   readonly item: CatalogItem;
-  /** The item's name, or the path of its id. */
+  /** The item's name, an alias, or the words of its id. */
   readonly text: string;
-  /** False when a word differs in grammatical number. */
+  /** False when a word differs in grammatical number, or is a synonym. */
   readonly isExact: boolean;
+  /** True when only players call the item so: by an alias, or with a synonym. */
+  readonly isAlias: boolean;
 }
 
-function isSameWord(left: string, right: string): boolean {
-  return (
-    left === right ||
-    listSingularForms(left).includes(right) ||
-    listSingularForms(right).includes(left)
+/** The words that equal `word`: in either grammatical number, and then also by a synonym. */
+function listWordForms(word: string) {
+  const inflections = [word, ...listSingularForms(word), ...listPluralForms(word)];
+  const synonyms = inflections.flatMap((inflection) => SYNONYMS.get(inflection) ?? []);
+  return { inflections, allForms: [...inflections, ...synonyms] };
+}
+
+/** The names that have a form of the rarest word. Every equal name is among them. */
+function listCandidates({ namesByWord }: NameIndex, formsByWord: string[][]): IndexedName[] {
+  let rarestGroups: (readonly IndexedName[])[] = [];
+  let lowestCount = Infinity;
+  for (const forms of formsByWord) {
+    const groups = forms.map((form) => namesByWord.get(form) ?? []);
+    const nameCount = groups.reduce((sum, names) => sum + names.length, 0);
+    if (nameCount >= lowestCount) continue;
+    rarestGroups = groups;
+    lowestCount = nameCount;
+  }
+  return rarestGroups.flatMap((names) =>
+    names.filter(({ words }) => words.length === formsByWord.length),
   );
 }
 
 export function findEqualNames(index: NameIndex, text: string): EqualName[] {
   const words = splitContentWords(text);
-  return (index.namesByStemKey.get(createStemKey(words)) ?? [])
-    .filter((name) => name.words.every((word, position) => isSameWord(word, words[position] ?? '')))
-    .map((name) => ({
-      item: name.item,
-      text: name.text,
-      isExact: name.words.every((word, position) => word === words[position]),
-    }));
+  const wordForms = words.map(listWordForms);
+  const candidates = listCandidates(
+    index,
+    wordForms.map(({ allForms }) => allForms),
+  );
+  const equalNames = candidates.filter(
+    (name) =>
+      name.kind !== 'keyword' &&
+      name.words.every((word, position) => wordForms[position]?.allForms.includes(word)),
+  );
+  return [...new Set(equalNames)].map((name) => ({
+    item: name.item,
+    text: name.text,
+    isExact: name.words.every((word, position) => word === words[position]),
+    isAlias:
+      name.kind === 'alias' ||
+      !name.words.every((word, position) => wordForms[position]?.inflections.includes(word)),
+  }));
 }

@@ -10,18 +10,24 @@ import { findEqualNames, type EqualName } from './equal-names.ts';
 import { matchNames, type NameMatches } from './match-names.ts';
 import { buildNameIndex, type NameIndex } from './name-index.ts';
 import { listJoinedTerms, listSplitTerms, parseQuery } from './query.ts';
+import { SEARCH_WORDS } from './search-words.ts';
 
 interface SearchOptions {
   /** The language on screen. Names in both languages match; this one's rank higher. */
   readonly language: Language;
   readonly scope?: CatalogScope;
   readonly limit?: number;
+  /** Whether fluids and chemicals match too. They have a page, but cannot be list lines. */
+  readonly includesSubstances?: boolean;
 }
 
 export interface ItemSearch {
   /** Best match first. A blank query gives every item in scope, in catalog order. */
   readonly search: (query: string, options: SearchOptions) => CatalogItem[];
-  /** The names and ids that equal `text` but for case, accents, punctuation and plurals. */
+  /**
+   * The items' names, aliases and ids that equal `text` but for case, accents, punctuation, plurals
+   * and synonyms.
+   */
   readonly findEqualNames: (text: string) => EqualName[];
   /** Whether any name has `word`, as `splitContentWords` gives it. */
   readonly isKnownWord: (word: string) => boolean;
@@ -110,7 +116,9 @@ function moveExactIdFirst(results: CatalogItem[], query: string): CatalogItem[] 
 }
 
 export function createItemSearch(items: readonly CatalogItem[]): ItemSearch {
-  const indexBuilder = buildNameIndex(items);
+  const substances = new Set(SEARCH_WORDS.substances);
+  const resources = [...items, ...substances];
+  const indexBuilder = buildNameIndex(resources);
   let buildStep: IteratorResult<void, NameIndex> = { done: false, value: undefined };
 
   function advanceIndex(): boolean {
@@ -123,21 +131,25 @@ export function createItemSearch(items: readonly CatalogItem[]): ItemSearch {
     return buildStep.value;
   }
 
-  function search(query: string, { language, scope = {}, limit }: SearchOptions): CatalogItem[] {
+  function search(query: string, options: SearchOptions): CatalogItem[] {
+    const { language, scope = {}, limit, includesSubstances = false } = options;
     const { terms, packId } = parseQuery(query);
     const isIncluded = (item: CatalogItem) =>
-      (packId === undefined || item.packId === packId) && isItemInScope(item, scope);
+      (packId === undefined || item.packId === packId) &&
+      isItemInScope(item, scope) &&
+      (includesSubstances || !substances.has(item));
     if (terms.length === 0) {
       const hasOnlySymbols = packId === undefined && query.trim() !== '';
       return hasOnlySymbols ? [] : items.filter(isIncluded).slice(0, limit);
     }
-    const rankedItems = rankItems(items, findMatches(getIndex(), terms, isIncluded), language);
+    const rankedItems = rankItems(resources, findMatches(getIndex(), terms, isIncluded), language);
     return moveExactIdFirst(rankedItems.filter(isIncluded), query).slice(0, limit);
   }
 
   return {
     search,
-    findEqualNames: (text) => findEqualNames(getIndex(), text),
+    findEqualNames: (text) =>
+      findEqualNames(getIndex(), text).filter(({ item }) => !substances.has(item)),
     isKnownWord: (word) => getIndex().namesByWord.has(word),
     advanceIndex,
   };

@@ -1,7 +1,7 @@
 import { COSTS } from './costs.ts';
 import type { IndexedName, NameIndex } from './name-index.ts';
 import { listCorrections, listWordsWithPrefix } from './vocabulary.ts';
-import { listSingularForms } from './words.ts';
+import { listEquivalentWords } from './words.ts';
 
 const MIN_CORRECTED_WORD_LENGTH = 3;
 // A shorter term is one typo away from the start of too many words.
@@ -20,7 +20,7 @@ function expandTerm({ sortedWords }: NameIndex, term: string, allowsTypo: boolea
   const correctedPrefixes = term.length >= MIN_CORRECTED_PREFIX_LENGTH ? corrections : [];
   return [
     { cost: 0, words: [term] },
-    { cost: COSTS.plural, words: listSingularForms(term) },
+    { cost: COSTS.equivalentWord, words: listEquivalentWords(term) },
     { cost: COSTS.prefix, words: listWordsWithPrefix(sortedWords, term) },
     { cost: COSTS.typo, words: corrections },
     {

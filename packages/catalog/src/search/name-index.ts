@@ -1,13 +1,17 @@
-import { BASE_PACK_ID, findFormerItemId, getItemPath, type CatalogItem } from '../items/index.ts';
+import { BASE_PACK_ID, type CatalogItem } from '../items/index.ts';
 import { COSTS } from './costs.ts';
-import { createStemKey, isStopWord, splitWords } from './words.ts';
+import { listGameNames, SEARCH_WORDS } from './search-words.ts';
+import { isStopWord, splitWords } from './words.ts';
 
-/** One of an item's names, or its id. */
+type NameKind = 'gameName' | 'alias' | 'keyword';
+
+/** One text by which an item is found. */
 export interface IndexedName {
   /** The position among all indexed names. */
   readonly nameIndex: number;
   readonly itemIndex: number;
   readonly item: CatalogItem;
+  readonly kind: NameKind;
   readonly text: string;
   /** Without stop words. */
   readonly words: readonly string[];
@@ -18,62 +22,77 @@ export interface IndexedName {
 export interface NameIndex {
   readonly nameCount: number;
   readonly namesByWord: ReadonlyMap<string, readonly IndexedName[]>;
-  readonly namesByStemKey: ReadonlyMap<string, readonly IndexedName[]>;
   readonly sortedWords: readonly string[];
 }
 
-const ITEMS_PER_STEP = 150;
+interface WordEntry {
+  readonly word: string;
+  readonly isContentWord: boolean;
+  /** The word's list in `namesByWord`. */
+  readonly names: IndexedName[];
+}
+
+const ITEMS_PER_STEP = 250;
 const MAX_COUNTED_ID_WORDS = 3;
 const COMMON_VARIANT_PATTERN = /:(oak|white)_/;
 const BASE_FORM_PATTERN = /:ingot_|_(ingot|log|crystal)$/;
-
-function listSearchableTexts(item: CatalogItem): Set<string> {
-  return new Set([
-    item.nameEn,
-    item.nameEs,
-    ...Object.values(item.gameNames ?? {}).flat(),
-    ...[item.id, findFormerItemId(item.id) ?? item.id]
-      .map(getItemPath)
-      // Most ids only repeat the English name.
-      .filter((path) => path.replaceAll('_', ' ') !== item.nameEn.toLowerCase()),
-  ]);
-}
+const KIND_COSTS = { gameName: 0, alias: COSTS.alias, keyword: COSTS.keyword };
 
 function getItemCost(item: CatalogItem): number {
-  const idWordCount = Math.min(item.id.split('_').length, MAX_COUNTED_ID_WORDS);
   return (
     (item.packId === BASE_PACK_ID ? 0 : COSTS.modItem) +
-    idWordCount * COSTS.idWord +
+    item.id.split('_', MAX_COUNTED_ID_WORDS).length * COSTS.idWord +
     Math.max(COSTS.neverMentioned - item.mentionCount, 0) +
     (COMMON_VARIANT_PATTERN.test(item.id) ? 0 : COSTS.uncommonVariant) +
     (BASE_FORM_PATTERN.test(item.id) ? 0 : COSTS.derivedForm)
   );
 }
 
-function appendName(namesByKey: Map<string, IndexedName[]>, key: string, name: IndexedName): void {
-  const names = namesByKey.get(key);
-  if (names) names.push(name);
-  else namesByKey.set(key, [name]);
-}
-
 /** Yields after each short step of work, so that the caller can spread the build over frames. */
 export function* buildNameIndex(items: readonly CatalogItem[]): Generator<void, NameIndex> {
   const namesByWord = new Map<string, IndexedName[]>();
-  const namesByStemKey = new Map<string, IndexedName[]>();
+  // A token is the text between two spaces. Names repeat few tokens, so each is normalized once.
+  const entriesByToken = new Map<string, WordEntry[]>();
   let nameCount = 0;
-  for (const [itemIndex, item] of items.entries()) {
+
+  function addToken(token: string): WordEntry[] {
+    const entries = splitWords(token).map((word) => {
+      const names = namesByWord.get(word) ?? [];
+      namesByWord.set(word, names);
+      return { word, isContentWord: !isStopWord(word), names };
+    });
+    entriesByToken.set(token, entries);
+    return entries;
+  }
+
+  function addItem(item: CatalogItem, itemIndex: number): void {
     const itemCost = getItemCost(item);
     // A storage block is not the plain item, even where Spanish calls it just "Cuarzo".
     const minWordCount = item.nameEn.startsWith('Block of ') ? 2 : 1;
-    for (const text of listSearchableTexts(item)) {
-      const allWords = splitWords(text);
-      const words = allWords.filter((word) => !isStopWord(word));
-      const baseCost = itemCost + Math.max(words.length, minWordCount) * COSTS.nameWord;
-      const name = { nameIndex: nameCount++, itemIndex, item, text, words, baseCost };
-      for (const word of allWords) appendName(namesByWord, word, name);
-      appendName(namesByStemKey, createStemKey(words), name);
+
+    function addName(kind: NameKind, text: string): void {
+      const words: string[] = [];
+      const name = { nameIndex: nameCount++, itemIndex, item, kind, text, words, baseCost: 0 };
+      for (const token of text.split(' ')) {
+        for (const entry of entriesByToken.get(token) ?? addToken(token)) {
+          entry.names.push(name);
+          if (entry.isContentWord) words.push(entry.word);
+        }
+      }
+      const wordCount = Math.max(words.length, minWordCount);
+      name.baseCost = itemCost + KIND_COSTS[kind] + wordCount * COSTS.nameWord;
     }
-    if ((itemIndex + 1) % ITEMS_PER_STEP === 0) yield;
+
+    listGameNames(item).forEach((text) => addName('gameName', text));
+    SEARCH_WORDS.aliases[item.id]?.forEach((text) => addName('alias', text));
+    SEARCH_WORDS.keywords[item.id]?.forEach((text) => addName('keyword', text));
   }
-  return { nameCount, namesByWord, namesByStemKey, sortedWords: [...namesByWord.keys()].sort() };
+
+  for (let startIndex = 0; startIndex < items.length; startIndex += ITEMS_PER_STEP) {
+    items
+      .slice(startIndex, startIndex + ITEMS_PER_STEP)
+      .forEach((item, offset) => addItem(item, startIndex + offset));
+    yield;
+  }
+  return { nameCount, namesByWord, sortedWords: [...namesByWord.keys()].sort() };
 }

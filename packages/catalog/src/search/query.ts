@@ -1,4 +1,4 @@
-import { PACKS } from '../items/index.ts';
+import { findPackMention } from './pack-names.ts';
 import { isStopWord, splitWords } from './words.ts';
 
 // Well above the longest name; bounds the work that pasted text can cause.
@@ -6,18 +6,17 @@ const MAX_QUERY_LENGTH = 120;
 
 interface ParsedQuery {
   readonly terms: readonly string[];
-  /** Set when a word is a pack's namespace, as in "create pipe" or "create:fluid_pipe". */
+  /** Set when some words name a pack, as in "primal magick wand" or "create:fluid_pipe". */
   readonly packId: string | undefined;
 }
 
 export function parseQuery(query: string): ParsedQuery {
   const words = splitWords(query.trim().slice(0, MAX_QUERY_LENGTH));
-  const pack = PACKS.find(({ namespaces }) => namespaces.some((name) => words.includes(name)));
-  const terms = words
-    .filter((word) => !pack?.namespaces.includes(word))
+  const mention = findPackMention(words);
+  const terms = (mention?.otherWords ?? words)
     // The last word may be unfinished: "de" also starts "deepslate".
     .filter((word, index, { length }) => index === length - 1 || !isStopWord(word));
-  return { terms, packId: pack?.id };
+  return { terms, packId: mention?.packId };
 }
 
 /** Each way to remove one space from `terms` ("cobble stone") that forms an accepted word. */

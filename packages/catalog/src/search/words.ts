@@ -1,3 +1,5 @@
+import { SYNONYMS } from './synonyms.ts';
+
 const STOP_WORDS = new Set(['of', 'the', 'de', 'del', 'la', 'el', 'los', 'las']);
 const ACCENT_OR_APOSTROPHE_PATTERN = /[\u0300-\u036f]|['’]/g;
 // Letters of other scripts count as word characters, so that they match nothing instead of vanishing.
@@ -10,8 +12,6 @@ const PLURAL_ENDINGS = [
   { plural: 'ves', singular: 'f' },
   { plural: 'ces', singular: 'z' },
 ];
-// The letters of PLURAL_ENDINGS.
-const ENDING_LETTERS_PATTERN = /[cefisvyz]+\b/g;
 const MIN_SINGULAR_LENGTH = 3;
 
 /** Lowercase words without accents or punctuation. */
@@ -36,7 +36,16 @@ export function listSingularForms(word: string): string[] {
     .filter((form) => form.length >= MIN_SINGULAR_LENGTH);
 }
 
-/** Equal for names that differ only in plurals, and for a few that differ otherwise. */
-export function createStemKey(words: readonly string[]): string {
-  return words.join(' ').replace(ENDING_LETTERS_PATTERN, '');
+/** The other words that a typed `word` stands for: its singular, and the synonyms of both. */
+export function listEquivalentWords(word: string): string[] {
+  const singularForms = listSingularForms(word);
+  const synonyms = [word, ...singularForms].flatMap((form) => SYNONYMS.get(form) ?? []);
+  return [...singularForms, ...synonyms];
+}
+
+/** The inverse of `listSingularForms`. */
+export function listPluralForms(word: string): string[] {
+  return PLURAL_ENDINGS.filter(({ singular }) => word.endsWith(singular))
+    .map(({ plural, singular }) => word.slice(0, word.length - singular.length) + plural)
+    .filter((form) => word.length >= MIN_SINGULAR_LENGTH && !form.endsWith('ss'));
 }
