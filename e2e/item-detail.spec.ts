@@ -142,3 +142,31 @@ test('shows an id that the catalog does not know', async ({ page }) => {
   await expect(getTitle(page)).toHaveText('thermal:tin_gear');
   await expect(page.getByText('Not in the catalog')).toBeVisible();
 });
+
+async function openFromCatalog(page, itemName) {
+  await page.getByRole('searchbox').fill(itemName);
+  await page.getByRole('button', { name: new RegExp(`^${itemName} Base game`) }).click();
+  await expect(getTitle(page)).toHaveText(itemName);
+}
+
+test("the browser's Forward button returns to the item", async ({ page }) => {
+  await page.goto('/catalog');
+  await openFromCatalog(page, 'Hopper');
+  await page.goBack();
+  await expect(getTitle(page)).toHaveText('Catalog');
+  await page.goForward();
+  await expect(getTitle(page)).toHaveText('Hopper');
+});
+
+test('recipes that failed to load in the background load when an item opens', async ({ page }) => {
+  const recipeFilePattern = /-recipes-/;
+  await page.route(recipeFilePattern, (route) => route.abort());
+  const failedRequest = page.waitForEvent('requestfailed');
+  await page.goto('/catalog');
+  await failedRequest;
+  await page.waitForLoadState('networkidle');
+  await page.unroute(recipeFilePattern);
+
+  await openFromCatalog(page, 'Hopper');
+  await expect(page.getByRole('button', { name: ADD_ACTION })).toBeVisible();
+});

@@ -17,10 +17,14 @@ const TRANSFORMED_PACKAGES = [
 function createProject(platform) {
   const { transform } = require(`jest-expo/${platform}/jest-preset`);
   const [babelJest, babelOptions] = transform['\\.[jt]sx?$'];
-  // Metro turns import() into require() in a phone's bundle. This plugin does the same for Jest.
-  const transformer = [
+  const createTransformer = ({ supportsReactCompiler }) => [
     babelJest,
-    { ...babelOptions, plugins: ['@babel/plugin-transform-dynamic-import'] },
+    {
+      ...babelOptions,
+      caller: { ...babelOptions.caller, supportsReactCompiler },
+      // Metro turns import() into require() in a phone's bundle. This plugin does the same for Jest.
+      plugins: ['@babel/plugin-transform-dynamic-import'],
+    },
   ];
   return {
     preset: `jest-expo/${platform}`,
@@ -32,7 +36,11 @@ function createProject(platform) {
       '<rootDir>/src/app/test-support/mock-native-modules.ts',
       '<rootDir>/src/app/test-support/remove-non-hermes-apis.ts',
     ],
-    transform: { '\\.m?[jt]sx?$': transformer },
+    // As in Metro, the React Compiler runs on the app's code and not on its dependencies.
+    transform: {
+      '/node_modules/.+\\.m?[jt]sx?$': createTransformer({ supportsReactCompiler: false }),
+      '\\.m?[jt]sx?$': createTransformer({ supportsReactCompiler: true }),
+    },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
   };
 }

@@ -4,7 +4,6 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, type ComponentType } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { loadItemCatalog } from '../data/catalog/items.ts';
-import { prepareOpValidation } from '../data/store/dispatch.ts';
 import {
   getRouteWorldId,
   type RouteName,
@@ -52,7 +51,6 @@ const PRELOAD_TASKS = [
     ({ preload }) => preload,
   ),
   () => loadItemCatalog(),
-  () => prepareOpValidation(),
   () => preloadSheetLibraries(),
 ];
 

@@ -7,7 +7,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { setSlowCatalogLoadListener } from '../data/catalog/load-timing.ts';
 import { ServicesContext, type Services } from '../data/services.ts';
 import { SharingProvider } from '../features/account/SharingProvider.tsx';
-import { getSystemLanguage, initializeI18n, LanguageScope } from '../i18n/index.ts';
+import { getSystemLanguage, initializeI18n } from '../i18n/index.ts';
 import { ThemeScope, WindowScope } from '../ui/index.ts';
 import { CrashGuard } from './CrashGuard.tsx';
 import { RootNavigator } from './RootNavigator.tsx';
@@ -17,11 +17,9 @@ import { UpdateBar } from './UpdateBar.tsx';
 
 function DisplayScope({ children }: { children: ReactNode }) {
   return (
-    <LanguageScope>
-      <WindowScope>
-        <ThemeScope>{children}</ThemeScope>
-      </WindowScope>
-    </LanguageScope>
+    <WindowScope>
+      <ThemeScope>{children}</ThemeScope>
+    </WindowScope>
   );
 }
 

@@ -1,4 +1,5 @@
 import type { Services } from '../data/services.ts';
+import { EntryJournal } from '../data/store/entry-journal.ts';
 import { observeSettings } from '../data/store/queries/device.ts';
 import { fetchQueryValue, type LiveQuery } from '../data/store/queries/live-query.ts';
 import {
@@ -8,7 +9,7 @@ import {
 } from '../data/store/queries/worlds.ts';
 import { openStore, type Store } from '../data/store/store.ts';
 import { databaseLock } from '../platform/database-lock';
-import { entryJournal } from '../platform/entry-journal';
+import { journalStorage } from '../platform/entry-journal';
 import { redactError } from '../platform/monitoring/redact-error.ts';
 import { followLanguageSetting } from './follow-language-setting.ts';
 import { protectStoredWorlds } from './protect-stored-worlds.ts';
@@ -38,6 +39,7 @@ async function preloadOverview(store: Store) {
 
 /** The journal is nearly always empty, so the code that replays it is not part of the first load. */
 async function recoverInterruptedEntries(store: Store) {
+  const entryJournal = new EntryJournal(journalStorage);
   if (entryJournal.listEntries().length === 0) return;
   const { replayJournal } = await import('../data/commands/replay-journal.ts');
   await replayJournal(store, entryJournal);

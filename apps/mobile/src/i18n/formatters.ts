@@ -1,7 +1,7 @@
 import type { Language } from '@village-planner/catalog/items';
 import { splitAmount } from '@village-planner/domain';
 import { formatNumberIn } from './format-number.ts';
-import { getTranslator } from './translators.ts';
+import { i18n } from './instance.ts';
 
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
@@ -21,7 +21,7 @@ function createLazily<Value>(createValue: () => Value): () => Value {
 }
 
 function createFormatters(language: Language) {
-  const t = getTranslator(language, 'common');
+  const t = i18n.getFixedT(language, 'common');
   const createDateFormat = (options: Intl.DateTimeFormatOptions) =>
     createLazily(() => new Intl.DateTimeFormat(language, options));
   const getTimeFormat = createDateFormat({ hour: 'numeric', minute: '2-digit' });

@@ -1,4 +1,5 @@
 import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
 import { en } from './en/index.ts';
 import { es } from './es/index.ts';
 import { formatNumberIn } from './format-number.ts';
@@ -14,7 +15,7 @@ declare module 'i18next' {
 export const i18n = createInstance();
 
 export function initializeI18n(language: string): void {
-  void i18n.init({
+  void i18n.use(initReactI18next).init({
     lng: language,
     fallbackLng: 'en',
     ns: Object.keys(en),

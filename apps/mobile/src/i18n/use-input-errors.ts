@@ -1,6 +1,6 @@
 import { LIMITS } from '@village-planner/domain';
 import type { AmountError, TextError, TextField } from '@village-planner/domain/validation';
-import { useTranslation } from './language.tsx';
+import { useTranslation } from 'react-i18next';
 
 /** Translates the reasons for which `parseAmount`, `parseTarget` and `parseText` refuse input. */
 export function useInputErrors() {

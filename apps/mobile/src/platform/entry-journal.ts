@@ -1,12 +1,11 @@
 import { File, Paths } from 'expo-file-system';
-import { EntryJournal } from '../data/store/entry-journal.ts';
 
 const file = new File(Paths.document, 'entry-journal.json');
 
-export const entryJournal = new EntryJournal({
+export const journalStorage = {
   readText: () => (file.exists ? file.textSync() : null),
-  writeText(text) {
+  writeText(text: string) {
     if (!file.exists) file.create();
     file.writeSync(text);
   },
-});
+};

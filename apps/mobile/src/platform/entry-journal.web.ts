@@ -1,8 +1,6 @@
-import { EntryJournal } from '../data/store/entry-journal.ts';
-
 const KEY = 'village-planner-entry-journal';
 
-export const entryJournal = new EntryJournal({
+export const journalStorage = {
   readText: () => localStorage.getItem(KEY),
-  writeText: (text) => localStorage.setItem(KEY, text),
-});
+  writeText: (text: string) => localStorage.setItem(KEY, text),
+};

@@ -1,11 +1,4 @@
-import {
-  act,
-  fireEvent,
-  isHiddenFromAccessibility,
-  render,
-  screen,
-  waitFor,
-} from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import type { Services } from '../../data/services.ts';
 import { createNodeSqlConnection } from '../../data/store/test-support/node-sql-connection.ts';
 import { createApp } from '../create-app.tsx';
@@ -56,14 +49,6 @@ export async function findControl(role: string, name: string | RegExp) {
   return (await findElements(`${role} ${name}`, () => screen.queryAllByRole(role, { name }))).at(
     -1,
   );
-}
-
-export async function findHiddenControl(label: string) {
-  const queryHiddenControls = () =>
-    screen
-      .queryAllByLabelText(label, { includeHiddenElements: true })
-      .filter((control) => isHiddenFromAccessibility(control));
-  return (await findElements(`hidden control ${label}`, queryHiddenControls))[0];
 }
 
 export async function pressControl(role: string, name: string | RegExp) {

@@ -24,16 +24,13 @@ async function loadTimedRecipeBook(scope: RecipeScope): Promise<void> {
  * The recipes of `scope`, which may be a `World`. Undefined while they load or `scope` is
  * undefined. A failed load goes to the nearest error boundary.
  */
-export function useRecipeBook(
-  scope: RecipeScope | undefined,
-  { shouldLoad = true } = {},
-): RecipeBook | undefined {
+export function useRecipeBook(scope: RecipeScope | undefined): RecipeBook | undefined {
   const book = useSyncExternalStore(subscribeToLoads, () => scope && findLoadedRecipeBook(scope));
   const [loadError, setLoadError] = useState<Error>();
   useEffect(() => {
-    if (!scope || book || !shouldLoad) return;
+    if (!scope || book) return;
     loadTimedRecipeBook(scope).catch(setLoadError);
-  }, [scope, book, shouldLoad]);
+  }, [scope, book]);
   if (loadError) throw loadError;
   return book;
 }

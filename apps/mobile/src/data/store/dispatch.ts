@@ -23,11 +23,6 @@ export interface OpOrigin {
   time: number;
 }
 
-/** Builds the op schemas, which the first dispatch would otherwise wait for. */
-export function prepareOpValidation(): void {
-  isValidOp({ id: '', kind: 'line.collect', args: {}, at: 0 });
-}
-
 /**
  * The only path by which the player edits a world. Stores every op's effect, and for a shared world
  * the ops themselves, in one batch. Rejects with `OpRefusedError`, storing nothing, if any is refused.

@@ -9,7 +9,7 @@ export interface EntryTarget {
   itemId: string;
 }
 
-/** A Collected entry that a row shows before the database has it. */
+/** A Collected entry that version 1.0.0 showed before its commit. */
 export interface JournalEntry extends EntryTarget, OpOrigin {
   amount: number;
 }
@@ -22,7 +22,7 @@ export interface JournalStorage {
 
 const FORMAT_VERSION = 1;
 
-/** Keeps each entry from its tap until its commit, so that a reload between them loses nothing. */
+/** The entries that version 1.0.0 left uncommitted. Nothing adds to it. */
 export class EntryJournal {
   private readonly storage: JournalStorage;
   private entries: readonly JournalEntry[] | undefined;
@@ -34,14 +34,6 @@ export class EntryJournal {
   /** Oldest first. */
   listEntries(): readonly JournalEntry[] {
     return (this.entries ??= this.readEntries());
-  }
-
-  /** Returns false when the storage refuses the entry. */
-  addEntry(entry: JournalEntry): boolean {
-    const entries = [...this.listEntries(), entry];
-    const isWritten = this.writeEntries(entries);
-    if (isWritten) this.entries = entries;
-    return isWritten;
   }
 
   removeEntry(entry: JournalEntry): void {
@@ -59,13 +51,11 @@ export class EntryJournal {
     }
   }
 
-  private writeEntries(entries: readonly JournalEntry[]): boolean {
+  private writeEntries(entries: readonly JournalEntry[]): void {
     try {
       this.storage.writeText(JSON.stringify({ version: FORMAT_VERSION, entries }));
-      return true;
     } catch (error) {
       console.error('Writing the entry journal failed.', error);
-      return false;
     }
   }
 }

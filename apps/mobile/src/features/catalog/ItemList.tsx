@@ -14,7 +14,7 @@ import {
   useColumnCount,
   type RowPosition,
 } from '../../ui/index.ts';
-import { useAppNavigation, usePreloadedItemDetail } from '../navigation/index.ts';
+import { useAppNavigation } from '../navigation/index.ts';
 import { describeItemSource } from './describe-item-source.ts';
 import { FavoriteButton } from './FavoriteButton.tsx';
 
@@ -50,7 +50,6 @@ function ItemRow({
       leading={<ItemSlot itemId={itemId} />}
       title={name}
       subtitle={gameName ? `${gameName}\n${source}` : source}
-      onPressIn={() => navigation.preload('ItemDetail', params)}
       onPress={() => navigation.navigate('ItemDetail', params)}
       action={<FavoriteButton itemId={itemId} onUnstarred={onUnstarred} />}
     />
@@ -66,7 +65,6 @@ interface ItemListProps extends ItemContextProps {
 export function ItemList({ items, ref, world, onUnstarred }: ItemListProps) {
   const columnCount = useColumnCount();
   const isGrid = columnCount > 1;
-  usePreloadedItemDetail({ worldId: world?.id });
 
   function renderItem({ item, index }: { item: { id: string }; index: number }) {
     const position = isGrid ? 'only' : getRowPosition(index, items.length);

@@ -15,7 +15,6 @@ import { View } from 'react-native';
 import { useLiveMaterialLines } from '../../data/store/hooks/use-live-lines.ts';
 import { useStore } from '../../data/store/hooks/use-query.ts';
 import { joinDetails, useFormatters, useInputErrors, useTranslation } from '../../i18n/index.ts';
-import { useHasPainted } from '../../platform/after-paint.ts';
 import {
   Button,
   createStyles,
@@ -37,9 +36,6 @@ import { createChangeSections, createRowSection, type PreviewEntry } from './pre
 import { LineRow, PreviewRow } from './PreviewRows.tsx';
 import { RowEditorSheet } from './RowEditorSheet.tsx';
 import { UnresolvedRowsMenu } from './UnresolvedRowsMenu.tsx';
-
-/** The other entries follow in the background. */
-const FIRST_FRAME_ENTRY_COUNT = 3;
 
 interface ImportPreviewProps {
   world: World;
@@ -77,7 +73,6 @@ export function ImportPreview({
   const [choices, setChoices] = useState(DEFAULT_CHOICES);
   const [editedRow, setEditedRow] = useState<ImportRow>();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const isFullyRendered = useHasPainted();
 
   const listId = existingList?.id ?? newListId;
   const storedLines = useLiveMaterialLines(listId);
@@ -196,7 +191,7 @@ export function ImportPreview({
     <>
       <ScreenList
         hasFloatingAction
-        data={isFullyRendered ? entries : entries.slice(0, FIRST_FRAME_ENTRY_COUNT)}
+        data={entries}
         extraData={matchContext}
         keyExtractor={(entry) => entry.key}
         getItemType={(entry) => entry.type}

@@ -7,7 +7,6 @@ import { createStyles, ItemSlot, radii, sizes, spacing, Text, Touchable } from '
 import { AvailabilityBadge } from '../items/AvailabilityBadge.tsx';
 import { ControlsLayout } from '../log/ControlsLayout.tsx';
 import { QuickButtons } from '../log/QuickButtons.tsx';
-import { usePendingHave, type ShowPendingAmount } from '../log/use-pending-have.ts';
 import {
   LineAmountButton,
   LineAmountsContext,
@@ -26,7 +25,6 @@ interface MaterialRowProps {
 interface MaterialCardProps
   extends MaterialRowProps, Pick<MaterialLine, 'itemId' | 'note' | 'claimedBy'> {
   isLineComplete: boolean;
-  showPendingAmount: ShowPendingAmount;
 }
 
 function MaterialCard({
@@ -36,7 +34,6 @@ function MaterialCard({
   note,
   claimedBy,
   isLineComplete,
-  showPendingAmount,
 }: MaterialCardProps) {
   const styles = useStyles();
   const language = useLanguage();
@@ -56,7 +53,7 @@ function MaterialCard({
     <QuickButtons
       itemName={name}
       isComplete={isLineComplete}
-      onLog={(entry) => void actions.logAmount(itemId, name, entry, showPendingAmount)}
+      onLog={(entry) => void actions.logAmount(itemId, name, entry)}
     >
       {menuButton}
     </QuickButtons>
@@ -104,9 +101,8 @@ export function MaterialRow({ lineId, isCollapsed }: MaterialRowProps) {
   const line = useQuerySelector(observeMaterialLines(useStore(), listId), (lines) =>
     lines.get(lineId),
   );
-  const [have, showPendingAmount] = usePendingHave(lineId, line ?? { have: 0, target: 0 });
   if (!line) return null;
-  const { target } = line;
+  const { have, target } = line;
   return (
     <LineAmountsContext value={{ have, target }}>
       <MaterialCard
@@ -116,7 +112,6 @@ export function MaterialRow({ lineId, isCollapsed }: MaterialRowProps) {
         note={line.note}
         claimedBy={line.claimedBy}
         isLineComplete={isComplete(line)}
-        showPendingAmount={showPendingAmount}
       />
     </LineAmountsContext>
   );

@@ -1,10 +1,8 @@
 import type { LogEntry, MaterialLine, TaskLine } from '@village-planner/domain';
-import { createEntryOps } from '../../data/commands/entry-ops.ts';
 import { useTranslation } from '../../i18n/index.ts';
 import { playHaptic } from '../../ui/index.ts';
 import { isTask, type Line } from '../filter/arrange-lines.ts';
 import { useLogEntry } from '../log/use-log-entry.ts';
-import type { ShowPendingAmount } from '../log/use-pending-have.ts';
 import { useDispatch } from '../save/use-dispatch.ts';
 import { useUndoableDispatch } from '../undo/use-undoable-dispatch.ts';
 
@@ -12,16 +10,12 @@ import { useUndoableDispatch } from '../undo/use-undoable-dispatch.ts';
 export function useLineActions(worldId: string, listId: string) {
   const { t } = useTranslation('lists');
   const dispatch = useDispatch();
-  const logEntry = useLogEntry(worldId, listId, createEntryOps);
+  const logEntry = useLogEntry(worldId, listId);
   const { dispatchUndoable } = useUndoableDispatch(worldId, listId);
 
   return {
-    logAmount: (
-      itemId: string,
-      itemName: string,
-      entry: LogEntry,
-      showPendingAmount?: ShowPendingAmount,
-    ) => logEntry({ kind: 'line', itemId, itemName, showPendingAmount }, entry),
+    logAmount: (itemId: string, itemName: string, entry: LogEntry) =>
+      logEntry({ kind: 'line', itemId, itemName }, entry),
 
     setTarget: ({ itemId }: MaterialLine, itemName: string, target: number) =>
       dispatchUndoable(

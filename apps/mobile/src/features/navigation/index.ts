@@ -6,4 +6,3 @@ export {
   type StackParamList,
 } from './routes.ts';
 export { useAppNavigation } from './use-app-navigation.ts';
-export { usePreloadedItemDetail } from './use-preloaded-item-detail.ts';

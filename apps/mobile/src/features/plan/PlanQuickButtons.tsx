@@ -3,21 +3,14 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { useTranslation } from '../../i18n/index.ts';
 import { IconButton } from '../../ui/index.ts';
 import { QuickButtons } from '../log/QuickButtons.tsx';
-import type { ShowPendingAmount } from '../log/use-pending-have.ts';
 import { usePlanScreen } from './plan-context.ts';
 
 interface PlanQuickButtonsProps extends PlanLogTarget {
   isComplete: boolean;
-  showPendingAmount?: ShowPendingAmount;
 }
 
 /** A row's quick buttons, followed by the button that opens its choices. */
-export function PlanQuickButtons({
-  kind,
-  itemId,
-  isComplete,
-  showPendingAmount,
-}: PlanQuickButtonsProps) {
+export function PlanQuickButtons({ kind, itemId, isComplete }: PlanQuickButtonsProps) {
   const { t } = useTranslation('plan');
   const { labels, logAmount, openChoiceSheet } = usePlanScreen();
   const name = labels.getResourceName(itemId);
@@ -25,7 +18,7 @@ export function PlanQuickButtons({
     <QuickButtons
       itemName={name}
       isComplete={isComplete}
-      onLog={(entry) => void logAmount({ kind, itemId }, entry, showPendingAmount)}
+      onLog={(entry) => void logAmount({ kind, itemId }, entry)}
     >
       <IconButton
         icon={ArrowLeftRight}

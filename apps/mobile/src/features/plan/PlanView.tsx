@@ -6,7 +6,6 @@ import { useState, type ReactNode } from 'react';
 import { useItemCatalog } from '../../data/catalog/items.ts';
 import { useRecipeBook } from '../../data/catalog/recipes.ts';
 import { useResourceLabels } from '../../data/catalog/use-resource-labels.ts';
-import { createEntryOps } from '../../data/commands/entry-ops.ts';
 import { getPlan } from '../../data/commands/load-plan.ts';
 import { useQuery, useQuerySelector, useStore } from '../../data/store/hooks/use-query.ts';
 import { useWorld } from '../../data/store/hooks/use-rows.ts';
@@ -16,7 +15,6 @@ import { observePlanChoices } from '../../data/store/queries/worlds.ts';
 import { LoadingState } from '../../ui/index.ts';
 import { AmountSheet } from '../log/AmountSheet.tsx';
 import { useLogEntry } from '../log/use-log-entry.ts';
-import type { ShowPendingAmount } from '../log/use-pending-have.ts';
 import { ChoiceSheet } from './ChoiceSheet.tsx';
 import { PlanContext, PlanScreenContext, usePlan, usePlanScreen } from './plan-context.ts';
 import type { PlanViewKind } from './plan-rows.ts';
@@ -81,18 +79,14 @@ function LoadedPlanView({
 }: LoadedPlanViewProps) {
   const store = useStore();
   const labels = useResourceLabels(book);
-  const logEntry = useLogEntry(worldId, listId, createEntryOps);
+  const logEntry = useLogEntry(worldId, listId);
   const isCompact =
     useQuerySelector(observeSettings(store), (settings) => settings.compactRows) ?? false;
   const [amountTarget, setAmountTarget] = useState<PlanLogTarget | null>(null);
   const [choiceResourceId, setChoiceResourceId] = useState<string | null>(null);
 
-  const logAmount = (
-    { kind, itemId }: PlanLogTarget,
-    entry: LogEntry,
-    showPendingAmount?: ShowPendingAmount,
-  ) =>
-    logEntry({ kind, itemId, itemName: labels.getResourceName(itemId), showPendingAmount }, entry);
+  const logAmount = ({ kind, itemId }: PlanLogTarget, entry: LogEntry) =>
+    logEntry({ kind, itemId, itemName: labels.getResourceName(itemId) }, entry);
   const screen = {
     worldId,
     preferStonecutter,

@@ -5,7 +5,6 @@ import { joinDetails, useFormatters } from '../../i18n/index.ts';
 import { ProgressBar, spacing, Text } from '../../ui/index.ts';
 import { ControlsLayout } from '../log/ControlsLayout.tsx';
 import { useAmountTexts } from '../log/use-amount-texts.ts';
-import { usePendingHave, type ShowPendingAmount } from '../log/use-pending-have.ts';
 import { usePlan, usePlanScreen } from './plan-context.ts';
 import { AmountPill, PlanCard } from './PlanCard.tsx';
 import { PlanQuickButtons } from './PlanQuickButtons.tsx';
@@ -20,7 +19,6 @@ interface RequirementCardProps extends RequirementRowProps {
   have: number;
   target: number;
   purpose: string;
-  showPendingAmount: ShowPendingAmount | undefined;
 }
 
 /** This row's share of the item's stock. A material also counts what its own goal line holds. */
@@ -34,14 +32,7 @@ function getRowAmounts(plan: Plan, kind: RequirementKind, itemId: string) {
   return { target, have: target - (requirement?.amount ?? 0) + stock.unusedAmount };
 }
 
-function RequirementCard({
-  kind,
-  itemId,
-  have,
-  target,
-  purpose,
-  showPendingAmount,
-}: RequirementCardProps) {
+function RequirementCard({ kind, itemId, have, target, purpose }: RequirementCardProps) {
   const { formatStacks } = useFormatters();
   const { formatStatus } = useAmountTexts();
   const { catalog, labels, isCompact, openAmountSheet } = usePlanScreen();
@@ -72,14 +63,7 @@ function RequirementCard({
               <ProgressBar fraction={remaining > 0 ? have / target : 1} />
             </View>
           }
-          buttons={
-            <PlanQuickButtons
-              kind={kind}
-              itemId={itemId}
-              isComplete={remaining === 0}
-              showPendingAmount={showPendingAmount}
-            />
-          }
+          buttons={<PlanQuickButtons kind={kind} itemId={itemId} isComplete={remaining === 0} />}
         />
       )}
     </PlanCard>
@@ -90,18 +74,9 @@ function RequirementCard({
 export function RequirementRow({ kind, itemId }: RequirementRowProps) {
   const plan = usePlan();
   const purpose = usePurposeText(plan, kind, itemId);
-  const amounts = getRowAmounts(plan, kind, itemId);
-  const [have, showPendingAmount] = usePendingHave(`${kind} ${itemId}`, amounts);
+  const { have, target } = getRowAmounts(plan, kind, itemId);
   return (
-    <RequirementCard
-      kind={kind}
-      itemId={itemId}
-      have={have}
-      target={amounts.target}
-      purpose={purpose}
-      // Stock covers ingredients first, so an entry on a tool or fuel may leave its own row unchanged.
-      showPendingAmount={kind === 'material' ? showPendingAmount : undefined}
-    />
+    <RequirementCard kind={kind} itemId={itemId} have={have} target={target} purpose={purpose} />
   );
 }
 

@@ -4,7 +4,6 @@ import type { RecipeBook } from '@village-planner/catalog/recipes';
 import type { LogEntry } from '@village-planner/domain';
 import { createContext, use } from 'react';
 import type { ResourceLabels } from '../../data/catalog/use-resource-labels.ts';
-import type { ShowPendingAmount } from '../log/use-pending-have.ts';
 
 /** What does not change when an amount is logged. */
 interface PlanScreen {
@@ -15,11 +14,7 @@ interface PlanScreen {
   labels: ResourceLabels;
   isCompact: boolean;
   /** Resolves with whether the entry was saved. */
-  logAmount: (
-    logTarget: PlanLogTarget,
-    entry: LogEntry,
-    showPendingAmount?: ShowPendingAmount,
-  ) => Promise<boolean>;
+  logAmount: (logTarget: PlanLogTarget, entry: LogEntry) => Promise<boolean>;
   openAmountSheet: (logTarget: PlanLogTarget) => void;
   openChoiceSheet: (resourceId: string) => void;
 }

@@ -10,7 +10,6 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ResourceLabels } from '../../data/catalog/use-resource-labels.ts';
 import { useTranslation } from '../../i18n/index.ts';
-import { useHasPainted } from '../../platform/after-paint.ts';
 import {
   Chip,
   ChipRow,
@@ -45,8 +44,6 @@ export interface RecipeBrowserProps {
   worldId: string | undefined;
   header: ReactNode;
   footer: ReactNode;
-  /** False for the first frame, which ends at the first recipe's diagram. */
-  hasPainted: boolean;
 }
 
 /** The recipes that make a resource and those that use it, as one virtualized list. */
@@ -59,28 +56,19 @@ export function RecipeBrowser({
   worldId,
   header,
   footer,
-  hasPainted,
 }: RecipeBrowserProps) {
   const { t } = useTranslation('itemDetail');
   const [tab, setTab] = useState<Tab>('recipes');
   const [pickedProcessId, setPickedProcessId] = useState<string>();
   const [shownIngredient, setShownIngredient] = useState<Ingredient>();
   const [recipeToAdd, setRecipeToAdd] = useState<Recipe>();
-  // The first recipe's details get a frame of their own before the other entries.
-  const isFullyRendered = useHasPainted(hasPainted);
-  // In a wide window, details that came later would move the diagram.
-  const hasDetails = useIsWide() || hasPainted;
 
   const recipeEntries = listRecipeEntries(book, resourceId);
-  const usageEntries = isFullyRendered ? listUsageEntries(book, resourceId) : [];
+  const usageEntries = listUsageEntries(book, resourceId);
   const tabEntries = tab === 'recipes' ? recipeEntries : usageEntries;
   const processes = tabEntries.length < MIN_FILTERED_COUNTS[tab] ? [] : listProcesses(tabEntries);
   const processId = processes.find(({ id }) => id === pickedProcessId)?.id;
   const entries = tabEntries.filter(({ recipe }) => !processId || recipe.process.id === processId);
-
-  // The first recipe is part of the list's header, which needs no measuring before it is drawn.
-  const firstRecipeEntry = tab === 'recipes' ? entries[0] : undefined;
-  const listEntries = isFullyRendered ? entries.filter((entry) => entry !== firstRecipeEntry) : [];
 
   function selectTab(nextTab: Tab) {
     setTab(nextTab);
@@ -96,10 +84,6 @@ export function RecipeBrowser({
     labels,
     pageResourceId: resourceId,
     openResource,
-    getLinkProps: (id) => ({
-      onPress: () => openResource(id),
-      onPressIn: id === resourceId ? undefined : () => links.preloadResource(id),
-    }),
     showAlternatives: setShownIngredient,
     addIngredients: isItemId(resourceId) ? setRecipeToAdd : undefined,
   };
@@ -107,7 +91,7 @@ export function RecipeBrowser({
   function renderEntry({ item: entry, index }: { item: Entry; index: number }) {
     switch (entry.kind) {
       case 'recipe':
-        return <RecipeCard view={view} recipe={entry.recipe} hasDetails={hasDetails} />;
+        return <RecipeCard view={view} recipe={entry.recipe} />;
       case 'dynamic':
         return <DynamicRecipeCard view={view} recipe={entry.recipe} />;
       case 'use':
@@ -121,62 +105,51 @@ export function RecipeBrowser({
     <>
       <ScreenList
         showImmediately
-        data={listEntries}
+        data={entries}
         extraData={renderEntry}
         keyExtractor={(entry) => `${entry.kind} ${entry.recipe.id}`}
         getItemType={(entry) => entry.kind}
         estimatedItemSize={ESTIMATED_ENTRY_HEIGHTS[tab]}
         renderItem={renderEntry}
         ListHeaderComponent={
-          <>
-            <View style={styles.header}>
-              {header}
-              <SegmentedControl
-                label={t('tabs.label')}
-                options={[
-                  { value: 'recipes', label: t('tabs.recipes', { total: recipeEntries.length }) },
-                  {
-                    value: 'uses',
-                    label: t(isFullyRendered ? 'tabs.uses' : 'tabs.usesPending', {
-                      total: usageEntries.length,
-                    }),
-                  },
-                ]}
-                value={tab}
-                onChange={selectTab}
-              />
-              {processes.length > 1 && (
-                <ChipRow key={tab} label={t('filter.label')}>
+          <View style={styles.header}>
+            {header}
+            <SegmentedControl
+              label={t('tabs.label')}
+              options={[
+                { value: 'recipes', label: t('tabs.recipes', { total: recipeEntries.length }) },
+                { value: 'uses', label: t('tabs.uses', { total: usageEntries.length }) },
+              ]}
+              value={tab}
+              onChange={selectTab}
+            />
+            {processes.length > 1 && (
+              <ChipRow key={tab} label={t('filter.label')}>
+                <Chip
+                  label={t('filter.all')}
+                  isSelected={!processId}
+                  onPress={() => setPickedProcessId(undefined)}
+                />
+                {processes.map((process) => (
                   <Chip
-                    label={t('filter.all')}
-                    isSelected={!processId}
-                    onPress={() => setPickedProcessId(undefined)}
+                    key={process.id}
+                    label={labels.translateName(process)}
+                    isSelected={process.id === processId}
+                    onPress={() => setPickedProcessId(process.id)}
                   />
-                  {hasDetails &&
-                    processes.map((process) => (
-                      <Chip
-                        key={process.id}
-                        label={labels.translateName(process)}
-                        isSelected={process.id === processId}
-                        onPress={() => setPickedProcessId(process.id)}
-                      />
-                    ))}
-                </ChipRow>
-              )}
-            </View>
-            {firstRecipeEntry && renderEntry({ item: firstRecipeEntry, index: 0 })}
-          </>
+                ))}
+              </ChipRow>
+            )}
+          </View>
         }
         ListEmptyComponent={
-          entries.length > 0 ? null : (
-            <EmptyState
-              icon={Pickaxe}
-              title={t(`empty.${tab}.title`)}
-              message={t(`empty.${tab}.message`)}
-            />
-          )
+          <EmptyState
+            icon={Pickaxe}
+            title={t(`empty.${tab}.title`)}
+            message={t(`empty.${tab}.message`)}
+          />
         }
-        ListFooterComponent={isFullyRendered ? <View>{footer}</View> : null}
+        ListFooterComponent={<View>{footer}</View>}
       />
       {shownIngredient && (
         <AlternativesSheet

@@ -46,7 +46,7 @@ function CardFrame({ view, recipe, duration, children }: CardFrameProps) {
         {stationItemId ? (
           <Touchable
             aria-label={getResourceName(stationItemId)}
-            {...view.getLinkProps(stationItemId)}
+            onPress={() => view.openResource(stationItemId)}
             style={styles.station}
           >
             {icon}
@@ -86,10 +86,6 @@ function InputRow({ view, recipe, input }: RecipeCardProps & { input: RecipeInpu
   const [resourceId] = ingredient.members;
   const alternativeCount = ingredient.members.length - 1;
   const containerId = view.book.getReturnedContainer(recipe, resourceId);
-  const pressHandlers =
-    alternativeCount > 0
-      ? { onPress: () => view.showAlternatives(ingredient) }
-      : view.getLinkProps(resourceId);
   return (
     <ResourceRow
       view={view}
@@ -101,7 +97,9 @@ function InputRow({ view, recipe, input }: RecipeCardProps & { input: RecipeInpu
         containerId && t('recipe.returns', { container: view.labels.getResourceName(containerId) }),
       ]}
       alternativesHint={alternativeCount > 0 && describeAlternatives(ingredient, t)}
-      {...pressHandlers}
+      onPress={() =>
+        alternativeCount > 0 ? view.showAlternatives(ingredient) : view.openResource(resourceId)
+      }
     />
   );
 }
@@ -131,12 +129,7 @@ function RecipeRows({ view, recipe }: RecipeCardProps) {
   );
 }
 
-/** Without `hasDetails`, the card ends after its diagram. */
-export function RecipeCard({
-  view,
-  recipe,
-  hasDetails,
-}: RecipeCardProps & { hasDetails: boolean }) {
+export function RecipeCard({ view, recipe }: RecipeCardProps) {
   const { t } = useTranslation('itemDetail');
   const { formatNumber } = useFormatters();
   const isWide = useIsWide();
@@ -148,15 +141,11 @@ export function RecipeCard({
   const overview = (
     <>
       <RecipeDiagram view={view} recipe={recipe} />
-      {hasDetails && sequence && (
-        <RecipeSteps view={view} inputs={recipe.inputs} sequence={sequence} />
-      )}
-      {hasDetails && requirements.length > 0 && (
-        <RecipeRequirements view={view} requirements={requirements} />
-      )}
+      {sequence && <RecipeSteps view={view} inputs={recipe.inputs} sequence={sequence} />}
+      {requirements.length > 0 && <RecipeRequirements view={view} requirements={requirements} />}
     </>
   );
-  const rows = hasDetails && <RecipeRows view={view} recipe={recipe} />;
+  const rows = <RecipeRows view={view} recipe={recipe} />;
 
   return (
     <CardFrame view={view} recipe={recipe} duration={duration}>

@@ -27,7 +27,7 @@ function SlotButton({ view, resourceId, label, count }: SlotButtonProps) {
       buttonProps={{
         'aria-label': label,
         tabIndex: -1,
-        ...view.getLinkProps(resourceId),
+        onPress: () => view.openResource(resourceId),
       }}
     />
   );

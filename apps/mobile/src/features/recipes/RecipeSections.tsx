@@ -108,7 +108,7 @@ export function RecipeOutputs({ view, outputs }: RecipeOutputsProps) {
               variant && view.labels.translateName(variant),
               percent && t('recipe.chance', { percent }),
             ]}
-            {...view.getLinkProps(resourceId)}
+            onPress={() => view.openResource(resourceId)}
           />
         );
       })}

@@ -10,8 +10,6 @@ export interface RecipeView {
   /** The resource whose page this is. */
   pageResourceId: string;
   openResource: (resourceId: string) => void;
-  /** The press handlers of a control that opens a resource's page. */
-  getLinkProps: (resourceId: string) => { onPress: () => void; onPressIn?: () => void };
   showAlternatives: (ingredient: Ingredient) => void;
   /** Undefined on the page of a substance, which cannot be requested. */
   addIngredients: ((recipe: Recipe) => void) | undefined;

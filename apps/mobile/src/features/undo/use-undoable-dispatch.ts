@@ -1,7 +1,6 @@
 import type { Op, OpInput } from '@village-planner/domain';
-import type { OpOrigin, OpSource } from '../../data/store/dispatch.ts';
+import type { OpSource } from '../../data/store/dispatch.ts';
 import { useTranslation } from '../../i18n/index.ts';
-import { runAfterPaint } from '../../platform/after-paint.ts';
 import { showToast } from '../../ui/index.ts';
 import { useDispatch } from '../save/use-dispatch.ts';
 import {
@@ -35,30 +34,25 @@ export function useUndoableDispatch(worldId: string, listId: string) {
     }
   }
 
-  async function saveChange(
-    opSource: OpSource,
-    description: string,
-    origin?: OpOrigin,
-  ): Promise<boolean> {
-    const ops = await dispatch(worldId, opSource, origin);
+  async function saveChange(opSource: OpSource, description: string): Promise<boolean> {
+    const ops = await dispatch(worldId, opSource);
     if (!ops) return false;
     if (ops.length === 0) return true;
     const change = { listId, description, inverseOps: ops.map(createInverseOp).reverse() };
     rememberChange(change);
     const action = { label: t('common:undo'), onPress: () => void undoChange(change) };
-    // The changed row is painted first.
-    runAfterPaint(() => showToast({ message: description, action }));
+    showToast({ message: description, action });
     return true;
   }
 
   /** For ops that `undo` takes back and for a task's removal. Resolves with whether they were saved. */
-  const dispatchUndoable: typeof saveChange = (opSource, description, origin) => {
-    const result = saveChange(opSource, description, origin);
+  const dispatchUndoable: typeof saveChange = (opSource, description) => {
+    const result = saveChange(opSource, description);
     trackDispatch(result);
     return result;
   };
 
-  /** A row shows an entry before its commit, so the last change may still be queued. */
+  /** The last change may still be queued behind another write. */
   async function undoLastChange(): Promise<void> {
     await lastDispatch;
     const change = findLastChange(listId);

@@ -11,7 +11,6 @@ export const itemDetail = {
   tabs: {
     label: 'Recipes or uses',
     recipes: 'Recipes {{total, number}}',
-    usesPending: 'Used in …',
     uses: 'Used in {{total, number}}',
   },
   filter: { label: 'Station', all: 'All' },

@@ -14,7 +14,6 @@ export const itemDetail: Translation<typeof english> = {
   tabs: {
     label: 'Recetas o usos',
     recipes: 'Recetas {{total, number}}',
-    usesPending: 'Se usa en …',
     uses: 'Se usa en {{total, number}}',
   },
   filter: { label: 'Estación', all: 'Todo' },

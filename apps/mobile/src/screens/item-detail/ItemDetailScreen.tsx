@@ -1,26 +1,16 @@
-import { useIsFocused, useNavigationState } from '@react-navigation/native';
 import { resolveItemId } from '@village-planner/catalog/items';
 import { useItemCatalog } from '../../data/catalog/items.ts';
 import { useRecipeBook } from '../../data/catalog/recipes.ts';
 import { useResourceLabels } from '../../data/catalog/use-resource-labels.ts';
 import { useWorld } from '../../data/store/hooks/use-rows.ts';
 import { FavoriteButton } from '../../features/catalog/FavoriteButton.tsx';
-import {
-  usePreloadedItemDetail,
-  type ScreenProps,
-  type StackParamList,
-} from '../../features/navigation/index.ts';
+import type { ScreenProps, StackParamList } from '../../features/navigation/index.ts';
 import { useResourceLinks } from '../../features/recipes/use-resource-links.ts';
-import { useHasPainted } from '../../platform/after-paint.ts';
 import { Header, LoadingState, Screen } from '../../ui/index.ts';
 import { listResourceVersions } from './game-versions.ts';
 import { ResourcePage } from './ResourcePage.tsx';
-import { usePageKey } from './use-page-key.ts';
 
 function ItemDetail(params: StackParamList['ItemDetail']) {
-  // A preloaded screen is not focused. It renders the first frame and starts no other work.
-  const isFocused = useIsFocused();
-  const hasPainted = useHasPainted(isFocused);
   const resourceId = resolveItemId(params.itemId);
   const items = useItemCatalog();
   const world = useWorld(params.worldId);
@@ -30,12 +20,9 @@ function ItemDetail(params: StackParamList['ItemDetail']) {
   const requestedVersion = gameVersions.find((version) => version === params.gameVersion);
   const gameVersion = world?.gameVersion ?? requestedVersion ?? gameVersions.at(-1) ?? '';
   const scope = { gameVersion, enabledPacks: world?.enabledPacks };
-  const book = useRecipeBook(items && world !== undefined ? scope : undefined, {
-    shouldLoad: isFocused,
-  });
+  const book = useRecipeBook(items && world !== undefined ? scope : undefined);
   const labels = useResourceLabels(book);
   const links = useResourceLinks(resourceId, world?.id, gameVersion);
-  usePreloadedItemDetail({ worldId: world?.id, gameVersion });
 
   return (
     <Screen>
@@ -52,7 +39,6 @@ function ItemDetail(params: StackParamList['ItemDetail']) {
           links={links}
           resourceId={resourceId}
           world={world ?? undefined}
-          hasPainted={hasPainted}
         />
       ) : (
         <LoadingState />
@@ -62,8 +48,6 @@ function ItemDetail(params: StackParamList['ItemDetail']) {
 }
 
 export function ItemDetailScreen({ route }: ScreenProps<'ItemDetail'>) {
-  // A jump back in a browser's history can make a shown screen the preloaded one again.
-  const isInStack = useNavigationState(({ routes }) => routes.some(({ key }) => key === route.key));
-  const pageKey = usePageKey(isInStack ? route.params.itemId : undefined);
-  return <ItemDetail key={pageKey} {...route.params} />;
+  // A link can change the item of an open screen, which must discard its tab and sheets.
+  return <ItemDetail key={route.params.itemId} {...route.params} />;
 }

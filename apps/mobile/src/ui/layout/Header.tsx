@@ -4,7 +4,6 @@ import { useCallback, useRef, type ReactNode } from 'react';
 import { Platform, StyleSheet, View, type ViewInstance } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '../../i18n/index.ts';
-import { runAfterPaint } from '../../platform/after-paint.ts';
 import { IconButton } from '../controls/Button.tsx';
 import { registerToastAnchor } from '../feedback/toast.ts';
 import { Heading, Text } from '../primitives/Text.tsx';
@@ -33,8 +32,7 @@ export function Header({ title, subtitle, variant = 'stack', actions }: HeaderPr
   useFocusEffect(useCallback(() => registerToastAnchor(titleRef), []));
   useFocusEffect(
     useCallback(() => {
-      if (Platform.OS !== 'web') return undefined;
-      return runAfterPaint(() => (document.title = t('documentTitle', { title })));
+      if (Platform.OS === 'web') document.title = t('documentTitle', { title });
     }, [t, title]),
   );
 

@@ -5,7 +5,6 @@ export interface TouchableProps extends ViewProps {
   'aria-label'?: string;
   disabled?: boolean;
   onPress?: () => void;
-  onPressIn?: () => void;
   onLongPress?: () => void;
 }
 

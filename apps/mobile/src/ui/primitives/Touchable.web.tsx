@@ -15,14 +15,13 @@ function clickOnKeyDown(event: KeyboardEvent<HTMLElement>): void {
  * renders again on each hover, focus, press and release.
  */
 export function Touchable(props: TouchableProps) {
-  const { role = 'button', disabled, style, onPress, onPressIn, onLongPress, ...viewProps } = props;
+  const { role = 'button', disabled, style, onPress, onLongPress, ...viewProps } = props;
   if (onLongPress) return <PressableTouchable {...props} />;
 
   const domProps: object = {
     dataSet: disabled ? undefined : ENABLED_DATA_SET,
     // A `button` element handles its keys itself.
     onKeyDown: role === 'button' ? undefined : clickOnKeyDown,
-    onPointerDown: disabled ? undefined : onPressIn,
     onClick(event: MouseEvent) {
       event.stopPropagation();
       if (!disabled) onPress?.();
