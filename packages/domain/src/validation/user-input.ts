@@ -1,3 +1,4 @@
+import { countItems, listQuantityMatches, tokenize } from '../quantities/index.ts';
 import {
   amountSchema,
   customItemNameSchema,
@@ -8,30 +9,41 @@ import {
 } from './fields.ts';
 
 export type ParseResult<Value, Reason> = { ok: true; value: Value } | { ok: false; reason: Reason };
-export type AmountError = 'empty' | 'negative' | 'fractional' | 'notNumeric' | 'tooLarge' | 'zero';
+/** `ambiguousSeparator`: "1.500 stacks" may be one and a half stacks, or 1,500. */
+export type AmountError =
+  'empty' | 'negative' | 'fractional' | 'notNumeric' | 'ambiguousSeparator' | 'tooLarge' | 'zero';
 export type TextError = 'empty' | 'tooLong';
 
-const PLAIN_INTEGER = /^\d+$/;
-/** Groups of three digits with one consistent separator: "1,000", "1.000", "1 000", "1'000". */
-const GROUPED_INTEGER = /^[1-9]\d{0,2}([.,'’\s])\d{3}(?:\1\d{3})*$/;
 const NEGATIVE_NUMBER = /^[-−–]\s*[.,]?\d/;
-const DECIMAL_NUMBER = /^[\d.,]*[.,]\d+$/;
+const DECIMAL_NUMBER = /^[\d.,]*[.,](\d{1,2}|\d{4,})$/;
 
-/** Parses a typed amount from 0 to `LIMITS.amount`, in English or Spanish notation. */
-export function parseAmount(input: string): ParseResult<number, AmountError> {
+/**
+ * Parses a typed amount from 0 to `LIMITS.amount`, in English or Spanish notation. With a
+ * `stackSize`, it also takes stacks and shulker boxes: "3 stacks + 12" or "2 sb 22 st 57".
+ */
+export function parseAmount(input: string, stackSize?: number): ParseResult<number, AmountError> {
   const text = input.trim().replace(/^\+\s*(?=\d)/, '');
   if (text === '') return { ok: false, reason: 'empty' };
   if (NEGATIVE_NUMBER.test(text)) return { ok: false, reason: 'negative' };
-  if (!PLAIN_INTEGER.test(text) && !GROUPED_INTEGER.test(text)) {
-    return { ok: false, reason: DECIMAL_NUMBER.test(text) ? 'fractional' : 'notNumeric' };
+  // Even "1.00", which is more likely a mistyped thousand than a 1.
+  if (DECIMAL_NUMBER.test(text)) return { ok: false, reason: 'fractional' };
+
+  const tokens = tokenize(text);
+  const match = listQuantityMatches(tokens, 0).at(-1);
+  if (match?.end !== tokens.length) return { ok: false, reason: 'notNumeric' };
+  const quantity = match.value;
+  if (typeof quantity === 'string') return { ok: false, reason: quantity };
+  if (stackSize === undefined && quantity.stacks + quantity.shulkerBoxes > 0) {
+    return { ok: false, reason: 'notNumeric' };
   }
-  const value = Number(text.replace(/\D/g, ''));
+  const value = countItems(quantity, stackSize ?? 1);
+  if (!Number.isInteger(value)) return { ok: false, reason: 'fractional' };
   return amountSchema.allows(value) ? { ok: true, value } : { ok: false, reason: 'tooLarge' };
 }
 
 /** Like `parseAmount`, but refuses 0. */
-export function parseTarget(input: string): ParseResult<number, AmountError> {
-  const result = parseAmount(input);
+export function parseTarget(input: string, stackSize?: number): ParseResult<number, AmountError> {
+  const result = parseAmount(input, stackSize);
   return result.ok && result.value === 0 ? { ok: false, reason: 'zero' } : result;
 }
 

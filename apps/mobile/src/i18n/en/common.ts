@@ -52,6 +52,7 @@ export const common = {
     negative: 'The amount can’t be negative.',
     fractional: 'Enter a whole number.',
     notNumeric: 'Enter a number, such as 64.',
+    ambiguousSeparator: 'That could be a decimal or thousands. Write it like 1.5 or 1500.',
     tooLarge: 'The most you can enter is {{max, number}}.',
     zero: 'Enter at least 1.',
   },

@@ -55,6 +55,7 @@ export const common: Translation<typeof english> = {
     negative: 'La cantidad no puede ser negativa.',
     fractional: 'Escribe un número entero.',
     notNumeric: 'Escribe un número, como 64.',
+    ambiguousSeparator: 'Pueden ser decimales o miles. Escríbelo como 1,5 o 1500.',
     tooLarge: 'El máximo es {{max, number}}.',
     zero: 'El mínimo es 1.',
   },
