@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import eslint from '@eslint/js';
 import expoConfig from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
@@ -22,10 +23,9 @@ const FORBIDDEN_IMPORTS = {
     regex: '^@village-planner/server|^(\\.\\./)+(apps/)?server/',
     message: 'Only dev/ may import the server.',
   },
-  features: { regex: '/features/', message: 'Shared modules must not import a feature.' },
-  featureInternals: {
-    regex: '^\\.\\./[a-z-]+/(?!index\\.ts$)',
-    message: 'Import another feature through its index.ts.',
+  react: {
+    regex: '^react($|-)',
+    message: 'Commands and sync must not depend on React.',
   },
   iconSet: {
     regex: '^lucide-react-native$',
@@ -34,6 +34,31 @@ const FORBIDDEN_IMPORTS = {
   },
   node: { regex: '^node:', message: 'Node built-ins are unavailable on Hermes and in browsers.' },
 };
+
+const APP_SOURCE = 'apps/mobile/src';
+const APP_SOURCE_PATH = `${import.meta.dirname}/${APP_SOURCE}`;
+const APP_LAYERS = ['app', 'screens', 'features', 'data', 'ui', 'platform', 'i18n'];
+
+/** No file under `target` may import a file under `from`. tools/lint checks for folder cycles. */
+const APP_ZONES = [
+  ...APP_LAYERS.slice(1).map((layer) => ({
+    target: layer,
+    from: APP_LAYERS.slice(0, APP_LAYERS.indexOf(layer)),
+    message: `Imports point one way: ${APP_LAYERS.join(' > ')}.`,
+  })),
+  ...readdirSync(`${APP_SOURCE_PATH}/screens`).map((screen) => ({
+    target: `screens/${screen}`,
+    from: 'screens',
+    except: [screen],
+    message: 'Only app/ may import a screen. Move the shared module to features/.',
+  })),
+  { target: 'data', from: 'ui', message: 'data/ must not import ui/.' },
+  {
+    target: 'data/store',
+    from: ['data/backup', 'data/commands', 'data/sync'],
+    message: 'The store must not import the modules that depend on it.',
+  },
+];
 
 const PROPERTIES_MISSING_ON_HERMES = [
   ...['toSorted', 'toReversed', 'toSpliced', 'formatToParts', 'isSubsetOf', 'isSupersetOf'].map(
@@ -112,11 +137,16 @@ export default defineConfig(
   restrictImports(['packages/catalog/**'], ['dev', 'mobile', 'server']),
   restrictImports(['apps/server/**'], ['dev', 'mobile']),
   restrictImports(['apps/mobile/**'], ['dev', 'server']),
-  restrictImports(['apps/mobile/src/**'], ['dev', 'server', 'node', 'iconSet', 'features']),
-  restrictImports(['apps/mobile/src/app/**'], ['dev', 'server', 'node', 'iconSet']),
-  restrictImports(['apps/mobile/src/features/**'], ['dev', 'server', 'node', 'iconSet']),
+  restrictImports([`${APP_SOURCE}/**`], ['dev', 'server', 'node', 'iconSet']),
   restrictImports(
-    ['apps/mobile/src/features/*/*'],
-    ['dev', 'server', 'node', 'iconSet', 'featureInternals'],
+    [`${APP_SOURCE}/data/{commands,sync}/**`],
+    ['dev', 'server', 'node', 'iconSet', 'react'],
   ),
+  {
+    files: [`${APP_SOURCE}/**`],
+    ignores: TEST_FILES,
+    rules: {
+      'import/no-restricted-paths': ['error', { basePath: APP_SOURCE_PATH, zones: APP_ZONES }],
+    },
+  },
 );

@@ -2,8 +2,8 @@ import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { en } from './en/index.ts';
 import { es } from './es/index.ts';
+import { addManyPluralForms } from './es/translation.ts';
 import { formatNumberIn } from './format-number.ts';
-import { addManyPluralForms } from './translation.ts';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

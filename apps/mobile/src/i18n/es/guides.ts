@@ -1,5 +1,5 @@
 import type { guides as english } from '../en/guides.ts';
-import type { Translation } from '../translation.ts';
+import type { Translation } from './translation.ts';
 
 export const guides: Translation<typeof english> = {
   title: 'Guías Ponder',

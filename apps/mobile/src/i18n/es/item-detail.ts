@@ -1,5 +1,5 @@
 import type { itemDetail as english } from '../en/item-detail.ts';
-import type { Translation } from '../translation.ts';
+import type { Translation } from './translation.ts';
 
 export const itemDetail: Translation<typeof english> = {
   stackSize: 'se apila hasta {{size}}',

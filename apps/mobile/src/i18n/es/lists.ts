@@ -1,5 +1,5 @@
 import type { lists as english } from '../en/lists.ts';
-import type { Translation } from '../translation.ts';
+import type { Translation } from './translation.ts';
 
 export const lists: Translation<typeof english> = {
   listName: 'Nombre de la lista',

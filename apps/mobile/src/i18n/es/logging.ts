@@ -1,5 +1,5 @@
 import type { logging as english } from '../en/logging.ts';
-import type { Translation } from '../translation.ts';
+import type { Translation } from './translation.ts';
 
 export const logging: Translation<typeof english> = {
   markDone: 'Listo',

@@ -1,5 +1,5 @@
 import type { settings as english } from '../en/settings.ts';
-import type { Translation } from '../translation.ts';
+import type { Translation } from './translation.ts';
 
 export const settings: Translation<typeof english> = {
   language: { title: 'Idioma', system: 'Sistema', en: 'English', es: 'Español' },

@@ -1,5 +1,5 @@
 import type { sharing as english } from '../en/sharing.ts';
-import type { Translation } from '../translation.ts';
+import type { Translation } from './translation.ts';
 
 export const sharing: Translation<typeof english> = {
   share: {

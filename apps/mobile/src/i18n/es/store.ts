@@ -1,5 +1,5 @@
 import type { store as english } from '../en/store.ts';
-import type { Translation } from '../translation.ts';
+import type { Translation } from './translation.ts';
 
 export const store: Translation<typeof english> = {
   writeFailed: 'El cambio no se ha guardado. Libera espacio e inténtalo de nuevo.',

@@ -1,5 +1,5 @@
 import type { totals as english } from '../en/totals.ts';
-import type { Translation } from '../translation.ts';
+import type { Translation } from './translation.ts';
 
 export const totals: Translation<typeof english> = {
   title: 'Totales del mundo',

@@ -1,5 +1,5 @@
 import type { transfer as english } from '../en/transfer.ts';
-import type { Translation } from '../translation.ts';
+import type { Translation } from './translation.ts';
 
 export const transfer: Translation<typeof english> = {
   importTitle: 'Importar una lista',

@@ -1,5 +1,5 @@
 import type { worlds as english } from '../en/worlds.ts';
-import type { Translation } from '../translation.ts';
+import type { Translation } from './translation.ts';
 
 export const worlds: Translation<typeof english> = {
   newWorld: 'Nuevo mundo',
