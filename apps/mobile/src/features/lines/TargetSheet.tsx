@@ -17,7 +17,8 @@ export function TargetSheet({ line, name, onClose }: TargetSheetProps) {
   const { getAmountErrorMessage } = useInputErrors();
   const { catalog, actions } = useListContext();
   const [text, setText] = useState(String(line.target));
-  const parsed = parseTarget(text);
+  const stackSize = catalog.getStackSize(line.itemId);
+  const parsed = parseTarget(text, stackSize);
   const { submit, hasSubmitted } = useSubmit(
     () => parsed.ok && actions.setTarget(line, name, parsed.value),
     onClose,
@@ -34,7 +35,7 @@ export function TargetSheet({ line, name, onClose }: TargetSheetProps) {
         label={t('line.target')}
         error={hasSubmitted && !parsed.ok ? getAmountErrorMessage(parsed.reason) : undefined}
         text={text}
-        stackSize={catalog.getStackSize(line.itemId)}
+        stackSize={stackSize}
         onChangeText={setText}
         onSubmit={submit}
       />

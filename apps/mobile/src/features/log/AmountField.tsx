@@ -3,6 +3,7 @@ import { parseAmount } from '@village-planner/domain/validation';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters, useTranslation } from '../../i18n/index.ts';
 import { Button, spacing, Text, TextField } from '../../ui/index.ts';
+import { QUANTITY_INPUT_PROPS } from '../items/quantity-input-props.ts';
 
 interface AmountFieldProps {
   label: string;
@@ -23,8 +24,9 @@ export function AmountField({
   ...fieldProps
 }: AmountFieldProps) {
   const { t } = useTranslation('logging');
-  const { formatStacks } = useFormatters();
-  const parsed = parseAmount(text.trim() || '0');
+  const { formatNumber, formatStacks } = useFormatters();
+  const parsed = parseAmount(text.trim() || '0', stackSize);
+  const hasUnitOrSum = /[a-z+]/i.test(text);
   const increments = [
     { label: t('sheet.addStack'), amount: stackSize },
     { label: t('sheet.addShulkerBox'), amount: stackSize * STACKS_PER_SHULKER_BOX },
@@ -33,12 +35,11 @@ export function AmountField({
     <>
       <TextField
         {...fieldProps}
+        {...QUANTITY_INPUT_PROPS}
         autoFocus
         selectTextOnFocus
         size="large"
-        inputMode="numeric"
         enterKeyHint="done"
-        autoComplete="off"
         value={text}
         onChangeText={onChangeText}
         onSubmitEditing={onSubmit}
@@ -50,7 +51,10 @@ export function AmountField({
             maxFontSizeMultiplier={1.4}
             style={styles.stacks}
           >
-            {parsed.ok && formatStacks(parsed.value, stackSize)}
+            {parsed.ok &&
+              (hasUnitOrSum
+                ? `= ${formatNumber(parsed.value)}`
+                : formatStacks(parsed.value, stackSize))}
           </Text>
         }
       />

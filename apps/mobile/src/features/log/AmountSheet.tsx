@@ -46,7 +46,7 @@ export function AmountSheet({
   const { getAmountErrorMessage } = useInputErrors();
   const [mode, setMode] = useState<LogMode>('collected');
   const [text, setText] = useState('');
-  const parsed = parseAmount(text);
+  const parsed = parseAmount(text, stackSize);
   const { submit, hasSubmitted } = useSubmit(
     () => parsed.ok && onLog({ mode, amount: parsed.value }),
     onClose,

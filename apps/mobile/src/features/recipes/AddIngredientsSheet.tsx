@@ -48,7 +48,8 @@ export function AddIngredientsSheet({
     recipe,
     (id) => !world || !isItemId(id) || items.getAvailability(id, world) === 'available',
   );
-  const count = parseTarget(countText);
+  const stackSize = items.getStackSize(itemId);
+  const count = parseTarget(countText, stackSize);
   const totals = calculateIngredients(worldRecipe, itemId, count.ok ? count.value : 1, choices);
   const requests = Array.from(totals.countByItemId, ([id, amount]) => ({ itemId: id, amount }));
 
@@ -76,7 +77,7 @@ export function AddIngredientsSheet({
       <AmountField
         label={t('add.count')}
         text={countText}
-        stackSize={items.getStackSize(itemId)}
+        stackSize={stackSize}
         hint={t(totals.isApproximate ? 'add.approximateRuns' : 'add.runs', {
           count: totals.runCount,
           amount: formatNumber(totals.outputCount),

@@ -1,4 +1,4 @@
-import { isCustomItemId } from '@village-planner/catalog/items';
+import { isCustomItemId, type ItemCatalog } from '@village-planner/catalog/items';
 import type { World } from '@village-planner/domain';
 import { parseTarget } from '@village-planner/domain/validation';
 import { useRef, useState } from 'react';
@@ -17,6 +17,7 @@ import { useDispatch } from '../save/use-dispatch.ts';
 import { AddItemsSheet } from './AddItemsSheet.tsx';
 import { RequestedItemRow } from './RequestedItemRow.tsx';
 import { createAddOps, type ItemRequest } from './use-list-picker.ts';
+import { useItemCatalog } from '../../data/catalog/items.ts';
 
 interface DraftItem {
   itemId: string;
@@ -24,9 +25,12 @@ interface DraftItem {
 }
 
 /** Null if any quantity is invalid. */
-function parseDraft(draft: readonly DraftItem[]): ItemRequest[] | null {
+function parseDraft(
+  draft: readonly DraftItem[],
+  catalog: ItemCatalog | undefined,
+): ItemRequest[] | null {
   const items = draft.flatMap(({ itemId, quantityText }) => {
-    const parsed = parseTarget(quantityText);
+    const parsed = parseTarget(quantityText, catalog?.getStackSize(itemId));
     return parsed.ok ? [{ itemId, amount: parsed.value }] : [];
   });
   return items.length === draft.length ? items : null;
@@ -48,7 +52,7 @@ export function QuickRequestSheet({ world, listId, onClose }: QuickRequestSheetP
   const [pickedItemId, setPickedItemId] = useState<string | null>(null);
   const [isPickingList, setIsPickingList] = useState(false);
   const choices = useItemChoices(query, world);
-  const items = parseDraft(draft);
+  const items = parseDraft(draft, useItemCatalog());
 
   const { submit, hasSubmitted } = useSubmit(() => {
     setQuery('');

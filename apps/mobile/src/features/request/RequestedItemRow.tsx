@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useItemCatalog, useItemName } from '../../data/catalog/items.ts';
 import { useFormatters, useInputErrors, useTranslation } from '../../i18n/index.ts';
 import { IconButton, ItemSlot, Row, spacing, Text, TextField } from '../../ui/index.ts';
+import { QUANTITY_INPUT_PROPS } from '../items/quantity-input-props.ts';
 
 interface RequestedItemRowProps {
   itemId: string;
@@ -28,22 +29,22 @@ export function RequestedItemRow({
   const { t } = useTranslation('lists');
   const { formatStacks } = useFormatters();
   const { getAmountErrorMessage } = useInputErrors();
-  const catalog = useItemCatalog();
+  const stackSize = useItemCatalog()?.getStackSize(itemId);
   const name = useItemName(itemId);
-  const parsed = parseTarget(quantityText);
+  const parsed = parseTarget(quantityText, stackSize);
   return (
     <View>
       <Row
         title={name}
-        subtitle={parsed.ok && catalog && formatStacks(parsed.value, catalog.getStackSize(itemId))}
+        subtitle={parsed.ok && stackSize !== undefined && formatStacks(parsed.value, stackSize)}
         leading={<ItemSlot itemId={itemId} />}
         trailing={
           <TextField
+            {...QUANTITY_INPUT_PROPS}
             isLabelHidden
             selectTextOnFocus
             autoFocus={autoFocus}
             label={t('request.quantity', { item: name })}
-            inputMode="numeric"
             maxFontSizeMultiplier={1.4}
             enterKeyHint="next"
             value={quantityText}
