@@ -10,7 +10,7 @@ export const verb: Verb = {
       throw new Error(`Usage: ${verb.usage}`);
     }
     return createItemSearch(loadItemCatalog().items)
-      .search(positionals.join(' '), { language, scope })
+      .search(positionals.join(' '), { language, scope, includesSubstances: true })
       .map((item) => item.id);
   },
 };

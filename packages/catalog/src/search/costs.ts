@@ -9,6 +9,8 @@ export const COSTS = {
   keyword: 4_000,
   /** Two query terms match as the one word that they spell: "red stone". */
   extraSpace: 2_000,
+  /** "Gold" means the ingot before it means the chemical. */
+  substance: 1_500,
   /** Per query term that matches only the start of a word. */
   prefix: 1_200,
   /** The matched name is the players', so any name of the game with those words comes first. */

@@ -1,5 +1,4 @@
 export type { EqualName } from './equal-names.ts';
 export { createItemSearch, type ItemSearch } from './item-search.ts';
 export { createRowFilter, type RowFilter } from './row-filter.ts';
-export type { SearchWordTable } from './search-words.ts';
 export { splitContentWords } from './words.ts';

@@ -2,6 +2,8 @@ import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { loadItemCatalog } from '../items-node/index.ts';
 import { createItemSearch } from './index.ts';
+import { SEARCH_WORDS } from './search-words.ts';
+import { SYNONYMS } from './synonyms.ts';
 
 const { items } = loadItemCatalog();
 const itemSearch = createItemSearch(items);
@@ -40,6 +42,17 @@ describe.each(['en', 'es'])('with the interface in %s', (language) => {
     ['swapped letters', 'oka planks', 'minecraft:oak_planks'],
     ['an extra space', 'cobble stone', 'minecraft:cobblestone'],
     ['an extra space that also matches a longer name', 'red stone', 'minecraft:redstone'],
+    ['a former name', 'hardened clay', 'minecraft:terracotta'],
+    ['a former name of a family', 'red stained clay', 'minecraft:red_terracotta'],
+    ['a former Spanish name', 'arcilla endurecida', 'minecraft:terracotta'],
+    ['an alias', 'iron pressure plate', 'minecraft:heavy_weighted_pressure_plate'],
+    ['an alias', 'daylight sensor', 'minecraft:daylight_detector'],
+    ['an alias', 'redstone wire', 'minecraft:redstone'],
+    ['an alias', 'iron plate', 'create:iron_sheet'],
+    ['an unfinished alias', 'mesa de craf', 'minecraft:crafting_table'],
+    ['slang', 'cobble', 'minecraft:cobblestone'],
+    ['slang within a name', 'diamond pick', 'minecraft:diamond_pickaxe'],
+    ['a British spelling in a mod', 'grey toolbox', 'create:gray_toolbox'],
     ['a missing space', 'ironingot', 'minecraft:iron_ingot'],
   ])('ranks first %s: %j', (_description, query, expectedId) => {
     expect(searchIds(query, { language })[0]).toBe(expectedId);
@@ -113,4 +126,70 @@ test('gives the same results from a partly built index', () => {
   expect(partlyBuiltSearch.search('wand', { language: 'en' }).map(({ id }) => id)).toEqual(
     searchIds('wand'),
   );
+});
+
+test.each([
+  ['battery', 'mekanism:basic_energy_cube'],
+  ['baterías', 'mekanism:energy_tablet'],
+  ['chunk loader', 'mekanism:dimensional_stabilizer'],
+  ['backpack', 'mekanism:personal_chest'],
+])("finds an item by its mod's keyword %j", (query, expectedId) => {
+  expect(searchIds(query)).toContain(expectedId);
+});
+
+test.each([
+  ['primal magick wand', /^primalmagick:.*wand/],
+  ['wand primal mag', /^primalmagick:.*wand/],
+  ['applied energistics cable', /^ae2:/],
+  ['Applied Energistics 2 cable', /^ae2:/],
+  ['mek cable', /^mekanism:.*cable/],
+])("takes a mod's name as a word in %j", (query, expectedPattern) => {
+  expect(searchIds(query)[0]).toMatch(expectedPattern);
+});
+
+describe('substances', () => {
+  test('are found on request', () => {
+    expect(searchIds('fissile fuel', { includesSubstances: true })[0]).toBe(
+      'chemical/mekanism:fissile_fuel',
+    );
+  });
+
+  test('are left out by default', () => {
+    expect(searchIds('fissile fuel')).not.toContain('chemical/mekanism:fissile_fuel');
+  });
+
+  test('rank below the item that their name usually means', () => {
+    expect(searchIds('gold', { includesSubstances: true })[0]).toBe('minecraft:gold_ingot');
+  });
+});
+
+describe('findEqualNames', () => {
+  test.each([
+    ['Hardened Clay', 'minecraft:terracotta'],
+    ['light grey stained clay', 'minecraft:light_gray_terracotta'],
+    ['cobble stairs', 'minecraft:cobblestone_stairs'],
+    ['iron plates', 'create:iron_sheet'],
+  ])('marks %j as an alias', (text, id) => {
+    expect(itemSearch.findEqualNames(text)).toMatchObject([{ item: { id }, isAlias: true }]);
+  });
+
+  test.each(['battery', 'fissile fuel'])('gives no item for %j, which identifies none', (text) => {
+    expect(itemSearch.findEqualNames(text)).toEqual([]);
+  });
+});
+
+test('has only synonyms that some name uses', () => {
+  const unusedWords = [...SYNONYMS.values()].flat().filter((word) => !itemSearch.isKnownWord(word));
+  expect(unusedWords).toEqual([]);
+});
+
+test('has no alias that is also a name or an alias of another item of its pack', () => {
+  const ambiguousAliases = items.flatMap(({ id, packId }) =>
+    (SEARCH_WORDS.aliases[id] ?? []).filter((alias) =>
+      itemSearch
+        .findEqualNames(alias)
+        .some(({ item, isExact }) => isExact && item.packId === packId && item.id !== id),
+    ),
+  );
+  expect(ambiguousAliases).toEqual([]);
 });

@@ -1,4 +1,5 @@
 import { BASE_PACK_ID, type CatalogItem } from '../items/index.ts';
+import { isItemId } from '../recipes/resource-id.ts';
 import { COSTS } from './costs.ts';
 import { listGameNames, SEARCH_WORDS } from './search-words.ts';
 import { isStopWord, splitWords } from './words.ts';
@@ -40,6 +41,7 @@ const KIND_COSTS = { gameName: 0, alias: COSTS.alias, keyword: COSTS.keyword };
 
 function getItemCost(item: CatalogItem): number {
   return (
+    (isItemId(item.id) ? 0 : COSTS.substance) +
     (item.packId === BASE_PACK_ID ? 0 : COSTS.modItem) +
     item.id.split('_', MAX_COUNTED_ID_WORDS).length * COSTS.idWord +
     Math.max(COSTS.neverMentioned - item.mentionCount, 0) +

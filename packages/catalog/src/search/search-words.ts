@@ -1,10 +1,13 @@
-import compiledWords from '../../data/search/search-words.json' with { type: 'json' };
+import aliases from '../../data/search/aliases.json' with { type: 'json' };
+import keywords from '../../data/search/keywords.json' with { type: 'json' };
+import packNames from '../../data/search/pack-names.json' with { type: 'json' };
+import substances from '../../data/search/substances.json' with { type: 'json' };
 import { findFormerItemId, getItemPath, type CatalogItem } from '../items/index.ts';
 
 type TextsById = Readonly<Record<string, readonly string[]>>;
 
 /** What players call things, compiled from each pack's search words. */
-export interface SearchWordTable {
+interface SearchWordTable {
   /** By pack id: what stands for the pack in a query, beside its name and namespaces. */
   readonly packNames: TextsById;
   /** By resource id: other names of that one resource, such as "Hardened Clay". */
@@ -15,7 +18,7 @@ export interface SearchWordTable {
   readonly substances: readonly CatalogItem[];
 }
 
-export const SEARCH_WORDS: SearchWordTable = compiledWords;
+export const SEARCH_WORDS: SearchWordTable = { packNames, aliases, keywords, substances };
 
 /** An item or a substance. */
 export type NamedResource = Pick<CatalogItem, 'id' | 'nameEn' | 'nameEs' | 'gameNames'>;

@@ -1,0 +1,7 @@
+import type { SearchRules } from '../../search/search-rules.ts';
+
+export const searchRules: SearchRules = {
+  keywords: {
+    'Guide Book, Manual, Guía': /^guidebook$/,
+  },
+};
