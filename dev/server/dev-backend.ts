@@ -64,6 +64,7 @@ export async function startDevBackend({
     storage,
     apple: apple.createClient(getUrl),
     sessionSecret: DEV_SESSION_SECRET,
+    supportEmail: 'support@village-planner.example',
     isWebOrigin: (origin) =>
       URL.canParse(origin) && webHostnames.includes(new URL(origin).hostname),
     log,

@@ -7,7 +7,8 @@ const SERVICE_WORKER_FILE_NAME = 'service-worker.js';
 const MAX_PRECACHED_FILE_BYTES = 16 * 1024 * 1024;
 const CONTENT_HASH_PATTERN = /[.-][0-9a-f]{32}[.@]/;
 /** Navigations that the server answers itself. API calls are not navigations and never fall back. */
-const SERVER_PATH_PATTERN = /^\/(auth|health|ready|openapi\.json|_expo|assets)([/?]|$)/;
+const SERVER_PATH_PATTERN =
+  /^\/(auth|health|ready|privacy|terms|delete-account|support|\.well-known|openapi\.json|_expo|assets)([/?]|$)/;
 
 /** The app registers the worker that this tag names, so Metro's dev server page has none. */
 async function addServiceWorkerTag(outputDirectory: string): Promise<void> {

@@ -5,10 +5,12 @@ import { fastify, type FastifyInstance } from 'fastify';
 import type { AppleClient } from './auth/apple-client.ts';
 import { createJwtCodec } from './auth/token-codec.ts';
 import { registerApiRoutes } from './http/api-routes.ts';
+import { registerAppLinkRoutes, type AppIdentity } from './http/app-links.ts';
 import { registerAppleCallbackRoute } from './http/apple-callback-route.ts';
 import { sendErrorResponse } from './http/error-handler.ts';
 import { registerLiveRoute } from './http/live-connections.ts';
 import { createLoggingOptions, registerRequestLog, type LogOptions } from './http/logging.ts';
+import { registerPageRoutes } from './http/pages/page-routes.ts';
 import { registerSecurityHeaders } from './http/security-headers.ts';
 import { registerWebApp, rejectUnknownUrl } from './http/web-app.ts';
 import { ApiError } from './service/api-error.ts';
@@ -34,6 +36,10 @@ interface ServerServices {
   trustedProxies?: string[];
   /** The exported web app. Omitted: the API alone. */
   webDirectory?: string;
+  /** Where players send questions and reports. */
+  supportEmail?: string;
+  /** Omitted: invite links open the web app only. */
+  appIdentity?: AppIdentity;
   log: LogOptions;
   getTime?: () => number;
 }
@@ -106,6 +112,8 @@ export async function createServer(
   else await registerWebApp(app, webDirectory);
   await registerApiRoutes(app, createService(context));
   await app.register(registerAppleCallbackRoute, { context });
+  registerPageRoutes(app, services.supportEmail);
+  if (services.appIdentity) registerAppLinkRoutes(app, services.appIdentity);
   registerHealthRoutes(app, storage);
   return { app, context };
 }

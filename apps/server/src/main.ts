@@ -47,6 +47,12 @@ async function startServer(settings: Settings): Promise<void> {
     isWebOrigin: (origin) => webOrigins.has(origin),
     trustedProxies: settings.TRUSTED_PROXIES,
     webDirectory: hasWebApp ? WEB_DIRECTORY : undefined,
+    supportEmail: settings.SUPPORT_EMAIL,
+    appIdentity: {
+      appleTeamId: settings.APPLE_TEAM_ID,
+      appIdentifier: settings.APPLE_BUNDLE_ID,
+      androidFingerprints: settings.ANDROID_CERT_FINGERPRINTS,
+    },
     log: { level: settings.LOG_LEVEL },
   });
 
@@ -56,6 +62,7 @@ async function startServer(settings: Settings): Promise<void> {
     await app.close();
   });
   if (!hasWebApp) app.log.warn('Serving the API alone. Run "npm run build" to add the web app.');
+  if (!settings.SUPPORT_EMAIL) app.log.warn('Players cannot send reports. Set SUPPORT_EMAIL.');
   await app.listen({ host: settings.HOST, port: settings.PORT });
 }
 

@@ -31,6 +31,8 @@ test.each([
   ['PORT', '70000'],
   ['TRUSTED_PROXIES', 'true'],
   ['WEB_ORIGINS', '*'],
+  ['SUPPORT_EMAIL', 'Help <help@planner.example>'],
+  ['ANDROID_CERT_FINGERPRINTS', 'AB:CD'],
 ])('%s=%s is refused by name', (name, value) => {
   expect(() => readSettings({ ...REQUIRED_SETTINGS, [name]: value })).toThrow(
     new RegExp(`^Set ${name} to .*$`),

@@ -17,6 +17,9 @@ const REQUIREMENTS: Record<keyof Settings, string> = {
   APPLE_PRIVATE_KEY: 'the content of the .p8 file, a P-256 key in PEM format',
   APPLE_BUNDLE_ID: 'a reverse-DNS identifier',
   APPLE_SERVICES_ID: 'a reverse-DNS identifier',
+  SUPPORT_EMAIL: 'an email address',
+  ANDROID_CERT_FINGERPRINTS:
+    'comma-separated SHA-256 fingerprints, each 32 hex pairs joined by colons',
   HOST: 'an address to listen on',
   PORT: 'an integer from 0 to 65535',
   TRUSTED_PROXIES: 'comma-separated IP addresses or CIDR ranges',
@@ -49,6 +52,11 @@ function parseAddressRange(text: string): string {
   return text;
 }
 
+function parseFingerprint(text: string): string {
+  if (!/^[\dA-F]{2}(:[\dA-F]{2}){31}$/i.test(text)) throw new Error('text is not a fingerprint.');
+  return text.toUpperCase();
+}
+
 function createListSchema(parseItem: (text: string) => string) {
   return type.string.pipe.try((text) => (text.match(/[^,\s]+/g) ?? []).map(parseItem));
 }
@@ -67,6 +75,8 @@ const settingsSchema = type({
   APPLE_PRIVATE_KEY: type.string.pipe.try(parsePrivateKey),
   APPLE_BUNDLE_ID: clientIdSchema,
   APPLE_SERVICES_ID: clientIdSchema,
+  'SUPPORT_EMAIL?': 'string.email',
+  ANDROID_CERT_FINGERPRINTS: createListSchema(parseFingerprint).default(''),
   HOST: 'string = "127.0.0.1"',
   PORT: type('string.integer.parse').to('0 <= number <= 65535').default('3000'),
   TRUSTED_PROXIES: createListSchema(parseAddressRange).default('127.0.0.1,::1'),
