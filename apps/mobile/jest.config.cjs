@@ -27,6 +27,7 @@ function createProject(platform) {
     },
   ];
   return {
+    displayName: platform,
     preset: `jest-expo/${platform}`,
     // `*.test.ts` files run under vitest.
     testMatch: ['<rootDir>/src/**/*.test.tsx'],
