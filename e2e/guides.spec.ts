@@ -179,3 +179,11 @@ test.describe('guide reader', () => {
     });
   });
 });
+
+test("a guide lists its machine's figures", async ({ page }) => {
+  await page.goto('/catalog/guides/mixer');
+  await expect(page.getByRole('list', { name: 'Figures' }).getByRole('listitem')).toHaveText([
+    /Stress it takes.*4 SU per RPM/,
+    /Lowest speed.*30 RPM/,
+  ]);
+});

@@ -1,5 +1,5 @@
 /** Checks the guides' scene ids, numbers and wording against Create's own language files. */
-import { GUIDES } from '@village-planner/catalog/guides';
+import { CREATE_VERSION, GUIDES } from '@village-planner/catalog/guides';
 import { readSources } from '../catalog/sources/index.ts';
 import {
   findClosePhrases,
@@ -8,8 +8,6 @@ import {
   listSceneIds,
 } from './source-problems.ts';
 import type { LanguageFile } from './source-problems.ts';
-
-const CREATE_VERSION = '6.0.1';
 
 function checkSources(sourceDirectory: string | undefined): void {
   if (!sourceDirectory)

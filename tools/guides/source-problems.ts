@@ -1,4 +1,4 @@
-import type { Guide } from '@village-planner/catalog/guides';
+import { getGuideFigures, type Guide } from '@village-planner/catalog/guides';
 import type { Language } from '@village-planner/catalog/items';
 import { arePhrasesClose, createPhrase } from './similarity.ts';
 
@@ -17,8 +17,14 @@ function listUpstreamTexts(languageFile: LanguageFile, keyPrefix: string): strin
     .map(([, text]) => text);
 }
 
+/** Without thousands separators. */
 function listNumbers(texts: readonly string[]): Set<string> {
-  return new Set(texts.join(' ').match(/\d+/g));
+  return new Set(
+    texts
+      .join(' ')
+      .replaceAll(/(?<=\d)[.,](?=\d{3})/g, '')
+      .match(/\d+/g),
+  );
 }
 
 export function findSceneProblems(guides: readonly Guide[], english: LanguageFile): string[] {
@@ -34,14 +40,15 @@ export function findSceneProblems(guides: readonly Guide[], english: LanguageFil
   ];
 }
 
-/** Reports each number, in digits, that is in none of the guide's scenes or the shared captions. */
+/** Reports each number, in digits, that the guide's figures and scenes and the shared captions lack. */
 export function findUnsourcedNumbers(guides: readonly Guide[], english: LanguageFile): string[] {
   return guides.flatMap((guide) => {
-    const sourcedNumbers = listNumbers(
-      [...guide.scenes, 'shared'].flatMap((id) =>
+    const sourcedNumbers = listNumbers([
+      ...getGuideFigures(guide).map(({ value }) => String(value)),
+      ...[...guide.scenes, 'shared'].flatMap((id) =>
         listUpstreamTexts(english, `${PONDER_PREFIX}${id}.`),
       ),
-    );
+    ]);
     const labels = guide.steps
       .flatMap((step) => step.picture)
       .filter((command) => command.type === 'label');

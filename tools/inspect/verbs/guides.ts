@@ -1,4 +1,4 @@
-import { GUIDES, getImageRef } from '@village-planner/catalog/guides';
+import { GUIDES, getGuideFigures, getImageRef } from '@village-planner/catalog/guides';
 import { loadItemCatalog } from '@village-planner/catalog/items-node';
 import type { Verb } from '../verb.ts';
 
@@ -18,6 +18,7 @@ export const verb: Verb = {
         textEs: step.es,
         imageRef: getImageRef(guide, stepIndex),
       })),
+      figures: getGuideFigures(guide).map(({ en, value, unit }) => ({ label: en, value, unit })),
     }));
   },
 };

@@ -22,6 +22,9 @@ import { BELT_AND_FUNNEL_GUIDES } from './content/transport/belts-and-funnels.ts
 import { SORTING_GUIDES } from './content/transport/sorting.ts';
 import type { Guide, GuideTopic } from './types.ts';
 
+/** The version of Create whose Ponder scenes the guides cover. */
+export const CREATE_VERSION = '6.0.10';
+
 export const GUIDE_TOPICS: readonly GuideTopic[] = [
   { id: 'power', title: { en: 'Making power', es: 'Generar energía' }, guides: GENERATOR_GUIDES },
   {

@@ -16,7 +16,7 @@ export interface Guide {
   readonly thumbnail: PartKind;
   /** The items that the guide explains, the main one first. Their pages link to it. */
   readonly itemIds: readonly [string, ...string[]];
-  /** Ids of the Ponder scenes of Create 6.0.1 whose mechanic the guide covers. */
+  /** Ids of the Ponder scenes whose mechanic the guide covers. */
   readonly scenes: readonly string[];
   readonly steps: readonly GuideStep[];
 }

@@ -3,8 +3,8 @@ import type { Translation } from './translation.ts';
 
 export const guides: Translation<typeof english> = {
   title: 'Guías Ponder',
-  subtitle_one: '{{count, number}} guía de Create',
-  subtitle_other: '{{count, number}} guías de Create',
+  subtitle_one: '{{count, number}} guía de Create {{version}}',
+  subtitle_other: '{{count, number}} guías de Create {{version}}',
   search: 'Buscar guías',
   startHere: '¿Primera vez con Create? Empieza aquí',
   resultCount_one: '{{count, number}} guía',
@@ -28,6 +28,24 @@ export const guides: Translation<typeof english> = {
   next: 'Siguiente',
   nextGuide: 'Siguiente guía',
   finish: 'Terminar',
+  figures: {
+    title: 'Cifras',
+    note: 'Son los valores de serie de Create; un modpack puede cambiarlos.',
+    stressNote:
+      'SU son unidades de estrés. Son los valores de serie de Create; un modpack puede cambiarlos.',
+    units: {
+      blocks: '{{value, number}} bloques',
+      blocksPerSecond: '{{value, number}} bloques/s',
+      buckets: '{{value, number}} cubos',
+      count: '{{value, number}}',
+      millibucketsPerTick: '{{value, number}} mB/tick',
+      rpm: '{{value, number}} RPM',
+      seconds: '{{value, number}} s',
+      stacks: '{{value, number}} stacks',
+      stressUnits: '{{value, number}} SU',
+      stressUnitsPerRpm: '{{value, number}} SU por RPM',
+    },
+  },
   parts: 'Piezas de esta guía',
   partCount: '×{{amount, number}}',
   addParts: 'Añadir piezas a una lista',

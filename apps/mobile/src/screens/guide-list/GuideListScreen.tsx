@@ -1,4 +1,4 @@
-import { GUIDES, type Guide } from '@village-planner/catalog/guides';
+import { CREATE_VERSION, GUIDES, type Guide } from '@village-planner/catalog/guides';
 import { useDeferredValue, useState } from 'react';
 import { useItemCatalog } from '../../data/catalog/items.ts';
 import { GuideList } from '../../features/guides/GuideList.tsx';
@@ -18,7 +18,10 @@ export function GuideListScreen({ navigation, route }: ScreenProps<'GuideList'>)
 
   return (
     <Screen isFullWidth>
-      <Header title={t('title')} subtitle={t('subtitle', { count: GUIDES.length })} />
+      <Header
+        title={t('title')}
+        subtitle={t('subtitle', { count: GUIDES.length, version: CREATE_VERSION })}
+      />
       <Toolbar>
         <SearchField label={t('search')} value={query} onChangeText={setQuery} />
       </Toolbar>

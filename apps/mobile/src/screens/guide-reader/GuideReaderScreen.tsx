@@ -1,8 +1,9 @@
-import { findGuide, type Guide } from '@village-planner/catalog/guides';
+import { CREATE_VERSION, findGuide, type Guide } from '@village-planner/catalog/guides';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import { useRef, type ComponentRef, type PropsWithChildren } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useItemName } from '../../data/catalog/items.ts';
+import { GuideFigures } from '../../features/guides/GuideFigures.tsx';
 import { GuideParts } from '../../features/guides/GuideParts.tsx';
 import { StepControls } from '../../features/guides/StepControls.tsx';
 import { StepPager } from '../../features/guides/StepPager.tsx';
@@ -97,16 +98,24 @@ function GuideReader(props: GuideReaderProps) {
   const language = useLanguage();
   const isWide = useIsWide();
   const itemName = useItemName(guide.itemIds[0]);
-  const parts = <GuideParts guide={guide} worldId={worldId} />;
+  const details = (
+    <>
+      <GuideFigures guide={guide} />
+      <GuideParts guide={guide} worldId={worldId} />
+    </>
+  );
   return (
     <Screen isFullWidth>
       <View style={[styles.reader, isWide && styles.wideReader]}>
-        <Header title={guide.title[language]} subtitle={itemName} />
+        <Header
+          title={guide.title[language]}
+          subtitle={joinDetails(itemName, `Create ${CREATE_VERSION}`)}
+        />
         <View style={styles.columns}>
-          <StepColumn {...props}>{!isWide && parts}</StepColumn>
+          <StepColumn {...props}>{!isWide && details}</StepColumn>
           {isWide && (
             <ScrollView keyboardShouldPersistTaps="handled" style={styles.partsColumn}>
-              {parts}
+              {details}
             </ScrollView>
           )}
         </View>

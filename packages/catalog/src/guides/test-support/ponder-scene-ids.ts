@@ -1,4 +1,4 @@
-/** The ids of all Ponder scenes of Create 6.0.1. */
+/** The ids of all Ponder scenes of Create 6.0.10. */
 export const PONDER_SCENE_IDS = [
   'analog_lever',
   'andesite_tunnel',

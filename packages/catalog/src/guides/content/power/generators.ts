@@ -46,8 +46,8 @@ export const GENERATOR_GUIDES: readonly Guide[] = [
         ],
       },
       {
-        en: 'When you add more machines, switch to a Large Water Wheel: you give up half the speed and can drive a much heavier load. Right-click either wheel with planks to match your build.',
-        es: 'Cuando tengas más máquinas, pásate a la rueda grande: pierdes la mitad de la velocidad, pero mueves mucha más carga. Haz clic derecho con tablones en cualquiera de las dos para que combine con tu casa.',
+        en: 'When you add more machines, switch to a Large Water Wheel: it turns at 4 RPM instead of 8, but gives 512 stress units instead of 256. Right-click either wheel with planks to match your build.',
+        es: 'Cuando tengas más máquinas, pásate a la rueda grande: gira a 4 RPM en vez de 8, pero da 512 unidades de estrés en vez de 256. Haz clic derecho con tablones en cualquiera de las dos para que combine con tu casa.',
         picture: [
           clearScene(),
           addParts('water', [0, 0, 0], [4, 0, 0]),
@@ -90,8 +90,8 @@ export const GENERATOR_GUIDES: readonly Guide[] = [
         ],
       },
       {
-        en: 'Lengthen the blades and right-click the bearing. Power comes out of its back, and extra sails make it faster. Its value panel reverses the spin.',
-        es: 'Alarga las aspas y haz clic derecho en el rodamiento. La energía sale por detrás, y con más velas va más rápido. Su panel de ajuste invierte el giro.',
+        en: 'Lengthen the blades and right-click the bearing. Power comes out of its back, and every 8 sails add 1 RPM, up to 16. Its value panel reverses the spin.',
+        es: 'Alarga las aspas y haz clic derecho en el rodamiento. La energía sale por detrás, y cada 8 velas suman 1 RPM, hasta 16. Su panel de ajuste invierte el giro.',
         picture: [
           addPart('sail', [0, 2, 1]),
           addPart('sail', [4, 2, 1]),
@@ -193,8 +193,8 @@ export const GENERATOR_GUIDES: readonly Guide[] = [
         ],
       },
       {
-        en: 'For real power, swap the fires for fed Blaze Burners and enlarge the tank. Every level that the boiler gains keeps one more engine at full strength.',
-        es: 'Para tener potencia de verdad, cambia las hogueras por quemadores de blaze alimentados y agranda el depósito. Cada nivel que gana la caldera mantiene un motor más a pleno rendimiento.',
+        en: 'For real power, swap the fires for fed Blaze Burners and enlarge the tank. Each of the 18 levels keeps one more engine at full strength: 16,384 stress units.',
+        es: 'Para tener potencia de verdad, cambia las hogueras por quemadores de blaze alimentados y agranda el depósito. Cada uno de los 18 niveles mantiene un motor más a pleno rendimiento: 16.384 unidades de estrés.',
         picture: [
           addParts('burner', [0, 0, 0], [1, 0, 1]),
           addPart('largeTank', [0, 1, 0]),

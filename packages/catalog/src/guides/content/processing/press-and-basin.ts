@@ -96,8 +96,8 @@ export const PRESS_AND_BASIN_GUIDES: readonly Guide[] = [
         ],
       },
       {
-        en: 'Mesh a flat Cogwheel with it and toss in the ingredients. Anything you can craft without a pattern works, along with Create’s own mixtures.',
-        es: 'Engrana con ella un engranaje tumbado y echa los ingredientes. Vale todo lo que se fabrica sin una forma concreta, además de las mezclas propias de Create.',
+        en: 'Mesh a flat Cogwheel with it, at 30 RPM or more, and toss in the ingredients. Anything you can craft without a pattern works, along with Create’s own mixtures.',
+        es: 'Engrana con ella un engranaje tumbado, a 30 RPM o más, y echa los ingredientes. Vale todo lo que se fabrica sin una forma concreta, además de las mezclas propias de Create.',
         picture: [
           addPart('cog', [1, 3, 0], 'up'),
           addPart('copperIngot', [-1.5, 2.3, 0.5]),

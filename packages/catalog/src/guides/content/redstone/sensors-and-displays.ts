@@ -43,7 +43,7 @@ export const SENSOR_AND_DISPLAY_GUIDES: readonly Guide[] = [
       },
       {
         en: 'It also recognizes a placed block that matches the filter, which tells you when a tree has grown.',
-        es: 'También reconoce un bloque colocado que coincida con el filtro, y así sabes cuándo ha crecido un árbol.',
+        es: 'Ponle un tronco como filtro y apúntalo a un brote: así sabrás cuándo ha crecido el árbol.',
         picture: [
           removeParts([0, 1.15, 0]),
           addParts('log', [0, 0, 0], [0, 1, 0]),

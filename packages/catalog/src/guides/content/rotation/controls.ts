@@ -41,8 +41,8 @@ export const ROTATION_CONTROL_GUIDES: readonly Guide[] = [
         ],
       },
       {
-        en: 'Ask for too much and everything stops at once. Faster machines cost more, so gear down, remove a machine or add a generator.',
-        es: 'Si pides demasiado, todo se para de golpe. Las máquinas rápidas gastan más: reduce la velocidad, quita alguna o añade un generador.',
+        en: 'Ask for too much and everything stops at once. A machine takes twice the stress at twice the speed, so gear down, remove a machine or add a generator.',
+        es: 'Si pides demasiado, todo se para de golpe. Al doble de velocidad, una máquina consume el doble: reduce la velocidad, quita alguna o añade un generador.',
         picture: [
           addPart('overloadedStressometer', [3, 0, 0]),
           showMistake([3, 0.45, 0], 'Overstressed', 'Sobrecarga'),
