@@ -18,7 +18,6 @@ import {
   ScreenList,
   SegmentedControl,
   spacing,
-  useIsWide,
 } from '../../ui/index.ts';
 import { AddIngredientsSheet } from './AddIngredientsSheet.tsx';
 import { AlternativesSheet } from './AlternativesSheet.tsx';

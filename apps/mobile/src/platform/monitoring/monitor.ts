@@ -1,5 +1,5 @@
 import type { ErrorCode } from '@village-planner/domain/wire';
-import { redactError, type RedactedError } from './redact-error.ts';
+import type { RedactedError } from './redact-error.ts';
 
 export type CatalogPart = 'items' | 'recipes';
 
