@@ -32,6 +32,11 @@ const FORBIDDEN_IMPORTS = {
     allowTypeImports: true,
     message: 'The package root bundles every icon. Import lucide-react-native/icons/<name>.',
   },
+  context: {
+    regex: '^react$',
+    importNames: ['createContext'],
+    message: 'A plain context does not reach sheets. Use createScreenContext from ui/.',
+  },
   node: { regex: '^node:', message: 'Node built-ins are unavailable on Hermes and in browsers.' },
 };
 
@@ -138,6 +143,10 @@ export default defineConfig(
   restrictImports(['apps/server/**'], ['dev', 'mobile']),
   restrictImports(['apps/mobile/**'], ['dev', 'server']),
   restrictImports([`${APP_SOURCE}/**`], ['dev', 'server', 'node', 'iconSet']),
+  restrictImports(
+    [`${APP_SOURCE}/{features,screens}/**`],
+    ['dev', 'server', 'node', 'iconSet', 'context'],
+  ),
   restrictImports(
     [`${APP_SOURCE}/data/{commands,sync}/**`],
     ['dev', 'server', 'node', 'iconSet', 'react'],

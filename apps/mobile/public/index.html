@@ -37,11 +37,9 @@
       #root {
         display: flex;
       }
-      [data-touchable] {
+      /* A double tap must not zoom the page. */
+      div {
         touch-action: manipulation;
-      }
-      [data-touchable]:active {
-        opacity: 0.6;
       }
     </style>
   </head>

@@ -3,6 +3,7 @@ import { DefaultTheme, NavigationContainer, useIsFocused } from '@react-navigati
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, type ComponentType } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { loadItemCatalog } from '../data/catalog/items.ts';
 import {
   getRouteWorldId,
@@ -12,7 +13,15 @@ import {
 import { DetachRedirect } from '../features/sync-status/DetachRedirect.tsx';
 import { runInBackground } from '../platform/run-in-background.ts';
 import { WorldListScreen } from '../screens/world-list/WorldListScreen.tsx';
-import { preloadSheetLibraries, ToastHost, useIsWide, useTheme } from '../ui/index.ts';
+import {
+  hideToast,
+  preloadSheetLibraries,
+  SheetHost,
+  TapShield,
+  ToastHost,
+  useIsWide,
+  useTheme,
+} from '../ui/index.ts';
 import { CrashGuard } from './CrashGuard.tsx';
 import { createLazyScreen } from './create-lazy-screen.tsx';
 import { linking } from './linking.ts';
@@ -79,6 +88,13 @@ function TabStack({ firstRouteName }: Pick<Tab, 'firstRouteName'>) {
 export function RootNavigator() {
   const { appearance, colors } = useTheme();
   const isWide = useIsWide();
+  const insets = useSafeAreaInsets();
+  // The tab bar clears the edge that it stands on, and a header clears the top.
+  const sceneStyle = {
+    paddingLeft: isWide ? 0 : insets.left,
+    paddingRight: insets.right,
+    paddingBottom: isWide ? insets.bottom : 0,
+  };
   const navigationTheme = {
     ...DefaultTheme,
     dark: appearance === 'dark',
@@ -94,24 +110,32 @@ export function RootNavigator() {
       // Header names the browser tab.
       documentTitle={{ enabled: false }}
     >
-      <Tabs.Navigator
-        backBehavior="history"
-        screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
-        tabBar={({ state, navigation }) => (
-          <FocusedWorldThemeScope>
-            <TabBar selectedIndex={state.index} navigation={navigation} />
-          </FocusedWorldThemeScope>
-        )}
-      >
-        {TABS.map(({ name, firstRouteName }) => (
-          <Tabs.Screen key={name} name={name}>
-            {() => <TabStack firstRouteName={firstRouteName} />}
-          </Tabs.Screen>
-        ))}
-      </Tabs.Navigator>
+      <SheetHost>
+        <Tabs.Navigator
+          backBehavior="history"
+          screenOptions={{
+            headerShown: false,
+            tabBarPosition: isWide ? 'left' : 'bottom',
+            sceneStyle,
+          }}
+          screenListeners={{ blur: hideToast }}
+          tabBar={({ state, navigation }) => (
+            <FocusedWorldThemeScope>
+              <TabBar selectedIndex={state.index} navigation={navigation} />
+            </FocusedWorldThemeScope>
+          )}
+        >
+          {TABS.map(({ name, firstRouteName }) => (
+            <Tabs.Screen key={name} name={name}>
+              {() => <TabStack firstRouteName={firstRouteName} />}
+            </Tabs.Screen>
+          ))}
+        </Tabs.Navigator>
+      </SheetHost>
       <FocusedWorldThemeScope>
         <ToastHost />
       </FocusedWorldThemeScope>
+      <TapShield />
       <DetachRedirect />
     </NavigationContainer>
   );

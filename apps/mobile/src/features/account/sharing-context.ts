@@ -1,13 +1,14 @@
-import { createContext, use, useSyncExternalStore } from 'react';
+import { use, useSyncExternalStore } from 'react';
 import { useQuerySelector, useStore } from '../../data/store/hooks/use-query.ts';
 import { observeSettings } from '../../data/store/queries/device.ts';
 import type { SyncEngine } from '../../data/sync/sync-engine.ts';
 import type { SyncState } from '../../data/sync/sync-state.ts';
 import { getIsOnline, subscribeToConnectivity } from '../../platform/connectivity';
+import { createScreenContext } from '../../ui/index.ts';
 import type { SharingController, SharingState } from './sharing-controller.ts';
 
 /** Null in a build that has no server. */
-export const SharingContext = createContext<SharingController | null>(null);
+export const SharingContext = createScreenContext<SharingController | null>(null);
 
 interface ExternalStore<State> {
   subscribe: (listener: () => void) => () => void;

@@ -1,12 +1,12 @@
 import { getRemaining, STACKS_PER_SHULKER_BOX, type LineAmounts } from '@village-planner/domain';
-import { createContext, use, type ComponentProps } from 'react';
+import { use, type ComponentProps } from 'react';
 import { joinDetails, useFormatters } from '../../i18n/index.ts';
-import { ProgressBar, Text, useIsWide } from '../../ui/index.ts';
+import { createScreenContext, ProgressBar, Text, useIsWide } from '../../ui/index.ts';
 import { AmountButton } from '../log/AmountButton.tsx';
 import { useAmountTexts } from '../log/use-amount-texts.ts';
 
 /** Lets an entry render the three components below, and not the card around them. */
-export const LineAmountsContext = createContext<LineAmounts>({ have: 0, target: 0 });
+export const LineAmountsContext = createScreenContext<LineAmounts>({ have: 0, target: 0 });
 
 export function LineAmountButton(
   props: Omit<ComponentProps<typeof AmountButton>, keyof LineAmounts>,

@@ -15,7 +15,7 @@ import {
 } from './LineAmounts.tsx';
 import { LineMenuButton, LineNote } from './LineAnnotations.tsx';
 import { useListContext } from './list-context.ts';
-import { SwipeToDelete } from './SwipeToDelete';
+import { SwipeToDelete } from './SwipeToDelete.tsx';
 
 interface MaterialRowProps {
   lineId: string;

@@ -1,16 +1,30 @@
-import { useState } from 'react';
-import { View } from 'react-native';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import {
-  ACTIVATION_DISTANCE,
-  DELETE_DISTANCE,
-  SwipeBackdrop,
-  type SwipeToDeleteProps,
-} from './SwipeBackdrop.tsx';
+import { createStyles, Icon, radii, shieldPoint, spacing } from '../../ui/index.ts';
 
+const ACTIVATION_DISTANCE = 16;
+const DELETE_DISTANCE = 110;
 const RETURN_DURATION_MS = 160;
+
+interface SwipeToDeleteProps {
+  /** Resolves with whether the row was deleted. */
+  onDelete: () => Promise<boolean>;
+  marginBottom: number;
+  children: ReactNode;
+}
+
+function SwipeBackdrop() {
+  const styles = useStyles();
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.backdrop]}>
+      <Icon icon={Trash2} color="danger" />
+    </View>
+  );
+}
 
 export function SwipeToDelete({ onDelete, marginBottom, children }: SwipeToDeleteProps) {
   const offset = useSharedValue(0);
@@ -24,6 +38,7 @@ export function SwipeToDelete({ onDelete, marginBottom, children }: SwipeToDelet
   }
 
   const panGesture = usePanGesture({
+    testID: 'swipe-to-delete',
     activeOffsetX: -ACTIVATION_DISTANCE,
     failOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
     onActivate: () => {
@@ -36,6 +51,8 @@ export function SwipeToDelete({ onDelete, marginBottom, children }: SwipeToDelet
     },
     onDeactivate: (event) => {
       'worklet';
+      // A mouse drag ends in a click on the control where it began.
+      scheduleOnRN(shieldPoint, { x: event.absoluteX, y: event.absoluteY });
       scheduleOnRN(finishSwipe, !event.canceled && event.translationX < -DELETE_DISTANCE);
     },
   });
@@ -50,3 +67,13 @@ export function SwipeToDelete({ onDelete, marginBottom, children }: SwipeToDelet
     </GestureDetector>
   );
 }
+
+const useStyles = createStyles(({ colors }) => ({
+  backdrop: {
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    paddingRight: spacing.xl,
+    borderRadius: radii.lg,
+    backgroundColor: colors.dangerTint,
+  },
+}));

@@ -4,7 +4,7 @@ import { observeTaskLines } from '../../data/store/queries/lines.ts';
 import { Checkbox, createStyles, radii, sizes, spacing, Text, Touchable } from '../../ui/index.ts';
 import { LineMenuButton, LineNote } from './LineAnnotations.tsx';
 import { useListContext } from './list-context.ts';
-import { SwipeToDelete } from './SwipeToDelete';
+import { SwipeToDelete } from './SwipeToDelete.tsx';
 
 export function TaskRow({ taskId }: { taskId: string }) {
   const styles = useStyles();

@@ -1,6 +1,7 @@
 import type { ItemCatalog } from '@village-planner/catalog/items';
 import type { World } from '@village-planner/domain';
-import { createContext, use } from 'react';
+import { use } from 'react';
+import { createScreenContext } from '../../ui/index.ts';
 import type { LineActions } from './use-line-actions.ts';
 
 export type LineSheetKind = 'menu' | 'amount' | 'target' | 'note' | 'replace' | 'title';
@@ -15,7 +16,7 @@ interface ListContextValue {
   openLineSheet: (kind: LineSheetKind, lineId: string) => void;
 }
 
-export const ListContext = createContext<ListContextValue | null>(null);
+export const ListContext = createScreenContext<ListContextValue | null>(null);
 
 export function useListContext(): ListContextValue {
   const value = use(ListContext);

@@ -62,6 +62,7 @@ export function AmountField({
         {increments.map(({ label, amount }) => (
           <Button
             key={label}
+            isRepeatable
             variant="tinted"
             size="compact"
             label={label}

@@ -23,6 +23,7 @@ export function QuickButtons({ itemName, isComplete, onLog, children }: QuickBut
       {QUICK_AMOUNTS.map((amount) => (
         <Button
           key={amount}
+          isRepeatable
           variant="tinted"
           size="compact"
           label={`+${amount}`}

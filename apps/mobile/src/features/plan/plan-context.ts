@@ -2,8 +2,9 @@ import type { ItemCatalog } from '@village-planner/catalog/items';
 import type { Plan, PlanLogTarget } from '@village-planner/catalog/planner';
 import type { RecipeBook } from '@village-planner/catalog/recipes';
 import type { LogEntry } from '@village-planner/domain';
-import { createContext, use } from 'react';
+import { use } from 'react';
 import type { ResourceLabels } from '../../data/catalog/use-resource-labels.ts';
+import { createScreenContext } from '../../ui/index.ts';
 
 /** What does not change when an amount is logged. */
 interface PlanScreen {
@@ -19,8 +20,8 @@ interface PlanScreen {
   openChoiceSheet: (resourceId: string) => void;
 }
 
-export const PlanScreenContext = createContext<PlanScreen | null>(null);
-export const PlanContext = createContext<Plan | null>(null);
+export const PlanScreenContext = createScreenContext<PlanScreen | null>(null);
+export const PlanContext = createScreenContext<Plan | null>(null);
 
 export function usePlanScreen(): PlanScreen {
   const screen = use(PlanScreenContext);

@@ -1,7 +1,7 @@
 import { ActivityIndicator } from 'react-native';
 import { Icon, type IconComponent } from '../primitives/Icon.tsx';
 import { Text } from '../primitives/Text.tsx';
-import { Touchable, type TouchableProps } from '../primitives/Touchable';
+import { Touchable, type TouchableProps } from '../primitives/Touchable.tsx';
 import type { ColorName } from '../theme/palettes.ts';
 import { createStyles, useTheme } from '../theme/ThemeScope.tsx';
 import { radii, sizes, spacing } from '../theme/tokens.ts';

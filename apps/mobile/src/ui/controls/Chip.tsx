@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Icon, type IconComponent } from '../primitives/Icon.tsx';
 import { Text } from '../primitives/Text.tsx';
-import { Touchable } from '../primitives/Touchable';
+import { Touchable } from '../primitives/Touchable.tsx';
 import { createStyles } from '../theme/ThemeScope.tsx';
 import { radii, sizes, spacing } from '../theme/tokens.ts';
 import { useIsWide } from '../theme/WindowScope.tsx';

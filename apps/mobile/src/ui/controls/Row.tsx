@@ -4,7 +4,7 @@ import { View, type ViewProps } from 'react-native';
 import { Icon, type IconComponent } from '../primitives/Icon.tsx';
 import { IsInsideSheetContext } from '../primitives/sheet-context.ts';
 import { Text } from '../primitives/Text.tsx';
-import { Touchable, type TouchableProps } from '../primitives/Touchable';
+import { Touchable, type TouchableProps } from '../primitives/Touchable.tsx';
 import { createStyles } from '../theme/ThemeScope.tsx';
 import { radii, spacing } from '../theme/tokens.ts';
 

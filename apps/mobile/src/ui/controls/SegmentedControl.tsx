@@ -1,6 +1,6 @@
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Text } from '../primitives/Text.tsx';
-import { Touchable } from '../primitives/Touchable';
+import { Touchable } from '../primitives/Touchable.tsx';
 import { createStyles } from '../theme/ThemeScope.tsx';
 import { radii, sizes, spacing } from '../theme/tokens.ts';
 

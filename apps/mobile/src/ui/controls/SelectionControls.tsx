@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { Platform, Switch, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon } from '../primitives/Icon.tsx';
-import { Touchable } from '../primitives/Touchable';
+import { Touchable } from '../primitives/Touchable.tsx';
 import { createStyles, useTheme } from '../theme/ThemeScope.tsx';
 import { radii, sizes } from '../theme/tokens.ts';
 import { Row, type RowPosition } from './Row.tsx';

@@ -21,12 +21,13 @@ import {
 import { useTranslation } from '../../i18n/index.ts';
 import { useLiveRegionFallback } from '../feedback/use-live-region-fallback.ts';
 import { Icon } from '../primitives/Icon.tsx';
-import { CanAutoFocusContext, IsInsideSheetContext } from '../primitives/sheet-context.ts';
+import { IsInsideSheetContext } from '../primitives/sheet-context.ts';
 import { SYSTEM_FONT_FAMILY, Text } from '../primitives/Text.tsx';
 import { createStyles, useTheme } from '../theme/ThemeScope.tsx';
 import { radii, sizes, spacing } from '../theme/tokens.ts';
 import { IconButton } from './Button.tsx';
 import { SheetTextInput } from './SheetTextInput';
+import { useControlledText } from './use-controlled-text.ts';
 
 export interface TextFieldHandle {
   focus: () => void;
@@ -73,7 +74,7 @@ function InputBox({
   const [isFocused, setIsFocused] = useState(false);
   const inputRef = useRef<TextInputInstance>(null);
   const Input = use(IsInsideSheetContext) ? SheetTextInput : TextInput;
-  const shouldFocus = use(CanAutoFocusContext) && autoFocus;
+  const textProps = useControlledText(props.value, props.onChangeText);
   // react-native-web selects in a timeout, so a digit typed at once would be appended to the old text.
   const selectsSynchronously = Platform.OS === 'web' && autoFocus && selectTextOnFocus;
 
@@ -81,10 +82,10 @@ function InputBox({
 
   // Deferred by a frame, so that an enclosing sheet first records where to return focus.
   useEffect(() => {
-    if (!shouldFocus) return undefined;
+    if (!autoFocus) return undefined;
     const frameId = requestAnimationFrame(() => focusInput(inputRef.current));
     return () => cancelAnimationFrame(frameId);
-  }, [shouldFocus]);
+  }, [autoFocus]);
 
   return (
     <View
@@ -100,6 +101,7 @@ function InputBox({
         keyboardAppearance={appearance}
         maxFontSizeMultiplier={size === 'large' ? 1.2 : undefined}
         {...props}
+        {...textProps}
         selectTextOnFocus={selectTextOnFocus && !selectsSynchronously}
         onFocus={(event) => {
           if (selectsSynchronously) (event.target as unknown as HTMLInputElement).select();

@@ -1,6 +1,5 @@
-import type { RefObject } from 'react';
-import type { ViewInstance } from 'react-native';
 import Toast from 'react-native-toast-message';
+import { createObservableValue } from '../../platform/observable-value.ts';
 
 export interface ToastOptions {
   message: string;
@@ -10,54 +9,38 @@ export interface ToastOptions {
 
 export interface ToastContent extends ToastOptions {
   id: number;
-  /** Extent of the focused header's title, in window coordinates. */
-  anchorFrame?: { x: number; width: number; height: number };
 }
 
+/** In window coordinates. */
+export interface ToastFrame {
+  left: number;
+  top: number;
+  width: number;
+}
+
+/** Holds two lines of text. */
+export const TOAST_HEIGHT = 36;
 const DURATION_MS = { info: 5000, error: 9000 };
 
-let anchorRef: RefObject<ViewInstance | null> | undefined;
-let visibleToast: ToastContent | undefined;
+export const isToastVisible = createObservableValue(false);
+/** The space under the focused header's title: the one part of a screen that holds no control. */
+export const headerToastFrame = createObservableValue<ToastFrame | null>(null);
+/** A tall sheet hides the header, so toasts then lie above the sheet's own title. */
+export const tallSheetCount = createObservableValue(0);
+
 let nextToastId = 0;
-
-/** Toasts appear over the header's title, the one area of a screen that holds no control. */
-export function registerToastAnchor(ref: RefObject<ViewInstance | null>): () => void {
-  anchorRef = ref;
-  return () => {
-    if (anchorRef === ref) anchorRef = undefined;
-  };
-}
-
-function presentToast(content: ToastContent) {
-  visibleToast = content;
-  Toast.show({
-    type: 'notice',
-    props: content,
-    visibilityTime: DURATION_MS[content.tone ?? 'info'],
-    onHide: () => {
-      if (visibleToast === content) visibleToast = undefined;
-    },
-  });
-}
 
 /** Replaces the current toast. Screen readers announce `message`. */
 export function showToast(options: ToastOptions): void {
-  const content = { ...options, id: nextToastId++ };
-  const anchor = anchorRef?.current;
-  if (!anchor) {
-    presentToast(content);
-    return;
-  }
-  anchor.measureInWindow((x, _y, width, height) =>
-    presentToast({ ...content, anchorFrame: { x, width, height } }),
-  );
+  Toast.show({
+    type: 'notice',
+    props: { ...options, id: nextToastId++ } satisfies ToastContent,
+    visibilityTime: DURATION_MS[options.tone ?? 'info'],
+    onShow: () => isToastVisible.setValue(true),
+    onHide: () => isToastVisible.setValue(false),
+  });
 }
 
 export function hideToast(): void {
   Toast.hide();
-}
-
-/** Moves the visible toast to the topmost host, after the sheet that hosted it has closed. */
-export function restoreToast(): void {
-  if (visibleToast) presentToast(visibleToast);
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { Heading } from '../primitives/Text.tsx';
-import { Touchable, type TouchableProps } from '../primitives/Touchable';
+import { Touchable, type TouchableProps } from '../primitives/Touchable.tsx';
 import { createStyles } from '../theme/ThemeScope.tsx';
 import { radii, spacing } from '../theme/tokens.ts';
 

@@ -1,23 +1,14 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { useCallback, useRef, type ReactNode } from 'react';
-import { Platform, StyleSheet, View, type ViewInstance } from 'react-native';
+import { useCallback, type ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '../../i18n/index.ts';
 import { IconButton } from '../controls/Button.tsx';
-import { registerToastAnchor } from '../feedback/toast.ts';
-import { Heading, Text } from '../primitives/Text.tsx';
-import { sizes, spacing } from '../theme/tokens.ts';
+import { spacing } from '../theme/tokens.ts';
+import { HeaderTitle, type HeaderTitleProps } from './HeaderTitle.tsx';
 
-interface HeaderProps {
-  /** Also names the browser tab. */
-  title: string;
-  subtitle?: string;
-  /**
-   * `stack`: back button and title. `large`: a tab's first screen, without a back button.
-   * `bare`: back button only, for a screen whose content draws its own level 1 heading.
-   */
-  variant?: 'stack' | 'large' | 'bare';
+interface HeaderProps extends HeaderTitleProps {
   /** `IconButton`s or a plain compact `Button`. */
   actions?: ReactNode;
 }
@@ -26,10 +17,7 @@ export function Header({ title, subtitle, variant = 'stack', actions }: HeaderPr
   const { t } = useTranslation('common');
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const titleRef = useRef<ViewInstance>(null);
-  const isLarge = variant === 'large';
 
-  useFocusEffect(useCallback(() => registerToastAnchor(titleRef), []));
   useFocusEffect(
     useCallback(() => {
       if (Platform.OS === 'web') document.title = t('documentTitle', { title });
@@ -38,26 +26,10 @@ export function Header({ title, subtitle, variant = 'stack', actions }: HeaderPr
 
   return (
     <View style={[styles.header, { paddingTop: insets.top + spacing.lg }]}>
-      {!isLarge && (
+      {variant !== 'large' && (
         <IconButton icon={ChevronLeft} label={t('back')} onPress={() => navigation.goBack()} />
       )}
-      <View ref={titleRef} collapsable={false} style={[styles.titles, isLarge && styles.large]}>
-        {variant !== 'bare' && (
-          <Heading
-            level={1}
-            variant={isLarge ? 'display' : 'title'}
-            numberOfLines={2}
-            maxFontSizeMultiplier={isLarge ? 1.3 : 1.6}
-          >
-            {title}
-          </Heading>
-        )}
-        {subtitle ? (
-          <Text variant="caption" color="muted" maxFontSizeMultiplier={1.6}>
-            {subtitle}
-          </Text>
-        ) : null}
-      </View>
+      <HeaderTitle title={title} subtitle={subtitle} variant={variant} />
       {actions && <View style={styles.actions}>{actions}</View>}
     </View>
   );
@@ -71,7 +43,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     paddingBottom: spacing.sm,
   },
-  titles: { flex: 1, justifyContent: 'center', minHeight: sizes.touchTarget },
-  large: { marginLeft: spacing.sm },
   actions: { flexDirection: 'row', alignItems: 'center', maxWidth: '48%' },
 });

@@ -40,7 +40,7 @@ export function Sheet({
   const navigation = use(NavigationContext);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
-  // A modal would otherwise stay above the screen that a link or the browser's Back opens.
+  // The sheet would otherwise stay above the screen that a link or the browser's Back opens.
   useEffect(() => navigation?.addListener('blur', onClose), [navigation, onClose]);
 
   const isTall = variant === 'tall';

@@ -1,21 +1,22 @@
 import BottomSheet, { type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { createContext, use, useRef, useState, type ReactNode } from 'react';
+import { createContext, use, useEffect, useRef, type ReactNode } from 'react';
 import { Keyboard, Platform, StyleSheet, View, type ViewStyle } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '../../i18n/index.ts';
 import { IconButton } from '../controls/Button.tsx';
-import { CanAutoFocusContext, IsInsideSheetContext } from '../primitives/sheet-context.ts';
+import { tallSheetCount } from '../feedback/toast.ts';
+import { IsInsideSheetContext } from '../primitives/sheet-context.ts';
+import { acceptPress } from '../primitives/tap-guard.ts';
 import { Heading, Text } from '../primitives/Text.tsx';
 import { createStyles } from '../theme/ThemeScope.tsx';
 import { radii, sizes, spacing } from '../theme/tokens.ts';
-import { SheetWindow } from './SheetWindow.tsx';
-import { ToastHost } from './ToastHost.tsx';
+import { SheetPortal } from './SheetPortal.tsx';
 
 const ANIMATION_CONFIG = { duration: 220, easing: Easing.out(Easing.cubic) };
 const TALL_SNAP_POINTS = ['100%'];
+const OPENING_TIMEOUT_MS = 1000;
 
 /** Evaluates the sheet, gesture and animation libraries, which load on their first use. */
 export function preloadSheetLibraries(): unknown {
@@ -40,7 +41,9 @@ function Backdrop({ animatedIndex }: Pick<BottomSheetBackdropProps, 'animatedInd
       aria-hidden
       style={[StyleSheet.absoluteFill, styles.backdrop, fadeStyle]}
       onStartShouldSetResponder={() => true}
-      onResponderRelease={dismissSheet}
+      onResponderRelease={(event) => {
+        if (acceptPress(event)) dismissSheet();
+      }}
     />
   );
 }
@@ -83,8 +86,22 @@ export function SheetFrame({
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
   const hasOpenedRef = useRef(false);
-  const [canAutoFocus, setCanAutoFocus] = useState(Platform.OS !== 'android');
   const animatedIndex = useSharedValue(-1);
+
+  // A sheet that mounts while JavaScript is busy can stay off screen, until it is told to open:
+  // https://github.com/gorhom/react-native-bottom-sheet/issues/2721
+  useEffect(() => {
+    const timer = setTimeout(() => {
+      if (!hasOpenedRef.current) sheetRef.current?.snapToIndex(0);
+    }, OPENING_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  useEffect(() => {
+    if (!isTall) return undefined;
+    tallSheetCount.setValue(tallSheetCount.getValue() + 1);
+    return () => tallSheetCount.setValue(tallSheetCount.getValue() - 1);
+  }, [isTall]);
 
   function closeSheet() {
     Keyboard.dismiss();
@@ -95,45 +112,39 @@ export function SheetFrame({
   const dismissSheet = onDismissBlocked ?? closeSheet;
 
   return (
-    <SheetWindow label={label} onRequestClose={dismissSheet}>
-      <GestureHandlerRootView style={styles.root} onAccessibilityEscape={dismissSheet}>
-        <DismissSheetContext value={dismissSheet}>
-          <Backdrop animatedIndex={animatedIndex} />
-          <View style={styles.column}>
-            <BottomSheet
-              ref={sheetRef}
-              accessible={false}
-              accessibilityRole={null}
-              accessibilityLabel={null}
-              animatedIndex={animatedIndex}
-              animationConfigs={ANIMATION_CONFIG}
-              backgroundComponent={Background}
-              containerStyle={CONTAINER_STYLE}
-              handleComponent={Handle}
-              enableDynamicSizing={!isTall}
-              snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
-              enablePanDownToClose={!onDismissBlocked}
-              // With a mouse, dragging content selects text; the handle still drags the sheet.
-              enableContentPanningGesture={Platform.OS !== 'web'}
-              keyboardBehavior={isTall ? 'extend' : 'interactive'}
-              keyboardBlurBehavior="restore"
-              topInset={insets.top + spacing.xl}
-              onChange={() => {
-                hasOpenedRef.current = true;
-                setCanAutoFocus(true);
-              }}
-              onClose={onClose}
-            >
-              <IsInsideSheetContext value>
-                <CanAutoFocusContext value={canAutoFocus}>{children}</CanAutoFocusContext>
-              </IsInsideSheetContext>
-            </BottomSheet>
-          </View>
-        </DismissSheetContext>
-        <ToastHost />
-        {overlay}
-      </GestureHandlerRootView>
-    </SheetWindow>
+    <SheetPortal label={label} onRequestClose={dismissSheet}>
+      <DismissSheetContext value={dismissSheet}>
+        <Backdrop animatedIndex={animatedIndex} />
+        <View style={styles.column}>
+          <BottomSheet
+            ref={sheetRef}
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            animatedIndex={animatedIndex}
+            animationConfigs={ANIMATION_CONFIG}
+            backgroundComponent={Background}
+            containerStyle={CONTAINER_STYLE}
+            handleComponent={Handle}
+            enableDynamicSizing={!isTall}
+            snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
+            enablePanDownToClose={!onDismissBlocked}
+            // With a mouse, dragging content selects text; the handle still drags the sheet.
+            enableContentPanningGesture={Platform.OS !== 'web'}
+            keyboardBehavior={isTall ? 'extend' : 'interactive'}
+            keyboardBlurBehavior="restore"
+            topInset={insets.top + spacing.xl}
+            onChange={() => {
+              hasOpenedRef.current = true;
+            }}
+            onClose={onClose}
+          >
+            <IsInsideSheetContext value>{children}</IsInsideSheetContext>
+          </BottomSheet>
+        </View>
+      </DismissSheetContext>
+      {overlay}
+    </SheetPortal>
   );
 }
 
@@ -172,7 +183,6 @@ export function SheetHeader({ title, subtitle, leading }: SheetHeaderProps) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  root: { flex: 1 },
   backdrop: { backgroundColor: 'rgba(0, 0, 0, 0.55)' },
   column: {
     flex: 1,

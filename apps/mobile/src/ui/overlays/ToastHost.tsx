@@ -2,40 +2,48 @@ import { useEffect } from 'react';
 import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { useObservableValue } from '../../platform/observable-value.ts';
 import { announceMessage } from '../feedback/announce';
-import { hideToast, restoreToast, type ToastContent } from '../feedback/toast.ts';
+import {
+  headerToastFrame,
+  hideToast,
+  tallSheetCount,
+  TOAST_HEIGHT,
+  type ToastContent,
+  type ToastFrame,
+} from '../feedback/toast.ts';
 import { Text } from '../primitives/Text.tsx';
-import { Touchable } from '../primitives/Touchable';
+import { Touchable } from '../primitives/Touchable.tsx';
 import { getTheme } from '../theme/palettes.ts';
 import { createStyles } from '../theme/ThemeScope.tsx';
 import { radii, sizes, spacing } from '../theme/tokens.ts';
 
 const AVERAGE_CHARACTER_WIDTH = 7;
-const MAX_ANCHORED_LINE_COUNT = 3;
+const MAX_ANCHORED_LINE_COUNT = 2;
 /** Larger text would grow the toast over the controls below the header. */
 const MAX_FONT_SCALE = 1.3;
 /** Except on iOS the animation runs in JavaScript, and the default spring lasts into the next taps. */
 const ANIMATION = { type: 'timing', duration: 120 } as const;
 
-/** A message too long for the title area takes the window's width and lets touches through. */
-function getAnchoredStyle({ anchorFrame, message, action }: ToastContent) {
-  if (!anchorFrame) return undefined;
+/** A message too long for `frame` takes the window's width and lets touches through. */
+function getAnchoredStyle({ message, action }: ToastContent, frame: ToastFrame | null) {
+  if (!frame) return undefined;
   const actionWidth = action ? action.label.length * AVERAGE_CHARACTER_WIDTH + spacing.xl : 0;
-  const lineWidth = anchorFrame.width - actionWidth - spacing.md;
+  const lineWidth = frame.width - actionWidth - spacing.md;
   const isFitting = message.length * AVERAGE_CHARACTER_WIDTH <= lineWidth * MAX_ANCHORED_LINE_COUNT;
   return isFitting
-    ? ({
-        alignSelf: 'flex-start',
-        // Widened, so that the rounded corner covers the title's first letter.
-        marginLeft: anchorFrame.x - spacing.xs,
-        width: anchorFrame.width + spacing.xs,
-        minHeight: anchorFrame.height,
-      } as const)
+    ? ({ alignSelf: 'flex-start', marginLeft: frame.left, width: frame.width } as const)
     : undefined;
+}
+
+function useToastFrame(): ToastFrame | null {
+  const frame = useObservableValue(headerToastFrame);
+  return useObservableValue(tallSheetCount) > 0 ? null : frame;
 }
 
 function ToastCard({ content }: { content: ToastContent }) {
   const styles = useStyles();
+  const anchoredStyle = getAnchoredStyle(content, useToastFrame());
   const { message, tone, action } = content;
 
   // VoiceOver has no live regions.
@@ -44,10 +52,7 @@ function ToastCard({ content }: { content: ToastContent }) {
   }, [content]);
 
   return (
-    <View
-      testID="toast"
-      style={[styles.card, tone === 'error' && styles.errorCard, getAnchoredStyle(content)]}
-    >
+    <View testID="toast" style={[styles.card, tone === 'error' && styles.errorCard, anchoredStyle]}>
       <View style={[styles.messageArea, !action && styles.messageAreaWithoutAction]}>
         {/* A live region announces a repeated message only if its node is new. */}
         <Text
@@ -85,8 +90,10 @@ function ToastCard({ content }: { content: ToastContent }) {
 
 function ToastRegion({ content }: { content?: ToastContent }) {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const paddingTop = useToastFrame()?.top ?? insets.top + spacing.xs;
   return (
-    <View aria-live="polite" style={styles.region}>
+    <View aria-live="polite" style={[styles.region, { paddingTop }]}>
       {content && <ToastCard content={content} />}
     </View>
   );
@@ -98,18 +105,9 @@ const TOAST_CONFIG: ToastConfig = {
   ),
 };
 
-/** One host is mounted at the root and one in each open sheet; the topmost shows the toast. */
+/** Mount it once, after `SheetHost`. */
 export function ToastHost() {
-  const insets = useSafeAreaInsets();
-  useEffect(() => restoreToast, []);
-  return (
-    <Toast
-      type="notice"
-      config={TOAST_CONFIG}
-      animationConfig={ANIMATION}
-      topOffset={insets.top + spacing.lg}
-    />
-  );
+  return <Toast type="notice" config={TOAST_CONFIG} animationConfig={ANIMATION} topOffset={0} />;
 }
 
 const useStyles = createStyles(({ colors, biomeId, appearance }) => ({
@@ -120,7 +118,7 @@ const useStyles = createStyles(({ colors, biomeId, appearance }) => ({
     alignSelf: 'center',
     width: '94%',
     maxWidth: sizes.sheetMaxWidth,
-    minHeight: sizes.touchTarget,
+    minHeight: TOAST_HEIGHT,
     borderRadius: radii.md,
     backgroundColor: colors.text,
     pointerEvents: 'box-none',
@@ -128,7 +126,7 @@ const useStyles = createStyles(({ colors, biomeId, appearance }) => ({
   errorCard: { backgroundColor: colors.danger },
   messageArea: {
     flex: 1,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.xxs,
     paddingLeft: spacing.md,
     pointerEvents: 'none',
   },
@@ -137,6 +135,7 @@ const useStyles = createStyles(({ colors, biomeId, appearance }) => ({
   action: {
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
+    marginVertical: (TOAST_HEIGHT - sizes.touchTarget) / 2,
     paddingHorizontal: spacing.md,
     borderRadius: radii.md,
   },

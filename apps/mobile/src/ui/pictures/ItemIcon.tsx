@@ -1,13 +1,8 @@
-import { ATLAS_LOADERS } from '@village-planner/catalog/generated/icons/atlas-loaders.ts';
-import {
-  getAtlasSize,
-  getIconLocation,
-  ICON_SIZE,
-  NATIVE_ATLAS_LAYOUT,
-} from '@village-planner/catalog/icons';
-import { Image, StyleSheet, View, type ImageRequireSource } from 'react-native';
+import { getAtlasSize, getIconLocation, ICON_SIZE } from '@village-planner/catalog/icons';
+import { Image, Platform, StyleSheet, View, type ImageRequireSource } from 'react-native';
+import { ATLAS_LAYOUT, ATLAS_LOADERS } from './item-atlases';
 
-export interface ItemIconProps {
+interface ItemIconProps {
   readonly itemId: string;
   /** Side in points. Multiples of 16 keep the art's pixels even. */
   readonly size: number;
@@ -15,9 +10,9 @@ export interface ItemIconProps {
 
 /** Decorative: the enclosing row or control carries the item's name for screen readers. */
 export function ItemIcon({ itemId, size }: ItemIconProps) {
-  const { atlasIndex, x, y } = getIconLocation(NATIVE_ATLAS_LAYOUT, itemId);
+  const { atlasIndex, x, y } = getIconLocation(ATLAS_LAYOUT, itemId);
   const scale = size / ICON_SIZE;
-  const atlasSize = getAtlasSize(NATIVE_ATLAS_LAYOUT) * scale;
+  const atlasSize = getAtlasSize(ATLAS_LAYOUT) * scale;
   return (
     <View
       aria-hidden
@@ -42,5 +37,5 @@ export function ItemIcon({ itemId, size }: ItemIconProps) {
 
 const styles = StyleSheet.create({
   viewport: { overflow: 'hidden', pointerEvents: 'none' },
-  atlas: { position: 'absolute' },
+  atlas: { position: 'absolute', ...Platform.select({ web: { imageRendering: 'pixelated' } }) },
 });

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '../primitives/Text.tsx';
-import { Touchable, type TouchableProps } from '../primitives/Touchable';
+import { Touchable, type TouchableProps } from '../primitives/Touchable.tsx';
 import { createStyles } from '../theme/ThemeScope.tsx';
-import { ItemIcon } from './ItemIcon';
+import { ItemIcon } from './ItemIcon.tsx';
 
 const DEFAULT_SIZE = 44;
 const ICON_TO_SLOT_RATIO = 8 / 11;

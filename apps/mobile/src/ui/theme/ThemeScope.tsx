@@ -8,7 +8,7 @@ import {
 } from 'react-native';
 import { getTheme, type Appearance, type Theme } from './palettes.ts';
 
-const ThemeContext = createContext(getTheme(undefined, 'light'));
+export const ThemeContext = createContext(getTheme(undefined, 'light'));
 
 interface ThemeScopeProps {
   /** A world's `theme`. Omitted: Plains. */

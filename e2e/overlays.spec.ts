@@ -1,0 +1,80 @@
+import type { Locator } from '@playwright/test';
+import { expect, test } from './support/fixtures.ts';
+import { createListWithItems, requestItems, tapQuickButton } from './support/lists.ts';
+import { createList, createWorld, getButton, openTab } from './support/worlds.ts';
+
+function getBounds(element: Locator) {
+  return element.evaluate((node) => node.getBoundingClientRect().toJSON());
+}
+
+/** Negative when `upper` reaches into `lower`. */
+async function getVerticalGap(upper: Locator, lower: Locator) {
+  return Math.round((await getBounds(lower)).top) - Math.round((await getBounds(upper)).bottom);
+}
+
+test.describe('a toast', () => {
+  for (const listName of ['Town hall', 'The Grand Central Overworld Rail Station']) {
+    test(`lies between the name "${listName}" and the list's controls`, async ({ page }) => {
+      await createWorld(page);
+      await createList(page, listName);
+      await requestItems(page, { Glass: 100 });
+      await tapQuickButton(page, 'Glass', '+16');
+
+      const toast = page.getByTestId('toast');
+      const title = page.getByRole('heading', { name: listName, level: 1 });
+      await expect.poll(() => getVerticalGap(title, toast)).toBeGreaterThanOrEqual(0);
+      expect(await getVerticalGap(toast, page.getByRole('radio').first())).toBeGreaterThan(0);
+    });
+  }
+
+  test('does not follow the player to another tab', async ({ page }) => {
+    await createListWithItems(page, { Glass: 100 });
+    await tapQuickButton(page, 'Glass', '+16');
+    await page.getByTestId('toast').waitFor();
+    await openTab(page, 'Favorites');
+    await page.getByText('No favorites yet').waitFor();
+
+    expect(await page.getByTestId('toast').count()).toBe(0);
+  });
+
+  test('is not brought back by closing a sheet', async ({ page }) => {
+    await createListWithItems(page, { Glass: 100 });
+    await tapQuickButton(page, 'Glass', '+16');
+    await page.getByTestId('toast').waitFor();
+
+    await expect(async () => {
+      await getButton(page, 'List options').click();
+      await getButton(page, 'Close').click();
+      await expect(page.getByRole('dialog')).toBeHidden();
+      expect(await page.getByTestId('toast').count()).toBe(0);
+    }).toPass({ intervals: [100] });
+  });
+});
+
+test.describe('a sheet', () => {
+  test.beforeEach(async ({ page }) => {
+    await createWorld(page);
+    await getButton(page, 'New list').click();
+  });
+
+  test('keeps the caret where the player types', async ({ page }) => {
+    const nameField = page.getByRole('textbox', { name: 'Name' });
+    await nameField.fill('hall');
+    await nameField.press('Home');
+    await page.keyboard.type('Town ');
+
+    await expect(nameField).toHaveValue('Town hall');
+  });
+
+  test('stays above a keyboard that shrinks only the visual viewport', async ({ page }) => {
+    const visibleHeight = 500;
+    await page.evaluate((height) => {
+      Object.defineProperty(visualViewport, 'height', { value: height });
+      visualViewport.dispatchEvent(new Event('resize'));
+    }, visibleHeight);
+
+    await expect
+      .poll(async () => (await getBounds(getButton(page, 'Create list'))).bottom)
+      .toBeLessThan(visibleHeight);
+  });
+});
