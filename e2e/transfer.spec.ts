@@ -75,7 +75,7 @@ test.describe('import', () => {
     await openImportScreen(page, { gameVersion: '1.21.1' });
     await previewText(page, '8 cogwheels');
     await expect(page.getByTestId('preview-row')).toContainText(/pack disabled/i);
-    await getButton(page, 'Turn on Create').click();
+    await page.getByRole('switch', { name: 'Turn on Create' }).click();
     await expect(page.getByTestId('preview-row')).not.toContainText(/pack disabled/i);
   });
 
@@ -84,7 +84,7 @@ test.describe('import', () => {
     for (const [name, content, expectedMessage] of [
       ['barn.litematic', 'x', 'This is a schematic'],
       ['huge.txt', 'x'.repeat(5 * 1024 * 1024 + 1), 'over 5 MB'],
-      ['russian.txt', '64 Камень', 'another language'],
+      ['greek.txt', '64 Πέτρα', 'another language'],
     ]) {
       await chooseFile(page, name, content);
       await expect(page.getByRole('alert')).toContainText(expectedMessage);

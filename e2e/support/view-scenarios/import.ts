@@ -9,7 +9,13 @@ export async function visitImportViews({ page, checkView, checkSheet }: Scenario
   await chooseListAction(page, 'Update from text or file');
   await chooseFile(page, 'barn.litematic', 'x');
   await checkView('import', page.getByText('This is a schematic'));
-  await previewText(page, '10 cobblestne\nglass\n80 oak planks\n4 osmium ingot');
+  await previewText(
+    page,
+    'Item,Total,Ana\ncobblestne,10,3\nglass\n20-30 ladders\noak planks,80,70\nosmium ingot,4,1',
+  );
+  const answer = page.getByRole('radio', { name: 'What we have' });
+  await checkView('import question', answer);
+  await answer.click();
   await checkView('import preview', getButton(page, 'Update list'));
   await pressButton(page, 'Fix: 10 cobblestne');
   await checkSheet(page, 'Edit row');

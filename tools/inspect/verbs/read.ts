@@ -1,5 +1,5 @@
 import { loadItemCatalog } from '@village-planner/catalog/items-node';
-import { IMPORT_LIMITS, reviewImport } from '@village-planner/catalog/material-lists';
+import { IMPORT_LIMITS, isAnswered, reviewImport } from '@village-planner/catalog/material-lists';
 import { readListFile, type FileRefusal } from '../../material-lists/read-list-file.ts';
 import type { Verb } from '../verb.ts';
 
@@ -15,23 +15,38 @@ const REFUSAL_MESSAGES: Record<FileRefusal, string> = {
   unknownJson: 'The JSON has no "items" or "Materials" array. Export the list from Litematica.',
   noRows: 'The list is empty: no row has an item and an amount, as in "64 stone".',
   otherLanguage:
-    'The names are in a language other than English or Spanish. Switch the game to either, or export JSON.',
+    'The names are in a language that the reader lacks. Switch the game to English, or export JSON.',
 };
 
 export const verb: Verb = {
-  usage: 'read FILE [--ignore-placed] [--ignore-inventory]',
-  options: { 'ignore-placed': { type: 'boolean' }, 'ignore-inventory': { type: 'boolean' } },
-  run({ positionals: [filePath], options, scope }) {
+  usage: 'read FILE [--ignore-placed] [--ignore-inventory] [--answer QUESTION=OPTION]...',
+  options: {
+    'ignore-placed': { type: 'boolean' },
+    'ignore-inventory': { type: 'boolean' },
+    answer: { type: 'string', multiple: true },
+  },
+  async run({ positionals: [filePath], options, scope }) {
     if (filePath === undefined) throw new Error(`Usage: ${verb.usage}`);
-    const list = readListFile(filePath, scope);
+    const answers = Object.fromEntries(
+      [options.answer ?? []]
+        .flat()
+        .map(String)
+        .map((answer) => {
+          const separatorIndex = answer.lastIndexOf('=');
+          return [answer.slice(0, separatorIndex), answer.slice(separatorIndex + 1)];
+        }),
+    );
+    const list = await readListFile(filePath, scope, answers);
     if (typeof list === 'string') throw new Error(REFUSAL_MESSAGES[list]);
     const { rows, lines } = reviewImport(list.rows, loadItemCatalog(), {
       countsPlaced: !options['ignore-placed'],
       countsInventory: !options['ignore-inventory'],
     });
+    const questions = list.questions.filter((question) => !isAnswered(question, answers));
     return {
       rows: lines.map(({ itemId, target, have }) => ({ id: itemId, target, have })),
       unmatched: rows.filter(({ status }) => status !== 'ready').map(({ row }) => row.text),
+      ...(questions.length > 0 && { questions }),
     };
   },
 };

@@ -1,22 +1,38 @@
-export { IMPORT_LIMITS } from './limits.ts';
-export { compareLines, createImportOps, type LineChange } from './list-changes.ts';
-export { findFileRefusal } from './parse-list.ts';
-export { countItems, formatQuantity, parseQuantity } from './quantity.ts';
-export { readMaterialList, suggestItem } from './read-list.ts';
 export {
+  assessRemainder,
+  compareLines,
+  createImportOps,
+  isSameBuild,
+  type LineChange,
+  type UpdateOptions,
+} from './list-changes.ts';
+export type { PlacedBlockRule } from './names/placed-blocks.ts';
+export { createRememberOps } from './names/remembered-names.ts';
+export { suggestItems } from './names/suggest-items.ts';
+export { findFileRefusal } from './parse-list.ts';
+export { readHaul, type HaulEntry } from './read-haul.ts';
+export { readMaterialList } from './read-list.ts';
+export {
+  countProgress,
   findCustomItemId,
   reviewImport,
   type ProgressOptions,
   type ReviewedRow,
 } from './review-import.ts';
+export { IMPORT_LIMITS } from './rows/limits.ts';
+export { countTarget, formatQuantity } from './rows/quantities.ts';
+export { isAnswered } from './rows/questions.ts';
 export type {
+  ColumnLabel,
+  FileAnswers,
+  FileQuestion,
   ImportedList,
   ImportRow,
   ListLine,
   ListRefusal,
   MatchContext,
   QuantityError,
-} from './types.ts';
+} from './rows/types.ts';
 export {
   createFileName,
   writeListCsv,

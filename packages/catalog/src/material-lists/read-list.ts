@@ -1,63 +1,88 @@
-import type { CatalogItem, Language } from '../items/index.ts';
-import { splitContentWords, type ItemSearch } from '../search/index.ts';
-import { matchRows } from './match-rows.ts';
+import { addQuantity, ZERO_QUANTITY } from '@village-planner/domain/quantities';
+import { findForeignNames, isOtherLanguage } from './names/foreign-names.ts';
+import { isRecognized } from './names/match-name.ts';
+import { resolveRegionalNames } from './names/regional-names.ts';
+import { applyRememberedName } from './names/remembered-names.ts';
 import { parseList } from './parse-list.ts';
-import { isQuantity } from './quantity.ts';
-import type { ImportedList, ImportRow, ListRefusal, MatchContext } from './types.ts';
+import { isQuantity } from './rows/quantities.ts';
+import { SEPARATOR_QUESTION } from './rows/questions.ts';
+import type {
+  FileAnswers,
+  ImportedList,
+  ListRefusal,
+  MatchContext,
+  ParsedRow,
+} from './rows/types.ts';
+import { createReadContext } from './typed/create-row.ts';
+import { hasAmount } from './typed/read-entry.ts';
 
 type ReadResult = { ok: true; list: ImportedList } | { ok: false; reason: ListRefusal };
 
-// A few unknown names in the Latin alphabet are as likely to be custom items.
-const MIN_ROWS_TO_JUDGE_LANGUAGE = 5;
-// Other languages share some names ("Sand", "Granito"); other mods share most of their words.
-const MAX_FOREIGN_MATCH_SHARE = 0.5;
+const AMBIGUOUS_NUMBER_PATTERN = /\b\d{1,3}[.,]\d{3}\b/;
 
-function isOtherLanguage(rows: readonly ImportRow[], { isKnownWord }: ItemSearch): boolean {
-  const unmatchedRows = rows.filter((row) => row.itemId === null);
-  if (rows.length - unmatchedRows.length >= rows.length * MAX_FOREIGN_MATCH_SHARE) return false;
-  const words = unmatchedRows
-    .flatMap((row) => splitContentWords(row.name))
-    .filter((word) => /\D/.test(word));
-  const isFamiliar =
-    rows.length >= MIN_ROWS_TO_JUDGE_LANGUAGE ? isKnownWord : (word: string) => /[a-z]/.test(word);
-  return words.filter(isFamiliar).length < words.length / 3;
+/** The rows of the items that a player carries to place the row's blocks. */
+function convertToCarriedItems(row: ParsedRow): ParsedRow[] {
+  const { itemsPerBlock = 1, companionId, quantity } = row;
+  if (itemsPerBlock === 0) return [];
+  const companionRows =
+    companionId === undefined ? [] : [{ ...row, name: companionId, itemId: companionId }];
+  const isMultiplied = itemsPerBlock > 1 && isQuantity(quantity);
+  return [
+    isMultiplied ? { ...row, quantity: addQuantity(ZERO_QUANTITY, quantity, itemsPerBlock) } : row,
+    ...companionRows,
+  ];
 }
 
-function isMaterialRow({ itemId, name, quantity }: ImportRow): boolean {
-  return itemId !== null || (isQuantity(quantity) && /[^\d\s.,;]/.test(name));
+function isMaterialRow(row: ParsedRow): boolean {
+  return isRecognized(row) || (hasAmount(row) && /\p{L}/u.test(row.name));
 }
 
-/** Reads any supported format. Only an equal name or id matches; see `suggestItem` for the rest. */
-export function readMaterialList(text: string, context: MatchContext): ReadResult {
-  const parsedList = parseList(text);
-  if (typeof parsedList === 'string') return { ok: false, reason: parsedList };
-  const rows = matchRows(parsedList.rows, context);
+/** A few such rows get suggestions instead, as in a Spanish list saved as Windows-1252. */
+function isMostlyUndecoded(rows: readonly ParsedRow[]): boolean {
+  return rows.filter(({ name }) => name.includes('\ufffd')).length > rows.length / 2;
+}
+
+/**
+ * Reads any supported format, loading another game language if the names need it. Rows that depend
+ * on one of the list's `questions` have no amount until `answers` settles it.
+ */
+export async function readMaterialList(
+  text: string,
+  context: MatchContext,
+  answers: FileAnswers = {},
+): Promise<ReadResult> {
+  const { itemSearch } = context;
+  let list = parseList(text, createReadContext(context, answers));
+  const foreignNames =
+    typeof list === 'string' ? undefined : await findForeignNames(list.rows, itemSearch);
+  if (foreignNames)
+    list = parseList(text, createReadContext({ ...context, foreignNames }, answers));
+  if (typeof list === 'string') return { ok: false, reason: list };
+
+  const rows = resolveRegionalNames(list.rows, itemSearch)
+    .flatMap(convertToCarriedItems)
+    .map((row, index) =>
+      applyRememberedName({ ...row, index, isSkipped: false, isRemembered: false }, context),
+    );
+  if (isMostlyUndecoded(rows)) return { ok: false, reason: 'notText' };
   if (!rows.some(isMaterialRow)) return { ok: false, reason: 'noRows' };
-  const { title, isIngredientList = false } = parsedList;
+
+  const separatorRow = rows.find((row) =>
+    SEPARATOR_QUESTION.id in answers
+      ? AMBIGUOUS_NUMBER_PATTERN.test(row.text)
+      : row.quantity === 'ambiguousSeparator',
+  );
+  const questions = separatorRow
+    ? [...list.questions, { ...SEPARATOR_QUESTION, exampleRow: separatorRow.text }]
+    : list.questions;
   return {
     ok: true,
     list: {
-      title,
+      ...list,
       rows,
-      isIngredientList,
-      isOtherLanguage: isOtherLanguage(rows, context.itemSearch),
+      questions,
+      foreignNames,
+      isOtherLanguage: isOtherLanguage(rows, itemSearch),
     },
   };
-}
-
-/** The item that `name` most likely means, for the player to confirm. */
-export function suggestItem(
-  name: string,
-  language: Language,
-  { itemSearch, scope }: MatchContext,
-): CatalogItem | undefined {
-  // A file saved in a legacy encoding has U+FFFD for each accented letter, which makes it a typo.
-  const queries = [name.replaceAll('\ufffd', ''), name.replace(/[([].*/, '')];
-  for (const query of new Set(queries)) {
-    if (query.trim() === '') continue;
-    const item =
-      itemSearch.search(query, { language, scope })[0] ?? itemSearch.search(query, { language })[0];
-    if (item) return item;
-  }
-  return undefined;
 }

@@ -1,8 +1,9 @@
 import { LIMITS } from '@village-planner/domain';
-import { parseText } from '@village-planner/domain/validation';
-import { createCustomItemId, DEFAULT_STACK_SIZE, type ItemCatalog } from '../items/index.ts';
-import { countItems } from './quantity.ts';
-import type { ImportRow, ListLine, QuantityError } from './types.ts';
+import { countItems } from '@village-planner/domain/quantities';
+import { normalizeText, parseText } from '@village-planner/domain/validation';
+import { createCustomItemId, type ItemCatalog } from '../items/index.ts';
+import { countTarget } from './rows/quantities.ts';
+import type { ImportRow, ListLine, QuantityError } from './rows/types.ts';
 
 export interface ProgressOptions {
   readonly countsPlaced: boolean;
@@ -21,6 +22,23 @@ interface ImportReview {
   readonly lines: readonly ListLine[];
 }
 
+/** What the row says is placed, and what it says is in the inventory. */
+export function countProgress(row: ImportRow, catalog: ItemCatalog) {
+  const stackSize = catalog.getStackSize(row.itemId ?? '');
+  const [placed = 0, inventory = 0] = [row.placed, row.inventory].map((quantity) =>
+    Math.max(Math.round(countItems(quantity, stackSize)), 0),
+  );
+  return { placed, inventory };
+}
+
+function joinNotes(lineNote: string | undefined, rowNote: string): Pick<ListLine, 'note'> {
+  const notes = lineNote?.includes(rowNote)
+    ? lineNote
+    : [lineNote, rowNote].filter(Boolean).join('; ');
+  const note = notes && normalizeText([...notes].slice(0, LIMITS.noteLength).join(''));
+  return note === '' ? {} : { note };
+}
+
 /** What importing `rows` would store. */
 export function reviewImport(
   rows: readonly ImportRow[],
@@ -31,28 +49,30 @@ export function reviewImport(
 
   function reviewRow(row: ImportRow): ReviewedRow {
     const { itemId } = row;
-    const stackSize = itemId === null ? DEFAULT_STACK_SIZE : catalog.getStackSize(itemId);
-    const target = countItems(row.quantity, stackSize);
+    const target = countTarget(row, catalog.getStackSize(itemId ?? ''));
     if (row.isSkipped) return { row, status: 'skipped', target };
     if (itemId === null || typeof target === 'string') return { row, status: 'unresolved', target };
 
-    const line = lines.get(itemId) ?? { target: 0, have: 0 };
+    const line = lines.get(itemId) ?? { itemId, target: 0, have: 0 };
     if (line.target + target > LIMITS.amount)
       return { row, status: 'unresolved', target: 'tooLarge' };
+    const { placed, inventory } = countProgress(row, catalog);
     // The inventory also holds what this build does not need.
-    const have = Math.min(
-      (countsPlaced ? row.placed : 0) + (countsInventory ? row.inventory : 0),
-      target,
-    );
-    lines.set(itemId, { itemId, target: line.target + target, have: line.have + have });
-    return { row, status: 'ready', itemId, target, have };
+    const have = Math.min((countsPlaced ? placed : 0) + (countsInventory ? inventory : 0), target);
+    lines.set(itemId, {
+      itemId,
+      target: line.target + target,
+      have: line.have + have,
+      ...joinNotes(line.note, row.note),
+    });
+    return { row, status: 'ready', itemId, target, have, ...joinNotes(undefined, row.note) };
   }
 
   return { rows: rows.map(reviewRow), lines: [...lines.values()] };
 }
 
 /** The id that keeps `row` as a custom item. Undefined if its name is blank or too long. */
-export function findCustomItemId(row: ImportRow): string | undefined {
+export function findCustomItemId(row: Pick<ImportRow, 'name'>): string | undefined {
   const name = parseText('customItemName', row.name);
   return name.ok ? createCustomItemId(name.value) : undefined;
 }

@@ -19,12 +19,12 @@ describe.each([
   ['CSV', writeListCsv],
   ['JSON', writeLitematicaJson],
 ])('%s', (_format, writeList) => {
-  test.each(['en', 'es'])('reads back every catalog item in %s', (language) => {
+  test.each(['en', 'es'])('reads back every catalog item in %s', async (language) => {
     const lines = createLines(catalog.items.map(({ id }) => id));
-    expect(importText(writeList(createExport(lines, { language }))).lines).toEqual(lines);
+    expect((await importText(writeList(createExport(lines, { language })))).lines).toEqual(lines);
   });
 
-  test('reads back custom items and unknown ids', () => {
+  test('reads back custom items and unknown ids', async () => {
     const names = [
       'Stone',
       '64 things',
@@ -40,26 +40,26 @@ describe.each([
       'storage:64k_disk',
       ...names.map((name) => `custom:${name}`),
     ]);
-    expect(importText(writeList(createExport(lines))).lines).toEqual(lines);
+    expect((await importText(writeList(createExport(lines)))).lines).toEqual(lines);
   });
 
-  test('holds only what is missing', () => {
+  test('holds only what is missing', async () => {
     const lines = [
       { itemId: 'minecraft:stone', target: 100, have: 30 },
       { itemId: 'minecraft:dirt', target: 5, have: 9 },
     ];
-    expect(importText(writeList(createExport(lines))).lines).toEqual([
+    expect((await importText(writeList(createExport(lines)))).lines).toEqual([
       { itemId: 'minecraft:stone', target: 70, have: 0 },
     ]);
   });
 });
 
-test('text has the title, then a name and an amount per line', () => {
+test('text has the title, then a name and an amount per line', async () => {
   const lines = [{ itemId: 'minecraft:stone', target: 140, have: 0 }];
   expect(writeText(createExport(lines))).toBe('# Barn\n- Stone: 140 (2 stacks + 12)');
 });
 
-test.each(['=1+1', '+1', '-1', '@A1'])('CSV keeps %j from running as a formula', (name) => {
+test.each(['=1+1', '+1', '-1', '@A1'])('CSV keeps %j from running as a formula', async (name) => {
   expect(writeListCsv(createExport(createLines([`custom:${name}`])))).toContain(
     `\r\n"'${name}",1,`,
   );
@@ -68,7 +68,7 @@ test.each(['=1+1', '+1', '-1', '@A1'])('CSV keeps %j from running as a formula',
 test.each([
   ['1.21.1', 'minecraft:chain'],
   ['26.2', 'minecraft:iron_chain'],
-])('JSON for %s has the id %s', (gameVersion, id) => {
+])('JSON for %s has the id %s', async (gameVersion, id) => {
   const text = writeLitematicaJson(
     createExport(createLines(['minecraft:iron_chain']), { gameVersion }),
   );
@@ -79,6 +79,6 @@ test.each([
   ['Estación 2', 'Estación 2.csv'],
   ['../Roof: 50%?', 'Roof 50.csv'],
   ['...', 'list.csv'],
-])('the list %j is saved as %j', (listName, expected) => {
+])('the list %j is saved as %j', async (listName, expected) => {
   expect(createFileName(listName, 'csv')).toBe(expected);
 });

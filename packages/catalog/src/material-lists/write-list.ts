@@ -8,7 +8,8 @@ import {
   type Language,
 } from '../items/index.ts';
 import type { ItemSearch } from '../search/index.ts';
-import type { ListLine } from './types.ts';
+import { IMPORT_LIMITS } from './rows/limits.ts';
+import type { ListLine } from './rows/types.ts';
 
 export interface ListExport {
   readonly name: string;
@@ -83,6 +84,15 @@ export function writeLitematicaJson({ name, lines, gameVersion }: ListExport): s
     .map(({ id, count }) => ({ id: getItemIdInVersion(id, gameVersion), count }));
   const customItems = missingItems.filter(({ id }) => isCustomItemId(id));
   return `${JSON.stringify({ name, items, ...(customItems.length > 0 && { customItems }) }, null, 2)}\n`;
+}
+
+/** Whether `text` starts as `writeListText` or `writeListCsv` start, and so holds what is missing. */
+export function isOwnExport(text: string): boolean {
+  const start = text.trimStart().slice(0, IMPORT_LIMITS.rowLength);
+  return (
+    /^# .+\r?\n- .+: \d/.test(start) ||
+    Object.values(CSV_HEADINGS).some((headings) => start.startsWith(headings.join(',')))
+  );
 }
 
 /** A name that every file system accepts, and that no URL parser splits. */

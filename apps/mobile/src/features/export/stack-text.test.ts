@@ -1,5 +1,5 @@
 import { loadItemCatalog } from '@village-planner/catalog/items-node';
-import { countItems, readMaterialList } from '@village-planner/catalog/material-lists';
+import { countTarget, readMaterialList } from '@village-planner/catalog/material-lists';
 import { createItemSearch } from '@village-planner/catalog/search';
 import { beforeAll, expect, test } from 'vitest';
 import { getFormatters } from '../../i18n/formatters.ts';
@@ -16,7 +16,8 @@ test.each([
   ['en', 999_999],
   ['es', 1793],
   ['es', 999_999],
-])('the reader knows how the app writes stacks in %s: %i', (language, amount) => {
+])('the reader knows how the app writes stacks in %s: %i', async (language, amount) => {
   const text = `Stone: ${getFormatters(language).formatStacks(amount, 64)}`;
-  expect(countItems(readMaterialList(text, matchContext).list.rows[0].quantity, 64)).toBe(amount);
+  const { list } = await readMaterialList(text, matchContext);
+  expect(countTarget(list.rows[0], 64)).toBe(amount);
 });

@@ -1,93 +1,101 @@
 import {
-  compareLines,
   createImportOps,
-  reviewImport,
-  type ImportedList,
-  type ImportRow,
+  createRememberOps,
+  type FileAnswers,
   type MatchContext,
 } from '@village-planner/catalog/material-lists';
-import { LIMITS, type List, type OpInput, type World } from '@village-planner/domain';
+import {
+  LIMITS,
+  type List,
+  type MaterialLine,
+  type OpInput,
+  type World,
+} from '@village-planner/domain';
 import { parseText } from '@village-planner/domain/validation';
 import Check from 'lucide-react-native/icons/check';
 import Info from 'lucide-react-native/icons/info';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { useLiveMaterialLines } from '../../data/store/hooks/use-live-lines.ts';
 import { useStore } from '../../data/store/hooks/use-query.ts';
-import { joinDetails, useFormatters, useInputErrors, useTranslation } from '../../i18n/index.ts';
+import { useInputErrors, useTranslation } from '../../i18n/index.ts';
 import {
-  Button,
   createStyles,
   FloatingAction,
-  LoadingState,
   Notice,
-  ScreenList,
-  SectionLabel,
   showToast,
   spacing,
   TextField,
   useSubmit,
 } from '../../ui/index.ts';
-import { useAppNavigation } from '../navigation/index.ts';
 import { getRefusalMessage, useDispatch } from '../save/use-dispatch.ts';
+import { createAddPacksOps, getScopeWithPacks } from './added-packs.ts';
 import { AvailabilityNotices } from './AvailabilityNotices.tsx';
-import { DEFAULT_CHOICES, ImportOptions } from './ImportOptions.tsx';
-import { createChangeSections, createRowSection, type PreviewEntry } from './preview-entries.ts';
-import { LineRow, PreviewRow } from './PreviewRows.tsx';
-import { RowEditorSheet } from './RowEditorSheet.tsx';
+import { FileQuestions } from './FileQuestions.tsx';
+import type { ImportDraft, RowCorrection } from './import-draft.ts';
+import { ImportOptions } from './ImportOptions.tsx';
+import { NamesakeNotice } from './NamesakeNotice.tsx';
+import { planImport, type ImportChoices } from './plan-import.ts';
+import { createPreviewEntries } from './preview-entries.ts';
+import { PreviewList } from './PreviewList.tsx';
 import { UnresolvedRowsMenu } from './UnresolvedRowsMenu.tsx';
 
 interface ImportPreviewProps {
   world: World;
   lists: readonly List[];
+  worldLines: readonly MaterialLine[];
   /** Undefined when the import makes a new list. */
   existingList: List | undefined;
   matchContext: MatchContext;
-  original: ImportedList;
-  /** `original.rows` with the player's corrections. */
-  rows: readonly ImportRow[];
-  onChangeRows: (rows: readonly ImportRow[]) => void;
+  draft: ImportDraft;
+  onAnswer: (answers: FileAnswers) => void;
+  onCorrect: (corrections: readonly RowCorrection[]) => void;
+  onChooseList: (listId: string) => void;
   onSaved: (listId: string) => void;
 }
 
 export function ImportPreview({
   world,
   lists,
+  worldLines,
   existingList,
   matchContext,
-  original,
-  rows,
-  onChangeRows,
+  draft,
+  onAnswer,
+  onCorrect,
+  onChooseList,
   onSaved,
 }: ImportPreviewProps) {
   const { t } = useTranslation('transfer');
   const styles = useStyles();
-  const { formatNumber } = useFormatters();
   const { getTextErrorMessage } = useInputErrors();
-  const navigation = useAppNavigation();
   const dispatch = useDispatch();
   const [newListId] = useState(useStore().createId);
   const [nameText, setNameText] = useState(
-    [...(original.title ?? t('preview.defaultName'))].slice(0, LIMITS.nameLength).join(''),
+    [...(draft.list.title || t('preview.defaultName'))].slice(0, LIMITS.nameLength).join(''),
   );
-  const [choices, setChoices] = useState(DEFAULT_CHOICES);
-  const [editedRow, setEditedRow] = useState<ImportRow>();
+  const [playerChoices, setPlayerChoices] = useState<Partial<ImportChoices>>({});
+  const [addedPackIds, setAddedPackIds] = useState<readonly string[]>([]);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
+  const { catalog } = matchContext;
   const listId = existingList?.id ?? newListId;
-  const storedLines = useLiveMaterialLines(listId);
-  const review = reviewImport(rows, matchContext.catalog, choices);
-  const existingLines = (existingList && storedLines) ?? [];
+  const existingLines = worldLines.filter((line) => line.listId === existingList?.id);
   const isUpdate = existingLines.length > 0;
-  const changes = compareLines(existingLines, review.lines);
-  const unresolvedRows = review.rows.filter(({ status }) => status === 'unresolved');
-  // A corrected row stays in its section, so that the player sees what it became.
-  const [indexesToCheck] = useState(() => new Set(unresolvedRows.map(({ row }) => row.index)));
+  const { rows, review, changes, choices, mayBeRemainder, hasOpenQuestion } = planImport(
+    draft,
+    existingLines,
+    playerChoices,
+    catalog,
+  );
   const name = parseText('name', existingList?.name ?? nameText);
   const nameError = name.ok ? null : getTextErrorMessage('name', name.reason);
 
   function saveList() {
-    if (unresolvedRows.length > 0) {
+    if (hasOpenQuestion) {
+      showToast({ tone: 'error', message: t('questions.answerFirst') });
+      return false;
+    }
+    if (review.rows.some(({ status }) => status === 'unresolved')) {
       setIsMenuOpen(true);
       return false;
     }
@@ -99,123 +107,88 @@ export function ImportPreview({
       kind: 'list.create',
       args: { listId, kind: 'materials', name: name.value },
     };
-    const lineOps = createImportOps(listId, changes, choices);
-    return dispatch(world.id, existingList ? lineOps : [createOp, ...lineOps]);
+    return dispatch(world.id, [
+      ...createAddPacksOps(world, addedPackIds),
+      ...(existingList ? [] : [createOp]),
+      ...createImportOps(listId, changes, choices),
+      ...createRememberOps(draft.list.rows, rows),
+    ]);
   }
   const { submit } = useSubmit(saveList, () => onSaved(listId));
-
-  function changeRow(changedRow: ImportRow): void {
-    onChangeRows(rows.map((row) => (row.index === changedRow.index ? changedRow : row)));
-  }
-
-  function renderEntry({ item: entry }: { item: PreviewEntry }) {
-    switch (entry.type) {
-      case 'section':
-        return (
-          <SectionLabel>
-            {joinDetails(t(`sections.${entry.key}`), formatNumber(entry.rowCount))}
-          </SectionLabel>
-        );
-      case 'change':
-        return (
-          <LineRow line={entry.change} position={entry.position} matchContext={matchContext} />
-        );
-      case 'row':
-        return (
-          <PreviewRow
-            reviewedRow={entry.reviewedRow}
-            position={entry.position}
-            matchContext={matchContext}
-            onChange={changeRow}
-            onEdit={setEditedRow}
-          />
-        );
-    }
-  }
-
-  if (existingList && !storedLines) return <LoadingState />;
-
-  const entries = [
-    ...createRowSection(
-      'toCheck',
-      review.rows.filter(({ row }) => indexesToCheck.has(row.index)),
-    ),
-    ...(isUpdate
-      ? createChangeSections(changes)
-      : createRowSection(
-          'matched',
-          review.rows.filter(({ row }) => !indexesToCheck.has(row.index)),
-        )),
-  ];
-  const addedItemIds = new Set(
-    changes.filter(({ kind }) => kind === 'added').map(({ itemId }) => itemId),
-  );
-  const namesakeList = lists.find((list) => list.id !== listId && list.name === nameText.trim());
 
   const header = (
     <View style={styles.header}>
       {!existingList && (
-        <TextField
-          label={t('preview.name')}
-          value={nameText}
-          error={nameError}
-          onChangeText={setNameText}
-        />
-      )}
-      {!existingList && namesakeList && (
-        <Notice icon={Info} message={t('preview.namesakeList')}>
-          <Button
-            size="compact"
-            variant="outline"
-            label={t('preview.updateNamesake')}
-            onPress={() => navigation.setParams({ listId: namesakeList.id })}
+        <>
+          <TextField
+            label={t('preview.name')}
+            value={nameText}
+            error={nameError}
+            onChangeText={setNameText}
           />
-        </Notice>
+          <NamesakeNotice
+            namesakes={lists.filter((list) => list.id !== listId && list.name === nameText.trim())}
+            worldLines={worldLines}
+            importedText={draft.text}
+            importedLines={review.lines}
+            onUpdate={onChooseList}
+          />
+        </>
       )}
-      {isUpdate && <Notice icon={Info} message={t('preview.keepsProgress')} />}
-      {original.isIngredientList && <Notice icon={Info} message={t('preview.ingredientList')} />}
+      <FileQuestions questions={draft.list.questions} answers={draft.answers} onChange={onAnswer} />
+      {isUpdate && !choices.isRemainder && (
+        <Notice icon={Info} message={t('preview.keepsProgress')} />
+      )}
+      {draft.list.isIngredientList && <Notice icon={Info} message={t('preview.ingredientList')} />}
       {review.lines.length > LIMITS.linesPerList && (
         <Notice tone="danger" message={getRefusalMessage('LINE_LIMIT')} />
       )}
-      <AvailabilityNotices world={world} lines={review.lines} catalog={matchContext.catalog} />
-      <ImportOptions
-        newRows={rows.filter(({ itemId }) => itemId !== null && addedItemIds.has(itemId))}
-        absentLineCount={changes.filter(({ kind }) => kind === 'absent').length}
-        choices={choices}
-        onChange={setChoices}
+      <AvailabilityNotices
+        world={world}
+        lines={review.lines}
+        worldLines={worldLines}
+        catalog={catalog}
+        addedPackIds={addedPackIds}
+        onChangeAddedPacks={setAddedPackIds}
       />
+      {!hasOpenQuestion && (
+        <ImportOptions
+          rows={rows}
+          changes={changes}
+          catalog={catalog}
+          mayBeRemainder={mayBeRemainder}
+          choices={choices}
+          onChange={(changedChoices) => setPlayerChoices({ ...playerChoices, ...changedChoices })}
+        />
+      )}
     </View>
   );
 
   return (
     <>
-      <ScreenList
-        hasFloatingAction
-        data={entries}
-        extraData={matchContext}
-        keyExtractor={(entry) => entry.key}
-        getItemType={(entry) => entry.type}
-        estimatedItemSize={60}
-        ListHeaderComponent={header}
-        renderItem={renderEntry}
+      <PreviewList
+        header={header}
+        entries={
+          hasOpenQuestion
+            ? []
+            : createPreviewEntries(draft, review.rows, isUpdate ? changes : undefined, catalog)
+        }
+        matchContext={{
+          ...matchContext,
+          scope: getScopeWithPacks(world, addedPackIds),
+          foreignNames: draft.list.foreignNames,
+        }}
+        onCorrect={(correction) => onCorrect([correction])}
       />
       <FloatingAction
         icon={Check}
         label={existingList ? t(isUpdate ? 'preview.update' : 'preview.add') : t('preview.create')}
         onPress={submit}
       />
-      {editedRow && (
-        <RowEditorSheet
-          row={editedRow}
-          matchContext={matchContext}
-          onChange={changeRow}
-          onClose={() => setEditedRow(undefined)}
-        />
-      )}
       {isMenuOpen && (
         <UnresolvedRowsMenu
           reviewedRows={review.rows}
-          onChangeRows={onChangeRows}
+          onCorrect={onCorrect}
           onClose={() => setIsMenuOpen(false)}
         />
       )}

@@ -1,7 +1,6 @@
 import {
   findFileRefusal,
   IMPORT_LIMITS,
-  type ImportedList,
   type ListRefusal,
   type MatchContext,
 } from '@village-planner/catalog/material-lists';
@@ -30,7 +29,7 @@ import {
   Text,
   TextField,
 } from '../../ui/index.ts';
-import { useListReader } from './use-list-reader.ts';
+import { readDraft, type ImportDraft } from './import-draft.ts';
 
 const SOURCE_TIPS = [
   { key: 'litematica', itemId: 'minecraft:map' },
@@ -42,34 +41,34 @@ interface Problem {
   readonly origin: 'file' | 'text';
   readonly reason: ListRefusal | 'unreadable' | 'otherLanguage';
   /** What the player may still choose to preview. */
-  readonly list?: ImportedList;
+  readonly draft?: ImportDraft;
 }
 
 interface ImportSourceProps {
   text: string;
   matchContext: MatchContext;
   onChangeText: (text: string) => void;
-  onRead: (list: ImportedList) => void;
+  onRead: (draft: ImportDraft) => void;
 }
 
 function ProblemNotice({
-  problem: { reason, list },
+  problem: { reason, draft },
   onRead,
 }: { problem: Problem } & Pick<ImportSourceProps, 'onRead'>) {
   const { t } = useTranslation('transfer');
   return (
     <Notice
       tone="danger"
-      icon={list ? Languages : TriangleAlert}
+      icon={draft ? Languages : TriangleAlert}
       title={t(`refusals.${reason}.title`)}
       message={t(`refusals.${reason}.message`, { maxRows: IMPORT_LIMITS.rows })}
     >
-      {list && (
+      {draft && (
         <Button
           variant="outline"
           size="compact"
           label={t('source.previewAnyway')}
-          onPress={() => onRead(list)}
+          onPress={() => onRead(draft)}
         />
       )}
     </Notice>
@@ -80,28 +79,26 @@ export function ImportSource({ text, matchContext, onChangeText, onRead }: Impor
   const { t } = useTranslation('transfer');
   const styles = useStyles();
   const [problem, setProblem] = useState<Problem>();
-  const readList = useListReader(text, matchContext);
 
   function reportProblem(newProblem: Problem): void {
     playHaptic('error');
     setProblem(newProblem);
   }
 
-  function readText(content: string, file?: PickedFile): void {
+  async function readText(content: string, file?: PickedFile): Promise<void> {
     Keyboard.dismiss();
     const origin = file ? 'file' : 'text';
-    const result = readList(content);
-    if (!result.ok) return reportProblem({ origin, reason: result.reason });
-    const list = { ...result.list, title: result.list.title ?? file?.name.replace(/\.\w+$/, '') };
-    if (list.isOtherLanguage) reportProblem({ origin, reason: 'otherLanguage', list });
-    else onRead(list);
+    const draft = await readDraft({ text: content, fileName: file?.name }, matchContext);
+    if (typeof draft === 'string') reportProblem({ origin, reason: draft });
+    else if (draft.list.isOtherLanguage) reportProblem({ origin, reason: 'otherLanguage', draft });
+    else onRead(draft);
   }
 
   async function readFile(file: PickedFile | null): Promise<void> {
     if (!file) return;
     const reason = findFileRefusal(file);
     if (reason) reportProblem({ origin: 'file', reason });
-    else readText(await file.text(), file);
+    else await readText(await file.text(), file);
   }
 
   const reportUnreadableFile = () => reportProblem({ origin: 'file', reason: 'unreadable' });
@@ -138,7 +135,7 @@ export function ImportSource({ text, matchContext, onChangeText, onRead }: Impor
         inputStyle={styles.textInput}
       />
       {problem?.origin === 'text' && <ProblemNotice problem={problem} onRead={onRead} />}
-      <Button label={t('source.preview')} onPress={() => readText(text)} />
+      <Button label={t('source.preview')} onPress={() => void readText(text)} />
 
       <View>
         <SectionLabel>{t('source.tipsTitle')}</SectionLabel>

@@ -1,13 +1,4 @@
-import { getDisplayName } from '@village-planner/catalog/items';
-import {
-  findCustomItemId,
-  suggestItem,
-  type ImportRow,
-  type LineChange,
-  type ListLine,
-  type MatchContext,
-  type ReviewedRow,
-} from '@village-planner/catalog/material-lists';
+import type { LineChange, ListLine, MatchContext } from '@village-planner/catalog/material-lists';
 import { View } from 'react-native';
 import { joinDetails, useFormatters, useLanguage, useTranslation } from '../../i18n/index.ts';
 import {
@@ -20,15 +11,14 @@ import {
   type RowPosition,
 } from '../../ui/index.ts';
 import { getModName } from './mod-name.ts';
-import { useQuantityErrorMessage } from './use-quantity-error.ts';
+import { UnresolvedRow, type PreviewRowProps } from './UnresolvedRow.tsx';
 
-interface CommonProps {
+interface LineRowProps {
+  line: ListLine & Partial<LineChange>;
   matchContext: MatchContext;
   position: RowPosition;
-}
-
-interface LineRowProps extends CommonProps {
-  line: ListLine & Partial<Pick<LineChange, 'kind' | 'previousTarget'>>;
+  /** The name in the file, where an earlier answer chose the item. */
+  writtenName?: string | undefined;
   onPress?: () => void;
 }
 
@@ -37,18 +27,26 @@ export function LineRow({
   line,
   matchContext: { catalog, scope },
   position,
+  writtenName,
   onPress,
 }: LineRowProps) {
   const { t } = useTranslation(['transfer', 'lists']);
   const styles = useStyles();
   const language = useLanguage();
   const { formatNumber, formatStacks } = useFormatters();
-  const { itemId, target, have, kind, previousTarget = 0 } = line;
+  const { itemId, target, have, note, kind, previous, fileHave = 0 } = line;
   const availability = catalog.getAvailability(itemId, scope);
   const details = joinDetails(
+    writtenName && t('row.writtenAs', { name: writtenName }),
     getModName(itemId),
     availability !== 'available' && t(`lists:availability.${availability}`),
     formatStacks(target, catalog.getStackSize(itemId)),
+    note,
+  );
+  const progress = joinDetails(
+    have > 0 && t('row.collected', { count: have }),
+    previous && have > previous.have && t('row.previousAmount', { amount: previous.have }),
+    fileHave > have && t('row.inFile', { amount: fileHave }),
   );
   return (
     <Row
@@ -63,9 +61,9 @@ export function LineRow({
               {details}
             </Text>
           )}
-          {have > 0 && (
+          {progress !== '' && (
             <Text variant="caption" color="accent">
-              {t('row.collected', { count: have })}
+              {progress}
             </Text>
           )}
         </>
@@ -73,9 +71,9 @@ export function LineRow({
       trailing={
         <View style={styles.amounts}>
           <Text variant="number">{formatNumber(target)}</Text>
-          {kind === 'changed' && (
+          {kind === 'changed' && previous && (
             <Text variant="caption" color="muted">
-              {t('row.previousTarget', { previousTarget })}
+              {t('row.previousAmount', { amount: previous.target })}
             </Text>
           )}
         </View>
@@ -85,81 +83,7 @@ export function LineRow({
   );
 }
 
-interface PreviewRowProps extends CommonProps {
-  reviewedRow: ReviewedRow;
-  onChange: (row: ImportRow) => void;
-  onEdit: (row: ImportRow) => void;
-}
-
-function UnresolvedRow({
-  reviewedRow: { row, target },
-  matchContext,
-  position,
-  onChange,
-  onEdit,
-}: PreviewRowProps) {
-  const { t } = useTranslation('transfer');
-  const styles = useStyles();
-  const language = useLanguage();
-  const getQuantityErrorMessage = useQuantityErrorMessage();
-  const isUnmatched = row.itemId === null;
-  const suggestion = isUnmatched ? suggestItem(row.name, language, matchContext) : undefined;
-  const customItemId =
-    isUnmatched && !suggestion && typeof target === 'number' ? findCustomItemId(row) : undefined;
-  const problems = [
-    isUnmatched && t('row.noMatch'),
-    typeof target === 'string' && getQuantityErrorMessage(target),
-  ];
-
-  function renderAction(label: string, variant: 'tinted' | 'outline', onPress: () => void) {
-    return (
-      <Button
-        size="compact"
-        variant={variant}
-        label={label}
-        aria-label={`${label}: ${row.text}`}
-        onPress={onPress}
-        style={styles.action}
-      />
-    );
-  }
-
-  return (
-    <Row
-      testID="preview-row"
-      position={position}
-      title={row.text}
-      subtitle={
-        <>
-          <Text variant="caption" color="warning">
-            {problems.filter(Boolean).join(' ')}
-          </Text>
-          <View style={styles.actions}>
-            {suggestion &&
-              renderAction(
-                t('row.useSuggestion', {
-                  name: joinDetails(
-                    getDisplayName(suggestion, language),
-                    getModName(suggestion.id),
-                  ),
-                }),
-                'tinted',
-                () => onChange({ ...row, itemId: suggestion.id }),
-              )}
-            {customItemId !== undefined &&
-              renderAction(t('row.keepAsCustom'), 'tinted', () =>
-                onChange({ ...row, itemId: customItemId }),
-              )}
-            {renderAction(t('row.fix'), 'outline', () => onEdit(row))}
-            {renderAction(t('row.skip'), 'outline', () => onChange({ ...row, isSkipped: true }))}
-          </View>
-        </>
-      }
-    />
-  );
-}
-
-function SkippedRow({ reviewedRow: { row }, position, onChange }: PreviewRowProps) {
+function SkippedRow({ reviewedRow: { row }, position, onCorrect }: PreviewRowProps) {
   const { t } = useTranslation(['transfer', 'common']);
   return (
     <Row
@@ -173,7 +97,7 @@ function SkippedRow({ reviewedRow: { row }, position, onChange }: PreviewRowProp
           variant="plain"
           label={t('common:undo')}
           aria-label={`${t('common:undo')}: ${row.text}`}
-          onPress={() => onChange({ ...row, isSkipped: false })}
+          onPress={() => onCorrect({ index: row.index, isSkipped: false })}
         />
       }
     />
@@ -189,6 +113,7 @@ export function PreviewRow(props: PreviewRowProps) {
       line={reviewedRow}
       matchContext={matchContext}
       position={position}
+      writtenName={reviewedRow.row.isRemembered ? reviewedRow.row.name : undefined}
       onPress={() => onEdit(reviewedRow.row)}
     />
   );
@@ -196,6 +121,4 @@ export function PreviewRow(props: PreviewRowProps) {
 
 const useStyles = createStyles(() => ({
   amounts: { alignItems: 'flex-end' },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginVertical: spacing.xs },
-  action: { maxWidth: '100%' },
 }));

@@ -1,16 +1,17 @@
 import { isCustomItemId } from '@village-planner/catalog/items';
 import {
-  countItems,
   findCustomItemId,
   formatQuantity,
-  parseQuantity,
+  suggestItems,
   type ImportRow,
   type MatchContext,
 } from '@village-planner/catalog/material-lists';
+import { ZERO_QUANTITY } from '@village-planner/domain/quantities';
+import { parseTarget } from '@village-planner/domain/validation';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useItemSearch } from '../../data/catalog/search.ts';
-import { useLanguage, useTranslation } from '../../i18n/index.ts';
+import { useInputErrors, useLanguage, useTranslation } from '../../i18n/index.ts';
 import {
   Button,
   createStyles,
@@ -24,47 +25,49 @@ import {
   Text,
   TextField,
 } from '../../ui/index.ts';
+import { QUANTITY_INPUT_PROPS } from '../items/quantity-input-props.ts';
+import type { RowCorrection } from './import-draft.ts';
 import { getModName } from './mod-name.ts';
-import { useQuantityErrorMessage } from './use-quantity-error.ts';
 
 interface RowEditorSheetProps {
   row: ImportRow;
   matchContext: MatchContext;
-  onChange: (row: ImportRow) => void;
+  onCorrect: (correction: RowCorrection) => void;
   onClose: () => void;
 }
 
-export function RowEditorSheet({
-  row,
-  matchContext: { catalog, scope },
-  onChange,
-  onClose,
-}: RowEditorSheetProps) {
+export function RowEditorSheet({ row, matchContext, onCorrect, onClose }: RowEditorSheetProps) {
   const { t } = useTranslation(['transfer', 'common']);
   const styles = useStyles();
   const language = useLanguage();
-  const getQuantityErrorMessage = useQuantityErrorMessage();
+  const { getAmountErrorMessage } = useInputErrors();
+  const { catalog, scope } = matchContext;
   const [amountText, setAmountText] = useState(formatQuantity(row.quantity));
   const [query, setQuery] = useState(row.name);
   const [itemId, setItemId] = useState(row.itemId);
   const [hasSubmitted, setHasSubmitted] = useState(false);
 
   const resultIds = useItemSearch(query, scope)?.map((item) => item.id) ?? [];
-  const customItemId = findCustomItemId(row);
-  const optionIds = [...new Set([row.itemId ?? customItemId, ...resultIds])].filter(
-    (id) => typeof id === 'string',
-  );
-  const quantity = parseQuantity(amountText);
-  const target = countItems(quantity, catalog.getStackSize(itemId ?? ''));
+  const isUnmatchedName = query === row.name && (row.itemId === null || resultIds.length === 0);
+  const suggestedIds = isUnmatchedName ? suggestItems(row, language, matchContext) : [];
+  const optionIds = [
+    ...new Set([row.itemId ?? findCustomItemId(row), ...suggestedIds, ...resultIds]),
+  ].filter((id) => typeof id === 'string');
+  const target = parseTarget(amountText, catalog.getStackSize(itemId ?? ''));
 
-  function applyChanges(changes: Partial<ImportRow>): void {
-    onChange({ ...row, ...changes });
+  function applyChanges(changes: Omit<RowCorrection, 'index'>): void {
+    onCorrect({ index: row.index, ...changes });
     onClose();
   }
 
   function saveRow(): void {
     setHasSubmitted(true);
-    if (itemId !== null && typeof target === 'number') applyChanges({ itemId, quantity });
+    if (itemId === null || !target.ok) return;
+    applyChanges({
+      itemId,
+      quantity: { ...ZERO_QUANTITY, items: target.value },
+      isAmbiguous: false,
+    });
   }
 
   return (
@@ -87,13 +90,11 @@ export function RowEditorSheet({
       }
     >
       <TextField
+        {...QUANTITY_INPUT_PROPS}
         label={t('editor.amount')}
         placeholder={t('editor.amountPlaceholder')}
         value={amountText}
-        error={hasSubmitted && typeof target === 'string' ? getQuantityErrorMessage(target) : null}
-        autoCapitalize="none"
-        autoCorrect={false}
-        keyboardType="numbers-and-punctuation"
+        error={hasSubmitted && !target.ok ? getAmountErrorMessage(target.reason) : null}
         onChangeText={setAmountText}
         onSubmitEditing={saveRow}
       />

@@ -1,46 +1,27 @@
-import {
-  findCustomItemId,
-  type ImportRow,
-  type ReviewedRow,
-} from '@village-planner/catalog/material-lists';
+import { findCustomItemId, type ReviewedRow } from '@village-planner/catalog/material-lists';
 import ListX from 'lucide-react-native/icons/list-x';
 import PackagePlus from 'lucide-react-native/icons/package-plus';
 import { useTranslation } from '../../i18n/index.ts';
 import { ActionMenu } from '../../ui/index.ts';
+import type { RowCorrection } from './import-draft.ts';
 
 interface UnresolvedRowsMenuProps {
   reviewedRows: readonly ReviewedRow[];
-  onChangeRows: (rows: readonly ImportRow[]) => void;
+  onCorrect: (corrections: readonly RowCorrection[]) => void;
   onClose: () => void;
 }
 
-function findKeptItemId({ row, status, target }: ReviewedRow): string | undefined {
-  const lacksOnlyItem =
-    status === 'unresolved' && row.itemId === null && typeof target === 'number';
-  return lacksOnlyItem ? findCustomItemId(row) : undefined;
-}
-
 /** Settles every unresolved row at once. */
-export function UnresolvedRowsMenu({
-  reviewedRows,
-  onChangeRows,
-  onClose,
-}: UnresolvedRowsMenuProps) {
+export function UnresolvedRowsMenu({ reviewedRows, onCorrect, onClose }: UnresolvedRowsMenuProps) {
   const { t } = useTranslation('transfer');
-  const count = reviewedRows.filter(({ status }) => status === 'unresolved').length;
-  const keptCount = reviewedRows.filter(findKeptItemId).length;
-
-  const keepAsCustom = () =>
-    onChangeRows(
-      reviewedRows.map((reviewed) => ({
-        ...reviewed.row,
-        itemId: findKeptItemId(reviewed) ?? reviewed.row.itemId,
-      })),
-    );
+  const unresolvedRows = reviewedRows.filter(({ status }) => status === 'unresolved');
+  const keptRows = unresolvedRows.flatMap(({ row, target }) => {
+    const itemId = row.itemId === null && typeof target === 'number' && findCustomItemId(row);
+    return itemId ? { index: row.index, itemId } : [];
+  });
+  const count = unresolvedRows.length;
   const skipRows = () =>
-    onChangeRows(
-      reviewedRows.map(({ row, status }) => ({ ...row, isSkipped: status !== 'ready' })),
-    );
+    onCorrect(unresolvedRows.map(({ row }) => ({ index: row.index, isSkipped: true })));
 
   return (
     <ActionMenu
@@ -48,11 +29,11 @@ export function UnresolvedRowsMenu({
       subtitle={t('unresolved.subtitle')}
       onClose={onClose}
       actions={[
-        keptCount > 0 && {
+        keptRows.length > 0 && {
           icon: PackagePlus,
-          label: t('unresolved.keep', { count: keptCount }),
+          label: t('unresolved.keep', { count: keptRows.length }),
           description: t('unresolved.keepDescription'),
-          onPress: keepAsCustom,
+          onPress: () => onCorrect(keptRows),
         },
         { icon: ListX, label: t('unresolved.skip', { count }), onPress: skipRows },
       ]}

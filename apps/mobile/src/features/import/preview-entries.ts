@@ -1,7 +1,14 @@
-import type { LineChange, ReviewedRow } from '@village-planner/catalog/material-lists';
+import type { ItemCatalog } from '@village-planner/catalog/items';
+import {
+  countTarget,
+  type LineChange,
+  type ReviewedRow,
+} from '@village-planner/catalog/material-lists';
 import { getRowPosition, type RowPosition } from '../../ui/index.ts';
+import type { ImportDraft } from './import-draft.ts';
 
-type SectionName = 'toCheck' | 'matched' | LineChange['kind'];
+type RowSectionName = 'toCheck' | 'remembered' | 'matched';
+type SectionName = RowSectionName | LineChange['kind'];
 type RowContent =
   | { type: 'row'; key: string; reviewedRow: ReviewedRow }
   | { type: 'change'; key: string; change: LineChange };
@@ -10,7 +17,7 @@ export type PreviewEntry =
   | { type: 'section'; key: SectionName; rowCount: number }
   | (RowContent & { position: RowPosition });
 
-const CHANGE_KINDS = ['changed', 'added', 'absent', 'unchanged'] as const;
+const CHANGE_KINDS = ['changed', 'ahead', 'added', 'absent', 'unchanged'] as const;
 
 function createSection(key: SectionName, contents: readonly RowContent[]): PreviewEntry[] {
   if (contents.length === 0) return [];
@@ -23,17 +30,14 @@ function createSection(key: SectionName, contents: readonly RowContent[]): Previ
   ];
 }
 
-export function createRowSection(
-  key: 'toCheck' | 'matched',
-  rows: readonly ReviewedRow[],
-): PreviewEntry[] {
+function createRowSection(key: RowSectionName, rows: readonly ReviewedRow[]): PreviewEntry[] {
   return createSection(
     key,
     rows.map((reviewedRow) => ({ type: 'row', key: String(reviewedRow.row.index), reviewedRow })),
   );
 }
 
-export function createChangeSections(changes: readonly LineChange[]): PreviewEntry[] {
+function createChangeSections(changes: readonly LineChange[]): PreviewEntry[] {
   return CHANGE_KINDS.flatMap((kind) =>
     createSection(
       kind,
@@ -42,4 +46,31 @@ export function createChangeSections(changes: readonly LineChange[]): PreviewEnt
         .map((change) => ({ type: 'change', key: change.itemId, change })),
     ),
   );
+}
+
+/** With `changes`, the matched rows are shown by what they do to the existing list. */
+export function createPreviewEntries(
+  draft: ImportDraft,
+  reviewedRows: readonly ReviewedRow[],
+  changes: readonly LineChange[] | undefined,
+  catalog: ItemCatalog,
+): PreviewEntry[] {
+  // A corrected row stays in its section, so that the player sees what it became.
+  const sectionNames = draft.list.rows.map((row): RowSectionName => {
+    const isReady =
+      row.itemId !== null && typeof countTarget(row, catalog.getStackSize(row.itemId)) === 'number';
+    if (reviewedRows[row.index]?.status === 'unresolved' || !(isReady || row.isSkipped))
+      return 'toCheck';
+    return row.isRemembered ? 'remembered' : 'matched';
+  });
+  const createSectionOf = (name: RowSectionName) =>
+    createRowSection(
+      name,
+      reviewedRows.filter(({ row }) => sectionNames[row.index] === name),
+    );
+  return [
+    ...createSectionOf('toCheck'),
+    ...createSectionOf('remembered'),
+    ...(changes ? createChangeSections(changes) : createSectionOf('matched')),
+  ];
 }

@@ -4,6 +4,8 @@ import { useInputErrors, useTranslation } from '../../i18n/index.ts';
 export function useQuantityErrorMessage(): (reason: QuantityError) => string {
   const { t } = useTranslation('transfer');
   const { getAmountErrorMessage } = useInputErrors();
-  return (reason) =>
-    reason === 'ambiguous' ? t('row.ambiguousAmount') : getAmountErrorMessage(reason);
+  return (reason) => {
+    if (reason === 'undecided') return t('questions.answerFirst');
+    return reason === 'ambiguous' ? t('row.ambiguousAmount') : getAmountErrorMessage(reason);
+  };
 }

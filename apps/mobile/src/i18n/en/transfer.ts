@@ -15,9 +15,9 @@ export const transfer = {
     previewAnyway: 'Preview anyway',
     tipsTitle: 'What works',
     litematica: {
-      title: 'Litematica',
+      title: 'Litematica and other tools',
       description:
-        'Open Material List and choose “Write to file”. The table, CSV and JSON all work.',
+        'Open Material List and choose “Write to file”. The table, CSV and JSON all work, as do WorldEdit’s //distr and map art lists.',
     },
     spreadsheet: {
       title: 'A spreadsheet',
@@ -26,7 +26,7 @@ export const transfer = {
     typed: {
       title: 'A note or a chat message',
       description:
-        'One item a line, in English or Spanish. Stacks and shulker boxes (sb) are counted for you.',
+        'A list or a sentence, in English or Spanish. Stacks and shulker boxes (sb) are counted for you.',
     },
   },
   refusals: {
@@ -68,7 +68,7 @@ export const transfer = {
     otherLanguage: {
       title: 'This list seems to be in another language',
       message:
-        'Names are matched in English and Spanish. Switch the game to either and export again, or export as JSON, which works in any language.',
+        'Its names are in none of the 14 game languages that the app reads. Switch the game to English and export again, or export as JSON, which works in any language.',
     },
     unreadable: {
       title: 'The file could not be opened',
@@ -94,21 +94,57 @@ export const transfer = {
     packNeedsVersion_other:
       '{{count, number}} items are from {{pack}}, which has no catalog for {{gameVersion}}.',
     enablePackAndSwitch: 'Turn on {{pack}} and use {{gameVersion}}',
+    linesLeaveVersion_one:
+      '{{count, number}} line of this world’s lists is not in {{gameVersion}}. It stays, marked.',
+    linesLeaveVersion_other:
+      '{{count, number}} lines of this world’s lists are not in {{gameVersion}}. They stay, marked.',
+    packOnSave: 'The world changes only when you save.',
+    packUnavailable_one:
+      '{{count, number}} item is from {{pack}}, which shares no game version with this world’s mods.',
+    packUnavailable_other:
+      '{{count, number}} items are from {{pack}}, which shares no game version with this world’s mods.',
     notInVersion_one: '{{count, number}} item is not in {{gameVersion}}. It is added and marked.',
     notInVersion_other:
       '{{count, number}} items are not in {{gameVersion}}. They are added and marked.',
     unknown_one: '{{count, number}} item is not in the catalog. It is kept under its id.',
     unknown_other: '{{count, number}} items are not in the catalog. They are kept under their ids.',
   },
+  questions: {
+    amountColumns: 'Which is the amount needed?',
+    progressColumns: 'Which is the progress?',
+    meaning: 'What does “{{column}}” count?',
+    unit: 'What is “{{column}}” counted in?',
+    separator: 'Does the point or comma mark decimals?',
+    example: 'For example: {{row}}',
+    inThatRow: '{{cells}} in that row',
+    column: 'Column {{number}}',
+    answerFirst: 'Answer the question first.',
+    options: {
+      held: 'What we have',
+      missing: 'What is still missing',
+      ignored: 'Something else: leave it out',
+      items: 'Single items',
+      stack: 'Stacks',
+      sb: 'Shulker boxes',
+      dc: 'Double chests',
+      decimals: 'Yes: 1.500 is one and a half',
+      thousands: 'No: 1.500 is fifteen hundred',
+    },
+  },
   options: {
+    isRemainder: 'These amounts are what is still missing',
+    isRemainderHint: 'The targets stay as they are',
+    takesProgress: 'Take progress from the file',
     countsPlaced: 'Count placed blocks as collected',
     countsInventory: 'Count the inventory as collected',
     removesAbsent: 'Remove lines that are not in the file',
   },
   sections: {
     toCheck: 'Check these',
+    remembered: 'As answered before',
     matched: 'Matched',
     changed: 'New target',
+    ahead: 'Further along in the file',
     added: 'New lines',
     absent: 'Not in the file',
     unchanged: 'Unchanged',
@@ -116,9 +152,12 @@ export const transfer = {
   row: {
     collected_one: '{{count, number}} collected',
     collected_other: '{{count, number}} collected',
-    previousTarget: 'was {{previousTarget, number}}',
+    previousAmount: 'was {{amount, number}}',
+    inFile: '{{amount, number}} in the file',
+    writtenAs: 'For “{{name}}”',
     noMatch: 'No exact match.',
-    ambiguousAmount: 'More than one number could be the amount.',
+    ambiguousAmount: 'The amount could be read in more than one way.',
+    severalMatches: 'This could be several items.',
     useSuggestion: 'Use {{name}}',
     keepAsCustom: 'Keep as custom',
     fix: 'Fix',

@@ -18,9 +18,9 @@ export const transfer: Translation<typeof english> = {
     previewAnyway: 'Verla de todos modos',
     tipsTitle: 'Qué puedes importar',
     litematica: {
-      title: 'Litematica',
+      title: 'Litematica y otras herramientas',
       description:
-        'Abre la lista de materiales y guárdala en un archivo («Write to file»). Sirven la tabla, el CSV y el JSON.',
+        'Abre la lista de materiales y guárdala en un archivo («Write to file»). Sirven la tabla, el CSV y el JSON, y también //distr de WorldEdit y las listas de map art.',
     },
     spreadsheet: {
       title: 'Una hoja de cálculo',
@@ -29,7 +29,7 @@ export const transfer: Translation<typeof english> = {
     typed: {
       title: 'Una nota o un mensaje',
       description:
-        'Un objeto por línea, en español o inglés. Los stacks y las cajas de shulker (sb) se calculan solos.',
+        'Una lista o una frase, en español o inglés. Los stacks y las cajas de shulker (sb) se calculan solos.',
     },
   },
   refusals: {
@@ -72,7 +72,7 @@ export const transfer: Translation<typeof english> = {
     otherLanguage: {
       title: 'La lista parece estar en otro idioma',
       message:
-        'Los nombres se reconocen en español e inglés. Pon el juego en uno de los dos y exporta de nuevo, o exporta en JSON, que sirve en cualquier idioma.',
+        'Sus nombres no están en ninguno de los 14 idiomas del juego que lee la app. Pon el juego en español y exporta de nuevo, o exporta en JSON, que sirve en cualquier idioma.',
     },
     unreadable: {
       title: 'No se pudo abrir el archivo',
@@ -100,6 +100,15 @@ export const transfer: Translation<typeof english> = {
     packNeedsVersion_other:
       '{{count, number}} objetos son de {{pack}}, que no tiene catálogo para la {{gameVersion}}.',
     enablePackAndSwitch: 'Activar {{pack}} y usar la {{gameVersion}}',
+    linesLeaveVersion_one:
+      '{{count, number}} línea de las listas de este mundo no existe en la {{gameVersion}}. Se conserva con un aviso.',
+    linesLeaveVersion_other:
+      '{{count, number}} líneas de las listas de este mundo no existen en la {{gameVersion}}. Se conservan con un aviso.',
+    packOnSave: 'El mundo solo cambia al guardar.',
+    packUnavailable_one:
+      '{{count, number}} objeto es de {{pack}}, que no comparte versión con los mods de este mundo.',
+    packUnavailable_other:
+      '{{count, number}} objetos son de {{pack}}, que no comparte versión con los mods de este mundo.',
     notInVersion_one:
       '{{count, number}} objeto no existe en la {{gameVersion}}. Se añade con un aviso.',
     notInVersion_other:
@@ -107,15 +116,42 @@ export const transfer: Translation<typeof english> = {
     unknown_one: '{{count, number}} objeto no está en el catálogo. Se conserva con su id.',
     unknown_other: '{{count, number}} objetos no están en el catálogo. Se conservan con su id.',
   },
+  questions: {
+    amountColumns: '¿Cuál es la cantidad necesaria?',
+    progressColumns: '¿Cuál es el progreso?',
+    meaning: '¿Qué cuenta «{{column}}»?',
+    unit: '¿En qué se cuenta «{{column}}»?',
+    separator: '¿El punto o la coma marca decimales?',
+    example: 'Por ejemplo: {{row}}',
+    inThatRow: '{{cells}} en esa fila',
+    column: 'Columna {{number}}',
+    answerFirst: 'Responde primero a la pregunta.',
+    options: {
+      held: 'Lo que tenemos',
+      missing: 'Lo que falta',
+      ignored: 'Otra cosa: no usarla',
+      items: 'Unidades',
+      stack: 'Stacks',
+      sb: 'Cajas de shulker',
+      dc: 'Cofres dobles',
+      decimals: 'Sí: 1.500 es uno y medio',
+      thousands: 'No: 1.500 es mil quinientos',
+    },
+  },
   options: {
+    isRemainder: 'Estas cantidades son lo que falta',
+    isRemainderHint: 'Las metas no cambian',
+    takesProgress: 'Tomar el progreso del archivo',
     countsPlaced: 'Contar lo colocado como recogido',
     countsInventory: 'Contar el inventario como recogido',
     removesAbsent: 'Quitar las líneas que no están en el archivo',
   },
   sections: {
     toCheck: 'Por revisar',
+    remembered: 'Como se decidió antes',
     matched: 'Reconocidas',
     changed: 'Meta nueva',
+    ahead: 'Más avanzadas en el archivo',
     added: 'Líneas nuevas',
     absent: 'No están en el archivo',
     unchanged: 'Sin cambios',
@@ -123,9 +159,12 @@ export const transfer: Translation<typeof english> = {
   row: {
     collected_one: '{{count, number}} recogido',
     collected_other: '{{count, number}} recogidos',
-    previousTarget: 'antes {{previousTarget, number}}',
+    previousAmount: 'antes {{amount, number}}',
+    inFile: '{{amount, number}} en el archivo',
+    writtenAs: 'Por «{{name}}»',
     noMatch: 'Sin coincidencia exacta.',
-    ambiguousAmount: 'Hay más de un número que podría ser la cantidad.',
+    ambiguousAmount: 'La cantidad se puede leer de más de una forma.',
+    severalMatches: 'Podrían ser varios objetos.',
     useSuggestion: 'Usar {{name}}',
     keepAsCustom: 'Dejar como personalizado',
     fix: 'Corregir',

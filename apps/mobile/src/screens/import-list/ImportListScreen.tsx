@@ -1,13 +1,19 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import type { ImportedList, MatchContext } from '@village-planner/catalog/material-lists';
-import type { List, World } from '@village-planner/domain';
+import { isCustomItemId } from '@village-planner/catalog/items';
+import type { MatchContext } from '@village-planner/catalog/material-lists';
+import type { List, MaterialLine, World } from '@village-planner/domain';
 import { useEffect, useState } from 'react';
-import { useItemCatalog } from '../../data/catalog/items.ts';
-import { useItemSearchIndex } from '../../data/catalog/search.ts';
 import { useQuery, useStore } from '../../data/store/hooks/use-query.ts';
+import { observeWorldLines } from '../../data/store/queries/lines.ts';
 import { observeLists } from '../../data/store/queries/worlds.ts';
+import {
+  readDraft,
+  type ImportDraft,
+  type RowCorrection,
+} from '../../features/import/import-draft.ts';
 import { ImportPreview } from '../../features/import/ImportPreview.tsx';
 import { ImportSource } from '../../features/import/ImportSource.tsx';
+import { useMatchContext } from '../../features/import/use-match-context.ts';
 import { useAppNavigation, type ScreenProps } from '../../features/navigation/index.ts';
 import { WorldGate } from '../../features/worlds/WorldGate.tsx';
 import { useTranslation } from '../../i18n/index.ts';
@@ -17,26 +23,49 @@ interface ImportFlowProps {
   world: World;
   /** The world's lists that can hold materials. */
   lists: readonly List[];
+  worldLines: readonly MaterialLine[];
   existingList: List | undefined;
   matchContext: MatchContext;
 }
 
-function ImportFlow({ world, lists, existingList, matchContext }: ImportFlowProps) {
+function ImportFlow({ world, lists, worldLines, existingList, matchContext }: ImportFlowProps) {
   const { t } = useTranslation('common');
   const navigation = useAppNavigation();
   const [text, setText] = useState('');
-  const [preview, setPreview] = useState<{ original: ImportedList; rows: ImportedList['rows'] }>();
+  const [draft, setDraft] = useState<ImportDraft>();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
   const [savedListId, setSavedListId] = useState<string>();
 
+  /** Names match the items of the list being updated, and the custom items of the whole world. */
+  function createListContext(listId: string | undefined): MatchContext {
+    const preferredLines = worldLines.filter(
+      (line) => line.listId === listId || isCustomItemId(line.itemId),
+    );
+    return {
+      ...matchContext,
+      preferredItemIds: new Set(preferredLines.map(({ itemId }) => itemId)),
+    };
+  }
+
+  async function rereadDraft(changedDraft: ImportDraft, listId: string | undefined): Promise<void> {
+    const result = await readDraft(changedDraft, createListContext(listId));
+    if (typeof result !== 'string') setDraft(result);
+  }
+
+  function addCorrections(corrections: readonly RowCorrection[]): void {
+    setDraft(
+      (current) => current && { ...current, corrections: [...current.corrections, ...corrections] },
+    );
+  }
+
   /** Back leads from the preview to the text, and from there out of the screen. */
   function leaveStep(action: NavigationAction): void {
-    if (preview) setPreview(undefined);
+    if (draft) setDraft(undefined);
     else navigation.dispatch(action);
   }
 
-  const hasUnsavedInput = preview ? preview.rows !== preview.original.rows : text.trim() !== '';
-  usePreventRemove(!savedListId && (hasUnsavedInput || preview !== undefined), ({ data }) => {
+  const hasUnsavedInput = draft ? draft.corrections.length > 0 : text.trim() !== '';
+  usePreventRemove(!savedListId && (hasUnsavedInput || draft !== undefined), ({ data }) => {
     if (hasUnsavedInput) setBlockedAction(data.action);
     else leaveStep(data.action);
   });
@@ -50,24 +79,31 @@ function ImportFlow({ world, lists, existingList, matchContext }: ImportFlowProp
     else navigation.replace('ListDetail', params);
   }, [savedListId, isUpdate, navigation, world.id]);
 
+  const listContext = createListContext(existingList?.id);
   return (
     <>
-      {preview ? (
+      {draft ? (
         <ImportPreview
           world={world}
           lists={lists}
           existingList={existingList}
-          matchContext={matchContext}
-          {...preview}
-          onChangeRows={(rows) => setPreview({ ...preview, rows })}
+          worldLines={worldLines}
+          matchContext={listContext}
+          draft={draft}
+          onAnswer={(answers) => void rereadDraft({ ...draft, answers }, existingList?.id)}
+          onCorrect={addCorrections}
+          onChooseList={(listId) => {
+            navigation.setParams({ listId });
+            void rereadDraft(draft, listId);
+          }}
           onSaved={setSavedListId}
         />
       ) : (
         <ImportSource
           text={text}
-          matchContext={matchContext}
+          matchContext={listContext}
           onChangeText={setText}
-          onRead={(original) => setPreview({ original, rows: original.rows })}
+          onRead={setDraft}
         />
       )}
       {blockedAction && (
@@ -87,11 +123,10 @@ function ImportFlow({ world, lists, existingList, matchContext }: ImportFlowProp
 
 function ImportList({ world, listId }: { world: World; listId: string | undefined }) {
   const { t } = useTranslation('transfer');
-  const lists = useQuery(observeLists(useStore(), world.id))?.filter(
-    ({ kind }) => kind !== 'tasks',
-  );
-  const catalog = useItemCatalog();
-  const itemSearch = useItemSearchIndex();
+  const store = useStore();
+  const lists = useQuery(observeLists(store, world.id))?.filter(({ kind }) => kind !== 'tasks');
+  const worldLines = useQuery(observeWorldLines(store, world.id));
+  const matchContext = useMatchContext(world);
   // If a friend deletes the list meanwhile, the import goes on as a new list.
   const existingList = lists?.find(({ id }) => id === listId);
 
@@ -101,12 +136,13 @@ function ImportList({ world, listId }: { world: World; listId: string | undefine
         title={t(existingList?.lineCount ? 'updateTitle' : 'importTitle')}
         subtitle={(existingList ?? world).name}
       />
-      {lists && catalog && itemSearch ? (
+      {lists && worldLines && matchContext ? (
         <ImportFlow
           world={world}
           lists={lists}
           existingList={existingList}
-          matchContext={{ catalog, itemSearch, scope: world }}
+          worldLines={worldLines}
+          matchContext={matchContext}
         />
       ) : (
         <LoadingState />

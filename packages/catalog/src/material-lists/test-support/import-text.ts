@@ -5,22 +5,32 @@ import { readMaterialList, reviewImport } from '../index.ts';
 export const catalog = loadItemCatalog();
 export const itemSearch = createItemSearch(catalog.items);
 
-export function readText(text, scope = {}) {
-  return readMaterialList(text, { catalog, itemSearch, scope });
+export function readText(text, { answers, ...context } = {}) {
+  return readMaterialList(text, { catalog, itemSearch, scope: {}, ...context }, answers);
 }
 
-export function importText(text, { scope = {}, countsPlaced = true, countsInventory = true } = {}) {
-  const result = readText(text, scope);
+export async function importText(
+  text,
+  { countsPlaced = true, countsInventory = true, ...options } = {},
+) {
+  const result = await readText(text, options);
   if (!result.ok) throw new Error(`The list was refused: ${result.reason}.`);
   return reviewImport(result.list.rows, catalog, { countsPlaced, countsInventory });
 }
 
-/** Targets by item id, without the base game's namespace. */
-export function importTargets(text, options?) {
-  const { lines } = importText(text, options);
-  return Object.fromEntries(
-    lines.map(({ itemId, target }) => [itemId.replace(/^minecraft:/, ''), target]),
-  );
+/** `targets` is by item id, without the base game's namespace. */
+export async function importOutcome(text, options?) {
+  const { rows, lines } = await importText(text, options);
+  return {
+    targets: Object.fromEntries(
+      lines.map(({ itemId, target }) => [itemId.replace(/^minecraft:/, ''), target]),
+    ),
+    unresolvedTexts: rows.filter(({ status }) => status !== 'ready').map(({ row }) => row.text),
+  };
+}
+
+export async function importTargets(text, options?) {
+  return (await importOutcome(text, options)).targets;
 }
 
 /** A table laid out as Litematica writes it. */

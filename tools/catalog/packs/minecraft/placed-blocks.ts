@@ -1,0 +1,33 @@
+import type { PlacedBlocks } from '../../list-names/stage.ts';
+
+export const placedBlocks: PlacedBlocks = [
+  { pattern: '(cave_|void_)?air|aire(_cueva|_vacio)?', itemPaths: [] },
+  {
+    pattern: 'piston_head|moving_piston|piston_extension|bubble_column|frosted_ice',
+    itemPaths: [],
+  },
+  { pattern: '(soul_)?fire|nether_portal', itemPaths: ['flint_and_steel'], isSuggestion: true },
+  { pattern: '(?:flowing_)?(water|lava)', itemPaths: ['$1_bucket'], isSuggestion: true },
+  { pattern: 'powder_snow', itemPaths: ['powder_snow_bucket'] },
+  { pattern: 'redstone_wire', itemPaths: ['redstone'] },
+  { pattern: 'double_chests?|cofres?_dobles?', itemPaths: ['chest', 'chest'] },
+  { pattern: 'tripwire', itemPaths: ['string'] },
+  { pattern: '(.*)wall_(torch|sign|hanging_sign|banner|head|skull|fan)', itemPaths: ['$1$2'] },
+  { pattern: '(water|lava|powder_snow)_cauldron', itemPaths: ['cauldron', '$1_bucket'] },
+  { pattern: 'potted_(.*azalea)_bush', itemPaths: ['$1', 'flower_pot'] },
+  { pattern: 'potted_(.+)', itemPaths: ['$1', 'flower_pot'] },
+  { pattern: '(.*candle)_cake', itemPaths: ['cake', '$1'] },
+  { pattern: 'cake_with_(.*candle)', itemPaths: ['cake', '$1'] },
+  { pattern: '(kelp|twisting_vines|weeping_vines)_plant', itemPaths: ['$1'] },
+  { pattern: '(?:attached_)?(melon|pumpkin)_stem', itemPaths: ['$1_seeds'] },
+  { pattern: '(wheat|torchflower)_crops?', itemPaths: ['$1_seeds'] },
+  { pattern: '(carrot|potato)e?s', itemPaths: ['$1'] },
+  { pattern: 'beetroots', itemPaths: ['beetroot_seeds'] },
+  { pattern: 'pitcher_crop', itemPaths: ['pitcher_pod'] },
+  { pattern: 'cocoa', itemPaths: ['cocoa_beans'] },
+  { pattern: 'sweet_berry_bush', itemPaths: ['sweet_berries'] },
+  { pattern: 'cave_vines(_plant)?', itemPaths: ['glow_berries'] },
+  { pattern: 'bamboo_(sapling|shoot)', itemPaths: ['bamboo'] },
+  { pattern: 'big_dripleaf_stem', itemPaths: ['big_dripleaf'] },
+  { pattern: 'tall_seagrass', itemPaths: ['seagrass'] },
+];
