@@ -227,7 +227,7 @@ export const SHAFT_AND_GEAR_GUIDES: readonly Guide[] = [
     steps: [
       {
         en: 'Set two parallel shafts where the ends will be, for a belt 2 to 20 blocks long. With a Mechanical Belt in hand, right-click one and then the other. Picked the wrong one? Crouch and click to start over.',
-        es: 'Pon dos ejes paralelos donde irán los extremos, para una cinta de 2 a 20 bloques. Con la cinta mecánica en la mano, haz clic derecho en uno y luego en el otro. ¿Te has equivocado? Si te equivocas, un clic agachado cancela la selección.',
+        es: 'Pon dos ejes paralelos donde irán los extremos, para una cinta de 2 a 20 bloques. Con la cinta mecánica en la mano, haz clic derecho en uno y luego en el otro. Si marcas el eje que no era, repite el gesto agachado y quedará libre.',
         picture: [
           addPart('shaft', [0, 0, 1]),
           addPart('shaft', [4, 0, 1]),
