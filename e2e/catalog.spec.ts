@@ -74,3 +74,16 @@ test("a world's catalog links to the guides only with Create", async ({ page }) 
   await expect(page.getByRole('searchbox')).toBeVisible();
   await expect(getButton(page, 'Ponder guides')).toBeHidden();
 });
+
+test('survives rows that arrive while another tab is open', async ({ page }) => {
+  await page.goto('/catalog');
+  await expect(getItemRows(page).first()).toBeVisible();
+  // The results of a keystroke are deferred, so they render after this click has hidden the list.
+  await page.getByRole('tab', { name: 'Worlds' }).evaluate((tab) => {
+    document.addEventListener('input', () => tab.click(), { once: true });
+  });
+  await page.getByRole('searchbox').fill('s');
+  await expect(page.getByRole('searchbox')).toBeHidden();
+  await openTab(page, 'Catalog');
+  await expect(getItemRows(page).filter({ hasText: /^Stick\s*Base/ })).toBeInViewport();
+});

@@ -1,5 +1,4 @@
-import { getDisplayName } from '@village-planner/catalog/items';
-import { splitContentWords } from '@village-planner/catalog/search';
+import { createRowFilter } from '@village-planner/catalog/search';
 import Hammer from 'lucide-react-native/icons/hammer';
 import Pickaxe from 'lucide-react-native/icons/pickaxe';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -18,7 +17,6 @@ import { TileRow } from './TileRow.tsx';
 
 const EMPTY_STATE_ICONS = { gather: Pickaxe, craft: Hammer, noMatch: SearchX };
 const ESTIMATED_ROW_HEIGHTS = { gather: 160, craft: 220, compact: 80 };
-const LANGUAGES = ['en', 'es'] as const;
 const MIN_TWO_COLUMN_WIDTH = 350;
 
 function useTileColumnCount(): number {
@@ -28,18 +26,13 @@ function useTileColumnCount(): number {
   return width / fontScale >= MIN_TWO_COLUMN_WIDTH ? 2 : 1;
 }
 
-/** A row matches by its name in either language, as a line of the list does. */
 function useFilteredRows(rows: readonly PlanRow[], filterText: string): readonly PlanRow[] {
   const { book, catalog } = usePlanScreen();
-  const filterWords = splitContentWords(filterText);
-  if (filterWords.length === 0) return rows;
+  if (filterText === '') return rows;
+  const matchesFilter = createRowFilter(filterText);
   return rows.filter(({ resourceId }) => {
-    const substance = book.getSubstance(resourceId);
-    const names = LANGUAGES.map((language) =>
-      substance ? getDisplayName(substance, language) : catalog.getName(resourceId, language),
-    );
-    const searchText = splitContentWords(names.join(' ')).join(' ');
-    return filterWords.every((word) => searchText.includes(word));
+    const resource = book.getSubstance(resourceId) ?? catalog.findItem(resourceId);
+    return matchesFilter(resource, resource ? '' : catalog.getName(resourceId, 'en'));
   });
 }
 

@@ -13,6 +13,7 @@ import { useLanguage } from '../../i18n/index.ts';
 import { createStyles } from '../theme/ThemeScope.tsx';
 import { sizes, spacing } from '../theme/tokens.ts';
 import { useIsWide } from '../theme/WindowScope.tsx';
+import { FreezeWhileHidden } from './FreezeWhileHidden';
 
 // A browser resizes the page for its keyboard.
 const ScreenFrame: ComponentType<KeyboardAvoidingViewProps> =
@@ -94,16 +95,18 @@ export function ScreenList<Item>({
   const styles = useStyles();
   const language = useLanguage();
   return (
-    <LegendList
-      // LegendList keeps a rendered row until its item changes, whatever its language.
-      key={language}
-      {...KEYBOARD_SCROLL_PROPS}
-      recycleItems={false}
-      drawDistance={DRAW_DISTANCE}
-      style={styles.list}
-      {...props}
-      contentContainerStyle={[getContentPadding(hasFloatingAction), props.contentContainerStyle]}
-    />
+    <FreezeWhileHidden>
+      <LegendList
+        // LegendList keeps a rendered row until its item changes, whatever its language.
+        key={language}
+        {...KEYBOARD_SCROLL_PROPS}
+        recycleItems={false}
+        drawDistance={DRAW_DISTANCE}
+        style={styles.list}
+        {...props}
+        contentContainerStyle={[getContentPadding(hasFloatingAction), props.contentContainerStyle]}
+      />
+    </FreezeWhileHidden>
   );
 }
 
