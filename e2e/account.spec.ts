@@ -112,3 +112,11 @@ test('deleting the account keeps its worlds as local ones', async ({ page }) => 
   await expect(page.getByTestId('world-card')).toContainText('Survival');
   await expect(page.getByTestId('world-card')).not.toContainText('Shared');
 });
+
+test("Back from Apple's page returns to the app", async ({ page }) => {
+  await page.goto('/settings');
+  await getButton(page, 'Sign in with Apple').click();
+  await getButton(page, 'Continue').waitFor();
+  await page.goBack();
+  await expect(getButton(page, 'Sign in with Apple')).toHaveAttribute('aria-busy', 'false');
+});

@@ -27,6 +27,15 @@ test.describe('a toast', () => {
     });
   }
 
+  test("keeps Undo off the header's buttons on a small phone", async ({ page }) => {
+    await page.setViewportSize({ width: 320, height: 640 });
+    await createListWithItems(page, { 'Light Gray Stained Glass': 100 });
+    await tapQuickButton(page, 'Light Gray Stained Glass', '+16');
+
+    const { right } = await getBounds(page.getByTestId('toast').getByRole('button'));
+    expect(right).toBeLessThanOrEqual((await getBounds(getButton(page, 'List options'))).left);
+  });
+
   test('does not follow the player to another tab', async ({ page }) => {
     await createListWithItems(page, { Glass: 100 });
     await tapQuickButton(page, 'Glass', '+16');

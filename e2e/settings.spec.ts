@@ -41,7 +41,22 @@ test('About says that the app is unofficial', async ({ page }) => {
 
 test('About credits every pack and its translators', async ({ page }) => {
   await page.goto('/settings/about');
-  await expect(page.getByRole('button', { name: 'translators' })).toContainText(
+  await expect(page.getByRole('link', { name: 'translators' })).toContainText(
     PACKS.map(({ nameEn }) => nameEn),
   );
+});
+
+test("About leads to each package's licence", async ({ page }) => {
+  await page.goto('/settings/about');
+  await page.getByRole('button', { name: 'Open-source licenses' }).click();
+  await page.getByRole('button', { name: '@babel/runtime' }).click();
+  await expect(page.getByRole('dialog')).toContainText('Permission is hereby granted');
+});
+
+test("the privacy policy opens in the app's language", async ({ page, context }) => {
+  await page.goto('/settings');
+  await page.getByRole('radio', { name: 'Español' }).click();
+  const policyPage = context.waitForEvent('page');
+  await page.getByRole('link', { name: 'Política de privacidad' }).last().click();
+  await expect(await policyPage).toHaveTitle('Política de privacidad · Village Planner');
 });

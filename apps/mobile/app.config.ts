@@ -3,15 +3,19 @@ import type { ExpoConfig } from 'expo/config';
 const { env } = process;
 const appIdentifier = env.APP_IDENTIFIER || 'app.villageplanner.mobile';
 
-const embraceSettings = {
-  iOSAppId: env.EXPO_PUBLIC_EMBRACE_IOS_APP_ID,
-  androidAppId: env.EXPO_PUBLIC_EMBRACE_ANDROID_APP_ID,
-  apiToken: env.EMBRACE_API_TOKEN,
-};
-// The plugin starts the SDK at launch. With only some of the settings it fails the build.
-const embracePlugins: ExpoConfig['plugins'] = Object.values(embraceSettings).some(Boolean)
-  ? [['./plugins/with-embrace.ts', embraceSettings]]
-  : [];
+const inviteOrigin = env.EXPO_PUBLIC_WEB_APP_URL || env.EXPO_PUBLIC_SERVER_URL;
+const inviteHosts = inviteOrigin?.startsWith('https://') ? [new URL(inviteOrigin).hostname] : [];
+
+function getEmbracePlugins(): NonNullable<ExpoConfig['plugins']> {
+  const iOSAppId = env.EXPO_PUBLIC_EMBRACE_IOS_APP_ID;
+  const androidAppId = env.EXPO_PUBLIC_EMBRACE_ANDROID_APP_ID;
+  const apiToken = env.EMBRACE_API_TOKEN;
+  if (!iOSAppId && !androidAppId && !apiToken) return [];
+  // The EAS CLI also reads this file, but cannot read a secret. The builder can.
+  if (!apiToken && !env.EAS_BUILD) return [];
+  // With only some of the settings, the plugin fails the build.
+  return [['./plugins/with-embrace.ts', { iOSAppId, androidAppId, apiToken }]];
+}
 
 function declareAccessedApi(category: string, reasons: string[]) {
   return {
@@ -20,13 +24,15 @@ function declareAccessedApi(category: string, reasons: string[]) {
   };
 }
 
-function declareCollectedData(dataType: string, { isLinkedToUser }: { isLinkedToUser: boolean }) {
-  return {
+function declareCollectedData(dataTypes: string[], use: { isLinked: boolean; purposes: string[] }) {
+  return dataTypes.map((dataType) => ({
     NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${dataType}`,
-    NSPrivacyCollectedDataTypeLinked: isLinkedToUser,
+    NSPrivacyCollectedDataTypeLinked: use.isLinked,
     NSPrivacyCollectedDataTypeTracking: false,
-    NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
-  };
+    NSPrivacyCollectedDataTypePurposes: use.purposes.map(
+      (purpose) => `NSPrivacyCollectedDataTypePurpose${purpose}`,
+    ),
+  }));
 }
 
 const config: ExpoConfig = {
@@ -41,6 +47,7 @@ const config: ExpoConfig = {
     bundleIdentifier: appIdentifier,
     supportsTablet: true,
     usesAppleSignIn: true,
+    associatedDomains: inviteHosts.map((host) => `applinks:${host}`),
     config: { usesNonExemptEncryption: false },
     privacyManifests: {
       NSPrivacyTracking: false,
@@ -53,19 +60,33 @@ const config: ExpoConfig = {
       ],
       NSPrivacyCollectedDataTypes: [
         // Sharing
-        declareCollectedData('Name', { isLinkedToUser: true }),
-        declareCollectedData('UserID', { isLinkedToUser: true }),
-        declareCollectedData('OtherUserContent', { isLinkedToUser: true }),
-        // Embrace
-        declareCollectedData('CrashData', { isLinkedToUser: false }),
-        declareCollectedData('PerformanceData', { isLinkedToUser: false }),
-        declareCollectedData('OtherDiagnosticData', { isLinkedToUser: false }),
-        declareCollectedData('DeviceID', { isLinkedToUser: false }),
+        ...declareCollectedData(['Name', 'UserID', 'OtherUserContent'], {
+          isLinked: true,
+          purposes: ['AppFunctionality'],
+        }),
+        // Crash reports, and what Embrace's own privacy manifest lists
+        ...declareCollectedData(
+          [
+            'CrashData',
+            'PerformanceData',
+            'OtherDiagnosticData',
+            'DeviceID',
+            'CoarseLocation',
+            'ProductInteraction',
+          ],
+          { isLinked: false, purposes: ['AppFunctionality', 'Analytics'] },
+        ),
       ],
     },
   },
   android: {
     package: appIdentifier,
+    intentFilters: inviteHosts.map((host) => ({
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: { scheme: 'https', host, pathPrefix: '/join/' },
+    })),
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       backgroundImage: './assets/adaptive-icon-background.png',
@@ -95,7 +116,9 @@ const config: ExpoConfig = {
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-web-browser',
     ['react-native-localize', { locales: ['en', 'es'] }],
-    ...embracePlugins,
+    // Embrace's Android SDK, which is always linked, requires Android 8.
+    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    ...getEmbracePlugins(),
   ],
   extra: { eas: { projectId: env.EAS_PROJECT_ID } },
   experiments: { reactCompiler: true },

@@ -2,6 +2,8 @@
 declare namespace NodeJS {
   interface ProcessEnv {
     APP_IDENTIFIER?: string;
+    /** Set by EAS on its builders. */
+    EAS_BUILD?: string;
     EAS_PROJECT_ID?: string;
     EMBRACE_API_TOKEN?: string;
     EXPO_PUBLIC_EMBRACE_ANDROID_APP_ID?: string;

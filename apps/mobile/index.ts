@@ -23,10 +23,11 @@ registerRootComponent(
     monitor: startMonitor(embraceAppId),
     sharing: serverUrl
       ? {
+          serverUrl,
           api: createHttpSyncApi(serverUrl),
           signInProvider: Platform.OS === 'ios' ? nativeSignIn : browserSignIn,
           secureStorage,
-          webAppUrl: process.env.EXPO_PUBLIC_WEB_APP_URL,
+          webAppUrl: process.env.EXPO_PUBLIC_WEB_APP_URL || Platform.select({ native: serverUrl }),
         }
       : null,
   }),

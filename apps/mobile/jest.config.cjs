@@ -10,6 +10,7 @@ const TRANSFORMED_PACKAGES = [
   'ark',
   '@formatjs',
   '@gorhom',
+  'jose',
   'lucide-react-native',
   'uuid',
 ];
@@ -31,6 +32,7 @@ function createProject(platform) {
     preset: `jest-expo/${platform}`,
     // `*.test.ts` files run under vitest.
     testMatch: ['<rootDir>/src/**/*.test.tsx'],
+    testPathIgnorePatterns: platform === 'android' ? [] : ['\\.android\\.test\\.tsx$'],
     roots: ['<rootDir>/src'],
     resolver: 'react-native-reanimated/jest/resolver',
     setupFilesAfterEnv: [

@@ -14,6 +14,11 @@ registerRootComponent(
     openSqlConnection: openExpoSqlConnection,
     monitor: { recordEvent: (event) => console.warn('Monitor event:', event) },
     // The dev backend sends the browser flow to its stand-in for Apple, so iOS uses that flow too.
-    sharing: { api: createHttpSyncApi(serverUrl), signInProvider: browserSignIn, secureStorage },
+    sharing: {
+      serverUrl,
+      api: createHttpSyncApi(serverUrl),
+      signInProvider: browserSignIn,
+      secureStorage,
+    },
   }),
 );

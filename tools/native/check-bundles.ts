@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { MOBILE_DIRECTORY, runExpo } from '../expo-cli.ts';
+import { collectLicenses } from '../licenses/collect-licenses.ts';
 import { RELEASE_SETTINGS } from './release-settings.ts';
 
 const PLATFORMS = ['ios', 'android'];
@@ -9,6 +10,7 @@ const PLATFORMS = ['ios', 'android'];
 /** Source maps name modules by their path from the repository's root. */
 const PRODUCTION_SOURCE_PATTERN = /^\/(apps\/mobile|packages)\//;
 const NON_NATIVE_SOURCE_PATTERN = /\/test-support\/|\.(test|web)\.tsx?$/;
+const PACKAGE_NAME_PATTERN = /.*\/node_modules\/((?:@[^/]+\/)?[^/]+)/;
 const REQUIRED_SOURCES = [
   '/apps/mobile/index.ts',
   '/apps/mobile/src/platform/polyfills.ts',
@@ -34,6 +36,12 @@ function isForbiddenSource(source: string): boolean {
   );
 }
 
+function listUncreditedPackages(sources: string[]): string[] {
+  const creditedNames = collectLicenses().packages.map(({ name }) => name);
+  const bundledNames = sources.flatMap((source) => PACKAGE_NAME_PATTERN.exec(source)?.[1] ?? []);
+  return [...new Set(bundledNames)].filter((name) => !creditedNames.includes(name));
+}
+
 /** Bundles the production entry for both phones and checks which modules it contains. */
 export async function checkBundles(outputDirectory: string): Promise<void> {
   // The Hermes compiler has no build for Linux on Arm.
@@ -53,6 +61,10 @@ export async function checkBundles(outputDirectory: string): Promise<void> {
     assert.deepEqual(
       { platform, missingSources, forbiddenSources: sources.filter(isForbiddenSource) },
       { platform, missingSources: [], forbiddenSources: [] },
+    );
+    assert.deepEqual(
+      { uncreditedPackages: listUncreditedPackages(sources) },
+      { uncreditedPackages: [] },
     );
   }
 }

@@ -18,14 +18,9 @@ interface IntrospectedConfig {
   };
 }
 
-/** Checks the config of a build that has no Embrace settings. */
+/** Checks the config as the EAS CLI reads it: without the secret, and so without Embrace's plugin. */
 export async function checkIntrospectedConfig(): Promise<void> {
-  const env = {
-    ...RELEASE_SETTINGS,
-    EXPO_PUBLIC_EMBRACE_IOS_APP_ID: '',
-    EXPO_PUBLIC_EMBRACE_ANDROID_APP_ID: '',
-    EMBRACE_API_TOKEN: '',
-  };
+  const env = { ...RELEASE_SETTINGS, EMBRACE_API_TOKEN: '' };
   const args = ['config', '--type', 'introspect', '--json'];
   const output = await runExpo({ directory: MOBILE_DIRECTORY, env }, args);
   const config = JSON.parse(output) as IntrospectedConfig;
@@ -36,7 +31,10 @@ export async function checkIntrospectedConfig(): Promise<void> {
     key.endsWith('UsageDescription'),
   );
   assert.deepEqual(permissionPrompts, []);
-  assert.deepEqual(entitlements, { 'com.apple.developer.applesignin': ['Default'] });
+  assert.deepEqual(entitlements, {
+    'com.apple.developer.applesignin': ['Default'],
+    'com.apple.developer.associated-domains': ['applinks:planner.example'],
+  });
   assert.deepEqual(infoPlist.CFBundleLocalizations, ['en', 'es']);
   assert.deepEqual(infoPlist.CFBundleURLTypes, [
     { CFBundleURLSchemes: ['villageplanner', env.APP_IDENTIFIER] },

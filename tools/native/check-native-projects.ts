@@ -12,9 +12,23 @@ const EXPECTED_CONTENTS: Record<string, RegExp[]> = {
     /<key>NSPrivacyTracking<\/key>\s*<false\/>/,
     /NSPrivacyAccessedAPICategoryUserDefaults/,
     /NSPrivacyCollectedDataTypeCrashData/,
+    /NSPrivacyCollectedDataTypeCoarseLocation/,
+    /NSPrivacyCollectedDataTypeProductInteraction/,
   ],
   'ios/VillagePlanner/AppDelegate.swift': [/EmbraceInitializer\.start\(\)/],
-  'ios/VillagePlanner/EmbraceInitializer.swift': [/appId: "iosid"/, /captureServices: \[\]/],
+  'ios/VillagePlanner/EmbraceInitializer.swift': [
+    /appId: "iosid"/,
+    /captureServices: \[\]/,
+    /monitoring-allowed"\s+guard FileManager/,
+  ],
+  'android/gradle.properties': [/^android\.minSdkVersion=26$/m],
+  'android/app/src/main/java/com/example/planner/MainApplication.kt': [
+    /"monitoring-allowed"\)\.exists\(\)\) Embrace\.start\(this\)/,
+  ],
+  'android/app/src/main/AndroidManifest.xml': [
+    /<intent-filter[^>]* android:autoVerify="true"/,
+    /android:scheme="https" android:host="planner\.example" android:pathPrefix="\/join\/"/,
+  ],
   'android/app/build.gradle': [
     /io\.embrace\.gradle/,
     /okhttpEnabled\.set\(false\)/,

@@ -4,6 +4,7 @@ import path from 'node:path';
 import {
   IOSConfig,
   withAppBuildGradle,
+  withMainApplication,
   withPlugins,
   withXcodeProject,
   type ConfigPlugin,
@@ -26,6 +27,9 @@ interface ScriptPhase {
 }
 
 const EMBRACE_PACKAGE = '@embrace-io/react-native';
+/** src/platform/monitoring/start-monitor.ts creates this file when the player allows reports. */
+const CONSENT_FILE_NAME = 'monitoring-allowed';
+const ANDROID_START_CALL = 'Embrace.start(this)';
 
 const ANDROID_SDK_CONFIG = {
   view_config: { enable_automatic_activity_capture: false },
@@ -52,6 +56,8 @@ import Foundation
 
 @objcMembers class EmbraceInitializer: NSObject {
   static func start() {
+    let consentPath = NSHomeDirectory() + "/Documents/${CONSENT_FILE_NAME}"
+    guard FileManager.default.fileExists(atPath: consentPath) else { return }
     // The default capture services record URLs, taps and views.
     let options = Embrace.Options(
       appId: "${appId}",
@@ -71,7 +77,17 @@ const withoutAndroidCapture: ConfigPlugin = (config) =>
     return mod;
   });
 
-const withoutIosCapture: ConfigPlugin<EmbraceSettings> = (config, { iOSAppId }) =>
+const withAndroidConsentCheck: ConfigPlugin = (config) =>
+  withMainApplication(config, (mod) => {
+    const guardedCall = `if (java.io.File(filesDir, "${CONSENT_FILE_NAME}").exists()) ${ANDROID_START_CALL}`;
+    const { contents } = mod.modResults;
+    if (!contents.includes(guardedCall)) {
+      mod.modResults.contents = contents.replace(ANDROID_START_CALL, guardedCall);
+    }
+    return mod;
+  });
+
+const withIosInitializer: ConfigPlugin<EmbraceSettings> = (config, { iOSAppId }) =>
   withXcodeProject(config, async (mod) => {
     const sourceDirectory = IOSConfig.Paths.getSourceRoot(mod.modRequest.projectRoot);
     const initializerPath = path.join(sourceDirectory, 'EmbraceInitializer.swift');
@@ -96,11 +112,15 @@ const withHoistedUploadScript: ConfigPlugin = (config) =>
     return mod;
   });
 
-/** Embrace's own plugin, with automatic capture off. Mods run in reverse order, so it is last. */
+/**
+ * Embrace's own plugin, with automatic capture off and no start without consent. Mods run in
+ * reverse order, so it is last.
+ */
 const withEmbrace: ConfigPlugin<EmbraceSettings> = (config, settings) =>
   withPlugins(config, [
     withoutAndroidCapture,
-    [withoutIosCapture, settings],
+    withAndroidConsentCheck,
+    [withIosInitializer, settings],
     withHoistedUploadScript,
     [`${EMBRACE_PACKAGE}/lib/app.plugin.js`, { ...settings, androidSDKConfig: ANDROID_SDK_CONFIG }],
   ]);

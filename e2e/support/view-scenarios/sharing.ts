@@ -37,6 +37,8 @@ export async function visitSharingViews({
     await pressButton(page, action);
     await checkSheet(page, action);
   }
+  await pressButton(page, 'Report');
+  await checkSheet(page, 'What do you want to report?');
   await openTab(page, 'Settings');
   await checkView('account', getButton(page, 'Sign out'));
   await pressButton(page, 'Change name');

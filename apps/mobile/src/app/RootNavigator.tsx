@@ -5,6 +5,8 @@ import { useEffect, type ComponentType } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { loadItemCatalog } from '../data/catalog/items.ts';
+import { useServices } from '../data/services.ts';
+import { MonitoringPrompt } from '../features/legal/MonitoringConsent.tsx';
 import {
   getRouteWorldId,
   type RouteName,
@@ -87,6 +89,7 @@ function TabStack({ firstRouteName }: Pick<Tab, 'firstRouteName'>) {
 
 export function RootNavigator() {
   const { appearance, colors } = useTheme();
+  const { consent } = useServices().monitor;
   const isWide = useIsWide();
   const insets = useSafeAreaInsets();
   // The tab bar clears the edge that it stands on, and a header clears the top.
@@ -131,6 +134,7 @@ export function RootNavigator() {
             </Tabs.Screen>
           ))}
         </Tabs.Navigator>
+        {consent && <MonitoringPrompt consent={consent} />}
       </SheetHost>
       <FocusedWorldThemeScope>
         <ToastHost />

@@ -3,11 +3,14 @@ import {
   type LinkingOptions,
   type ParamListBase,
 } from '@react-navigation/native';
+import { Linking } from 'react-native';
 import { getRouteWorldId } from '../features/navigation/index.ts';
 import { LAZY_ROUTES } from './routes.ts';
 import { TABS } from './tabs.ts';
 
 type LinkedState = NonNullable<ReturnType<typeof getStateFromPath>>;
+
+const INITIAL_URL_TIMEOUT_MS = 5000;
 
 const featureScreens = Object.fromEntries(
   LAZY_ROUTES.map(({ name, path }) => [name, { path, parse: { step: Number } }]),
@@ -23,8 +26,21 @@ function insertWorldHome(stack: LinkedState): LinkedState {
   return { routes, index: routes.length - 1 };
 }
 
+/** React Navigation's default waits 150 ms, in which a slow cold start has no answer yet. */
+function getInitialURL(): Promise<string | null | undefined> {
+  return new Promise((resolve) => {
+    // On Android the answer may never come: https://github.com/facebook/react-native/issues/25675
+    const timer = setTimeout(() => resolve(null), INITIAL_URL_TIMEOUT_MS);
+    void Linking.getInitialURL()
+      .then(resolve, () => resolve(null))
+      .finally(() => clearTimeout(timer));
+  });
+}
+
 export const linking: LinkingOptions<ParamListBase> = {
-  prefixes: ['villageplanner://'],
+  // The system delivers only the https links that app.config.ts claims.
+  prefixes: ['villageplanner://', 'https://*'],
+  getInitialURL,
   config: {
     screens: Object.fromEntries(
       TABS.map(({ name, path, firstRouteName }) => [

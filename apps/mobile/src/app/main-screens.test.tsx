@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { Keyboard, Linking, Platform } from 'react-native';
 import { createHttpSyncApi } from '../data/sync/http-sync-api.ts';
 import { secureStorage } from '../platform/secure-storage';
@@ -116,6 +117,7 @@ describe('the other screens, with no server address', () => {
 
 describe('with a server address', () => {
   const sharing = {
+    serverUrl: 'https://server.invalid',
     api: createHttpSyncApi('https://server.invalid'),
     signInProvider: Platform.OS === 'ios' ? nativeSignIn : browserSignIn,
     secureStorage,
@@ -126,6 +128,13 @@ describe('with a server address', () => {
     await createWorld();
     await pressControl('button', /^Share/);
     expect(await findText('Sign in to share')).toBeOnTheScreen();
+  });
+
+  it('opens Join from an https link that a slow cold start reports late', async () => {
+    const link = 'https://server.invalid/join/ABCD2345';
+    jest.mocked(Linking.getInitialURL).mockImplementationOnce(() => sleep(600, link));
+    await launchApp({ sharing });
+    expect(await findText('Sign in to join')).toBeOnTheScreen();
   });
 
   it('opens Join from an invite link', async () => {

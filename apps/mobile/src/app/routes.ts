@@ -79,4 +79,9 @@ export const LAZY_ROUTES: readonly LazyRoute[] = [
     path: 'about',
     loadScreen: async () => (await import('../screens/about/AboutScreen.tsx')).AboutScreen,
   },
+  {
+    name: 'Licenses',
+    path: 'licenses',
+    loadScreen: async () => (await import('../screens/licenses/LicensesScreen.tsx')).LicensesScreen,
+  },
 ];

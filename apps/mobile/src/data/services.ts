@@ -6,6 +6,8 @@ import type { SqlConnection } from './store/database/sql-connection.ts';
 import type { SyncApi } from './sync/sync-api.ts';
 
 export interface SharingServices {
+  /** The origin of `api`, which also serves the privacy policy and the other pages. */
+  serverUrl: string;
   api: SyncApi;
   signInProvider: SignInProvider;
   secureStorage: SecureStorage;

@@ -7,6 +7,10 @@ const BLOCKED_DELAY_MS = 800;
 const takeoverChannel = new BroadcastChannel(LOCK_NAME);
 // Reloading releases the lock, or moves a waiting tab to the end of the lock's queue.
 takeoverChannel.onmessage = () => location.reload();
+// Safari releases the lock of a page that it caches, and another page may have written since.
+addEventListener('pageshow', ({ persisted }) => {
+  if (persisted) location.reload();
+});
 
 export const databaseLock: DatabaseLock = {
   acquire(onBlocked) {

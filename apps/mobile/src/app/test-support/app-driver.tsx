@@ -64,15 +64,19 @@ export async function enterText(label: string, text: string) {
   await fireEvent.changeText(input, text);
 }
 
-/** Renders the real app on node:sqlite. By default it has no server address. */
-export async function launchApp(overrides: Partial<Services> = {}) {
+/** The real services on node:sqlite. By default there is no server address. */
+export function createTestServices(overrides: Partial<Services> = {}) {
   const connection = createNodeSqlConnection();
-  const services = {
+  return {
     openSqlConnection: async () => connection,
     monitor: { recordEvent: jest.fn() },
     sharing: null,
     ...overrides,
   };
+}
+
+export async function launchApp(overrides: Partial<Services> = {}) {
+  const services = createTestServices(overrides);
   const App = createApp(services);
   await render(<App />);
   return services;

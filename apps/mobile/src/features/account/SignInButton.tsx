@@ -1,3 +1,4 @@
+import * as appleLogo from '@fortawesome/free-brands-svg-icons/faApple';
 import {
   AppleAuthenticationButton,
   AppleAuthenticationButtonStyle,
@@ -5,9 +6,11 @@ import {
 } from 'expo-apple-authentication';
 import { use } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 import { useServices } from '../../data/services.ts';
 import { useTranslation } from '../../i18n/index.ts';
 import { Button, Notice, radii, spacing, Text, Touchable, useTheme } from '../../ui/index.ts';
+import { SignInTerms } from '../legal/SignInTerms.tsx';
 import { SharingContext, useSharingState } from './sharing-context.ts';
 import { useErrorMessage } from './use-server-action.ts';
 
@@ -18,6 +21,14 @@ const BUTTON_COLORS = {
   light: { backgroundColor: '#000000', color: '#ffffff' },
   dark: { backgroundColor: '#ffffff', color: '#000000' },
 };
+
+function AppleLogo({ color }: { color: string }) {
+  return (
+    <Svg aria-hidden width={20} height={22} viewBox={`0 0 ${appleLogo.width} ${appleLogo.height}`}>
+      <Path d={appleLogo.svgPathData} fill={color} />
+    </Svg>
+  );
+}
 
 function AppleButton({ isPending, onPress }: { isPending: boolean; onPress: () => void }) {
   const { t } = useTranslation('sharing');
@@ -44,7 +55,7 @@ function AppleButton({ isPending, onPress }: { isPending: boolean; onPress: () =
       onPress={onPress}
       style={[styles.button, { backgroundColor }]}
     >
-      {isPending && <ActivityIndicator aria-hidden color={color} />}
+      {isPending ? <ActivityIndicator aria-hidden color={color} /> : <AppleLogo color={color} />}
       <Text variant="title" align="center" style={[styles.label, { color }]}>
         {t('signIn.button')}
       </Text>
@@ -82,6 +93,7 @@ export function SignInButton() {
           {retryButton}
         </Notice>
       )}
+      <SignInTerms />
     </View>
   );
 }

@@ -58,14 +58,17 @@ export function createSharingController(
     }
   }
 
-  async function resumeSession(): Promise<void> {
+  const resumeSession = async (): Promise<void> => {
     try {
       const { accountId } = await fetchQueryValue(observeSettings(store));
-      if (accountId !== null) await engineResource.load();
+      if (accountId === null) return;
+      const engine = await engineResource.load();
+      const { signOutIfRevoked } = await import('./start-app-engine.ts');
+      await signOutIfRevoked(engine, sharing);
     } catch {
       setTimeout(() => void resumeSession(), LOAD_RETRY_DELAY_MS);
     }
-  }
+  };
 
   return {
     getState: () => state,

@@ -25,6 +25,16 @@ function subscribeToForeground(listener: (isForeground: boolean) => void): () =>
   return () => subscription.remove();
 }
 
+/** Unsent changes stay on the device, as after any sign-out. */
+export async function signOutIfRevoked(
+  engine: SyncEngine,
+  { signInProvider }: SharingServices,
+): Promise<void> {
+  if (!(await signInProvider.isCredentialRevoked?.())) return;
+  await engine.accounts.signOut();
+  showToast({ message: i18n.t('credentialRevoked', { ns: 'settings' }), tone: 'error' });
+}
+
 /** Starts the sync engine on the device's real timers, network state and toasts. */
 export function startAppEngine(
   store: Store,

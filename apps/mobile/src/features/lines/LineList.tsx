@@ -7,6 +7,7 @@ import { useQuerySelector, useStore } from '../../data/store/hooks/use-query.ts'
 import { observeSettings } from '../../data/store/queries/device.ts';
 import { useTranslation } from '../../i18n/index.ts';
 import { Button, EmptyState, LoadingState, ScreenList, SectionLabel } from '../../ui/index.ts';
+import { EvictionNotice } from '../eviction/EvictionNotice.tsx';
 import type { LineFilters, LineRow } from '../filter/arrange-lines.ts';
 import { LineSheet } from './LineSheet.tsx';
 import { ListContext, type LineSheetKind } from './list-context.ts';
@@ -102,6 +103,7 @@ export function LineList({
             isCompact || kind === 'tasks' ? ROW_HEIGHTS.compact : ROW_HEIGHTS.regular
           }
           renderItem={renderRow}
+          ListFooterComponent={<EvictionNotice world={world} />}
         />
       )}
       {sheet && <LineSheet key={sheet.kind} {...sheet} onClose={() => setSheet(null)} />}

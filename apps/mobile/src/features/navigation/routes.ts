@@ -15,6 +15,7 @@ export type StackParamList = {
   ImportList: { worldId: string; listId?: string };
   ItemDetail: { itemId: string; worldId?: string; gameVersion?: string };
   Join: { code?: string } | undefined;
+  Licenses: undefined;
   ListDetail: { worldId: string; listId: string; view?: 'list' | 'gather' | 'craft' };
   Share: { worldId: string };
   WorldCatalog: { worldId: string };

@@ -19,6 +19,7 @@ import {
 import { ActionError } from '../account/ActionError.tsx';
 import { useSyncEngine } from '../account/sharing-context.ts';
 import { useServerAction } from '../account/use-server-action.ts';
+import { ReportRow } from '../legal/ReportRow.tsx';
 import { useCurrentMembers } from '../members/use-current-members.ts';
 import { useMemberAvatars } from '../members/use-member-avatars.ts';
 
@@ -38,6 +39,7 @@ function LeaveRow({ world, otherMembers }: { world: World; otherMembers: Member[
   return (
     <>
       <RowGroup style={styles.leaveGroup}>
+        <ReportRow worldId={world.id} />
         <Row
           isDestructive
           icon={DoorOpen}

@@ -18,7 +18,11 @@ function createTestMonitor() {
     },
     logMessage: vi.fn(),
   };
-  const monitor = createEmbraceMonitor({ loadSdk: async () => sdk, errorUtils });
+  const monitor = createEmbraceMonitor({
+    loadSdk: async () => sdk,
+    isAllowed: () => true,
+    errorUtils,
+  });
   return { monitor, sdk, errorUtils, defaultHandler };
 }
 

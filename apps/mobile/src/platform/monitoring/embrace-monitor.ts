@@ -7,6 +7,8 @@ type GlobalErrorHandler = (error: unknown, isFatal?: boolean) => void;
 
 interface EmbraceEnvironment {
   loadSdk: () => Promise<EmbraceSdk>;
+  /** False once the player has withdrawn consent. */
+  isAllowed: () => boolean;
   /** React Native's `ErrorUtils`. */
   errorUtils: {
     getGlobalHandler(): GlobalErrorHandler;
@@ -18,7 +20,7 @@ interface EmbraceEnvironment {
 export const MAX_EVENTS_PER_LAUNCH = 100;
 const FATAL_REPORT_TIMEOUT_MS = 2000;
 
-async function startSdk({ loadSdk, errorUtils }: EmbraceEnvironment) {
+async function startSdk({ loadSdk, isAllowed, errorUtils }: EmbraceEnvironment) {
   const sdk = await loadSdk();
   const defaultHandler = errorUtils.getGlobalHandler();
   if (!(await sdk.initialize({ logLevel: 'error' }))) return undefined;
@@ -26,6 +28,7 @@ async function startSdk({ loadSdk, errorUtils }: EmbraceEnvironment) {
   const embraceHandler = errorUtils.getGlobalHandler();
   errorUtils.setGlobalHandler((error, isFatal) => {
     const redactedError = redactError(error);
+    if (!isAllowed()) return defaultHandler(redactedError, isFatal);
     // Embrace calls defaultHandler only after its native module answers.
     if (isFatal) setTimeout(() => defaultHandler(redactedError, true), FATAL_REPORT_TIMEOUT_MS);
     embraceHandler(redactedError, isFatal);
@@ -58,7 +61,7 @@ export function createEmbraceMonitor(environment: EmbraceEnvironment): Monitor {
   return {
     recordEvent(event) {
       eventCount += 1;
-      if (eventCount > MAX_EVENTS_PER_LAUNCH) return;
+      if (eventCount > MAX_EVENTS_PER_LAUNCH || !environment.isAllowed()) return;
       startedSdk.then((sdk) => sdk && sendEvent(sdk, event)).catch(() => undefined);
     },
   };

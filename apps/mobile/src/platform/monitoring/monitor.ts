@@ -1,4 +1,5 @@
 import type { ErrorCode } from '@village-planner/domain/wire';
+import type { ObservableValue } from '../observable-value.ts';
 import type { RedactedError } from './redact-error.ts';
 
 export type CatalogPart = 'items' | 'recipes';
@@ -17,7 +18,15 @@ export type MonitorEvent =
     }
   | { type: 'slowCatalogLoad'; part: CatalogPart; durationMs: number };
 
+export interface MonitoringConsent {
+  /** Null until the player has been asked. */
+  isAllowed: ObservableValue<boolean | null>;
+  saveAnswer: (isAllowed: boolean) => void;
+}
+
 export interface Monitor {
+  /** Omitted by a monitor that sends nothing off the device. */
+  consent?: MonitoringConsent;
   /** Returns at once and never throws. */
   recordEvent: (event: MonitorEvent) => void;
 }

@@ -1,4 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
+import { Paths } from 'expo-file-system';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { NativeModules } from 'react-native';
 import { createSyncFailureEvent } from '../../data/sync/failure-event.ts';
 import { SyncApiError } from '../../data/sync/sync-api.ts';
@@ -16,14 +18,43 @@ async function waitForNativeCall(methodName: string) {
   return method.mock.lastCall;
 }
 
-describe('startMonitor', () => {
+beforeEach(() => {
+  jest.clearAllMocks();
+  for (const file of Paths.document.list()) file.delete();
+});
+
+describe('without consent', () => {
+  it('does not start Embrace before the player has been asked', async () => {
+    startMonitor('appid');
+    await sleep(0);
+    expect(NativeModules.EmbraceManager.isStarted).not.toHaveBeenCalled();
+  });
+
+  it('remembers a refusal', () => {
+    startMonitor('appid').consent.saveAnswer(false);
+    expect(startMonitor('appid').consent.isAllowed.getValue()).toBe(false);
+  });
+});
+
+describe('with consent from an earlier launch', () => {
   let monitor;
 
   beforeEach(async () => {
-    jest.clearAllMocks();
+    startMonitor('appid').consent.saveAnswer(true);
     ErrorUtils.setGlobalHandler(() => undefined);
     monitor = startMonitor('appid');
     await waitForNativeCall('setReactNativeSDKVersion');
+  });
+
+  it('keeps the file that the native start looks for', () => {
+    expect(Paths.document.list().map(({ name }) => name)).toContain('monitoring-allowed');
+  });
+
+  it('sends nothing once consent is withdrawn', async () => {
+    monitor.consent.saveAnswer(false);
+    monitor.recordEvent({ type: 'slowCatalogLoad', part: 'items', durationMs: 1500 });
+    await sleep(0);
+    expect(NativeModules.EmbraceManager.logMessageWithSeverityAndProperties).not.toHaveBeenCalled();
   });
 
   it('sends a slow catalog load with its part and duration', async () => {

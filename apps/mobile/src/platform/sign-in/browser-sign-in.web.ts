@@ -17,11 +17,12 @@ export const browserSignIn: SignInProvider = {
     const { authorizationUrl, verifier } = await api.startBrowserSignIn(returnUrl);
     const startedSignIn: StartedSignIn = { verifier, screenUrl: location.href };
     sessionStorage.setItem(STORAGE_KEY, JSON.stringify(startedSignIn));
-    location.assign(authorizationUrl);
-    // This page runs again only if the browser's Back button restores it from its cache.
-    return new Promise((resolve) => {
-      addEventListener('pageshow', () => resolve(null), { once: true });
-    });
+    // Safari would keep this page, with the database's lock and files, in its back/forward cache.
+    // It caches no page that is replaced. The extra history entry lets Back return to the app.
+    history.pushState(history.state, '');
+    location.replace(authorizationUrl);
+    // The attempt continues in `takeReturnedSignIn` of the next page.
+    return new Promise(() => undefined);
   },
 
   takeReturnedSignIn() {

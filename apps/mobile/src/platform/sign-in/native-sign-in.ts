@@ -1,10 +1,15 @@
 import {
+  AppleAuthenticationCredentialState,
   AppleAuthenticationScope,
   formatFullName,
+  getCredentialStateAsync,
   signInAsync,
   type AppleAuthenticationCredential,
 } from 'expo-apple-authentication';
+import * as SecureStore from 'expo-secure-store';
 import type { SignInProvider } from './sign-in-provider.ts';
+
+const APPLE_USER_KEY = 'apple-user';
 
 /** Apple sends the name with the first authorization only, so it is kept for a retry. */
 let fullName = '';
@@ -31,6 +36,18 @@ export const nativeSignIn: SignInProvider = {
     if (credential.fullName) fullName = formatFullName(credential.fullName) || fullName;
     const session = await api.signInWithApple({ identityToken, authorizationCode, fullName });
     fullName = '';
+    await SecureStore.setItemAsync(APPLE_USER_KEY, credential.user);
     return session;
+  },
+
+  async isCredentialRevoked() {
+    const { REVOKED, NOT_FOUND } = AppleAuthenticationCredentialState;
+    try {
+      const user = await SecureStore.getItemAsync(APPLE_USER_KEY);
+      return user !== null && [REVOKED, NOT_FOUND].includes(await getCredentialStateAsync(user));
+    } catch {
+      // Without an answer, as when offline, the player stays signed in.
+      return false;
+    }
   },
 };

@@ -22,6 +22,8 @@ export interface SignInProvider {
    * Call it once, before navigation reads the page's address.
    */
   takeReturnedSignIn?: () => SignInAttempt | undefined;
+  /** Whether the player has disconnected the app at Apple since signing in. Never rejects. */
+  isCredentialRevoked?: () => Promise<boolean>;
 }
 
 export const SIGN_IN_RETURN_PATH = 'sign-in';

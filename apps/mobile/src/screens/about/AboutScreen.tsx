@@ -1,18 +1,16 @@
 import { getDisplayName, PACKS, type Pack } from '@village-planner/catalog/items';
-import ExternalLink from 'lucide-react-native/icons/external-link';
-import { Linking } from 'react-native';
+import { LinkRow } from '../../features/legal/links.tsx';
+import { useAppNavigation } from '../../features/navigation/index.ts';
 import { joinDetails, useLanguage, useTranslation } from '../../i18n/index.ts';
 import {
   Card,
   Header,
   Heading,
-  Icon,
   Row,
   RowGroup,
   Screen,
   ScreenScrollView,
   SectionLabel,
-  showToast,
   Text,
 } from '../../ui/index.ts';
 import { PACK_CREDITS } from './pack-credits.ts';
@@ -25,19 +23,18 @@ function PackCreditRow({ pack }: { pack: Pack }) {
 
   const versions = pack.versions.map(({ modVersion }) => modVersion).join(', ');
   const terms = joinDetails(versions, credit.license ?? t('about.ownTerms'));
-  const reportFailure = () => showToast({ tone: 'error', message: t('about.linkFailed') });
   return (
-    <Row
+    <LinkRow
       title={getDisplayName(pack, language)}
       subtitle={`${t('about.authors', { author: credit.author })}\n${terms}`}
-      trailing={<Icon icon={ExternalLink} size={18} color="muted" />}
-      onPress={() => void Linking.openURL(credit.url).catch(reportFailure)}
+      url={credit.url}
     />
   );
 }
 
 export function AboutScreen() {
   const { t } = useTranslation(['settings', 'common']);
+  const navigation = useAppNavigation();
   return (
     <Screen>
       <Header title={t('about.title')} />
@@ -58,6 +55,13 @@ export function AboutScreen() {
           <Text>{t('about.art')}</Text>
           <Text>{t('about.translations')}</Text>
         </Card>
+        <SectionLabel>{t('about.software')}</SectionLabel>
+        <Row
+          hasChevron
+          position="only"
+          title={t('about.licenses')}
+          onPress={() => navigation.navigate('Licenses')}
+        />
       </ScreenScrollView>
     </Screen>
   );

@@ -19,6 +19,7 @@ import { RestoreSheet } from '../../features/backup/RestoreSheet.tsx';
 import { joinDetails, useTranslation } from '../../i18n/index.ts';
 import type { PickedFile } from '../../platform/file-types.ts';
 import { exportFile, pickFile } from '../../platform/files';
+import { recordBackup } from '../../platform/persistent-storage';
 import { useFileDrop } from '../../platform/use-file-drop';
 import {
   Button,
@@ -60,16 +61,17 @@ function TaskCard({ iconItemId, title, caption, children }: TaskCardProps) {
   );
 }
 
-function SaveCard({ worldCount, favoriteCount }: { worldCount: number; favoriteCount: number }) {
+function SaveCard({ worlds, favoriteCount }: { worlds: readonly World[]; favoriteCount: number }) {
   const { t } = useTranslation('transfer');
   const store = useStore();
   const [status, setStatus] = useState<'idle' | 'saving' | 'failed'>('idle');
-  const isEmpty = worldCount === 0 && favoriteCount === 0;
+  const isEmpty = worlds.length === 0 && favoriteCount === 0;
 
   function saveBackup(): void {
     setStatus('saving');
     collectBackup(store)
       .then((backup) => exportFile(createBackupFile(backup)))
+      .then(() => recordBackup(worlds.map(({ id }) => id)))
       .then(
         () => setStatus('idle'),
         () => setStatus('failed'),
@@ -81,7 +83,7 @@ function SaveCard({ worldCount, favoriteCount }: { worldCount: number; favoriteC
       iconItemId="minecraft:ender_chest"
       title={t('backup.title')}
       caption={joinDetails(
-        t('backup.worldCount', { count: worldCount }),
+        t('backup.worldCount', { count: worlds.length }),
         t('backup.favoriteCount', { count: favoriteCount }),
       )}
     >
@@ -153,7 +155,7 @@ export function BackupScreen() {
       <Header title={t('backupTitle')} />
       {worlds && favorites ? (
         <ScreenScrollView contentContainerStyle={styles.content}>
-          <SaveCard worldCount={worlds.length} favoriteCount={favorites.size} />
+          <SaveCard worlds={worlds} favoriteCount={favorites.size} />
           <RestoreCard worlds={worlds} />
         </ScreenScrollView>
       ) : (

@@ -20,6 +20,7 @@ import {
   SwitchRow,
   Text,
 } from '../../ui/index.ts';
+import { HelpSection } from './HelpSection.tsx';
 
 const LANGUAGE_SETTINGS = ['system', 'en', 'es'] as const;
 
@@ -91,6 +92,7 @@ export function SettingsScreen() {
             onPress={() => navigation.navigate('About')}
           />
         </RowGroup>
+        <HelpSection />
         <Text variant="caption" color="muted" style={styles.disclaimer}>
           {t('disclaimer')}
         </Text>

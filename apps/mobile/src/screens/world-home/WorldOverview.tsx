@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { useQuery, useStore } from '../../data/store/hooks/use-query.ts';
 import { observeWorldPercent } from '../../data/store/queries/worlds.ts';
 import { ActivityLink } from '../../features/activity/ActivityLink.tsx';
+import { EvictionNotice } from '../../features/eviction/EvictionNotice.tsx';
 import { MemberStrip } from '../../features/members/MemberStrip.tsx';
 import { useAppNavigation } from '../../features/navigation/index.ts';
 import { SyncStatusText } from '../../features/sync-status/SyncStatusText.tsx';
@@ -85,6 +86,7 @@ export function WorldOverview({ world, onQuickRequest }: WorldOverviewProps) {
         </View>
         <MemberStrip worldId={world.id} />
       </View>
+      <EvictionNotice world={world} />
       <RowGroup>
         <View style={isWide && styles.columns}>
           <View style={isWide && styles.column}>

@@ -3,6 +3,7 @@ import Users from 'lucide-react-native/icons/users';
 import { View } from 'react-native';
 import { useQuery, useStore } from '../../data/store/hooks/use-query.ts';
 import { observeWorldPercent } from '../../data/store/queries/worlds.ts';
+import { EvictionBadge } from '../../features/eviction/EvictionNotice.tsx';
 import { useAppNavigation } from '../../features/navigation/index.ts';
 import { describeWorld } from '../../features/worlds/describe-world.ts';
 import { Skyline } from '../../features/worlds/skyline/Skyline.tsx';
@@ -47,7 +48,10 @@ export function WorldCard({ world }: { world: World }) {
         </View>
         <ProgressBar fraction={percent / 100} />
       </View>
-      {world.shared && <Badge icon={Users} label={t('shared')} style={styles.sharedBadge} />}
+      {world.shared && (
+        <Badge icon={Users} label={t('shared')} style={[styles.badge, styles.sharedBadge]} />
+      )}
+      <EvictionBadge world={world} style={styles.badge} />
     </PressableCard>
   );
 }
@@ -57,10 +61,6 @@ const useStyles = createStyles(({ colors }) => ({
   body: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.sm, padding: spacing.md },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1 },
-  sharedBadge: {
-    position: 'absolute',
-    top: spacing.sm,
-    right: spacing.sm,
-    backgroundColor: colors.card,
-  },
+  badge: { position: 'absolute', top: spacing.sm, right: spacing.sm },
+  sharedBadge: { backgroundColor: colors.card },
 }));

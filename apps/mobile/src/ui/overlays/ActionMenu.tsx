@@ -25,11 +25,10 @@ export function ActionMenu({ actions, onClose, ...headerProps }: ActionMenuProps
       <RowGroup>
         {actions
           .filter((action) => action !== false)
-          .map(({ label, description, onPress, ...rowProps }) => (
+          .map(({ label, description, onPress, ...rowProps }, index) => (
             <Row
-              key={label}
+              key={`${index} ${label}`}
               {...rowProps}
-
               title={label}
               subtitle={description}
               onPress={() => {

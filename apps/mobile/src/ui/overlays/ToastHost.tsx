@@ -25,15 +25,16 @@ const MAX_FONT_SCALE = 1.3;
 /** Except on iOS the animation runs in JavaScript, and the default spring lasts into the next taps. */
 const ANIMATION = { type: 'timing', duration: 120 } as const;
 
-/** A message too long for `frame` takes the window's width and lets touches through. */
+/** A message too long for `frame` spreads over the header, and lets touches through. */
 function getAnchoredStyle({ message, action }: ToastContent, frame: ToastFrame | null) {
   if (!frame) return undefined;
   const actionWidth = action ? action.label.length * AVERAGE_CHARACTER_WIDTH + spacing.xl : 0;
   const lineWidth = frame.width - actionWidth - spacing.md;
   const isFitting = message.length * AVERAGE_CHARACTER_WIDTH <= lineWidth * MAX_ANCHORED_LINE_COUNT;
-  return isFitting
-    ? ({ alignSelf: 'flex-start', marginLeft: frame.left, width: frame.width } as const)
-    : undefined;
+  // An action never lies over the header's own buttons, where a finger may already be heading.
+  if (!isFitting && !action) return undefined;
+  const left = isFitting ? frame.left : Math.max(spacing.sm, frame.left - sizes.touchTarget);
+  return { alignSelf: 'flex-start', left, width: frame.left + frame.width - left } as const;
 }
 
 function useToastFrame(): ToastFrame | null {
@@ -133,6 +134,7 @@ const useStyles = createStyles(({ colors, biomeId, appearance }) => ({
   messageAreaWithoutAction: { paddingRight: spacing.md },
   message: { fontWeight: '600', lineHeight: 16 },
   action: {
+    alignSelf: 'flex-start',
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
     marginVertical: (TOAST_HEIGHT - sizes.touchTarget) / 2,

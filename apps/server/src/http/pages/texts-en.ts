@@ -31,7 +31,7 @@ export const englishTexts = {
 <h2>In a shared world</h2>
 <ul>
   <li>Other members see your name and what you write. Hateful, sexual, threatening or illegal content is not tolerated, and neither is harassment.</li>
-  <li>You can report a member or a world from its Members screen, and leave at any time. Its owner can remove any member.</li>
+  <li>You can report a member or a world under its list of members, and leave at any time. Its owner can remove any member.</li>
   <li>We may remove content, worlds and accounts that break these terms.</li>
 </ul>
 <h2>The service</h2>

@@ -33,7 +33,7 @@ export const spanishTexts: typeof englishTexts = {
 <h2>En un mundo compartido</h2>
 <ul>
   <li>Los demás miembros ven tu nombre y lo que escribes. No se tolera el contenido de odio, sexual, amenazante o ilegal, ni el acoso.</li>
-  <li>Puedes denunciar a un miembro o un mundo desde su pantalla Miembros, y salir cuando quieras. Su propietario puede quitar a cualquier miembro.</li>
+  <li>Puedes denunciar a un miembro o un mundo bajo su lista de miembros, y salir cuando quieras. Su propietario puede quitar a cualquier miembro.</li>
   <li>Podemos eliminar el contenido, los mundos y las cuentas que incumplan estas condiciones.</li>
 </ul>
 <h2>El servicio</h2>
