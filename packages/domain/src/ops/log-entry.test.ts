@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createLogOp } from './log-entry.ts';
+import { createLineLogOp } from './log-entry.ts';
 
 test.each([
   [{ mode: 'missing', amount: 82 }, 200],
@@ -7,6 +7,6 @@ test.each([
   [{ mode: 'total', amount: 300 }, 300],
   [{ mode: 'done' }, 282],
 ])('%j on 10/282 becomes an absolute have of %i', (entry, have) => {
-  const op = createLogOp('line', { listId: 'list', itemId: 'item', have: 10, target: 282 }, entry);
+  const op = createLineLogOp({ listId: 'list', itemId: 'item', have: 10, target: 282 }, entry);
   expect(op).toMatchObject({ kind: 'line.setHave', args: { ...entry, have } });
 });

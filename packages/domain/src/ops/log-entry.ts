@@ -1,5 +1,5 @@
 import type { LineAmounts } from '../rules/amounts.ts';
-import type { OpInput, StockChange } from './schemas.ts';
+import type { Craft, OpInput } from './schemas.ts';
 
 export type LogMode = 'collected' | 'total' | 'missing';
 
@@ -20,20 +20,15 @@ export function getHaveAfterEntry({ have, target }: LineAmounts, entry: LogEntry
 }
 
 /** Missing and Mark done become absolute here, against the target that the player saw. */
-export function createLogOp(
-  counterKind: 'line' | 'stock',
-  counter: LineAmounts & { listId: string; itemId: string },
+export function createLineLogOp(
+  line: LineAmounts & { listId: string; itemId: string },
   entry: LogEntry,
-  stockChanges: StockChange[] = [],
-): OpInput {
-  const { listId, itemId } = counter;
-  const commonArgs = { listId, itemId, ...(stockChanges.length > 0 && { stockChanges }) };
+  craft?: Craft,
+): OpInput<'line.collect' | 'line.setHave'> {
+  const commonArgs = { listId: line.listId, itemId: line.itemId, ...(craft && { craft }) };
   if (entry.mode === 'collected') {
-    return { kind: `${counterKind}.collect`, args: { ...commonArgs, amount: entry.amount } };
+    return { kind: 'line.collect', args: { ...commonArgs, amount: entry.amount } };
   }
-  const have = getHaveAfterEntry(counter, entry);
-  return {
-    kind: `${counterKind}.setHave`,
-    args: { ...commonArgs, ...entry, mode: entry.mode, have },
-  };
+  const have = getHaveAfterEntry(line, entry);
+  return { kind: 'line.setHave', args: { ...commonArgs, ...entry, mode: entry.mode, have } };
 }

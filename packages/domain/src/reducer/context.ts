@@ -1,5 +1,7 @@
 import { OpRefusedError } from '../ops/outcome.ts';
+import type { OpChange } from '../ops/schemas.ts';
 import type { List, World } from '../rows/schemas.ts';
+import type { RowByTable, TableName } from '../rows/tables.ts';
 import type { WorkingSet } from './working-set.ts';
 
 /** What a mutator knows besides its arguments. */
@@ -9,16 +11,37 @@ export interface OpContext {
   at: number;
   seq: number;
   actorId: string;
+  change: OpChange | undefined;
+  /** The entries and the field edits that the op has made so far. */
+  historyRowCounts: { counterEntries: number; fieldEdits: number };
+}
+
+export function requireRow<Table extends TableName>(
+  rows: WorkingSet,
+  table: Table,
+  id: string | null,
+): RowByTable[Table] {
+  const row = id === null ? undefined : rows.getRow(table, id);
+  if (!row) throw new OpRefusedError('GONE');
+  return row;
 }
 
 export function requireWorld({ rows }: OpContext): World {
-  const world = rows.getRow('worlds', rows.worldId);
-  if (!world || world.deleted) throw new OpRefusedError('GONE');
+  const world = requireRow(rows, 'worlds', rows.worldId);
+  if (world.deleted) throw new OpRefusedError('GONE');
   return world;
 }
 
-export function requireList({ rows }: OpContext, listId: string): List {
-  const list = rows.getRow('lists', listId);
-  if (!list || list.deleted) throw new OpRefusedError('GONE');
+export function requireList({ rows }: OpContext, listId: string | null): List {
+  const list = requireRow(rows, 'lists', listId);
+  if (list.deleted) throw new OpRefusedError('GONE');
   return list;
+}
+
+/** The fields that tie the op's next row in a history table to the op. */
+export function createHistoryFields(context: OpContext, table: 'counterEntries' | 'fieldEdits') {
+  const { rows, opId, actorId, at, seq, historyRowCounts } = context;
+  const id = `${opId}:${historyRowCounts[table]}`;
+  historyRowCounts[table] += 1;
+  return { id, worldId: rows.worldId, opId, memberId: actorId, at, seq, undone: false };
 }

@@ -1,34 +1,23 @@
-import { getCompletionEventId } from '../rows/ids.ts';
-import type { ActivityEvent } from '../rows/schemas.ts';
+import type { ActivityEvent } from '../rows/event-schema.ts';
+import { createEvent, type EventContent } from '../rows/events.ts';
 import type { OpContext } from './context.ts';
+import type { WorkingSet } from './working-set.ts';
 
-type EventDetails = Pick<ActivityEvent, 'type' | 'listId'> &
-  Partial<Pick<ActivityEvent, 'mode' | 'itemId' | 'taskTitle' | 'delta' | 'amount' | 'isStock'>>;
-
-/** An op records at most two events: its own, and the completion that it causes, in that order. */
-export function recordEvent(
-  { rows, opId, at, seq, actorId }: OpContext,
-  details: EventDetails,
-): void {
-  const isCompletion = details.type === 'completed';
-  rows.putRow('activityEvents', {
-    id: isCompletion ? getCompletionEventId(opId) : opId,
-    worldId: rows.worldId,
-    memberId: actorId,
-    mode: null,
-    itemId: null,
-    taskTitle: null,
-    delta: 0,
-    amount: 0,
-    isStock: false,
-    createdAt: at,
-    order: seq * 2 + Number(isCompletion),
-    undone: false,
-    ...details,
-  });
+/** Records the op's event. `settleHistories` adds the amounts that depend on other entries. */
+export function recordEvent(context: OpContext, content: EventContent): void {
+  const { rows, opId, at, seq, actorId, change } = context;
+  const origin = { id: opId, worldId: rows.worldId, memberId: actorId, at, seq };
+  const changeFields = { changeId: change?.id ?? null, changeKind: change?.kind ?? null };
+  rows.putRow('activityEvents', createEvent(origin, { ...changeFields, ...content }));
 }
 
-export function markEventUndone({ rows }: OpContext, eventId: string): void {
-  const event = rows.getRow('activityEvents', eventId);
-  if (event) rows.putRow('activityEvents', { ...event, undone: true });
+export function setEventFlag(
+  rows: WorkingSet,
+  eventId: string | null | undefined,
+  flag: 'undone' | 'restored',
+  value: boolean,
+): ActivityEvent | undefined {
+  const event = eventId ? rows.getRow('activityEvents', eventId) : undefined;
+  if (event && event[flag] !== value) rows.putRow('activityEvents', { ...event, [flag]: value });
+  return event;
 }

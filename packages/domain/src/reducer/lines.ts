@@ -1,116 +1,142 @@
+import { END_POSITION } from '../counters/item-history.ts';
 import { OpRefusedError } from '../ops/outcome.ts';
 import type { OpArgs } from '../ops/schemas.ts';
 import { getLineId } from '../rows/ids.ts';
 import type { MaterialLine } from '../rows/schemas.ts';
-import { isComplete } from '../rules/amounts.ts';
 import { requireList, type OpContext } from './context.ts';
-import {
-  insertEntry,
-  stampCounter,
-  type CounterChange,
-  type CounterState,
-} from './counter-history.ts';
+import { getCounterAt, insertEntry, requireLine, type LineKey } from './entries.ts';
 import { recordEvent } from './events.ts';
-import { adjustLineCount, allocateLineOrder } from './lists.ts';
-import { getClaimant, mergeFields } from './merge-fields.ts';
+import { editFields } from './field-edits.ts';
+import { copyJobs, releaseJobsOfSubject } from './jobs.ts';
+import { allocateLineOrder } from './lists.ts';
 
-interface LineKey {
-  listId: string;
-  itemId: string;
+/** Returns the line of a list that is not deleted, with its amounts at the op's position. */
+export function requireLineAt(context: OpContext, key: LineKey): MaterialLine {
+  requireList(context, key.listId);
+  const line = requireLine(context.rows, key);
+  const { target, have, discardedHave, removed } = getCounterAt(context.rows, key, context);
+  return { ...line, target, have, discardedHave, removed };
 }
 
-export function requireLine({ rows }: OpContext, { listId, itemId }: LineKey): MaterialLine {
-  const line = rows.getRow('materialLines', getLineId(listId, itemId));
-  if (!line) throw new OpRefusedError('GONE');
-  return line;
-}
-
-export function saveLineState(
+/**
+ * Returns the line that a request reaches. Unless that is live, it starts afresh: at the end of the
+ * list, with no note or jobs, or else with the given `fields`.
+ */
+function prepareLine(
   context: OpContext,
-  before: MaterialLine,
-  state: CounterState,
+  { listId, itemId }: LineKey,
+  fields: { note?: string; order?: number } = {},
 ): MaterialLine {
-  if (state.removed !== before.removed) {
-    adjustLineCount(context, before.listId, state.removed ? -1 : 1);
-  }
-  const line = stampCounter(context, { ...before, ...state });
-  context.rows.putRow('materialLines', line);
-  return line;
-}
-
-/** Returns the change in `have`. */
-export function changeLine(
-  context: OpContext,
-  before: MaterialLine,
-  change: CounterChange,
-): number {
-  const { state, delta } = insertEntry(context, 'materialLines', before, change);
-  const line = saveLineState(context, before, state);
-  if (!before.removed && !isComplete(before) && !line.removed && isComplete(line)) {
-    const { listId, itemId, target } = line;
-    recordEvent(context, { type: 'completed', listId, itemId, amount: target });
-  }
-  return delta;
-}
-
-/** Returns the live line, or else a removed one at the end of the list, with no claim or note. */
-function prepareLine(context: OpContext, { listId, itemId }: LineKey): MaterialLine {
   const { rows, at, actorId } = context;
   if (requireList(context, listId).kind === 'tasks') throw new OpRefusedError('INVALID');
   const id = getLineId(listId, itemId);
-  const line = rows.getRow('materialLines', id);
-  if (line && !line.removed) return line;
-  const order = allocateLineOrder(context, listId);
-  if (line) return { ...mergeFields(line, { claimedBy: null, note: '' }, at), order };
-  return {
-    id,
-    worldId: rows.worldId,
-    listId,
-    itemId,
-    target: 0,
-    have: 0,
-    removed: true,
-    order,
-    claimedBy: null,
-    note: '',
-    updatedAt: at,
-    updatedBy: actorId,
-    fieldTimes: {},
-  };
+  if (getCounterAt(rows, { listId, itemId }, context).removed) {
+    const { note = '', order = allocateLineOrder(context, listId) } = fields;
+    if (rows.getRow('materialLines', id)) {
+      editFields(context, 'materialLines', id, { note, order });
+      releaseJobsOfSubject(context, id);
+    } else {
+      rows.putRow('materialLines', {
+        id,
+        worldId: rows.worldId,
+        listId,
+        itemId,
+        target: 0,
+        have: 0,
+        discardedHave: 0,
+        removed: true,
+        order,
+        note,
+        updatedAt: at,
+        updatedBy: actorId,
+        fieldTimes: {},
+      });
+    }
+  }
+  return requireLineAt(context, { listId, itemId });
 }
 
 export function addLine(context: OpContext, args: OpArgs<'line.add'>): void {
-  changeLine(context, prepareLine(context, args), { action: 'add', amount: args.amount });
+  const { listId, itemId, amount } = args;
+  insertEntry(context, prepareLine(context, args), { action: 'add', amount });
+  recordEvent(context, { type: 'requested', listId, itemId, amount });
+}
+
+function recordTargetChange(context: OpContext, line: MaterialLine, amount: number): void {
+  const { listId, itemId, target: previousTarget } = line;
+  if (amount === previousTarget) return;
+  const details = { previousTarget };
+  recordEvent(context, { type: 'targetChanged', listId, itemId, amount, details });
 }
 
 export function putLine(context: OpContext, args: OpArgs<'line.put'>): void {
-  const { target: amount, initialHave } = args;
-  changeLine(context, prepareLine(context, args), { action: 'put', amount, initialHave });
+  const { listId, itemId, target, initialHave = 0, have = null } = args;
+  const line = prepareLine(context, args);
+  insertEntry(context, line, { action: 'put', target, initialHave, have });
+  if (line.removed) {
+    recordEvent(context, { type: 'requested', listId, itemId, amount: target });
+  } else if (target !== line.target) {
+    recordTargetChange(context, line, target);
+  } else if (have !== null && have !== line.have) {
+    recordEvent(context, { type: 'setTotal', listId, itemId, amount: have });
+  }
 }
 
 export function setLineTarget(context: OpContext, args: OpArgs<'line.setTarget'>): void {
-  changeLine(context, requireLine(context, args), { action: 'setTarget', amount: args.target });
+  const line = requireLineAt(context, args);
+  insertEntry(context, line, { action: 'setTarget', target: args.target });
+  recordTargetChange(context, line, args.target);
 }
 
 export function removeLine(context: OpContext, args: OpArgs<'line.remove'>): void {
-  changeLine(context, requireLine(context, args), { action: 'remove', amount: 0 });
+  const { listId, itemId, target, have, note, removed } = requireLineAt(context, args);
+  insertEntry(context, args, { action: 'remove', seenHave: args.seenHave ?? have });
+  if (removed) return;
+  recordEvent(context, { type: 'lineRemoved', listId, itemId, amount: target, details: { note } });
+}
+
+/** Two members who replace or move the same line offline must not add its target twice. */
+function requireLiveLine(context: OpContext, key: LineKey): MaterialLine {
+  const isRemovedAtEnd = getCounterAt(context.rows, key, END_POSITION).removed;
+  const line = requireLineAt(context, key);
+  if (line.removed || isRemovedAtEnd) throw new OpRefusedError('GONE');
+  return line;
+}
+
+/** Returns the line `key`, which has taken over the note and the jobs of `oldLine`. */
+function prepareSuccessor(context: OpContext, oldLine: MaterialLine, key: LineKey): MaterialLine {
+  const { note } = oldLine;
+  const order = key.listId === oldLine.listId ? oldLine.order : undefined;
+  const newLine = prepareLine(context, key, { note, order });
+  if (newLine.id === oldLine.id) throw new OpRefusedError('INVALID');
+  if (!newLine.removed && newLine.note === '' && note !== '') {
+    editFields(context, 'materialLines', newLine.id, { note });
+  }
+  copyJobs(context, oldLine, newLine);
+  return newLine;
 }
 
 export function replaceLine(context: OpContext, args: OpArgs<'line.replace'>): void {
-  if (args.itemId === args.newItemId) throw new OpRefusedError('INVALID');
-  const oldLine = requireLine(context, args);
-  // Two members who make the same replacement offline must not add its target twice.
-  if (oldLine.removed) throw new OpRefusedError('GONE');
-  removeLine(context, args);
-  const newLine = prepareLine(context, { listId: args.listId, itemId: args.newItemId });
-  const order = newLine.removed ? oldLine.order : newLine.order;
-  changeLine(context, { ...newLine, order }, { action: 'add', amount: oldLine.target });
+  const { listId, itemId, newItemId } = args;
+  const oldLine = requireLiveLine(context, args);
+  const { target: amount, have, note } = oldLine;
+  const newLine = prepareSuccessor(context, oldLine, { listId, itemId: newItemId });
+  insertEntry(context, oldLine, { action: 'remove', seenHave: args.seenHave ?? have });
+  insertEntry(context, newLine, { action: 'add', amount });
+  const details = { newItemId, note };
+  recordEvent(context, { type: 'lineReplaced', listId, itemId, amount, details });
+}
+
+export function moveLine(context: OpContext, args: OpArgs<'line.move'>): void {
+  const { listId: sourceListId, newListId: listId, itemId } = args;
+  const oldLine = requireLiveLine(context, args);
+  const newLine = prepareSuccessor(context, oldLine, { listId, itemId });
+  insertEntry(context, newLine, { action: 'move', sourceListId });
+  const details = { sourceListId };
+  recordEvent(context, { type: 'lineMoved', listId, itemId, amount: oldLine.target, details });
 }
 
 export function updateLine(context: OpContext, args: OpArgs<'line.update'>): void {
-  const changes = { note: args.note, claimedBy: getClaimant(args.claimed, context.actorId) };
-  context.rows.putRow(
-    'materialLines',
-    mergeFields(requireLine(context, args), changes, context.at),
-  );
+  requireList(context, args.listId);
+  editFields(context, 'materialLines', getLineId(args.listId, args.itemId), { note: args.note });
 }

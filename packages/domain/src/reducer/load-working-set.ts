@@ -1,66 +1,176 @@
 import type { Op } from '../ops/schemas.ts';
-import type { CounterEntry } from '../rows/schemas.ts';
-import { mapTables, TABLE_NAMES, type RowSet, type TableName } from '../rows/tables.ts';
-import { getOpListId, getOpRowKeys, type RowKey } from './read-set.ts';
+import { getCompletionEventId, getListFinishedEventId, getStorageId } from '../rows/ids.ts';
+import { mapTables, TABLE_NAMES, type RowByTable, type RowSet } from '../rows/tables.ts';
+import { getReadSet, type ReadSet } from './read-set.ts';
+import type { LookupFieldByTable, RowIds, RowSource } from './row-source.ts';
 import { WorkingSet } from './working-set.ts';
 
-export type RowIds = Record<TableName, string[]>;
+/** `since` is the earliest time at which the items' histories are read. */
+type TimedReadSet = ReadSet & { since: number };
 
-export interface HistoryRange {
-  counterId: string;
-  /** Inclusive lower bound on the entries' `at`. */
-  since: number;
+export async function loadMissingRows(
+  source: RowSource,
+  rows: WorkingSet,
+  ids: Partial<RowIds>,
+): Promise<void> {
+  const missingIds = mapTables((table) =>
+    [...new Set(ids[table])].filter((id) => !rows.getRow(table, id)),
+  );
+  if (TABLE_NAMES.every((table) => missingIds[table].length === 0)) return;
+  const fetchedRows = await source.fetchRows(missingIds);
+  for (const table of TABLE_NAMES) rows.loadRows(table, fetchedRows[table] ?? []);
 }
 
-/** Read access to the stored rows of one world. An id of another world matches nothing. */
-export interface RowSource {
-  fetchRows(ids: RowIds): Promise<Partial<RowSet>>;
-  fetchEntriesOfOps(opIds: string[]): Promise<CounterEntry[]>;
-  fetchEntriesInRanges(ranges: HistoryRange[]): Promise<CounterEntry[]>;
+async function loadRowsByField<Table extends keyof LookupFieldByTable>(
+  source: RowSource,
+  rows: WorkingSet,
+  [table, field]: [Table, LookupFieldByTable[Table]],
+  values: readonly string[],
+): Promise<RowByTable[Table][]> {
+  if (values.length === 0) return [];
+  const fetchedRows = await source.fetchRowsByField(table, field, [...new Set(values)]);
+  rows.loadRows(table, fetchedRows);
+  return fetchedRows;
 }
 
-/**
- * Loads what `applyOp` reads for `ops`. That is one `fetchRows` call, unless an op is late or an
- * undo, which also loads the end of that counter's history.
- */
+/** Loads the history of the stored ops `opIds`, and returns what that history names. */
+async function loadOpHistory(
+  source: RowSource,
+  rows: WorkingSet,
+  opIds: readonly string[],
+): Promise<TimedReadSet[]> {
+  const entries = await loadRowsByField(source, rows, ['counterEntries', 'opId'], opIds);
+  const edits = await loadRowsByField(source, rows, ['fieldEdits', 'opId'], opIds);
+  return [
+    // One millisecond early, so that entries with an equal `at` and a greater `seq` load too.
+    ...entries.map((entry) => ({ itemIds: [entry.itemId], since: entry.at - 1 })),
+    ...edits.map((edit) => ({ rowIds: { [edit.rowTable]: [edit.rowId] }, since: edit.at })),
+  ];
+}
+
+/** Loads the events that `ops` undo or restore, and returns what those events name. */
+async function loadReferencedEvents(
+  source: RowSource,
+  rows: WorkingSet,
+  ops: readonly Op[],
+): Promise<TimedReadSet[]> {
+  const references = ops.flatMap(({ kind, args, at }) => {
+    if (kind === 'undo') return { eventId: args.opId, since: at };
+    return kind === 'restore' ? { eventId: args.eventId, since: at } : [];
+  });
+  await loadMissingRows(source, rows, { activityEvents: references.map(({ eventId }) => eventId) });
+  return references.map(({ eventId, since }) => {
+    const event = rows.getRow('activityEvents', eventId);
+    const wrapId = (id: string | null | undefined) => (id ? [id] : []);
+    const rowIds = {
+      lists: wrapId(event?.listId),
+      taskLines: wrapId(event?.taskId),
+      activityEvents: wrapId(event?.details.restoredEventId),
+    };
+    return { rowIds, itemIds: wrapId(event?.itemId), since };
+  });
+}
+
+/** Loads all that `ops` read but for items' histories, and returns the time to read each from. */
+async function loadNamedRows(
+  source: RowSource,
+  rows: WorkingSet,
+  ops: readonly Op[],
+  storedOpIds: readonly string[],
+): Promise<Map<string, number>> {
+  const { worldId } = rows;
+  const readSets: TimedReadSet[] = [
+    ...ops.map((op) => ({ ...getReadSet(worldId, op), since: op.at })),
+    ...(await loadOpHistory(source, rows, storedOpIds)),
+    ...(await loadReferencedEvents(source, rows, ops)),
+  ];
+  const readTimes = new Map<string, number>();
+  for (const { itemIds = [], since } of readSets) {
+    for (const id of itemIds) readTimes.set(id, Math.min(since, readTimes.get(id) ?? since));
+  }
+
+  const itemIds = [...readTimes.keys()];
+  const subjectIds = readSets.flatMap((readSet) => readSet.subjectIds ?? []);
+  const lines = await loadRowsByField(source, rows, ['materialLines', 'itemId'], itemIds);
+  await loadRowsByField(source, rows, ['jobs', 'subjectId'], subjectIds);
+  const rowIds = mapTables((table) => readSets.flatMap((readSet) => readSet.rowIds?.[table] ?? []));
+  await loadMissingRows(source, rows, {
+    ...rowIds,
+    worlds: [worldId],
+    lists: [...rowIds.lists, ...lines.map((line) => line.listId)],
+    storageItems: [...rowIds.storageItems, ...itemIds.map((id) => getStorageId(worldId, id))],
+  });
+
+  const tasks = rowIds.taskLines.flatMap((id) => rows.getRow('taskLines', id) ?? []);
+  await loadMissingRows(source, rows, {
+    lists: tasks.map((task) => task.listId),
+    activityEvents: tasks.flatMap((task) => task.doneEventId ?? []),
+  });
+  return readTimes;
+}
+
+function getLastEntryTime(rows: WorkingSet, itemId: string): number {
+  const storageItem = rows.getRow('storageItems', getStorageId(rows.worldId, itemId));
+  return rows
+    .findRows('materialLines', 'itemId', itemId)
+    .reduce((time, line) => Math.max(time, line.updatedAt), storageItem?.updatedAt ?? 0);
+}
+
+export function listUndoneOpIds(ops: readonly Op[]): string[] {
+  return ops.flatMap((op) => (op.kind === 'undo' ? op.args.opId : []));
+}
+
+/** Loads what the reducer reads for `ops`. History is read only for a late op or an undo. */
 export async function loadWorkingSet(
   source: RowSource,
   worldId: string,
   ops: readonly Op[],
 ): Promise<WorkingSet> {
-  const earliestReadTimes = mapTables(() => new Map<string, number>());
-  const addRead = ({ table, id }: RowKey, at: number) => {
-    earliestReadTimes[table].set(id, Math.min(at, earliestReadTimes[table].get(id) ?? at));
-  };
+  const rows = new WorkingSet(worldId);
+  const readTimes = await loadNamedRows(source, rows, ops, listUndoneOpIds(ops));
+  const ranges = Array.from(readTimes, ([itemId, since]) => ({ itemId, since })).filter(
+    ({ itemId, since }) => since < getLastEntryTime(rows, itemId),
+  );
+  if (ranges.length > 0) rows.loadRows('counterEntries', await source.fetchEntriesInRanges(ranges));
+  return rows;
+}
 
-  addRead({ table: 'worlds', id: worldId }, 0);
-  for (const op of ops) {
-    const listId = getOpListId(op);
-    if (listId !== undefined) addRead({ table: 'lists', id: listId }, op.at);
-    for (const key of getOpRowKeys(worldId, op)) addRead(key, op.at);
-  }
+/** Loads every stored edit of the rows that `opIds` edited, which undoing them compares. */
+export async function loadCompetingEdits(
+  source: RowSource,
+  rows: WorkingSet,
+  opIds: readonly string[],
+): Promise<void> {
+  const rowIds = opIds
+    .flatMap((opId) => rows.findRows('fieldEdits', 'opId', opId))
+    .map((edit) => edit.rowId);
+  await loadRowsByField(source, rows, ['fieldEdits', 'rowId'], rowIds);
+}
 
-  const undoneOpIds = ops.flatMap((op) => (op.kind === 'undo' ? [op.args.opId] : []));
-  const undoneEntries = undoneOpIds.length > 0 ? await source.fetchEntriesOfOps(undoneOpIds) : [];
-  for (const entry of undoneEntries) {
-    addRead({ table: 'lists', id: entry.listId }, entry.at);
-    // One millisecond early, so that entries with an equal `at` and a greater `seq` load too.
-    addRead({ table: entry.counterTable, id: entry.counterId }, entry.at - 1);
-  }
+/** Returns the present version of the rows that the stored `ops` name or have created. */
+export async function fetchRowsOfOps(
+  source: RowSource,
+  worldId: string,
+  ops: readonly Op[],
+): Promise<RowSet> {
+  const rows = new WorkingSet(worldId);
+  const opIds = [...ops.map((op) => op.id), ...listUndoneOpIds(ops)];
+  await loadNamedRows(source, rows, ops, opIds);
+  const listIds = rows.getLoadedRows().lists.map((list) => list.id);
+  await loadMissingRows(source, rows, {
+    activityEvents: [
+      ...opIds,
+      ...opIds.map(getCompletionEventId),
+      ...listIds.map(getListFinishedEventId),
+    ],
+  });
+  return rows.getLoadedRows();
+}
 
-  const workingSet = new WorkingSet(worldId);
-  const rows = await source.fetchRows(mapTables((table) => [...earliestReadTimes[table].keys()]));
-  for (const table of TABLE_NAMES) workingSet.loadRows(table, rows[table] ?? []);
-
-  const ranges: HistoryRange[] = [];
-  for (const table of ['materialLines', 'stocks'] as const) {
-    for (const [counterId, since] of earliestReadTimes[table]) {
-      const counter = workingSet.getRow(table, counterId);
-      if (counter && since < counter.updatedAt) ranges.push({ counterId, since });
-    }
-  }
-  if (ranges.length > 0) {
-    workingSet.loadRows('counterEntries', await source.fetchEntriesInRanges(ranges));
-  }
-  return workingSet;
+/** Returns those of `opIds` whose effects the stored rows already include. */
+export async function fetchAppliedOpIds(source: RowSource, opIds: string[]): Promise<Set<string>> {
+  if (opIds.length === 0) return new Set();
+  const entries = await source.fetchRowsByField('counterEntries', 'opId', opIds);
+  const edits = await source.fetchRowsByField('fieldEdits', 'opId', opIds);
+  return new Set([...entries, ...edits].map((row) => row.opId));
 }

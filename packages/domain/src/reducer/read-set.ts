@@ -1,69 +1,82 @@
-import type { OpInput } from '../ops/schemas.ts';
-import { getCompletionEventId, getLineId, getPlanChoiceId, getStockId } from '../rows/ids.ts';
-import type { TableName } from '../rows/tables.ts';
+import type { Craft, OpInput } from '../ops/schemas.ts';
+import { getJobSubjectId, getLineId, getMemberRowId, getPlanChoiceId } from '../rows/ids.ts';
+import type { RowIds } from './row-source.ts';
 
-export interface RowKey {
-  table: TableName;
-  id: string;
+/** What an op's arguments name. */
+export interface ReadSet {
+  rowIds?: Partial<RowIds>;
+  /** Items whose lines, Storage and history the op reads. */
+  itemIds?: string[];
+  /** Subjects whose jobs the op reads. */
+  subjectIds?: string[];
 }
 
-export function getOpListId(op: OpInput): string | undefined {
-  switch (op.kind) {
-    case 'world.create':
-    case 'world.update':
-    case 'world.delete':
-    case 'plan.choose':
-    case 'undo':
-      return undefined;
-    default:
-      return op.args.listId;
-  }
+export function getOpListId({ args }: OpInput): string | undefined {
+  return 'listId' in args && typeof args.listId === 'string' ? args.listId : undefined;
 }
 
-function getLineKey(listId: string, itemId: string): RowKey {
-  return { table: 'materialLines', id: getLineId(listId, itemId) };
+function listItemIds({ itemId, craft }: { itemId: string; craft?: Craft }): string[] {
+  return [itemId, ...(craft?.changes.map((change) => change.itemId) ?? [])];
 }
 
-function getStockKeys(listId: string, items: readonly { itemId: string }[] = []): RowKey[] {
-  return items.map(({ itemId }) => ({ table: 'stocks', id: getStockId(listId, itemId) }));
+/** For an op that may start the lines afresh, or hand their jobs on. */
+function getLinesReadSet(lines: { listId: string; itemId: string }[]): ReadSet {
+  return {
+    rowIds: { lists: lines.map(({ listId }) => listId) },
+    itemIds: lines.map(({ itemId }) => itemId),
+    subjectIds: lines.map(({ listId, itemId }) => getLineId(listId, itemId)),
+  };
 }
 
-/** The rows that `op` names, besides its world and its list. */
-export function getOpRowKeys(worldId: string, { kind, args }: OpInput): RowKey[] {
+export function getReadSet(worldId: string, { kind, args }: OpInput): ReadSet {
   switch (kind) {
     case 'world.create':
     case 'world.update':
     case 'world.delete':
+      return {};
     case 'list.create':
     case 'list.update':
     case 'list.delete':
-      return [];
+      return { rowIds: { lists: [args.listId] } };
     case 'line.add':
     case 'line.put':
-    case 'line.setTarget':
-    case 'line.remove':
-    case 'line.update':
-      return [getLineKey(args.listId, args.itemId)];
+      return getLinesReadSet([args]);
     case 'line.replace':
-      return [getLineKey(args.listId, args.itemId), getLineKey(args.listId, args.newItemId)];
+      return getLinesReadSet([args, { listId: args.listId, itemId: args.newItemId }]);
+    case 'line.move':
+      return getLinesReadSet([args, { listId: args.newListId, itemId: args.itemId }]);
     case 'line.collect':
     case 'line.setHave':
-      return [
-        getLineKey(args.listId, args.itemId),
-        ...getStockKeys(args.listId, args.stockChanges),
-      ];
-    case 'stock.collect':
-    case 'stock.setHave':
-      return getStockKeys(args.listId, [args, ...(args.stockChanges ?? [])]);
+    case 'storage.collect':
+    case 'storage.adjust':
+      return { itemIds: listItemIds(args) };
+    case 'line.setTarget':
+    case 'line.take':
+    case 'line.storeSurplus':
+    case 'line.remove':
+    case 'line.update':
+    case 'storage.setHave':
+    case 'storage.update':
+      return { itemIds: [args.itemId] };
     case 'task.create':
     case 'task.update':
-      return [{ table: 'taskLines', id: args.taskId }];
+      return { rowIds: { lists: [args.listId], taskLines: [args.taskId] } };
+    case 'job.assign': {
+      const subjectIds = [getJobSubjectId(worldId, args)];
+      const rowIds = {
+        members: [getMemberRowId(worldId, args.memberId)],
+        lists: args.listId === null ? [] : [args.listId],
+        [args.taskId === null ? 'materialLines' : 'taskLines']: subjectIds,
+      };
+      return { rowIds, subjectIds };
+    }
+    case 'job.release':
+      return { subjectIds: [getJobSubjectId(worldId, args)] };
     case 'plan.choose':
-      return [{ table: 'planChoices', id: getPlanChoiceId(worldId, args.subject) }];
+      return { rowIds: { planChoices: [getPlanChoiceId(worldId, args.subject)] } };
+    // `loadWorkingSet` follows these to the rows of the earlier op.
+    case 'restore':
     case 'undo':
-      return [
-        { table: 'activityEvents', id: args.opId },
-        { table: 'activityEvents', id: getCompletionEventId(args.opId) },
-      ];
+      return {};
   }
 }

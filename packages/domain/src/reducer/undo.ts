@@ -1,40 +1,64 @@
+import { findOwnEffect } from '../counters/entry-results.ts';
+import { comparePositions } from '../counters/item-history.ts';
 import { OpRefusedError } from '../ops/outcome.ts';
 import type { OpArgs } from '../ops/schemas.ts';
-import { getCompletionEventId } from '../rows/ids.ts';
-import type { CounterEntry } from '../rows/schemas.ts';
-import { isComplete } from '../rules/amounts.ts';
-import { requireList, type OpContext } from './context.ts';
-import { stampCounter, undoEntry } from './counter-history.ts';
-import { markEventUndone } from './events.ts';
-import { saveLineState } from './lines.ts';
+import type { ActivityEvent } from '../rows/event-schema.ts';
+import type { CounterEntry, FieldEdit } from '../rows/history-schemas.ts';
+import { requireRow, type OpContext } from './context.ts';
+import { undoEntry } from './entries.ts';
+import { setEventFlag } from './events.ts';
+import { undoFieldEdit } from './field-edits.ts';
+import { restoreLine } from './restore.ts';
+import { requireLineLimit } from './row-counts.ts';
+import { reviseCompletion } from './tasks.ts';
 
-function undoCounterChange(context: OpContext, entry: CounterEntry): void {
-  const { rows } = context;
-  const counter = rows.getRow(entry.counterTable, entry.counterId);
-  if (!counter) throw new OpRefusedError('GONE');
-  requireList(context, counter.listId);
-  const state = undoEntry(rows, entry);
-  if ('target' in counter) {
-    const line = saveLineState(context, counter, state);
-    // The completion stays true when other members' amounts keep the line complete.
-    if (!isComplete(line)) markEventUndone(context, getCompletionEventId(entry.opId));
+function isRequestedAgain({ rows }: OpContext, removal: CounterEntry): boolean {
+  const isLaterRequest = (entry: CounterEntry) =>
+    entry.listId === removal.listId &&
+    comparePositions(entry, removal) > 0 &&
+    ['add', 'put', 'move'].includes(entry.change.action) &&
+    findOwnEffect(entry)?.togglesRemoved;
+  return rows.getHistory(removal.itemId).listEntries().some(isLaterRequest);
+}
+
+function undoEntryOfOp(context: OpContext, entry: CounterEntry, event?: ActivityEvent): void {
+  // Without the removal, a later request for the same item would add to the old target.
+  if (event && entry.change.action === 'remove' && isRequestedAgain(context, entry)) {
+    if (!event.restored && !event.undone) restoreLine(context, event);
   } else {
-    rows.putRow('stocks', stampCounter(context, { ...counter, have: state.have }));
+    undoEntry(context, entry);
+  }
+}
+
+function undoEditOfOp(context: OpContext, edit: FieldEdit): void {
+  const { rows } = context;
+  undoFieldEdit(rows, edit);
+  if (edit.rowTable !== 'taskLines') return;
+  if ('done' in edit.newValues) reviseCompletion(context, edit.rowId, edit.opId);
+  if (edit.newValues.removed) {
+    requireLineLimit(rows, requireRow(rows, 'taskLines', edit.rowId).listId);
   }
 }
 
 export function undoOp(context: OpContext, { opId }: OpArgs<'undo'>): void {
-  const entries = context.rows.getEntriesOfOp(opId);
-  if (entries.length === 0) throw new OpRefusedError('GONE');
-  if (entries.some((entry) => entry.memberId !== context.actorId)) {
-    throw new OpRefusedError('FORBIDDEN');
-  }
+  const { rows, actorId } = context;
+  const entries = rows.findRows('counterEntries', 'opId', opId);
+  const edits = rows.findRows('fieldEdits', 'opId', opId);
+  const authorId = (entries[0] ?? edits[0])?.memberId;
+  if (authorId === undefined) throw new OpRefusedError('GONE');
+  if (authorId !== actorId) throw new OpRefusedError('FORBIDDEN');
+
+  const event = rows.getRow('activityEvents', opId);
+  // Another member has added lines to the new list, and these must stay.
+  if (event?.type === 'listCreated' && requireRow(rows, 'lists', event.listId).lineCount > 0)
+    return;
+
   // A removal is undone last, so that undoing a replacement fits in a full list.
-  entries.sort(
-    (left, right) => Number(left.action === 'remove') - Number(right.action === 'remove'),
-  );
-  for (const entry of entries) {
-    if (!entry.undone) undoCounterChange(context, entry);
-  }
-  markEventUndone(context, opId);
+  const isRemoval = ({ change }: CounterEntry) => change.action === 'remove';
+  entries.sort((left, right) => Number(isRemoval(left)) - Number(isRemoval(right)));
+  for (const entry of entries) if (!entry.undone) undoEntryOfOp(context, entry, event);
+  for (const edit of edits) if (!edit.undone) undoEditOfOp(context, edit);
+  if (!event || event.undone) return;
+  setEventFlag(rows, event.id, 'undone', true);
+  setEventFlag(rows, event.details.restoredEventId, 'restored', false);
 }

@@ -1,10 +1,11 @@
-import { OpRefusedError } from '../ops/outcome.ts';
+import { OpRefusedError, type OpNotice } from '../ops/outcome.ts';
 import type { OpArgs } from '../ops/schemas.ts';
 import { getPlanChoiceId } from '../rows/ids.ts';
-import type { PlanChoice } from '../rows/schemas.ts';
 import { isWorldOwner } from '../rules/permissions.ts';
 import { requireWorld, type OpContext } from './context.ts';
-import { mergeFields } from './merge-fields.ts';
+import { editFields } from './field-edits.ts';
+import { updateGameSettings } from './game-settings.ts';
+import { insertBoundedRow } from './row-counts.ts';
 
 export function createWorld({ rows, at }: OpContext, args: OpArgs<'world.create'>): void {
   if (rows.getRow('worlds', rows.worldId)) throw new OpRefusedError('INVALID');
@@ -19,6 +20,9 @@ export function createWorld({ rows, at }: OpContext, args: OpArgs<'world.create'
     ownerId: null,
     shared: false,
     listCount: 0,
+    storageItemCount: 0,
+    choiceCount: 0,
+    jobCount: 0,
     nextOrder: 0,
     createdAt: at,
     updatedAt: at,
@@ -27,17 +31,20 @@ export function createWorld({ rows, at }: OpContext, args: OpArgs<'world.create'
   });
 }
 
-export function updateWorld(context: OpContext, args: OpArgs<'world.update'>): void {
-  const world = requireWorld(context);
-  const { name, icon, theme, enabledPacks, gameVersion, preferStonecutter } = args;
-  if (name !== undefined && !isWorldOwner(world, context.actorId)) {
+export function updateWorld(
+  context: OpContext,
+  args: OpArgs<'world.update'>,
+): OpNotice | undefined {
+  const { rows, actorId, at } = context;
+  const { name, icon, theme, preferStonecutter, gameVersion, addedPacks, removedPacks } = args;
+  if (name !== undefined && !isWorldOwner(requireWorld(context), actorId)) {
     throw new OpRefusedError('FORBIDDEN');
   }
-  const changes = { name, icon, theme, enabledPacks, gameVersion, preferStonecutter };
-  context.rows.putRow('worlds', {
-    ...mergeFields(world, changes, context.at),
-    updatedAt: Math.max(world.updatedAt, context.at),
-  });
+  const changes = { name, icon, theme, preferStonecutter };
+  const world = editFields(context, 'worlds', rows.worldId, changes);
+  rows.putRow('worlds', { ...world, updatedAt: Math.max(world.updatedAt, at) });
+  const changesGame = (gameVersion ?? addedPacks ?? removedPacks) !== undefined;
+  return changesGame ? updateGameSettings(context, args) : undefined;
 }
 
 export function deleteWorld(context: OpContext): void {
@@ -51,16 +58,14 @@ export function deleteWorld(context: OpContext): void {
 }
 
 export function setPlanChoice(
-  { rows, at }: OpContext,
+  context: OpContext,
   { subject, choice }: OpArgs<'plan.choose'>,
 ): void {
-  const id = getPlanChoiceId(rows.worldId, subject);
-  const planChoice: PlanChoice = rows.getRow('planChoices', id) ?? {
-    id,
-    worldId: rows.worldId,
-    subject,
-    choice: null,
-    fieldTimes: {},
-  };
-  rows.putRow('planChoices', mergeFields(planChoice, { choice }, at));
+  const { rows } = context;
+  const { worldId } = rows;
+  const id = getPlanChoiceId(worldId, subject);
+  if (!rows.getRow('planChoices', id)) {
+    insertBoundedRow(rows, 'planChoices', { id, worldId, subject, choice: null, fieldTimes: {} });
+  }
+  editFields(context, 'planChoices', id, { choice });
 }

@@ -17,9 +17,9 @@ const MAX_CACHED_ID_COUNT = 20_000;
 const counterIdsByKey = new Map<string, string>();
 
 /** Cached, because SHA-1 in JavaScript takes longer than the rest of an op. */
-function deriveCounterId(listId: string, name: string): string {
-  const key = listId + name;
-  const id = counterIdsByKey.get(key) ?? uuidv5(name, listId);
+function deriveCounterId(parentId: string, name: string): string {
+  const key = parentId + name;
+  const id = counterIdsByKey.get(key) ?? uuidv5(name, parentId);
   if (counterIdsByKey.size === MAX_CACHED_ID_COUNT) counterIdsByKey.clear();
   counterIdsByKey.set(key, id);
   return id;
@@ -31,9 +31,8 @@ export function getLineId(listId: string, itemId: string): string {
   return deriveCounterId(listId, itemId);
 }
 
-/** A namespace holds no space, so the hashed name cannot equal a line's item id. */
-export function getStockId(listId: string, itemId: string): string {
-  return deriveCounterId(listId, `stock ${itemId}`);
+export function getStorageId(worldId: string, itemId: string): string {
+  return deriveCounterId(worldId, `storage ${itemId}`);
 }
 
 export function getPlanChoiceId(worldId: string, subject: string): string {
@@ -44,6 +43,29 @@ export function getMemberRowId(worldId: string, userId: string): string {
   return uuidv5(`member ${userId}`, worldId);
 }
 
+/** A line (`listId`, `itemId`), a task (`listId`, `taskId`) or a raw material (`itemId` alone). */
+export interface JobSubject {
+  listId: string | null;
+  itemId: string | null;
+  taskId: string | null;
+}
+
+export function getJobSubjectId(worldId: string, { listId, itemId, taskId }: JobSubject): string {
+  if (taskId !== null) return taskId;
+  if (itemId === null) throw new Error('A job subject needs an itemId or a taskId.');
+  return listId === null ? getStorageId(worldId, itemId) : getLineId(listId, itemId);
+}
+
+/** The id of a new job. Look a job up by its fields: a first share changes its `memberId`. */
+export function createJobId(subjectId: string, memberId: string): string {
+  return uuidv5(`job ${memberId}`, subjectId);
+}
+
+/** The id of the `completed` or `taskDone` event that an op causes. */
 export function getCompletionEventId(opId: string): string {
   return uuidv5('completed', opId);
+}
+
+export function getListFinishedEventId(listId: string): string {
+  return uuidv5('list finished', listId);
 }

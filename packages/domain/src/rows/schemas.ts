@@ -1,9 +1,10 @@
 import { type } from 'arktype';
 import {
   amountSchema,
+  coordinatesSchema,
   countSchema,
-  deltaSchema,
   enabledPacksSchema,
+  fieldTimesSchema,
   itemIdSchema,
   memberIdSchema,
   nameSchema,
@@ -16,9 +17,9 @@ import {
   totalSchema,
   uuidSchema,
 } from '../validation/fields.ts';
-
-/** For each last-write-wins field, the `at` of the op that wrote it. */
-const fieldTimesSchema = type({ '[string]': timestampSchema });
+import { activityEventSchema } from './event-schema.ts';
+import { counterEntrySchema, fieldEditSchema } from './history-schemas.ts';
+import type { JobSubject } from './ids.ts';
 
 export const listKindSchema = type('"materials" | "tasks" | "project"');
 export type ListKind = typeof listKindSchema.infer;
@@ -37,6 +38,10 @@ const worldSchema = type({
   shared: 'boolean',
   /** Lists that are not deleted. */
   listCount: countSchema,
+  // Row counts of the tables that `LIMITS` bounds.
+  storageItemCount: countSchema,
+  choiceCount: countSchema,
+  jobCount: countSchema,
   nextOrder: orderSchema,
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
@@ -51,11 +56,16 @@ const listSchema = type({
   ...worldRowFields,
   kind: listKindSchema,
   name: nameSchema,
+  note: noteSchema,
+  coordinates: coordinatesSchema,
   order: orderSchema,
   /** Material lines and tasks that are not removed. */
   lineCount: countSchema,
+  /** Those of them that are not complete. */
+  openLineCount: countSchema,
   nextOrder: orderSchema,
   updatedAt: timestampSchema,
+  archived: 'boolean',
   deleted: 'boolean',
   fieldTimes: fieldTimesSchema,
 });
@@ -65,17 +75,16 @@ const lineFields = {
   ...worldRowFields,
   listId: uuidSchema,
   order: orderSchema,
-  claimedBy: memberIdSchema.or('null'),
   note: noteSchema,
   removed: 'boolean',
   fieldTimes: fieldTimesSchema,
 } as const;
 
-/** A counter is a material line or a stock: a row whose amounts are its entries replayed. */
+/** A counter is a material line or an item in Storage: a row whose amounts entries change. */
 const counterFields = {
   itemId: itemIdSchema,
   have: totalSchema,
-  /** The greatest `at` of any op on the counter. An op with a smaller `at` forces a replay. */
+  /** The greatest `at` of any entry on the counter. An op with a smaller `at` forces a replay. */
   updatedAt: timestampSchema,
   updatedBy: memberIdSchema,
 } as const;
@@ -85,6 +94,8 @@ const materialLineSchema = type({
   ...counterFields,
   /** At least 1, unless the line is removed. */
   target: amountSchema,
+  /** What removals took off `have`, and a restore can give back. */
+  discardedHave: totalSchema,
 });
 export type MaterialLine = typeof materialLineSchema.infer;
 
@@ -94,67 +105,54 @@ const taskLineSchema = type({
   done: 'boolean',
   doneBy: memberIdSchema.or('null'),
   doneAt: timestampSchema.or('null'),
+  /** The task's latest `taskDone` event, which is shown only while the task is done. */
+  doneEventId: uuidSchema.or('null'),
 });
 export type TaskLine = typeof taskLineSchema.infer;
 
-const stockSchema = type({ ...worldRowFields, ...counterFields, listId: uuidSchema });
-/** Ingredients available to a list's plan. What a material line holds is never stock. */
-export type Stock = typeof stockSchema.infer;
+const storageItemSchema = type({
+  ...worldRowFields,
+  ...counterFields,
+  note: noteSchema,
+  fieldTimes: fieldTimesSchema,
+});
+/** What the group holds of one item and has not given to a list. */
+export type StorageItem = typeof storageItemSchema.infer;
+
+export const jobSubjectFields = {
+  listId: uuidSchema.or('null'),
+  itemId: itemIdSchema.or('null'),
+  taskId: uuidSchema.or('null'),
+} as const;
+
+export function isValidJobSubject({ listId, itemId, taskId }: JobSubject): boolean {
+  return taskId === null ? itemId !== null : itemId === null && listId !== null;
+}
+
+const jobSchema = type({
+  ...worldRowFields,
+  ...jobSubjectFields,
+  /** See `getJobSubjectId`. */
+  subjectId: uuidSchema,
+  memberId: memberIdSchema,
+  /** What the member is to bring from `assignedAt` on. Null: all that is needed. */
+  amount: totalSchema.or('null'),
+  assignedBy: memberIdSchema,
+  assignedAt: timestampSchema,
+  released: 'boolean',
+  fieldTimes: fieldTimesSchema,
+});
+/** One member's share of a line, a task or a raw material. */
+export type Job = typeof jobSchema.infer;
 
 const planChoiceSchema = type({
   ...worldRowFields,
   subject: planKeySchema,
-  /** Null: the planner's default. */
+  /** Null: the default. */
   choice: planKeySchema.or('null'),
   fieldTimes: fieldTimesSchema,
 });
 export type PlanChoice = typeof planChoiceSchema.infer;
-
-const counterEntrySchema = type({
-  ...worldRowFields,
-  /** `${opId}:${index}`. */
-  id: 'string',
-  opId: uuidSchema,
-  listId: uuidSchema,
-  counterId: uuidSchema,
-  counterTable: '"materialLines" | "stocks"',
-  memberId: memberIdSchema,
-  at: timestampSchema,
-  seq: countSchema,
-  action: '"add" | "put" | "setTarget" | "remove" | "adjust" | "setHave"',
-  amount: deltaSchema,
-  /** The `have` of a line that a `put` creates. */
-  initialHave: totalSchema,
-  // The counter's state before this entry, so that a replay can start at any entry.
-  targetBefore: countSchema,
-  haveBefore: countSchema,
-  removedBefore: 'boolean',
-  undone: 'boolean',
-});
-/** One op's effect on one counter. */
-export type CounterEntry = typeof counterEntrySchema.infer;
-
-const activityEventSchema = type({
-  ...worldRowFields,
-  listId: uuidSchema,
-  memberId: memberIdSchema,
-  type: '"collected" | "setTotal" | "setMissing" | "completed" | "taskDone"',
-  /** How the amount was entered. Mark done has type `setTotal` and mode `done`. */
-  mode: '"collected" | "total" | "missing" | "done" | null',
-  itemId: itemIdSchema.or('null'),
-  taskTitle: taskTitleSchema.or('null'),
-  /** The change in `have`. */
-  delta: deltaSchema,
-  /** The entered number, or the target of a completed line. */
-  amount: totalSchema,
-  isStock: 'boolean',
-  createdAt: timestampSchema,
-  /** Orders events that have the same `createdAt`. */
-  order: countSchema,
-  /** An undone event stays stored and is not shown. */
-  undone: 'boolean',
-});
-export type ActivityEvent = typeof activityEventSchema.infer;
 
 const memberSchema = type({
   ...worldRowFields,
@@ -173,8 +171,10 @@ export const rowSchemas = {
   lists: listSchema,
   materialLines: materialLineSchema,
   taskLines: taskLineSchema,
-  stocks: stockSchema,
+  storageItems: storageItemSchema,
+  jobs: jobSchema,
   planChoices: planChoiceSchema,
   counterEntries: counterEntrySchema,
+  fieldEdits: fieldEditSchema,
   activityEvents: activityEventSchema,
 };

@@ -1,11 +1,12 @@
+import type { ActivityEvent } from './event-schema.ts';
+import type { CounterEntry, FieldEdit } from './history-schemas.ts';
 import type {
-  ActivityEvent,
-  CounterEntry,
+  Job,
   List,
   MaterialLine,
   Member,
   PlanChoice,
-  Stock,
+  StorageItem,
   TaskLine,
   World,
 } from './schemas.ts';
@@ -16,9 +17,11 @@ export interface RowByTable {
   lists: List;
   materialLines: MaterialLine;
   taskLines: TaskLine;
-  stocks: Stock;
+  storageItems: StorageItem;
+  jobs: Job;
   planChoices: PlanChoice;
   counterEntries: CounterEntry;
+  fieldEdits: FieldEdit;
   activityEvents: ActivityEvent;
 }
 
@@ -35,9 +38,11 @@ export function mapTables<Value>(
     lists: createValue('lists'),
     materialLines: createValue('materialLines'),
     taskLines: createValue('taskLines'),
-    stocks: createValue('stocks'),
+    storageItems: createValue('storageItems'),
+    jobs: createValue('jobs'),
     planChoices: createValue('planChoices'),
     counterEntries: createValue('counterEntries'),
+    fieldEdits: createValue('fieldEdits'),
     activityEvents: createValue('activityEvents'),
   };
 }

@@ -1,4 +1,4 @@
-import type { MaterialLine, TaskLine } from '../rows/schemas.ts';
+import type { List, MaterialLine, TaskLine } from '../rows/schemas.ts';
 import { isComplete, type LineAmounts } from './amounts.ts';
 
 /** Sums over a list's live lines. A task counts as a line of target 1. */
@@ -62,4 +62,13 @@ export function getWorldPercent(listTotals: readonly LineAmounts[]): number {
     denominator *= BigInt(target);
   }
   return Number((100n * numerator) / (denominator * BigInt(nonEmptyTotals.length)));
+}
+
+/** Whether the line is live and not yet complete. */
+export function isOpenLine(line: MaterialLine | TaskLine): boolean {
+  return !line.removed && !('done' in line ? line.done : isComplete(line));
+}
+
+export function isListFinished({ lineCount, openLineCount }: List): boolean {
+  return lineCount > 0 && openLineCount === 0;
 }

@@ -1,44 +1,27 @@
-import { LIMITS } from '../limits.ts';
-import type { RefusalReason } from '../ops/outcome.ts';
-import { getLineId, getMemberRowId, getPlanChoiceId, getStockId } from '../rows/ids.ts';
-import type { WorldSnapshot } from './schema.ts';
+import { getLineId, getMemberRowId, getPlanChoiceId, getStorageId } from '../rows/ids.ts';
+import type { WorldSnapshot } from './rows.ts';
 
-/** Counts live material lines and tasks by list id. */
-export function countLiveLines({ materialLines, taskLines }: WorldSnapshot): Map<string, number> {
-  const lineCounts = new Map<string, number>();
-  for (const { listId, removed } of [...materialLines, ...taskLines]) {
-    if (!removed) lineCounts.set(listId, (lineCounts.get(listId) ?? 0) + 1);
-  }
-  return lineCounts;
-}
-
-function hasConsistentIds(snapshot: WorldSnapshot): boolean {
-  const { world, members, lists, materialLines, taskLines, stocks, planChoices, activityEvents } =
-    snapshot;
-  const listIds = new Set(lists.map((list) => list.id));
-  const listTables = [materialLines, taskLines, stocks, activityEvents];
+/** Whether a chunk's rows are distinct, belong to the world and name only lists of `listIds`. */
+export function hasConsistentIds(
+  { worlds, ...tables }: WorldSnapshot,
+  worldId: string,
+  listIds: ReadonlySet<string>,
+): boolean {
+  const { members, materialLines, taskLines, storageItems, jobs, planChoices } = tables;
   return (
-    [members, lists, planChoices, ...listTables].every(
+    worlds.every((world) => world.id === worldId && !world.deleted) &&
+    Object.values(tables).every(
       (rows) =>
         new Set(rows.map((row) => row.id)).size === rows.length &&
-        rows.every((row) => row.worldId === world.id),
+        rows.every((row) => row.worldId === worldId),
     ) &&
-    listTables.every((rows) => rows.every((row) => listIds.has(row.listId))) &&
+    [materialLines, taskLines, jobs, tables.activityEvents].every((rows) =>
+      rows.every(({ listId }) => listId === null || listIds.has(listId)),
+    ) &&
     materialLines.every((line) => line.id === getLineId(line.listId, line.itemId)) &&
-    stocks.every((stock) => stock.id === getStockId(stock.listId, stock.itemId)) &&
-    planChoices.every((choice) => choice.id === getPlanChoiceId(world.id, choice.subject)) &&
-    members.every((member) => member.id === getMemberRowId(world.id, member.userId))
+    storageItems.every((item) => item.id === getStorageId(worldId, item.itemId)) &&
+    jobs.every((job) => (job.itemId === null) !== (job.taskId === null)) &&
+    planChoices.every((choice) => choice.id === getPlanChoiceId(worldId, choice.subject)) &&
+    members.every((member) => member.id === getMemberRowId(worldId, member.userId))
   );
-}
-
-/** Returns why a snapshot of valid shape cannot be stored, or null if it can. */
-export function findSnapshotProblem(snapshot: WorldSnapshot): RefusalReason | null {
-  if (snapshot.lists.filter((list) => !list.deleted).length > LIMITS.listsPerWorld)
-    return 'LIST_LIMIT';
-  if ([...countLiveLines(snapshot).values()].some((count) => count > LIMITS.linesPerList))
-    return 'LINE_LIMIT';
-  const hasValidTargets = snapshot.materialLines.every((line) => line.removed || line.target > 0);
-  return !snapshot.world.deleted && hasValidTargets && hasConsistentIds(snapshot)
-    ? null
-    : 'INVALID';
 }

@@ -1,17 +1,17 @@
 import { type } from 'arktype';
 import { rowSchemas } from '../rows/schemas.ts';
 
-/** Checks shape only. `findSnapshotProblem` checks references and limits. */
-export const worldSnapshotSchema = type({
-  world: rowSchemas.worlds,
-  members: rowSchemas.members.array(),
-  lists: rowSchemas.lists.array(),
-  materialLines: rowSchemas.materialLines.array(),
-  taskLines: rowSchemas.taskLines.array(),
-  stocks: rowSchemas.stocks.array(),
-  planChoices: rowSchemas.planChoices.array(),
-  activityEvents: rowSchemas.activityEvents.array(),
-});
-
-/** A whole world without its counter history: what a first share uploads and a backup holds. */
-export type WorldSnapshot = typeof worldSnapshotSchema.infer;
+/** Checks shape only. `SnapshotConverter` checks references and limits. */
+export function createSnapshotTableSchemas(maxRowCount: number) {
+  return {
+    worlds: rowSchemas.worlds.array().atMostLength(maxRowCount),
+    members: rowSchemas.members.array().atMostLength(maxRowCount),
+    lists: rowSchemas.lists.array().atMostLength(maxRowCount),
+    materialLines: rowSchemas.materialLines.array().atMostLength(maxRowCount),
+    taskLines: rowSchemas.taskLines.array().atMostLength(maxRowCount),
+    storageItems: rowSchemas.storageItems.array().atMostLength(maxRowCount),
+    jobs: rowSchemas.jobs.array().atMostLength(maxRowCount),
+    planChoices: rowSchemas.planChoices.array().atMostLength(maxRowCount),
+    activityEvents: rowSchemas.activityEvents.array().atMostLength(maxRowCount),
+  };
+}

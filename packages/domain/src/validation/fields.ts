@@ -5,6 +5,7 @@ import { BASE_PACK_ID, CUSTOM_ITEM_PREFIX } from '../rows/ids.ts';
 
 /** Bounds the storage of a grapheme made of many combining marks. */
 const MAX_CODE_UNITS_PER_GRAPHEME = 16;
+const MAX_PLAN_KEY_LENGTH = 400;
 
 // Control characters, and unpaired surrogates, which UTF-8 cannot encode.
 // eslint-disable-next-line no-control-regex
@@ -50,6 +51,7 @@ export const nameSchema = createTextSchema(1, LIMITS.nameLength);
 export const customItemNameSchema = createTextSchema(1, LIMITS.customItemNameLength);
 export const taskTitleSchema = createTextSchema(1, LIMITS.taskTitleLength);
 export const noteSchema = createTextSchema(0, LIMITS.noteLength);
+export const coordinatesSchema = createTextSchema(0, LIMITS.coordinatesLength);
 
 export const uuidSchema = type.string.matching(UUID_PATTERN).describe('a lowercase UUID');
 export const memberIdSchema = uuidSchema.or('"local"');
@@ -60,8 +62,8 @@ export const itemIdSchema = type.string.narrow(
 );
 /** A theme, a pack id or a game version. Open-ended, so that a newer app's values are valid. */
 export const slugSchema = type.string.matching(/^[a-z0-9_.-]{1,64}$/);
-/** Opaque to the reducer: printable ASCII that the planner defines. */
-export const planKeySchema = type.string.matching(/^[ -~]{1,400}$/);
+/** A choice's subject or value. It is opaque to the reducer. */
+export const planKeySchema = createTextSchema(1, MAX_PLAN_KEY_LENGTH);
 export const enabledPacksSchema = slugSchema
   .array()
   .atMostLength(LIMITS.packsPerWorld)
@@ -78,3 +80,6 @@ export const amountSchema = integerSchema.atLeast(0).atMost(LIMITS.amount);
 export const targetSchema = integerSchema.atLeast(1).atMost(LIMITS.amount);
 export const totalSchema = integerSchema.atLeast(0).atMost(LIMITS.total);
 export const deltaSchema = integerSchema.atLeast(-LIMITS.total).atMost(LIMITS.total);
+
+/** For each last-write-wins field of a row, the `at` of the op that wrote it. */
+export const fieldTimesSchema = type({ '[string]': timestampSchema });

@@ -1,7 +1,7 @@
 // A separate entry point, because building arktype schemas is too slow for the app's start-up.
 export { isValidOp, opArgsSchemas, opEnvelopeSchema } from '../ops/schemas.ts';
 export { rowSchemas } from '../rows/schemas.ts';
-export { worldSnapshotSchema } from '../snapshot/schema.ts';
+export { createSnapshotTableSchemas } from '../snapshot/schema.ts';
 export {
   amountSchema,
   countSchema,

@@ -1,7 +1,5 @@
-import { TABLE_NAMES } from '../rows/tables.ts';
 import { compareActivityEvents } from '../rules/activity.ts';
-import type { WorldSnapshot } from '../snapshot/schema.ts';
-import { convertSnapshotToRowSet } from '../snapshot/transform.ts';
+import { SNAPSHOT_TABLES, type WorldSnapshot } from '../snapshot/rows.ts';
 import { WIRE_LIMITS } from './limits.ts';
 import type { SnapshotRows } from './sync-schemas.ts';
 
@@ -25,8 +23,10 @@ export function takeOpBatch<QueuedOp>(outbox: readonly QueuedOp[]): QueuedOp[] {
 /** Splits a snapshot in the order that the server requires: parents first, oldest event first. */
 export function splitSnapshot(snapshot: WorldSnapshot): SnapshotRows[] {
   const activityEvents = [...snapshot.activityEvents].sort(compareActivityEvents).reverse();
-  const rowSet = convertSnapshotToRowSet({ ...snapshot, activityEvents });
-  const tableRows = TABLE_NAMES.flatMap((table) => rowSet[table].map((row) => ({ table, row })));
+  const rowSet = { ...snapshot, activityEvents };
+  const tableRows = SNAPSHOT_TABLES.flatMap((table) =>
+    rowSet[table].map((row) => ({ table, row })),
+  );
 
   const chunks: SnapshotRows[] = [];
   let startIndex = 0;

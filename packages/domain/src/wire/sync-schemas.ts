@@ -1,13 +1,14 @@
 import { type } from 'arktype';
-import { REFUSAL_REASONS } from '../ops/outcome.ts';
+import { OP_NOTICES, REFUSAL_REASONS } from '../ops/outcome.ts';
 import { opEnvelopeSchema } from '../ops/schemas.ts';
 import { rowSchemas } from '../rows/schemas.ts';
+import { createSnapshotTableSchemas } from '../snapshot/schema.ts';
 import { countSchema, timestampSchema, uuidSchema } from '../validation/fields.ts';
 import { WIRE_LIMITS } from './limits.ts';
 
 export const cursorSchema = type('string <= 256');
 
-const outcomeSchema = type({ status: '"applied"', 'notice?': '"LINE_REMOVED"' }).or({
+const outcomeSchema = type({ status: '"applied"', 'notice?': type.enumerated(...OP_NOTICES) }).or({
   status: '"refused"',
   reason: type.enumerated(...REFUSAL_REASONS),
 });
@@ -32,25 +33,13 @@ export const syncRequestSchema = type({
 });
 export type SyncRequest = typeof syncRequestSchema.infer;
 
-function createSnapshotTableSchemas(maxRowCount: number) {
-  return {
-    worlds: rowSchemas.worlds.array().atMostLength(maxRowCount),
-    members: rowSchemas.members.array().atMostLength(maxRowCount),
-    lists: rowSchemas.lists.array().atMostLength(maxRowCount),
-    materialLines: rowSchemas.materialLines.array().atMostLength(maxRowCount),
-    taskLines: rowSchemas.taskLines.array().atMostLength(maxRowCount),
-    stocks: rowSchemas.stocks.array().atMostLength(maxRowCount),
-    planChoices: rowSchemas.planChoices.array().atMostLength(maxRowCount),
-    activityEvents: rowSchemas.activityEvents.array().atMostLength(maxRowCount),
-  };
-}
-
 export const syncResponseSchema = type({
   /** One result for each op of the request, in the same order. */
   results: opResultSchema.array(),
   rows: {
     ...createSnapshotTableSchemas(Number.MAX_SAFE_INTEGER),
     counterEntries: rowSchemas.counterEntries.array(),
+    fieldEdits: rowSchemas.fieldEdits.array(),
   },
   cursor: cursorSchema,
   hasMore: 'boolean',

@@ -1,0 +1,57 @@
+import { OpRefusedError } from '../ops/outcome.ts';
+import type { OpArgs } from '../ops/schemas.ts';
+import type { ActivityEvent } from '../rows/event-schema.ts';
+import { canRestoreEvent } from '../rules/activity.ts';
+import { requireList, requireRow, type OpContext } from './context.ts';
+import { insertEntry } from './entries.ts';
+import { recordEvent, setEventFlag } from './events.ts';
+import { editFields } from './field-edits.ts';
+import { requireLineAt } from './lines.ts';
+import { editList } from './lists.ts';
+import { requireLineLimit } from './row-counts.ts';
+
+function requireLineOfEvent(context: OpContext, { listId, itemId }: ActivityEvent) {
+  if (listId === null || itemId === null) throw new OpRefusedError('GONE');
+  return requireLineAt(context, { listId, itemId });
+}
+
+/** Gives a removed line's progress and note back. A line that is live again keeps its target. */
+export function restoreLine(context: OpContext, removal: ActivityEvent): void {
+  const line = requireLineOfEvent(context, removal);
+  const have = Math.max(-removal.delta, 0);
+  insertEntry(context, line, { action: 'restore', target: removal.amount, have });
+  const { note = '' } = removal.details;
+  if (line.note === '' && note !== '') editFields(context, 'materialLines', line.id, { note });
+}
+
+function restoreTarget(context: OpContext, event: ActivityEvent, target: number): void {
+  const line = requireLineOfEvent(context, event);
+  if (line.removed) throw new OpRefusedError('GONE');
+  insertEntry(context, line, { action: 'setTarget', target });
+}
+
+function restoreTask(context: OpContext, taskId: string | null): void {
+  const task = requireRow(context.rows, 'taskLines', taskId);
+  requireList(context, task.listId);
+  editFields(context, 'taskLines', task.id, { removed: false });
+  requireLineLimit(context.rows, task.listId);
+}
+
+/** It reads only the event, so it also works where a first share or a backup dropped the history. */
+export function restoreEvent(context: OpContext, { eventId }: OpArgs<'restore'>): void {
+  const { rows } = context;
+  const event = requireRow(rows, 'activityEvents', eventId);
+  if (event.restored || event.undone) return;
+  if (!canRestoreEvent(event)) throw new OpRefusedError('INVALID');
+
+  const { type, listId, itemId, taskId, taskTitle } = event;
+  const amount = event.details.previousTarget ?? event.amount;
+  if (type === 'lineRemoved') restoreLine(context, event);
+  else if (type === 'targetChanged') restoreTarget(context, event, amount);
+  else if (type === 'taskRemoved') restoreTask(context, taskId);
+  else editList(context, requireRow(rows, 'lists', listId).id, { deleted: false });
+
+  setEventFlag(rows, eventId, 'restored', true);
+  const details = { restoredEventId: eventId, restoredType: type };
+  recordEvent(context, { type: 'restored', listId, itemId, taskId, taskTitle, amount, details });
+}
