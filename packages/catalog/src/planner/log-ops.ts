@@ -1,15 +1,14 @@
 import {
-  createLogOp,
+  createLineLogOp,
   getHaveAfterEntry,
   getRemaining,
   type LineAmounts,
   type LogEntry,
   type OpInput,
-  type StockChange,
 } from '@village-planner/domain';
 import type { ResourceNode } from './graph/nodes.ts';
 import { allocateStock, getRequiredAmount } from './stock-allocation.ts';
-import { getStepStockChanges } from './stock-usage.ts';
+import { getStepStockChanges, type StockChange } from './stock-usage.ts';
 import type { Plan } from './types.ts';
 
 /**
@@ -90,7 +89,14 @@ export function createPlanLogOps(
     counterEntry: LogEntry,
     changes: StockChange[],
   ): OpInput {
-    return createLogOp(counterKind, { listId, itemId, have, target }, counterEntry, changes);
+    const amount = getHaveAfterEntry({ have, target }, counterEntry) - have;
+    const craft = kind === 'step' && amount > 0 ? { amount, changes } : undefined;
+    if (counterKind === 'line') {
+      return createLineLogOp({ listId, itemId, have, target }, counterEntry, craft);
+    }
+    return counterEntry.mode === 'collected' || craft
+      ? { kind: 'storage.collect', args: { itemId, amount, ...(craft && { craft }) } }
+      : { kind: 'storage.setHave', args: { itemId, have: have + amount } };
   }
   if (!resource || !line) return [createOp('stock', amounts, entry, stockChanges)];
   if (isOnlyGoal(resource)) return [createOp('line', line, entry, [])];
@@ -100,7 +106,8 @@ export function createPlanLogOps(
     delta > 0 ? Math.min(delta, getRemaining(line)) : Math.min(delta + stockAmount, 0);
   const lineEntry = createPartialEntry(entry, getCappedHave(line), lineDelta);
   const stockEntry = createPartialEntry(entry, stockAmount, delta - lineDelta);
-  if (lineDelta === 0) return [createOp('stock', amounts, stockEntry, stockChanges)];
+  const stock = { ...amounts, have: stockAmount };
+  if (lineDelta === 0) return [createOp('stock', stock, stockEntry, stockChanges)];
   const lineOp = createOp('line', line, lineEntry, stockChanges);
-  return lineDelta === delta ? [lineOp] : [lineOp, createOp('stock', amounts, stockEntry, [])];
+  return lineDelta === delta ? [lineOp] : [lineOp, createOp('stock', stock, stockEntry, [])];
 }

@@ -1,4 +1,4 @@
-import type { StockChange } from '@village-planner/domain';
+import type { Craft } from '@village-planner/domain';
 import { getRunCount, hasChanceYield, isItemId } from '../recipes/index.ts';
 import { burnsGatheredFuel, FUEL_ITEM_ID, getFuelAmount } from './fuel.ts';
 import {
@@ -12,6 +12,8 @@ import {
 import { getRequiredOutputAmount } from './run-counts.ts';
 import { getConsumableStock, getRequiredAmount } from './stock-allocation.ts';
 import type { Plan } from './types.ts';
+
+export type StockChange = Craft['changes'][number];
 
 /** What one log entry does to one resource. */
 interface ResourceUsage {
