@@ -13,6 +13,8 @@ export const REFUSAL_REASONS = [
   'STORAGE_LIMIT',
   'CHOICE_LIMIT',
   'JOB_LIMIT',
+  /** More history follows the op than the server replays for one request. */
+  'HISTORY_LIMIT',
 ] as const;
 export type RefusalReason = (typeof REFUSAL_REASONS)[number];
 

@@ -5,7 +5,7 @@ import { nameSchema, timestampSchema, uuidSchema } from '../validation/fields.ts
 export const tokenSchema = type.string.matching(/^[!-~]{1,4096}$/);
 
 export const accountSchema = type({
-  /** The same for every sign-in with one Apple ID. */
+  /** The same for every sign-in with one Apple ID, until the account is deleted. */
   userId: uuidSchema,
   /** Empty until Apple or the player supplies a name. */
   displayName: nameSchema.or('""'),

@@ -1,3 +1,4 @@
+import type { Craft, OpEnvelope } from '../ops/schemas.ts';
 import { compareActivityEvents } from '../rules/activity.ts';
 import { SNAPSHOT_TABLES, type WorldSnapshot } from '../snapshot/rows.ts';
 import { WIRE_LIMITS } from './limits.ts';
@@ -15,9 +16,22 @@ function takeBatch<Item>(items: readonly Item[]): Item[] {
   return batch;
 }
 
+/** One for the op, and one for each item that it uses up or leaves over. */
+export function countOpEntries({ args }: OpEnvelope): number {
+  const changes = (args as { craft?: Craft }).craft?.changes;
+  return 1 + (Array.isArray(changes) ? changes.length : 0);
+}
+
 /** Returns the ops at the head of `outbox` that fit in one exchange. */
-export function takeOpBatch<QueuedOp>(outbox: readonly QueuedOp[]): QueuedOp[] {
-  return takeBatch(outbox.slice(0, WIRE_LIMITS.opsPerExchange));
+export function takeOpBatch<QueuedOp extends OpEnvelope>(outbox: readonly QueuedOp[]): QueuedOp[] {
+  const ops: QueuedOp[] = [];
+  let entryCount = 0;
+  for (const op of outbox.slice(0, WIRE_LIMITS.opsPerExchange)) {
+    entryCount += countOpEntries(op);
+    if (entryCount > WIRE_LIMITS.entriesPerExchange) break;
+    ops.push(op);
+  }
+  return takeBatch(ops);
 }
 
 /** Splits a snapshot in the order that the server requires: parents first, oldest event first. */

@@ -22,6 +22,11 @@ import {
 export interface Endpoint {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   path: string;
+  /**
+   * Whether `path` takes the prefix `/v{PROTOCOL_VERSION}`. The version is part of the path so that
+   * a server that predates it finds no route, and applies nothing.
+   */
+  versionPrefix?: 'required' | 'optional';
   params?: Type;
   query?: Type;
   body?: Type;
@@ -41,7 +46,10 @@ const lineOpFields = {
   /** Required only if two of the caller's worlds have a line with this id. */
   'worldId?': uuidSchema,
 } as const;
-const lineOpResponseSchema = type({ result: opResultSchema, line: rowSchemas.materialLines });
+/** The member who has the oldest job on the line. */
+const claimFields = { claimedBy: uuidSchema.or('null') } as const;
+const claimedLineSchema = rowSchemas.materialLines.merge(claimFields);
+const lineOpResponseSchema = type({ result: opResultSchema, line: claimedLineSchema });
 
 /** The JSON API. The server's routes, its OpenAPI document and the app's client derive from it. */
 export const ENDPOINTS = {
@@ -87,11 +95,13 @@ export const ENDPOINTS = {
   listWorlds: {
     method: 'GET',
     path: '/worlds/mine',
+    versionPrefix: 'optional',
     response: type({ worlds: rowSchemas.worlds.array() }),
   },
   uploadSnapshotChunk: {
     method: 'PUT',
     path: '/worlds/:id/snapshot',
+    versionPrefix: 'required',
     params: worldParamsSchema,
     body: snapshotChunkSchema,
     response: snapshotProgressSchema,
@@ -99,6 +109,7 @@ export const ENDPOINTS = {
   syncWorld: {
     method: 'POST',
     path: '/worlds/:id/sync',
+    versionPrefix: 'required',
     params: worldParamsSchema,
     body: syncRequestSchema,
     response: syncResponseSchema,
@@ -114,8 +125,8 @@ export const ENDPOINTS = {
     path: '/worlds/:id/lists/:listId/lines',
     params: worldParamsSchema.and({ listId: uuidSchema }),
     response: type({
-      materialLines: rowSchemas.materialLines.array(),
-      taskLines: rowSchemas.taskLines.array(),
+      materialLines: claimedLineSchema.array(),
+      taskLines: rowSchemas.taskLines.merge(claimFields).array(),
     }),
   },
   listActivity: {
@@ -127,6 +138,8 @@ export const ENDPOINTS = {
         type.number.atLeast(1).atMost(WIRE_LIMITS.eventsPerActivityPage),
       ),
       'cursor?': cursorSchema,
+      /** Omitted: only logged amounts and completions. */
+      'types?': '"all"',
     }),
     response: type({
       events: rowSchemas.activityEvents.array(),
@@ -184,6 +197,7 @@ export const ENDPOINTS = {
   redeemInvite: {
     method: 'POST',
     path: '/invites/redeem',
+    versionPrefix: 'optional',
     body: type({ code: typedInviteCodeSchema }),
     response: type({ world: rowSchemas.worlds }),
   },

@@ -3,7 +3,7 @@ import { type } from 'arktype';
 /** The closed list of error codes, each with its HTTP status. */
 export const STATUS_BY_ERROR_CODE = {
   INVALID_REQUEST: 400,
-  /** The access token is missing, expired or forged. Refresh the session. */
+  /** The access token is missing, expired, revoked or forged. Refresh the session. */
   UNAUTHENTICATED: 401,
   /** The refresh token is expired or revoked. Sign in again. */
   SESSION_ENDED: 401,
@@ -14,7 +14,13 @@ export const STATUS_BY_ERROR_CODE = {
   NOT_FOUND: 404,
   /** The cursor is not from this database's history. No op of the request was applied. */
   CURSOR_MISMATCH: 409,
+  /** The server needs a newer protocol version. Nothing was applied. */
+  CLIENT_TOO_OLD: 409,
+  /** The server lacks the protocol version, or the kind of the first op. Nothing was applied. */
+  SERVER_TOO_OLD: 409,
   WORLD_FULL: 409,
+  /** The account is a member of `ACCOUNT_LIMITS.worlds` worlds. */
+  WORLD_LIMIT: 409,
   /** The invite code is unknown, expired or revoked. */
   INVITE_INVALID: 410,
   TOO_LARGE: 413,

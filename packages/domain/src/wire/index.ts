@@ -6,11 +6,12 @@ export type {
   Invite,
   Session,
 } from './account-schemas.ts';
-export { splitSnapshot, takeOpBatch } from './batches.ts';
+export { countOpEntries, splitSnapshot, takeOpBatch } from './batches.ts';
 export * from './endpoints.ts';
 export * from './errors.ts';
 export * from './invite-code.ts';
-export { WIRE_LIMITS } from './limits.ts';
+export * from './limits.ts';
+export * from './protocol.ts';
 export {
   LIVE_PATH,
   LIVE_UNAUTHENTICATED_CLOSE_CODE,

@@ -34,7 +34,7 @@ export const syncRequestSchema = type({
 export type SyncRequest = typeof syncRequestSchema.infer;
 
 export const syncResponseSchema = type({
-  /** One result for each op of the request, in the same order. */
+  /** For the first ops of the request, at least one, in order. The others must be sent again. */
   results: opResultSchema.array(),
   rows: {
     ...createSnapshotTableSchemas(Number.MAX_SAFE_INTEGER),
@@ -69,7 +69,7 @@ export const snapshotProgressSchema = type({
 export type SnapshotProgress = typeof snapshotProgressSchema.infer;
 
 export const LIVE_PATH = '/live';
-/** The WebSocket close code for a missing, forged or expired access token. */
+/** The WebSocket close code for a missing, forged, revoked or expired access token. */
 export const LIVE_UNAUTHENTICATED_CLOSE_CODE = 4401;
 
 /** The only message that a device sends. A token in the URL would end up in proxy logs. */
