@@ -7,6 +7,7 @@ import {
   MEMBER_A,
   MEMBER_B,
 } from '../test-support/test-world.ts';
+import { fetchAppliedOpIds, fetchRowsOfOps } from './load-working-set.ts';
 
 test('each field keeps the value with the greatest timestamp', async () => {
   const world = await createTestWorld();
@@ -30,7 +31,7 @@ test.each([
 test.each(['list.delete', 'world.delete'])('an op after %s is refused as GONE', async (kind) => {
   const world = await createTestWorldWithLine(10);
   await world.apply(kind, {});
-  const { outcome } = await world.apply('line.collect', { amount: 1 });
+  const { outcome } = await world.apply('line.add', { amount: 1 });
   expect(outcome.reason).toBe('GONE');
 });
 
@@ -45,12 +46,51 @@ test('a full world refuses a new list', async () => {
   expect(outcome.reason).toBe('LIST_LIMIT');
 });
 
-test('a task that two members complete is done once, by the first', async () => {
-  const world = await createTestWorld();
-  const taskId = uuidv4();
-  await world.apply('task.create', { taskId, title: 'Light the mine' });
-  await world.apply('task.update', { taskId, done: true });
-  await world.apply('task.update', { taskId, done: true }, { actorId: MEMBER_B });
-  expect(world.listRows('taskLines')).toMatchObject([{ done: true, doneBy: MEMBER_A }]);
-  expect(world.getFeed()).toHaveLength(1);
+test.each([
+  [
+    'storage.collect',
+    { amount: 1 },
+    { storageItemCount: LIMITS.storageItemsPerWorld },
+    'STORAGE_LIMIT',
+  ],
+  [
+    'plan.choose',
+    { subject: 'a', choice: 'b' },
+    { choiceCount: LIMITS.choicesPerWorld },
+    'CHOICE_LIMIT',
+  ],
+  [
+    'job.assign',
+    { taskId: null, memberId: MEMBER_A, amount: null },
+    { jobCount: LIMITS.jobsPerWorld },
+    'JOB_LIMIT',
+  ],
+])('%s is refused once its table is full', async (kind, args, counts, expectedReason) => {
+  const world = await createTestWorldWithLine(10);
+  world.patchRow('worlds', world.worldId, counts);
+  expect((await world.apply(kind, args)).outcome.reason).toBe(expectedReason);
+});
+
+test('a batch stops once it has replayed more than maxReplayedEntries', async () => {
+  const world = await createTestWorldWithLine(10);
+  const ops = [1, 2, 4].map((amount) => world.createOp('line.collect', { amount }));
+  const { outcomes } = await world.applyBatch(ops, { maxReplayedEntries: 1 });
+  expect([outcomes.length, world.getLine().have]).toEqual([2, 3]);
+});
+
+test('an op that changed nothing still counts as applied', async () => {
+  const world = await createTestWorldWithLine(10);
+  const { opId } = await world.apply('line.collect', { amount: 0 });
+  expect(await fetchAppliedOpIds(world.source, [opId, uuidv4()])).toEqual(new Set([opId]));
+});
+
+test('fetchRowsOfOps returns every row that an entry changed', async () => {
+  const world = await createTestWorldWithLine(10);
+  await world.apply('storage.collect', { amount: 4 });
+  const op = world.createOp('line.setHave', { have: 10, mode: 'done' });
+  const { changedRows } = await world.applyBatch([op]);
+  const fetchedRows = await fetchRowsOfOps(world.source, world.worldId, [op]);
+  expect(Object.values(fetchedRows).flat()).toEqual(
+    expect.arrayContaining(Object.values(changedRows).flat()),
+  );
 });

@@ -2,7 +2,6 @@ import { OpRefusedError, type OpOutcome } from '../ops/outcome.ts';
 import type { Op } from '../ops/schemas.ts';
 import type { RowSet } from '../rows/tables.ts';
 import { requireWorld, type OpContext } from './context.ts';
-import { updateEventAmounts } from './entry-events.ts';
 import { editFields } from './field-edits.ts';
 import { listUndoneOpIds, loadCompetingEdits, loadWorkingSet } from './load-working-set.ts';
 import { runMutator } from './mutators.ts';
@@ -28,10 +27,10 @@ function applyOp(rows: WorkingSet, op: SequencedOp): OpOutcome {
   try {
     if (op.kind !== 'world.create') requireWorld(context);
     const notice = rows.runAtomically(() => runMutator(context, op));
-    const firstEntry = rows.getRow('counterEntries', `${opId}:0`);
-    if (firstEntry) updateEventAmounts(rows, firstEntry);
     // An empty edit marks an op that changed nothing as applied, so that it can be undone too.
-    else if (historyRowCounts.fieldEdits === 0) editFields(context, 'worlds', rows.worldId, {});
+    if (historyRowCounts.counterEntries + historyRowCounts.fieldEdits === 0) {
+      editFields(context, 'worlds', rows.worldId, {});
+    }
     return notice ? { status: 'applied', notice } : { status: 'applied' };
   } catch (error) {
     if (error instanceof OpRefusedError) return { status: 'refused', reason: error.reason };

@@ -55,17 +55,11 @@ export function listDeletedListIds(rows: WorkingSet, itemId: string): string[] {
     .sort();
 }
 
-/** Copies the counter's amounts at `position` to its row. */
-export function saveCounter(rows: WorkingSet, key: CounterKey, position: Position): void {
-  const { listId, itemId } = key;
+/** Copies the line's amounts at `position` to its row. */
+export function saveLineAmounts(rows: WorkingSet, key: LineKey, position: Position): void {
+  const line = requireLine(rows, key);
   const counter = getCounterAt(rows, key, position);
   const { target, have, discardedHave, removed } = counter;
-  if (listId === null) {
-    const storageItem = requireRow(rows, 'storageItems', getStorageId(rows.worldId, itemId));
-    if (storageItem.have !== have) rows.putRow('storageItems', { ...storageItem, have });
-    return;
-  }
-  const line = requireLine(rows, { listId, itemId });
   if (isSameCounter(line, counter)) return;
   saveRow(rows, 'materialLines', { ...line, target, have, discardedHave, removed });
 }
@@ -75,7 +69,7 @@ function saveToggledLines(context: OpContext, { itemId, effects }: CounterEntry)
   const { rows } = context;
   for (const { listId, togglesRemoved } of effects) {
     if (!togglesRemoved || listId === null) continue;
-    saveCounter(rows, { listId, itemId }, context);
+    saveLineAmounts(rows, { listId, itemId }, context);
     if (!requireLine(rows, { listId, itemId }).removed) requireLineLimit(rows, listId);
   }
 }

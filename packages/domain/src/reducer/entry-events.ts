@@ -17,10 +17,8 @@ function getCredit({ listId, rise, craftedAmount }: CounterEntry, { type }: Acti
 export function updateEventAmounts(rows: WorkingSet, entry: CounterEntry): void {
   const event = rows.getRow('activityEvents', entry.opId);
   if (!event || getEntryIndex(entry) > 0) return;
-  const { have: delta = 0, target: targetDelta = 0 } = findOwnEffect(entry) ?? {};
-  const details =
-    event.type === 'targetChanged' ? { previousTarget: event.amount - targetDelta } : event.details;
-  rows.putRow('activityEvents', { ...event, ...getCredit(entry, event), delta, details });
+  const delta = findOwnEffect(entry)?.have ?? 0;
+  rows.putRow('activityEvents', { ...event, ...getCredit(entry, event), delta });
 }
 
 /** Shows a `completed` event after an entry that crosses its line's target, and only then. */

@@ -3,7 +3,9 @@ import { LIMITS } from '../limits.ts';
 import {
   createTestWorld,
   createTestWorldWithLine,
+  BY_B,
   MEMBER_B,
+  QUARTZ,
   STONE,
 } from '../test-support/test-world.ts';
 
@@ -17,14 +19,13 @@ test('adding an item that the list has raises its target', async () => {
 test('adding a removed item starts a fresh line', async () => {
   const world = await createTestWorldWithLine(10);
   await world.apply('line.collect', { amount: 4 });
-  await world.apply('line.update', { claimed: true, note: 'Top chest' });
+  await world.apply('line.update', { note: 'Top chest' });
   await world.apply('line.remove', {});
   await world.apply('line.add', { amount: 3 });
   expect(world.getLine()).toMatchObject({
     target: 3,
     have: 0,
     removed: false,
-    claimedBy: null,
     note: '',
   });
 });
@@ -41,7 +42,7 @@ test('lowering the target to the held amount completes the line', async () => {
   const world = await createTestWorldWithLine(10);
   await world.apply('line.collect', { amount: 4 });
   await world.apply('line.setTarget', { target: 4 });
-  expect(world.getFeed()[0].event.type).toBe('completed');
+  expect(world.listEvents('completed')).toMatchObject([{ amount: 4 }]);
 });
 
 test('replace merges the target and does not transfer the held amount', async () => {
@@ -77,8 +78,49 @@ test('a full list refuses a new line', async () => {
   expect(outcome.reason).toBe('LINE_LIMIT');
 });
 
-test('a claim names the actor', async () => {
+test('put with have sets the progress and credits nobody', async () => {
+  const world = await createTestWorldWithLine(50);
+  await world.apply('line.put', { target: 50, have: 30 }, BY_B);
+  expect([world.getLine().have, world.getCredit(MEMBER_B)]).toEqual([30, 0]);
+});
+
+test('replace carries the note', async () => {
   const world = await createTestWorldWithLine(10);
-  await world.apply('line.update', { claimed: true }, { actorId: MEMBER_B });
-  expect(world.getLine().claimedBy).toBe(MEMBER_B);
+  await world.apply('line.update', { note: 'Top chest' });
+  await world.apply('line.replace', { newItemId: STONE });
+  expect(world.getLine(STONE).note).toBe('Top chest');
+});
+
+test('move merges the target and the progress into the other list', async () => {
+  const world = await createTestWorldWithLine(10, 4);
+  const newListId = await world.addList(5);
+  await world.apply('line.move', { newListId });
+  expect(world.getLine(QUARTZ, newListId)).toMatchObject({ target: 15, have: 4 });
+  expect(world.getList().lineCount).toBe(0);
+});
+
+test('an amount logged before a move follows the line', async () => {
+  const world = await createTestWorldWithLine(10);
+  const newListId = await world.addList(5);
+  await world.apply('line.move', { newListId });
+  await world.apply('line.collect', { amount: 3 }, { ...BY_B, at: 500 });
+  expect(world.getLine(QUARTZ, newListId).have).toBe(3);
+});
+
+test.each([
+  ['before the removal', 5],
+  ['between the two', 15],
+])('an amount logged %s survives an offline removal and request', async (_when, at) => {
+  const world = await createTestWorldWithLine(72, 20);
+  await world.apply('line.collect', { amount: 16 }, { ...BY_B, at });
+  await world.apply('line.remove', { seenHave: 20 }, { at: 10 });
+  await world.apply('line.add', { amount: 72 }, { at: 20 });
+  expect(world.getLine()).toMatchObject({ have: 16, target: 72, removed: false });
+});
+
+test('a member who removes amounts that they had not seen is told', async () => {
+  const world = await createTestWorldWithLine(72);
+  await world.apply('line.collect', { amount: 16 }, BY_B);
+  const { outcome } = await world.apply('line.remove', { seenHave: 0 }, { at: 10 });
+  expect(outcome.notice).toBe('UNSEEN_AMOUNTS');
 });

@@ -90,9 +90,11 @@ export function setLineTarget(context: OpContext, args: OpArgs<'line.setTarget'>
 
 export function removeLine(context: OpContext, args: OpArgs<'line.remove'>): void {
   const { listId, itemId, target, have, note, removed } = requireLineAt(context, args);
-  insertEntry(context, args, { action: 'remove', seenHave: args.seenHave ?? have });
+  const { seenHave = have } = args;
+  insertEntry(context, args, { action: 'remove', seenHave });
   if (removed) return;
-  recordEvent(context, { type: 'lineRemoved', listId, itemId, amount: target, details: { note } });
+  const details = { note, seenHave };
+  recordEvent(context, { type: 'lineRemoved', listId, itemId, amount: target, details });
 }
 
 /** Two members who replace or move the same line offline must not add its target twice. */
@@ -121,9 +123,10 @@ export function replaceLine(context: OpContext, args: OpArgs<'line.replace'>): v
   const oldLine = requireLiveLine(context, args);
   const { target: amount, have, note } = oldLine;
   const newLine = prepareSuccessor(context, oldLine, { listId, itemId: newItemId });
-  insertEntry(context, oldLine, { action: 'remove', seenHave: args.seenHave ?? have });
+  const { seenHave = have } = args;
+  insertEntry(context, oldLine, { action: 'remove', seenHave });
   insertEntry(context, newLine, { action: 'add', amount });
-  const details = { newItemId, note };
+  const details = { newItemId, note, seenHave };
   recordEvent(context, { type: 'lineReplaced', listId, itemId, amount, details });
 }
 

@@ -18,9 +18,8 @@ function requireLineOfEvent(context: OpContext, { listId, itemId }: ActivityEven
 /** Gives a removed line's progress and note back. A line that is live again keeps its target. */
 export function restoreLine(context: OpContext, removal: ActivityEvent): void {
   const line = requireLineOfEvent(context, removal);
-  const have = Math.max(-removal.delta, 0);
+  const { note = '', seenHave: have = 0 } = removal.details;
   insertEntry(context, line, { action: 'restore', target: removal.amount, have });
-  const { note = '' } = removal.details;
   if (line.note === '' && note !== '') editFields(context, 'materialLines', line.id, { note });
 }
 

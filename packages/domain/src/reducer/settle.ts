@@ -1,12 +1,12 @@
 import { hasSameResults } from '../counters/entry-results.ts';
 import { END_POSITION } from '../counters/item-history.ts';
 import { createEvent, getEventOrigin } from '../rows/events.ts';
-import { getListFinishedEventId } from '../rows/ids.ts';
+import { getListFinishedEventId, getStorageId } from '../rows/ids.ts';
 import type { List } from '../rows/schemas.ts';
 import { compareActivityEvents } from '../rules/activity.ts';
 import { isListFinished } from '../rules/progress.ts';
 import { requireRow } from './context.ts';
-import { saveCounter } from './entries.ts';
+import { getCounterAt, saveLineAmounts } from './entries.ts';
 import { updateCompletionEvent, updateEventAmounts } from './entry-events.ts';
 import { setEventFlag } from './events.ts';
 import { loadMissingRows } from './load-working-set.ts';
@@ -20,9 +20,13 @@ function settleHistories(rows: WorkingSet): void {
       const storedEntry = requireRow(rows, 'counterEntries', entry.id);
       if (!hasSameResults(entry, storedEntry)) rows.putRow('counterEntries', entry);
     }
-    for (const listId of history.seekTo(END_POSITION).keys()) {
-      saveCounter(rows, { listId, itemId }, END_POSITION);
+    for (const line of rows.findRows('materialLines', 'itemId', itemId)) {
+      saveLineAmounts(rows, line, END_POSITION);
     }
+    const storageItem = rows.getRow('storageItems', getStorageId(rows.worldId, itemId));
+    const { have } = getCounterAt(rows, { listId: null, itemId }, END_POSITION);
+    if (storageItem && storageItem.have !== have)
+      rows.putRow('storageItems', { ...storageItem, have });
   }
 }
 

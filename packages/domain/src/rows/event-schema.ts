@@ -52,6 +52,7 @@ const eventDetailsSchema = type({
   'previousTarget?': amountSchema,
   /** `lineRemoved` and `lineReplaced`. */
   'note?': noteSchema,
+  'seenHave?': totalSchema,
   /** `lineReplaced`. */
   'newItemId?': itemIdSchema,
   /** `lineMoved`. */
