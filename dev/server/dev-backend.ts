@@ -2,6 +2,7 @@ import { networkInterfaces } from 'node:os';
 import { createServer } from '@village-planner/server/create-server.ts';
 import type { LogOptions } from '@village-planner/server/http/logging.ts';
 import { openPostgresStorage } from '@village-planner/server/postgres/postgres-storage.ts';
+import type { ServiceLimits } from '@village-planner/server/service/limits.ts';
 import type { NotificationListener, Storage } from '@village-planner/server/storage.ts';
 import { AppleStandIn } from './apple-stand-in.ts';
 import { signInDirectly } from './direct-sign-in.ts';
@@ -19,6 +20,7 @@ interface DevBackendOptions {
   webDirectory?: string;
   trustedProxies?: string[];
   log?: LogOptions;
+  limits?: ServiceLimits;
   getTime?: () => number;
 }
 

@@ -3,6 +3,7 @@ import { mapTables, type RowSet } from '@village-planner/domain';
 import type { TokenClaims, TokenCodec } from '@village-planner/server/auth/token-codec.ts';
 import { ApiError } from '@village-planner/server/service/api-error.ts';
 import type { ServiceContext } from '@village-planner/server/service/context.ts';
+import { SERVICE_LIMITS, type ServiceLimits } from '@village-planner/server/service/limits.ts';
 import { createService } from '@village-planner/server/service/service.ts';
 import {
   createSyncApi,
@@ -42,7 +43,9 @@ function copyAsJson<Value>(value: Value): Value {
 export function createMemoryBackend({
   getTime = Date.now,
   getRandomBytes = randomBytes,
+  limits = SERVICE_LIMITS,
 }: {
+  limits?: ServiceLimits;
   getTime?: () => number;
   getRandomBytes?: (length: number) => Uint8Array;
 } = {}) {
@@ -54,17 +57,18 @@ export function createMemoryBackend({
     store,
     apple: apple.createClient(() => 'https://memory-backend.invalid'),
     tokens: createMemoryTokenCodec(),
+    limits,
     isWebOrigin: () => false,
     getTime,
     getRandomBytes,
-    publishNotification({ worldId, cursor, userIds }) {
+    publishNotification(notification) {
       for (const connection of [...connections]) {
         const { claims, listener } = connection;
-        if (getTime() >= claims.expiresAt) {
+        if (getTime() >= claims.expiresAt || !store.state.sessions.has(claims.sessionId)) {
           connections.delete(connection);
           listener.onClose('UNAUTHENTICATED');
-        } else if (userIds.includes(claims.userId)) {
-          listener.onWorldChanged(worldId, cursor);
+        } else if ('worldId' in notification && notification.userIds.includes(claims.userId)) {
+          listener.onWorldChanged(notification.worldId, notification.cursor);
         }
       }
     },
@@ -84,7 +88,7 @@ export function createMemoryBackend({
     const closeController = new AbortController();
     void context.tokens.verifyToken('access', accessToken, getTime()).then((claims) => {
       if (closeController.signal.aborted) return;
-      if (!claims) return listener.onClose('UNAUTHENTICATED');
+      if (!claims || !store.state.sessions.has(claims.sessionId)) return listener.onClose('UNAUTHENTICATED');
       const connection = { claims, listener };
       connections.add(connection);
       closeController.signal.addEventListener('abort', () => connections.delete(connection));

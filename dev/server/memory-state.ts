@@ -20,6 +20,7 @@ export function createMemoryState() {
     heads: new Map<string, WorldHead>(),
     worlds: new Map<string, MemoryWorld>(),
     accounts: new Map<string, Account>(),
+    appleKeys: new Map<string, { userId: string }>(),
     sessions: new Map<string, SessionRecord>(),
     appleGrants: new Map<string, AppleGrant & { userId: string }>(),
     invites: new Map<string, Invite>(),

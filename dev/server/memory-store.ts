@@ -5,7 +5,6 @@ import type {
   TemporaryRepository,
   Transaction,
   UploadKey,
-  WorldRepository,
 } from '@village-planner/server/service/store.ts';
 import { createMemoryState, UndoLog, type MemoryState } from './memory-state.ts';
 import { createMemoryWorldRepository, listTableRows } from './memory-world-repository.ts';
@@ -23,12 +22,23 @@ function createAccountRepository(state: MemoryState, undoLog: UndoLog): AccountR
 
   return {
     findAccount: (userId) => Promise.resolve(state.accounts.get(userId)),
-    saveAccount(account) {
+    findAppleAccount(appleKey) {
+      const link = state.appleKeys.get(appleKey);
+      return Promise.resolve(link && state.accounts.get(link.userId));
+    },
+    insertAccount(account, appleKey) {
+      if (state.appleKeys.has(appleKey)) return Promise.resolve();
+      undoLog.setEntry(state.appleKeys, appleKey, { userId: account.userId });
       undoLog.setEntry(state.accounts, account.userId, account);
       return Promise.resolve();
     },
+    renameAccount(userId, displayName) {
+      undoLog.setEntry(state.accounts, userId, { userId, displayName });
+      return Promise.resolve();
+    },
     deleteAccount(userId) {
-      for (const records of [state.accounts, state.sessions, state.appleGrants, state.chunks]) {
+      const { accounts, appleKeys, sessions, appleGrants, chunks } = state;
+      for (const records of [accounts, appleKeys, sessions, appleGrants, chunks]) {
         undoLog.deleteEntries<string, { userId: string }>(
           records,
           (record) => record.userId === userId,
@@ -43,6 +53,10 @@ function createAccountRepository(state: MemoryState, undoLog: UndoLog): AccountR
     },
     deleteSession(id) {
       undoLog.deleteEntry(state.sessions, id);
+      return Promise.resolve();
+    },
+    deleteSessionsCreatedBefore(userId, time) {
+      undoLog.deleteEntries(state.sessions, (session) => session.userId === userId && session.createdAt < time);
       return Promise.resolve();
     },
     listAppleGrants: (userId) =>
@@ -118,6 +132,15 @@ function createTemporaryRepository(state: MemoryState, undoLog: UndoLog): Tempor
           .filter(([chunkKey, { index }]) => chunkKey === getChunkKey(key, index))
           .map(([, { index }]) => index),
       ),
+    listUploads(userId, now) {
+      const liveChunks = [...chunks.values()].filter((chunk) => chunk.userId === userId && now < chunk.expiresAt);
+      const chunksByUpload = new Map(liveChunks.map((chunk) => [getChunkKey(chunk, 0), chunk]));
+      return Promise.resolve([...chunksByUpload.values()]);
+    },
+    deleteUpload(key) {
+      undoLog.deleteEntries(chunks, (chunk) => getChunkKey(chunk, 0) === getChunkKey(key, 0));
+      return Promise.resolve();
+    },
     takeChunk: (key, index) =>
       Promise.resolve(undoLog.deleteEntry(chunks, getChunkKey(key, index))?.json),
     deleteExpiredRecords(now) {
@@ -168,10 +191,7 @@ export class MemoryStore implements Store {
     return task;
   }
 
-  runSmallWorldWrite<Result>(
-    worldId: string,
-    action: (repository: WorldRepository) => Promise<Result>,
-  ): Promise<Result> {
-    return this.runTransaction('write', (transaction) => action(transaction.getWorld(worldId)));
+  hasSession(id: string): Promise<boolean> {
+    return Promise.resolve(this.state.sessions.has(id));
   }
 }

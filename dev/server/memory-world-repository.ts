@@ -2,6 +2,7 @@ import {
   compareActivityEvents,
   mapTables,
   TABLE_NAMES,
+  type HistoryRange,
   type RowByTable,
   type RowSet,
   type TableName,
@@ -36,6 +37,11 @@ export function createMemoryWorldRepository(
 ): WorldRepository {
   const getWorld = () => state.worlds.get(worldId) ?? createMemoryWorld();
   const listRows = <Table extends TableName>(table: Table) => listTableRows(getWorld(), table);
+
+  function listEntriesInRanges(ranges: HistoryRange[]) {
+    const startTimes = new Map(ranges.map(({ itemId, since }) => [itemId, since]));
+    return listRows('counterEntries').filter(({ itemId, at }) => at >= (startTimes.get(itemId) ?? Infinity));
+  }
 
   return {
     worldId,
@@ -85,19 +91,16 @@ export function createMemoryWorldRepository(
       return Promise.resolve(rows as RowSet);
     },
 
-    fetchEntriesOfOps(opIds) {
-      const opIdSet = new Set(opIds);
-      return Promise.resolve(listRows('counterEntries').filter(({ opId }) => opIdSet.has(opId)));
+    fetchRowsByField(table, field, values, limit) {
+      const valueSet = new Set<unknown>(values);
+      const rows = listRows(table).filter((row) => valueSet.has(Reflect.get(row, field)));
+      return Promise.resolve(rows.slice(0, limit));
     },
 
-    fetchEntriesInRanges(ranges) {
-      const startTimes = new Map(ranges.map(({ counterId, since }) => [counterId, since]));
-      return Promise.resolve(
-        listRows('counterEntries').filter(
-          ({ counterId, at }) => at >= (startTimes.get(counterId) ?? Infinity),
-        ),
-      );
-    },
+    fetchEntriesInRanges: (ranges) => Promise.resolve(listEntriesInRanges(ranges)),
+
+    countEntriesInRanges: (ranges, limit) =>
+      Promise.resolve(Math.min(listEntriesInRanges(ranges).length, limit)),
 
     listChanges(after, limit) {
       const { changesByTable } = getWorld();
@@ -123,10 +126,13 @@ export function createMemoryWorldRepository(
       });
     },
 
-    listActivity(before, limit) {
+    listMemberJobs: (memberId) =>
+      Promise.resolve(listRows('jobs').filter((job) => job.memberId === memberId && !job.released)),
+
+    listActivity(before, limit, types) {
       const events = listRows('activityEvents').filter(
-        ({ undone, createdAt, order }) =>
-          !undone && (createdAt - before.createdAt || order - before.order) < 0,
+        ({ type, undone, createdAt, order }) =>
+          !undone && (!types || types.includes(type)) && (createdAt - before.createdAt || order - before.order) < 0,
       );
       return Promise.resolve(events.sort(compareActivityEvents).slice(0, limit));
     },

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { getLineId } from '@village-planner/domain';
-import { ENDPOINTS, type EndpointInput, type EndpointName } from '@village-planner/domain/wire';
+import { ENDPOINTS, getEndpointPath, type EndpointInput, type EndpointName } from '@village-planner/domain/wire';
 import { QUARTZ } from './sample-world.ts';
 
 interface SampleIds {
@@ -65,9 +65,9 @@ export async function sendRawRequest(
   accessToken?: string,
   headers: Record<string, string> = {},
 ): Promise<{ status: number; body: unknown }> {
-  const { method, path } = ENDPOINTS[name];
+  const { method } = ENDPOINTS[name];
   const url = new URL(serverUrl);
-  url.pathname = path.replace(/:(\w+)/g, (_match, key: string) => String(params[key]));
+  url.pathname = getEndpointPath(name).replace(/:(\w+)/g, (_match, key: string) => String(params[key]));
   for (const [key, value] of Object.entries(query)) url.searchParams.set(key, String(value));
   const response = await fetch(url, {
     method,

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import {
-  applyOp,
+  applyOps,
   LOCAL_MEMBER_ID,
-  WorkingSet,
   type OpInput,
+  type RowSource,
   type WorldSnapshot,
 } from '@village-planner/domain';
 import { splitSnapshot } from '@village-planner/domain/wire';
@@ -11,8 +11,14 @@ import type { SyncApi } from '../../apps/mobile/src/data/sync/sync-api.ts';
 
 export const QUARTZ = 'minecraft:quartz';
 
+const EMPTY_SOURCE: RowSource = {
+  fetchRows: () => Promise.resolve({}),
+  fetchRowsByField: () => Promise.resolve([]),
+  fetchEntriesInRanges: () => Promise.resolve([]),
+};
+
 /** Returns a local world with one project list, on which `ops` have been applied. */
-export function createSampleSnapshot(listId: string, ops: OpInput[]): WorldSnapshot {
+export async function createSampleSnapshot(listId: string, ops: OpInput[]): Promise<WorldSnapshot> {
   const settings = {
     name: 'Survival',
     icon: QUARTZ,
@@ -25,22 +31,15 @@ export function createSampleSnapshot(listId: string, ops: OpInput[]): WorldSnaps
     { kind: 'list.create', args: { listId, kind: 'project', name: 'Town hall' } },
     ...ops,
   ];
-  const rows = new WorkingSet(randomUUID());
-  for (const [seq, op] of allOps.entries()) {
-    const outcome = applyOp(
-      rows,
-      { ...op, id: randomUUID(), at: seq },
-      { actorId: LOCAL_MEMBER_ID, seq },
-    );
-    if (outcome.status === 'refused') throw new Error(`${op.kind} was refused: ${outcome.reason}.`);
-  }
-  const {
-    worlds: [world],
-    counterEntries,
-    ...tables
-  } = rows.getChangedRows();
-  if (!world) throw new Error('world.create produced no row.');
-  return { world, ...tables };
+  const { outcomes, changedRows } = await applyOps(
+    EMPTY_SOURCE,
+    randomUUID(),
+    allOps.map((op, seq) => ({ ...op, id: randomUUID(), at: seq, seq, actorId: LOCAL_MEMBER_ID })),
+  );
+  const refusal = outcomes.find((outcome) => outcome.status === 'refused');
+  if (refusal) throw new Error(`An op was refused with reason ${refusal.reason}.`);
+  const { counterEntries, fieldEdits, ...snapshot } = changedRows;
+  return snapshot;
 }
 
 export async function uploadSnapshot(
@@ -48,9 +47,11 @@ export async function uploadSnapshot(
   accessToken: string,
   snapshot: WorldSnapshot,
 ): Promise<void> {
+  const [world] = snapshot.worlds;
+  if (!world) throw new Error('snapshot.worlds is empty.');
   const chunks = splitSnapshot(snapshot);
   const upload = { uploadId: randomUUID(), chunkCount: chunks.length };
   for (const [chunkIndex, rows] of chunks.entries()) {
-    await api.uploadSnapshotChunk(accessToken, snapshot.world.id, { ...upload, chunkIndex, rows });
+    await api.uploadSnapshotChunk(accessToken, world.id, { ...upload, chunkIndex, rows });
   }
 }

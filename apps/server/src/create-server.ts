@@ -16,6 +16,7 @@ import { registerWebApp, rejectUnknownUrl } from './http/web-app.ts';
 import { ApiError } from './service/api-error.ts';
 import type { ServiceContext } from './service/context.ts';
 import { HOUR_MS } from './service/durations.ts';
+import { SERVICE_LIMITS, type ServiceLimits } from './service/limits.ts';
 import { deleteExpiredData } from './service/retention.ts';
 import { createService } from './service/service.ts';
 import type { Storage } from './storage.ts';
@@ -41,6 +42,7 @@ interface ServerServices {
   /** Omitted: invite links open the web app only. */
   appIdentity?: AppIdentity;
   log: LogOptions;
+  limits?: ServiceLimits;
   getTime?: () => number;
 }
 
@@ -82,6 +84,7 @@ export async function createServer(
     store: storage.store,
     apple: services.apple,
     tokens: await createJwtCodec(services.sessionSecret),
+    limits: services.limits ?? SERVICE_LIMITS,
     publishNotification: (notification) => storage.notifications.publishNotification(notification),
     isWebOrigin,
     getTime: services.getTime ?? Date.now,

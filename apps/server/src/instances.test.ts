@@ -149,6 +149,16 @@ test('after a cut connection, sockets are told to sync and notifications cross i
   );
 });
 
+test('a sign-out on one instance closes the socket and refuses the token on the other', async () => {
+  const [{ accessToken, refreshToken }] = await createServerSessions(environment, 1);
+  const listener = await openReadyListener(instances[1].api, accessToken);
+
+  await instances[0].api.signOut(refreshToken);
+
+  await expect(instances[1].api.listWorlds(accessToken)).rejects.toMatchObject({ code: 'UNAUTHENTICATED' });
+  await waitUntil(() => expect(listener.onClose).toHaveBeenCalledWith('UNAUTHENTICATED'));
+});
+
 test('SIGTERM lets a request in progress finish, and the process exits with code 0', async () => {
   const [session] = await createServerSessions(environment, 1);
   const owner = await shareWorld(instances[0], session);

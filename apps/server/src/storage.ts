@@ -1,8 +1,8 @@
-import type { WorldNotification } from './service/context.ts';
+import type { Notification } from './service/context.ts';
 import type { Store } from './service/store.ts';
 
 export interface NotificationListener {
-  onNotification(notification: WorldNotification): void;
+  onNotification(notification: Notification): void;
   /** Notifications are flowing again after a gap in which some may have been lost. */
   onReconnect(): void;
   onError(error: unknown): void;
@@ -13,7 +13,7 @@ export interface Storage {
   store: Store;
   notifications: {
     /** Delivers `notification` to the listener of every instance, this one included. */
-    publishNotification(notification: WorldNotification): void;
+    publishNotification(notification: Notification): void;
     setListener(listener: NotificationListener): void;
   };
   isReady(): Promise<boolean>;

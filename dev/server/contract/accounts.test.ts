@@ -77,6 +77,14 @@ describeContract('accounts', (backend) => {
     await expect(refreshSession(browser)).resolves.toMatchObject({ account: browser.account });
   });
 
+  test('signing out refuses the access token at once', async () => {
+    const owner = await shareWorld(backend);
+
+    await backend.api.signOut(owner.refreshToken);
+
+    await expect(owner.syncOnce()).rejects.toMatchObject({ code: 'UNAUTHENTICATED' });
+  });
+
   test('a new name reaches the other members', async () => {
     const { owner, friend } = await shareWorldWithFriend(backend);
 
@@ -127,6 +135,45 @@ describeContract('accounts', (backend) => {
     const join = joinWorld(backend, owner, session);
 
     await expect(join).rejects.toMatchObject({ code: 'ACCOUNT_UNKNOWN' });
+  });
+
+  test('a repeated deletion says that the account is gone', async () => {
+    const { accessToken } = await signInNewPlayer(backend);
+    await backend.api.deleteAccount(accessToken);
+
+    const retry = backend.api.deleteAccount(accessToken);
+
+    await expect(retry).rejects.toMatchObject({ code: 'ACCOUNT_UNKNOWN' });
+  });
+
+  test("a deleted account's token cannot delete the player's next account", async () => {
+    const name = createPlayerName();
+    const { accessToken } = await backend.signIn(name);
+    await backend.api.deleteAccount(accessToken);
+    await backend.signIn(name);
+
+    const retry = backend.api.deleteAccount(accessToken);
+
+    await expect(retry).rejects.toMatchObject({ code: 'UNAUTHENTICATED' });
+  });
+
+  test("a deleted account's entries stay nameless when the player joins again", async () => {
+    const { owner, friend } = await shareWorldWithFriend(backend);
+    await friend.sendOp('line.collect', { amount: 16 });
+    await backend.api.deleteAccount(friend.accessToken);
+
+    const device = await joinWorld(backend, owner, await backend.signIn(friend.displayName));
+
+    const [event] = device.listEvents('collected');
+    expect(device.getMember(event.memberId).displayName).toBe('');
+  });
+
+  test('the account that follows a deleted one is the same at every sign-in', async () => {
+    const { friend } = await shareWorldWithFriend(backend);
+    await backend.api.deleteAccount(friend.accessToken);
+    const { account } = await backend.signIn(friend.displayName);
+
+    expect(await backend.signIn(friend.displayName)).toMatchObject({ account });
   });
 
   test("Apple's refresh token is stored encrypted, and revoked with the account", async () => {

@@ -34,9 +34,10 @@ describeContract('cursors', (backend) => {
 
     const pages = await device.pullAllPages();
 
-    expect(pages.map(({ rows }) => rows.materialLines.length)).toEqual([997, 504, 0, 0, 0]);
-    expect(pages.map(({ rows }) => rows.counterEntries.length)).toEqual([0, 496, 1000, 504, 0]);
-    expect(device.listRows('activityEvents')).toHaveLength(501);
+    expect(pages.map(({ rows }) => rows.materialLines.length)).toEqual([997, 504, 0, 0, 0, 0]);
+    expect(pages.map(({ rows }) => rows.counterEntries.length)).toEqual([0, 496, 1000, 504, 0, 0]);
+    expect(device.listEvents('collected')).toHaveLength(500);
+    expect(device.listEvents('requested')).toHaveLength(LINE_COUNT + 1);
   });
 
   test('the first page of a large world carries the newest events', async () => {
@@ -121,12 +122,12 @@ describeContract('cursors', (backend) => {
     expect(owner.getLine().have).toBe(17);
   });
 
-  test('a backend that restarts empty reports the world and the account as unknown', async () => {
+  test('a backend that restarts empty reports the account as unknown', async () => {
     const owner = await shareWorld(backend);
 
     await backend.restartEmpty();
 
-    await expect(owner.syncOnce()).rejects.toMatchObject({ code: 'FORBIDDEN', reason: undefined });
+    await expect(owner.syncOnce()).rejects.toMatchObject({ code: 'ACCOUNT_UNKNOWN' });
     await expect(owner.refreshSession()).rejects.toMatchObject({ code: 'ACCOUNT_UNKNOWN' });
   });
 });

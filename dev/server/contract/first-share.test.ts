@@ -10,11 +10,11 @@ const TWO_CHUNK_LINE_COUNT = 2_100;
 
 async function createLocalWorld(backend, lineCount = 1, listId = randomUUID()) {
   const itemIds = [QUARTZ, ...Array.from({ length: lineCount - 1 }, (_, index) => `test:${index}`)];
-  const snapshot = createSampleSnapshot(listId, [
+  const snapshot = await createSampleSnapshot(listId, [
     ...itemIds.map((itemId) => ({ kind: 'line.add', args: { listId, itemId, amount: 72 } })),
     { kind: 'line.collect', args: { listId, itemId: QUARTZ, amount: 16 } },
   ]);
-  const worldId = snapshot.world.id;
+  const worldId = snapshot.worlds[0].id;
   const device = createDevice(backend, await signInNewPlayer(backend), { worldId, listId });
   const chunks = splitSnapshot(snapshot);
   const upload = { uploadId: randomUUID(), chunkCount: chunks.length };
@@ -41,7 +41,7 @@ describeContract('first share', (backend) => {
 
     expect(device.listRows('worlds')).toMatchObject([{ shared: true, ownerId: device.userId }]);
     expect(device.getLine()).toMatchObject({ have: 16, updatedBy: device.userId });
-    expect(device.listRows('activityEvents')).toMatchObject([{ memberId: device.userId }]);
+    expect(device.listEvents('collected')).toMatchObject([{ memberId: device.userId }]);
   });
 
   test('the world appears only with its last chunk, whatever their order', async () => {

@@ -45,6 +45,29 @@ describeContract('live updates', (backend) => {
     expect(listener.onWorldChanged).not.toHaveBeenCalledWith(owner.worldId, owner.cursor);
   });
 
+  test("signing out closes that session's connection, and not another device's", async () => {
+    const phone = await shareWorld(backend);
+    const browser = await backend.signIn(phone.displayName);
+    const phoneListener = await openReadyListener(backend.api, phone.accessToken);
+    const browserListener = await openReadyListener(backend.api, browser.accessToken);
+
+    await backend.api.signOut(browser.refreshToken);
+
+    await waitUntil(() => expect(browserListener.onClose).toHaveBeenCalledWith('UNAUTHENTICATED'));
+    await phone.sendOp('line.collect', { amount: 16 });
+    await waitForNotification(phoneListener, phone.worldId, phone.cursor);
+  });
+
+  test("a signed-out session's token opens no connection", async () => {
+    const session = await signInNewPlayer(backend);
+    await backend.api.signOut(session.refreshToken);
+
+    const listener = openLiveListener(backend.api, session.accessToken);
+
+    await waitUntil(() => expect(listener.onClose).toHaveBeenCalledWith('UNAUTHENTICATED'));
+    expect(listener.onReady).not.toHaveBeenCalled();
+  });
+
   test('a connection with an invalid token is closed as unauthenticated', async () => {
     const listener = openLiveListener(backend.api, 'forged');
 

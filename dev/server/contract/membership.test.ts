@@ -1,4 +1,4 @@
-import { LIMITS } from '@village-planner/domain';
+import { compareActivityEvents, LIMITS } from '@village-planner/domain';
 import { ATTEMPT_LIMITS } from '@village-planner/server/service/attempts.ts';
 import { expect, test } from 'vitest';
 import { DAY_MS, describeContract } from '../test-support/test-backends.ts';
@@ -120,6 +120,49 @@ describeContract('membership', (backend) => {
     });
     await owner.syncOnce();
     expect(owner.getLine().have).toBe(0);
+  });
+
+  const departures = [
+    ['leaves', (_owner, friend) => backend.api.leaveWorld(friend.accessToken, friend.worldId)],
+    ['is removed', (owner, friend) => backend.api.removeMember(owner.accessToken, owner.worldId, friend.userId)],
+    ['deletes the account', (_owner, friend) => backend.api.deleteAccount(friend.accessToken)],
+  ];
+
+  test('a join is recorded as an event, ordered among the ops', async () => {
+    const owner = await shareWorld(backend);
+    await owner.sendOp('line.collect', { amount: 1 });
+    const friend = await joinWorld(backend, owner);
+    await owner.sendOp('line.collect', { amount: 16 });
+
+    expect(owner.listRows('activityEvents').sort(compareActivityEvents).slice(0, 3)).toMatchObject([
+      { delta: 16 },
+      { type: 'memberJoined', memberId: friend.userId },
+      { delta: 1 },
+    ]);
+  });
+
+  test.each(departures)('an event records a member who %s', async (_title, endMembership) => {
+    const { owner, friend } = await shareWorldWithFriend(backend);
+
+    await endMembership(owner, friend);
+    await owner.syncOnce();
+
+    expect(owner.listEvents('memberLeft')).toMatchObject([{ memberId: friend.userId }]);
+  });
+
+  test.each(departures)('only the jobs of a member who %s are released', async (_title, endMembership) => {
+    const { owner, friend } = await shareWorldWithFriend(backend);
+    for (const { userId: memberId } of [owner, friend]) {
+      await owner.sendOp('job.assign', { taskId: null, memberId, amount: 36 });
+    }
+
+    await endMembership(owner, friend);
+    await owner.syncOnce();
+
+    expect(owner.listRows('jobs')).toMatchObject([
+      { memberId: owner.userId, released: false },
+      { memberId: friend.userId, released: true },
+    ]);
   });
 
   test('removing a member revokes the live codes', async () => {

@@ -23,7 +23,7 @@ export async function dumpDatabase(database) {
   return dump;
 }
 
-async function restoreDatabase(database, dump) {
+export async function restoreDatabase(database, dump) {
   const tableNames = await listTableNames(database);
   await database.runQuery(tableNames.map((table) => `delete from "${table}";`).join(''));
   for (const [table, rows] of Object.entries(dump)) {
@@ -34,8 +34,8 @@ async function restoreDatabase(database, dump) {
   }
 }
 
-async function startHttpBackend(options) {
-  const database = await createThrowawayDatabase();
+/** Closing the backend drops `database`. */
+export async function startHttpBackend(options, database) {
   const server = await startDevBackend({ databaseUrl: database.url, ...options });
   return {
     ...server,
@@ -66,11 +66,12 @@ function setUpBackend(startBackend) {
 }
 
 export function setUpHttpBackend(options = {}) {
-  return setUpBackend((clockOptions) => startHttpBackend({ ...clockOptions, ...options }));
+  return setUpBackend(async (clockOptions) => startHttpBackend({ ...clockOptions, ...options }, await createThrowawayDatabase()));
 }
 
 /** Defines the same tests for both `SyncApi` implementations. */
-export function describeContract(title, defineTests) {
-  describe(`${title}, in memory`, () => defineTests(setUpBackend(createMemoryBackend)));
-  describe(`${title}, over HTTP on PostgreSQL`, () => defineTests(setUpHttpBackend()));
+export function describeContract(title, defineTests, options = {}) {
+  const startMemoryBackend = (clockOptions) => createMemoryBackend({ ...clockOptions, ...options });
+  describe(`${title}, in memory`, () => defineTests(setUpBackend(startMemoryBackend)));
+  describe(`${title}, over HTTP on PostgreSQL`, () => defineTests(setUpHttpBackend(options)));
 }

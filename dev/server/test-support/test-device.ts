@@ -26,6 +26,7 @@ export function createDevice(backend, session, { worldId, listId }) {
     cursor: null,
     pulledClock: 0,
     listRows: (table) => [...tables[table].values()],
+    listEvents: (type) => device.listRows('activityEvents').filter((event) => event.type === type),
     getLine: (itemId = QUARTZ) => tables.materialLines.get(getLineId(listId, itemId)),
     getMember: (userId) => device.listRows('members').find((member) => member.userId === userId),
     createOp: (kind, args = {}, at = backend.now) => ({
@@ -74,9 +75,9 @@ export async function shareWorld(backend, session) {
   const ownerSession = session ?? (await signInNewPlayer(backend));
   const listId = randomUUID();
   const addOp = { kind: 'line.add', args: { listId, itemId: QUARTZ, amount: 72 } };
-  const snapshot = createSampleSnapshot(listId, [addOp]);
+  const snapshot = await createSampleSnapshot(listId, [addOp]);
   await uploadSnapshot(backend.api, ownerSession.accessToken, snapshot);
-  const owner = createDevice(backend, ownerSession, { worldId: snapshot.world.id, listId });
+  const owner = createDevice(backend, ownerSession, { worldId: snapshot.worlds[0].id, listId });
   await owner.pullAllPages();
   return owner;
 }

@@ -3,13 +3,16 @@ import swagger from '@fastify/swagger';
 import {
   ENDPOINTS,
   errorResponseSchema,
+  getEndpointPath,
+  PROTOCOL_VERSION,
   type Endpoint,
   type EndpointName,
 } from '@village-planner/domain/wire';
 import type { Type } from 'arktype';
-import type { FastifyInstance, FastifyRequest, FastifySchema } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema } from 'fastify';
 import { ROUTES } from '../service/routes.ts';
 import type { Service } from '../service/service.ts';
+import { registerVersionMismatchRoutes } from './version-mismatch-routes.ts';
 
 /** JSON Schema cannot express a predicate such as a length in graphemes, so it is left out. */
 function convertToJsonSchema(schema: Type) {
@@ -42,7 +45,7 @@ async function registerOpenApi(app: FastifyInstance): Promise<void> {
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',
-      info: { title: 'Village Planner API', version: '1.0.0' },
+      info: { title: 'Village Planner API', version: String(PROTOCOL_VERSION) },
       components: { securitySchemes: { accessToken: { type: 'http', scheme: 'bearer' } } },
     },
     // The JSON schemas only document. The service validates, with the arktype originals.
@@ -56,24 +59,26 @@ async function registerOpenApi(app: FastifyInstance): Promise<void> {
   app.get('/openapi.json', () => app.swagger());
 }
 
+function registerEndpoint(app: FastifyInstance, service: Service, name: EndpointName): void {
+  const { method, path, versionPrefix }: Endpoint = ENDPOINTS[name];
+  const handler = (request: FastifyRequest, reply: FastifyReply) => {
+    reply.header('Cache-Control', 'no-store');
+    return service.handleRequest(name, {
+      accessToken: getBearerToken(request),
+      // Reduces an IPv6 address to its /64 network, which one subscriber controls.
+      address: normalizeIP(request.ip),
+      params: request.params,
+      query: request.query,
+      body: request.body,
+    });
+  };
+  const documentedUrl = versionPrefix === 'required' ? getEndpointPath(name) : path;
+  app.route({ method, url: documentedUrl, schema: { operationId: name }, handler });
+  if (versionPrefix === 'optional') app.route({ method, url: getEndpointPath(name), handler });
+}
+
 export async function registerApiRoutes(app: FastifyInstance, service: Service): Promise<void> {
   await registerOpenApi(app);
-  for (const name of Object.keys(ENDPOINTS) as EndpointName[]) {
-    app.route({
-      method: ENDPOINTS[name].method,
-      url: ENDPOINTS[name].path,
-      schema: { operationId: name },
-      handler(request, reply) {
-        reply.header('Cache-Control', 'no-store');
-        return service.handleRequest(name, {
-          accessToken: getBearerToken(request),
-          // Reduces an IPv6 address to its /64 network, which one subscriber controls.
-          address: normalizeIP(request.ip),
-          params: request.params,
-          query: request.query,
-          body: request.body,
-        });
-      },
-    });
-  }
+  for (const name of Object.keys(ENDPOINTS) as EndpointName[]) registerEndpoint(app, service, name);
+  registerVersionMismatchRoutes(app);
 }

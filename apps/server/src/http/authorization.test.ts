@@ -6,7 +6,7 @@ import {
   dumpDatabase,
   setUpHttpBackend,
 } from '../../../../dev/server/test-support/test-backends.ts';
-import { shareSampleWorld, shareWorld } from '../../../../dev/server/test-support/test-device.ts';
+import { shareSampleWorld, shareWorld, signInNewPlayer } from '../../../../dev/server/test-support/test-device.ts';
 import { ROUTES } from '../service/routes.ts';
 
 const FORBIDDEN_BODY = { code: 'FORBIDDEN', message: 'The caller has no access to this resource.' };
@@ -55,6 +55,15 @@ test('only the sign-in routes are public', () => {
 describe.each(listRouteNames('account', 'member', 'owner'))('%s', (name) => {
   test('requires an access token', async () => {
     const response = await callRoute(name, createUnknownIds());
+
+    expect(response).toMatchObject({ status: 401, body: { code: 'UNAUTHENTICATED' } });
+  });
+
+  test("refuses a signed-out session's access token", async () => {
+    const session = await signInNewPlayer(backend);
+    await backend.api.signOut(session.refreshToken);
+
+    const response = await callRoute(name, createUnknownIds(), session);
 
     expect(response).toMatchObject({ status: 401, body: { code: 'UNAUTHENTICATED' } });
   });

@@ -7,7 +7,8 @@ import {
 } from '@village-planner/domain/wire';
 import { type } from 'arktype';
 import type { FastifyInstance } from 'fastify';
-import type { ServiceContext, WorldNotification } from '../service/context.ts';
+import type { TokenClaims } from '../auth/token-codec.ts';
+import type { Notification, ServiceContext } from '../service/context.ts';
 import { verifyAccessToken } from '../service/sessions.ts';
 import type { Storage } from '../storage.ts';
 
@@ -16,6 +17,7 @@ const HEARTBEAT_INTERVAL_MS = 25_000;
 const MAX_MESSAGE_BYTES = 8_192;
 /** A device that stops reading is disconnected, and syncs when it reconnects. */
 const MAX_BUFFERED_BYTES = 65_536;
+const SOCKET_LIMIT_CLOSE_CODE = 4429;
 
 const authenticationMessageSchema = type('string.json.parse').to(liveAuthenticationSchema);
 
@@ -29,12 +31,13 @@ function sendMessage(sockets: Iterable<WebSocket>, message: LiveMessage): void {
 
 /**
  * This instance's sockets. A notification names its recipients, so a socket has no subscriptions
- * that could outlive a membership. A socket closes when its access token expires, which also
- * removes those whose peer has vanished.
+ * that could outlive a membership. A socket closes when its session ends, or when its access token
+ * expires, which also removes those whose peer has vanished.
  */
 class LiveConnections {
   private readonly context: ServiceContext;
-  private readonly socketsByUserId = new Map<string, Set<WebSocket>>();
+  /** Each account's sockets, oldest first, with their session ids. */
+  private readonly socketsByUserId = new Map<string, Map<WebSocket, string>>();
 
   constructor(context: ServiceContext) {
     this.context = context;
@@ -47,32 +50,70 @@ class LiveConnections {
 
     const authenticateSocket = async (data: Buffer) => {
       const { accessToken } = authenticationMessageSchema.assert(data.toString());
-      const { userId, expiresAt } = await verifyAccessToken(this.context, accessToken);
+      const claims = await verifyAccessToken(this.context, accessToken);
+      await this.checkSession(socket, claims.sessionId);
       if (socket.readyState !== socket.OPEN) return;
       clearTimeout(closeTimer);
-      closeTimer = setTimeout(closeSocket, expiresAt - this.context.getTime());
-      this.addSocket(userId, socket);
+      closeTimer = setTimeout(closeSocket, claims.expiresAt - this.context.getTime());
+      this.addSocket(claims, socket);
       sendMessage([socket], { type: 'ready' });
+      // A sign-out's notification may have arrived during the first check.
+      await this.checkSession(socket, claims.sessionId);
     };
     socket.once('message', (data: Buffer) => void authenticateSocket(data).catch(closeSocket));
   }
 
-  sendNotification({ worldId, cursor, userIds }: WorldNotification): void {
-    const sockets = userIds.flatMap((userId) => [...(this.socketsByUserId.get(userId) ?? [])]);
+  handleNotification(notification: Notification): void {
+    if ('signedOutUserId' in notification) return this.checkSessions(notification.signedOutUserId);
+    const { worldId, cursor, userIds } = notification;
+    const sockets = userIds.flatMap((id) => [...(this.socketsByUserId.get(id)?.keys() ?? [])]);
     sendMessage(sockets, { type: 'changed', worldId, cursor });
   }
 
-  broadcastMessage(message: LiveMessage): void {
-    for (const sockets of this.socketsByUserId.values()) sendMessage(sockets, message);
+  /** Notifications of changes and of sign-outs may have been lost. */
+  handleReconnect(): void {
+    for (const userId of this.socketsByUserId.keys()) this.checkSessions(userId);
+    this.broadcastMessage({ type: 'ready' });
   }
 
-  private addSocket(userId: string, socket: WebSocket): void {
-    const sockets = this.socketsByUserId.get(userId) ?? new Set();
-    this.socketsByUserId.set(userId, sockets.add(socket));
-    socket.once('close', () => {
-      sockets.delete(socket);
-      if (sockets.size === 0) this.socketsByUserId.delete(userId);
-    });
+  broadcastMessage(message: LiveMessage): void {
+    for (const sockets of this.socketsByUserId.values()) sendMessage(sockets.keys(), message);
+  }
+
+  /** Closes `socket` unless the store confirms its session. */
+  private async checkSession(socket: WebSocket, sessionId: string): Promise<void> {
+    try {
+      const isLive = await this.context.store.hasSession(sessionId);
+      if (!isLive) socket.close(LIVE_UNAUTHENTICATED_CLOSE_CODE);
+    } catch {
+      // The database is unavailable. The device reconnects with the same token.
+      socket.terminate();
+    }
+  }
+
+  private checkSessions(userId: string): void {
+    for (const [socket, sessionId] of this.socketsByUserId.get(userId) ?? []) {
+      void this.checkSession(socket, sessionId);
+    }
+  }
+
+  private addSocket({ userId, sessionId }: TokenClaims, socket: WebSocket): void {
+    const sockets = this.socketsByUserId.get(userId) ?? new Map<WebSocket, string>();
+    this.socketsByUserId.set(userId, sockets.set(socket, sessionId));
+    socket.once('close', () => this.removeSocket(userId, socket));
+
+    // The oldest socket is the likeliest to have lost its peer.
+    const [oldestSocket] = sockets.keys();
+    if (oldestSocket && sockets.size > this.context.limits.sockets) {
+      this.removeSocket(userId, oldestSocket);
+      oldestSocket.close(SOCKET_LIMIT_CLOSE_CODE, 'The account has too many sockets.');
+    }
+  }
+
+  private removeSocket(userId: string, socket: WebSocket): void {
+    const sockets = this.socketsByUserId.get(userId);
+    sockets?.delete(socket);
+    if (sockets?.size === 0) this.socketsByUserId.delete(userId);
   }
 }
 
@@ -83,8 +124,8 @@ export async function registerLiveRoute(
 ): Promise<void> {
   const connections = new LiveConnections(context);
   notifications.setListener({
-    onNotification: (notification) => connections.sendNotification(notification),
-    onReconnect: () => connections.broadcastMessage({ type: 'ready' }),
+    onNotification: (notification) => connections.handleNotification(notification),
+    onReconnect: () => connections.handleReconnect(),
     onError: (error) => app.log.error({ err: error }, 'Notification connection failed.'),
   });
 

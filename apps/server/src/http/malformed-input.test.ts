@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { LOCAL_MEMBER_ID } from '@village-planner/domain';
 import {
   ENDPOINTS,
   errorResponseSchema,
-  splitSnapshot,
   WIRE_LIMITS,
 } from '@village-planner/domain/wire';
 import { expect, test } from 'vitest';
@@ -66,7 +66,7 @@ test.each(Object.keys(ENDPOINTS).filter((name) => ENDPOINTS[name].body || ENDPOI
 
 test('no edge value in any argument of an op fails its exchange', async () => {
   const owner = await shareWorld(backend);
-  const ops = createOpsForEveryTable(owner.listId).flatMap(({ kind, args }) =>
+  const ops = createOpsForEveryTable(owner.listId, owner.userId).flatMap(({ kind, args }) =>
     [...generateMutations(args), args].map((opArgs) => owner.createOp(kind, opArgs)),
   );
 
@@ -78,12 +78,14 @@ test('no edge value in any argument of an op fails its exchange', async () => {
 test('a snapshot with an edge value in any field is either refused or usable', async () => {
   const { accessToken } = await signInNewPlayer(backend);
   const listId = randomUUID();
-  const snapshot = createSampleSnapshot(listId, createOpsForEveryTable(listId));
+  const snapshot = await createSampleSnapshot(listId, createOpsForEveryTable(listId, LOCAL_MEMBER_ID));
 
-  for (const rows of generateMutations(splitSnapshot(snapshot)[0])) {
+  snapshot.activityEvents.splice(1);
+
+  for (const rows of generateMutations(snapshot)) {
     const id = randomUUID();
     const chunk = { uploadId: id, chunkIndex: 0, chunkCount: 1, rows };
-    const input = { params: { id }, body: JSON.stringify(chunk).replaceAll(snapshot.world.id, id) };
+    const input = { params: { id }, body: JSON.stringify(chunk).replaceAll(snapshot.worlds[0].id, id) };
     const response = await sendRawRequest(backend.url, 'uploadSnapshotChunk', input, accessToken);
     expectSuccessOrTypedError(response, rows);
     if (response.status === 200)

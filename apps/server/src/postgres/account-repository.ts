@@ -1,88 +1,109 @@
-import type { MaterialLine, Member, World } from '@village-planner/domain';
-import type { Account } from '@village-planner/domain/wire';
-import type { AccountRepository, AppleGrant, SessionRecord } from '../service/store.ts';
-import type { TransactionConnection } from './connection.ts';
+import type { AccountRepository, TransactionMode } from '../service/store.ts';
+import { ROW_COLUMNS } from './row-sql.ts';
+import type { Database } from './schema.ts';
 
-export function createAccountRepository({
-  mode,
-  runQuery,
-}: TransactionConnection): AccountRepository {
-  /** `source` names the selected table `selected`. */
-  async function selectRows<Row>(source: string, values: unknown[]): Promise<Row[]> {
-    const text = `select to_jsonb(selected) - 'version' as "row" from ${source}`;
-    return (await runQuery<{ row: Row }>(text, values)).map(({ row }) => row);
+export function createAccountRepository(
+  database: Database,
+  mode: TransactionMode,
+): AccountRepository {
+  function findAccountBy(column: 'userId' | 'appleKey', value: string) {
+    return database
+      .selectFrom('accounts')
+      .select(['userId', 'displayName'])
+      .where(column, '=', value)
+      .$if(mode === 'write', (query) => query.forUpdate())
+      .executeTakeFirst();
+  }
+
+  function selectJoinedWorldIds(userId: string) {
+    return database
+      .selectFrom('members')
+      .select('worldId')
+      .where('userId', '=', userId)
+      .where('leftAt', 'is', null);
   }
 
   return {
-    async findAccount(userId) {
-      const lockClause = mode === 'write' ? 'for update' : '';
-      const text = `select "userId", "displayName" from accounts where "userId" = $1 ${lockClause}`;
-      const [account] = await runQuery<Account>(text, [userId]);
-      return account;
+    findAccount: (userId) => findAccountBy('userId', userId),
+    findAppleAccount: (appleKey) => findAccountBy('appleKey', appleKey),
+
+    async insertAccount(account, appleKey) {
+      await database
+        .insertInto('accounts')
+        .values({ ...account, appleKey })
+        .onConflict((conflict) => conflict.doNothing())
+        .execute();
     },
 
-    async saveAccount({ userId, displayName }) {
-      await runQuery(
-        `insert into accounts ("userId", "displayName") values ($1, $2)
-         on conflict ("userId") do update set "displayName" = $2`,
-        [userId, displayName],
-      );
+    async renameAccount(userId, displayName) {
+      await database.updateTable('accounts').set({ displayName }).where('userId', '=', userId).execute();
     },
 
     async deleteAccount(userId) {
-      await runQuery('delete from accounts where "userId" = $1', [userId]);
+      await database.deleteFrom('accounts').where('userId', '=', userId).execute();
     },
 
-    async findSession(id) {
-      const text = 'select id, "userId", generation, "expiresAt" from sessions where id = $1';
-      const [session] = await runQuery<SessionRecord>(text, [id]);
-      return session;
-    },
+    findSession: (id) =>
+      database.selectFrom('sessions').selectAll().where('id', '=', id).executeTakeFirst(),
 
-    async saveSession({ id, userId, generation, expiresAt }) {
-      await runQuery(
-        `insert into sessions (id, "userId", generation, "expiresAt") values ($1, $2, $3, $4)
-         on conflict (id) do update set generation = $3, "expiresAt" = $4`,
-        [id, userId, generation, expiresAt],
-      );
+    async saveSession(session) {
+      await database
+        .insertInto('sessions')
+        .values(session)
+        .onConflict((conflict) => conflict.column('id').doUpdateSet(session))
+        .execute();
     },
 
     async deleteSession(id) {
-      await runQuery('delete from sessions where id = $1', [id]);
+      await database.deleteFrom('sessions').where('id', '=', id).execute();
+    },
+
+    async deleteSessionsCreatedBefore(userId, time) {
+      await database
+        .deleteFrom('sessions')
+        .where('userId', '=', userId)
+        .where('createdAt', '<', time)
+        .execute();
     },
 
     listAppleGrants: (userId) =>
-      runQuery<AppleGrant>(
-        'select "clientId", "encryptedRefreshToken" from "appleGrants" where "userId" = $1',
-        [userId],
-      ),
+      database
+        .selectFrom('appleGrants')
+        .select(['clientId', 'encryptedRefreshToken'])
+        .where('userId', '=', userId)
+        .execute(),
 
-    async saveAppleGrant(userId, { clientId, encryptedRefreshToken }) {
-      await runQuery(
-        `insert into "appleGrants" ("userId", "clientId", "encryptedRefreshToken")
-         values ($1, $2, $3)
-         on conflict ("userId", "clientId") do update set "encryptedRefreshToken" = $3`,
-        [userId, clientId, encryptedRefreshToken],
-      );
+    async saveAppleGrant(userId, grant) {
+      await database
+        .insertInto('appleGrants')
+        .values({ ...grant, userId })
+        .onConflict((conflict) => conflict.columns(['userId', 'clientId']).doUpdateSet(grant))
+        .execute();
     },
 
     listMemberships: (userId) =>
-      selectRows<Member>('members selected where "userId" = $1 order by "worldId"', [userId]),
+      database
+        .selectFrom('members')
+        .select(ROW_COLUMNS.members)
+        .where('userId', '=', userId)
+        .orderBy('worldId')
+        .execute(),
 
     listWorlds: (userId) =>
-      selectRows<World>(
-        `members join worlds selected on selected.id = members."worldId"
-         where "userId" = $1 and "leftAt" is null and not deleted order by "createdAt"`,
-        [userId],
-      ),
+      database
+        .selectFrom('worlds')
+        .select(ROW_COLUMNS.worlds)
+        .where('id', 'in', selectJoinedWorldIds(userId))
+        .where('deleted', '=', false)
+        .orderBy('createdAt')
+        .execute(),
 
     findLines: (userId, lineId) =>
-      selectRows<MaterialLine>(
-        `members, lateral (
-           select * from "materialLines" where "worldId" = members."worldId" and id = $2 limit 1
-         ) selected
-         where "userId" = $1 and "leftAt" is null`,
-        [userId, lineId],
-      ),
+      database
+        .selectFrom('materialLines')
+        .select(ROW_COLUMNS.materialLines)
+        .where('worldId', 'in', selectJoinedWorldIds(userId))
+        .where('id', '=', lineId)
+        .execute(),
   };
 }

@@ -38,7 +38,16 @@ describe('a database in the first format', () => {
   test('returns every row of its world', async () => {
     const { rows } = await api.syncWorld(accessToken, fixture.worldId, { cursor: null, ops: [] });
 
-    expect(rows).toMatchObject(fixture.rows);
+    const { stocks, materialLines, taskLines, counterEntries, ...unchangedRows } = fixture.rows;
+    const removeClaim = ({ claimedBy, ...line }) => line;
+    expect(rows).toMatchObject({
+      ...unchangedRows,
+      materialLines: materialLines.map(removeClaim),
+      taskLines: taskLines.map(removeClaim),
+      storageItems: stocks.map(({ itemId, have }) => ({ itemId, have })),
+      jobs: [...materialLines, ...taskLines].map(({ id, claimedBy }) => ({ subjectId: id, memberId: claimedBy })),
+      counterEntries: counterEntries.map(({ id, at }) => ({ id, at })),
+    });
   });
 
   test('accepts its last cursor and does not apply its last op again', async () => {

@@ -3,9 +3,10 @@ import { Migrator } from 'kysely/migration';
 import { Pool } from 'pg';
 import { CONNECTION_TIMEOUT_MS } from './connection.ts';
 import { initialMigration } from './migrations/001-initial.ts';
+import { storageAndJobsMigration } from './migrations/002-storage-and-jobs.ts';
 
 /** Never edit a released migration; add one. */
-const MIGRATIONS = { '001-initial': initialMigration };
+const MIGRATIONS = { '001-initial': initialMigration, '002-storage-and-jobs': storageAndJobsMigration };
 
 /** Kysely holds an advisory lock while it migrates, so instances may start together. */
 export async function migrateDatabase(databaseUrl: string): Promise<void> {

@@ -1,9 +1,9 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { type } from 'arktype';
 import { Client, type ClientConfig } from 'pg';
-import type { WorldNotification } from '../service/context.ts';
+import type { Notification } from '../service/context.ts';
 import type { NotificationListener } from '../storage.ts';
-import { CONNECTION_TIMEOUT_MS, runStatement } from './connection.ts';
+import { CONNECTION_TIMEOUT_MS } from './connection.ts';
 
 const CHANNEL_NAME = 'world_changes';
 const RECONNECT_DELAY_MS = 1_000;
@@ -12,11 +12,9 @@ const PING_INTERVAL_MS = 20_000;
 /** Under load, notifications are sent in batches at this interval. */
 const FLUSH_INTERVAL_MS = 10;
 
-const payloadSchema = type('string.json.parse').to({
-  worldId: 'string',
-  cursor: 'string',
-  userIds: 'string[]',
-});
+const payloadSchema = type('string.json.parse').to(
+  type({ worldId: 'string', cursor: 'string', userIds: 'string[]' }).or({ signedOutUserId: 'string' }),
+);
 
 /** LISTEN and NOTIFY on a dedicated connection, which reconnects until it is closed. */
 export class NotificationChannel {
@@ -65,9 +63,9 @@ export class NotificationChannel {
     void this.flushPayloads();
   }
 
-  publishNotification(notification: WorldNotification): void {
+  publishNotification(notification: Notification): void {
     // A newer cursor supersedes an unsent one for the same recipients.
-    const key = `${notification.worldId} ${notification.userIds.join()}`;
+    const key = JSON.stringify({ ...notification, cursor: undefined });
     this.pendingPayloads.set(key, JSON.stringify(notification));
     void this.flushPayloads();
   }
@@ -96,7 +94,7 @@ export class NotificationChannel {
     this.pendingPayloads.clear();
     try {
       const text = 'select count(pg_notify($1, payload)) from unnest($2::text[]) payload';
-      await runStatement(client, text, [CHANNEL_NAME, [...batch.values()]]);
+      await client.query(text, [CHANNEL_NAME, [...batch.values()]]);
     } catch (error) {
       for (const [key, payload] of batch) {
         if (!this.pendingPayloads.has(key)) this.pendingPayloads.set(key, payload);

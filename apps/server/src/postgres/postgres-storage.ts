@@ -1,17 +1,11 @@
-import { Pool } from 'pg';
+import { sql } from 'kysely';
 import type { Storage } from '../storage.ts';
-import { createClientConfig } from './connection.ts';
+import { connectDatabase, createClientConfig } from './connection.ts';
 import { migrateDatabase } from './migrate.ts';
 import { NotificationChannel } from './notification-channel.ts';
 import { createPostgresStore } from './postgres-store.ts';
 
 export const DEFAULT_POOL_SIZE = 16;
-
-/**
- * An `error` event with no listener would end the process. The same error also rejects the client's
- * pending query, and the pool discards the client.
- */
-function ignoreConnectionError(): void {}
 
 /** Migrates the database and connects to it. */
 export async function openPostgresStorage(
@@ -22,21 +16,18 @@ export async function openPostgresStorage(
   const clientConfig = createClientConfig(databaseUrl);
   const notifications = new NotificationChannel(clientConfig);
   await notifications.connect();
-
-  const pool = new Pool({ ...clientConfig, max: poolSize, idleTimeoutMillis: 300_000 });
-  pool.on('error', ignoreConnectionError);
-  pool.on('connect', (client) => client.on('error', ignoreConnectionError));
+  const database = connectDatabase(clientConfig, poolSize);
 
   return {
-    store: createPostgresStore(pool),
+    store: createPostgresStore(database),
     notifications,
     isReady: () =>
-      pool.query('select').then(
+      sql`select`.execute(database).then(
         () => notifications.isConnected,
         () => false,
       ),
     async close() {
-      await pool.end();
+      await database.destroy();
       await notifications.close();
     },
   };

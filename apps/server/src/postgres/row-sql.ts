@@ -1,80 +1,84 @@
-import { mapTables, TABLE_NAMES, type TableName } from '@village-planner/domain';
+import {
+  mapTables,
+  TABLE_NAMES,
+  type RowByTable,
+  type RowIds,
+  type TableName,
+} from '@village-planner/domain';
 import { rowSchemas } from '@village-planner/domain/validation';
+import { sql, type RawBuilder } from 'kysely';
+import type { Commit, RowChange, TableVersions } from '../service/store.ts';
 
-// SQL for the tables that devices receive. Each has one column per field of its row type, plus
-// `version`. Rows travel as JSON in both directions. In every statement, $1 is the world id.
+// Statements that span the tables that devices receive. Their rows travel as JSON.
 
-const COLUMNS = mapTables((table) => rowSchemas[table].props.map(({ key }) => `"${key}"`));
+/** Every column but `version`. */
+export const ROW_COLUMNS = mapTables((table) => rowSchemas[table].props.map(({ key }) => key)) as {
+  [Table in TableName]: (keyof RowByTable[Table] & string)[];
+};
 
-export function getWorldIdColumn(table: string): string {
-  return table === 'worlds' ? '"id"' : '"worldId"';
+function joinColumns(table: TableName, prefix = '') {
+  return sql.raw(ROW_COLUMNS[table].map((column) => `${prefix}"${column}"`).join(', '));
 }
 
-/** Selects the world's rows as `RowChange` objects. The caller may append `and …`. */
-export const SELECT_ROWS = mapTables(
-  (table) => `
-    select '${table}' as "table", version,
-      (select to_json(fields) from (select ${COLUMNS[table].join(', ')}) fields) as "row"
-    from "${table}" where ${getWorldIdColumn(table)} = $1`,
-);
-
-/** $2 is the limit, followed by one version for each table. `version > 0` selects the index. */
-export const LIST_CHANGES = `
-  select "table", version, "row" from (${TABLE_NAMES.map(
-    (table, index) => `
-      select ${index} as "tableIndex", *
-      from (
-        ${SELECT_ROWS[table]} and version > 0 and version > $${index + 3} order by version limit $2
-      ) page`,
-  ).join(' union all ')}
-  ) changes order by "tableIndex", version limit $2`;
-
-function cacheByTables(createSql: (tables: TableName[]) => string) {
-  const statementsByKey = new Map<string, string>();
-  return (tables: TableName[]): string => {
-    const key = tables.join();
-    const statement = statementsByKey.get(key) ?? createSql(tables);
-    statementsByKey.set(key, statement);
-    return statement;
-  };
+export function getWorldIdColumn(table: string): 'id' | 'worldId' {
+  return table === 'worlds' ? 'id' : 'worldId';
 }
 
-/** From $2 on, each of `tables` takes an array of ids. */
-export const getFetchRowsSql = cacheByTables((tables) =>
-  tables
-    .map((table, index) => {
-      const idType = table === 'counterEntries' ? 'text' : 'uuid';
-      return `
-        select found.* from unnest($${index + 2}::${idType}[]) "requestedId",
-          lateral (${SELECT_ROWS[table]} and id = "requestedId" limit 1) found`;
-    })
-    .join(' union all '),
-);
-
-function createUpsertSql(table: TableName, parameter: string): string {
-  const worldIdColumn = getWorldIdColumn(table);
-  const columns = [...COLUMNS[table], 'version'];
-  const values = columns.map((column) => (column === worldIdColumn ? '$1' : column));
-  const assignments = columns
-    .filter((column) => column !== worldIdColumn && column !== '"id"')
-    .map((column) => `${column} = excluded.${column}`);
-  return `
-    insert into "${table}" (${columns.join(', ')})
-    select ${values.join(', ')} from json_populate_recordset(null::"${table}", ${parameter})
-    on conflict on constraint "${table}_pkey" do update set ${assignments.join(', ')}`;
+export function selectChanges(worldId: string, table: TableName, clauses: RawBuilder<unknown>) {
+  return sql<RowChange>`(
+    select ${sql.lit(table)} as "table", version,
+      (select to_json(fields) from (select ${joinColumns(table)}) fields) as "row"
+    from ${sql.table(table)} where ${sql.ref(getWorldIdColumn(table))} = ${worldId} and ${clauses}
+  )`;
 }
 
-/** $2 to $6 are seq, clock, version, token and op records. Then each of `tables` takes its rows. */
-export const getSaveCommitSql = cacheByTables((tables) => {
-  const upserts = tables.map(
-    (table, index) => `"${table}Upsert" as (${createUpsertSql(table, `$${index + 7}`)}),`,
+/** `ids` holds at least one id. */
+export function selectChangesByIds(worldId: string, ids: RowIds) {
+  const selections = TABLE_NAMES.filter((table) => ids[table].length > 0).map((table) =>
+    selectChanges(worldId, table, sql`id = any(${ids[table]})`),
   );
-  return `
-    with "commitInsert" as (insert into commits values ($1, $4, $5)),
-    ${upserts.join('')}
-    "opsInsert" as (
-      insert into ops ("worldId", "opId", "actorId", seq, at, outcome)
-      select $1, "opId", "actorId", seq, at, outcome from json_populate_recordset(null::ops, $6)
-    )
-    update "worldHeads" set seq = $2, clock = $3, version = $4, token = $5 where "worldId" = $1`;
-});
+  return sql<RowChange>`${sql.join(selections, sql` union all `)}`;
+}
+
+export function selectChangesAfter(worldId: string, after: TableVersions, limit: number) {
+  const selections = TABLE_NAMES.map((table, index) => {
+    // `version > 0` is the predicate of the index on versions.
+    const clauses = sql`version > 0 and version > ${after[table]} order by version limit ${limit}`;
+    return sql`select ${sql.lit(index)} as "tableIndex", *
+      from ${selectChanges(worldId, table, clauses)} page`;
+  });
+  return sql<RowChange>`
+    select "table", version, "row" from (${sql.join(selections, sql` union all `)}) changes
+    order by "tableIndex", version limit ${limit}`;
+}
+
+function insertJsonRows(table: string, rows: object[]) {
+  return sql`insert into ${sql.table(table)}
+    select * from json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(rows)})`;
+}
+
+function upsertChanges(worldId: string, table: TableName, changes: RowChange[]) {
+  const rows = changes.map(({ row, version }) => ({
+    ...row,
+    [getWorldIdColumn(table)]: worldId,
+    version,
+  }));
+  return sql`${insertJsonRows(table, rows)}
+    on conflict on constraint ${sql.id(`${table}_pkey`)} do update
+    set (version, ${joinColumns(table)}) = (excluded.version, ${joinColumns(table, 'excluded.')})`;
+}
+
+/** One statement, because the world stays locked for the duration of every round trip. */
+export function insertCommit(worldId: string, { head, changes, opRecords }: Commit) {
+  const { seq, clock, version, token } = head;
+  const changesByTable = Map.groupBy(changes, (change) => change.table);
+  const writes = [
+    sql`insert into commits values (${worldId}, ${version}, ${token})`,
+    insertJsonRows('ops', opRecords.map((record) => ({ ...record, worldId }))),
+    ...Array.from(changesByTable, ([table, rows]) => upsertChanges(worldId, table, rows)),
+  ];
+  return sql`
+    with ${sql.join(writes.map((write, index) => sql`${sql.id(`write${index}`)} as (${write})`))}
+    update "worldHeads" set seq = ${seq}, clock = ${clock}, version = ${version}, token = ${token}
+    where "worldId" = ${worldId}`;
+}

@@ -1,82 +1,101 @@
-import type { TemporaryRepository, UploadKey } from '../service/store.ts';
-import type { TransactionConnection } from './connection.ts';
+import { sql } from 'kysely';
+import type { TemporaryRepository } from '../service/store.ts';
+import type { Database } from './schema.ts';
 
-const EXPIRING_TABLES = ['tickets', 'attempts', 'snapshotChunks', 'sessions', 'invites'];
-const UPLOAD_CONDITION = '"userId" = $1 and "worldId" = $2 and "uploadId" = $3';
+const EXPIRING_TABLES = ['tickets', 'attempts', 'snapshotChunks', 'sessions', 'invites'] as const;
 
-function getUploadValues({ userId, worldId, uploadId }: UploadKey): string[] {
-  return [userId, worldId, uploadId];
-}
-
-export function createTemporaryRepository({
-  runQuery,
-}: TransactionConnection): TemporaryRepository {
+export function createTemporaryRepository(database: Database): TemporaryRepository {
   return {
     async saveTicket(key, value, expiresAt) {
-      const text = 'insert into tickets (key, value, "expiresAt") values ($1, $2, $3)';
-      await runQuery(text, [key, value, expiresAt]);
+      await database.insertInto('tickets').values({ key, value, expiresAt }).execute();
     },
 
     async takeTicket(key, now) {
-      const text = 'delete from tickets where key = $1 and "expiresAt" > $2 returning value';
-      const [ticket] = await runQuery<{ value: string }>(text, [key, now]);
+      const ticket = await database
+        .deleteFrom('tickets')
+        .where('key', '=', key)
+        .where('expiresAt', '>', now)
+        .returning('value')
+        .executeTakeFirst();
       return ticket?.value;
     },
 
-    async incrementAttempts(key, now, expiresAt) {
-      const [counter] = await runQuery<{ count: number; expiresAt: number }>(
-        `insert into attempts as stored (key, count, "expiresAt") values ($1, 1, $3)
-         on conflict (key) do update set
-           count = case when stored."expiresAt" > $2 then stored.count + 1 else 1 end,
-           "expiresAt" = case when stored."expiresAt" > $2 then stored."expiresAt" else $3 end
-         returning count, "expiresAt"`,
-        [key, now, expiresAt],
-      );
-      if (!counter) throw new Error('The upsert into attempts returned no row.');
-      return counter;
+    incrementAttempts(key, now, expiresAt) {
+      const isLive = sql`attempts."expiresAt" > ${now}`;
+      return database
+        .insertInto('attempts')
+        .values({ key, count: 1, expiresAt })
+        .onConflict((conflict) =>
+          conflict.column('key').doUpdateSet({
+            count: sql`case when ${isLive} then attempts.count + 1 else 1 end`,
+            expiresAt: sql`case when ${isLive} then attempts."expiresAt" else ${expiresAt} end`,
+          }),
+        )
+        .returning(['count', 'expiresAt'])
+        .executeTakeFirstOrThrow();
     },
 
     async decrementAttempts(key) {
-      await runQuery('update attempts set count = count - 1 where key = $1', [key]);
+      await database.updateTable('attempts').set({ count: sql`count - 1` }).where('key', '=', key).execute();
     },
 
-    async saveChunk(key, index, json, expiresAt) {
-      await runQuery(
-        `insert into "snapshotChunks"
-           ("userId", "worldId", "uploadId", "chunkIndex", content, "expiresAt")
-         values ($1, $2, $3, $4, $5, $6)
-         on conflict on constraint "snapshotChunks_pkey"
-         do update set content = $5, "expiresAt" = $6`,
-        [...getUploadValues(key), index, json, expiresAt],
-      );
+    async saveChunk(key, chunkIndex, content, expiresAt) {
+      await database
+        .insertInto('snapshotChunks')
+        .values({ ...key, chunkIndex, content, expiresAt })
+        .onConflict((conflict) =>
+          conflict
+            .constraint('snapshotChunks_pkey')
+            .doUpdateSet({ content: sql`excluded.content`, expiresAt }),
+        )
+        .execute();
     },
 
     async listChunkIndexes(key) {
-      const text = `select "chunkIndex" from "snapshotChunks" where ${UPLOAD_CONDITION}`;
-      const chunks = await runQuery<{ chunkIndex: number }>(text, getUploadValues(key));
+      const chunks = await database
+        .selectFrom('snapshotChunks')
+        .select('chunkIndex')
+        .where((expression) => expression.and(key))
+        .execute();
       return chunks.map((chunk) => chunk.chunkIndex);
     },
 
-    async takeChunk(key, index) {
-      const [chunk] = await runQuery<{ content: string }>(
-        `delete from "snapshotChunks" where ${UPLOAD_CONDITION} and "chunkIndex" = $4
-         returning content`,
-        [...getUploadValues(key), index],
-      );
+    listUploads: (userId, now) =>
+      database
+        .selectFrom('snapshotChunks')
+        .select(['userId', 'worldId', 'uploadId'])
+        .distinct()
+        .where('userId', '=', userId)
+        .where('expiresAt', '>', now)
+        .execute(),
+
+    async takeChunk(key, chunkIndex) {
+      const chunk = await database
+        .deleteFrom('snapshotChunks')
+        .where((expression) => expression.and({ ...key, chunkIndex }))
+        .returning('content')
+        .executeTakeFirst();
       return chunk?.content;
+    },
+
+    async deleteUpload(key) {
+      await database.deleteFrom('snapshotChunks').where((expression) => expression.and(key)).execute();
     },
 
     async deleteExpiredRecords(now) {
       for (const table of EXPIRING_TABLES) {
-        await runQuery(`delete from "${table}" where "expiresAt" <= $1`, [now]);
+        await database.deleteFrom(table).where('expiresAt', '<=', now).execute();
       }
     },
 
     async listWorldIdsDeletedBefore(time) {
-      const worlds = await runQuery<{ id: string }>(
-        'select id from worlds join "worldHeads" on "worldId" = id where deleted and clock < $1',
-        [time],
-      );
+      const worlds = await database
+        .selectFrom('worlds')
+        .innerJoin('worldHeads', 'worldId', 'id')
+        .select('id')
+        .where('deleted', '=', true)
+        .where('clock', '<', time)
+        .execute();
       return worlds.map((world) => world.id);
     },
   };

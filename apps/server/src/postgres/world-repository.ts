@@ -1,158 +1,175 @@
 import { mapTables, TABLE_NAMES } from '@village-planner/domain';
-import type { RowByTable, RowSet, TableName } from '@village-planner/domain';
-import type { Invite } from '@village-planner/domain/wire';
-import type { RowChange, WorldHead, WorldRepository, WorldState } from '../service/store.ts';
-import type { TransactionConnection } from './connection.ts';
+import type { CounterEntry, HistoryRange, RowByTable, RowSet } from '@village-planner/domain';
+import { sql } from 'kysely';
+import type {
+  RowChange,
+  StateRequest,
+  TransactionMode,
+  WorldHead,
+  WorldRepository,
+  WorldState,
+} from '../service/store.ts';
 import {
-  getFetchRowsSql,
-  getSaveCommitSql,
   getWorldIdColumn,
-  LIST_CHANGES,
-  SELECT_ROWS,
+  insertCommit,
+  ROW_COLUMNS,
+  selectChanges,
+  selectChangesAfter,
+  selectChangesByIds,
 } from './row-sql.ts';
+import type { Database } from './schema.ts';
 
-const LOCK_WORLD = 'select from "worldHeads" where "worldId" = $1 for update';
+function selectState(worldId: string, { opIds, versions }: StateRequest) {
+  return sql<WorldHead & Omit<WorldState, 'head'>>`
+    select seq, clock, version, token, "uploadId",
+      to_json(array(
+        select "userId" from members where "worldId" = ${worldId} and "leftAt" is null
+      )) as "memberIds",
+      to_json(array(
+        select json_build_object('opId', "opId", 'at', at, 'seq', seq, 'outcome', outcome)
+        from ops where "worldId" = ${worldId} and "opId" = any(${opIds})
+      )) as "opResults",
+      to_json(array(
+        select json_build_object('version', version, 'token', token)
+        from commits where "worldId" = ${worldId} and version = any(${versions})
+      )) as commits
+    from "worldHeads" where "worldId" = ${worldId}`;
+}
 
-const READ_STATE = `
-  select seq, clock, version, token, "uploadId",
-    to_json(array(
-      select "userId" from members where "worldId" = $1 and "leftAt" is null
-    )) as "memberIds",
-    to_json(array(
-      select op from unnest($2::uuid[]) "requestedId", lateral (
-        select "opId", at, seq, outcome from ops
-        where "worldId" = $1 and "opId" = "requestedId" limit 1
-      ) op
-    )) as "opResults",
-    to_json(array(
-      select found from unnest($3::bigint[]) "requestedVersion", lateral (
-        select version, token from commits
-        where "worldId" = $1 and version = "requestedVersion" limit 1
-      ) found
-    )) as commits
-  from "worldHeads" where "worldId" = $1`;
+function selectEntriesInRanges(worldId: string, ranges: HistoryRange[]) {
+  const clauses = sql`"itemId" = ranges."itemId" and at >= ranges.since order by at`;
+  return sql<{ row: CounterEntry }>`
+    select "row"
+    from json_to_recordset(${JSON.stringify(ranges)}) ranges ("itemId" text, since bigint),
+      lateral ${selectChanges(worldId, 'counterEntries', clauses)} entries`;
+}
 
 export function createWorldRepository(
-  { mode, runQuery, enqueueWrite }: TransactionConnection,
+  database: Database,
+  mode: TransactionMode,
   worldId: string,
 ): WorldRepository {
-  async function selectRows<Table extends TableName>(
-    table: Table,
-    clauses: string,
-    values: unknown[] = [],
-  ): Promise<RowByTable[Table][]> {
-    const text = `${SELECT_ROWS[table]} and ${clauses}`;
-    const changes = await runQuery<{ row: RowByTable[Table] }>(text, [worldId, ...values]);
-    return changes.map(({ row }) => row);
-  }
-
   return {
     worldId,
 
-    async readState({ opIds, versions }) {
+    async readState(request) {
       // The lock is a separate statement, so that the read sees the previous holder's commit.
-      const [, [row]] = await Promise.all([
-        mode === 'write' ? runQuery(LOCK_WORLD, [worldId]) : Promise.resolve(),
-        runQuery<WorldHead & Omit<WorldState, 'head'>>(READ_STATE, [worldId, opIds, versions]),
-      ]);
+      if (mode === 'write') {
+        await sql`select from "worldHeads" where "worldId" = ${worldId} for update`.execute(database);
+      }
+      const [row] = (await selectState(worldId, request).execute(database)).rows;
       if (!row) return undefined;
       const { memberIds, opResults, commits, ...head } = row;
       return { head, memberIds, opResults, commits };
     },
 
-    async insertHead({ seq, clock, version, token, uploadId }) {
-      const insertedRows = await runQuery(
-        `insert into "worldHeads" ("worldId", seq, clock, version, token, "uploadId")
-         values ($1, $2, $3, $4, $5, $6) on conflict do nothing returning "worldId"`,
-        [worldId, seq, clock, version, token, uploadId],
-      );
-      return insertedRows.length > 0;
+    async insertHead(head) {
+      const { numInsertedOrUpdatedRows } = await database
+        .insertInto('worldHeads')
+        .values({ ...head, worldId })
+        .onConflict((conflict) => conflict.doNothing())
+        .executeTakeFirst();
+      return numInsertedOrUpdatedRows === 1n;
     },
 
-    saveCommit({ head: { seq, clock, version, token }, changes, opRecords }) {
-      const changesByTable = Map.groupBy(changes, (change) => change.table);
-      const tableValues = Array.from(changesByTable.values(), (tableChanges) =>
-        JSON.stringify(tableChanges.map((change) => ({ ...change.row, version: change.version }))),
-      );
-      const commitValues = [worldId, seq, clock, version, token, JSON.stringify(opRecords)];
-      enqueueWrite(getSaveCommitSql([...changesByTable.keys()]), [...commitValues, ...tableValues]);
-      return Promise.resolve();
+    async saveCommit(commit) {
+      await insertCommit(worldId, commit).execute(database);
     },
 
     async fetchRows(ids) {
-      const tables = TABLE_NAMES.filter((table) => ids[table].length > 0);
-      if (tables.length === 0) return {};
-      const values = [worldId, ...tables.map((table) => ids[table])];
-      const changes = await runQuery<RowChange>(getFetchRowsSql(tables), values);
+      if (TABLE_NAMES.every((table) => ids[table].length === 0)) return {};
+      const { rows: changes } = await selectChangesByIds(worldId, ids).execute(database);
       const rows = mapTables<RowChange['row'][]>(() => []);
       for (const { table, row } of changes) rows[table].push(row);
       return rows as RowSet;
     },
 
-    async fetchEntriesOfOps(opIds) {
-      const changes = await runQuery<{ row: RowByTable['counterEntries'] }>(
-        // An entry's id is `${opId}:${index}`, and ";" follows ":", so this scans the primary key.
-        `select found."row" from unnest($2::text[]) "requestedId", lateral (
-           ${SELECT_ROWS.counterEntries}
-           and id > "requestedId" || ':' and id < "requestedId" || ';' order by id
-         ) found`,
-        [worldId, opIds],
-      );
-      return changes.map(({ row }) => row);
+    async fetchRowsByField(table, field, values, limit) {
+      const clauses = sql`${sql.ref(field)} = any(${values}) limit ${limit ?? null}`;
+      const { rows: changes } = await selectChanges(worldId, table, clauses).execute(database);
+      return changes.map(({ row }) => row as RowByTable[typeof table]);
     },
 
     async fetchEntriesInRanges(ranges) {
-      const changes = await runQuery<{ row: RowByTable['counterEntries'] }>(
-        `select found."row" from unnest($2::uuid[], $3::bigint[]) ranges ("requestedId", since),
-           lateral (
-             ${SELECT_ROWS.counterEntries} and "counterId" = "requestedId" and at >= since order by at
-           ) found`,
-        [worldId, ranges.map((range) => range.counterId), ranges.map((range) => range.since)],
-      );
-      return changes.map(({ row }) => row);
+      const { rows } = await selectEntriesInRanges(worldId, ranges).execute(database);
+      return rows.map(({ row }) => row);
     },
 
-    listChanges: (after, limit) =>
-      runQuery<RowChange>(LIST_CHANGES, [
-        worldId,
-        limit,
-        ...TABLE_NAMES.map((table) => after[table]),
-      ]),
-
-    listLists: () => selectRows('lists', 'not deleted order by "order"'),
-
-    async listLines(listId) {
-      const clauses = '"listId" = $2 and not removed order by "order"';
-      const [materialLines, taskLines] = await Promise.all([
-        selectRows('materialLines', clauses, [listId]),
-        selectRows('taskLines', clauses, [listId]),
-      ]);
-      return { materialLines, taskLines };
+    async countEntriesInRanges(ranges, limit) {
+      const { count } = await database
+        .selectFrom(sql`(${selectEntriesInRanges(worldId, ranges)} limit ${limit})`.as('entries'))
+        .select(database.fn.countAll<number>().as('count'))
+        .executeTakeFirstOrThrow();
+      return count;
     },
 
-    listActivity: (before, limit) =>
-      selectRows(
-        'activityEvents',
-        `not undone and ("createdAt", "order") < ($2, $3)
-         order by "createdAt" desc, "order" desc limit $4`,
-        [before.createdAt, before.order, limit],
-      ),
+    async listChanges(after, limit) {
+      return (await selectChangesAfter(worldId, after, limit).execute(database)).rows;
+    },
+
+    listLists: () =>
+      database
+        .selectFrom('lists')
+        .select(ROW_COLUMNS.lists)
+        .where((expression) => expression.and({ worldId, deleted: false }))
+        .orderBy('order')
+        .execute(),
+
+    listLines: async (listId) => ({
+      materialLines: await database
+        .selectFrom('materialLines')
+        .select(ROW_COLUMNS.materialLines)
+        .where((expression) => expression.and({ worldId, listId, removed: false }))
+        .orderBy('order')
+        .execute(),
+      taskLines: await database
+        .selectFrom('taskLines')
+        .select(ROW_COLUMNS.taskLines)
+        .where((expression) => expression.and({ worldId, listId, removed: false }))
+        .orderBy('order')
+        .execute(),
+    }),
+
+    listMemberJobs: (memberId) =>
+      database
+        .selectFrom('jobs')
+        .select(ROW_COLUMNS.jobs)
+        .where((expression) => expression.and({ worldId, memberId, released: false }))
+        .execute(),
+
+    listActivity({ createdAt, order }, limit, types) {
+      const query = database
+        .selectFrom('activityEvents')
+        .select(ROW_COLUMNS.activityEvents)
+        .where((expression) => expression.and({ worldId, undone: false }))
+        .where(sql<boolean>`("createdAt", "order") < (${createdAt}, ${order})`)
+        .orderBy('createdAt', 'desc')
+        .orderBy('order', 'desc')
+        .limit(limit);
+      return (types ? query.where('type', 'in', types) : query).execute();
+    },
 
     listLiveInvites: (now) =>
-      runQuery<Invite>(
-        `select code, "worldId", "createdBy", "expiresAt", revoked from invites
-         where "worldId" = $1 and not revoked and "expiresAt" > $2 order by "expiresAt" desc`,
-        [worldId, now],
-      ),
+      database
+        .selectFrom('invites')
+        .selectAll()
+        .where((expression) => expression.and({ worldId, revoked: false }))
+        .where('expiresAt', '>', now)
+        .orderBy('expiresAt', 'desc')
+        .execute(),
 
     async revokeInvites(codes) {
-      const text = 'update invites set revoked = true where "worldId" = $1 and code = any($2)';
-      await runQuery(text, [worldId, codes]);
+      await database
+        .updateTable('invites')
+        .set({ revoked: true })
+        .where('worldId', '=', worldId)
+        .where('code', '=', sql<string>`any(${codes})`)
+        .execute();
     },
 
     async deleteAllRows() {
-      for (const table of [...TABLE_NAMES, 'invites', 'ops', 'commits', 'worldHeads']) {
-        await runQuery(`delete from "${table}" where ${getWorldIdColumn(table)} = $1`, [worldId]);
+      for (const table of [...TABLE_NAMES, 'invites', 'ops', 'commits', 'worldHeads'] as const) {
+        await database.deleteFrom(table).where(getWorldIdColumn(table), '=', worldId).execute();
       }
     },
   };

@@ -8,6 +8,7 @@ import {
 } from '@village-planner/domain';
 import type { Account } from '@village-planner/domain/wire';
 import { ApiError, createForbiddenError } from './api-error.ts';
+import type { ServiceContext } from './context.ts';
 import type { Transaction, WorldHead, WorldRepository } from './store.ts';
 
 /** A world as one transaction sees it. */
@@ -30,6 +31,16 @@ export async function requireAccount(transaction: Transaction, userId: string): 
   const account = await transaction.accounts.findAccount(userId);
   if (!account) throw new ApiError('ACCOUNT_UNKNOWN', "The token's account does not exist.");
   return account;
+}
+
+/** Throws unless the account may have one more world. The caller holds the account's lock. */
+export async function requireWorldLimit(
+  { limits }: ServiceContext,
+  transaction: Transaction,
+  userId: string,
+): Promise<void> {
+  if ((await transaction.accounts.listWorlds(userId)).length < limits.worlds) return;
+  throw new ApiError('WORLD_LIMIT', `The account is a member of ${limits.worlds} worlds.`);
 }
 
 /** A non-member gets the same error whether or not the world exists. */

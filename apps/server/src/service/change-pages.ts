@@ -1,9 +1,6 @@
 import {
   createRowSet,
-  getCompletionEventId,
-  getOpListId,
-  getOpRowKeys,
-  mapTables,
+  fetchRowsOfOps,
   TABLE_NAMES,
   type Op,
   type RowByTable,
@@ -52,27 +49,6 @@ export function createChangePage(
   return { rows, cursor: encodeCursor(head, tableVersions), hasMore: true };
 }
 
-async function fetchRowsOfOps(repository: WorldRepository, ops: Op[]): Promise<Partial<RowSet>> {
-  if (ops.length === 0) return {};
-  const ids = mapTables(() => new Set<string>());
-  ids.worlds.add(repository.worldId);
-  for (const op of ops) {
-    const listId = getOpListId(op);
-    if (listId !== undefined) ids.lists.add(listId);
-    for (const { table, id } of getOpRowKeys(repository.worldId, op)) ids[table].add(id);
-    ids.activityEvents.add(op.id).add(getCompletionEventId(op.id));
-  }
-  const counterEntries = await repository.fetchEntriesOfOps(
-    ops.map((op) => (op.kind === 'undo' ? op.args.opId : op.id)),
-  );
-  for (const entry of counterEntries) {
-    ids.lists.add(entry.listId);
-    ids[entry.counterTable].add(entry.counterId);
-  }
-  const rows = await repository.fetchRows(mapTables((table) => [...ids[table]]));
-  return { ...rows, counterEntries };
-}
-
 /**
  * Adds to a page that is not the last the rows that cannot wait: those of the answered `ops`, whose
  * predictions the device drops with this response, and the newest events on a first pull.
@@ -82,7 +58,7 @@ export async function addPriorityRows(
   pageRows: RowSet,
   { ops, isFirstPull }: { ops: Op[]; isFirstPull: boolean },
 ): Promise<RowSet> {
-  const opRows = await fetchRowsOfOps(repository, ops);
+  const opRows = ops.length > 0 ? await fetchRowsOfOps(repository, repository.worldId, ops) : {};
   const activityEvents = isFirstPull
     ? await repository.listActivity(NEWEST_ACTIVITY_POSITION, RECENT_EVENT_COUNT)
     : [];

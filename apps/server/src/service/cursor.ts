@@ -11,9 +11,10 @@ export interface Cursor {
   tableVersions: TableVersions;
 }
 
-const CURSOR_PATTERN = new RegExp(
-  `^\\d{1,15}\\.[\\w-]+(?:(?:\\.\\d{1,15}){${TABLE_NAMES.length}})?$`,
-);
+const CURSOR_PATTERN = /^\d{1,15}\.[\w-]+(\.\d{1,15})*$/;
+
+/** The tables in a cursor that a device stored with protocol version 1. */
+const VERSION_1_TABLE_NAMES = ['worlds', 'members', 'lists', 'materialLines', 'taskLines', 'stocks', 'planChoices', 'counterEntries', 'activityEvents'];
 
 export function createCursorMismatchError(): ApiError {
   return new ApiError('CURSOR_MISMATCH', "cursor is not part of this world's history.");
@@ -29,8 +30,11 @@ export function decodeCursor(text: string | null): Cursor | undefined {
   if (text === null) return { commit: null, tableVersions: mapTables(() => 0) };
   if (!CURSOR_PATTERN.test(text)) return undefined;
   const [version, token = '', ...versions] = text.split('.');
+  const tableLists: (readonly string[])[] = [[], TABLE_NAMES, VERSION_1_TABLE_NAMES];
+  const tableNames = tableLists.find((names) => names.length === versions.length);
+  if (!tableNames) return undefined;
   return {
     commit: { version: Number(version), token },
-    tableVersions: mapTables((table) => Number(versions[TABLE_NAMES.indexOf(table)] ?? version)),
+    tableVersions: mapTables((table) => Number(versions[tableNames.indexOf(table)] ?? version)),
   };
 }

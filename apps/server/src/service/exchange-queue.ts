@@ -1,20 +1,22 @@
-import { WIRE_LIMITS, type SyncResponse } from '@village-planner/domain/wire';
+import type { SyncResponse } from '@village-planner/domain/wire';
 import { ApiError } from './api-error.ts';
-import type { Exchange } from './apply-ops.ts';
+import type { Exchange } from './commit-ops.ts';
 import type { ServiceContext } from './context.ts';
+import { countEntries, requireEntryLimit, selectKnownOps } from './exchange-ops.ts';
 import { runExchanges } from './exchanges.ts';
 
 const MAX_EXCHANGES_PER_BATCH = 32;
+const FULL_BATCH_ENTRY_COUNT = 500;
 
 type QueuedExchange = PromiseWithResolvers<SyncResponse> & { exchange: Exchange };
 
 function takeBatch(queue: QueuedExchange[]): QueuedExchange[] {
   let batchLength = 0;
-  let opCount = 0;
+  let entryCount = 0;
   for (const { exchange } of queue.slice(0, MAX_EXCHANGES_PER_BATCH)) {
     batchLength += 1;
-    opCount += exchange.ops.length;
-    if (opCount >= WIRE_LIMITS.opsPerExchange) break;
+    entryCount += countEntries(exchange.ops);
+    if (entryCount >= FULL_BATCH_ENTRY_COUNT) break;
   }
   return queue.splice(0, batchLength);
 }
@@ -32,7 +34,9 @@ export class ExchangeQueue {
     this.context = context;
   }
 
-  runExchange(worldId: string, exchange: Exchange): Promise<SyncResponse> {
+  runExchange(worldId: string, request: Exchange): Promise<SyncResponse> {
+    requireEntryLimit(request.ops);
+    const exchange = { ...request, ops: selectKnownOps(request.ops) };
     const queuedExchange = { ...Promise.withResolvers<SyncResponse>(), exchange };
     const queue = this.queuesByWorldId.get(worldId);
     if (queue) queue.push(queuedExchange);
@@ -42,19 +46,21 @@ export class ExchangeQueue {
 
   private async drainQueue(worldId: string, queue: QueuedExchange[]): Promise<void> {
     this.queuesByWorldId.set(worldId, queue);
-    while (queue.length > 0) await this.runBatch(worldId, takeBatch(queue));
+    while (queue.length > 0) await this.runNextBatch(worldId, queue);
     this.queuesByWorldId.delete(worldId);
   }
 
-  private async runBatch(worldId: string, batch: QueuedExchange[]): Promise<void> {
+  private async runNextBatch(worldId: string, queue: QueuedExchange[]): Promise<void> {
+    const batch = takeBatch(queue);
     try {
       const exchanges = batch.map(({ exchange }) => exchange);
       const results = await runExchanges(this.context, worldId, exchanges);
       for (const { exchange, resolve, reject } of batch) {
         const result = results.get(exchange);
-        if (!result || result instanceof ApiError) reject(result);
-        else resolve(result);
+        if (result instanceof ApiError) reject(result);
+        else if (result) resolve(result);
       }
+      queue.unshift(...batch.filter(({ exchange }) => !results.has(exchange)));
     } catch (error) {
       for (const { reject } of batch) reject(error);
     }

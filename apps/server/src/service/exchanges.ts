@@ -1,16 +1,16 @@
+import type { OpEnvelope } from '@village-planner/domain';
 import { isValidOp } from '@village-planner/domain/validation';
-import { WIRE_LIMITS, type SyncResponse } from '@village-planner/domain/wire';
+import { WIRE_LIMITS, type OpResult, type SyncResponse } from '@village-planner/domain/wire';
 import { createNonMemberError } from './access.ts';
 import { createForbiddenError, type ApiError } from './api-error.ts';
-import { applyOps, type Exchange } from './apply-ops.ts';
+import { commitOps, type Exchange } from './commit-ops.ts';
 import { addPriorityRows, createChangePage, type ChangePage } from './change-pages.ts';
 import { createNotification } from './commits.ts';
 import type { ServiceContext, WorldNotification } from './context.ts';
 import { createCursorMismatchError, decodeCursor, encodeCursor, type Cursor } from './cursor.ts';
 import type { Commit, WorldRepository, WorldState } from './store.ts';
 
-const MAX_OPS_PER_SMALL_WRITE = 32;
-
+/** An exchange is missing if the batch's work ran out before its first op. */
 type ExchangeResults = Map<Exchange, SyncResponse | ApiError>;
 
 function isCursorInHistory({ commit }: Cursor, { commits }: WorldState): boolean {
@@ -36,6 +36,17 @@ function createPageReader(repository: WorldRepository, state: WorldState, commit
     }
     return page;
   };
+}
+
+/** Returns the results of `ops` up to the first op that has none. */
+function listLeadingResults(ops: OpEnvelope[], resultsByOpId: Map<string, OpResult>): OpResult[] {
+  const results: OpResult[] = [];
+  for (const { id } of ops) {
+    const result = resultsByOpId.get(id);
+    if (!result) break;
+    results.push(result);
+  }
+  return results;
 }
 
 async function processExchanges(
@@ -65,22 +76,23 @@ async function processExchanges(
   }
 
   const acceptedExchanges = [...acceptedCursors.keys()];
-  const { commit, resultsByOpId } = await applyOps(context, repository, state, acceptedExchanges);
-  if (commit) await repository.saveCommit(commit);
+  const { commit, resultsByOpId } = await commitOps(context, repository, state, acceptedExchanges);
 
   const readPage = createPageReader(repository, state, commit);
   for (const [exchange, cursor] of acceptedCursors) {
+    const opResults = listLeadingResults(exchange.ops, resultsByOpId);
+    if (opResults.length === 0 && exchange.ops.length > 0) continue;
     const page = await readPage(exchange.cursor, cursor);
     const rows = page.hasMore
       ? await addPriorityRows(repository, page.rows, {
-          ops: exchange.ops.filter(isValidOp),
+          ops: exchange.ops.slice(0, opResults.length).filter(isValidOp),
           isFirstPull: exchange.cursor === null,
         })
       : page.rows;
     results.set(exchange, {
       ...page,
       rows,
-      results: exchange.ops.flatMap((op) => resultsByOpId.get(op.id) ?? []),
+      results: opResults,
       worldClock: (commit ?? state).head.clock,
       serverTime: context.getTime(),
     });
@@ -99,15 +111,10 @@ export async function runExchanges(
   worldId: string,
   exchanges: Exchange[],
 ): Promise<ExchangeResults> {
-  const action = (repository: WorldRepository) => processExchanges(context, repository, exchanges);
-  const opCount = exchanges.reduce((count, { ops }) => count + ops.length, 0);
-  const mode = opCount > 0 ? 'write' : 'read';
-  const { results, notification } =
-    mode === 'write' && opCount <= MAX_OPS_PER_SMALL_WRITE
-      ? await context.store.runSmallWorldWrite(worldId, action)
-      : await context.store.runTransaction(mode, (transaction) =>
-          action(transaction.getWorld(worldId)),
-        );
+  const mode = exchanges.some(({ ops }) => ops.length > 0) ? 'write' : 'read';
+  const { results, notification } = await context.store.runTransaction(mode, (transaction) =>
+    processExchanges(context, transaction.getWorld(worldId), exchanges),
+  );
   if (notification) context.publishNotification(notification);
   return results;
 }

@@ -5,12 +5,12 @@ import {
   parseInviteCode,
   type Invite,
 } from '@village-planner/domain/wire';
-import { loadWorld, requireAccount, requireRole } from './access.ts';
+import { loadWorld, requireAccount, requireRole, requireWorldLimit } from './access.ts';
 import { ApiError, createForbiddenError } from './api-error.ts';
 import { consumeAttempt, refundAttempt } from './attempts.ts';
 import type { ServiceContext } from './context.ts';
 import { DAY_MS } from './durations.ts';
-import { createMemberRow, saveMembershipRows } from './members.ts';
+import { addMember } from './members.ts';
 import type { Transaction } from './store.ts';
 
 const INVITE_LIFETIME_MS = 7 * DAY_MS;
@@ -120,10 +120,8 @@ export async function redeemInvite(
       if (members.length >= LIMITS.membersPerWorld) {
         throw new ApiError('WORLD_FULL', `The world has ${LIMITS.membersPerWorld} members.`);
       }
-      // joinedAt is strictly increasing, because it decides who succeeds the owner.
-      const joinedAt = Math.max(now, ...members.map((member) => member.joinedAt + 1));
-      const rows = { members: [createMemberRow(world.id, account, 'collaborator', joinedAt)] };
-      return { world, notification: await saveMembershipRows(context, loadedWorld, rows) };
+      await requireWorldLimit(context, transaction, account.userId);
+      return { world, notification: await addMember(context, loadedWorld, account) };
     },
   );
   if (notification) context.publishNotification(notification);

@@ -1,8 +1,9 @@
-import { createLogOp, type LogEntry, type MaterialLine } from '@village-planner/domain';
+import { createLineLogOp, type LogEntry, type MaterialLine } from '@village-planner/domain';
 import type { EndpointInput, EndpointResponse } from '@village-planner/domain/wire';
 import { createNonMemberError, fetchRowsByIds } from './access.ts';
 import { ApiError, createForbiddenError } from './api-error.ts';
-import { applyOps } from './apply-ops.ts';
+import { addClaims } from './claims.ts';
+import { commitOps } from './commit-ops.ts';
 import { createNotification } from './commits.ts';
 import type { ServiceContext } from './context.ts';
 import type { Transaction } from './store.ts';
@@ -39,18 +40,18 @@ export async function logToLine(
       const state = await repository.readState({ opIds: [opId], versions: [] });
       if (!state?.memberIds.includes(userId)) throw await createNonMemberError(repository, userId);
 
-      // applyOps clamps the default `at` to the world clock.
-      const op = { ...createLogOp('line', lineBefore, entry), id: opId, at };
+      // commitOps clamps the default `at` to the world clock.
+      const op = { ...createLineLogOp(lineBefore, entry), id: opId, at };
       const exchange = { userId, cursor: null, ops: [op] };
-      const { commit, resultsByOpId } = await applyOps(context, repository, state, [exchange]);
-      if (commit) await repository.saveCommit(commit);
+      const { commit, resultsByOpId } = await commitOps(context, repository, state, [exchange]);
 
       const result = resultsByOpId.get(opId);
-      if (!result) throw new Error('applyOps returned no result for clientEventId.');
       const rows = await fetchRowsByIds(repository, { materialLines: [lineBefore.id] });
+      const [line] = await addClaims(repository, rows.materialLines ?? []);
+      if (!result || !line) throw new Error('clientEventId has no result, or lineId has no row.');
       return {
         result,
-        line: rows.materialLines?.[0] ?? lineBefore,
+        line,
         notification:
           commit && createNotification(repository.worldId, commit.head, state.memberIds),
       };

@@ -1,5 +1,6 @@
-import { getMemberRowId, type Member, type RowSet } from '@village-planner/domain';
+import { createEvent, getMemberRowId, type Member, type RowSet } from '@village-planner/domain';
 import type { Account } from '@village-planner/domain/wire';
+import { v4 as uuidv4 } from 'uuid';
 import { fetchRowsByIds, requireRole, type LoadedWorld } from './access.ts';
 import { ApiError, createForbiddenError } from './api-error.ts';
 import { createCommit, createNotification } from './commits.ts';
@@ -27,8 +28,37 @@ export async function saveMembershipRows(
   return createNotification(repository.worldId, commit.head, [...userIds]);
 }
 
+/** Saves `rows` with an event, which takes a `seq` as an op does. */
+function saveMembershipChange(
+  context: ServiceContext,
+  loadedWorld: LoadedWorld,
+  { type, memberId }: { type: 'memberJoined' | 'memberLeft'; memberId: string },
+  rows: Partial<RowSet>,
+): Promise<WorldNotification> {
+  const { world, head } = loadedWorld;
+  const id = uuidv4({ random: context.getRandomBytes(16) });
+  const at = Math.max(head.clock, context.getTime());
+  const seq = head.seq + 1;
+  const activityEvents = [createEvent({ id, worldId: world.id, memberId, at, seq }, { type })];
+  const sequencedWorld = { ...loadedWorld, head: { ...head, seq } };
+  return saveMembershipRows(context, sequencedWorld, { ...rows, activityEvents });
+}
+
+export function addMember(
+  context: ServiceContext,
+  loadedWorld: LoadedWorld,
+  account: Account,
+): Promise<WorldNotification> {
+  const { world, members } = loadedWorld;
+  // joinedAt is strictly increasing, because it decides who succeeds the owner.
+  const joinedAt = Math.max(context.getTime(), ...members.map((member) => member.joinedAt + 1));
+  const rows = { members: [createMemberRow(world.id, account, 'collaborator', joinedAt)] };
+  const event = { type: 'memberJoined', memberId: account.userId } as const;
+  return saveMembershipChange(context, loadedWorld, event, rows);
+}
+
 /** The longest-standing member succeeds a departing owner. A world with no members is deleted. */
-export function getDepartureRows(
+function getDepartureRows(
   { world, members }: LoadedWorld,
   member: Member,
   now: number,
@@ -43,6 +73,23 @@ export function getDepartureRows(
   };
 }
 
+/** Makes `member` a former member, and releases their jobs. */
+export async function endMembership(
+  context: ServiceContext,
+  loadedWorld: LoadedWorld,
+  member: Member,
+): Promise<WorldNotification> {
+  const now = Math.max(loadedWorld.head.clock, context.getTime());
+  const jobs = (await loadedWorld.repository.listMemberJobs(member.userId)).map((job) => ({
+    ...job,
+    released: true,
+    fieldTimes: { ...job.fieldTimes, released: now },
+  }));
+  const rows = { ...getDepartureRows(loadedWorld, member, now), jobs };
+  const event = { type: 'memberLeft', memberId: member.userId } as const;
+  return saveMembershipChange(context, loadedWorld, event, rows);
+}
+
 export async function leaveWorld(
   context: ServiceContext,
   userId: string,
@@ -50,8 +97,7 @@ export async function leaveWorld(
 ): Promise<void> {
   const notification = await context.store.runTransaction('write', async (transaction) => {
     const loadedWorld = await requireRole(transaction, worldId, userId, 'member');
-    const rows = getDepartureRows(loadedWorld, loadedWorld.caller, context.getTime());
-    return saveMembershipRows(context, loadedWorld, rows);
+    return endMembership(context, loadedWorld, loadedWorld.caller);
   });
   context.publishNotification(notification);
 }
@@ -75,10 +121,9 @@ export async function removeMember(
     if (member.leftAt !== null) return undefined;
 
     // The removed member could otherwise rejoin with a code that they kept.
-    const now = context.getTime();
-    const invites = await repository.listLiveInvites(now);
+    const invites = await repository.listLiveInvites(context.getTime());
     await repository.revokeInvites(invites.map((invite) => invite.code));
-    return saveMembershipRows(context, loadedWorld, getDepartureRows(loadedWorld, member, now));
+    return endMembership(context, loadedWorld, member);
   });
   if (notification) context.publishNotification(notification);
 }

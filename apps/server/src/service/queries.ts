@@ -2,10 +2,12 @@ import type { World } from '@village-planner/domain';
 import type { EndpointInput, EndpointResponse } from '@village-planner/domain/wire';
 import { fetchRowsByIds, requireAccount, requireRole, type LoadedWorld } from './access.ts';
 import { ApiError, createForbiddenError } from './api-error.ts';
+import { addClaims } from './claims.ts';
 import type { ServiceContext } from './context.ts';
 import type { ActivityPosition } from './store.ts';
 
 const DEFAULT_ACTIVITY_LIMIT = 100;
+const DEFAULT_EVENT_TYPES = ['collected', 'setTotal', 'setMissing', 'completed', 'taskDone'] as const;
 
 export const NEWEST_ACTIVITY_POSITION: ActivityPosition = {
   createdAt: Number.MAX_SAFE_INTEGER,
@@ -47,7 +49,12 @@ export function listLines(
   return readAsMember(context, userId, worldId, async ({ repository }) => {
     const { lists: [list] = [] } = await fetchRowsByIds(repository, { lists: [listId] });
     if (!list) throw createForbiddenError();
-    return list.deleted ? { materialLines: [], taskLines: [] } : repository.listLines(listId);
+    if (list.deleted) return { materialLines: [], taskLines: [] };
+    const { materialLines, taskLines } = await repository.listLines(listId);
+    return {
+      materialLines: await addClaims(repository, materialLines),
+      taskLines: await addClaims(repository, taskLines),
+    };
   });
 }
 
@@ -61,11 +68,12 @@ export function listActivity(
   context: ServiceContext,
   userId: string,
   worldId: string,
-  { cursor, limit = DEFAULT_ACTIVITY_LIMIT }: EndpointInput<'listActivity'>['query'],
+  { cursor, types, limit = DEFAULT_ACTIVITY_LIMIT }: EndpointInput<'listActivity'>['query'],
 ): Promise<EndpointResponse<'listActivity'>> {
   return readAsMember(context, userId, worldId, async ({ repository }) => {
     const before = cursor === undefined ? NEWEST_ACTIVITY_POSITION : decodeActivityCursor(cursor);
-    const events = await repository.listActivity(before, limit + 1);
+    const eventTypes = types === 'all' ? undefined : DEFAULT_EVENT_TYPES;
+    const events = await repository.listActivity(before, limit + 1, eventTypes);
     const lastEvent = events.length > limit ? events[limit - 1] : undefined;
     return {
       events: events.slice(0, limit),

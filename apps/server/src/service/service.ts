@@ -9,8 +9,9 @@ import { type } from 'arktype';
 import { ApiError } from './api-error.ts';
 import type { ServiceContext } from './context.ts';
 import { ExchangeQueue } from './exchange-queue.ts';
+import { RequestRateLimiter } from './request-rate.ts';
 import { ROUTES, type Route } from './routes.ts';
-import { verifyAccessToken } from './sessions.ts';
+import { requireSession, verifyAccessToken } from './sessions.ts';
 
 /** A request as a transport received it, not yet authenticated or validated. */
 interface RawRequest {
@@ -48,6 +49,7 @@ function parseInput<Name extends EndpointName>(name: Name, request: RawRequest) 
 /** Creates the whole API, independent of any transport and of the kind of store. */
 export function createService(serviceContext: ServiceContext): Service {
   const context = { ...serviceContext, exchangeQueue: new ExchangeQueue(serviceContext) };
+  const rateLimiter = new RequestRateLimiter(context);
   return {
     async handleRequest<Name extends EndpointName>(name: Name, request: RawRequest) {
       const route: Route<Name> = ROUTES[name];
@@ -55,7 +57,12 @@ export function createService(serviceContext: ServiceContext): Service {
       if (route.access === 'public') {
         return route.handle(context, { ...parseInput(name, request), address });
       }
-      const { userId } = await verifyAccessToken(context, request.accessToken);
+      const claims = await verifyAccessToken(context, request.accessToken);
+      const { userId } = claims;
+      rateLimiter.requireCapacity(userId);
+      await requireSession(context, claims);
+      // Counted only now, so that a revoked token cannot use up the account's requests.
+      rateLimiter.countRequest(userId);
       return route.handle(context, { ...parseInput(name, request), address, userId });
     },
   };

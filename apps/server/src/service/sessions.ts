@@ -15,12 +15,12 @@ async function issueTokens(
   context: ServiceContext,
   transaction: Transaction,
   account: Account,
-  { id, generation }: Pick<SessionRecord, 'id' | 'generation'>,
+  { id, generation, createdAt }: Pick<SessionRecord, 'id' | 'generation' | 'createdAt'>,
 ): Promise<Session> {
   const now = context.getTime();
   const { userId } = account;
   const expiresAt = now + SESSION_LIFETIME_MS;
-  await transaction.accounts.saveSession({ id, userId, generation, expiresAt });
+  await transaction.accounts.saveSession({ id, userId, generation, createdAt, expiresAt });
   const claims = { userId, sessionId: id, generation, expiresAt };
   const accessClaims = { ...claims, expiresAt: now + ACCESS_TOKEN_LIFETIME_MS };
   return {
@@ -35,10 +35,11 @@ export function createSession(context: ServiceContext, userId: string): Promise<
   return context.store.runTransaction('write', async (transaction) => {
     const account = await requireAccount(transaction, userId);
     const id = createRandomToken(context, SESSION_ID_BYTES);
-    return issueTokens(context, transaction, account, { id, generation: 0 });
+    return issueTokens(context, transaction, account, { id, generation: 0, createdAt: context.getTime() });
   });
 }
 
+/** Checks the signature and the expiry. `requireSession` checks for revocation. */
 export async function verifyAccessToken(
   context: ServiceContext,
   accessToken = '',
@@ -46,6 +47,15 @@ export async function verifyAccessToken(
   const claims = await context.tokens.verifyToken('access', accessToken, context.getTime());
   if (claims) return claims;
   throw new ApiError('UNAUTHENTICATED', 'The access token is missing, invalid or expired.');
+}
+
+export async function requireSession(
+  { store }: ServiceContext,
+  { sessionId, userId }: TokenClaims,
+): Promise<void> {
+  if (await store.hasSession(sessionId)) return;
+  await store.runTransaction('read', (transaction) => requireAccount(transaction, userId));
+  throw new ApiError('UNAUTHENTICATED', "The access token's session has ended.");
 }
 
 function rotateSession(context: ServiceContext, claims: TokenClaims): Promise<Session | undefined> {
@@ -60,7 +70,7 @@ function rotateSession(context: ServiceContext, claims: TokenClaims): Promise<Se
       return undefined;
     }
     const generation = claims.generation + 1;
-    return issueTokens(context, transaction, account, { id: session.id, generation });
+    return issueTokens(context, transaction, account, { ...session, generation });
   });
 }
 
@@ -71,6 +81,7 @@ export async function refreshSession(
   const claims = await context.tokens.verifyToken('refresh', refreshToken, context.getTime());
   const session = claims && (await rotateSession(context, claims));
   if (session) return session;
+  if (claims) context.publishNotification({ signedOutUserId: claims.userId });
   throw new ApiError('SESSION_ENDED', 'refreshToken is invalid, expired or revoked.');
 }
 
@@ -82,4 +93,5 @@ export async function revokeSession(context: ServiceContext, refreshToken: strin
     await accounts.findAccount(claims.userId);
     await accounts.deleteSession(claims.sessionId);
   });
+  context.publishNotification({ signedOutUserId: claims.userId });
 }

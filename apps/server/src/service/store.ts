@@ -1,6 +1,9 @@
 import type {
   ActivityEvent,
+  HistoryRange,
+  Job,
   List,
+  LookupFieldByTable,
   MaterialLine,
   Member,
   RowByTable,
@@ -41,6 +44,11 @@ export interface Commit {
   opRecords: OpRecord[];
 }
 
+export interface StateRequest {
+  opIds: string[];
+  versions: number[];
+}
+
 export interface WorldState {
   head: WorldHead;
   /** The user ids of the present members. */
@@ -55,18 +63,28 @@ export interface WorldState {
 export interface WorldRepository extends RowSource {
   readonly worldId: string;
   /** In a write transaction this first locks the world, until the transaction ends. */
-  readState(request: { opIds: string[]; versions: number[] }): Promise<WorldState | undefined>;
+  readState(request: StateRequest): Promise<WorldState | undefined>;
   /** Returns false if the world exists. */
   insertHead(head: WorldHead): Promise<boolean>;
   saveCommit(commit: Commit): Promise<void>;
+  fetchRowsByField<Table extends keyof LookupFieldByTable>(
+    table: Table,
+    field: LookupFieldByTable[Table],
+    values: string[],
+    limit?: number,
+  ): Promise<RowByTable[Table][]>;
+  /** Stops counting at `limit`. */
+  countEntriesInRanges(ranges: HistoryRange[], limit: number): Promise<number>;
   /** Returns the rows newer than `after`, in `TABLE_NAMES` order and then by version. */
   listChanges(after: TableVersions, limit: number): Promise<RowChange[]>;
   /** Returns the lists that are not deleted, by `order`. */
   listLists(): Promise<List[]>;
   /** Returns the lines that are not removed, by `order`. */
   listLines(listId: string): Promise<Pick<RowSet, 'materialLines' | 'taskLines'>>;
+  /** Returns the member's jobs that are not released. */
+  listMemberJobs(memberId: string): Promise<Job[]>;
   /** Returns the events older than `before` that are not undone, newest first. */
-  listActivity(before: ActivityPosition, limit: number): Promise<ActivityEvent[]>;
+  listActivity(before: ActivityPosition, limit: number, types?: readonly ActivityEvent['type'][]): Promise<ActivityEvent[]>;
   /** Returns the invites that are neither revoked nor expired, newest first. */
   listLiveInvites(now: number): Promise<Invite[]>;
   revokeInvites(codes: string[]): Promise<void>;
@@ -78,6 +96,7 @@ export interface SessionRecord {
   userId: string;
   /** Counts the rotations of the session's refresh token. */
   generation: number;
+  createdAt: number;
   expiresAt: number;
 }
 
@@ -90,12 +109,17 @@ export interface AppleGrant {
 export interface AccountRepository {
   /** In a write transaction this locks the account, until the transaction ends. */
   findAccount(userId: string): Promise<Account | undefined>;
-  saveAccount(account: Account): Promise<void>;
+  /** Locks as `findAccount` does. */
+  findAppleAccount(appleKey: string): Promise<Account | undefined>;
+  /** Does nothing if an account has `appleKey`. */
+  insertAccount(account: Account, appleKey: string): Promise<void>;
+  renameAccount(userId: string, displayName: string): Promise<void>;
   /** Also deletes the account's sessions, Apple grants and staged chunks. */
   deleteAccount(userId: string): Promise<void>;
   findSession(id: string): Promise<SessionRecord | undefined>;
   saveSession(session: SessionRecord): Promise<void>;
   deleteSession(id: string): Promise<void>;
+  deleteSessionsCreatedBefore(userId: string, time: number): Promise<void>;
   listAppleGrants(userId: string): Promise<AppleGrant[]>;
   saveAppleGrant(userId: string, grant: AppleGrant): Promise<void>;
   /** Returns present and former memberships, by `worldId`. */
@@ -132,6 +156,9 @@ export interface TemporaryRepository {
   decrementAttempts(key: string): Promise<void>;
   saveChunk(key: UploadKey, index: number, json: string, expiresAt: number): Promise<void>;
   listChunkIndexes(key: UploadKey): Promise<number[]>;
+  /** Returns the account's uploads that have an unexpired chunk. */
+  listUploads(userId: string, now: number): Promise<UploadKey[]>;
+  deleteUpload(key: UploadKey): Promise<void>;
   /** Deletes the chunk and returns its JSON. */
   takeChunk(key: UploadKey, index: number): Promise<string | undefined>;
   /** Deletes expired tickets, attempt counters, chunks, sessions and invites. */
@@ -147,18 +174,14 @@ export interface Transaction {
   getWorld(worldId: string): WorldRepository;
 }
 
+export type TransactionMode = 'read' | 'write';
+
 export interface Store {
   /** A `read` transaction sees one snapshot. A transaction whose `action` throws is rolled back. */
   runTransaction<Result>(
-    mode: 'read' | 'write',
+    mode: TransactionMode,
     action: (transaction: Transaction) => Promise<Result>,
   ): Promise<Result>;
-  /**
-   * A write transaction that the store may share between worlds. `action` must call `readState`
-   * before its first `await`, and must be idempotent, because it can run twice.
-   */
-  runSmallWorldWrite<Result>(
-    worldId: string,
-    action: (repository: WorldRepository) => Promise<Result>,
-  ): Promise<Result>;
+  /** One query, outside any transaction, because it precedes every authenticated request. */
+  hasSession(id: string): Promise<boolean>;
 }

@@ -11,13 +11,13 @@ function getJsonByteCount(value) {
 }
 
 test('takeOpBatch returns the first 500 small ops', () => {
-  const outbox = Array.from({ length: 501 }, (_, at) => ({ at }));
+  const outbox = Array.from({ length: 501 }, (_, at) => ({ at, args: {} }));
 
   expect(takeOpBatch(outbox)).toEqual(outbox.slice(0, 500));
 });
 
 test('takeOpBatch keeps large ops within the request size', () => {
-  const batch = takeOpBatch(Array(500).fill({ note: LONG_TEXT }));
+  const batch = takeOpBatch(Array(500).fill({ args: { note: LONG_TEXT } }));
 
   expect(batch.length).toBeGreaterThan(300);
   expect(getJsonByteCount(batch)).toBeLessThan(WIRE_LIMITS.requestBytes);
