@@ -25,6 +25,13 @@ interface Authorization {
   redirectUri?: string;
 }
 
+interface AccountEvent {
+  type: string;
+  time: number;
+  /** As in Apple's documentation, or as developers report receiving it. */
+  format: 'documented' | 'observed';
+}
+
 export function getStandInSubject(name: string): string {
   return `stand-in.${name.trim().toLowerCase()}`;
 }
@@ -45,8 +52,8 @@ async function hasValidClientSecret({ client_id, client_secret = '' }: Form, ori
 }
 
 /**
- * Stands in for appleid.apple.com: its key set, sign-in page, code exchange and revocation. The
- * server's real `AppleClient` talks to it, so its tokens go through the real verification.
+ * Stands in for appleid.apple.com: its key set, sign-in page, code exchange, revocation and
+ * notifications. The server's real `AppleClient` talks to it, and verifies its tokens.
  */
 export class AppleStandIn {
   readonly revokedRefreshTokens: string[] = [];
@@ -86,10 +93,17 @@ export class AppleStandIn {
   }
 
   signIdentityToken(claims: JWTPayload): Promise<string> {
-    const now = Math.floor(Date.now() / 1000);
-    return new SignJWT({ iss: this.origin, iat: now, exp: now + 600, ...claims })
-      .setProtectedHeader({ alg: 'RS256', kid: SIGNING_KEY_ID })
-      .sign(signingKeys.privateKey);
+    return this.signToken({ exp: Math.floor(Date.now() / 1000) + 600, ...claims });
+  }
+
+  /** Returns the `payload` that Apple posts to the server when the account of `name` changes. */
+  createNotification(name: string, { type, time, format }: AccountEvent): Promise<string> {
+    const event = { type, sub: getStandInSubject(name) };
+    const events =
+      format === 'documented'
+        ? { ...event, event_time: Math.floor(time / 1000) }
+        : JSON.stringify({ ...event, event_time: time });
+    return this.signToken({ aud: STAND_IN_CLIENT.bundleId, jti: randomUUID(), events });
   }
 
   /** Returns the credential that Apple issues to `name`. The default client is the native flow's. */
@@ -108,6 +122,12 @@ export class AppleStandIn {
       authorizationCode,
       ...(isFirstAuthorization && { fullName: name }),
     };
+  }
+
+  private signToken(claims: JWTPayload): Promise<string> {
+    return new SignJWT({ iss: this.origin, iat: Math.floor(Date.now() / 1000), ...claims })
+      .setProtectedHeader({ alg: 'RS256', kid: SIGNING_KEY_ID })
+      .sign(signingKeys.privateKey);
   }
 
   private async injectRequest(request: Request): Promise<Response> {

@@ -24,6 +24,7 @@ export function createSampleInputs({ worldId, listId, memberId, inviteCode }: Sa
     signInWithApple: { body: { identityToken: 'token', authorizationCode: 'code', fullName: 'A' } },
     startBrowserSignIn: { body: { returnUrl: 'villageplanner://sign-in' } },
     finishBrowserSignIn: { body: { code: 'code', verifier: 'verifier' } },
+    acceptAppleNotification: { body: { payload: 'token' } },
     refreshSession: { body: { refreshToken: 'token' } },
     signOut: { body: { refreshToken: 'token' } },
     getAccount: {},

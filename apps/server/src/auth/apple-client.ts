@@ -8,6 +8,7 @@ import {
   errors,
   jwtVerify,
   SignJWT,
+  type JWTPayload,
   type JWTVerifyGetKey,
 } from 'jose';
 import { ApiError } from '../service/api-error.ts';
@@ -17,6 +18,8 @@ export const APPLE_CALLBACK_PATH = '/auth/apple/callback';
 
 const REQUEST_TIMEOUT_MS = 10_000;
 const CLOCK_TOLERANCE_SECONDS = 30;
+/** As seconds this is the year 5138, and as milliseconds 1973. */
+const MAX_TIME_IN_SECONDS = 1e11;
 
 interface AppleClientOptions {
   /** The issuer of identity tokens, and the origin of the key, token and revocation endpoints. */
@@ -40,7 +43,16 @@ interface AppleIdentity {
   nonce: string;
 }
 
-const identityClaimsSchema = type({ sub: 'string > 0', aud: 'string', 'nonce?': 'string' });
+interface AppleEvent {
+  type: string;
+  subject: string;
+  time: number;
+}
+
+const identityClaimsSchema = type({ sub: 'string > 0', aud: 'string', exp: 'number', 'nonce?': 'string' });
+// Apple documents an object with a time in seconds, and is known to send JSON with milliseconds.
+const eventSchema = type({ type: 'string', sub: 'string > 0', event_time: 'number.integer' });
+const eventClaimSchema = eventSchema.or(type('string.json.parse').to(eventSchema));
 const tokenResponseSchema = type('string.json.parse').to({
   refresh_token: 'string',
   id_token: 'string',
@@ -82,23 +94,23 @@ export class AppleClient {
     return `${this.options.origin}/auth/authorize?${query.toString().replaceAll('+', '%20')}`;
   }
 
-  /** Checks the signature, issuer, audience and expiry. The caller checks the nonce. */
+  /** The caller checks the nonce. */
   async verifyIdentityToken(identityToken: string): Promise<AppleIdentity> {
-    try {
-      const { payload } = await jwtVerify(identityToken, this.getSigningKey, {
-        algorithms: ['RS256'],
-        issuer: this.options.origin,
-        audience: [this.options.bundleId, this.options.servicesId],
-        requiredClaims: ['exp'],
-        clockTolerance: CLOCK_TOLERANCE_SECONDS,
-      });
-      if (identityClaimsSchema.allows(payload)) {
-        return { subject: payload.sub, clientId: payload.aud, nonce: payload.nonce ?? '' };
-      }
-    } catch (error) {
-      if (!(error instanceof errors.JOSEError)) throw error;
+    const claims = await this.verifyToken(identityToken);
+    if (!identityClaimsSchema.allows(claims)) {
+      throw new ApiError('SIGN_IN_FAILED', 'The identity token is invalid or expired.');
     }
-    throw new ApiError('SIGN_IN_FAILED', 'The identity token is invalid or expired.');
+    return { subject: claims.sub, clientId: claims.aud, nonce: claims.nonce ?? '' };
+  }
+
+  /** Reads the `payload` of a server-to-server notification. */
+  async verifyNotification(payload: string): Promise<AppleEvent> {
+    const event = eventClaimSchema((await this.verifyToken(payload))?.events);
+    if (event instanceof type.errors) {
+      throw new ApiError('INVALID_REQUEST', 'body.payload is not a notification from Apple.');
+    }
+    const { event_time: time } = event;
+    return { type: event.type, subject: event.sub, time: time < MAX_TIME_IN_SECONDS ? time * 1000 : time };
   }
 
   async exchangeCode({ subject, clientId }: AppleIdentity, code: string): Promise<AppleGrant> {
@@ -134,6 +146,22 @@ export class AppleClient {
       token: Buffer.from(plaintext).toString(),
       token_type_hint: 'refresh_token',
     });
+  }
+
+  /** Returns undefined unless the signature, issuer, audience and any expiry are valid. */
+  private async verifyToken(token: string): Promise<JWTPayload | undefined> {
+    try {
+      const { payload } = await jwtVerify(token, this.getSigningKey, {
+        algorithms: ['RS256'],
+        issuer: this.options.origin,
+        audience: [this.options.bundleId, this.options.servicesId],
+        clockTolerance: CLOCK_TOLERANCE_SECONDS,
+      });
+      return payload;
+    } catch (error) {
+      if (error instanceof errors.JOSEError) return undefined;
+      throw error;
+    }
   }
 
   private getRedirectUri(): string {

@@ -1,5 +1,6 @@
 import type { EndpointInput, EndpointName, EndpointResponse } from '@village-planner/domain/wire';
 import { deleteAccount, getAccount, renameAccount } from './accounts.ts';
+import { acceptAppleNotification } from './apple-notifications.ts';
 import type { ServiceContext } from './context.ts';
 import type { ExchangeQueue } from './exchange-queue.ts';
 import { createInvite, listInvites, redeemInvite, revokeInvite } from './invites.ts';
@@ -57,6 +58,11 @@ export const ROUTES: { [Name in EndpointName]: Route<Name> } = {
     access: 'public',
     summary: 'Exchange a one-time code and its verifier for a session',
     handle: (context, { body }) => finishBrowserSignIn(context, body),
+  },
+  acceptAppleNotification: {
+    access: 'public',
+    summary: "Receive Apple's notice that a player disconnected the app or deleted their Apple Account",
+    handle: (context, { body }) => acknowledgeCompletion(acceptAppleNotification(context, body.payload)),
   },
   refreshSession: {
     access: 'public',

@@ -72,6 +72,12 @@ export const ENDPOINTS = {
     body: type({ code: tokenSchema, verifier: tokenSchema }),
     response: sessionSchema,
   },
+  acceptAppleNotification: {
+    method: 'POST',
+    path: '/auth/apple/notifications',
+    body: type({ payload: tokenSchema }),
+    response: acknowledgementSchema,
+  },
   refreshSession: {
     method: 'POST',
     path: '/auth/refresh',
