@@ -14,6 +14,8 @@ async function createLocalWorld(backend, lineCount = 1, listId = randomUUID()) {
     ...itemIds.map((itemId) => ({ kind: 'line.add', args: { listId, itemId, amount: 72 } })),
     { kind: 'line.collect', args: { listId, itemId: QUARTZ, amount: 16 } },
   ]);
+  // Only the collection's event stays, so that the lines decide the number of chunks.
+  snapshot.activityEvents = snapshot.activityEvents.slice(-1);
   const worldId = snapshot.worlds[0].id;
   const device = createDevice(backend, await signInNewPlayer(backend), { worldId, listId });
   const chunks = splitSnapshot(snapshot);

@@ -1,3 +1,4 @@
+import { getEndpointPath } from '@village-planner/domain/wire';
 import { beforeEach, expect, test, vi } from 'vitest';
 import { setUpHttpBackend } from '../../../../dev/server/test-support/test-backends.ts';
 import { shareSampleWorld, waitUntil } from '../../../../dev/server/test-support/test-device.ts';
@@ -22,7 +23,7 @@ function waitForLogEntry(fields) {
 test('a request is logged by its route pattern', async () => {
   await shareSampleWorld(backend);
 
-  await waitForLogEntry({ method: 'POST', route: '/worlds/:id/sync', status: 200 });
+  await waitForLogEntry({ method: 'POST', route: getEndpointPath('syncWorld'), status: 200 });
 });
 
 test('logs hold no token, id, invite code or user text', async () => {

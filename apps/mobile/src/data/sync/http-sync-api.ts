@@ -42,9 +42,9 @@ async function sendHttpRequest(
     name === 'uploadSnapshotChunk' ? options.snapshotTimeoutMs : options.requestTimeoutMs;
   const timer = setTimeout(() => controller.abort(), timeoutMs);
   try {
-    const { ENDPOINTS, errorResponseSchema } = await loadWireModule();
+    const { ENDPOINTS, errorResponseSchema, getEndpointPath } = await loadWireModule();
     const endpoint = ENDPOINTS[name];
-    const path = endpoint.path.replace(/:(\w+)/g, (_match, key: string) =>
+    const path = getEndpointPath(name).replace(/:(\w+)/g, (_match, key: string) =>
       encodeURIComponent(params[key] ?? ''),
     );
     const response = await fetch(options.baseUrl + path, {
@@ -55,7 +55,11 @@ async function sendHttpRequest(
     });
     const payload: unknown = await response.json();
     if (response.ok && endpoint.response.allows(payload)) return payload;
-    if (!response.ok && errorResponseSchema.allows(payload)) throw new SyncApiError(payload);
+    if (!response.ok && errorResponseSchema.allows(payload)) {
+      // No handler answers NOT_FOUND, so the server lacks the route.
+      const code = payload.code === 'NOT_FOUND' ? 'SERVER_TOO_OLD' : payload.code;
+      throw new SyncApiError({ ...payload, code });
+    }
     throw createNetworkError(name, `unexpected body with status ${response.status}`);
   } catch (error) {
     if (error instanceof SyncApiError) throw error;
