@@ -88,7 +88,8 @@ export function createMemoryBackend({
     const closeController = new AbortController();
     void context.tokens.verifyToken('access', accessToken, getTime()).then((claims) => {
       if (closeController.signal.aborted) return;
-      if (!claims || !store.state.sessions.has(claims.sessionId)) return listener.onClose('UNAUTHENTICATED');
+      if (!claims || !store.state.sessions.has(claims.sessionId))
+        return listener.onClose('UNAUTHENTICATED');
       const connection = { claims, listener };
       connections.add(connection);
       closeController.signal.addEventListener('abort', () => connections.delete(connection));

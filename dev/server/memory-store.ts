@@ -56,7 +56,10 @@ function createAccountRepository(state: MemoryState, undoLog: UndoLog): AccountR
       return Promise.resolve();
     },
     deleteSessionsCreatedBefore(userId, time) {
-      undoLog.deleteEntries(state.sessions, (session) => session.userId === userId && session.createdAt < time);
+      undoLog.deleteEntries(
+        state.sessions,
+        (session) => session.userId === userId && session.createdAt < time,
+      );
       return Promise.resolve();
     },
     listAppleGrants: (userId) =>
@@ -133,7 +136,9 @@ function createTemporaryRepository(state: MemoryState, undoLog: UndoLog): Tempor
           .map(([, { index }]) => index),
       ),
     listUploads(userId, now) {
-      const liveChunks = [...chunks.values()].filter((chunk) => chunk.userId === userId && now < chunk.expiresAt);
+      const liveChunks = [...chunks.values()].filter(
+        (chunk) => chunk.userId === userId && now < chunk.expiresAt,
+      );
       const chunksByUpload = new Map(liveChunks.map((chunk) => [getChunkKey(chunk, 0), chunk]));
       return Promise.resolve([...chunksByUpload.values()]);
     },

@@ -40,7 +40,9 @@ export function createMemoryWorldRepository(
 
   function listEntriesInRanges(ranges: HistoryRange[]) {
     const startTimes = new Map(ranges.map(({ itemId, since }) => [itemId, since]));
-    return listRows('counterEntries').filter(({ itemId, at }) => at >= (startTimes.get(itemId) ?? Infinity));
+    return listRows('counterEntries').filter(
+      ({ itemId, at }) => at >= (startTimes.get(itemId) ?? Infinity),
+    );
   }
 
   return {
@@ -132,7 +134,9 @@ export function createMemoryWorldRepository(
     listActivity(before, limit, types) {
       const events = listRows('activityEvents').filter(
         ({ type, undone, createdAt, order }) =>
-          !undone && (!types || types.includes(type)) && (createdAt - before.createdAt || order - before.order) < 0,
+          !undone &&
+          (!types || types.includes(type)) &&
+          (createdAt - before.createdAt || order - before.order) < 0,
       );
       return Promise.resolve(events.sort(compareActivityEvents).slice(0, limit));
     },

@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { getLineId } from '@village-planner/domain';
-import { ENDPOINTS, getEndpointPath, type EndpointInput, type EndpointName } from '@village-planner/domain/wire';
+import {
+  ENDPOINTS,
+  getEndpointPath,
+  type EndpointInput,
+  type EndpointName,
+} from '@village-planner/domain/wire';
 import { QUARTZ } from './sample-world.ts';
 
 interface SampleIds {
@@ -68,7 +73,9 @@ export async function sendRawRequest(
 ): Promise<{ status: number; body: unknown }> {
   const { method } = ENDPOINTS[name];
   const url = new URL(serverUrl);
-  url.pathname = getEndpointPath(name).replace(/:(\w+)/g, (_match, key: string) => String(params[key]));
+  url.pathname = getEndpointPath(name).replace(/:(\w+)/g, (_match, key: string) =>
+    String(params[key]),
+  );
   for (const [key, value] of Object.entries(query)) url.searchParams.set(key, String(value));
   const response = await fetch(url, {
     method,

@@ -155,7 +155,9 @@ test('a sign-out on one instance closes the socket and refuses the token on the 
 
   await instances[0].api.signOut(refreshToken);
 
-  await expect(instances[1].api.listWorlds(accessToken)).rejects.toMatchObject({ code: 'UNAUTHENTICATED' });
+  await expect(instances[1].api.listWorlds(accessToken)).rejects.toMatchObject({
+    code: 'UNAUTHENTICATED',
+  });
   await waitUntil(() => expect(listener.onClose).toHaveBeenCalledWith('UNAUTHENTICATED'));
 });
 

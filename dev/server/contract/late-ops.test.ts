@@ -8,7 +8,9 @@ const STONE = 'minecraft:stone';
 const limits = { ...SERVICE_LIMITS, loadedRows: 200 };
 
 function createTaps(device, count, itemId = QUARTZ) {
-  return Array.from({ length: count }, () => device.createOp('line.collect', { itemId, amount: 1 }));
+  return Array.from({ length: count }, () =>
+    device.createOp('line.collect', { itemId, amount: 1 }),
+  );
 }
 
 function defineTests(backend) {
@@ -35,7 +37,10 @@ function defineTests(backend) {
   });
 
   test('a friend downloads the late entries and none of the later ones', async () => {
-    const { owner, friend, offlineOps } = await createAbsence((device) => createTaps(device, 50), 150);
+    const { owner, friend, offlineOps } = await createAbsence(
+      (device) => createTaps(device, 50),
+      150,
+    );
 
     await owner.syncOnce(offlineOps);
 
@@ -61,7 +66,9 @@ function defineTests(backend) {
       friend.sendExchange(createTaps(friend, 1)),
     ]);
 
-    expect(responses.map(({ results }) => results[0]?.outcome.status)).toEqual(Array(3).fill('applied'));
+    expect(responses.map(({ results }) => results[0]?.outcome.status)).toEqual(
+      Array(3).fill('applied'),
+    );
   });
 
   test('ops that rewind one history again and again are applied in part', async () => {

@@ -30,7 +30,10 @@ function defineTests(backend) {
   }
 
   function createLargeCraftOps(device) {
-    const changes = Array.from({ length: 500 }, (_, index) => ({ itemId: `test:${index}`, delta: 1 }));
+    const changes = Array.from({ length: 500 }, (_, index) => ({
+      itemId: `test:${index}`,
+      delta: 1,
+    }));
     const args = { amount: 1, craft: { amount: 1, changes } };
     return Array.from({ length: 10 }, () => device.createOp('line.collect', args));
   }
@@ -71,7 +74,9 @@ function defineTests(backend) {
     const session = await signInNewPlayer(backend);
     const [worldId] = await startUploadsUpToLimit(session);
     await uploadChunk(session, worldId, 1);
-    await expect(uploadChunk(session, worldId, 2)).rejects.toMatchObject({ code: 'SNAPSHOT_REFUSED' });
+    await expect(uploadChunk(session, worldId, 2)).rejects.toMatchObject({
+      code: 'SNAPSHOT_REFUSED',
+    });
 
     expect(await uploadChunk(session)).toEqual({ nextChunkIndex: 1 });
   });
@@ -79,7 +84,9 @@ function defineTests(backend) {
   test('a request with too many entries is refused whole', async () => {
     const owner = await shareWorld(backend);
 
-    await expect(owner.syncOnce(createLargeCraftOps(owner))).rejects.toMatchObject({ code: 'TOO_LARGE' });
+    await expect(owner.syncOnce(createLargeCraftOps(owner))).rejects.toMatchObject({
+      code: 'TOO_LARGE',
+    });
     expect((await owner.syncOnce()).rows.materialLines).toEqual([]);
   });
 

@@ -124,7 +124,10 @@ describeContract('membership', (backend) => {
 
   const departures = [
     ['leaves', (_owner, friend) => backend.api.leaveWorld(friend.accessToken, friend.worldId)],
-    ['is removed', (owner, friend) => backend.api.removeMember(owner.accessToken, owner.worldId, friend.userId)],
+    [
+      'is removed',
+      (owner, friend) => backend.api.removeMember(owner.accessToken, owner.worldId, friend.userId),
+    ],
     ['deletes the account', (_owner, friend) => backend.api.deleteAccount(friend.accessToken)],
   ];
 
@@ -150,20 +153,23 @@ describeContract('membership', (backend) => {
     expect(owner.listEvents('memberLeft')).toMatchObject([{ memberId: friend.userId }]);
   });
 
-  test.each(departures)('only the jobs of a member who %s are released', async (_title, endMembership) => {
-    const { owner, friend } = await shareWorldWithFriend(backend);
-    for (const { userId: memberId } of [owner, friend]) {
-      await owner.sendOp('job.assign', { taskId: null, memberId, amount: 36 });
-    }
+  test.each(departures)(
+    'only the jobs of a member who %s are released',
+    async (_title, endMembership) => {
+      const { owner, friend } = await shareWorldWithFriend(backend);
+      for (const { userId: memberId } of [owner, friend]) {
+        await owner.sendOp('job.assign', { taskId: null, memberId, amount: 36 });
+      }
 
-    await endMembership(owner, friend);
-    await owner.syncOnce();
+      await endMembership(owner, friend);
+      await owner.syncOnce();
 
-    expect(owner.listRows('jobs')).toMatchObject([
-      { memberId: owner.userId, released: false },
-      { memberId: friend.userId, released: true },
-    ]);
-  });
+      expect(owner.listRows('jobs')).toMatchObject([
+        { memberId: owner.userId, released: false },
+        { memberId: friend.userId, released: true },
+      ]);
+    },
+  );
 
   test('removing a member revokes the live codes', async () => {
     const { owner, friend } = await shareWorldWithFriend(backend);

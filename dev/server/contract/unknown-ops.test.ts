@@ -16,11 +16,14 @@ describeContract('an op of an unknown kind', (backend) => {
     expect(owner.getLine().have).toBe(1);
   });
 
-  test.each(['line.enchant', 'constructor'])('fails a request that starts with %s', async (kind) => {
-    const owner = await shareWorld(backend);
+  test.each(['line.enchant', 'constructor'])(
+    'fails a request that starts with %s',
+    async (kind) => {
+      const owner = await shareWorld(backend);
 
-    await expect(owner.sendOp(kind)).rejects.toMatchObject({ code: 'SERVER_TOO_OLD' });
-  });
+      await expect(owner.sendOp(kind)).rejects.toMatchObject({ code: 'SERVER_TOO_OLD' });
+    },
+  );
 
   test('leaves no record that would refuse it after an upgrade', async () => {
     const owner = await shareWorld(backend);

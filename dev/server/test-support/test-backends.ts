@@ -66,7 +66,9 @@ function setUpBackend(startBackend) {
 }
 
 export function setUpHttpBackend(options = {}) {
-  return setUpBackend(async (clockOptions) => startHttpBackend({ ...clockOptions, ...options }, await createThrowawayDatabase()));
+  return setUpBackend(async (clockOptions) =>
+    startHttpBackend({ ...clockOptions, ...options }, await createThrowawayDatabase()),
+  );
 }
 
 /** Defines the same tests for both `SyncApi` implementations. */

@@ -49,7 +49,12 @@ interface AppleEvent {
   time: number;
 }
 
-const identityClaimsSchema = type({ sub: 'string > 0', aud: 'string', exp: 'number', 'nonce?': 'string' });
+const identityClaimsSchema = type({
+  sub: 'string > 0',
+  aud: 'string',
+  exp: 'number',
+  'nonce?': 'string',
+});
 // Apple documents an object with a time in seconds, and is known to send JSON with milliseconds.
 const eventSchema = type({ type: 'string', sub: 'string > 0', event_time: 'number.integer' });
 const eventClaimSchema = eventSchema.or(type('string.json.parse').to(eventSchema));
@@ -110,7 +115,11 @@ export class AppleClient {
       throw new ApiError('INVALID_REQUEST', 'body.payload is not a notification from Apple.');
     }
     const { event_time: time } = event;
-    return { type: event.type, subject: event.sub, time: time < MAX_TIME_IN_SECONDS ? time * 1000 : time };
+    return {
+      type: event.type,
+      subject: event.sub,
+      time: time < MAX_TIME_IN_SECONDS ? time * 1000 : time,
+    };
   }
 
   async exchangeCode({ subject, clientId }: AppleIdentity, code: string): Promise<AppleGrant> {

@@ -63,7 +63,10 @@ describeContract('endpoints outside SyncApi', (backend) => {
 
     const lines = await callRoute('listLines', owner, { params });
 
-    expect(lines).toMatchObject({ materialLines: [owner.getLine('minecraft:stone')], taskLines: [] });
+    expect(lines).toMatchObject({
+      materialLines: [owner.getLine('minecraft:stone')],
+      taskLines: [],
+    });
   });
 
   test('a line names the member with a job on it as claimedBy', async () => {
@@ -83,7 +86,10 @@ describeContract('endpoints outside SyncApi', (backend) => {
     const owner = await shareWorld(backend);
     await owner.sendOp('line.collect', { amount: 16 });
 
-    const { events } = await callRoute('listActivity', owner, { params: { id: owner.worldId }, query });
+    const { events } = await callRoute('listActivity', owner, {
+      params: { id: owner.worldId },
+      query,
+    });
 
     expect(events.map((event) => event.type)).toEqual(expectedTypes);
   });

@@ -6,7 +6,11 @@ import {
   dumpDatabase,
   setUpHttpBackend,
 } from '../../../../dev/server/test-support/test-backends.ts';
-import { shareSampleWorld, shareWorld, signInNewPlayer } from '../../../../dev/server/test-support/test-device.ts';
+import {
+  shareSampleWorld,
+  shareWorld,
+  signInNewPlayer,
+} from '../../../../dev/server/test-support/test-device.ts';
 import { ROUTES } from '../service/routes.ts';
 
 const FORBIDDEN_BODY = { code: 'FORBIDDEN', message: 'The caller has no access to this resource.' };

@@ -1,10 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { LOCAL_MEMBER_ID } from '@village-planner/domain';
-import {
-  ENDPOINTS,
-  errorResponseSchema,
-  WIRE_LIMITS,
-} from '@village-planner/domain/wire';
+import { ENDPOINTS, errorResponseSchema, WIRE_LIMITS } from '@village-planner/domain/wire';
 import { expect, test } from 'vitest';
 import { createSampleInputs, sendRawRequest } from '../../../../dev/server/sample-requests.ts';
 import { createSampleSnapshot } from '../../../../dev/server/sample-world.ts';
@@ -78,14 +74,20 @@ test('no edge value in any argument of an op fails its exchange', async () => {
 test('a snapshot with an edge value in any field is either refused or usable', async () => {
   const { accessToken } = await signInNewPlayer(backend);
   const listId = randomUUID();
-  const snapshot = await createSampleSnapshot(listId, createOpsForEveryTable(listId, LOCAL_MEMBER_ID));
+  const snapshot = await createSampleSnapshot(
+    listId,
+    createOpsForEveryTable(listId, LOCAL_MEMBER_ID),
+  );
 
   snapshot.activityEvents.splice(1);
 
   for (const rows of generateMutations(snapshot)) {
     const id = randomUUID();
     const chunk = { uploadId: id, chunkIndex: 0, chunkCount: 1, rows };
-    const input = { params: { id }, body: JSON.stringify(chunk).replaceAll(snapshot.worlds[0].id, id) };
+    const input = {
+      params: { id },
+      body: JSON.stringify(chunk).replaceAll(snapshot.worlds[0].id, id),
+    };
     const response = await sendRawRequest(backend.url, 'uploadSnapshotChunk', input, accessToken);
     expectSuccessOrTypedError(response, rows);
     if (response.status === 200)

@@ -18,6 +18,7 @@ export function registerVersionMismatchRoutes(app: FastifyInstance): void {
     });
     // Version 1 had no prefix. Its apps take a code that they do not know for a network failure,
     // so they keep their worlds and their outbox.
-    if (versionPrefix === 'required') app.route({ method, url: path, handler: () => rejectVersion(1) });
+    if (versionPrefix === 'required')
+      app.route({ method, url: path, handler: () => rejectVersion(1) });
   }
 }

@@ -36,7 +36,11 @@ export function createAccountRepository(
     },
 
     async renameAccount(userId, displayName) {
-      await database.updateTable('accounts').set({ displayName }).where('userId', '=', userId).execute();
+      await database
+        .updateTable('accounts')
+        .set({ displayName })
+        .where('userId', '=', userId)
+        .execute();
     },
 
     async deleteAccount(userId) {

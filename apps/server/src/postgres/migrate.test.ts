@@ -45,7 +45,10 @@ describe('a database in the first format', () => {
       materialLines: materialLines.map(removeClaim),
       taskLines: taskLines.map(removeClaim),
       storageItems: stocks.map(({ itemId, have }) => ({ itemId, have })),
-      jobs: [...materialLines, ...taskLines].map(({ id, claimedBy }) => ({ subjectId: id, memberId: claimedBy })),
+      jobs: [...materialLines, ...taskLines].map(({ id, claimedBy }) => ({
+        subjectId: id,
+        memberId: claimedBy,
+      })),
       counterEntries: counterEntries.map(({ id, at }) => ({ id, at })),
     });
   });

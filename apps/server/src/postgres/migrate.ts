@@ -6,7 +6,10 @@ import { initialMigration } from './migrations/001-initial.ts';
 import { storageAndJobsMigration } from './migrations/002-storage-and-jobs.ts';
 
 /** Never edit a released migration; add one. */
-const MIGRATIONS = { '001-initial': initialMigration, '002-storage-and-jobs': storageAndJobsMigration };
+const MIGRATIONS = {
+  '001-initial': initialMigration,
+  '002-storage-and-jobs': storageAndJobsMigration,
+};
 
 /** Kysely holds an advisory lock while it migrates, so instances may start together. */
 export async function migrateDatabase(databaseUrl: string): Promise<void> {

@@ -13,7 +13,9 @@ const PING_INTERVAL_MS = 20_000;
 const FLUSH_INTERVAL_MS = 10;
 
 const payloadSchema = type('string.json.parse').to(
-  type({ worldId: 'string', cursor: 'string', userIds: 'string[]' }).or({ signedOutUserId: 'string' }),
+  type({ worldId: 'string', cursor: 'string', userIds: 'string[]' }).or({
+    signedOutUserId: 'string',
+  }),
 );
 
 /** LISTEN and NOTIFY on a dedicated connection, which reconnects until it is closed. */

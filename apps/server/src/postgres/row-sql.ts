@@ -74,7 +74,10 @@ export function insertCommit(worldId: string, { head, changes, opRecords }: Comm
   const changesByTable = Map.groupBy(changes, (change) => change.table);
   const writes = [
     sql`insert into commits values (${worldId}, ${version}, ${token})`,
-    insertJsonRows('ops', opRecords.map((record) => ({ ...record, worldId }))),
+    insertJsonRows(
+      'ops',
+      opRecords.map((record) => ({ ...record, worldId })),
+    ),
     ...Array.from(changesByTable, ([table, rows]) => upsertChanges(worldId, table, rows)),
   ];
   return sql`

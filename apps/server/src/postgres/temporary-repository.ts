@@ -36,7 +36,11 @@ export function createTemporaryRepository(database: Database): TemporaryReposito
     },
 
     async decrementAttempts(key) {
-      await database.updateTable('attempts').set({ count: sql`count - 1` }).where('key', '=', key).execute();
+      await database
+        .updateTable('attempts')
+        .set({ count: sql`count - 1` })
+        .where('key', '=', key)
+        .execute();
     },
 
     async saveChunk(key, chunkIndex, content, expiresAt) {
@@ -79,7 +83,10 @@ export function createTemporaryRepository(database: Database): TemporaryReposito
     },
 
     async deleteUpload(key) {
-      await database.deleteFrom('snapshotChunks').where((expression) => expression.and(key)).execute();
+      await database
+        .deleteFrom('snapshotChunks')
+        .where((expression) => expression.and(key))
+        .execute();
     },
 
     async deleteExpiredRecords(now) {

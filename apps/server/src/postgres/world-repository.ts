@@ -55,7 +55,9 @@ export function createWorldRepository(
     async readState(request) {
       // The lock is a separate statement, so that the read sees the previous holder's commit.
       if (mode === 'write') {
-        await sql`select from "worldHeads" where "worldId" = ${worldId} for update`.execute(database);
+        await sql`select from "worldHeads" where "worldId" = ${worldId} for update`.execute(
+          database,
+        );
       }
       const [row] = (await selectState(worldId, request).execute(database)).rows;
       if (!row) return undefined;

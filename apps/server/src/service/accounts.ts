@@ -93,7 +93,9 @@ export async function deleteAccount(context: ServiceContext, userId: string): Pr
       // `membership` was read before the world's lock, so only `loadedWorld` is current.
       const member = loadedWorld.members.find((candidate) => candidate.userId === userId);
       if (member) {
-        notifications.push(await endMembership(context, loadedWorld, { ...member, displayName: '' }));
+        notifications.push(
+          await endMembership(context, loadedWorld, { ...member, displayName: '' }),
+        );
         continue;
       }
       const leftAt = membership.leftAt ?? context.getTime();

@@ -22,13 +22,16 @@ async function postNotification(payload) {
   return (await sendRawRequest(backend.url, 'acceptAppleNotification', input)).status;
 }
 
-test.each(['documented', 'observed'])('revoked consent in the %s format ends the session', async (format) => {
-  const owner = await shareWorld(backend);
+test.each(['documented', 'observed'])(
+  'revoked consent in the %s format ends the session',
+  async (format) => {
+    const owner = await shareWorld(backend);
 
-  await postNotification(await createNotification(owner, 'consent-revoked', format));
+    await postNotification(await createNotification(owner, 'consent-revoked', format));
 
-  await expect(owner.refreshSession()).rejects.toMatchObject({ code: 'SESSION_ENDED' });
-});
+    await expect(owner.refreshSession()).rejects.toMatchObject({ code: 'SESSION_ENDED' });
+  },
+);
 
 test("revoked consent closes the account's socket", async () => {
   const owner = await shareWorld(backend);
@@ -74,7 +77,10 @@ test('an event of an unknown account is acknowledged', async () => {
 
 test.each([
   ['no signature', (claims) => new UnsecuredJWT(claims).encode()],
-  ['another audience', (claims) => backend.apple.signIdentityToken({ ...claims, aud: 'test.other' })],
+  [
+    'another audience',
+    (claims) => backend.apple.signIdentityToken({ ...claims, aud: 'test.other' }),
+  ],
   ['no event', (claims) => backend.apple.signIdentityToken({ ...claims, events: undefined })],
 ])('a notification with %s is rejected', async (_title, signClaims) => {
   const owner = await shareWorld(backend);

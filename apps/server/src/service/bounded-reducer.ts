@@ -47,7 +47,10 @@ export async function applyOpPrefix(
     if (!(error instanceof RowBudgetError)) throw error;
   }
   if (ops.length === 1) {
-    return { outcomes: [{ status: 'refused', reason: 'HISTORY_LIMIT' }], changedRows: createRowSet() };
+    return {
+      outcomes: [{ status: 'refused', reason: 'HISTORY_LIMIT' }],
+      changedRows: createRowSet(),
+    };
   }
   const prefix = ops.slice(0, Math.ceil(ops.length / PREFIX_DIVISOR));
   return applyOpPrefix(repository, prefix, maxRowCount);

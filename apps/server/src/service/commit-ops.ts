@@ -53,7 +53,11 @@ export async function commitOps(
   if (newOps.length === 0) return { resultsByOpId };
 
   const validOps = newOps.filter((op): op is SequencedOp => isValidOp(op));
-  const { outcomes, changedRows } = await applyOpPrefix(repository, validOps, context.limits.loadedRows);
+  const { outcomes, changedRows } = await applyOpPrefix(
+    repository,
+    validOps,
+    context.limits.loadedRows,
+  );
   const outcomesByOpId = new Map(validOps.map((op, index) => [op.id, outcomes[index]]));
   const opRecords: OpRecord[] = [];
   for (const { id: opId, actorId, at, seq } of newOps) {
@@ -62,7 +66,12 @@ export async function commitOps(
     resultsByOpId.set(opId, { opId, at, seq, outcome });
     opRecords.push({ opId, at, seq, outcome, actorId });
   }
-  const commit = createCommit(context, { ...state.head, clock: worldClock }, changedRows, opRecords);
+  const commit = createCommit(
+    context,
+    { ...state.head, clock: worldClock },
+    changedRows,
+    opRecords,
+  );
   await repository.saveCommit(commit);
   return { commit, resultsByOpId };
 }

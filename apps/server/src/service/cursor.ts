@@ -14,7 +14,17 @@ export interface Cursor {
 const CURSOR_PATTERN = /^\d{1,15}\.[\w-]+(\.\d{1,15})*$/;
 
 /** The tables in a cursor that a device stored with protocol version 1. */
-const VERSION_1_TABLE_NAMES = ['worlds', 'members', 'lists', 'materialLines', 'taskLines', 'stocks', 'planChoices', 'counterEntries', 'activityEvents'];
+const VERSION_1_TABLE_NAMES = [
+  'worlds',
+  'members',
+  'lists',
+  'materialLines',
+  'taskLines',
+  'stocks',
+  'planChoices',
+  'counterEntries',
+  'activityEvents',
+];
 
 export function createCursorMismatchError(): ApiError {
   return new ApiError('CURSOR_MISMATCH', "cursor is not part of this world's history.");

@@ -7,7 +7,13 @@ import type { ServiceContext } from './context.ts';
 import type { ActivityPosition } from './store.ts';
 
 const DEFAULT_ACTIVITY_LIMIT = 100;
-const DEFAULT_EVENT_TYPES = ['collected', 'setTotal', 'setMissing', 'completed', 'taskDone'] as const;
+const DEFAULT_EVENT_TYPES = [
+  'collected',
+  'setTotal',
+  'setMissing',
+  'completed',
+  'taskDone',
+] as const;
 
 export const NEWEST_ACTIVITY_POSITION: ActivityPosition = {
   createdAt: Number.MAX_SAFE_INTEGER,

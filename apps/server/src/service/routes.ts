@@ -61,8 +61,10 @@ export const ROUTES: { [Name in EndpointName]: Route<Name> } = {
   },
   acceptAppleNotification: {
     access: 'public',
-    summary: "Receive Apple's notice that a player disconnected the app or deleted their Apple Account",
-    handle: (context, { body }) => acknowledgeCompletion(acceptAppleNotification(context, body.payload)),
+    summary:
+      "Receive Apple's notice that a player disconnected the app or deleted their Apple Account",
+    handle: (context, { body }) =>
+      acknowledgeCompletion(acceptAppleNotification(context, body.payload)),
   },
   refreshSession: {
     access: 'public',

@@ -35,7 +35,11 @@ export function createSession(context: ServiceContext, userId: string): Promise<
   return context.store.runTransaction('write', async (transaction) => {
     const account = await requireAccount(transaction, userId);
     const id = createRandomToken(context, SESSION_ID_BYTES);
-    return issueTokens(context, transaction, account, { id, generation: 0, createdAt: context.getTime() });
+    return issueTokens(context, transaction, account, {
+      id,
+      generation: 0,
+      createdAt: context.getTime(),
+    });
   });
 }
 

@@ -1,4 +1,9 @@
-import { createRowSet, createShareConverter, mapTables, SnapshotError } from '@village-planner/domain';
+import {
+  createRowSet,
+  createShareConverter,
+  mapTables,
+  SnapshotError,
+} from '@village-planner/domain';
 import type {
   Account,
   SnapshotChunk,
@@ -57,7 +62,11 @@ async function createWorldFromChunks(
   return createNotification(key.worldId, commit.head, [owner.userId]);
 }
 
-async function requireUploadLimit(context: ServiceContext, transaction: Transaction, userId: string) {
+async function requireUploadLimit(
+  context: ServiceContext,
+  transaction: Transaction,
+  userId: string,
+) {
   const { unfinishedUploads } = context.limits;
   const uploads = await transaction.temporary.listUploads(userId, context.getTime());
   if (uploads.length <= unfinishedUploads) return;

@@ -84,7 +84,11 @@ export interface WorldRepository extends RowSource {
   /** Returns the member's jobs that are not released. */
   listMemberJobs(memberId: string): Promise<Job[]>;
   /** Returns the events older than `before` that are not undone, newest first. */
-  listActivity(before: ActivityPosition, limit: number, types?: readonly ActivityEvent['type'][]): Promise<ActivityEvent[]>;
+  listActivity(
+    before: ActivityPosition,
+    limit: number,
+    types?: readonly ActivityEvent['type'][],
+  ): Promise<ActivityEvent[]>;
   /** Returns the invites that are neither revoked nor expired, newest first. */
   listLiveInvites(now: number): Promise<Invite[]>;
   revokeInvites(codes: string[]): Promise<void>;

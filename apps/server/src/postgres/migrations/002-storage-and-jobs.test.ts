@@ -16,6 +16,9 @@ const COPY_EVENTS = `
   select "worldId", gen_random_uuid(), 100 + index, "listId", "memberId", type, mode, "itemId",
     "taskTitle", delta, amount, "isStock", "createdAt", index, undone
   from "activityEvents", generate_series(1, $2) index where "worldId" = $1`;
+const STAGE_CHUNKS = `
+  insert into "snapshotChunks"
+  select "userId", gen_random_uuid(), gen_random_uuid(), 0, '{"stocks":[]}', 2e12 from accounts`;
 
 let backend;
 let migratedRows;
@@ -27,6 +30,7 @@ beforeAll(async () => {
   await database.runQuery(readFileSync(schemaUrl, 'utf8'));
   await restoreDatabase(database, fixture.tables);
   await database.runQuery(COPY_EVENTS, [fixture.otherWorldId, COPIED_EVENT_COUNT]);
+  await database.runQuery(STAGE_CHUNKS);
   const now = fixture.time + 1;
   backend = { ...(await startHttpBackend({ getTime: () => now }, database)), now };
   migratedRows = await backend.createBackup();
@@ -94,6 +98,10 @@ test('a removal from before the upgrade can be undone', async () => {
   await owner.sendOp('undo', { opId: fixture.removeOp.id });
 
   expect(owner.getLine('minecraft:torch')).toMatchObject({ have: 20, target: 32, removed: false });
+});
+
+test('the chunks of unfinished first shares are dropped', () => {
+  expect(migratedRows.snapshotChunks).toEqual([]);
 });
 
 test('a history of several pages is kept whole', async () => {

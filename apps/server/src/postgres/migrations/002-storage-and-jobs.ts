@@ -4,6 +4,9 @@ import { upgradeWorlds } from './002-upgrade-worlds.ts';
 
 // The two history tables are copied into new ones, which leaves no dead rows behind.
 const BEFORE_UPGRADE = `
+  -- A device keeps its world until a first share finishes, and uploads missing chunks again.
+  truncate "snapshotChunks";
+
   alter table accounts add "appleKey" uuid unique;
   update accounts set "appleKey" = "userId";
   alter table sessions add "createdAt" bigint not null default 0;
