@@ -90,10 +90,7 @@ test('queued edits survive a restart behind a captive portal', async ({ page, op
   await expect(page.getByText('Synced')).toBeVisible();
 });
 
-test('a toast explains an edit that was refused because its list is deleted', async ({
-  page,
-  openDevice,
-}) => {
+test('a toast says that an amount reached a deleted list', async ({ page, openDevice }) => {
   const { friend } = await shareWithFriend(page, openDevice);
   await setOffline(friend, true);
   await tapQuickButton(friend, QUARTZ, '+16');
@@ -103,7 +100,7 @@ test('a toast explains an edit that was refused because its list is deleted', as
   await expect(page.getByText('Synced')).toBeVisible();
   await setOffline(friend, false);
 
-  await expect(friend.getByTestId('toast')).toContainText('Your change was undone');
+  await expect(friend.getByTestId('toast')).toContainText('A friend deleted a list');
 });
 
 test('a toast says that an amount reached a removed line', async ({ page, openDevice }) => {

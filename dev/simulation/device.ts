@@ -1,13 +1,17 @@
 import { EventEmitter } from 'node:events';
 import { DatabaseSync } from 'node:sqlite';
 import { mapTables, type Op, type OpInput, type RowSet } from '@village-planner/domain';
+import { openStore } from '@village-planner/mobile/src/data/open-store.ts';
+import { decodeRow } from '@village-planner/mobile/src/data/store/database/columns.ts';
+import { HISTORY_LAYOUTS } from '@village-planner/mobile/src/data/store/database/history-layouts.ts';
+import { MODEL_CLASSES } from '@village-planner/mobile/src/data/store/database/models.ts';
 import type { SqlConnection } from '@village-planner/mobile/src/data/store/database/sql-connection.ts';
 import { dispatchOps } from '@village-planner/mobile/src/data/store/dispatch.ts';
 import type {
   StoredRow,
   StoredTable,
 } from '@village-planner/mobile/src/data/store/database/rows.ts';
-import { openStore, type Store } from '@village-planner/mobile/src/data/store/store.ts';
+import type { Store } from '@village-planner/mobile/src/data/store/store.ts';
 import { createNodeSqlConnection } from '@village-planner/mobile/src/data/store/test-support/node-sql-connection.ts';
 import type { SecureStorage } from '@village-planner/mobile/src/platform/secure-storage-types.ts';
 import type { SyncNotice } from '@village-planner/mobile/src/data/sync/environment.ts';
@@ -17,6 +21,8 @@ import {
 } from '@village-planner/mobile/src/data/sync/sync-engine.ts';
 import { NetworkLink } from './network-link.ts';
 import type { Sandbox } from './sandbox.ts';
+
+const TABLE_LAYOUTS = { ...MODEL_CLASSES, ...HISTORY_LAYOUTS };
 
 export class SimulatedStorageError extends Error {}
 
@@ -41,6 +47,7 @@ interface DeviceEvents {
 
 /** The app's real store and sync engine, on a simulated clock and network. */
 export class Device {
+  readonly database = new DatabaseSync(':memory:');
   readonly link: NetworkLink;
   readonly events = new EventEmitter<DeviceEvents>();
   readonly secureStorage = createMemoryStorage();
@@ -49,7 +56,6 @@ export class Device {
   /** The device's clock minus the true time. */
   clockErrorMs = 0;
   private readonly sandbox: Sandbox;
-  private readonly database = new DatabaseSync(':memory:');
   private app: { store: Store; engine: SyncEngine; controller: AbortController } | undefined;
 
   constructor(sandbox: Sandbox) {
@@ -115,10 +121,10 @@ export class Device {
     return dispatchOps(this.store, worldId, inputs);
   }
 
-  /** Reads SQLite directly, so that the store's caches cannot hide what a restart would show. */
+  /** Reads SQLite directly, so that WatermelonDB's records cannot hide what a restart would show. */
   readTable<Table extends StoredTable>(table: Table): StoredRow<Table>[] {
-    const records = this.database.prepare(`select data from "${table}" order by id`).all();
-    return records.map(({ data }) => JSON.parse(data as string) as StoredRow<Table>);
+    const records = this.database.prepare(`select * from "${table}" order by id`).all();
+    return records.map((record) => decodeRow(TABLE_LAYOUTS[table], record));
   }
 
   readWorld(worldId: string): RowSet {
@@ -142,7 +148,7 @@ export class Device {
     return {
       ...connection,
       executeScript: (sql) =>
-        sql.startsWith('begin immediate; insert') && this.sandbox.drawFault('failedWrite', 0.1)
+        /^savepoint batch; (insert|delete)/.test(sql) && this.sandbox.drawFault('failedWrite', 0.1)
           ? Promise.reject(new SimulatedStorageError('Simulated commit failure.'))
           : connection.executeScript(sql),
     };

@@ -32,9 +32,12 @@ export class Player {
     this.accountName = accountName;
     this.tallyItemId = `custom:Tally ${index}`;
     this.device = new Device(sandbox);
-    this.device.events.on('storeOpened', ({ tables }) =>
-      tables.materialLines.observeChanges((changes) => this.checkLineChanges(changes)),
-    );
+    this.device.events.on('storeOpened', ({ tables }) => {
+      tables.materialLines.changes.subscribe((changes) => this.checkLineChanges(changes));
+      tables.worlds.changes.subscribe((worlds) => {
+        for (const [id, world] of worlds) if (world && id !== worldId) this.checkLocalCopy(id);
+      });
+    });
   }
 
   /** Mirrors what World List shows. */
@@ -52,15 +55,16 @@ export class Player {
       this.violations.push(`The tally showed ${tally.have} instead of ${this.expectedTally}.`);
     }
 
-    const copiedLines = lines.filter(({ worldId }) => worldId !== this.worldId);
-    if (copiedLines.length > 0) this.checkLocalCopy(copiedLines);
     for (const [id, line] of changes) {
       if (!line) this.shownLines.delete(id);
       else if (line.worldId === this.worldId) this.shownLines.set(id, line);
     }
   }
 
-  private checkLocalCopy(copiedLines: MaterialLine[]): void {
+  private checkLocalCopy(copyId: string): void {
+    const copiedLines = this.device
+      .readTable('materialLines')
+      .filter(({ worldId }) => worldId === copyId);
     this.sandbox.countEvent('localCopy');
     if (!isDeepStrictEqual(describeLines(copiedLines), describeLines(this.shownLines.values()))) {
       this.violations.push('The local copy differs from the world that the device showed.');

@@ -1,4 +1,11 @@
-import { createLogOp, type Op, type OpInput, type OpKind } from '@village-planner/domain';
+import {
+  canRestoreEvent,
+  createLineLogOp,
+  LOCAL_MEMBER_ID,
+  type Op,
+  type OpInput,
+  type OpKind,
+} from '@village-planner/domain';
 import type { Device } from './device.ts';
 import type { Random } from './random.ts';
 
@@ -16,13 +23,21 @@ const OP_WEIGHTS = {
   'line.setTarget': 2,
   'line.collect': 12,
   'line.setHave': 6,
+  'line.take': 2,
+  'line.storeSurplus': 1,
+  'line.move': 1,
   'line.remove': 2,
   'line.replace': 2,
   'line.update': 2,
   'task.create': 2,
   'task.update': 4,
-  'stock.collect': 3,
-  'stock.setHave': 2,
+  'storage.collect': 3,
+  'storage.setHave': 2,
+  'storage.adjust': 1,
+  'storage.update': 1,
+  'job.assign': 2,
+  'job.release': 1,
+  restore: 2,
   'plan.choose': 1,
   undo: 5,
 } satisfies Record<Exclude<OpKind, 'world.create' | 'world.delete'>, number>;
@@ -64,12 +79,10 @@ export function createRandomOp(context: EditContext): OpInput | undefined {
     random.pickItem(ITEM_IDS.filter((id) => id !== excludedId));
   const amount = random.getInteger(1, 64);
   const text = `Text ${random.getInteger(1, 999)}`;
-  const annotations = { note: text, claimed: random.getBoolean() };
   const setMode = random.pickItem(['total', 'missing', 'done'] as const);
-  const stock = { listId, itemId, target: 64, have: 0 };
-  const stockChanges = random.getBoolean(0.3)
-    ? [{ itemId: pickOtherItem(itemId), delta: random.getInteger(-40, 10) }]
-    : [];
+  const craft = random.getBoolean(0.3)
+    ? { amount, changes: [{ itemId: pickOtherItem(itemId), delta: random.getInteger(-40, 10) }] }
+    : undefined;
 
   switch (kind) {
     case 'world.update': {
@@ -90,27 +103,48 @@ export function createRandomOp(context: EditContext): OpInput | undefined {
     case 'line.setTarget':
       return lineKey && { kind, args: { ...lineKey, target: amount * 2 } };
     case 'line.collect':
-      return line && createLogOp('line', line, { mode: 'collected', amount }, stockChanges);
+      return line && createLineLogOp(line, { mode: 'collected', amount }, craft);
     case 'line.setHave':
-      return line && createLogOp('line', line, { mode: setMode, amount }, stockChanges);
+      return line && createLineLogOp(line, { mode: setMode, amount }, craft);
+    case 'line.take':
+      return lineKey && { kind, args: { ...lineKey, amount } };
+    case 'line.move': {
+      const newList = pickOptional(lists.filter(({ id }) => id !== listId));
+      return lineKey && newList && { kind, args: { ...lineKey, newListId: newList.id } };
+    }
+    case 'line.storeSurplus':
     case 'line.remove':
       return lineKey && { kind, args: lineKey };
     case 'line.replace':
       return lineKey && { kind, args: { ...lineKey, newItemId: pickOtherItem(lineKey.itemId) } };
     case 'line.update':
-      return lineKey && { kind, args: { ...lineKey, ...pickFields(random, annotations) } };
+      return lineKey && { kind, args: { ...lineKey, note: text } };
     case 'task.create':
       return { kind, args: { listId, taskId: random.createId(), title: text } };
     case 'task.update': {
       const task = pickOptional(device.readTable('taskLines').filter(isInList));
       const fields = { title: text, done: random.getBoolean(), removed: random.getBoolean(0.3) };
-      const changes = pickFields(random, { ...fields, ...annotations });
+      const changes = pickFields(random, { ...fields, note: text });
       return task && { kind, args: { listId, taskId: task.id, ...changes } };
     }
-    case 'stock.collect':
-      return createLogOp('stock', stock, { mode: 'collected', amount }, stockChanges);
-    case 'stock.setHave':
-      return createLogOp('stock', stock, { mode: setMode, amount }, stockChanges);
+    case 'storage.collect':
+      return { kind, args: { itemId, amount, ...(craft && { craft }) } };
+    case 'storage.setHave':
+      return { kind, args: { itemId, have: amount } };
+    case 'storage.adjust':
+      return { kind, args: { itemId, delta: -amount } };
+    case 'storage.update':
+      return { kind, args: { itemId, note: text } };
+    case 'job.assign': {
+      const memberId = device.readTable('replicas')[0]?.accountId ?? LOCAL_MEMBER_ID;
+      return lineKey && { kind, args: { ...lineKey, taskId: null, memberId, amount } };
+    }
+    case 'job.release':
+      return lineKey && { kind, args: { ...lineKey, taskId: null } };
+    case 'restore': {
+      const event = pickOptional(device.readWorld(worldId).activityEvents.filter(canRestoreEvent));
+      return event && { kind, args: { eventId: event.id } };
+    }
     case 'plan.choose':
       return { kind, args: { subject: 'recipe', choice: random.getBoolean(0.8) ? text : null } };
     case 'undo': {

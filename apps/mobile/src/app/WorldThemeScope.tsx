@@ -1,15 +1,11 @@
 import { NavigationContainerRefContext } from '@react-navigation/native';
 import { use, useEffect, useState, type ReactNode } from 'react';
-import { useQuerySelector, useStore } from '../data/store/hooks/use-query.ts';
-import { observeWorlds } from '../data/store/queries/worlds.ts';
+import { useWorld } from '../data/store/hooks/use-rows.ts';
 import { getRouteWorldId } from '../features/navigation/index.ts';
 import { ThemeScope } from '../ui/index.ts';
 
 export function WorldThemeScope({ worldId, children }: { worldId?: string; children: ReactNode }) {
-  const themeId = useQuerySelector(
-    observeWorlds(useStore()),
-    (worlds) => worlds.find(({ id }) => id === worldId)?.theme,
-  );
+  const themeId = useWorld(worldId)?.theme;
   return <ThemeScope themeId={themeId}>{children}</ThemeScope>;
 }
 

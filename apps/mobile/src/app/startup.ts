@@ -1,13 +1,11 @@
+import { openStore } from '../data/open-store.ts';
 import type { Services } from '../data/services.ts';
-import { EntryJournal } from '../data/store/entry-journal.ts';
-import { observeSettings } from '../data/store/queries/device.ts';
-import { fetchQueryValue, type LiveQuery } from '../data/store/queries/live-query.ts';
-import {
-  observeAllLists,
-  observeAllListTotals,
-  observeWorlds,
-} from '../data/store/queries/worlds.ts';
-import { openStore, type Store } from '../data/store/store.ts';
+import { purgeAbandonedWorlds } from '../data/store/local-copy.ts';
+import { observeWorldPercent } from '../data/store/queries/lists.ts';
+import { fetchQueryValue } from '../data/store/queries/live-query.ts';
+import { observeWorlds } from '../data/store/queries/worlds.ts';
+import type { Store } from '../data/store/store.ts';
+import { EntryJournal } from '../data/upgrade/entry-journal.ts';
 import { databaseLock } from '../platform/database-lock';
 import { journalStorage } from '../platform/entry-journal';
 import { redactError } from '../platform/monitoring/redact-error.ts';
@@ -25,23 +23,19 @@ export interface Startup {
   subscribe: (listener: () => void) => () => void;
 }
 
-/** Loads what World List shows, so that the first frame is complete, and keeps it loaded. */
-async function preloadOverview(store: Store) {
-  const queries: LiveQuery<unknown>[] = [
-    observeSettings(store),
-    observeWorlds(store),
-    observeAllLists(store),
-    observeAllListTotals(store),
-  ];
-  for (const query of queries) query.subscribe(() => undefined);
-  await Promise.all(queries.map(fetchQueryValue));
+/** Loads what World List shows, so that the first frame is complete. */
+async function loadOverview(store: Store) {
+  const worlds = await fetchQueryValue(observeWorlds(store));
+  // Every screen needs the worlds and the settings, so they stay loaded.
+  observeWorlds(store).subscribe();
+  await Promise.all(worlds.map(({ id }) => fetchQueryValue(observeWorldPercent(store, id))));
 }
 
 /** The journal is nearly always empty, so the code that replays it is not part of the first load. */
 async function recoverInterruptedEntries(store: Store) {
   const entryJournal = new EntryJournal(journalStorage);
   if (entryJournal.listEntries().length === 0) return;
-  const { replayJournal } = await import('../data/commands/replay-journal.ts');
+  const { replayJournal } = await import('../data/upgrade/replay-journal.ts');
   await replayJournal(store, entryJournal);
 }
 
@@ -60,10 +54,13 @@ export function beginStartup(services: Services): Startup {
     setState({ status: 'opening' });
     const store = await openStore(await services.openSqlConnection());
     await recoverInterruptedEntries(store);
-    await preloadOverview(store);
+    await loadOverview(store);
     followLanguageSetting(store);
     protectStoredWorlds(store);
     setState({ status: 'ready', store });
+    purgeAbandonedWorlds(store).catch((error: unknown) =>
+      console.error('Purging abandoned worlds failed.', error),
+    );
   }
 
   openDatabase().catch((error: unknown) => {

@@ -4,10 +4,12 @@ export interface PickedFile {
   /** In bytes. */
   readonly size: number;
   text(): Promise<string>;
+  slice(start: number, end: number): { arrayBuffer(): Promise<ArrayBuffer> };
 }
 
 export interface TextFile {
   readonly name: string;
   readonly mimeType: string;
-  readonly text: string;
+  /** A function writes a text that is too long for memory, part by part. */
+  readonly text: string | ((appendText: (part: string) => Promise<void>) => Promise<void>);
 }

@@ -8,11 +8,14 @@ export async function pickFile(): Promise<PickedFile | null> {
   return (await getDocumentAsync({ base64: false })).assets?.[0]?.file ?? null;
 }
 
-export function exportFile({ name, mimeType, text }: TextFile): Promise<void> {
+export async function exportFile({ name, mimeType, text }: TextFile): Promise<void> {
+  // A browser can keep a blob on disk.
+  const parts: Blob[] = [];
+  const appendText = (part: string) => Promise.resolve(void parts.push(new Blob([part])));
+  await (typeof text === 'string' ? appendText(text) : text(appendText));
   const link = document.createElement('a');
   link.download = name;
-  link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+  link.href = URL.createObjectURL(new Blob(parts, { type: mimeType }));
   link.click();
   setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_URL_LIFETIME_MS);
-  return Promise.resolve();
 }

@@ -21,11 +21,16 @@ test('an entry on a list without stock loads no recipes', async () => {
 test('each of 20 queued entries sees the stock that the one before left', async () => {
   const { store, worldId, listId, dispatch } = await createTestStore();
   await dispatch('line.add', { itemId: BRICKS, amount: 100 });
-  await dispatch('stock.collect', { itemId: COBBLESTONE, amount: 90 });
+  await dispatch('storage.collect', { itemId: COBBLESTONE, amount: 90 });
   const logBrick = () =>
     dispatchOps(store, worldId, async () => {
-      const stockChanges = await loadStockChanges(store, worldId, listId, BRICKS, 1);
-      return [{ kind: 'line.collect', args: { listId, itemId: BRICKS, amount: 1, stockChanges } }];
+      const changes = await loadStockChanges(store, worldId, listId, BRICKS, 1);
+      return [
+        {
+          kind: 'line.collect',
+          args: { listId, itemId: BRICKS, amount: 1, craft: { amount: 1, changes } },
+        },
+      ];
     });
 
   await Promise.all(Array.from({ length: 20 }, logBrick));

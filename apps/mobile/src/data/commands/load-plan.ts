@@ -2,39 +2,35 @@ import { createPlan, getGoalStockChanges, type Plan } from '@village-planner/cat
 import { loadRecipeBook, type RecipeBook } from '@village-planner/catalog/recipes';
 import {
   OpRefusedError,
+  type Craft,
   type MaterialLine,
   type PlanChoice,
-  type Stock,
-  type StockChange,
+  type StorageItem,
 } from '@village-planner/domain';
-import { listLiveLines, observeMaterialLines, observeStocks } from '../store/queries/lines.ts';
+import { observeMaterialLines } from '../store/queries/lines.ts';
 import { fetchQueryValue } from '../store/queries/live-query.ts';
-import type { RowsById } from '../store/queries/rows-by-id.ts';
+import { observeStorageItems } from '../store/queries/storage.ts';
 import { observePlanChoices, observeWorlds } from '../store/queries/worlds.ts';
 import type { Store } from '../store/store.ts';
 
 type PlanInputs = [
   book: RecipeBook,
-  lines: RowsById<MaterialLine>,
-  stocks: RowsById<Stock>,
-  choices: RowsById<PlanChoice>,
+  lines: MaterialLine[],
+  stocks: StorageItem[],
+  choices: PlanChoice[],
   preferStonecutter: boolean,
 ];
 
-let cached: { inputs: PlanInputs; goals: MaterialLine[]; plan: Plan } | undefined;
+let cached: { inputs: PlanInputs; plan: Plan } | undefined;
 
 /** Remembers the last plan, so that an entry reuses the plan that is on screen. */
 export function getPlan(...inputs: PlanInputs): Plan {
   if (!cached?.inputs.every((input, index) => input === inputs[index])) {
-    const [book, lines, stocks, choices, preferStonecutter] = inputs;
-    const request = {
-      // Sorted, so that every device of a shared world derives the same plan.
-      goals: lines === cached?.inputs[1] ? cached.goals : listLiveLines(lines),
-      stocks: [...stocks.values()],
-      choices: [...choices.values()],
-      preferStonecutter,
+    const [book, goals, stocks, choices, preferStonecutter] = inputs;
+    cached = {
+      inputs,
+      plan: createPlan(book, { goals, stocks, choices, preferStonecutter }, cached?.plan),
     };
-    cached = { inputs, goals: request.goals, plan: createPlan(book, request, cached?.plan) };
   }
   return cached.plan;
 }
@@ -46,7 +42,7 @@ export async function loadPlan(store: Store, worldId: string, listId: string): P
   return getPlan(
     await loadRecipeBook(world),
     await fetchQueryValue(observeMaterialLines(store, listId)),
-    await fetchQueryValue(observeStocks(store, listId)),
+    await fetchQueryValue(observeStorageItems(store, worldId)),
     await fetchQueryValue(observePlanChoices(store, worldId)),
     world.preferStonecutter,
   );
@@ -54,7 +50,7 @@ export async function loadPlan(store: Store, worldId: string, listId: string): P
 
 /**
  * The stock that a change of `haveDelta` in a goal line uses up. Call it inside the write that logs
- * the entry. It loads no recipes while the list has no stock.
+ * the entry. It loads no recipes while Storage is empty.
  */
 export async function loadStockChanges(
   store: Store,
@@ -62,9 +58,9 @@ export async function loadStockChanges(
   listId: string,
   itemId: string,
   haveDelta: number,
-): Promise<StockChange[]> {
+): Promise<Craft['changes']> {
   if (haveDelta <= 0) return [];
-  const stocks = await fetchQueryValue(observeStocks(store, listId));
-  if (![...stocks.values()].some((stock) => stock.have > 0)) return [];
+  const stocks = await fetchQueryValue(observeStorageItems(store, worldId));
+  if (!stocks.some((stock) => stock.have > 0)) return [];
   return getGoalStockChanges(await loadPlan(store, worldId, listId), itemId, haveDelta);
 }

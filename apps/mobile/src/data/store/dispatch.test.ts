@@ -1,10 +1,10 @@
 import { addLineToTotals, EMPTY_TOTALS, getLineId } from '@village-planner/domain';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { openStore } from '../open-store.ts';
 import { dispatchOps } from './dispatch.ts';
+import { observeListSummaries } from './queries/lists.ts';
 import { fetchQueryValue } from './queries/live-query.ts';
-import { observeListSummaries } from './queries/worlds.ts';
-import { openStore } from './store.ts';
 import { createTestStore, QUARTZ } from './test-support/test-store.ts';
 
 test('a dispatched op survives a restart', async () => {
@@ -50,11 +50,24 @@ test('an op that the server would refuse as invalid is refused on the device', a
 test('an op builder reads the result of the dispatch queued before it', async () => {
   const { store, worldId, listId, dispatch, fetchLine } = await createTestStore();
   void dispatch('line.collect', { amount: 3 });
-  await dispatchOps(store, worldId, async (transaction) => {
-    const { have } = await transaction.loadRow('materialLines', getLineId(listId, QUARTZ));
+  await dispatchOps(store, worldId, async () => {
+    const { have } = await store.tables.materialLines.fetchRow(getLineId(listId, QUARTZ));
     return [{ kind: 'line.collect', args: { listId, itemId: QUARTZ, amount: have } }];
   });
   expect((await fetchLine()).have).toBe(6);
+});
+
+test('the ops of one dispatch share a change', async () => {
+  const { store, worldId } = await createTestStore();
+  const input = { kind: 'storage.collect', args: { itemId: QUARTZ, amount: 1 } };
+  const [first, second] = await dispatchOps(store, worldId, [input, input], { changeKind: 'haul' });
+  expect(second.change).toEqual({ id: first.change.id, kind: 'haul' });
+});
+
+test('a removal records the amount that the device held', async () => {
+  const { dispatch } = await createTestStore();
+  await dispatch('line.collect', { amount: 20 });
+  expect(await dispatch('line.remove')).toMatchObject([{ args: { seenHave: 20 } }]);
 });
 
 test('undo replays stored history after a restart', async () => {
@@ -99,8 +112,8 @@ test('stored list totals equal the sum of the lines', async () => {
         });
       }
       const lines = [
-        ...(await store.tables.materialLines.queryRows()),
-        ...(await store.tables.taskLines.queryRows()),
+        ...(await store.tables.materialLines.fetchRows()),
+        ...(await store.tables.taskLines.fetchRows()),
       ];
       const [{ totals }] = await fetchQueryValue(observeListSummaries(store, worldId));
       expect(totals).toMatchObject(

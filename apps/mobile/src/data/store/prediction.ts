@@ -1,4 +1,6 @@
 import { TABLE_NAMES, type RowSet, type TableName } from '@village-planner/domain';
+import type { ConfirmedRow } from './database/rows.ts';
+import { getTable } from './database/tables.ts';
 import type { Transaction } from './database/transaction.ts';
 
 const PREDICTED_SEQ_BASE = 2 ** 40;
@@ -12,27 +14,39 @@ export function getConfirmedRowId(table: TableName, rowId: string): string {
   return `${table}/${rowId}`;
 }
 
+export function indexById<Row extends { id: string }>(rows: readonly Row[]): Map<string, Row> {
+  return new Map(rows.map((row) => [row.id, row]));
+}
+
+/** Returns the stored version of each of `changedRows`, as a row of `confirmedRows`. */
+export async function fetchStoredVersions(
+  { tables }: Transaction,
+  worldId: string,
+  changedRows: RowSet,
+): Promise<ConfirmedRow[]> {
+  const versions: ConfirmedRow[] = [];
+  for (const table of TABLE_NAMES) {
+    const rowIds = changedRows[table].map(({ id }) => id);
+    const storedRows = indexById(await getTable(tables, table).fetchRowsById(rowIds));
+    for (const rowId of rowIds) {
+      const row = storedRows.get(rowId) ?? null;
+      versions.push({ id: getConfirmedRowId(table, rowId), worldId, table, rowId, row });
+    }
+  }
+  return versions;
+}
+
 /** Keeps the server's version of each row that a pending op changes for the first time. */
 export async function stageConfirmedRows(
   transaction: Transaction,
   worldId: string,
   changedRows: RowSet,
 ): Promise<void> {
-  const candidates = TABLE_NAMES.flatMap((table) =>
-    changedRows[table].map(({ id: rowId }) => ({
-      id: getConfirmedRowId(table, rowId),
-      worldId,
-      table,
-      rowId,
-      row: transaction.tables[table].getLoadedRow(rowId) ?? null,
-    })),
+  const versions = await fetchStoredVersions(transaction, worldId, changedRows);
+  const savedRows = indexById(
+    await transaction.tables.confirmedRows.fetchRowsById(versions.map(({ id }) => id)),
   );
-  const storedRows = await transaction.tables.confirmedRows.loadRowsById(
-    // A row that this op creates has no earlier version to look up.
-    candidates.filter(({ row }) => row !== null).map(({ id }) => id),
-  );
-  const storedIds = new Set(storedRows.map(({ id }) => id));
-  for (const candidate of candidates) {
-    if (!storedIds.has(candidate.id)) transaction.putCheckedRow('confirmedRows', candidate);
+  for (const version of versions) {
+    if (!savedRows.has(version.id)) transaction.putRow('confirmedRows', version);
   }
 }

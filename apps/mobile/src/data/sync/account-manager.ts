@@ -1,14 +1,13 @@
 import type { Session } from '@village-planner/domain/wire';
 import type { DetachReason } from '../store/database/rows.ts';
-import { observeSettings, updateSettings } from '../store/queries/device.ts';
-import { fetchQueryValue } from '../store/queries/live-query.ts';
+import { fetchSettings, updateSettings } from '../store/queries/settings.ts';
 import {
   AccountSession,
   readStoredSession,
   writeStoredSession,
   type StoredSession,
 } from './account-session.ts';
-import { AccountSync, fetchAccountReplicas } from './account-sync.ts';
+import { AccountSync } from './account-sync.ts';
 import type { SyncEnvironment } from './environment.ts';
 import { hasErrorCode } from './errors.ts';
 import { detachWorld } from './replica/lifecycle.ts';
@@ -32,7 +31,7 @@ export class AccountManager {
   /** The database says who is signed in, because the iOS keychain outlives an uninstalled app. */
   async restoreSession(): Promise<void> {
     const { store, secureStorage, reportFailure } = this.environment;
-    const { accountId } = await fetchQueryValue(observeSettings(store));
+    const { accountId } = await fetchSettings(store);
     if (accountId === null) return;
     const session = await readStoredSession(secureStorage).catch((error: unknown) => {
       reportFailure('loadSession', error);
@@ -113,7 +112,9 @@ export class AccountManager {
 
   private async startSync(storedSession: StoredSession): Promise<void> {
     const { account } = storedSession;
-    const replicas = await fetchAccountReplicas(this.environment.store, account.userId);
+    const replicas = await this.environment.store.tables.replicas.fetchRows({
+      accountId: account.userId,
+    });
     const session = new AccountSession(this.environment, storedSession, {
       onAccountChanged: (changedAccount) =>
         this.stateStore.updateState({ account: changedAccount }),
@@ -138,6 +139,8 @@ export class AccountManager {
 
   private async fetchReplicas() {
     const { account } = this.stateStore.getState();
-    return account ? fetchAccountReplicas(this.environment.store, account.userId) : [];
+    return account
+      ? this.environment.store.tables.replicas.fetchRows({ accountId: account.userId })
+      : [];
   }
 }

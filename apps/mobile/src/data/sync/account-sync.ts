@@ -1,21 +1,18 @@
-import type { Replica } from '../store/database/rows.ts';
-import { fetchQueryValue } from '../store/queries/live-query.ts';
-import { observeReplicas } from '../store/queries/worlds.ts';
-import type { Store } from '../store/store.ts';
 import type { AccountSession } from './account-session.ts';
 import type { SyncEnvironment } from './environment.ts';
+import { hasErrorCode } from './errors.ts';
 import { maintainLiveConnection } from './live-connection.ts';
 import { attachServerWorld } from './replica/lifecycle.ts';
 import { RetryLoop } from './retry-loop.ts';
-import type { SyncStateStore } from './sync-state.ts';
+import type { SyncStateStore, WorldResult } from './sync-state.ts';
 import { WorldSync } from './world-sync.ts';
 
 /** Bounds the delay that a lost notification or a blocked WebSocket causes. */
 const POLL_INTERVAL_MS = 60_000;
 
-export async function fetchAccountReplicas(store: Store, accountId: string): Promise<Replica[]> {
-  const replicas = await fetchQueryValue(observeReplicas(store));
-  return [...replicas.values()].filter((replica) => replica.accountId === accountId);
+function getFailureResult(error: unknown): WorldResult {
+  if (hasErrorCode(error, 'CLIENT_TOO_OLD')) return 'appOutdated';
+  return hasErrorCode(error, 'SERVER_TOO_OLD') ? 'serverOutdated' : 'failed';
 }
 
 /** Decides when each world of the signed-in account syncs. */
@@ -41,14 +38,17 @@ export class AccountSync {
     const { store, subscribeToConnectivity, subscribeToForeground } = this.environment;
     for (const worldId of worldIds) this.getWorldLoop(worldId);
     this.resumeSync();
-    this.unsubscribers.push(
-      // Every dispatch advances its world's op clock.
-      store.tables.opClocks.observeChanges((clocks) => {
-        for (const worldId of clocks.keys()) this.worldLoops.get(worldId)?.requestRun();
-      }),
-      store.tables.replicas.observeChanges((replicas) => {
+    // Every dispatch advances its world's op clock.
+    const subscription = store.tables.opClocks.changes.subscribe((clocks) => {
+      for (const worldId of clocks.keys()) this.worldLoops.get(worldId)?.requestRun();
+    });
+    subscription.add(
+      store.tables.replicas.changes.subscribe((replicas) => {
         for (const [worldId, replica] of replicas) if (!replica) this.removeWorldLoop(worldId);
       }),
+    );
+    this.unsubscribers.push(
+      () => subscription.unsubscribe(),
       subscribeToConnectivity((isOnline) => {
         if (isOnline) this.resumeSync();
       }),
@@ -105,7 +105,10 @@ export class AccountSync {
     if (!loop) return this.discoveryLoop.requestRun();
     // The notification of this device's own edit arrives before the response has been stored.
     await loop.waitForRunEnd();
-    const replica = this.environment.store.tables.replicas.getLoadedRow(worldId);
+    // If this read fails, the run that follows reports the failure.
+    const replica = await this.environment.store.tables.replicas
+      .fetchRow(worldId)
+      .catch(() => undefined);
     if (replica?.cursor !== cursor) loop.requestRun();
   }
 
@@ -115,7 +118,7 @@ export class AccountSync {
     const worlds = await this.session.authorizeRequest((accessToken) =>
       api.listWorlds(accessToken),
     );
-    const replicas = await fetchAccountReplicas(store, this.session.accountId);
+    const replicas = await store.tables.replicas.fetchRows({ accountId: this.session.accountId });
     for (const { id } of worlds) {
       if (replicas.some((replica) => replica.id === id) && this.worldLoops.has(id)) continue;
       await attachServerWorld(store, id, this.session.accountId);
@@ -144,7 +147,7 @@ export class AccountSync {
         this.stateStore.setWorldResult(worldId, 'succeeded');
         return hasMoreWork;
       } catch (error) {
-        this.stateStore.setWorldResult(worldId, 'failed');
+        this.stateStore.setWorldResult(worldId, getFailureResult(error));
         throw error;
       }
     });

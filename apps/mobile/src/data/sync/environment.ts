@@ -1,4 +1,4 @@
-import type { RefusalReason } from '@village-planner/domain';
+import type { OpNotice, RefusalReason } from '@village-planner/domain';
 import type { SyncOperation } from '../../platform/monitoring/monitor.ts';
 import type { SecureStorage } from '../../platform/secure-storage-types.ts';
 import type { Store } from '../store/store.ts';
@@ -6,10 +6,13 @@ import type { SyncApi } from './sync-api.ts';
 
 type Unsubscribe = () => void;
 
-/** What the player must be told about edits that the server has answered. */
+/** What the player must be told after an exchange. */
 export type SyncNotice =
   | { type: 'refused'; reason: RefusalReason; opCount: number }
-  | { type: 'lineRemoved'; opCount: number };
+  | { type: 'applied'; notice: OpNotice; opCount: number }
+  | { type: 'gameVersionChanged'; worldName: string; gameVersion: string }
+  /** Another member removed what holds amounts that this player logged. */
+  | { type: 'loggedLineRemoved' | 'loggedListDeleted'; listName: string };
 
 /** Everything that the sync engine needs from outside. */
 export interface SyncEnvironment {

@@ -142,14 +142,14 @@ test('a clock that was a year ahead does not put later ops in the future', async
 test('a refused op is reverted with a notice, and does not block the next', async () => {
   const { owner, friend, waitForSync, reconnectDevice } = await createSharedWorld();
   friend.setOnline(false);
-  await friend.dispatchOp('line.collect', { amount: 16 });
+  await friend.dispatchOp('line.setTarget', { target: 16 });
   await friend.dispatchOp('world.update', { theme: 'desert' });
   await owner.dispatchOp('list.delete');
   await waitForSync();
 
   await reconnectDevice(friend);
 
-  expect(friend.readLine().have).toBe(0);
+  expect(friend.readLine().target).toBe(72);
   expect(friend.notices).toEqual([{ type: 'refused', reason: 'GONE', opCount: 1 }]);
   expect(owner.readTable('worlds')).toMatchObject([{ theme: 'desert' }]);
 });
@@ -161,7 +161,7 @@ test('an amount that reaches a removed line returns when the removal is undone',
   await waitForSync();
   await friend.dispatchOp('line.collect', { amount: 16 });
   await reconnectDevice(friend);
-  expect(friend.notices).toEqual([{ type: 'lineRemoved', opCount: 1 }]);
+  expect(friend.notices).toEqual([{ type: 'applied', notice: 'LINE_REMOVED', opCount: 1 }]);
 
   await owner.dispatchOp('undo', { opId: removal.id });
   await waitForSync();

@@ -5,6 +5,7 @@ import { SyncApiError } from './sync-api.ts';
 
 const FIRST_RETRY_DELAY_MS = 1_000;
 const MAX_RETRY_DELAY_MS = 30_000;
+const VERSION_MISMATCH_DELAY_MS = 60_000;
 
 type RetryEnvironment = Pick<SyncEnvironment, 'startTimer' | 'getRandomNumber' | 'reportFailure'>;
 
@@ -75,9 +76,7 @@ export class RetryLoop {
 
   private scheduleRetry(error: unknown): void {
     const { startTimer, getRandomNumber, reportFailure } = this.environment;
-    const retryAfterSeconds = error instanceof SyncApiError ? error.retryAfterSeconds : undefined;
-    const delayMs =
-      (retryAfterSeconds ?? 0) * 1_000 + getBackoffDelay(this.failureCount, getRandomNumber());
+    const delayMs = getMinimumDelay(error) + getBackoffDelay(this.failureCount, getRandomNumber());
     this.failureCount += 1;
     this.cancelRetry = startTimer(() => this.skipBackoff(), delayMs);
 
@@ -90,6 +89,11 @@ export class RetryLoop {
     this.cancelRetry?.();
     this.cancelRetry = undefined;
   }
+}
+
+function getMinimumDelay(error: unknown): number {
+  if (hasErrorCode(error, 'CLIENT_TOO_OLD', 'SERVER_TOO_OLD')) return VERSION_MISMATCH_DELAY_MS;
+  return error instanceof SyncApiError ? (error.retryAfterSeconds ?? 0) * 1_000 : 0;
 }
 
 /** The jitter keeps devices that lost the server together from returning together. */

@@ -1,12 +1,15 @@
 import type { Account } from '@village-planner/domain/wire';
 
+/** With either `…Outdated`, the outbox is paused until the two sides share a protocol version. */
+export type WorldResult = 'succeeded' | 'failed' | 'appOutdated' | 'serverOutdated';
+
 export interface SyncState {
   /** Null when nobody is signed in. */
   account: Account | null;
   /** The account's worlds stay editable, and sync is paused until the player signs in again. */
   isSessionEnded: boolean;
   /** The result of each world's latest exchange. A world that has had none yet is absent. */
-  worldResults: Readonly<Record<string, 'succeeded' | 'failed'>>;
+  worldResults: Readonly<Record<string, WorldResult>>;
 }
 
 /** The engine's state, in the shape that `useSyncExternalStore` takes. */
@@ -30,7 +33,7 @@ export class SyncStateStore {
     for (const listener of [...this.listeners]) listener();
   }
 
-  setWorldResult(worldId: string, result: 'succeeded' | 'failed'): void {
+  setWorldResult(worldId: string, result: WorldResult): void {
     const { worldResults } = this.state;
     if (worldResults[worldId] === result) return;
     this.updateState({ worldResults: { ...worldResults, [worldId]: result } });

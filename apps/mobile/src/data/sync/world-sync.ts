@@ -1,26 +1,18 @@
-import { Q } from '@nozbe/watermelondb';
 import { TABLE_NAMES } from '@village-planner/domain';
 import {
-  splitSnapshot,
   takeOpBatch,
-  type SnapshotRows,
+  type SnapshotChunk,
   type SyncRequest,
   type SyncResponse,
 } from '@village-planner/domain/wire';
 import type { DetachReason, OutboxEntry, Replica } from '../store/database/rows.ts';
-import { fetchQueryValue } from '../store/queries/live-query.ts';
-import { observeReplicas } from '../store/queries/worlds.ts';
 import type { AccountSession } from './account-session.ts';
 import type { SyncEnvironment } from './environment.ts';
 import { hasErrorCode } from './errors.ts';
-import { getNotices } from './notices.ts';
-import {
-  advanceReplica,
-  applySyncResponse,
-  queryFollowingEntries,
-  type Exchange,
-} from './replica/apply-response.ts';
-import { createOverlay, queryConfirmedWorld } from './replica/confirmed-rows.ts';
+import { getOpNotices } from './notices.ts';
+import { watchPulledRows } from './pull-notices.ts';
+import { applySyncResponse, type Exchange } from './replica/apply-response.ts';
+import { createOverlay } from './replica/confirmed-rows.ts';
 import { detachWorld, markUploadComplete } from './replica/lifecycle.ts';
 import { pruneAcknowledgedOps, queryOutbox } from './replica/outbox.ts';
 import { resetReplica } from './replica/recovery.ts';
@@ -30,16 +22,17 @@ import { SyncApiError } from './sync-api.ts';
 const OPS_PER_EXCHANGE = 250;
 const PRUNE_INTERVAL_MS = 24 * 60 * 60 * 1000;
 
-/** A request that was sent while the previous response was being stored. */
-interface PipelinedRequest {
-  cursor: string;
-  exchange: Promise<Exchange>;
-}
-
 /** Returns null for a failure that is worth a retry. */
 function getDetachReason(error: unknown, replica: Replica): DetachReason | null {
   if (replica.uploadId !== null) {
-    return hasErrorCode(error, 'SNAPSHOT_REFUSED', 'FORBIDDEN', 'INVALID_REQUEST', 'TOO_LARGE')
+    return hasErrorCode(
+      error,
+      'SNAPSHOT_REFUSED',
+      'FORBIDDEN',
+      'INVALID_REQUEST',
+      'TOO_LARGE',
+      'WORLD_LIMIT',
+    )
       ? 'uploadRefused'
       : null;
   }
@@ -53,9 +46,6 @@ export class WorldSync {
   private readonly environment: SyncEnvironment;
   private readonly session: AccountSession;
   private readonly worldId: string;
-  /** Kept between retries of an upload. */
-  private snapshotChunks: SnapshotRows[] | undefined;
-  private pipelinedRequest: PipelinedRequest | undefined;
   private nextPruneTime = 0;
 
   constructor(environment: SyncEnvironment, session: AccountSession, worldId: string) {
@@ -68,7 +58,7 @@ export class WorldSync {
   async runStep(): Promise<boolean> {
     const { store } = this.environment;
     const { accountId } = this.session;
-    const replica = (await fetchQueryValue(observeReplicas(store))).get(this.worldId);
+    const replica = await store.tables.replicas.fetchRow(this.worldId);
     if (!replica) return false;
     try {
       // Another account that uses this device is also a member, and holds the device's copy.
@@ -85,35 +75,32 @@ export class WorldSync {
   }
 
   private async uploadSnapshot(uploadId: string): Promise<void> {
+    const { worldId } = this;
+    const { store, api } = this.environment;
+    const chunkCount = await store.tables.uploadChunks.fetchCount({ worldId });
+    // The server answers each chunk with the index of the first one that it lacks.
     let chunkIndex: number | null = 0;
-    while (chunkIndex !== null) chunkIndex = await this.uploadChunk(uploadId, chunkIndex);
-    await markUploadComplete(this.environment.store, this.worldId);
-    this.snapshotChunks = undefined;
-  }
-
-  /** Resolves with the index of the first chunk that the server lacks, or null if it has all. */
-  private async uploadChunk(uploadId: string, chunkIndex: number): Promise<number | null> {
-    const chunks = (this.snapshotChunks ??= await this.readSnapshotChunks());
-    const rows = chunks[chunkIndex];
-    if (!rows) throw new Error(`chunkIndex ${chunkIndex} exceeds ${chunks.length} chunks.`);
-    const chunk = { uploadId, chunkIndex, chunkCount: chunks.length, rows };
-    const { nextChunkIndex } = await this.session.authorizeRequest((accessToken) =>
-      this.environment.api.uploadSnapshotChunk(accessToken, this.worldId, chunk),
-    );
-    return nextChunkIndex;
-  }
-
-  private async readSnapshotChunks(): Promise<SnapshotRows[]> {
-    const { tables } = this.environment.store;
-    const { worlds, counterEntries, ...rows } = await queryConfirmedWorld(tables, this.worldId);
-    const [world] = worlds;
-    if (!world) throw new Error(`No world has worldId ${this.worldId}.`);
-    return splitSnapshot({ ...rows, world });
+    while (chunkIndex !== null) {
+      const [storedChunk] = await store.tables.uploadChunks.fetchRows({ worldId, chunkIndex });
+      if (!storedChunk) throw new Error(`chunkIndex ${chunkIndex} exceeds ${chunkCount} chunks.`);
+      const chunk: SnapshotChunk = { uploadId, chunkIndex, chunkCount, rows: storedChunk.rows };
+      const progress = await this.session.authorizeRequest((accessToken) =>
+        api.uploadSnapshotChunk(accessToken, worldId, chunk),
+      );
+      chunkIndex = progress.nextChunkIndex;
+    }
+    await markUploadComplete(store, worldId);
   }
 
   private async exchangeOrRecover(replica: Replica): Promise<boolean> {
+    const entries = replica.isDownloading
+      ? []
+      : await this.queryPendingEntries(replica, OPS_PER_EXCHANGE);
     try {
-      return await this.exchangeOps(replica);
+      const response = await this.exchangeOrPull(replica, entries);
+      if (response.hasMore || (await this.queryPendingEntries(replica, 1)).length > 0) return true;
+      await this.pruneOutbox(replica, response.serverTime);
+      return false;
     } catch (error) {
       if (!hasErrorCode(error, 'CURSOR_MISMATCH')) throw error;
       await this.pullWholeWorld();
@@ -121,8 +108,20 @@ export class WorldSync {
     }
   }
 
+  /** While the outbox waits for a server that knows its first op, friends' changes still arrive. */
+  private async exchangeOrPull(replica: Replica, entries: OutboxEntry[]): Promise<SyncResponse> {
+    try {
+      return await this.exchangeOps(replica, entries);
+    } catch (error) {
+      if (entries.length === 0 || !hasErrorCode(error, 'SERVER_TOO_OLD')) throw error;
+      const response = await this.exchangeOps(replica, []);
+      if (response.hasMore) return response;
+      throw error;
+    }
+  }
+
   private queryPendingEntries(replica: Replica, limit: number): Promise<OutboxEntry[]> {
-    return queryOutbox(this.environment.store.tables, replica, ['pending'], Q.take(limit));
+    return queryOutbox(this.environment.store.tables, replica, 'pending', { limit });
   }
 
   /** Sends as many of `entries` as fit in one request. */
@@ -136,45 +135,29 @@ export class WorldSync {
       deviceTime: Math.max(store.getTime() + replica.serverOffset, 0),
       pulledClock: replica.worldClock,
     }));
-    const sentEntries = entries.slice(0, ops.length);
-    return { replica, sentEntries, response, sentAt, receivedAt: store.getTime() };
-  }
-
-  private async fetchNextExchange(replica: Replica): Promise<Exchange> {
-    const request = this.pipelinedRequest;
-    this.pipelinedRequest = undefined;
-    if (request?.cursor === replica.cursor) return request.exchange;
-    if (replica.isDownloading) return this.sendEntries(replica, []);
-    return this.sendEntries(replica, await this.queryPendingEntries(replica, OPS_PER_EXCHANGE));
-  }
-
-  /** In a long outbox, lets the server apply the next batch while the device stores `previous`. */
-  private async pipelineNextRequest(previous: Exchange): Promise<PipelinedRequest | undefined> {
-    const { tables } = this.environment.store;
-    const entries = await queryFollowingEntries(tables, previous, OPS_PER_EXCHANGE);
-    if (entries.length === 0) return undefined;
-    const exchange = this.sendEntries(advanceReplica(previous), entries);
-    // The next step handles a failure. A request that no step awaits is like a lost reply.
-    exchange.catch(() => undefined);
-    return { cursor: previous.response.cursor, exchange };
-  }
-
-  private async exchangeOps(replica: Replica): Promise<boolean> {
-    const { store, showNotices } = this.environment;
-    const exchange = await this.fetchNextExchange(replica);
-    const { sentEntries, response } = exchange;
-    const nextRequest = await this.pipelineNextRequest(exchange);
-    await applySyncResponse(store, exchange);
-    this.pipelinedRequest = nextRequest;
-    const notices = getNotices(sentEntries, response.results);
-    if (notices.length > 0) showNotices(notices);
-
-    if (response.hasMore || (await this.queryPendingEntries(replica, 1)).length > 0) return true;
-    if (response.serverTime >= this.nextPruneTime) {
-      this.nextPruneTime = response.serverTime + PRUNE_INTERVAL_MS;
-      await pruneAcknowledgedOps(store, replica, response.serverTime);
+    const answeredEntries = entries.slice(0, response.results.length);
+    if (ops.length > 0 && answeredEntries.length === 0) {
+      throw new Error(`The sync response has no result for any of ${ops.length} ops.`);
     }
-    return false;
+    return { replica, answeredEntries, response, sentAt, receivedAt: store.getTime() };
+  }
+
+  private async exchangeOps(replica: Replica, entries: OutboxEntry[]): Promise<SyncResponse> {
+    const { store, showNotices } = this.environment;
+    const exchange = await this.sendEntries(replica, entries);
+    const { answeredEntries, response } = exchange;
+    const fetchPullNotices = await watchPulledRows(store, replica, response.rows);
+    await applySyncResponse(store, exchange);
+    const opNotices = getOpNotices(answeredEntries, response.results);
+    const notices = [...opNotices, ...(await fetchPullNotices(opNotices))];
+    if (notices.length > 0) showNotices(notices);
+    return response;
+  }
+
+  private async pruneOutbox(replica: Replica, serverTime: number): Promise<void> {
+    if (serverTime < this.nextPruneTime) return;
+    this.nextPruneTime = serverTime + PRUNE_INTERVAL_MS;
+    await pruneAcknowledgedOps(this.environment.store, replica, serverTime);
   }
 
   /** Stores nothing before the last page, so an interruption leaves the device's copy whole. */

@@ -1,6 +1,6 @@
 import { use, useSyncExternalStore } from 'react';
-import { useQuerySelector, useStore } from '../../data/store/hooks/use-query.ts';
-import { observeSettings } from '../../data/store/queries/device.ts';
+import { useQuery } from '../../data/store/hooks/use-query.ts';
+import { observeAccountId } from '../../data/store/queries/settings.ts';
 import type { SyncEngine } from '../../data/sync/sync-engine.ts';
 import type { SyncState } from '../../data/sync/sync-state.ts';
 import { getIsOnline, subscribeToConnectivity } from '../../platform/connectivity';
@@ -47,7 +47,7 @@ export function useSyncEngine(): SyncEngine {
 
 /** Null when nobody is signed in, and undefined while the stored session loads. */
 export function useAccount(): SyncState['account'] | undefined {
-  const accountId = useQuerySelector(observeSettings(useStore()), (settings) => settings.accountId);
+  const accountId = useQuery(observeAccountId);
   const account = useSyncState()?.account;
   if (accountId === null) return null;
   return account?.userId === accountId ? account : undefined;

@@ -1,7 +1,6 @@
 import { createLazyResource } from '../../data/catalog/lazy-resource.ts';
 import type { Services } from '../../data/services.ts';
-import { observeSettings } from '../../data/store/queries/device.ts';
-import { fetchQueryValue } from '../../data/store/queries/live-query.ts';
+import { fetchSettings } from '../../data/store/queries/settings.ts';
 import type { Store } from '../../data/store/store.ts';
 import type { SyncEngine } from '../../data/sync/sync-engine.ts';
 import type { SignInAttempt } from '../../platform/sign-in/sign-in-provider.ts';
@@ -60,7 +59,7 @@ export function createSharingController(
 
   const resumeSession = async (): Promise<void> => {
     try {
-      const { accountId } = await fetchQueryValue(observeSettings(store));
+      const { accountId } = await fetchSettings(store);
       if (accountId === null) return;
       const engine = await engineResource.load();
       const { signOutIfRevoked } = await import('./start-app-engine.ts');

@@ -1,21 +1,13 @@
 import { AppState } from 'react-native';
 import type { SharingServices } from '../../data/services.ts';
 import type { Store } from '../../data/store/store.ts';
-import type { SyncNotice } from '../../data/sync/environment.ts';
 import { createSyncFailureEvent } from '../../data/sync/failure-event.ts';
 import { startSyncEngine, type SyncEngine } from '../../data/sync/sync-engine.ts';
 import { i18n } from '../../i18n/index.ts';
 import { subscribeToConnectivity } from '../../platform/connectivity';
 import type { Monitor } from '../../platform/monitoring/monitor.ts';
 import { showToast } from '../../ui/index.ts';
-import { getRefusalMessage } from '../save/use-dispatch.ts';
-
-function getNoticeMessage(notice: SyncNotice): string {
-  const options = { ns: 'sharing', count: notice.opCount } as const;
-  if (notice.type === 'lineRemoved') return i18n.t('notices.lineRemoved', options);
-  if (notice.reason === 'GONE') return i18n.t('notices.gone', options);
-  return i18n.t('notices.refused', { ...options, reason: getRefusalMessage(notice.reason) });
-}
+import { getNoticeMessage } from './notice-messages.ts';
 
 function subscribeToForeground(listener: (isForeground: boolean) => void): () => void {
   // iOS is "inactive" under a system sheet, where the app is still visible and connected.

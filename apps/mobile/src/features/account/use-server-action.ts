@@ -13,6 +13,12 @@ function getErrorKey(error: unknown) {
       return 'inviteInvalid';
     case 'WORLD_FULL':
       return 'worldFull';
+    case 'WORLD_LIMIT':
+      return 'worldLimit';
+    case 'CLIENT_TOO_OLD':
+      return 'appOutdated';
+    case 'SERVER_TOO_OLD':
+      return 'serverOutdated';
     case 'RATE_LIMITED':
       return 'rateLimited';
     case 'SESSION_ENDED':

@@ -5,20 +5,23 @@ import {
   type ActivityGroup,
 } from '@village-planner/domain';
 import { useEffect, useState } from 'react';
-import { useQuery, useStore } from '../../data/store/hooks/use-query.ts';
+import { useQuery } from '../../data/store/hooks/use-query.ts';
 import { useSelfMemberId } from '../../data/store/hooks/use-rows.ts';
-import { observeActivityFeed } from '../../data/store/queries/activity.ts';
+import { observeLatestEvent } from '../../data/store/queries/activity.ts';
 import { joinDetails } from '../../i18n/index.ts';
 import { announceMessage } from '../../ui/index.ts';
 import { useMemberNames } from '../members/use-member-names.ts';
+import { DESCRIBED_TYPES } from './describe-activity.ts';
 import { useActivityText } from './use-activity-text.ts';
 
 function EventAnnouncement({ event, memberName }: { event: ActivityEvent; memberName: string }) {
   const group: ActivityGroup = {
     event,
+    bulkEvents: null,
     entryCount: 1,
     totalDelta: event.delta,
-    listIds: [event.listId],
+    listIds: [],
+    startedAt: event.createdAt,
   };
   const { action } = useActivityText(group);
   const message = joinDetails(memberName, action);
@@ -26,14 +29,13 @@ function EventAnnouncement({ event, memberName }: { event: ActivityEvent; member
   return null;
 }
 
-/** Returns the newest event since the feed loaded. An undo, which reveals an older one, is ignored. */
+/** Returns the newest event since the first load. An undo, which reveals an older one, is ignored. */
 function useNewEvent(worldId: string): ActivityEvent | undefined {
-  const feed = useQuery(observeActivityFeed(useStore(), worldId, 'all', 1));
-  const latestEvent = feed?.groups[0]?.event;
+  const latestEvent = useQuery(observeLatestEvent, { worldId, type: DESCRIBED_TYPES });
   const [newest, setNewest] = useState<{ event: ActivityEvent | undefined; isNew: boolean }>();
 
   if (!newest) {
-    if (feed) setNewest({ event: latestEvent, isNew: false });
+    if (latestEvent !== undefined) setNewest({ event: latestEvent ?? undefined, isNew: false });
   } else if (
     latestEvent &&
     (!newest.event || compareActivityEvents(latestEvent, newest.event) < 0)

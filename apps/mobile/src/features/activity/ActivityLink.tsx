@@ -1,10 +1,11 @@
 import type { ActivityGroup } from '@village-planner/domain';
 import Activity from 'lucide-react-native/icons/activity';
-import { useQuery, useStore } from '../../data/store/hooks/use-query.ts';
+import { useQuery } from '../../data/store/hooks/use-query.ts';
 import { observeActivityFeed } from '../../data/store/queries/activity.ts';
 import { joinDetails, useTranslation } from '../../i18n/index.ts';
 import { Row, Text } from '../../ui/index.ts';
 import { useAppNavigation } from '../navigation/index.ts';
+import { DESCRIBED_TYPES } from './describe-activity.ts';
 import { useActivityText } from './use-activity-text.ts';
 
 function LatestActivity({ group }: { group: ActivityGroup }) {
@@ -20,7 +21,8 @@ function LatestActivity({ group }: { group: ActivityGroup }) {
 export function ActivityLink({ worldId }: { worldId: string }) {
   const { t } = useTranslation('activity');
   const navigation = useAppNavigation();
-  const latestGroup = useQuery(observeActivityFeed(useStore(), worldId, 'all', 1))?.groups[0];
+  const latestGroup = useQuery(observeActivityFeed, { worldId, type: DESCRIBED_TYPES }, 1)
+    ?.groups[0];
   return (
     <Row
       hasChevron

@@ -2,8 +2,8 @@ import type { ActivityEvent } from '@village-planner/domain';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { View } from 'react-native';
-import { useQuerySelector, useStore } from '../../data/store/hooks/use-query.ts';
-import { observeAllLists } from '../../data/store/queries/worlds.ts';
+import { useQuery } from '../../data/store/hooks/use-query.ts';
+import { observeList } from '../../data/store/queries/lists.ts';
 import { joinDetails, useFormatters, useTranslation } from '../../i18n/index.ts';
 import {
   createStyles,
@@ -39,7 +39,7 @@ export function ActivityRow({ group, indexInDay, dayRowCount, now }: FeedRow & {
   const { action, memberName, avatar } = useActivityText(group);
   const { event, listIds } = group;
   const { worldId, listId, createdAt } = event;
-  const list = useQuerySelector(observeAllLists(useStore()), (lists) => lists.get(listId));
+  const list = useQuery(observeList, listId ?? '');
 
   return (
     <>
@@ -61,7 +61,7 @@ export function ActivityRow({ group, indexInDay, dayRowCount, now }: FeedRow & {
           isSameDay(createdAt, now) ? formatRelativeTime(createdAt, now) : formatTime(createdAt),
         )}
         trailing={<EventIcon event={event} />}
-        onPress={() => navigation.navigate('ListDetail', { worldId, listId })}
+        onPress={listId ? () => navigation.navigate('ListDetail', { worldId, listId }) : undefined}
       />
     </>
   );

@@ -1,8 +1,7 @@
-import type { World, WorldSnapshot } from '@village-planner/domain';
-import { parseText } from '@village-planner/domain/validation';
+import type { World } from '@village-planner/domain';
 import { useState } from 'react';
-import type { Backup } from '../../data/backup/backup-file.ts';
-import { restoreBackup } from '../../data/backup/backup-store.ts';
+import type { Backup } from '../../data/backup/read-backup.ts';
+import { restoreBackup } from '../../data/backup/restore-backup.ts';
 import { useStore } from '../../data/store/hooks/use-query.ts';
 import { joinDetails, useFormatters, useTranslation } from '../../i18n/index.ts';
 import {
@@ -16,6 +15,7 @@ import {
   useSubmit,
 } from '../../ui/index.ts';
 import { reportWriteFailure } from '../save/use-dispatch.ts';
+import { createCopyName } from './copy-name.ts';
 
 interface RestoreSheetProps {
   backup: Backup;
@@ -31,28 +31,25 @@ export function RestoreSheet({ backup, deviceWorlds, onClose }: RestoreSheetProp
   const [isRestoring, setIsRestoring] = useState(false);
 
   // A restored world has a fresh id but keeps its creation time.
-  const isOnDevice = ({ world }: WorldSnapshot) =>
+  const isOnDevice = (world: World) =>
     deviceWorlds.some(({ id, createdAt }) => id === world.id || createdAt === world.createdAt);
   const [selection, setSelection] = useState(() =>
-    backup.worlds.map(({ snapshot }) => !isOnDevice(snapshot)),
+    backup.worlds.map((world) => !isOnDevice(world)),
   );
 
-  function renameIfTaken(snapshot: WorldSnapshot): WorldSnapshot {
-    const { world } = snapshot;
-    const copyName = parseText('name', t('restore.copyName', { name: world.name }));
-    const isTaken = deviceWorlds.some(({ name }) => name === world.name);
-    return isTaken && copyName.ok
-      ? { ...snapshot, world: { ...world, name: copyName.value } }
-      : snapshot;
+  function getFreeName({ name }: World): string {
+    const isTaken = deviceWorlds.some((world) => world.name === name);
+    return isTaken ? createCopyName(name, (text) => t('restore.copyName', { name: text })) : name;
   }
 
-  const selectedWorlds = backup.worlds
-    .filter((_, index) => selection[index])
-    .map((entry) => ({ ...entry, snapshot: renameIfTaken(entry.snapshot) }));
+  const selectedWorlds = backup.worlds.filter((_, index) => selection[index]);
 
   function restoreSelection(): Promise<boolean> {
     setIsRestoring(true);
-    return restoreBackup(store, { ...backup, worlds: selectedWorlds }).then(
+    const names = backup.worlds.map((world, index) =>
+      selection[index] ? getFreeName(world) : null,
+    );
+    return restoreBackup(store, backup, names).then(
       () => true,
       (error: unknown) => {
         setIsRestoring(false);
@@ -88,16 +85,14 @@ export function RestoreSheet({ backup, deviceWorlds, onClose }: RestoreSheetProp
       }
     >
       <RowGroup>
-        {backup.worlds.map(({ snapshot }, index) => (
+        {backup.worlds.map((world, index) => (
           <CheckboxRow
             key={index}
-            leading={<ItemSlot itemId={snapshot.world.icon} />}
-            title={snapshot.world.name}
+            leading={<ItemSlot itemId={world.icon} />}
+            title={world.name}
             subtitle={joinDetails(
-              t('restore.listCount', {
-                count: snapshot.lists.filter((list) => !list.deleted).length,
-              }),
-              isOnDevice(snapshot) && t('restore.alreadyHere'),
+              t('restore.listCount', { count: world.listCount }),
+              isOnDevice(world) && t('restore.alreadyHere'),
             )}
             isChecked={selection[index] ?? false}
             onChange={(isChecked) =>

@@ -2,7 +2,7 @@ import Star from 'lucide-react-native/icons/star';
 import { useItemName } from '../../data/catalog/items.ts';
 import { useStore } from '../../data/store/hooks/use-query.ts';
 import { useIsFavorite } from '../../data/store/hooks/use-rows.ts';
-import { toggleFavorite } from '../../data/store/queries/device.ts';
+import { toggleFavorite } from '../../data/store/queries/favorites.ts';
 import { useTranslation } from '../../i18n/index.ts';
 import { IconButton, playHaptic } from '../../ui/index.ts';
 import { reportWriteFailure } from '../save/use-dispatch.ts';

@@ -2,19 +2,26 @@ import { expect, test } from 'vitest';
 import { createLineArranger, NO_FILTERS } from './arrange-lines.ts';
 
 const LINES = [
-  { id: 'stone', order: 0, have: 10, target: 10, claimedBy: null },
-  { id: 'tuberia', order: 1, have: 0, target: 5, claimedBy: 'self' },
-  { id: 'oak log', order: 2, have: 0, target: 50, claimedBy: 'friend' },
+  { id: 'stone', order: 0, have: 10, target: 10 },
+  { id: 'tuberia', order: 1, have: 0, target: 5 },
+  { id: 'oak log', order: 2, have: 0, target: 50 },
 ];
 
-const createLines = (changes = {}) =>
-  new Map(LINES.map((line) => [line.id, { ...line, ...changes[line.id] }]));
-const createArranger = (filters = {}) =>
-  createLineArranger({
+const JOBS = [
+  { subjectId: 'tuberia', memberId: 'self' },
+  { subjectId: 'oak log', memberId: 'friend' },
+];
+
+const createLines = (changes = {}) => LINES.map((line) => ({ ...line, ...changes[line.id] }));
+
+function createArranger(filters = {}) {
+  const arrangeLines = createLineArranger({
     filters: { ...NO_FILTERS, ...filters },
     selfMemberId: 'self',
     getSearchText: (line) => line.id,
   });
+  return (lines) => arrangeLines(lines, JOBS);
+}
 
 test.each([
   [{}, ['stone', 'tuberia', 'oak log']],
@@ -43,5 +50,5 @@ test('a collapsed row expands when its line is no longer complete', () => {
 test('a removed line loses its row', () => {
   const arrangeLines = createArranger();
   arrangeLines(createLines());
-  expect(arrangeLines(createLines({ stone: { removed: true } }))).toHaveLength(2);
+  expect(arrangeLines(createLines().slice(1))).toHaveLength(2);
 });

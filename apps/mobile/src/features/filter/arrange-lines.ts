@@ -1,6 +1,11 @@
 import { splitContentWords } from '@village-planner/catalog/search';
-import { getRemaining, isSelf, type MaterialLine, type TaskLine } from '@village-planner/domain';
-import { listChangedIds, type RowsById } from '../../data/store/queries/rows-by-id.ts';
+import {
+  getRemaining,
+  isSelf,
+  type Job,
+  type MaterialLine,
+  type TaskLine,
+} from '@village-planner/domain';
 
 export type Line = MaterialLine | TaskLine;
 export type SortOrder = 'order' | 'name' | 'remaining';
@@ -29,7 +34,7 @@ export interface LineRow {
   order: number;
 }
 
-interface ArrangerOptions {
+export interface ArrangerOptions {
   filters: LineFilters;
   selfMemberId: string;
   /** The line's title and note in lowercase without accents, the title first. */
@@ -55,13 +60,13 @@ function compareRows(left: LineRow, right: LineRow): number {
  */
 export function createLineArranger({ filters, selfMemberId, getSearchText }: ArrangerOptions) {
   const filterWords = splitContentWords(filters.text);
-  const rowsById = new Map<string, LineRow>();
-  let arrangedLines: RowsById<Line> = new Map();
+  let rowsById = new Map<string, LineRow>();
+  let ownLineIds = new Set<string>();
   let sortedRows: LineRow[] = [];
 
   const matchesFilters = (line: Line) =>
     !(filters.isCompleteHidden && getLineRemaining(line) === 0) &&
-    !(filters.isMineOnly && !isSelf(line.claimedBy, selfMemberId)) &&
+    !(filters.isMineOnly && !ownLineIds.has(line.id)) &&
     filterWords.every((word) => getSearchText(line).includes(word));
 
   function getSortKey(line: Line): string | number {
@@ -69,8 +74,8 @@ export function createLineArranger({ filters, selfMemberId, getSearchText }: Arr
     return filters.sortOrder === 'remaining' ? -getLineRemaining(line) : line.order;
   }
 
-  function getNextRow(line: Line | undefined, row: LineRow | undefined): LineRow | undefined {
-    if (!line || line.removed) return undefined;
+  function getNextRow(line: Line): LineRow | undefined {
+    const row = rowsById.get(line.id);
     const isComplete = getLineRemaining(line) === 0;
     if (row) return row.isCollapsed && !isComplete ? { ...row, isCollapsed: false } : row;
     if (!matchesFilters(line)) return undefined;
@@ -83,17 +88,14 @@ export function createLineArranger({ filters, selfMemberId, getSearchText }: Arr
     };
   }
 
-  return function arrangeLines(lines: RowsById<Line>): LineRow[] {
-    let hasChanged = false;
-    for (const id of listChangedIds(arrangedLines, lines)) {
-      const row = rowsById.get(id);
-      const nextRow = getNextRow(lines.get(id), row);
-      if (nextRow) rowsById.set(id, nextRow);
-      else rowsById.delete(id);
-      hasChanged ||= nextRow !== row;
+  return function arrangeLines(lines: readonly Line[], jobs: readonly Job[]): LineRow[] {
+    const ownJobs = jobs.filter(({ memberId }) => isSelf(memberId, selfMemberId));
+    ownLineIds = new Set(ownJobs.map(({ subjectId }) => subjectId));
+    const rows = lines.map(getNextRow).filter((row) => row !== undefined);
+    if (rows.length !== rowsById.size || rows.some((row) => row !== rowsById.get(row.id))) {
+      rowsById = new Map(rows.map((row) => [row.id, row]));
+      sortedRows = rows.sort(compareRows);
     }
-    arrangedLines = lines;
-    if (hasChanged) sortedRows = [...rowsById.values()].sort(compareRows);
     return sortedRows;
   };
 }

@@ -1,5 +1,6 @@
 import { listGameVersions } from '@village-planner/catalog/items';
 import type { OpInput, World } from '@village-planner/domain';
+import { getGameChanges } from '../../data/commands/game-settings.ts';
 
 /** The world's packs and game version with `packIds` on. The version changes only if it must. */
 export function getScopeWithPacks(world: World, packIds: readonly string[]) {
@@ -12,7 +13,6 @@ export function getScopeWithPacks(world: World, packIds: readonly string[]) {
 
 export function createAddPacksOps(world: World, packIds: readonly string[]): OpInput[] {
   if (packIds.length === 0) return [];
-  const { enabledPacks, gameVersion } = getScopeWithPacks(world, packIds);
-  const args = { enabledPacks, ...(gameVersion !== world.gameVersion && { gameVersion }) };
+  const args = getGameChanges(world, getScopeWithPacks(world, packIds));
   return [{ kind: 'world.update', args }];
 }

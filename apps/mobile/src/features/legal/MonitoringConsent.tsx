@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useStore } from '../../data/store/hooks/use-query.ts';
+import { useQuery } from '../../data/store/hooks/use-query.ts';
 import { observeWorlds } from '../../data/store/queries/worlds.ts';
 import { useTranslation } from '../../i18n/index.ts';
 import type { MonitoringConsent } from '../../platform/monitoring/monitor.ts';
@@ -18,9 +18,9 @@ function saveAnswer(consent: MonitoringConsent, isAllowed: boolean): void {
 /** Asks once, at the first launch that finds a world, so that a newcomer is not interrupted. */
 export function MonitoringPrompt({ consent }: { consent: MonitoringConsent }) {
   const { t } = useTranslation('settings');
-  const worlds = observeWorlds(useStore());
+  const worlds = useQuery(observeWorlds);
   const [isOpen, setIsOpen] = useState(
-    () => consent.isAllowed.getValue() === null && Boolean(worlds.getValue()?.length),
+    () => consent.isAllowed.getValue() === null && Boolean(worlds?.length),
   );
   if (!isOpen) return null;
   return (

@@ -6,42 +6,24 @@ import { Icon, IconButton, MemberAvatar, sizes, spacing, Text, Touchable } from 
 import { useListContext } from './list-context.ts';
 import { useClaimant } from './use-claimant.ts';
 
-interface ClaimantButtonProps {
-  memberId: string;
-  label: string;
-  onPress: () => void;
-}
-
-function ClaimantButton({ memberId, label, onPress }: ClaimantButtonProps) {
-  const claimant = useClaimant(useListContext().world.id, memberId);
-  if (!claimant) return null;
+/** Opens a line's menu, which has the swipe and long-press actions, and shows the claimant. */
+export function LineMenuButton({ lineId, name }: { lineId: string; name: string }) {
+  const { t } = useTranslation('lists');
+  const { world, openLineSheet } = useListContext();
+  const claimant = useClaimant(world.id, lineId);
+  const label = t('line.options', { name });
+  const openMenu = () => openLineSheet('menu', lineId);
+  if (!claimant)
+    return <IconButton icon={Ellipsis} color="muted" label={label} onPress={openMenu} />;
   return (
     <Touchable
       aria-label={`${label}. ${claimant.description}`}
-      onPress={onPress}
+      onPress={openMenu}
       style={styles.claimant}
     >
       <MemberAvatar {...claimant.avatar} />
     </Touchable>
   );
-}
-
-interface LineMenuButtonProps {
-  lineId: string;
-  claimedBy: string | null;
-  name: string;
-}
-
-/** Opens a line's menu, which has the swipe and long-press actions, and shows the claimant. */
-export function LineMenuButton({ lineId, claimedBy, name }: LineMenuButtonProps) {
-  const { t } = useTranslation('lists');
-  const { openLineSheet } = useListContext();
-  const buttonProps = {
-    label: t('line.options', { name }),
-    onPress: () => openLineSheet('menu', lineId),
-  };
-  if (claimedBy !== null) return <ClaimantButton memberId={claimedBy} {...buttonProps} />;
-  return <IconButton icon={Ellipsis} color="muted" {...buttonProps} />;
 }
 
 export function LineNote({ note }: { note: string }) {

@@ -3,8 +3,7 @@ import type { ListKind, World } from '@village-planner/domain';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
-import { useQuerySelector, useStore } from '../../data/store/hooks/use-query.ts';
-import { observeSettings } from '../../data/store/queries/device.ts';
+import { useSettings } from '../../data/store/hooks/use-rows.ts';
 import { useTranslation } from '../../i18n/index.ts';
 import { Button, EmptyState, LoadingState, ScreenList, SectionLabel } from '../../ui/index.ts';
 import { EvictionNotice } from '../eviction/EvictionNotice.tsx';
@@ -48,8 +47,7 @@ export function LineList({
   onAddTask,
 }: LineListProps) {
   const { t } = useTranslation('lists');
-  const isCompact =
-    useQuerySelector(observeSettings(useStore()), (settings) => settings.compactRows) ?? false;
+  const isCompact = useSettings().compactRows;
   const { materialRows, taskRows } = useListRows(world.id, listId, catalog, filters);
   const actions = useLineActions(world.id, listId);
   const [sheet, setSheet] = useState<{ kind: LineSheetKind; lineId: string } | null>(null);

@@ -24,7 +24,7 @@ export function LineMenu({
   const { t } = useTranslation(['lists', 'common']);
   const navigation = useAppNavigation();
   const { catalog, actions, openLineSheet } = useListContext();
-  const claimant = useClaimant(line.worldId, line.claimedBy);
+  const claimant = useClaimant(line.worldId, line.id);
   const item = isTask(line) ? undefined : catalog.findItem(line.itemId);
   const createOpener = (kind: LineSheetKind) => () => openLineSheet(kind, line.id);
   return (
@@ -37,12 +37,12 @@ export function LineMenu({
         !claimant?.isOwnClaim && {
           icon: Hand,
           label: t('line.claim'),
-          onPress: () => void actions.annotateLine(line, { claimed: true }),
+          onPress: () => void actions.claimLine(line),
         },
         claimant !== null && {
           icon: UserMinus,
           label: t('line.release'),
-          onPress: () => void actions.annotateLine(line, { claimed: false }),
+          onPress: () => void actions.releaseLine(line),
         },
         isTask(line)
           ? { icon: Pencil, label: t('task.edit'), onPress: createOpener('title') }

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import { useQuerySelector, useStore } from '../../data/store/hooks/use-query.ts';
-import { observeMaterialLines, observeTaskLines } from '../../data/store/queries/lines.ts';
+import { useQuery } from '../../data/store/hooks/use-query.ts';
+import { observeMaterialLine, observeTaskLine } from '../../data/store/queries/lines.ts';
 import { useLanguage, useTranslation } from '../../i18n/index.ts';
 import { isTask } from '../filter/arrange-lines.ts';
 import { AmountSheet } from '../log/AmountSheet.tsx';
@@ -19,19 +19,16 @@ interface LineSheetProps {
 /** The open sheet of one line. It follows the line, so a friend's change shows in it at once. */
 export function LineSheet({ kind, lineId, onClose }: LineSheetProps) {
   const { t } = useTranslation('lists');
-  const store = useStore();
   const language = useLanguage();
-  const { world, listId, catalog, actions } = useListContext();
-  const material = useQuerySelector(observeMaterialLines(store, listId), (lines) =>
-    lines.get(lineId),
-  );
-  const task = useQuerySelector(observeTaskLines(store, listId), (tasks) => tasks.get(lineId));
+  const { world, catalog, actions } = useListContext();
+  const material = useQuery(observeMaterialLine, lineId);
+  const task = useQuery(observeTaskLine, lineId);
   const line = material ?? task;
-  const isGone = !line || line.removed;
+  const isGone = line ? line.removed : material === null && task === null;
   useEffect(() => {
     if (isGone) onClose();
   }, [isGone, onClose]);
-  if (isGone) return null;
+  if (!line || isGone) return null;
 
   const name = isTask(line) ? line.title : catalog.getName(line.itemId, language);
   if (kind === 'menu') return <LineMenu line={line} name={name} onClose={onClose} />;
@@ -43,7 +40,7 @@ export function LineSheet({ kind, lineId, onClose }: LineSheetProps) {
         label={t('line.note')}
         hint={t('line.noteHint')}
         initialText={line.note}
-        onSave={(note) => actions.annotateLine(line, { note })}
+        onSave={(note) => actions.setNote(line, note)}
         onClose={onClose}
       />
     );

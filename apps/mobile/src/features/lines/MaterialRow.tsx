@@ -1,7 +1,7 @@
 import { isComplete, type MaterialLine } from '@village-planner/domain';
 import { View } from 'react-native';
-import { useQuerySelector, useStore } from '../../data/store/hooks/use-query.ts';
-import { observeMaterialLines } from '../../data/store/queries/lines.ts';
+import { useQuery } from '../../data/store/hooks/use-query.ts';
+import { observeMaterialLine } from '../../data/store/queries/lines.ts';
 import { useLanguage } from '../../i18n/index.ts';
 import { createStyles, ItemSlot, radii, sizes, spacing, Text, Touchable } from '../../ui/index.ts';
 import { AvailabilityBadge } from '../items/AvailabilityBadge.tsx';
@@ -22,26 +22,18 @@ interface MaterialRowProps {
   isCollapsed: boolean;
 }
 
-interface MaterialCardProps
-  extends MaterialRowProps, Pick<MaterialLine, 'itemId' | 'note' | 'claimedBy'> {
+interface MaterialCardProps extends MaterialRowProps, Pick<MaterialLine, 'itemId' | 'note'> {
   isLineComplete: boolean;
 }
 
-function MaterialCard({
-  lineId,
-  isCollapsed,
-  itemId,
-  note,
-  claimedBy,
-  isLineComplete,
-}: MaterialCardProps) {
+function MaterialCard({ lineId, isCollapsed, itemId, note, isLineComplete }: MaterialCardProps) {
   const styles = useStyles();
   const language = useLanguage();
   const { world, catalog, isCompact, actions, openLineSheet } = useListContext();
   const name = catalog.getName(itemId, language);
   const availability = catalog.getAvailability(itemId, world);
   const isBrief = isCompact || isCollapsed;
-  const menuButton = <LineMenuButton lineId={lineId} claimedBy={claimedBy} name={name} />;
+  const menuButton = <LineMenuButton lineId={lineId} name={name} />;
   const details = (
     <>
       <LineStatus stackSize={catalog.getStackSize(itemId)} isBrief={isBrief} />
@@ -97,10 +89,7 @@ function MaterialCard({
 }
 
 export function MaterialRow({ lineId, isCollapsed }: MaterialRowProps) {
-  const { listId } = useListContext();
-  const line = useQuerySelector(observeMaterialLines(useStore(), listId), (lines) =>
-    lines.get(lineId),
-  );
+  const line = useQuery(observeMaterialLine, lineId);
   if (!line) return null;
   const { have, target } = line;
   return (
@@ -110,7 +99,6 @@ export function MaterialRow({ lineId, isCollapsed }: MaterialRowProps) {
         isCollapsed={isCollapsed}
         itemId={line.itemId}
         note={line.note}
-        claimedBy={line.claimedBy}
         isLineComplete={isComplete(line)}
       />
     </LineAmountsContext>

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { useQuerySelector, useStore } from '../../data/store/hooks/use-query.ts';
-import { observeTaskLines } from '../../data/store/queries/lines.ts';
+import { useQuery } from '../../data/store/hooks/use-query.ts';
+import { observeTaskLine } from '../../data/store/queries/lines.ts';
 import { Checkbox, createStyles, radii, sizes, spacing, Text, Touchable } from '../../ui/index.ts';
 import { LineMenuButton, LineNote } from './LineAnnotations.tsx';
 import { useListContext } from './list-context.ts';
@@ -8,8 +8,8 @@ import { SwipeToDelete } from './SwipeToDelete.tsx';
 
 export function TaskRow({ taskId }: { taskId: string }) {
   const styles = useStyles();
-  const { listId, actions, openLineSheet } = useListContext();
-  const task = useQuerySelector(observeTaskLines(useStore(), listId), (tasks) => tasks.get(taskId));
+  const { actions, openLineSheet } = useListContext();
+  const task = useQuery(observeTaskLine, taskId);
   if (!task) return null;
   return (
     <SwipeToDelete marginBottom={6} onDelete={() => actions.removeTask(task)}>
@@ -25,7 +25,7 @@ export function TaskRow({ taskId }: { taskId: string }) {
           </Text>
           {task.note !== '' && <LineNote note={task.note} />}
         </Touchable>
-        <LineMenuButton lineId={taskId} claimedBy={task.claimedBy} name={task.title} />
+        <LineMenuButton lineId={taskId} name={task.title} />
       </View>
     </SwipeToDelete>
   );

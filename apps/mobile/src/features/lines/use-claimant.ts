@@ -1,14 +1,18 @@
 import { isSelf } from '@village-planner/domain';
+import { useQuery } from '../../data/store/hooks/use-query.ts';
 import { useSelfMemberId } from '../../data/store/hooks/use-rows.ts';
+import { observeJobs } from '../../data/store/queries/jobs.ts';
 import { useTranslation } from '../../i18n/index.ts';
 import { useMemberAvatars } from '../members/use-member-avatars.ts';
 
-/** Null when nobody has claimed the line. */
-export function useClaimant(worldId: string, memberId: string | null) {
+/** The member who has the latest job on the line. Null when nobody has one. */
+export function useClaimant(worldId: string, lineId: string) {
   const { t } = useTranslation('lists');
   const getAvatar = useMemberAvatars(worldId);
   const selfMemberId = useSelfMemberId(worldId);
-  if (memberId === null) return null;
+  const jobs = useQuery(observeJobs, worldId)?.filter(({ subjectId }) => subjectId === lineId);
+  const memberId = jobs?.at(-1)?.memberId;
+  if (memberId === undefined) return null;
   const avatar = getAvatar(memberId);
   const isOwnClaim = isSelf(memberId, selfMemberId);
   const description = isOwnClaim

@@ -1,14 +1,18 @@
 import type { ItemCatalog, Language } from '@village-planner/catalog/items';
 import { splitContentWords } from '@village-planner/catalog/search';
 import { useMemo } from 'react';
-import { useQuery, useStore } from '../../data/store/hooks/use-query.ts';
+import { combineLatest } from 'rxjs';
+import { useQuery } from '../../data/store/hooks/use-query.ts';
 import { useSelfMemberId } from '../../data/store/hooks/use-rows.ts';
+import { observeJobs } from '../../data/store/queries/jobs.ts';
 import { observeMaterialLines, observeTaskLines } from '../../data/store/queries/lines.ts';
-import { deriveQuery } from '../../data/store/queries/live-query.ts';
+import type { LiveQuery } from '../../data/store/queries/live-query.ts';
+import type { Store } from '../../data/store/store.ts';
 import { useLanguage } from '../../i18n/index.ts';
 import {
   createLineArranger,
   isTask,
+  type ArrangerOptions,
   type Line,
   type LineFilters,
 } from '../filter/arrange-lines.ts';
@@ -31,6 +35,15 @@ function createSearchTextReader(catalog: ItemCatalog, language: Language) {
   };
 }
 
+function createRowQuery(
+  observeLines: LiveQuery<[listId: string], Line[]>,
+  options: ArrangerOptions,
+) {
+  const arrangeLines = createLineArranger(options);
+  return (store: Store, worldId: string, listId: string) =>
+    combineLatest([observeLines(store, listId), observeJobs(store, worldId)], arrangeLines);
+}
+
 /** The rows of a list, each undefined while it loads. Logging an amount changes neither. */
 export function useListRows(
   worldId: string,
@@ -38,7 +51,6 @@ export function useListRows(
   catalog: ItemCatalog,
   filters: LineFilters,
 ) {
-  const store = useStore();
   const language = useLanguage();
   const selfMemberId = useSelfMemberId(worldId);
   const getSearchText = useMemo(
@@ -48,9 +60,12 @@ export function useListRows(
   const queries = useMemo(() => {
     const options = { filters, selfMemberId, getSearchText };
     return {
-      materials: deriveQuery([observeMaterialLines(store, listId)], createLineArranger(options)),
-      tasks: deriveQuery([observeTaskLines(store, listId)], createLineArranger(options)),
+      materials: createRowQuery(observeMaterialLines, options),
+      tasks: createRowQuery(observeTaskLines, options),
     };
-  }, [store, listId, filters, selfMemberId, getSearchText]);
-  return { materialRows: useQuery(queries.materials), taskRows: useQuery(queries.tasks) };
+  }, [filters, selfMemberId, getSearchText]);
+  return {
+    materialRows: useQuery(queries.materials, worldId, listId),
+    taskRows: useQuery(queries.tasks, worldId, listId),
+  };
 }

@@ -1,9 +1,9 @@
 import { getPercent, type ListTotals } from '@village-planner/domain';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { View } from 'react-native';
-import { useQuery, useStore } from '../../data/store/hooks/use-query.ts';
+import { useQuery } from '../../data/store/hooks/use-query.ts';
 import { observePreviewItemIds } from '../../data/store/queries/lines.ts';
-import type { ListSummary } from '../../data/store/queries/worlds.ts';
+import type { ListSummary } from '../../data/store/queries/lists.ts';
 import { joinDetails, useFormatters, useTranslation } from '../../i18n/index.ts';
 import {
   createStyles,
@@ -22,7 +22,7 @@ const MIN_WIDTH_FOR_PREVIEWS = 370;
 
 function ItemPreviews({ listId }: { listId: string }) {
   const styles = useStyles();
-  const itemIds = useQuery(observePreviewItemIds(useStore(), listId));
+  const itemIds = useQuery(observePreviewItemIds, listId);
   return (
     <View style={styles.previews}>
       {itemIds?.map((itemId) => (

@@ -5,8 +5,8 @@ import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { createMoveOps } from '../../data/commands/list-order.ts';
-import { useQuery, useStore } from '../../data/store/hooks/use-query.ts';
-import { observeLists } from '../../data/store/queries/worlds.ts';
+import { useQuery } from '../../data/store/hooks/use-query.ts';
+import { observeLists } from '../../data/store/queries/lists.ts';
 import { useTranslation } from '../../i18n/index.ts';
 import { ActionMenu, announceMessage } from '../../ui/index.ts';
 import { useDispatch } from '../save/use-dispatch.ts';
@@ -21,7 +21,7 @@ interface ListCardMenuProps {
 export function ListCardMenu({ list, onRename, onDelete, onClose }: ListCardMenuProps) {
   const { t } = useTranslation('worlds');
   const dispatch = useDispatch();
-  const lists = useQuery(observeLists(useStore(), list.worldId)) ?? [];
+  const lists = useQuery(observeLists, list.worldId) ?? [];
   const sectionLists = lists.filter(({ kind }) => kind === list.kind);
   const index = sectionLists.findIndex(({ id }) => id === list.id);
 

@@ -2,8 +2,8 @@ import type { ListKind } from '@village-planner/domain';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { View, type ScrollViewProps } from 'react-native';
-import { useQuery, useStore } from '../../data/store/hooks/use-query.ts';
-import { observeListSummaries, type ListSummary } from '../../data/store/queries/worlds.ts';
+import { useQuery } from '../../data/store/hooks/use-query.ts';
+import { observeListSummaries, type ListSummary } from '../../data/store/queries/lists.ts';
 import { useTranslation } from '../../i18n/index.ts';
 import {
   createStyles,
@@ -78,7 +78,7 @@ export function ListSections({
 }: ListSectionsProps) {
   const styles = useStyles();
   const { t } = useTranslation('worlds');
-  const summaries = useQuery(observeListSummaries(useStore(), worldId));
+  const summaries = useQuery(observeListSummaries, worldId);
 
   function renderCards({ kind, summaries: rowSummaries }: SectionRow) {
     const cards = rowSummaries.map(({ list, totals }) => (

@@ -1,6 +1,5 @@
 import type { LogEntry } from '@village-planner/domain';
-import { createEntryOps } from '../../data/commands/entry-ops.ts';
-import type { EntryTarget } from '../../data/store/entry-journal.ts';
+import { createEntryOps, type EntryTarget } from '../../data/commands/entry-ops.ts';
 import { useStore } from '../../data/store/hooks/use-query.ts';
 import { useTranslation } from '../../i18n/index.ts';
 import { playHaptic } from '../../ui/index.ts';
@@ -21,7 +20,7 @@ export function useLogEntry(worldId: string, listId: string) {
     if (entry.mode === 'collected' && amount === 0) return Promise.resolve(true);
     playHaptic('tap');
     return dispatchUndoable(
-      (transaction) => createEntryOps(store, transaction, { worldId, listId, kind, itemId }, entry),
+      () => createEntryOps(store, { worldId, listId, kind, itemId }, entry),
       t(`logged.${entry.mode}`, { item: itemName, amount }),
     );
   };

@@ -1,4 +1,4 @@
-import { useQuery, useStore } from '../../data/store/hooks/use-query.ts';
+import { useQuery } from '../../data/store/hooks/use-query.ts';
 import { observeMembers } from '../../data/store/queries/worlds.ts';
 import { useMemberNames } from './use-member-names.ts';
 
@@ -8,7 +8,7 @@ import { useMemberNames } from './use-member-names.ts';
  */
 export function useMemberAvatars(worldId: string) {
   const getMemberName = useMemberNames(worldId);
-  const members = useQuery(observeMembers(useStore(), worldId)) ?? [];
+  const members = useQuery(observeMembers, worldId) ?? [];
   return (memberId: string) => {
     const index = members.findIndex(({ userId }) => userId === memberId);
     return {

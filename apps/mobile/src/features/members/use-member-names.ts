@@ -1,5 +1,5 @@
 import { isSelf } from '@village-planner/domain';
-import { useQuery, useStore } from '../../data/store/hooks/use-query.ts';
+import { useQuery } from '../../data/store/hooks/use-query.ts';
 import { useSelfMemberId } from '../../data/store/hooks/use-rows.ts';
 import { observeMembers } from '../../data/store/queries/worlds.ts';
 import { useTranslation } from '../../i18n/index.ts';
@@ -8,7 +8,7 @@ import { useTranslation } from '../../i18n/index.ts';
 export function useMemberNames(worldId: string): (memberId: string) => string {
   const { t } = useTranslation(['store', 'common']);
   const selfMemberId = useSelfMemberId(worldId);
-  const members = useQuery(observeMembers(useStore(), worldId));
+  const members = useQuery(observeMembers, worldId);
   return (memberId) => {
     if (isSelf(memberId, selfMemberId)) return t('common:you');
     const member = members?.find(({ userId }) => userId === memberId);

@@ -7,10 +7,10 @@ import { useItemCatalog } from '../../data/catalog/items.ts';
 import { useRecipeBook } from '../../data/catalog/recipes.ts';
 import { useResourceLabels } from '../../data/catalog/use-resource-labels.ts';
 import { getPlan } from '../../data/commands/load-plan.ts';
-import { useQuery, useQuerySelector, useStore } from '../../data/store/hooks/use-query.ts';
-import { useWorld } from '../../data/store/hooks/use-rows.ts';
-import { observeSettings } from '../../data/store/queries/device.ts';
-import { observeMaterialLines, observeStocks } from '../../data/store/queries/lines.ts';
+import { useQuery } from '../../data/store/hooks/use-query.ts';
+import { useSettings, useWorld } from '../../data/store/hooks/use-rows.ts';
+import { observeMaterialLines } from '../../data/store/queries/lines.ts';
+import { observeStorageItems } from '../../data/store/queries/storage.ts';
 import { observePlanChoices } from '../../data/store/queries/worlds.ts';
 import { LoadingState } from '../../ui/index.ts';
 import { AmountSheet } from '../log/AmountSheet.tsx';
@@ -35,11 +35,10 @@ interface LoadedPlanViewProps extends PlanViewProps {
 
 /** Plans during render, so that a write that changes lines and stock together plans once. */
 function PlanProvider({ listId, children }: { listId: string; children: ReactNode }) {
-  const store = useStore();
   const { worldId, book, preferStonecutter } = usePlanScreen();
-  const lines = useQuery(observeMaterialLines(store, listId));
-  const stocks = useQuery(observeStocks(store, listId));
-  const choices = useQuery(observePlanChoices(store, worldId));
+  const lines = useQuery(observeMaterialLines, listId);
+  const stocks = useQuery(observeStorageItems, worldId);
+  const choices = useQuery(observePlanChoices, worldId);
   if (!lines || !stocks || !choices) return <LoadingState />;
   const plan = getPlan(book, lines, stocks, choices, preferStonecutter);
   return <PlanContext value={plan}>{children}</PlanContext>;
@@ -77,11 +76,9 @@ function LoadedPlanView({
   catalog,
   preferStonecutter,
 }: LoadedPlanViewProps) {
-  const store = useStore();
   const labels = useResourceLabels(book);
   const logEntry = useLogEntry(worldId, listId);
-  const isCompact =
-    useQuerySelector(observeSettings(store), (settings) => settings.compactRows) ?? false;
+  const isCompact = useSettings().compactRows;
   const [amountTarget, setAmountTarget] = useState<PlanLogTarget | null>(null);
   const [choiceResourceId, setChoiceResourceId] = useState<string | null>(null);
 

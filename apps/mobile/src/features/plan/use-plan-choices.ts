@@ -1,5 +1,5 @@
 import { parseChoices, type PlanChoiceEntry } from '@village-planner/catalog/planner';
-import { useQuery, useStore } from '../../data/store/hooks/use-query.ts';
+import { useQuery } from '../../data/store/hooks/use-query.ts';
 import { observePlanChoices } from '../../data/store/queries/worlds.ts';
 import { useDispatch } from '../save/use-dispatch.ts';
 import { usePlanScreen } from './plan-context.ts';
@@ -8,11 +8,11 @@ import { usePlanScreen } from './plan-context.ts';
 export function usePlanChoices(onSaved: () => void) {
   const dispatch = useDispatch();
   const { worldId } = usePlanScreen();
-  const rows = useQuery(observePlanChoices(useStore(), worldId));
+  const rows = useQuery(observePlanChoices, worldId);
 
   async function saveChoice(choice: PlanChoiceEntry): Promise<void> {
     if (await dispatch(worldId, [{ kind: 'plan.choose', args: choice }])) onSaved();
   }
 
-  return { choices: parseChoices(rows ? [...rows.values()] : []), saveChoice };
+  return { choices: parseChoices(rows ?? []), saveChoice };
 }

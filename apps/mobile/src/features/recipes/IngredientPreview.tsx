@@ -1,8 +1,8 @@
 import { isItemId, type IngredientTotals, type InputTotal } from '@village-planner/catalog/recipes';
-import { getLineId, type World } from '@village-planner/domain';
+import { type World } from '@village-planner/domain';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { useQuery, useStore } from '../../data/store/hooks/use-query.ts';
+import { useQuery } from '../../data/store/hooks/use-query.ts';
 import { observeMaterialLines } from '../../data/store/queries/lines.ts';
 import { useFormatters, useTranslation } from '../../i18n/index.ts';
 import { RowGroup, Text } from '../../ui/index.ts';
@@ -29,12 +29,12 @@ export function IngredientPreview({
 }: IngredientPreviewProps) {
   const { t } = useTranslation('itemDetail');
   const { formatStacks } = useFormatters();
-  const lines = useQuery(observeMaterialLines(useStore(), listId ?? ''));
+  const lines = useQuery(observeMaterialLines, listId ?? '');
   const [editedTotal, setEditedTotal] = useState<InputTotal>();
 
   function describeMerge(itemId: string): string | undefined {
-    const line = listId && lines?.get(getLineId(listId, itemId));
-    if (!line || line.removed) return undefined;
+    const line = lines?.find((candidate) => candidate.itemId === itemId);
+    if (!line) return undefined;
     const total = line.target + (totals.countByItemId.get(itemId) ?? 0);
     return t('add.merged', { current: line.target, total });
   }

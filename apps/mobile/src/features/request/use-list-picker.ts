@@ -2,7 +2,8 @@ import type { OpInput } from '@village-planner/domain';
 import { parseText } from '@village-planner/domain/validation';
 import { useState } from 'react';
 import { useQuery, useStore } from '../../data/store/hooks/use-query.ts';
-import { observeLists, observeWorlds } from '../../data/store/queries/worlds.ts';
+import { observeLists } from '../../data/store/queries/lists.ts';
+import { observeWorlds } from '../../data/store/queries/worlds.ts';
 import { useTranslation } from '../../i18n/index.ts';
 import { showToast } from '../../ui/index.ts';
 import { useAppNavigation } from '../navigation/index.ts';
@@ -32,10 +33,10 @@ export function useListPicker(fixedWorldId: string | undefined) {
   const [pickedListId, pickList] = useState<string>();
   const [newListName, setNewListName] = useState<string>(t('picker.defaultListName'));
 
-  const allWorlds = useQuery(observeWorlds(store)) ?? [];
+  const allWorlds = useQuery(observeWorlds) ?? [];
   const worlds = allWorlds.filter(({ id }) => fixedWorldId === undefined || id === fixedWorldId);
   const world = worlds.find(({ id }) => id === pickedWorldId) ?? worlds[0];
-  const lists = (useQuery(observeLists(store, world?.id ?? '')) ?? []).filter(
+  const lists = (useQuery(observeLists, world?.id ?? '') ?? []).filter(
     ({ kind }) => kind !== 'tasks',
   );
   /** Undefined: a new list. */

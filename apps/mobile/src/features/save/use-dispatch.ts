@@ -1,5 +1,5 @@
 import { LIMITS, OpRefusedError, type Op, type RefusalReason } from '@village-planner/domain';
-import { dispatchOps, type OpSource } from '../../data/store/dispatch.ts';
+import { dispatchOps, type DispatchOptions, type OpSource } from '../../data/store/dispatch.ts';
 import { useStore } from '../../data/store/hooks/use-query.ts';
 import { i18n } from '../../i18n/index.ts';
 import { playHaptic, showToast } from '../../ui/index.ts';
@@ -20,10 +20,14 @@ export function reportWriteFailure(error: unknown): void {
 }
 
 /** `dispatchOps` for screens: resolves with null after it has shown the player a failure. */
-export function useDispatch(): (worldId: string, opSource: OpSource) => Promise<Op[] | null> {
+export function useDispatch(): (
+  worldId: string,
+  opSource: OpSource,
+  options?: DispatchOptions,
+) => Promise<Op[] | null> {
   const store = useStore();
-  return (worldId, opSource) =>
-    dispatchOps(store, worldId, opSource).catch((error: unknown) => {
+  return (worldId, opSource, options) =>
+    dispatchOps(store, worldId, opSource, options).catch((error: unknown) => {
       reportWriteFailure(error);
       return null;
     });

@@ -5,7 +5,7 @@ import type { DetachNotice } from '../../data/store/database/rows.ts';
 import type { Transaction } from '../../data/store/database/transaction.ts';
 import { useQuery, useStore } from '../../data/store/hooks/use-query.ts';
 import { useWorld } from '../../data/store/hooks/use-rows.ts';
-import { stageWorldPurge } from '../../data/store/snapshots.ts';
+import { stageWorldPurge } from '../../data/store/purge.ts';
 import { observeDetachNotices } from '../../data/sync/replica/queries.ts';
 import { useTranslation } from '../../i18n/index.ts';
 import { Button, ConfirmDialog, Notice, showToast, spacing } from '../../ui/index.ts';
@@ -63,10 +63,8 @@ function DetachNoticeCard({ notice }: { notice: DetachNotice }) {
 
 /** Says why each formerly shared world is now a local one, until the player keeps or deletes it. */
 export function DetachNotices() {
-  const notices = useQuery(observeDetachNotices(useStore()));
-  return [...(notices?.values() ?? [])].map((notice) => (
-    <DetachNoticeCard key={notice.id} notice={notice} />
-  ));
+  const notices = useQuery(observeDetachNotices);
+  return notices?.map((notice) => <DetachNoticeCard key={notice.id} notice={notice} />);
 }
 
 const styles = StyleSheet.create({

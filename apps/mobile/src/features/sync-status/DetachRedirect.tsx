@@ -13,21 +13,20 @@ export function DetachRedirect() {
   const { tables } = useStore();
   const navigation = use(NavigationContainerRefContext);
 
-  useEffect(
-    () =>
-      tables.detachNotices.observeChanges((notices) => {
-        const route = navigation?.getCurrentRoute();
-        for (const notice of notices.values()) {
-          if (!notice || route?.name === 'WorldList') continue;
-          if (getRouteWorldId(route) === notice.id) {
-            navigation?.resetRoot({ routes: [{ name: 'worlds' }] });
-          } else {
-            showToast({ message: i18n.t('detached.toast', { ns: 'sharing' }) });
-          }
+  useEffect(() => {
+    const subscription = tables.detachNotices.changes.subscribe((notices) => {
+      const route = navigation?.getCurrentRoute();
+      for (const notice of notices.values()) {
+        if (!notice || route?.name === 'WorldList') continue;
+        if (getRouteWorldId(route) === notice.id) {
+          navigation?.resetRoot({ routes: [{ name: 'worlds' }] });
+        } else {
+          showToast({ message: i18n.t('detached.toast', { ns: 'sharing' }) });
         }
-      }),
-    [navigation, tables],
-  );
+      }
+    });
+    return () => subscription.unsubscribe();
+  }, [navigation, tables]);
 
   return null;
 }

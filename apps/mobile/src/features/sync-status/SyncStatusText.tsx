@@ -1,5 +1,5 @@
 import { LOCAL_MEMBER_ID } from '@village-planner/domain';
-import { useQuery, useStore } from '../../data/store/hooks/use-query.ts';
+import { useQuery } from '../../data/store/hooks/use-query.ts';
 import { useSelfMemberId } from '../../data/store/hooks/use-rows.ts';
 import { observeUnsentOpCount } from '../../data/sync/replica/queries.ts';
 import { joinDetails, useTranslation } from '../../i18n/index.ts';
@@ -12,14 +12,16 @@ export function useSyncProblem(worldId: string) {
   const isOnline = useIsOnline();
   if (state?.isSessionEnded) return 'sessionEnded';
   if (!isOnline) return 'offline';
-  return state?.worldResults[worldId] === 'failed' ? 'unreachable' : null;
+  const result = state?.worldResults[worldId] ?? 'succeeded';
+  if (result === 'succeeded') return null;
+  return result === 'failed' ? 'unreachable' : result;
 }
 
 /** Returns null for a local world. */
 export function useSyncStatusText(worldId: string): string | null {
   const { t } = useTranslation('sharing');
   const memberId = useSelfMemberId(worldId);
-  const unsentCount = useQuery(observeUnsentOpCount(useStore(), worldId, memberId));
+  const unsentCount = useQuery(observeUnsentOpCount, worldId, memberId);
   const hasSynced = useSyncState()?.worldResults[worldId] === 'succeeded';
   const problem = useSyncProblem(worldId);
   if (memberId === LOCAL_MEMBER_ID) return null;

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { useQuery, useStore } from '../../data/store/hooks/use-query.ts';
-import { observeContributions } from '../../data/store/queries/activity.ts';
+import { useQuery } from '../../data/store/hooks/use-query.ts';
+import { observeContributions } from '../../data/store/queries/contributions.ts';
 import { joinDetails, useTranslation } from '../../i18n/index.ts';
 import {
   Card,
@@ -28,7 +28,10 @@ export function ContributionBars({ worldId, title, since }: ContributionBarsProp
   const { t } = useTranslation('totals');
   const getMemberName = useMemberNames(worldId);
   const getAvatar = useMemberAvatars(worldId);
-  const contributions = useQuery(observeContributions(useStore(), worldId, since));
+  const contributions = useQuery(observeContributions, worldId, since)?.map((contribution) => ({
+    ...contribution,
+    itemCount: contribution.gathered + contribution.crafted,
+  }));
   const maxItemCount = Math.max(contributions?.[0]?.itemCount ?? 0, 1);
   return (
     <View role="group" aria-label={title}>

@@ -1,6 +1,6 @@
 import Blocks from 'lucide-react-native/icons/blocks';
 import { useItemCatalog, useItemName } from '../../data/catalog/items.ts';
-import { useQuery, useStore } from '../../data/store/hooks/use-query.ts';
+import { useQuery } from '../../data/store/hooks/use-query.ts';
 import { observeWorldLines } from '../../data/store/queries/lines.ts';
 import { joinDetails, useTranslation } from '../../i18n/index.ts';
 import {
@@ -51,7 +51,7 @@ function ItemTotalRow({
 export function ItemTotalList({ worldId }: { worldId: string }) {
   const { t } = useTranslation('totals');
   const catalog = useItemCatalog();
-  const lines = useQuery(observeWorldLines(useStore(), worldId));
+  const lines = useQuery(observeWorldLines, worldId);
   if (!lines || !catalog) return <LoadingState />;
   if (lines.length === 0)
     return <EmptyState icon={Blocks} title={t('noItems.title')} message={t('noItems.message')} />;

@@ -1,6 +1,6 @@
-import { useQuery, useStore } from '../../data/store/hooks/use-query.ts';
+import { useQuery } from '../../data/store/hooks/use-query.ts';
 import { observeItemLines } from '../../data/store/queries/lines.ts';
-import { observeAllLists } from '../../data/store/queries/worlds.ts';
+import { observeLists } from '../../data/store/queries/lists.ts';
 import { useTranslation, joinDetails } from '../../i18n/index.ts';
 import { Row, RowGroup } from '../../ui/index.ts';
 import { useAmountTexts } from '../log/use-amount-texts.ts';
@@ -12,10 +12,9 @@ import { RemainingAmount } from './RemainingAmount.tsx';
 export function ItemWorldTotals({ worldId, itemId }: { worldId: string; itemId: string }) {
   const { t } = useTranslation('totals');
   const { formatFraction, formatStatus } = useAmountTexts();
-  const store = useStore();
   const navigation = useAppNavigation();
-  const lists = useQuery(observeAllLists(store));
-  const lines = useQuery(observeItemLines(store, worldId, itemId)) ?? [];
+  const lists = useQuery(observeLists, worldId);
+  const lines = useQuery(observeItemLines, worldId, itemId) ?? [];
   const [total] = sumLinesByItem(lines);
   if (!total) return null;
   return (
@@ -29,7 +28,7 @@ export function ItemWorldTotals({ worldId, itemId }: { worldId: string; itemId: 
         <Row
           key={line.id}
           hasChevron
-          title={lists?.get(line.listId)?.name ?? ''}
+          title={lists?.find(({ id }) => id === line.listId)?.name ?? ''}
           subtitle={joinDetails(formatFraction(line), formatStatus(line))}
           onPress={() => navigation.push('ListDetail', { worldId, listId: line.listId })}
         />

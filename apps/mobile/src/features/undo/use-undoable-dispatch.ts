@@ -1,5 +1,5 @@
-import type { Op, OpInput } from '@village-planner/domain';
-import type { OpSource } from '../../data/store/dispatch.ts';
+import { createUndoOps } from '@village-planner/domain';
+import type { DispatchOptions, OpSource } from '../../data/store/dispatch.ts';
 import { useTranslation } from '../../i18n/index.ts';
 import { showToast } from '../../ui/index.ts';
 import { useDispatch } from '../save/use-dispatch.ts';
@@ -17,12 +17,6 @@ function trackDispatch(dispatch: Promise<unknown>): void {
   lastDispatch = dispatch;
 }
 
-function createInverseOp(op: Op): OpInput {
-  return op.kind === 'task.update'
-    ? { kind: 'task.update', args: { ...op.args, removed: !op.args.removed } }
-    : { kind: 'undo', args: { opId: op.id } };
-}
-
 export function useUndoableDispatch(worldId: string, listId: string) {
   const { t } = useTranslation(['logging', 'common']);
   const dispatch = useDispatch();
@@ -34,20 +28,24 @@ export function useUndoableDispatch(worldId: string, listId: string) {
     }
   }
 
-  async function saveChange(opSource: OpSource, description: string): Promise<boolean> {
-    const ops = await dispatch(worldId, opSource);
+  async function saveChange(
+    opSource: OpSource,
+    description: string,
+    options?: DispatchOptions,
+  ): Promise<boolean> {
+    const ops = await dispatch(worldId, opSource, options);
     if (!ops) return false;
     if (ops.length === 0) return true;
-    const change = { listId, description, inverseOps: ops.map(createInverseOp).reverse() };
+    const change = { listId, description, inverseOps: createUndoOps(ops) };
     rememberChange(change);
     const action = { label: t('common:undo'), onPress: () => void undoChange(change) };
     showToast({ message: description, action });
     return true;
   }
 
-  /** For ops that `undo` takes back and for a task's removal. Resolves with whether they were saved. */
-  const dispatchUndoable: typeof saveChange = (opSource, description) => {
-    const result = saveChange(opSource, description);
+  /** Resolves with whether the ops were saved. */
+  const dispatchUndoable: typeof saveChange = (...args) => {
+    const result = saveChange(...args);
     trackDispatch(result);
     return result;
   };

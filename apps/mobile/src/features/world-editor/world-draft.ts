@@ -4,6 +4,7 @@ import {
   listGameVersions,
 } from '@village-planner/catalog/items';
 import type { OpArgs } from '@village-planner/domain';
+import { getGameChanges } from '../../data/commands/game-settings.ts';
 import { BIOME_IDS } from '../../ui/theme/palettes.ts';
 
 export type WorldSettings = OpArgs<'world.create'>;
@@ -69,13 +70,10 @@ export function togglePack(draft: WorldDraft, packId: string): WorldDraft {
 }
 
 /** Sending only these preserves what another member changed while the editor was open. */
-export function getChangedSettings(initial: WorldDraft, draft: WorldDraft): Partial<WorldSettings> {
-  const changes: Partial<WorldSettings> = {};
-  for (const field of ['name', 'icon', 'theme', 'gameVersion'] as const) {
+export function getChangedSettings(initial: WorldDraft, draft: WorldDraft): OpArgs<'world.update'> {
+  const changes = getGameChanges(initial, draft);
+  for (const field of ['name', 'icon', 'theme'] as const) {
     if (draft[field] !== initial[field]) changes[field] = draft[field];
   }
-  const hasSamePacks =
-    draft.enabledPacks.length === initial.enabledPacks.length &&
-    draft.enabledPacks.every((packId) => initial.enabledPacks.includes(packId));
-  return hasSamePacks ? changes : { ...changes, enabledPacks: draft.enabledPacks };
+  return changes;
 }

@@ -109,15 +109,8 @@ export const sharing = {
     offline: 'Offline',
     unreachable: 'Offline, retrying',
     sessionEnded: 'Sign in to sync',
-  },
-  notices: {
-    lineRemoved_one: 'A friend removed a line that you logged to. Your entry is in Activity.',
-    lineRemoved_other:
-      '{{count, number}} of your entries went to lines that a friend removed. They are in Activity.',
-    gone_one: 'Your change was undone: its list or line was deleted.',
-    gone_other: '{{count, number}} changes were undone: their list or line was deleted.',
-    refused_one: 'Your change was undone. {{reason}}',
-    refused_other: '{{count, number}} changes were undone. {{reason}}',
+    appOutdated: 'Update the app to sync',
+    serverOutdated: 'Paused: the server is older than the app',
   },
   detached: {
     title: '“{{name}}” is not shared any more',
@@ -147,6 +140,9 @@ export const sharing = {
     offline: 'Sharing needs a connection. Check yours and try again.',
     inviteInvalid: 'Invite no longer valid',
     worldFull: 'This world is full: it has {{max}} members.',
+    worldLimit: 'You are in as many shared worlds as an account can be. Leave one first.',
+    appOutdated: 'Update the app to do this.',
+    serverOutdated: 'The server is older than this app. Try again once it has been updated.',
     rateLimited: 'Too many attempts. Wait a few minutes and try again.',
     sessionEnded: 'Your session has ended. Sign in again.',
     ownerOnly: 'Only the owner of the world can do that.',

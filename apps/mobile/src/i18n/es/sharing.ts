@@ -115,15 +115,8 @@ export const sharing: Translation<typeof english> = {
     offline: 'Sin conexión',
     unreachable: 'Sin conexión, reintentando',
     sessionEnded: 'Inicia sesión para sincronizar',
-  },
-  notices: {
-    lineRemoved_one: 'Un amigo quitó una línea en la que anotaste. Tu registro está en Actividad.',
-    lineRemoved_other:
-      '{{count, number}} registros tuyos fueron a líneas que un amigo quitó. Están en Actividad.',
-    gone_one: 'Se deshizo tu cambio: se eliminó su lista o su línea.',
-    gone_other: 'Se deshicieron {{count, number}} cambios: se eliminó su lista o su línea.',
-    refused_one: 'Se deshizo tu cambio. {{reason}}',
-    refused_other: 'Se deshicieron {{count, number}} cambios. {{reason}}',
+    appOutdated: 'Actualiza la app para sincronizar',
+    serverOutdated: 'En pausa: el servidor es más antiguo que la app',
   },
   detached: {
     title: '«{{name}}» ya no se comparte',
@@ -154,6 +147,10 @@ export const sharing: Translation<typeof english> = {
     offline: 'Para compartir necesitas conexión. Revísala e inténtalo de nuevo.',
     inviteInvalid: 'La invitación ya no es válida',
     worldFull: 'Este mundo está lleno: tiene {{max}} miembros.',
+    worldLimit: 'Ya estás en el máximo de mundos compartidos por cuenta. Sal de uno primero.',
+    appOutdated: 'Actualiza la app para hacer esto.',
+    serverOutdated:
+      'El servidor es más antiguo que esta app. Inténtalo cuando se haya actualizado.',
     rateLimited: 'Demasiados intentos. Espera unos minutos e inténtalo de nuevo.',
     sessionEnded: 'Tu sesión terminó. Vuelve a iniciar sesión.',
     ownerOnly: 'Solo el propietario del mundo puede hacer eso.',

@@ -2,13 +2,10 @@ import Activity from 'lucide-react-native/icons/activity';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useState } from 'react';
 import { useItemCatalog } from '../../data/catalog/items.ts';
-import { useQuery, useStore } from '../../data/store/hooks/use-query.ts';
-import {
-  observeActivityFeed,
-  type ActivityFeed,
-  type ActivityFilter,
-} from '../../data/store/queries/activity.ts';
+import { useQuery } from '../../data/store/hooks/use-query.ts';
+import { observeActivityFeed, type ActivityFeed } from '../../data/store/queries/activity.ts';
 import { ActivityRow } from '../../features/activity/ActivityRow.tsx';
+import { COMPLETION_TYPES, DESCRIBED_TYPES } from '../../features/activity/describe-activity.ts';
 import { createFeedRows } from '../../features/activity/feed-rows.ts';
 import type { ScreenProps } from '../../features/navigation/index.ts';
 import { WorldGate } from '../../features/worlds/WorldGate.tsx';
@@ -25,6 +22,7 @@ import {
 } from '../../ui/index.ts';
 
 const FILTERS = ['all', 'completed'] as const;
+type ActivityFilter = (typeof FILTERS)[number];
 const FIRST_PAGE_SIZE = 50;
 const ESTIMATED_ROW_HEIGHT = 61;
 
@@ -33,7 +31,8 @@ function usePagedFeed(worldId: string, filter: ActivityFilter) {
   const [page, setPage] = useState<{ size: number; previousFeed?: ActivityFeed }>({
     size: FIRST_PAGE_SIZE,
   });
-  const feed = useQuery(observeActivityFeed(useStore(), worldId, filter, page.size));
+  const type = filter === 'all' ? DESCRIBED_TYPES : COMPLETION_TYPES;
+  const feed = useQuery(observeActivityFeed, { worldId, type }, page.size);
 
   function loadMore() {
     if (feed?.hasMore) setPage({ size: page.size * 2, previousFeed: feed });

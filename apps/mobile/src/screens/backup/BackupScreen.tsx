@@ -4,16 +4,11 @@ import Download from 'lucide-react-native/icons/download';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import {
-  createBackupFile,
-  MAX_BACKUP_MEGABYTES,
-  readBackupFile,
-  type Backup,
-  type BackupRefusal,
-} from '../../data/backup/backup-file.ts';
-import { collectBackup } from '../../data/backup/backup-store.ts';
+import { MAX_UNSTREAMED_MEGABYTES, type BackupRefusal } from '../../data/backup/backup-format.ts';
+import { readBackup, type Backup } from '../../data/backup/read-backup.ts';
+import { getBackupFileName, writeBackup } from '../../data/backup/write-backup.ts';
 import { useQuery, useStore } from '../../data/store/hooks/use-query.ts';
-import { observeFavorites } from '../../data/store/queries/device.ts';
+import { observeFavorites } from '../../data/store/queries/favorites.ts';
 import { observeWorlds } from '../../data/store/queries/worlds.ts';
 import { RestoreSheet } from '../../features/backup/RestoreSheet.tsx';
 import { joinDetails, useTranslation } from '../../i18n/index.ts';
@@ -69,8 +64,11 @@ function SaveCard({ worlds, favoriteCount }: { worlds: readonly World[]; favorit
 
   function saveBackup(): void {
     setStatus('saving');
-    collectBackup(store)
-      .then((backup) => exportFile(createBackupFile(backup)))
+    exportFile({
+      name: getBackupFileName(store.getTime()),
+      mimeType: 'application/json',
+      text: (appendText) => writeBackup(store, appendText),
+    })
       .then(() => recordBackup(worlds.map(({ id }) => id)))
       .then(
         () => setStatus('idle'),
@@ -111,7 +109,7 @@ function RestoreCard({ worlds }: { worlds: readonly World[] }) {
   async function openBackup(file: PickedFile | null): Promise<void> {
     if (!file) return;
     setOpened(undefined);
-    const result = await readBackupFile(file);
+    const result = await readBackup(file);
     setRefusal(result.ok ? undefined : result.reason);
     if (result.ok) setOpened({ backup: result.value, deviceWorlds: worlds });
   }
@@ -130,7 +128,7 @@ function RestoreCard({ worlds }: { worlds: readonly World[] }) {
         <Notice
           tone="danger"
           icon={TriangleAlert}
-          message={t(`restore.refusals.${refusal}`, { maxMegabytes: MAX_BACKUP_MEGABYTES })}
+          message={t(`restore.refusals.${refusal}`, { maxMegabytes: MAX_UNSTREAMED_MEGABYTES })}
         />
       )}
       <Button
@@ -147,15 +145,14 @@ function RestoreCard({ worlds }: { worlds: readonly World[] }) {
 export function BackupScreen() {
   const { t } = useTranslation('transfer');
   const styles = useStyles();
-  const store = useStore();
-  const worlds = useQuery(observeWorlds(store));
-  const favorites = useQuery(observeFavorites(store));
+  const worlds = useQuery(observeWorlds);
+  const favorites = useQuery(observeFavorites);
   return (
     <Screen>
       <Header title={t('backupTitle')} />
       {worlds && favorites ? (
         <ScreenScrollView contentContainerStyle={styles.content}>
-          <SaveCard worlds={worlds} favoriteCount={favorites.size} />
+          <SaveCard worlds={worlds} favoriteCount={favorites.length} />
           <RestoreCard worlds={worlds} />
         </ScreenScrollView>
       ) : (

@@ -2,7 +2,7 @@ import { TabActions } from '@react-navigation/native';
 import Star from 'lucide-react-native/icons/star';
 import { useItemCatalog } from '../../data/catalog/items.ts';
 import { useQuery, useStore } from '../../data/store/hooks/use-query.ts';
-import { observeFavorites } from '../../data/store/queries/device.ts';
+import { observeFavorites } from '../../data/store/queries/favorites.ts';
 import { ItemList } from '../../features/catalog/ItemList.tsx';
 import { useAppNavigation } from '../../features/navigation/index.ts';
 import { reportWriteFailure } from '../../features/save/use-dispatch.ts';
@@ -20,11 +20,11 @@ function FavoriteItems() {
   const { t } = useTranslation(['favorites', 'common']);
   const navigation = useAppNavigation();
   const store = useStore();
-  const favorites = useQuery(observeFavorites(store));
+  const favorites = useQuery(observeFavorites);
   const itemCatalog = useItemCatalog();
 
   function offerUndo(itemId: string) {
-    const favorite = favorites?.get(itemId);
+    const favorite = favorites?.find(({ id }) => id === itemId);
     if (!favorite) return;
     // Storing the same row returns the item to its position.
     const restoreFavorite = () =>
@@ -37,7 +37,7 @@ function FavoriteItems() {
     });
   }
 
-  if (favorites?.size === 0) {
+  if (favorites?.length === 0) {
     return (
       <ScreenScrollView>
         <EmptyState
@@ -53,7 +53,7 @@ function FavoriteItems() {
     );
   }
   if (!favorites || !itemCatalog) return <LoadingState />;
-  const newestFirst = [...favorites.values()].sort((left, right) => right.addedAt - left.addedAt);
+  const newestFirst = [...favorites].reverse();
   return <ItemList items={newestFirst} onUnstarred={offerUndo} />;
 }
 

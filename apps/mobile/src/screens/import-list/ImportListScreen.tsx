@@ -3,9 +3,9 @@ import { isCustomItemId } from '@village-planner/catalog/items';
 import type { MatchContext } from '@village-planner/catalog/material-lists';
 import type { List, MaterialLine, World } from '@village-planner/domain';
 import { useEffect, useState } from 'react';
-import { useQuery, useStore } from '../../data/store/hooks/use-query.ts';
+import { useQuery } from '../../data/store/hooks/use-query.ts';
 import { observeWorldLines } from '../../data/store/queries/lines.ts';
-import { observeLists } from '../../data/store/queries/worlds.ts';
+import { observeLists } from '../../data/store/queries/lists.ts';
 import {
   readDraft,
   type ImportDraft,
@@ -123,9 +123,8 @@ function ImportFlow({ world, lists, worldLines, existingList, matchContext }: Im
 
 function ImportList({ world, listId }: { world: World; listId: string | undefined }) {
   const { t } = useTranslation('transfer');
-  const store = useStore();
-  const lists = useQuery(observeLists(store, world.id))?.filter(({ kind }) => kind !== 'tasks');
-  const worldLines = useQuery(observeWorldLines(store, world.id));
+  const lists = useQuery(observeLists, world.id)?.filter(({ kind }) => kind !== 'tasks');
+  const worldLines = useQuery(observeWorldLines, world.id);
   const matchContext = useMatchContext(world);
   // If a friend deletes the list meanwhile, the import goes on as a new list.
   const existingList = lists?.find(({ id }) => id === listId);

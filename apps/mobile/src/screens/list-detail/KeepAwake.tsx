@@ -2,8 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-import { useQuerySelector, useStore } from '../../data/store/hooks/use-query.ts';
-import { observeSettings } from '../../data/store/queries/device.ts';
+import { useSettings } from '../../data/store/hooks/use-rows.ts';
 
 function subscribeToAppState(listener: () => void) {
   const subscription = AppState.addEventListener('change', listener);
@@ -17,7 +16,7 @@ function WakeLock() {
 
 /** Keeps the screen on while the list is visible, if the player has asked for that. */
 export function KeepAwake() {
-  const isEnabled = useQuerySelector(observeSettings(useStore()), (settings) => settings.keepAwake);
+  const isEnabled = useSettings().keepAwake;
   const isFocused = useIsFocused();
   // A browser releases the lock when its tab is hidden, so it is taken again on each return.
   const isAppActive = useSyncExternalStore(

@@ -1,17 +1,14 @@
-import { EMPTY_TOTALS, getPercent, type List } from '@village-planner/domain';
+import { getPercent, type List } from '@village-planner/domain';
 import type { ReactNode } from 'react';
-import { useQuerySelector, useStore } from '../../data/store/hooks/use-query.ts';
-import { observeAllListTotals } from '../../data/store/queries/worlds.ts';
+import { useQuery } from '../../data/store/hooks/use-query.ts';
+import { observeListTotals } from '../../data/store/queries/lists.ts';
 import { joinDetails, useFormatters, useTranslation } from '../../i18n/index.ts';
 import { Header } from '../../ui/index.ts';
 
 export function ListHeader({ list, actions }: { list: List; actions: ReactNode }) {
   const { t } = useTranslation('lists');
   const { formatPercent } = useFormatters();
-  const totals = useQuerySelector(
-    observeAllListTotals(useStore()),
-    (totalsByListId) => totalsByListId.get(list.id) ?? EMPTY_TOTALS,
-  );
+  const totals = useQuery(observeListTotals, list.id);
   const subtitle =
     totals &&
     joinDetails(

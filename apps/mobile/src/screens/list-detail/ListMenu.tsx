@@ -8,7 +8,7 @@ import Share from 'lucide-react-native/icons/share';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useQuery, useStore } from '../../data/store/hooks/use-query.ts';
-import { observeSettings, updateSettings } from '../../data/store/queries/device.ts';
+import { observeSettings, updateSettings } from '../../data/store/queries/settings.ts';
 import { reportWriteFailure } from '../../features/save/use-dispatch.ts';
 import { useLastChange } from '../../features/undo/undo-history.ts';
 import { useUndoableDispatch } from '../../features/undo/use-undoable-dispatch.ts';
@@ -32,7 +32,7 @@ interface ListMenuProps {
 export function ListMenu({ list, onOpenSheet, onImport, onClose }: ListMenuProps) {
   const { t } = useTranslation('lists');
   const store = useStore();
-  const settings = useQuery(observeSettings(store));
+  const settings = useQuery(observeSettings);
   const { undoLastChange } = useUndoableDispatch(list.worldId, list.id);
   const lastChange = useLastChange(list.id);
   const acceptsMaterials = list.kind !== 'tasks';

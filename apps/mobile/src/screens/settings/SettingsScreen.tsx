@@ -1,9 +1,12 @@
 import Archive from 'lucide-react-native/icons/archive';
 import Info from 'lucide-react-native/icons/info';
 import { StyleSheet } from 'react-native';
-import type { DeviceSettings } from '../../data/store/database/rows.ts';
 import { useQuery, useStore } from '../../data/store/hooks/use-query.ts';
-import { observeSettings, updateSettings } from '../../data/store/queries/device.ts';
+import {
+  observeSettings,
+  updateSettings,
+  type DeviceSettings,
+} from '../../data/store/queries/settings.ts';
 import { AccountSection } from '../../features/account/AccountSection.tsx';
 import { useAppNavigation } from '../../features/navigation/index.ts';
 import { reportWriteFailure } from '../../features/save/use-dispatch.ts';
@@ -27,7 +30,7 @@ const LANGUAGE_SETTINGS = ['system', 'en', 'es'] as const;
 function Preferences() {
   const { t } = useTranslation('settings');
   const store = useStore();
-  const settings = useQuery(observeSettings(store));
+  const settings = useQuery(observeSettings);
   if (!settings) return null;
 
   function saveSettings(changes: Partial<DeviceSettings>) {

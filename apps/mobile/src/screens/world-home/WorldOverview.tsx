@@ -4,8 +4,8 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import FileInput from 'lucide-react-native/icons/file-input';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import { View } from 'react-native';
-import { useQuery, useStore } from '../../data/store/hooks/use-query.ts';
-import { observeWorldPercent } from '../../data/store/queries/worlds.ts';
+import { useQuery } from '../../data/store/hooks/use-query.ts';
+import { observeWorldPercent } from '../../data/store/queries/lists.ts';
 import { ActivityLink } from '../../features/activity/ActivityLink.tsx';
 import { EvictionNotice } from '../../features/eviction/EvictionNotice.tsx';
 import { MemberStrip } from '../../features/members/MemberStrip.tsx';
@@ -66,7 +66,7 @@ export function WorldOverview({ world, onQuickRequest }: WorldOverviewProps) {
   const { formatPercent } = useFormatters();
   const navigation = useAppNavigation();
   const isWide = useIsWide();
-  const percent = useQuery(observeWorldPercent(useStore(), world.id)) ?? 0;
+  const percent = useQuery(observeWorldPercent, world.id) ?? 0;
   const params = { worldId: world.id };
 
   return (

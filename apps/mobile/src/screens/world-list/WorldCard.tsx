@@ -1,8 +1,8 @@
 import type { World } from '@village-planner/domain';
 import Users from 'lucide-react-native/icons/users';
 import { View } from 'react-native';
-import { useQuery, useStore } from '../../data/store/hooks/use-query.ts';
-import { observeWorldPercent } from '../../data/store/queries/worlds.ts';
+import { useQuery } from '../../data/store/hooks/use-query.ts';
+import { observeWorldPercent } from '../../data/store/queries/lists.ts';
 import { EvictionBadge } from '../../features/eviction/EvictionNotice.tsx';
 import { useAppNavigation } from '../../features/navigation/index.ts';
 import { describeWorld } from '../../features/worlds/describe-world.ts';
@@ -24,7 +24,7 @@ export function WorldCard({ world }: { world: World }) {
   const language = useLanguage();
   const { formatPercent } = useFormatters();
   const navigation = useAppNavigation();
-  const percent = useQuery(observeWorldPercent(useStore(), world.id)) ?? 0;
+  const percent = useQuery(observeWorldPercent, world.id) ?? 0;
 
   return (
     <PressableCard

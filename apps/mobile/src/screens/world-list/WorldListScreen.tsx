@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useQuery, useStore } from '../../data/store/hooks/use-query.ts';
+import { useQuery } from '../../data/store/hooks/use-query.ts';
 import { observeWorlds } from '../../data/store/queries/worlds.ts';
 import { useIsSharingAvailable } from '../../features/account/sharing-context.ts';
 import { useAppNavigation } from '../../features/navigation/index.ts';
@@ -57,7 +57,7 @@ function FirstWorldPrompt({ onCreate }: { onCreate: () => void }) {
 export function WorldListScreen() {
   const { t } = useTranslation(['worlds', 'common']);
   const navigation = useAppNavigation();
-  const worlds = useQuery(observeWorlds(useStore()));
+  const worlds = useQuery(observeWorlds);
   const isSharingAvailable = useIsSharingAvailable();
   const columnCount = useColumnCount();
   const [isCreating, setIsCreating] = useState(false);

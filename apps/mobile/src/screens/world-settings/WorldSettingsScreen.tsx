@@ -6,7 +6,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useStore } from '../../data/store/hooks/use-query.ts';
 import { useSelfMemberId } from '../../data/store/hooks/use-rows.ts';
-import { stageWorldPurge } from '../../data/store/snapshots.ts';
+import { stageWorldPurge } from '../../data/store/purge.ts';
 import { useIsSharingAvailable } from '../../features/account/sharing-context.ts';
 import { useAppNavigation, type ScreenProps } from '../../features/navigation/index.ts';
 import { reportWriteFailure, useDispatch } from '../../features/save/use-dispatch.ts';

@@ -1,55 +1,61 @@
-import type { Q } from '@nozbe/watermelondb';
-import type { BatchOperation } from '@nozbe/watermelondb/adapters/type';
-import { RowTable, type PreparedChanges, type RowChanges } from './row-table.ts';
-import type { StoredRow, StoredTable } from './rows.ts';
-import { encodeColumns } from './schema.ts';
+import { Subject } from 'rxjs';
+import { encodeRow } from './columns.ts';
+import type { SqlRow, SqlValue } from './sql-connection.ts';
+import {
+  listConditions,
+  SqlTable,
+  type PreparedChanges,
+  type RowChanges,
+  type RowFilter,
+} from './sql-table.ts';
+import { encodeChanges } from './statements.ts';
 
-/** The tables that grow with every edit of every member. */
-export const HISTORY_TABLES: readonly StoredTable[] = ['counterEntries', 'activityEvents'];
+function encodeFilter(filter: object): [whereClause: string, parameters: SqlValue[]] {
+  const conditions = listConditions(filter);
+  const terms = conditions.map(([column, value]) =>
+    Array.isArray(value) ? `"${column}" in (select value from json_each(?))` : `"${column}" is ?`,
+  );
+  return [
+    `where ${terms.join(' and ') || 'true'}`,
+    conditions.map(([, value]) => (Array.isArray(value) ? JSON.stringify(value) : value)),
+  ];
+}
 
-/**
- * Keeps rows in memory for one write only. It creates no records, because WatermelonDB never frees
- * one, and the download of an old world would fill a phone's memory.
- */
-export class HistoryTable<Table extends StoredTable> extends RowTable<Table> {
-  private readonly rowsById = new Map<string, StoredRow<Table>>();
+/** A plain SQL table, written in the transaction of WatermelonDB's batch. It keeps no row in memory. */
+export class HistoryTable<Row extends { id: string }> extends SqlTable<Row> {
+  readonly changes = new Subject<RowChanges<Row>>();
 
-  async loadRows(...clauses: Q.Clause[]): Promise<StoredRow<Table>[]> {
-    const rows = await this.queryRows(...clauses);
-    for (const row of rows) this.rowsById.set(row.id, row);
-    return rows;
+  /** `clauses` is SQL that follows the filter's conditions, such as `order by at limit 10`. */
+  fetchRows(
+    filter: RowFilter<Row> = {},
+    clauses = '',
+    parameters: SqlValue[] = [],
+  ): Promise<Row[]> {
+    const [whereClause, filterParameters] = encodeFilter(filter);
+    return this.selectRows(`${whereClause} ${clauses}`, [...filterParameters, ...parameters]);
   }
 
-  getLoadedRow(id: string): StoredRow<Table> | undefined {
-    return this.rowsById.get(id);
+  async fetchRowsById(ids: readonly string[]): Promise<Row[]> {
+    return ids.length === 0 ? [] : this.selectRows(...encodeFilter({ id: ids }));
   }
 
-  prepareChanges(changes: RowChanges<StoredRow<Table>>): PreparedChanges {
-    const operations: BatchOperation[] = [];
-    const effectiveChanges = new Map<string, StoredRow<Table> | null>();
+  async fetchCount(filter: RowFilter<Row>): Promise<number> {
+    const [whereClause, parameters] = encodeFilter(filter);
+    const sql = `select count(*) as count from "${this.layout.table}" ${whereClause}`;
+    const [result] = await this.adapter.selectRows(sql, parameters);
+    return Number(result?.count);
+  }
+
+  loadChanges(changes: RowChanges<Row>): Promise<() => PreparedChanges> {
+    const rows: SqlRow[] = [];
+    const deletedIds: string[] = [];
     for (const [id, row] of changes) {
-      const columns = row && encodeColumns(this.table, row);
-      const storedRow = this.rowsById.get(id);
-      const storedData = storedRow && JSON.stringify(storedRow);
-      if (columns?.data === storedData) continue;
-      effectiveChanges.set(id, row);
-      operations.push(
-        columns
-          ? ['create', this.table, { ...columns, id, _status: 'created', _changed: '' }]
-          : ['destroyPermanently', this.table, id],
-      );
+      if (row) rows.push(encodeRow(this.layout, row));
+      else deletedIds.push(id);
     }
-    return {
-      operations,
-      confirm: () => {
-        if (effectiveChanges.size > 0) this.notifyListeners(effectiveChanges);
-      },
-    };
-  }
-
-  /** Call at the end of each write. */
-  releaseRows(): void {
-    this.rowsById.clear();
-    this.absentIds.clear();
+    return Promise.resolve(() => ({
+      statements: encodeChanges(this.layout.table, rows, deletedIds),
+      onCommitted: () => this.changes.next(changes),
+    }));
   }
 }

@@ -1,4 +1,4 @@
-import type { ListTotals, Op, RowByTable, TableName } from '@village-planner/domain';
+import type { ListTotals, Op, RowByTable, TableName, WorldSnapshot } from '@village-planner/domain';
 
 /** Derived from the list's lines in the batch that changes them. `id` is the list's id. */
 export interface ListTotalsRow extends ListTotals {
@@ -7,7 +7,7 @@ export interface ListTotalsRow extends ListTotals {
 }
 
 /** The stamp of the last op that this device made in a world. `id` is the world's id. */
-interface OpClock {
+export interface OpClock {
   id: string;
   seq: number;
   at: number;
@@ -74,15 +74,24 @@ export interface Favorite {
   addedAt: number;
 }
 
-export interface DeviceSettings {
-  language: 'system' | 'en' | 'es';
-  keepAwake: boolean;
-  compactRows: boolean;
-  /** The signed-in user. Shared worlds of any other account are hidden. */
-  accountId: string | null;
+/** A value that belongs to this device and is never synced. */
+export interface Setting {
+  id: string;
+  /** Null for a setting of the whole app. */
+  worldId: string | null;
+  name: string;
+  value: unknown;
 }
 
-export interface StoredRowByTable extends RowByTable {
+/** One request's part of a first share. The chunks are stored until the server has them all. */
+export interface UploadChunk {
+  id: string;
+  worldId: string;
+  chunkIndex: number;
+  rows: Partial<WorldSnapshot>;
+}
+
+interface StoredRowByTable extends RowByTable {
   listTotals: ListTotalsRow;
   opClocks: OpClock;
   replicas: Replica;
@@ -90,7 +99,8 @@ export interface StoredRowByTable extends RowByTable {
   confirmedRows: ConfirmedRow;
   detachNotices: DetachNotice;
   favorites: Favorite;
-  settings: Partial<DeviceSettings> & { id: string };
+  settings: Setting;
+  uploadChunks: UploadChunk;
 }
 
 export type StoredTable = keyof StoredRowByTable;

@@ -8,13 +8,20 @@ export interface SqlConnection {
   selectRows(sql: string, parameters: SqlValue[]): Promise<SqlRow[]>;
 }
 
-/** Runs `script` atomically, in one call, because each call waits for another thread. */
+export async function rollBackTransaction(connection: SqlConnection): Promise<void> {
+  // After some errors, such as a full disk, SQLite has already rolled back and `rollback` fails.
+  await connection.executeScript('rollback').catch(() => undefined);
+}
+
+/**
+ * Runs `script` atomically, in one call, because each call waits for another thread. Inside an open
+ * transaction it becomes part of that one, which a failure then rolls back too.
+ */
 export async function executeTransaction(connection: SqlConnection, script: string): Promise<void> {
   try {
-    await connection.executeScript(`begin immediate; ${script}; commit`);
+    await connection.executeScript(`savepoint batch; ${script}; release batch`);
   } catch (error) {
-    // After some errors, such as a full disk, SQLite has already rolled back and `rollback` fails.
-    await connection.executeScript('rollback').catch(() => undefined);
+    await rollBackTransaction(connection);
     throw error;
   }
 }

@@ -1,4 +1,4 @@
-// WatermelonDB ships its SQL encoders without types. Its version is pinned for that reason.
+// WatermelonDB ships its query encoder without types. Its version is pinned for that reason.
 
 declare module '@nozbe/watermelondb/adapters/sqlite/encodeQuery/index.js' {
   import type { SerializedQuery } from '@nozbe/watermelondb/Query';
@@ -10,12 +10,4 @@ declare module '@nozbe/watermelondb/adapters/sqlite/encodeQuery/index.js' {
   /** Node gives a CommonJS module's whole `exports` as the default; bundlers give `exports.default`. */
   const encodeQueryExport: EncodeQuery | { default: EncodeQuery };
   export default encodeQueryExport;
-}
-
-declare module '@nozbe/watermelondb/adapters/sqlite/encodeSchema/index.js' {
-  import type { AppSchema } from '@nozbe/watermelondb';
-  import type { MigrationStep } from '@nozbe/watermelondb/Schema/migrations';
-
-  export function encodeSchema(schema: AppSchema): string;
-  export function encodeMigrationSteps(steps: MigrationStep[]): string;
 }

@@ -1,7 +1,14 @@
-import { NavigationContext } from '@react-navigation/native';
-import { createContext, use, useCallback, useSyncExternalStore } from 'react';
+import {
+  NavigationContext,
+  type NavigationProp,
+  type ParamListBase,
+} from '@react-navigation/native';
+import { createContext, use, useMemo, useSyncExternalStore } from 'react';
+import { distinctUntilChanged, Observable, switchMap, take } from 'rxjs';
 import type { LiveQuery } from '../queries/live-query.ts';
 import type { Store } from '../store.ts';
+
+type Navigation = NavigationProp<ParamListBase> | undefined;
 
 export const StoreContext = createContext<Store | null>(null);
 
@@ -11,39 +18,62 @@ export function useStore(): Store {
   return store;
 }
 
-/**
- * Renders again only when the selected part of the query's value changes, and not while the screen
- * is covered by another. `select` must return a primitive or an object that the value already holds.
- */
-export function useQuerySelector<Value, Selection>(
-  query: LiveQuery<Value>,
-  select: (value: Value) => Selection,
-): Selection | undefined {
-  const navigation = use(NavigationContext);
-  const subscribe = useCallback(
-    (listener: () => void) => {
-      const isCovered = navigation?.isFocused() === false;
-      let unsubscribeFromQuery = isCovered ? undefined : query.subscribe(listener);
-      const removeBlurListener = navigation?.addListener('blur', () => unsubscribeFromQuery?.());
-      const removeFocusListener = navigation?.addListener('focus', () => {
-        unsubscribeFromQuery = query.subscribe(listener);
-        listener();
-      });
-      return () => {
-        removeBlurListener?.();
-        removeFocusListener?.();
-        unsubscribeFromQuery?.();
-      };
-    },
-    [navigation, query],
-  );
-  return useSyncExternalStore(subscribe, () => {
-    const value = query.getValue();
-    return value === undefined ? undefined : select(value);
-  });
+function observeIsFocused(navigation: Navigation): Observable<boolean> {
+  return new Observable<boolean>((subscriber) => {
+    subscriber.next(navigation?.isFocused() ?? true);
+    subscriber.add(navigation?.addListener('focus', () => subscriber.next(true)));
+    subscriber.add(navigation?.addListener('blur', () => subscriber.next(false)));
+  }).pipe(distinctUntilChanged());
 }
 
-/** The query's value, or undefined while it loads. A failed load throws to the error boundary. */
-export function useQuery<Value>(query: LiveQuery<Value>): Value | undefined {
-  return useQuerySelector(query, (value) => value);
+/** Gives `query` the shape that `useSyncExternalStore` takes. */
+function createExternalStore<Value>(query: Observable<Value>, navigation: Navigation) {
+  let value: Value | undefined;
+  let failure: { error: unknown } | undefined;
+
+  function subscribe(listener: () => void): () => void {
+    const subscription = observeIsFocused(navigation)
+      .pipe(switchMap((isFocused) => (isFocused ? query : query.pipe(take(1)))))
+      .subscribe({
+        next(nextValue) {
+          value = nextValue;
+          listener();
+        },
+        error(error: unknown) {
+          failure = { error };
+          listener();
+        },
+      });
+    return () => subscription.unsubscribe();
+  }
+
+  function getValue(): Value | undefined {
+    if (failure) throw failure.error;
+    return value;
+  }
+
+  // A value that is already in memory is part of the first render.
+  query
+    .subscribe({ next: (firstValue) => (value = firstValue), error: () => undefined })
+    .unsubscribe();
+  return { subscribe, getValue };
+}
+
+/**
+ * The value of `query`, or undefined while it loads. A screen that another covers keeps its last
+ * value, and a failed load throws to the error boundary. `query` must keep its identity between
+ * renders, and `args` are compared by value.
+ */
+export function useQuery<Arguments extends unknown[], Value>(
+  query: LiveQuery<Arguments, Value>,
+  ...args: NoInfer<Arguments>
+): Value | undefined {
+  const store = useStore();
+  const navigation = use(NavigationContext);
+  const encodedArgs = JSON.stringify(args);
+  const { subscribe, getValue } = useMemo(
+    () => createExternalStore(query(store, ...(JSON.parse(encodedArgs) as Arguments)), navigation),
+    [query, store, encodedArgs, navigation],
+  );
+  return useSyncExternalStore(subscribe, getValue);
 }

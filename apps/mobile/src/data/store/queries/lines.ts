@@ -1,59 +1,75 @@
 import { Q } from '@nozbe/watermelondb';
-import type { MaterialLine, TaskLine } from '@village-planner/domain';
+import type { MaterialLine } from '@village-planner/domain';
+import { combineLatest, distinctUntilChanged, filter, map, type Observable } from 'rxjs';
+import { hasSameItems } from '../database/model-table.ts';
 import type { Store } from '../store.ts';
-import { deriveQuery, memoizeQuery, type LiveQuery } from './live-query.ts';
-import type { RowsById } from './rows-by-id.ts';
-import { observeFetchedValue, observeRows } from './table-queries.ts';
-import { compareByOrder, observeAllLists } from './worlds.ts';
+import { observeLists } from './lists.ts';
+import { observeFetchedValue, shareQuery } from './live-query.ts';
 
 const PREVIEW_ITEM_COUNT = 3;
 
-/** A list's material lines by id, removed ones included. */
-export const observeMaterialLines = memoizeQuery((store, listId: string) =>
-  observeRows(store, 'materialLines', { field: 'listId', id: listId }),
+/** A list's live material lines, in list order. It emits on every entry to one of them. */
+export const observeMaterialLines = shareQuery((store, listId: string) =>
+  store.tables.materialLines.observeRows({ listId, removed: false }, { sortBy: 'order' }),
 );
 
-/** A list's tasks by id, removed ones included. */
-export const observeTaskLines = memoizeQuery((store, listId: string) =>
-  observeRows(store, 'taskLines', { field: 'listId', id: listId }),
+/** A list's live tasks, in list order. */
+export const observeTaskLines = shareQuery((store, listId: string) =>
+  store.tables.taskLines.observeRows({ listId, removed: false }, { sortBy: 'order' }),
 );
 
-/** The lines that are not removed, in list order, which is the same on every device. */
-export function listLiveLines<Line extends MaterialLine | TaskLine>(lines: RowsById<Line>): Line[] {
-  return [...lines.values()].filter((line) => !line.removed).sort(compareByOrder);
+/** The line, even if it is removed. Null if there is none. */
+export function observeMaterialLine(store: Store, lineId: string) {
+  return store.tables.materialLines.observeRow(lineId);
 }
 
-/** A list's stocks by id. */
-export const observeStocks = memoizeQuery((store, listId: string) =>
-  observeRows(store, 'stocks', { field: 'listId', id: listId }),
-);
+/** The task, even if it is removed. Null if there is none. */
+export function observeTaskLine(store: Store, taskId: string) {
+  return store.tables.taskLines.observeRow(taskId);
+}
 
-/** The ids of a few of the list's items, without loading its lines. */
-export const observePreviewItemIds = memoizeQuery((store, listId: string) =>
-  observeFetchedValue(store, 'materialLines', async () => {
-    const rows = await store.tables.materialLines.querySql<{ item_id: string }>(
-      `select item_id from materialLines where list_id = ? and not data ->> 'removed' limit ?`,
+/** The ids of the list's first items, without loading its lines. */
+export const observePreviewItemIds = shareQuery((store, listId: string) => {
+  const changes = store.tables.materialLines.changes.pipe(
+    filter((lines) => [...lines.values()].some((line) => !line || line.listId === listId)),
+  );
+  return observeFetchedValue({ changes }, async () => {
+    const rows = await store.selectRows<{ itemId: string }>(
+      'select itemId from materialLines where listId = ? and not removed order by "order" limit ?',
       [listId, PREVIEW_ITEM_COUNT],
     );
-    return rows.map((row) => row.item_id);
-  }),
-);
+    return rows.map(({ itemId }) => itemId);
+  }).pipe(distinctUntilChanged(hasSameItems));
+});
 
-function observeLiveLines(store: Store, ...clauses: Q.Clause[]): LiveQuery<MaterialLine[]> {
-  const fetchedLines = observeFetchedValue(store, 'materialLines', () =>
-    store.tables.materialLines.queryRows(...clauses),
-  );
-  return deriveQuery([fetchedLines, observeAllLists(store)], (lines, lists) =>
-    lines.filter((line) => !line.removed && lists.get(line.listId)?.deleted === false),
+/** Leaves out the lines of deleted lists, and sorts the rest by the order of their lists. */
+function sortByList(store: Store, worldId: string, worldLines: Observable<MaterialLine[]>) {
+  return combineLatest([worldLines, observeLists(store, worldId)]).pipe(
+    map(([lines, lists]) => {
+      const linesByListId = new Map<string, MaterialLine[]>(lists.map(({ id }) => [id, []]));
+      for (const line of lines) linesByListId.get(line.listId)?.push(line);
+      return [...linesByListId.values()].flat();
+    }),
+    distinctUntilChanged(hasSameItems),
   );
 }
 
-/** The live material lines of every list of a world. */
-export const observeWorldLines = memoizeQuery((store, worldId: string) =>
-  observeLiveLines(store, Q.where('world_id', worldId)),
-);
+/** The live material lines of a world's lists, archived ones included, list by list. */
+export const observeWorldLines = shareQuery((store, worldId: string) => {
+  const { materialLines } = store.tables;
+  const lines = materialLines.observeRows({ worldId, removed: false }, { sortBy: 'order' });
+  return sortByList(store, worldId, lines);
+});
 
-/** The live lines of one item in every list of a world. */
-export const observeItemLines = memoizeQuery((store, worldId: string, itemId: string) =>
-  observeLiveLines(store, Q.where('world_id', worldId), Q.where('item_id', itemId)),
-);
+/** Those of `observeWorldLines` that are of one item. */
+export const observeItemLines = shareQuery((store, worldId: string, itemId: string) => {
+  const lines = store.tables.materialLines.observeRows({ worldId, itemId, removed: false });
+  return sortByList(store, worldId, lines);
+});
+
+/** Those of `observeWorldLines` that hold more than their target. */
+export const observeSurplusLines = shareQuery((store, worldId: string) => {
+  const conditions = [Q.where('have', Q.gt(Q.column('target')))];
+  const lines = store.tables.materialLines.observeRows({ worldId, removed: false }, { conditions });
+  return sortByList(store, worldId, lines);
+});

@@ -1,60 +1,60 @@
+import {
+  defer,
+  finalize,
+  firstValueFrom,
+  ReplaySubject,
+  share,
+  startWith,
+  switchMap,
+  timer,
+  type Observable,
+} from 'rxjs';
 import type { Store } from '../store.ts';
 
-/** A query result that follows the database, in the shape that `useSyncExternalStore` takes. */
-export interface LiveQuery<Value> {
-  subscribe: (listener: () => void) => () => void;
-  /** Undefined until the first load ends. Throws the error of a failed load. */
-  getValue: () => Value | undefined;
+/** Bridges the time from a render to its effects, and from one screen to the next. */
+const RELEASE_DELAY_MS = 1_000;
+
+/** Emits the present value, and then each new one. Its arguments must be JSON values. */
+export type LiveQuery<Arguments extends unknown[], Value> = (
+  store: Store,
+  ...args: Arguments
+) => Observable<Value>;
+
+/** Makes subscribers with equal arguments share one subscription, which ends with the last of them. */
+export function shareQuery<Arguments extends unknown[], Value>(
+  observeValue: LiveQuery<Arguments, Value>,
+): LiveQuery<Arguments, Value> {
+  const activeQueriesByStore = new WeakMap<Store, Map<string, Observable<Value>>>();
+  return (store, ...args) =>
+    defer(() => {
+      const activeQueries = activeQueriesByStore.get(store) ?? new Map<string, Observable<Value>>();
+      const key = JSON.stringify(args);
+      const query =
+        activeQueries.get(key) ??
+        observeValue(store, ...args).pipe(
+          finalize(() => activeQueries.delete(key)),
+          share({
+            connector: () => new ReplaySubject(1),
+            resetOnRefCountZero: () => timer(RELEASE_DELAY_MS),
+          }),
+        );
+      activeQueriesByStore.set(store, activeQueries.set(key, query));
+      return query;
+    });
 }
 
-/** Wraps `createQuery` so that one store and equal arguments always give the same query. */
-export function memoizeQuery<Arguments extends (string | number | boolean)[], Value>(
-  createQuery: (store: Store, ...args: Arguments) => LiveQuery<Value>,
-): typeof createQuery {
-  const queriesByStore = new WeakMap<Store, Map<string, LiveQuery<Value>>>();
-  return (store, ...args) => {
-    const queries = queriesByStore.get(store) ?? new Map<string, LiveQuery<Value>>();
-    const key = args.join('\n');
-    const query = queries.get(key) ?? createQuery(store, ...args);
-    queriesByStore.set(store, queries.set(key, query));
-    return query;
-  };
+/** The result of `fetchValue`, fetched again after each batch that changes `table`. */
+export function observeFetchedValue<Value>(
+  table: { changes: Observable<unknown> },
+  fetchValue: () => Promise<Value>,
+): Observable<Value> {
+  return table.changes.pipe(startWith(null), switchMap(fetchValue));
 }
 
-/** Computes a value from other queries, again only when one of them has changed. */
-export function deriveQuery<const Inputs extends readonly unknown[], Value>(
-  sources: { [Index in keyof Inputs]: LiveQuery<Inputs[Index]> },
-  computeValue: (...inputs: Inputs) => Value,
-): LiveQuery<Value> {
-  let cached: { inputs: unknown[]; value: Value } | undefined;
-  return {
-    subscribe(listener) {
-      const unsubscribers = sources.map((source) => source.subscribe(listener));
-      return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
-    },
-    getValue() {
-      const inputs = sources.map((source) => source.getValue());
-      if (inputs.includes(undefined)) return undefined;
-      if (!cached?.inputs.every((input, index) => input === inputs[index])) {
-        cached = { inputs, value: computeValue(...(inputs as unknown as Inputs)) };
-      }
-      return cached.value;
-    },
-  };
-}
-
-/** Resolves with the query's current value, loading it first if necessary. */
-export async function fetchQueryValue<Value>(query: LiveQuery<Value>): Promise<Value> {
-  let resolveChange = () => {};
-  const unsubscribe = query.subscribe(() => resolveChange());
-  try {
-    let value = query.getValue();
-    while (value === undefined) {
-      await new Promise<void>((resolve) => (resolveChange = resolve));
-      value = query.getValue();
-    }
-    return value;
-  } finally {
-    unsubscribe();
-  }
+/**
+ * The query's present value, which needs no read while a screen shows it. A value that comes from
+ * `observeFetchedValue` can lag behind the last batch.
+ */
+export function fetchQueryValue<Value>(query: Observable<Value>): Promise<Value> {
+  return firstValueFrom(query);
 }

@@ -1,87 +1,48 @@
-import {
-  EMPTY_TOTALS,
-  getWorldPercent,
-  LOCAL_MEMBER_ID,
-  type List,
-  type ListTotals,
-} from '@village-planner/domain';
-import { observeSettings } from './device.ts';
-import { deriveQuery, memoizeQuery } from './live-query.ts';
-import { observeRows } from './table-queries.ts';
+import { LOCAL_MEMBER_ID } from '@village-planner/domain';
+import { combineLatest, distinctUntilChanged, map } from 'rxjs';
+import { hasSameItems } from '../database/model-table.ts';
+import type { Store } from '../store.ts';
+import { shareQuery } from './live-query.ts';
+import { observeAccountId } from './settings.ts';
 
-export interface ListSummary {
-  list: List;
-  totals: ListTotals;
-}
-
-export const observeReplicas = memoizeQuery((store) => observeRows(store, 'replicas'));
-
-/** Every list on the device by id, deleted ones included. */
-export const observeAllLists = memoizeQuery((store) => observeRows(store, 'lists'));
-
-/** Totals by list id. An empty list has no row. */
-export const observeAllListTotals = memoizeQuery((store) => observeRows(store, 'listTotals'));
+const observeReplicas = shareQuery((store) => store.tables.replicas.observeRows());
 
 /** The local worlds and the signed-in account's shared worlds, oldest first. */
-export const observeWorlds = memoizeQuery((store) =>
-  deriveQuery(
-    [observeRows(store, 'worlds'), observeReplicas(store), observeSettings(store)],
-    (worlds, replicas, { accountId }) =>
-      [...worlds.values()]
-        .filter((world) => {
-          const replica = replicas.get(world.id);
-          return (
-            !world.deleted &&
-            (!replica || (replica.accountId === accountId && !replica.isDownloading))
-          );
-        })
-        .sort((left, right) => left.createdAt - right.createdAt),
+export const observeWorlds = shareQuery((store) =>
+  combineLatest([
+    store.tables.worlds.observeRows({ deleted: false }, { sortBy: 'createdAt' }),
+    observeReplicas(store),
+    observeAccountId(store),
+  ]).pipe(
+    map(([worlds, replicas, accountId]) =>
+      worlds.filter((world) => {
+        const replica = replicas.find(({ id }) => id === world.id);
+        return !replica || (replica.accountId === accountId && !replica.isDownloading);
+      }),
+    ),
+    distinctUntilChanged(hasSameItems),
   ),
 );
 
-/** The id under which this device's player appears in the world's rows. */
-export const observeSelfMemberId = memoizeQuery((store, worldId: string) =>
-  deriveQuery(
-    [observeReplicas(store)],
-    (replicas) => replicas.get(worldId)?.accountId ?? LOCAL_MEMBER_ID,
-  ),
-);
-
-/** Current and former members, longest-standing first. */
-export const observeMembers = memoizeQuery((store, worldId: string) =>
-  deriveQuery([observeRows(store, 'members', { field: 'worldId', id: worldId })], (members) =>
-    [...members.values()].sort((left, right) => left.joinedAt - right.joinedAt),
-  ),
-);
-
-export const observePlanChoices = memoizeQuery((store, worldId: string) =>
-  observeRows(store, 'planChoices', { field: 'worldId', id: worldId }),
-);
-
-export function compareByOrder(
-  left: { id: string; order: number },
-  right: { id: string; order: number },
-): number {
-  return left.order - right.order || (left.id < right.id ? -1 : 1);
+/** Null when the world is missing, deleted or another account's. */
+export function observeWorld(store: Store, worldId: string | null) {
+  return observeWorlds(store).pipe(
+    map((worlds) => worlds.find(({ id }) => id === worldId) ?? null),
+  );
 }
 
-/** The lists that are not deleted, in the player's order. */
-export const observeLists = memoizeQuery((store, worldId: string) =>
-  deriveQuery([observeAllLists(store)], (lists) =>
-    [...lists.values()]
-      .filter((list) => list.worldId === worldId && !list.deleted)
-      .sort(compareByOrder),
-  ),
+/** The id under which this device's player appears in the world's rows. */
+export function observeSelfMemberId(store: Store, worldId: string) {
+  return observeReplicas(store).pipe(
+    map((replicas) => replicas.find(({ id }) => id === worldId)?.accountId ?? LOCAL_MEMBER_ID),
+  );
+}
+
+/** Current and former members, longest-standing first. */
+export const observeMembers = shareQuery((store, worldId: string) =>
+  store.tables.members.observeRows({ worldId }, { sortBy: 'joinedAt' }),
 );
 
-export const observeListSummaries = memoizeQuery((store, worldId: string) =>
-  deriveQuery([observeLists(store, worldId), observeAllListTotals(store)], (lists, totals) =>
-    lists.map((list): ListSummary => ({ list, totals: totals.get(list.id) ?? EMPTY_TOTALS })),
-  ),
-);
-
-export const observeWorldPercent = memoizeQuery((store, worldId: string) =>
-  deriveQuery([observeListSummaries(store, worldId)], (summaries) =>
-    getWorldPercent(summaries.map(({ totals }) => totals)),
-  ),
+export const observePlanChoices = shareQuery((store, worldId: string) =>
+  store.tables.planChoices.observeRows({ worldId }),
 );

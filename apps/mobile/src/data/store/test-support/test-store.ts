@@ -1,8 +1,7 @@
-import { getLineId } from '@village-planner/domain';
+import { openStore } from '../../open-store.ts';
 import { dispatchOps } from '../dispatch.ts';
 import { observeMaterialLines } from '../queries/lines.ts';
 import { fetchQueryValue } from '../queries/live-query.ts';
-import { openStore } from '../store.ts';
 import { createNodeSqlConnection } from './node-sql-connection.ts';
 
 export const QUARTZ = 'minecraft:quartz';
@@ -24,8 +23,13 @@ export async function createTestStore(connection = createNodeSqlConnection()) {
   await dispatch('list.create', { kind: 'project', name: 'Town hall' });
   await dispatch('line.add', { amount: 72 });
   const fetchLine = async (sourceStore = store) =>
-    (await fetchQueryValue(observeMaterialLines(sourceStore, listId))).get(
-      getLineId(listId, QUARTZ),
+    (await fetchQueryValue(observeMaterialLines(sourceStore, listId))).find(
+      ({ itemId }) => itemId === QUARTZ,
     );
   return { connection, store, worldId, listId, dispatch, fetchLine };
+}
+
+export async function readAllRows({ tables }) {
+  const rows = Object.values(tables).map((table) => table.selectRows('order by id', []));
+  return (await Promise.all(rows)).flat();
 }

@@ -1,10 +1,8 @@
-import { Q } from '@nozbe/watermelondb';
 import { TABLE_NAMES, type RowSet } from '@village-planner/domain';
 import type { SyncResponse } from '@village-planner/domain/wire';
-import type { RowTables } from '../../store/database/row-table.ts';
 import type { OutboxEntry, Replica } from '../../store/database/rows.ts';
 import type { Transaction } from '../../store/database/transaction.ts';
-import { getConfirmedRowId } from '../../store/prediction.ts';
+import { getConfirmedRowId, indexById } from '../../store/prediction.ts';
 import type { Store } from '../../store/store.ts';
 import { estimateServerOffset, restampEntries, type RoundTrip } from './clock-correction.ts';
 import { createOverlay, type WorldRow } from './confirmed-rows.ts';
@@ -17,13 +15,14 @@ const MAX_REPLAYED_OP_COUNT = 250;
 export interface Exchange extends RoundTrip {
   /** The replica from which the request was made. */
   replica: Replica;
-  sentEntries: readonly OutboxEntry[];
+  /** The entries that `response` has results for. The server may leave the last sent ones out. */
+  answeredEntries: readonly OutboxEntry[];
   response: SyncResponse;
 }
 
-function stageResults(transaction: Transaction, { sentEntries, response }: Exchange): void {
+function stageResults(transaction: Transaction, { answeredEntries, response }: Exchange): void {
   const resultsByOpId = new Map(response.results.map((result) => [result.opId, result]));
-  for (const entry of sentEntries) {
+  for (const entry of answeredEntries) {
     const result = resultsByOpId.get(entry.id);
     if (!result) throw new Error(`The sync response has no result for op ${entry.id}.`);
     if (result.outcome.status === 'refused') {
@@ -49,25 +48,21 @@ function isSettledHistoryRow(serverRow: WorldRow, predictedRow: WorldRow | undef
   );
 }
 
-function indexById<Row extends { id: string }>(rows: readonly Row[]): Map<string, Row> {
-  return new Map(rows.map((row) => [row.id, row]));
-}
-
 /** Stores pulled rows without a replay. A predicted row stays as it is until the next replay. */
 async function stageRowsKeepingPredictions(transaction: Transaction, rows: RowSet): Promise<void> {
   const { tables } = transaction;
   for (const table of TABLE_NAMES) {
     const rowIds = rows[table].map(({ id }) => id);
-    const shownRows = indexById<WorldRow>(await tables[table].loadRowsById(rowIds));
+    const shownRows = indexById<WorldRow>(await tables[table].fetchRowsById(rowIds));
     // Only a row that the device already shows can be a predicted one.
     const confirmedRowIds = Array.from(shownRows.keys(), (id) => getConfirmedRowId(table, id));
-    const confirmedRows = indexById(await tables.confirmedRows.loadRowsById(confirmedRowIds));
+    const confirmedRows = indexById(await tables.confirmedRows.fetchRowsById(confirmedRowIds));
     for (const row of rows[table]) {
       const confirmedRow = confirmedRows.get(getConfirmedRowId(table, row.id));
       if (confirmedRow && !isSettledHistoryRow(row, shownRows.get(row.id))) {
-        transaction.putCheckedRow('confirmedRows', { ...confirmedRow, row });
+        transaction.putRow('confirmedRows', { ...confirmedRow, row });
       } else {
-        transaction.putCheckedRow(table, row);
+        transaction.putRow(table, row);
         if (confirmedRow) transaction.deleteRow('confirmedRows', confirmedRow.id);
       }
     }
@@ -76,9 +71,9 @@ async function stageRowsKeepingPredictions(transaction: Transaction, rows: RowSe
 
 async function queryUnansweredEntries(
   { tables }: Transaction,
-  { replica, sentEntries }: Exchange,
+  { replica, answeredEntries }: Exchange,
 ): Promise<OutboxEntry[]> {
-  const answeredIds = new Set(sentEntries.map(({ id }) => id));
+  const answeredIds = new Set(answeredEntries.map(({ id }) => id));
   const entries = await queryOutbox(tables, replica, ['pending', 'blocked']);
   return entries.filter(({ id }) => !answeredIds.has(id));
 }
@@ -91,7 +86,7 @@ async function stageClockCorrection(
 ): Promise<OutboxEntry[] | null> {
   const { replica, response } = exchange;
   const now = Math.max(deviceTime + serverOffset, response.serverTime, response.worldClock);
-  const clock = await transaction.loadRow('opClocks', replica.id);
+  const clock = await transaction.tables.opClocks.fetchRow(replica.id);
   if (!clock || clock.at <= now) return null;
 
   const entries = await queryUnansweredEntries(transaction, exchange);
@@ -103,16 +98,17 @@ async function stageClockCorrection(
   for (const [index, entry] of correctedEntries.entries()) {
     if (entry !== entries[index]) transaction.putRow('outbox', entry);
   }
-  transaction.putCheckedRow('opClocks', { ...clock, at: now });
+  transaction.putRow('opClocks', { ...clock, at: now });
   return correctedEntries;
 }
 
-async function hasLongOutbox(
-  tables: RowTables,
-  { replica, sentEntries }: Exchange,
+async function isDrainingLongOutbox(
+  store: Store,
+  { replica, answeredEntries }: Exchange,
 ): Promise<boolean> {
-  const offset = Q.skip(sentEntries.length + MAX_REPLAYED_OP_COUNT);
-  return (await queryOutbox(tables, replica, ['pending'], offset, Q.take(1))).length > 0;
+  if (answeredEntries.length === 0) return false;
+  const range = { offset: answeredEntries.length + MAX_REPLAYED_OP_COUNT, limit: 1 };
+  return (await queryOutbox(store.tables, replica, 'pending', range)).length > 0;
 }
 
 /** The server sends a world's state before its history, but for recent events on the first page. */
@@ -122,7 +118,7 @@ function hasWholeState({ replica, response: { hasMore, rows } }: Exchange): bool
 }
 
 /** Returns the replica as it is once the response has been stored. */
-export function advanceReplica(exchange: Exchange): Replica {
+function advanceReplica(exchange: Exchange): Replica {
   const { replica, response } = exchange;
   return {
     ...replica,
@@ -133,33 +129,17 @@ export function advanceReplica(exchange: Exchange): Replica {
   };
 }
 
-/**
- * Returns up to `limit` entries that follow the sent ones, before the response is stored. Returns
- * none if storing it could change them: a replay blocks ops, and a clock correction restamps them.
- */
-export async function queryFollowingEntries(
-  tables: RowTables,
-  exchange: Exchange,
-  limit: number,
-): Promise<OutboxEntry[]> {
-  const { replica, sentEntries, response } = exchange;
-  if (sentEntries.length < limit || !(await hasLongOutbox(tables, exchange))) return [];
-  const range = [Q.skip(sentEntries.length), Q.take(limit)];
-  const entries = await queryOutbox(tables, replica, ['pending'], ...range);
-  return entries.every(({ op }) => op.at <= response.worldClock) ? entries : [];
-}
-
 /** Stores a response's rows and cursor, and takes the answered ops off the queue, in one batch. */
 export function applySyncResponse(store: Store, exchange: Exchange): Promise<void> {
   const { replica, response } = exchange;
   return store.write(async (transaction) => {
-    const storedReplica = await transaction.loadRow('replicas', replica.id);
+    const storedReplica = await store.tables.replicas.fetchRow(replica.id);
     const isStale =
       storedReplica?.accountId !== replica.accountId || storedReplica.cursor !== replica.cursor;
     if (isStale) return;
 
     const advancedReplica = advanceReplica(exchange);
-    transaction.putCheckedRow('replicas', advancedReplica);
+    transaction.putRow('replicas', advancedReplica);
     stageResults(transaction, exchange);
     const correctedEntries = await stageClockCorrection(transaction, exchange, {
       deviceTime: store.getTime(),
@@ -167,7 +147,7 @@ export function applySyncResponse(store: Store, exchange: Exchange): Promise<voi
     });
 
     // In both cases another exchange follows at once, and the last one replays.
-    if (response.hasMore || (await hasLongOutbox(transaction.tables, exchange))) {
+    if (response.hasMore || (await isDrainingLongOutbox(store, exchange))) {
       return stageRowsKeepingPredictions(transaction, response.rows);
     }
     await stageReplay(transaction, {

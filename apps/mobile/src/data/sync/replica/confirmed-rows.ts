@@ -1,4 +1,3 @@
-import { Q } from '@nozbe/watermelondb';
 import {
   mapTables,
   TABLE_NAMES,
@@ -8,7 +7,7 @@ import {
   type RowSource,
   type TableName,
 } from '@village-planner/domain';
-import type { RowTables } from '../../store/database/row-table.ts';
+import type { Tables } from '../../store/database/tables.ts';
 
 // A world's tables hold what the player sees. The server's version of a row is its `confirmedRows`
 // record if it has one, and otherwise the row itself.
@@ -33,12 +32,9 @@ function applyOverlay<Row extends WorldRow>(
 }
 
 /** Returns the server's version of each row that a pending op has changed. */
-export async function queryConfirmedOverlay(
-  tables: RowTables,
-  worldId: string,
-): Promise<RowOverlay> {
+export async function queryConfirmedOverlay(tables: Tables, worldId: string): Promise<RowOverlay> {
   const overlay = createOverlay();
-  const confirmedRows = await tables.confirmedRows.queryRows(Q.where('world_id', worldId));
+  const confirmedRows = await tables.confirmedRows.fetchRows({ worldId });
   for (const { table, rowId, row } of confirmedRows) overlay[table].set(rowId, row);
   return overlay;
 }
@@ -54,15 +50,18 @@ export function createOverlaySource(source: RowSource, overlay: RowOverlay): Row
         ...ids[table].flatMap((id) => overlay[table].get(id) ?? []),
       ]) as RowSet;
     },
-    async fetchEntriesOfOps(opIds) {
-      const opIdSet = new Set(opIds);
-      const entries = applyOverlay(await source.fetchEntriesOfOps(opIds), overlay.counterEntries);
-      return entries.filter(({ opId }) => opIdSet.has(opId));
+    async fetchRowsByField(table, field, values) {
+      const valueSet = new Set<unknown>(values);
+      const rows = applyOverlay(
+        await source.fetchRowsByField(table, field, values),
+        overlay[table],
+      );
+      return rows.filter((row) => valueSet.has(Reflect.get(row, field)));
     },
     async fetchEntriesInRanges(ranges) {
-      const startTimes = new Map(ranges.map(({ counterId, since }) => [counterId, since]));
-      const isInRange = ({ counterId, at }: CounterEntry) =>
-        at >= (startTimes.get(counterId) ?? Infinity);
+      const startTimes = new Map(ranges.map(({ itemId, since }) => [itemId, since]));
+      const isInRange = ({ itemId, at }: CounterEntry) =>
+        at >= (startTimes.get(itemId) ?? Infinity);
       const storedEntries = await source.fetchEntriesInRanges(ranges);
       return applyOverlay(storedEntries, overlay.counterEntries).filter(isInRange);
     },
@@ -73,17 +72,12 @@ export function createOverlaySource(source: RowSource, overlay: RowOverlay): Row
  * Returns the whole world without the effects of pending ops. It needs no transaction, and so delays
  * no edit: an edit saves the version that it replaces, and those versions are read last.
  */
-export async function queryConfirmedWorld(tables: RowTables, worldId: string): Promise<RowSet> {
+export async function queryConfirmedWorld(tables: Tables, worldId: string): Promise<RowSet> {
   const storedRows = mapTables<WorldRow[]>(() => []);
   for (const table of TABLE_NAMES) {
-    const column = table === 'worlds' ? 'id' : 'world_id';
-    storedRows[table] = await tables[table].queryRows(Q.where(column, worldId));
+    const column = table === 'worlds' ? 'id' : 'worldId';
+    storedRows[table] = await tables[table].selectRows(`where ${column} = ?`, [worldId]);
   }
   const overlay = await queryConfirmedOverlay(tables, worldId);
-  // Sorted, so that a resumed upload splits the world into the same chunks.
-  return mapTables((table) =>
-    applyOverlay(storedRows[table], overlay[table]).sort((left, right) =>
-      left.id < right.id ? -1 : 1,
-    ),
-  ) as RowSet;
+  return mapTables((table) => applyOverlay(storedRows[table], overlay[table])) as RowSet;
 }

@@ -1,12 +1,10 @@
-import { memoizeQuery } from '../../store/queries/live-query.ts';
-import { observeFetchedValue, observeRows } from '../../store/queries/table-queries.ts';
+import { observeFetchedValue, shareQuery } from '../../store/queries/live-query.ts';
 import { countUnsentOps } from './outbox.ts';
 
-export const observeUnsentOpCount = memoizeQuery((store, worldId: string, accountId: string) =>
-  observeFetchedValue(store, 'outbox', () =>
+export const observeUnsentOpCount = shareQuery((store, worldId: string, accountId: string) =>
+  observeFetchedValue(store.tables.outbox, () =>
     countUnsentOps(store.tables, { id: worldId, accountId }),
   ),
 );
 
-/** Notices by the id that each world had while it was shared. */
-export const observeDetachNotices = memoizeQuery((store) => observeRows(store, 'detachNotices'));
+export const observeDetachNotices = shareQuery((store) => store.tables.detachNotices.observeRows());

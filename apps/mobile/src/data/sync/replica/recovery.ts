@@ -1,4 +1,4 @@
-import { mapTables, type CounterEntry, type RowSet } from '@village-planner/domain';
+import { mapTables, type RowSet } from '@village-planner/domain';
 import type { OutboxEntry } from '../../store/database/rows.ts';
 import type { Store } from '../../store/store.ts';
 import { queryConfirmedWorld, type RowOverlay } from './confirmed-rows.ts';
@@ -35,11 +35,11 @@ export async function resetReplica(
   pull: FullPull,
 ): Promise<void> {
   const pulledRows = getRowChanges(await queryConfirmedWorld(store.tables, worldId), pull.rows);
-  const pulledEntries = [...pull.rows.counterEntries.values()] as CounterEntry[];
-  const knownOpIds = new Set(pulledEntries.map(({ opId }) => opId));
+  const historyRows = [...pull.rows.counterEntries.values(), ...pull.rows.fieldEdits.values()];
+  const knownOpIds = new Set(historyRows.map((row) => row && 'opId' in row && row.opId));
 
   await store.write(async (transaction) => {
-    const storedReplica = await transaction.loadRow('replicas', worldId);
+    const storedReplica = await store.tables.replicas.fetchRow(worldId);
     if (!storedReplica) return;
     const replica = {
       ...storedReplica,
@@ -48,7 +48,7 @@ export async function resetReplica(
       isDownloading: false,
       cursor: pull.cursor,
     };
-    transaction.putCheckedRow('replicas', replica);
+    transaction.putRow('replicas', replica);
 
     const entries = await queryOutbox(transaction.tables, replica, [
       'pending',

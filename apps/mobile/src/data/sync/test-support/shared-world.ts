@@ -31,7 +31,7 @@ export async function createLocalWorld() {
       /** Returns an array that receives the quartz line's `have` after each batch that stores it. */
       recordShownAmounts() {
         const amounts = [];
-        device.store.tables.materialLines.observeChanges((lines) => {
+        device.store.tables.materialLines.changes.subscribe((lines) => {
           for (const line of lines.values()) if (line?.itemId === QUARTZ) amounts.push(line.have);
         });
         return amounts;

@@ -1,18 +1,19 @@
-import { OpRefusedError } from '@village-planner/domain';
+import { fetchAppliedOpIds, OpRefusedError } from '@village-planner/domain';
+import { createEntryOps } from '../commands/entry-ops.ts';
 import { dispatchOps, type OpSource } from '../store/dispatch.ts';
-import type { EntryJournal, JournalEntry } from '../store/entry-journal.ts';
 import { createRowSource } from '../store/row-source.ts';
 import type { Store } from '../store/store.ts';
-import { createEntryOps } from './entry-ops.ts';
+import type { EntryJournal, JournalEntry } from './entry-journal.ts';
 
 async function replayEntry(store: Store, entry: JournalEntry): Promise<void> {
   const { worldId, opId, amount } = entry;
-  const opSource: OpSource = async (transaction) => {
-    const committedEntries = await createRowSource(transaction, worldId).fetchEntriesOfOps([opId]);
-    if (committedEntries.length > 0) return [];
-    return createEntryOps(store, transaction, entry, { mode: 'collected', amount });
+  const opSource: OpSource = async () => {
+    const appliedOpIds = await fetchAppliedOpIds(createRowSource(store.tables, worldId), [opId]);
+    return appliedOpIds.has(opId)
+      ? []
+      : createEntryOps(store, entry, { mode: 'collected', amount });
   };
-  await dispatchOps(store, worldId, opSource, entry);
+  await dispatchOps(store, worldId, opSource, { origin: entry });
 }
 
 /**

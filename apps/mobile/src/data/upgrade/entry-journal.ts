@@ -1,16 +1,9 @@
-import type { PlanLogTarget } from '@village-planner/catalog/planner';
-import type { OpOrigin } from './dispatch.ts';
-
-/** The row that an entry is made on: a line of a list, or a row of its plan. */
-export interface EntryTarget {
-  worldId: string;
-  listId: string;
-  kind: 'line' | PlanLogTarget['kind'];
-  itemId: string;
-}
+import type { EntryTarget } from '../commands/entry-ops.ts';
 
 /** A Collected entry that version 1.0.0 showed before its commit. */
-export interface JournalEntry extends EntryTarget, OpOrigin {
+export interface JournalEntry extends EntryTarget {
+  opId: string;
+  time: number;
   amount: number;
 }
 

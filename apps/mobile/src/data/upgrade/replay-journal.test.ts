@@ -1,7 +1,7 @@
 import { expect, test, vi } from 'vitest';
-import { EntryJournal } from '../store/entry-journal.ts';
+import { loadPlan } from '../commands/load-plan.ts';
 import { createTestStore, QUARTZ } from '../store/test-support/test-store.ts';
-import { loadPlan } from './load-plan.ts';
+import { EntryJournal } from './entry-journal.ts';
 import { replayJournal } from './replay-journal.ts';
 
 /** A store, and a version 1 journal with one entry of +16. Never edit this format. */
