@@ -33,7 +33,7 @@ test('removing a favorite can be undone', async ({ page }) => {
 
 test('a row shows the versions of its pack and of the game', async ({ page }) => {
   await searchCatalog(page, 'tuberia');
-  await expect(getButton(page, 'Fluid Pipe Create 6.0.0 · 1.21.1')).toBeInViewport();
+  await expect(getButton(page, 'Fluid Pipe Create 6.0.10 · 1.21.1')).toBeInViewport();
 });
 
 test('the pack filter leaves only that pack', async ({ page }) => {

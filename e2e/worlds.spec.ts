@@ -81,7 +81,7 @@ test('saving an edited world returns to World Home with the changes', async ({ p
   await page.getByRole('button', { name: 'Edit world' }).click();
   await page.getByRole('textbox', { name: 'Name' }).fill('Mana farm');
   await page.getByRole('checkbox', { name: 'Botania' }).click();
-  await expect(page.getByText('will move from 26.2 to 1.20.1')).toBeVisible();
+  await expect(page.getByText('will move from 26.4.1 to 1.20.1')).toBeVisible();
   await getButton(page, 'Save').click();
   await expect(page.getByRole('heading', { level: 1 })).toHaveText('Mana farm');
   await expect(page.getByRole('main')).toContainText('0% · 1.20.1 · Botania');

@@ -16,6 +16,8 @@ const definitionSchema = type({
   'license?': 'string > 0',
   url: 'string > 0',
   position: 'number',
+  /** By game version, all the releases that its archive serves, oldest first. Default: its own. */
+  'releases?': { '[string]': 'string[]' },
 });
 
 export function getPackFilePath(packId: string, fileName: string): string {
@@ -32,12 +34,13 @@ export const PACK_DEFINITIONS = readdirSync(PACKS_DIRECTORY, { withFileTypes: tr
   .filter((entry) => entry.isDirectory())
   .map((entry) => readDefinition(entry.name))
   .sort((left, right) => left.position - right.position)
-  .map(({ id, name, nameEs = name, addOnNamespaces = [], author, license, url }) => ({
+  .map(({ id, name, nameEs = name, addOnNamespaces = [], author, license, url, releases = {} }) => ({
     id,
     nameEn: name,
     nameEs,
     namespaces: [id, ...addOnNamespaces],
     credit: { author, license, url },
+releases,
   }));
 
 /** Imports `fileName` from each pack directory that has it. The map is by pack id, in pack order. */

@@ -42,3 +42,8 @@ export function writeFiles(directory: string, files: StageOutput['files']): void
 export function formatJsonRows(rows: readonly unknown[]): string {
   return `[\n${rows.map((row) => JSON.stringify(row)).join(',\n')}\n]\n`;
 }
+
+/** Fails a stage with all of `messages` at once, if there are any. */
+export function throwErrors(messages: readonly string[]): void {
+  if (messages.length > 0) throw new Error(messages.join('\n'));
+}

@@ -4,7 +4,7 @@ import { parseArgs } from 'node:util';
 import {
   BASE_PACK_ID,
   findPack,
-  GAME_VERSIONS,
+  GAME_RELEASES,
   PACKS,
   type CatalogScope,
 } from '@village-planner/catalog/items';
@@ -32,8 +32,8 @@ async function formatUsage(): Promise<string> {
 }
 
 function parseScope(gameVersion: string | undefined, packList: string | undefined): CatalogScope {
-  if (gameVersion !== undefined && !GAME_VERSIONS.includes(gameVersion)) {
-    throw new Error(`Unknown --game "${gameVersion}". Versions: ${GAME_VERSIONS.join(', ')}.`);
+  if (gameVersion !== undefined && !GAME_RELEASES.includes(gameVersion)) {
+    throw new Error(`Unknown --game "${gameVersion}". Versions: ${GAME_RELEASES.join(', ')}.`);
   }
   if (packList === undefined) return { gameVersion };
   const packIds = packList.split(/[\s,]+/).filter((packId) => packId !== '');

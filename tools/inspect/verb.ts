@@ -1,5 +1,6 @@
 import type { ParseArgsOptionsConfig } from 'node:util';
 import {
+getCatalogVersion,
   listGameVersions,
   type CatalogItem,
   type CatalogScope,
@@ -40,7 +41,7 @@ export function chooseGameVersion(scope: CatalogScope, itemIds: readonly string[
       ? listGameVersions(scope.enabledPacks ?? [])
       : [scope.gameVersion];
   const gameVersion = candidates.findLast((candidate) =>
-    items.every((item) => item.gameVersions.includes(candidate)),
+    items.every((item) => item.gameVersions.includes(getCatalogVersion(candidate))),
   );
   if (gameVersion === undefined) {
     throw new Error(`No game version among ${candidates.join(', ')} has ${itemIds.join(' and ')}.`);

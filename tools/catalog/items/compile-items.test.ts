@@ -4,6 +4,7 @@ import { dirname, join } from 'node:path';
 import { strToU8, zipSync } from 'fflate';
 import { expect, onTestFinished, test } from 'vitest';
 import { readSources } from '../sources/index.ts';
+import { throwErrors } from '../stage-output.ts';
 import { compileItems } from './compile-items.ts';
 import { createTranslator } from './model-translations.ts';
 import { readItems } from './read-items.ts';
@@ -39,7 +40,7 @@ function compileJars(jars, dictionary = {}) {
   const translator = createTranslator(packId, dictionary);
   const sourceItems = packArchives.flatMap((archive) => readItems(archive, {}));
   const items = compileItems(packId, sourceItems, translator, {});
-  translator.assertComplete();
+  throwErrors(translator.listErrors());
   return items;
 }
 

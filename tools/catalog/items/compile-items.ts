@@ -5,6 +5,7 @@ import {
   getLocaleLanguage,
   type CatalogItem,
 } from '@village-planner/catalog/items';
+import { throwErrors } from '../stage-output.ts';
 import { findQualifier, type ItemRules } from './item-rules.ts';
 import type { LocalizedText } from './language-files.ts';
 import type { Translator } from './model-translations.ts';
@@ -22,6 +23,15 @@ function groupHistories(sourceItems: readonly SourceItem[]): ItemHistory[] {
 
 function findDuplicates(values: readonly string[]): Set<string> {
   return new Set(values.filter((value, index) => values.indexOf(value) !== index));
+}
+
+export function assertUniqueNames(packId: string, items: readonly Pick<CatalogItem, 'id' | 'nameEn'>[]): void {
+  const sharedNames = findDuplicates(items.map((item) => item.nameEn));
+  const messages = [...sharedNames].map((name) => {
+    const ids = items.filter((item) => item.nameEn === name).map((item) => item.id);
+    return `Several ${packId} items are named "${name}": ${ids.join(', ')}. Add qualifiers to its items.ts.`;
+  });
+  throwErrors(messages);
 }
 
 /** A mod's Spanish file repeats the English where nobody translated it. The base game's is complete. */
@@ -107,12 +117,7 @@ export function compileItems(
     names: chooseDisplayNames(packId, history, sharedNames, translator, rules),
   }));
 
-  const [ambiguousName] = findDuplicates(drafts.map(({ names }) => names.nameEn));
-  if (ambiguousName !== undefined) {
-    throw new Error(
-      `Several ${packId} items are named "${ambiguousName}". Add qualifiers to packs/${packId}/items.ts.`,
-    );
-  }
+  assertUniqueNames(packId, drafts.map(({ history, names }) => ({ id: history[0].id, ...names })));
   // Where a translation merges two English names, the English name tells the items apart.
   const sharedSpanishNames = findDuplicates(drafts.map(({ names }) => names.nameEs));
   return drafts.map(({ history, names }) => {

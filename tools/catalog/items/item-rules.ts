@@ -7,6 +7,13 @@ export type StackSizeRules = Readonly<Record<number, string>>;
 export interface ItemRules {
   /** Ids with a model and a name that no player can hold: debug tools and parts of other blocks. */
   readonly technicalItemPattern?: RegExp;
+  /** By game version, the ids that its registry lists although they are still experimental. */
+  readonly experimentalItemPatterns?: Readonly<Record<string, RegExp>>;
+  /**
+   * The catalog's id by the id that another version uses. Worlds store the catalog's id, so an id
+   * that has been released stays, and a later rename becomes its alias.
+   */
+  readonly aliases?: Readonly<Record<string, string>>;
   /** Language keys that do not follow from the id. `$1` and `$2` are the pattern's groups. */
   readonly nameKeys?: readonly (readonly [itemIdPattern: RegExp, key: string])[];
   /** English names of items that the game names at run time, from their contents. */
@@ -29,6 +36,10 @@ export function listNameKeys(itemId: string, rules: ItemRules): string[] {
   return itemId.endsWith('_smithing_template')
     ? [...keys, 'item.minecraft.smithing_template']
     : keys;
+}
+
+export function isObtainable(itemId: string, gameVersion: string, rules: ItemRules): boolean {
+  return !rules.technicalItemPattern?.test(itemId) && !rules.experimentalItemPatterns?.[gameVersion]?.test(itemId);
 }
 
 export function findQualifier(

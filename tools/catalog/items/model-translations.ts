@@ -5,8 +5,8 @@ import { getPackFilePath } from '../pack-registry.ts';
 export interface Translator {
   /** Returns `english` and records it as missing when the dictionary lacks it. */
   readonly translate: (english: string) => string;
-  /** Throws unless the dictionary holds exactly the texts that `translate` was asked for. */
-  readonly assertComplete: () => void;
+  /** Empty when the dictionary holds exactly the texts that `translate` was asked for. */
+  readonly listErrors: () => string[];
 }
 
 const dictionarySchema = type({ '[string]': 'string > 0' });
@@ -21,9 +21,8 @@ export function readDictionary(packId: string): Record<string, string> {
 export function createTranslator(packId: string, dictionary: Record<string, string>): Translator {
   const requestedTexts = new Set<string>();
 
-  function assertEmpty(texts: string[], problem: string): void {
-    if (texts.length === 0) return;
-    throw new Error(`packs/${packId}/translations.json ${problem}: ${JSON.stringify(texts)}`);
+  function describeTexts(problem: string, texts: string[]): string[] {
+    return texts.length === 0 ? [] : [`packs/${packId}/translations.json ${problem}: ${JSON.stringify(texts)}`];
   }
 
   return {
@@ -31,15 +30,9 @@ export function createTranslator(packId: string, dictionary: Record<string, stri
       requestedTexts.add(english);
       return dictionary[english] ?? english;
     },
-    assertComplete() {
-      assertEmpty(
-        [...requestedTexts].filter((text) => !(text in dictionary)),
-        'is missing keys',
-      );
-      assertEmpty(
-        Object.keys(dictionary).filter((text) => !requestedTexts.has(text)),
-        'has unused keys',
-      );
-    },
-  };
+listErrors: () => [
+...describeTexts('is missing keys', [...requestedTexts].filter((text) => !(text in dictionary))),
+...describeTexts('has unused keys', Object.keys(dictionary).filter((text) => !requestedTexts.has(text))),
+],
+};
 }

@@ -1,26 +1,28 @@
-import { BASE_PACK_ID, getItemPath, resolveItemId } from '@village-planner/catalog/items';
+import { BASE_PACK_ID, getItemPath } from '@village-planner/catalog/items';
 import { type } from 'arktype';
+import { listRecipePaths } from '../recipes/recipe-files.ts';
 import type { PackArchive } from '../sources/index.ts';
-import { listNameKeys, type ItemRules } from './item-rules.ts';
+import { isObtainable, listNameKeys, type ItemRules } from './item-rules.ts';
 import { readLanguageFiles, type LocalizedText } from './language-files.ts';
 import { inferStackSize } from './stack-sizes.ts';
 
 /** An item as one version of its pack describes it. */
 export interface SourceItem {
   readonly id: string;
+/** The id in this version, which differs from `id` after a rename. */
+readonly gameId: string;
   readonly gameVersion: string;
   readonly names: LocalizedText & { readonly en_us: string };
   /** The tooltip line under the name, such as a music disc's track. */
   readonly descriptions: LocalizedText;
-  /** Undefined for a base game version that has no component report. */
+  /** Undefined for a base game version whose reports do not state it. */
   readonly stackSize: number | undefined;
   readonly mentionCount: number;
 }
 
 const COMPONENT_REPORT_PATH = 'reports/item_components.json';
 const registrySchema = type('string[]');
-const componentReportSchema = type({ '[string]': { 'minecraft:max_stack_size': 'number' } });
-const RECIPE_PATH_PATTERN = /^data\/[^/]+\/recipes?\/.+\.json$/;
+const componentReportSchema = type({ '[string]': { 'minecraft:max_stack_size?': 'number' } });
 
 /** A mod ships no registry, so every item model is a candidate. Those without a name are not items. */
 function listCandidateIds(archive: PackArchive): string[] {
@@ -28,12 +30,15 @@ function listCandidateIds(archive: PackArchive): string[] {
     const paths = registrySchema.assert(archive.readJson('reports/items.json'));
     return paths.map((path) => `${BASE_PACK_ID}:${path}`);
   }
-  return archive.namespaces.flatMap((namespace) =>
-    archive.listPaths(`assets/${namespace}/models/item/`).flatMap((modelPath) => {
-      const path = /\/models\/item\/(\w+)\.json$/.exec(modelPath)?.[1];
+  return archive.namespaces.flatMap((namespace) => {
+    // From 1.21.4, each item has a file under `items/` that points to its model.
+    const definitionPaths = archive.listPaths(`assets/${namespace}/items/`);
+    const filePaths = definitionPaths.length > 0 ? definitionPaths : archive.listPaths(`assets/${namespace}/models/item/`);
+    return filePaths.flatMap((filePath) => {
+      const path = /\/items?\/(\w+)\.json$/.exec(filePath)?.[1];
       return path === undefined ? [] : [`${namespace}:${path}`];
-    }),
-  );
+    });
+  });
 }
 
 function createStackSizeLookup(
@@ -54,7 +59,7 @@ function createStackSizeLookup(
 
 function countRecipeMentions(archive: PackArchive): Map<string, number> {
   const counts = new Map<string, number>();
-  for (const path of archive.listPaths('data/').filter((name) => RECIPE_PATH_PATTERN.test(name))) {
+  for (const path of listRecipePaths(archive)) {
     const text = new TextDecoder().decode(archive.readBytes(path));
     for (const id of new Set(text.match(/\w+:\w+/g))) counts.set(id, (counts.get(id) ?? 0) + 1);
   }
@@ -67,7 +72,7 @@ export function readItems(archive: PackArchive, rules: ItemRules): SourceItem[] 
   const mentionCounts = countRecipeMentions(archive);
 
   return listCandidateIds(archive)
-    .filter((id) => !rules.technicalItemPattern?.test(id))
+    .filter((id) => isObtainable(id, archive.gameVersion, rules))
     .flatMap((id) => {
       const nameKeys = listNameKeys(id, rules);
       const names = findTexts(nameKeys);
@@ -77,10 +82,11 @@ export function readItems(archive: PackArchive, rules: ItemRules): SourceItem[] 
         throw new Error(`${id} in ${archive.label} has no English name.`);
       }
       return {
-        id: resolveItemId(id),
+        id: rules.aliases?.[id] ?? id,
+gameId: id,
         gameVersion: archive.gameVersion,
         names: { ...names, en_us: nameEn },
-        descriptions: findTexts(nameKeys.map((key) => `${key}.desc`)),
+        descriptions: findTexts([...nameKeys.map((key) => `${key}.desc`), `jukebox_song.${id.replace(':music_disc_', '.')}`]),
         stackSize: findStackSize(id),
         mentionCount: mentionCounts.get(id) ?? 0,
       };

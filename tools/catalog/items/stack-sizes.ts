@@ -8,7 +8,7 @@ const COMMON_BLOCK_RULES = { 16: '*_sign *_banner', 1: '*_bed' };
 /** The kinds of item that the base game does not stack either. */
 const COMMON_ITEM_RULES = {
   16: '*_sign *_armor_stand',
-  1: `*_sword *_pickaxe *_axe *_shovel *_hoe *_shears *_bow *_crossbow *_trident *_shield
+  1: `*_sword *_pickaxe *_axe *_shovel *_hoe *_shears *_bow *_crossbow *_trident *_spear *_shield
      *_fishing_rod *_helmet *_chestplate *_leggings *_boots *_elytra *_armor *_saddle *_bucket
      bucket_of_* *_boat *_minecart music_disc_* *_banner_pattern *_potion *_soup *_stew
      *wrench *_hammer *_dagger *_staff *_wand *goggles *_ring ring_of_* *_amulet *_pendant *_belt`,

@@ -2,7 +2,7 @@ import { loadItemCatalog } from '@village-planner/catalog/items-node';
 import { describe, expect, it } from 'vitest';
 import { compilePack } from './compile-pack.ts';
 import { loadFormatRegistry } from './format-registry.ts';
-import { createNameLookup } from './names/name-lookup.ts';
+import { createNameIndex } from './names/name-lookup.ts';
 import { createResourceRegistry } from './resource-registry.ts';
 
 const GAME_VERSION = '1.20.1';
@@ -40,11 +40,12 @@ function compileRecipeFile(fields, tagValues = {}) {
   ];
   const loaderTagArchives = [createArchive('forge', createTagFile('forge'))];
   return compilePack(mod, {
-    formats,
+    formats: { ...formats, getPackFormats: () => ({ readers: {} }) },
     resources: createResourceRegistry({ packArchives, loaderTagArchives }, items, GAME_VERSION),
-    names: createNameLookup(packArchives, items, GAME_VERSION),
+    names: createNameIndex(packArchives, items).getLookup(mod),
     packItemIds: new Set(),
-    laterArchives: [],
+laterArchives: [],
+newerArchives: [],
   });
 }
 
@@ -58,11 +59,18 @@ describe('errors', () => {
     [{ result: { id: 'goety:missing' } }, 'goety:missing resolves to nothing'],
     [{ result: { id: 'minecraft:stone', count: 0 } }, 'outputs must have positive integer amounts'],
     [{ result: { id: 'minecraft:stone', count: '2' } }, '$.result.count must be a number'],
+[{ block_result: 'minecraft:sand' }, 'The reader of minecraft:crafting_shapeless did not use block_result'],
+[{ result: { id: 'minecraft:stone', bonus: 1 } }, 'The reader of minecraft:crafting_shapeless did not use result.bonus'],
+[{ ingredients: [{ item: 'minecraft:dirt', nbt: '{Wet:1b}' }] }, 'The reader of minecraft:crafting_shapeless did not use ingredients.nbt'],
   ])('reports %j with its file', (fields, message) => {
     expect(compileRecipeFile(fields).errors).toEqual([
       expect.stringContaining(`goety.zip, data/goety/recipes/test.json: ${message}`),
     ]);
   });
+});
+
+it('accepts a field that a pack ignores', () => {
+  expect(compileRecipeFile({ group: 'stones' }).errors).toEqual([]);
 });
 
 describe('omitted recipes', () => {

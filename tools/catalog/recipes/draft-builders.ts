@@ -30,8 +30,17 @@ export function prefixName(prefixEn: string, prefixEs: string, name: LocalizedNa
   return joinNames([createLabel(prefixEn, prefixEs), name], ': ');
 }
 
+/** For example "Enchanted Book (Mending)". */
+export function qualifyName(name: LocalizedName, qualifier: LocalizedName): LocalizedName {
+  return joinNames([name, createLabel(' (', ' ('), qualifier, createLabel(')', ')')], '');
+}
+
 export function toResourceId(registry: Registry, id: string): string {
   return registry === 'item' ? id : `${registry}/${id}`;
+}
+
+export function getNamespace(resourceId: string): string {
+  return /([^/]+):/.exec(resourceId)?.[1] ?? '';
 }
 
 /** The part of `id` after its namespace. */

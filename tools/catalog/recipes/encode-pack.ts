@@ -8,25 +8,12 @@ import {
   type RecipeRow,
   type ResourceRow,
 } from '@village-planner/catalog/recipe-file';
-import { formatJsonRows } from '../stage-output.ts';
+import { createIndexTable } from '../index-table.ts';
 import type { CompiledIngredient, CompiledRecipe } from './compile-draft.ts';
 import type { CompiledPack } from './compile-pack.ts';
 import type { Condition } from './condition.ts';
 import type { ProcessDraft } from './draft.ts';
 import type { Descriptions } from './names/descriptions.ts';
-
-/** Assigns each distinct value the index of its first use. */
-function createTable<Value>(getKey: (value: Value) => string = JSON.stringify) {
-  const values: Value[] = [];
-  const indexByKey = new Map<string, number>();
-  function getIndex(value: Value): number {
-    const key = getKey(value);
-    const index = indexByKey.get(key) ?? values.push(value) - 1;
-    indexByKey.set(key, index);
-    return index;
-  }
-  return { values, getIndex };
-}
 
 /** For each of `targetCount` indexes, the indexes of the lists that contain it. */
 function invertIndex(lists: readonly (readonly number[])[], targetCount: number): number[][] {
@@ -45,15 +32,15 @@ function joinRows(rows: readonly string[]): string {
 
 export function encodePack(
   packId: string,
-  pack: CompiledPack,
+  pack: Pick<CompiledPack, 'recipes' | 'dynamicRecipes'>,
   containerByItemId: Record<string, string>,
   descriptions: Descriptions,
 ): PackFile {
-  const conditions = createTable<Condition>();
-  const names = createTable<LocalizedName>();
-  const processes = createTable<ProcessDraft>();
-  const resources = createTable<string>();
-  const ingredients = createTable<CompiledIngredient>((ingredient) => ingredient.key);
+  const conditions = createIndexTable<Condition>();
+  const names = createIndexTable<LocalizedName>();
+  const processes = createIndexTable<ProcessDraft>();
+  const resources = createIndexTable<string>();
+  const ingredients = createIndexTable<CompiledIngredient>((ingredient) => ingredient.key);
 
   function encodeVariant(variant: LocalizedName | undefined): [number?] {
     return variant ? [names.getIndex(variant)] : [];
@@ -137,6 +124,7 @@ export function encodePack(
     substances: substanceIds.map(descriptions.describeSubstance).map(encodeName),
     names: names.values,
     containerByItemId,
+recipeIdByFormerId: Object.fromEntries(pack.recipes.flatMap(({ id, formerIds = [] }) => formerIds.map((formerId) => [formerId, id]))),
     dynamicRecipes,
     resourceIds: joinRows(resources.values),
     resourceRows: joinRows(resourceRows.map((row) => JSON.stringify(row))),
@@ -147,11 +135,3 @@ export function encodePack(
   };
 }
 
-/** One field per line, and one line for each name, process or other object of an array. */
-export function formatPackFile(file: PackFile): string {
-  const fields = Object.entries(file).map(([key, value]) => {
-    const isTable = Array.isArray(value) && value.length > 0 && typeof value[0] !== 'number';
-    return `"${key}":${isTable ? formatJsonRows(value).trimEnd() : JSON.stringify(value)}`;
-  });
-  return `{\n${fields.join(',\n')}\n}\n`;
-}

@@ -1,30 +1,38 @@
+import { BASE_PACK_ID } from '@village-planner/catalog/items';
 import { importPackModules } from '../pack-registry.ts';
 import type { FormatReader, PackFormats } from './draft.ts';
+import type { VariantRules } from './variant-rules.ts';
 
-export interface FormatRegistry {
-  /** Searches every pack, since a mod may ship recipes in another mod's format. */
-  getReader(type: string): FormatReader;
-  getPackFormats(packId: string): PackFormats;
-  toolItemIds: ReadonlySet<string>;
-  substanceNames: NonNullable<PackFormats['substanceNames']>;
+export type FormatRegistry = Awaited<ReturnType<typeof loadFormatRegistry>>;
+
+function mergeRecords<Value>(records: readonly (Readonly<Record<string, Value>> | undefined)[]) {
+  return Object.fromEntries(records.flatMap((record) => Object.entries(record ?? {})));
 }
 
-export async function loadFormatRegistry(): Promise<FormatRegistry> {
+/** The rules of all packs, since a mod may ship recipes in another mod's format. */
+export async function loadFormatRegistry() {
   const modules = await importPackModules<{ formats: PackFormats }>('recipes.ts');
+  const variantModules = await importPackModules<{ variantRules: VariantRules }>('variants.ts');
   const packs = [...modules.values()].map((module) => module.formats);
-  const readerByType = new Map(packs.flatMap((pack) => Object.entries(pack.readers)));
+  const readerByType = mergeRecords(packs.map((pack) => pack.readers));
+  const getPackFormats = (packId: string): PackFormats => modules.get(packId)?.formats ?? { readers: {} };
 
   return {
-    getReader(type) {
-      const reader = readerByType.get(type);
-      if (!reader)
-        throw new Error(`Unknown recipe type "${type}". Add a reader to the pack's recipes.ts.`);
+    getPackFormats,
+    getReader(type: string): FormatReader {
+      const reader = readerByType[type];
+      if (!reader) throw new Error(`Unknown recipe type "${type}". Add a reader to the pack's recipes.ts.`);
       return reader;
     },
-    getPackFormats: (packId) => modules.get(packId)?.formats ?? { readers: {} },
+    /** For a file of `packId` that has the recipe type `type`. */
+    listIgnoredFields: (packId: string, type: string): string[] =>
+      [getPackFormats(BASE_PACK_ID), getPackFormats(packId), ...packs.filter((pack) => type in pack.readers)]
+        .flatMap(({ ignoredFields = {} }) => [ignoredFields['*'], ignoredFields[type]])
+        .flatMap((fields) => fields?.split(/\s+/) ?? []),
+    variantRules: [...variantModules.values()].map((module) => module.variantRules),
+    conditionReaders: mergeRecords(packs.map((pack) => pack.conditionReaders)),
+    tagSubstitutes: mergeRecords(packs.map((pack) => pack.tagSubstitutes)),
+    substanceNames: mergeRecords(packs.map((pack) => pack.substanceNames)),
     toolItemIds: new Set(packs.flatMap((pack) => pack.toolItemIds ?? [])),
-    substanceNames: Object.fromEntries(
-      packs.flatMap((pack) => Object.entries(pack.substanceNames ?? {})),
-    ),
   };
 }

@@ -1,11 +1,11 @@
 import { BASE_PACK_ID, resolveItemId, type ItemCatalog } from '@village-planner/catalog/items';
-import { isItemId } from '@village-planner/catalog/recipe-file';
+import { isItemId, memoize } from '@village-planner/catalog/recipe-file';
 import type { Archive, CatalogSources } from '../sources/index.ts';
 import { ALWAYS, combineAll, combineAny, NEVER, type Condition } from './condition.ts';
+import { getNamespace } from './draft-builders.ts';
 import type { Registry, Selector } from './draft.ts';
 import { JsonNode } from './parsing/json-node.ts';
 import { readSelector } from './parsing/stacks.ts';
-import { TAG_SUBSTITUTES } from './tag-substitutes.ts';
 
 export interface Member {
   resourceId: string;
@@ -35,10 +35,6 @@ const TAG_PATH = /^data\/([^/]+)\/tags\/(items?|fluids?|mekanism\/\w+)\/(.+)\.js
 
 /** Tags list a fluid's flowing state beside its source, but only the source can be stored. */
 const FLOWING_FLUID = /^fluid\/.*(:flowing_|_flowing$)/;
-
-export function getNamespace(resourceId: string): string {
-  return /([^/]+):/.exec(resourceId)?.[1] ?? '';
-}
 
 function getTagRegistry(directory: string): Registry {
   if (directory.startsWith('item')) return 'item';
@@ -95,6 +91,7 @@ export function createResourceRegistry(
   sources: CatalogSources,
   items: ItemCatalog,
   gameVersion: string,
+ tagSubstitutes: Readonly<Record<string, Selector>> = {},
 ): ResourceRegistry {
   const packs = sources.packArchives.filter((archive) => archive.gameVersion === gameVersion);
   const itemIds = new Set(items.listItems({ gameVersion }).map((item) => item.id));
@@ -124,8 +121,8 @@ export function createResourceRegistry(
     return exists ? [{ resourceId, condition, archiveIndex: 0 }] : [];
   }
 
-  function resolveTag(key: string): Member[] {
-    const substitute = TAG_SUBSTITUTES[key];
+const resolveTag = memoize((key: string): Member[] => {
+ const substitute = tagSubstitutes[key.replace(/^item\//, '')];
     if (substitute && !entriesByTag.has(key)) return resolveSelector(substitute);
     const members = (entriesByTag.get(key) ?? []).flatMap((entry) =>
       resolveSelector(entry.selector).map((member) => ({
@@ -135,7 +132,7 @@ export function createResourceRegistry(
       })),
     );
     return mergeDuplicates(members.sort((left, right) => left.archiveIndex - right.archiveIndex));
-  }
+  });
 
   function resolveSelector(selector: Selector): Member[] {
     switch (selector.kind) {

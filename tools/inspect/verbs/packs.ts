@@ -8,7 +8,7 @@ export const verb: Verb = {
   run({ scope }) {
     const packVersions = PACKS.filter((pack) => scope.enabledPacks?.includes(pack.id) ?? true)
       .flatMap(({ id, versions }) => versions.map((version) => ({ id, ...version })))
-      .filter(({ gameVersion }) => gameVersion === (scope.gameVersion ?? gameVersion));
+      .filter(({ gameVersion, releases }) => releases.includes(scope.gameVersion ?? gameVersion));
 
     return Promise.all(
       packVersions.map(async ({ id, gameVersion, modVersion }) => {

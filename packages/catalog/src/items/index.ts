@@ -2,7 +2,7 @@ export { BASE_PACK_ID } from '@village-planner/domain';
 export { createItemCatalog, DEFAULT_STACK_SIZE, isItemInScope } from './item-catalog.ts';
 export {
   createCustomItemId,
-  findFormerItemId,
+  findAliasId,
   getItemIdInVersion,
   getItemPath,
   isCustomItemId,
@@ -10,10 +10,13 @@ export {
 } from './item-ids.ts';
 export { GAME_LOCALES, getDisplayName, getLocaleLanguage } from './item-names.ts';
 export {
+  findModVersion,
   findNewestGameVersion,
   findPack,
   findPackOfItem,
+  GAME_RELEASES,
   GAME_VERSIONS,
+  getCatalogVersion,
   listGameVersions,
   PACKS,
 } from './packs.ts';

@@ -1,6 +1,7 @@
 import { BASE_PACK_ID } from '@village-planner/domain';
 import { getItemPath, isCustomItemId, resolveItemId } from './item-ids.ts';
 import { getDisplayName } from './item-names.ts';
+import { getCatalogVersion } from './packs.ts';
 import type { CatalogItem, CatalogScope, ItemCatalog } from './types.ts';
 
 export const DEFAULT_STACK_SIZE = 64;
@@ -10,7 +11,7 @@ function isPackEnabled({ packId }: CatalogItem, { enabledPacks }: CatalogScope):
 }
 
 function isInGameVersion({ gameVersions }: CatalogItem, { gameVersion }: CatalogScope): boolean {
-  return gameVersion === undefined || gameVersions.includes(gameVersion);
+  return gameVersion === undefined || gameVersions.includes(getCatalogVersion(gameVersion));
 }
 
 /** `scope.enabledPacks` is taken as it is, so a pack filter can leave out the base game. */

@@ -1,27 +1,24 @@
 import { CUSTOM_ITEM_PREFIX } from '@village-planner/domain';
+import { getCatalogVersion, PACKS } from './packs.ts';
 
-const RENAMES = [
-  { formerId: 'minecraft:grass', id: 'minecraft:short_grass', formerVersions: ['1.20.1'] },
-  { formerId: 'minecraft:scute', id: 'minecraft:turtle_scute', formerVersions: ['1.20.1'] },
-  { formerId: 'minecraft:chain', id: 'minecraft:iron_chain', formerVersions: ['1.20.1', '1.21.1'] },
-  { formerId: 'mekanism:upgrade_gas', id: 'mekanism:upgrade_chemical', formerVersions: ['1.20.1'] },
-];
-const RENAMES_BY_FORMER_ID = new Map(RENAMES.map((rename) => [rename.formerId, rename]));
-const RENAMES_BY_ID = new Map(RENAMES.map((rename) => [rename.id, rename]));
+const ALIASES = PACKS.flatMap((pack) => pack.aliases);
+const ALIAS_BY_GAME_ID = new Map(ALIASES.map((alias) => [alias.gameId, alias]));
+const ALIAS_BY_ITEM_ID = new Map(ALIASES.map((alias) => [alias.itemId, alias]));
 
-/** The newest id of a renamed item; any other id unchanged. */
+/** The catalog's id for an id that some version of the game uses instead; any other id unchanged. */
 export function resolveItemId(itemId: string): string {
-  return RENAMES_BY_FORMER_ID.get(itemId)?.id ?? itemId;
+  return ALIAS_BY_GAME_ID.get(itemId)?.itemId ?? itemId;
 }
 
-export function findFormerItemId(itemId: string): string | undefined {
-  return RENAMES_BY_ID.get(itemId)?.formerId;
+/** The other id of an item that the game renamed. */
+export function findAliasId(itemId: string): string | undefined {
+  return ALIAS_BY_ITEM_ID.get(itemId)?.gameId;
 }
 
 /** The id by which the game itself knows the item in `gameVersion`. */
 export function getItemIdInVersion(itemId: string, gameVersion: string): string {
-  const rename = RENAMES_BY_ID.get(itemId);
-  return rename?.formerVersions.includes(gameVersion) ? rename.formerId : itemId;
+  const alias = ALIAS_BY_ITEM_ID.get(itemId);
+  return alias?.gameVersions.includes(getCatalogVersion(gameVersion)) ? alias.gameId : itemId;
 }
 
 export function isCustomItemId(itemId: string): boolean {

@@ -5,7 +5,7 @@ export type GameLocale = 'en_us' | 'en_gb' | 'es_es' | 'es_mx' | 'es_ar' | 'es_c
 
 /** The part of the catalog that a caller sees. A `World` is a valid scope. */
 export interface CatalogScope {
-  /** Omitted: every game version. */
+  /** Any release. Omitted: every game version. */
   readonly gameVersion?: string;
   /** Omitted: every pack. */
   readonly enabledPacks?: readonly string[];
@@ -20,11 +20,15 @@ export interface Pack {
   /** `license` is omitted for a pack that is under terms of its own. */
   readonly credit: { readonly author: string; readonly license?: string; readonly url: string };
   /** Oldest game version first. */
-  readonly versions: readonly { readonly gameVersion: string; readonly modVersion: string }[];
+  readonly versions: readonly { readonly gameVersion: string; readonly modVersion: string;
+/** The releases of the game that this version serves, oldest first. */
+readonly releases: readonly string[] }[];
+/** Renamed items. In `gameVersions`, the game knows `itemId` as `gameId`. */
+readonly aliases: readonly { readonly itemId: string; readonly gameId: string; readonly gameVersions: readonly string[] }[];
 }
 
 export interface CatalogItem {
-  /** `namespace:path`. A renamed item has its newest id in every game version. */
+  /** `namespace:path`. It is the same in every game version, and never changes once released. */
   readonly id: string;
   readonly packId: string;
   readonly nameEn: string;
@@ -32,7 +36,7 @@ export interface CatalogItem {
   /** True when `nameEs` is model-translated, so the game itself shows `nameEn`. */
   readonly isModelTranslated: boolean;
   readonly stackSize: number;
-  /** Oldest first. */
+  /** Members of `GAME_VERSIONS`, oldest first. */
   readonly gameVersions: readonly string[];
   /** How many of its pack's recipe files mention the item. Breaks ties in search. */
   readonly mentionCount: number;
@@ -41,11 +45,13 @@ export interface CatalogItem {
    * `nameEn` or `nameEs`, or has no name of its own for the item.
    */
   readonly gameNames?: Readonly<Partial<Record<GameLocale, readonly string[]>>>;
+/** Set where the game has one id for many items, as for potions. `color` is `#rrggbb`. */
+readonly variant?: { readonly baseItemId: string; readonly color?: string };
 }
 
 export type ItemAvailability = 'available' | 'packDisabled' | 'notInVersion' | 'custom' | 'unknown';
 
-/** Every `itemId` parameter also takes an id from before a rename. */
+/** Every `itemId` parameter also takes the other id of a renamed item. */
 export interface ItemCatalog {
   /** By pack, then by id. */
   readonly items: readonly CatalogItem[];

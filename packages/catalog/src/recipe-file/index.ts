@@ -1,6 +1,7 @@
 /* What the catalog builder needs. Unlike `recipes`, this entry imports none of the builder's output. */
 
 export { createFraction, type Fraction } from '../recipes/fraction.ts';
+export { memoize } from '../recipes/memoize.ts';
 export { ROW_SEPARATOR } from '../recipes/pack-file.ts';
 export type { IngredientRow, PackFile, RecipeRow, ResourceRow } from '../recipes/pack-file.ts';
 export { isItemId } from '../recipes/resource-id.ts';

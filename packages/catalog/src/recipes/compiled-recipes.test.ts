@@ -4,11 +4,13 @@ import { GAME_VERSIONS, PACKS } from '../items/index.ts';
 import { isItemId, loadRecipeBook } from './index.ts';
 
 const items = loadItemCatalog();
+const baseItemIds = new Set(items.items.flatMap((item) => item.variant?.baseItemId ?? []));
 const packVersions = PACKS.flatMap(({ id, versions }) =>
   versions.map(({ gameVersion }) => ({ packId: id, gameVersion })),
 );
+const multiModVersions = GAME_VERSIONS.filter((gameVersion) => packVersions.filter((version) => version.gameVersion === gameVersion).length > 2);
 const scopes = [
-  ...GAME_VERSIONS.map((gameVersion) => ({ gameVersion })),
+  ...multiModVersions.map((gameVersion) => ({ gameVersion })),
   ...packVersions.map(({ packId, gameVersion }) => ({
     gameVersion,
     enabledPacks: ['minecraft', packId],
@@ -73,6 +75,11 @@ describe.each(scopes)('recipes of $gameVersion with packs $enabledPacks', async 
     const isProbability = ({ chance }) =>
       chance.numerator > 0 && chance.numerator <= chance.denominator;
     expect(findViolations(({ outputs }) => outputs.every(isProbability))).toEqual([]);
+  });
+
+  it('names a variant by its own id, not by a label on its base item', () => {
+    const hasLabeledBaseItem = ({ inputs, outputs }) => [...inputs, ...outputs].some((stack) => stack.variant && baseItemIds.has(stack.resourceId ?? stack.ingredient.key));
+    expect(findViolations((recipe) => !hasLabeledBaseItem(recipe))).toEqual([]);
   });
 
   it('has only rectangular grids', () => {

@@ -1,3 +1,4 @@
+export { findChosenRecipe } from './chosen-recipe.ts';
 export { addFractions, createFraction, type Fraction } from './fraction.ts';
 export {
   calculateIngredients,

@@ -1,5 +1,5 @@
-import { PACK_IMPORTERS } from '../../data/recipes/pack-importers.ts';
-import { BASE_PACK_ID } from '../items/index.ts';
+import { IMPORTERS } from '../../data/recipes/importers.ts';
+import { BASE_PACK_ID, getCatalogVersion } from '../items/index.ts';
 import { memoize } from './memoize.ts';
 import { packFileSchema } from './pack-file.ts';
 import { createRecipeBook } from './recipe-book.ts';
@@ -9,16 +9,16 @@ const bookByScopeKey = new Map<string, RecipeBook>();
 const validatePackFile = memoize((content: unknown) => packFileSchema.assert(content));
 
 function listImporters({ gameVersion, enabledPacks }: RecipeScope) {
-  return PACK_IMPORTERS.filter(
+  return IMPORTERS.filter(
     (importer) =>
-      importer.gameVersion === gameVersion &&
+      importer.gameVersions.includes(getCatalogVersion(gameVersion)) &&
       (importer.packId === BASE_PACK_ID || !enabledPacks || enabledPacks.includes(importer.packId)),
   );
 }
 
 /** Equal for scopes that see the same recipes. */
 export function getRecipeScopeKey(scope: RecipeScope): string {
-  return [scope.gameVersion, ...listImporters(scope).map((importer) => importer.packId)].join();
+  return [scope.gameVersion, ...new Set(listImporters(scope).map((importer) => importer.packId))].join();
 }
 
 /** The book of `scope` if `loadRecipeBook` has already resolved for it. */

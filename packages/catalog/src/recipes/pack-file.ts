@@ -1,7 +1,7 @@
 import { type as arkType } from 'arktype';
 
 /*
- * The format of `data/recipes/GAME_VERSION/PACK.json`. Each large table is one string of rows, and
+ * The format of the files in `data/recipes/`. Each large table is one string of rows, and
  * each row is JSON text, so that loading a pack compiles few literals and parses no recipe. A
  * number in a row is an index into another table.
  */
@@ -37,6 +37,7 @@ export const packFileSchema = type({
     bucketItemId: 'string | null',
   }).array(),
   containerByItemId: { '[string]': 'string' },
+  recipeIdByFormerId: { '[string]': 'string' },
   dynamicRecipes: type({
     id: 'string',
     condition: 'number',

@@ -125,9 +125,15 @@ export function createPackReader(
       }));
   }
 
+  function findRecipeIndex(recipeId: string): number {
+    const index = recipeIds.indexOf(recipeId);
+    const currentId = file.recipeIdByFormerId[recipeId];
+    return index < 0 && currentId !== undefined ? recipeIds.indexOf(currentId) : index;
+  }
+
   return {
     getRecipe(recipeId: string): Recipe | undefined {
-      const index = recipeIds.indexOf(recipeId);
+      const index = findRecipeIndex(recipeId);
       return index < 0 ? undefined : readRecipesInScope([index])[0];
     },
     getRecipesByOutput(resourceId: string): Recipe[] {

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import baseGameFile from '../../data/recipes/26.2/minecraft.json' with { type: 'json' };
+import baseGameFile from '../../data/recipes/minecraft-26.2.json' with { type: 'json' };
 import { findLoadedRecipeBook, loadRecipeBook } from './index.ts';
 import { packFileSchema } from './pack-file.ts';
 import { createRecipeBook } from './recipe-book.ts';
@@ -25,6 +25,16 @@ describe('scope', () => {
     const book = await loadBook('ae2', 'create');
     const enabledPacks = ['minecraft', 'create', 'ae2', 'unknown'];
     expect(findLoadedRecipeBook({ gameVersion: '1.20.1', enabledPacks })).toBe(book);
+  });
+
+  it('serves a release from the version that has its data', async () => {
+    const book = await loadRecipeBook({ gameVersion: '1.21.6' });
+    expect(book.getRecipe('minecraft:dried_ghast')).toBeDefined();
+  });
+
+  it('has no recipe of a later version', async () => {
+    const book = await loadRecipeBook({ gameVersion: '1.21.5' });
+    expect(book.getRecipe('minecraft:dried_ghast')).toBeUndefined();
   });
 
   it('has no recipes for an unknown game version', async () => {
@@ -109,6 +119,11 @@ describe('recipe details', async () => {
     ],
   ])('states the requirements of %s', (recipeId, expected) => {
     expect(book.getRecipe(recipeId).requirements.map(({ nameEn }) => nameEn)).toEqual(expected);
+  });
+
+  it.each(['1.20.1', '26.2', '26.4'])('blasts an ore in 100 ticks in %s', async (gameVersion) => {
+    const versionBook = await loadRecipeBook({ gameVersion, enabledPacks: [] });
+    expect(versionBook.getRecipe('minecraft:iron_ingot_from_blasting_raw_iron').durationTicks).toBe(100);
   });
 
   it('fills in the cooking time that newer files omit', async () => {

@@ -1,11 +1,19 @@
+import { BASE_PACK_ID } from '../items/index.ts';
 import { memoize } from './memoize.ts';
 import type { PackFile } from './pack-file.ts';
 import { createPackReader } from './pack-reader.ts';
-import type { Ingredient, RecipeBook } from './types.ts';
+import type { Ingredient, Recipe, RecipeBook } from './types.ts';
 
-/** `files` holds one file for each enabled pack, in pack order. */
+/** The base game's recipes come from several files, so they are put in the order of their ids. */
+function sortRecipes(recipes: readonly Recipe[]): Recipe[] {
+  const baseRecipes = recipes.filter((recipe) => recipe.packId === BASE_PACK_ID);
+  baseRecipes.sort((left, right) => (left.id < right.id ? -1 : 1));
+  return [...baseRecipes, ...recipes.slice(baseRecipes.length)];
+}
+
+/** `files` holds the files of the enabled packs, in pack order. */
 export function createRecipeBook(gameVersion: string, files: readonly PackFile[]): RecipeBook {
-  const packIds = files.map((file) => file.packId);
+  const packIds = [...new Set(files.map((file) => file.packId))];
   const ingredientByKey = new Map<string, Ingredient>();
   const packs = files.map((file) => createPackReader(file, packIds, ingredientByKey));
   const substanceById = new Map(
@@ -20,10 +28,10 @@ export function createRecipeBook(gameVersion: string, files: readonly PackFile[]
     packIds,
     getRecipe: memoize((recipeId) => packs.map((pack) => pack.getRecipe(recipeId)).find(Boolean)),
     getRecipesByOutput: memoize((resourceId) =>
-      packs.flatMap((pack) => pack.getRecipesByOutput(resourceId)),
+      sortRecipes(packs.flatMap((pack) => pack.getRecipesByOutput(resourceId))),
     ),
     getRecipesByInput: memoize((resourceId) =>
-      packs.flatMap((pack) => pack.getRecipesByInput(resourceId)),
+      sortRecipes(packs.flatMap((pack) => pack.getRecipesByInput(resourceId))),
     ),
     getDynamicRecipes: (itemId) => packs.flatMap((pack) => pack.getDynamicRecipes(itemId)),
     listRecipes: () => packs.flatMap((pack) => pack.listRecipes()),

@@ -57,7 +57,7 @@ export interface RecipeInput {
   readonly amount: number;
   /** True for a tool or catalyst: `amount` is needed once, whatever the run count. */
   readonly isKept: boolean;
-  /** The item data that the input must have, such as a potion's effect. */
+  /** The item data that the input must have, where that makes no item of its own. */
   readonly variant: LocalizedName | null;
 }
 
@@ -67,7 +67,7 @@ export interface RecipeOutput {
   readonly amount: number;
   /** The probability per run, in (0, 1]. */
   readonly chance: Fraction;
-  /** The item data that the output has, such as a book's enchantment. */
+  /** The item data that the output has, such as a tool's enchantment. */
   readonly variant: LocalizedName | null;
 }
 
@@ -122,6 +122,7 @@ export interface DynamicRecipe {
 export interface RecipeBook {
   readonly gameVersion: string;
   readonly packIds: readonly string[];
+  /** Also takes an id that an earlier catalog gave the recipe. */
   getRecipe(recipeId: string): Recipe | undefined;
   /** Includes recipes that have the resource as a by-product. */
   getRecipesByOutput(resourceId: string): readonly Recipe[];

@@ -2,7 +2,7 @@ import aliases from '../../data/search/aliases.json' with { type: 'json' };
 import keywords from '../../data/search/keywords.json' with { type: 'json' };
 import packNames from '../../data/search/pack-names.json' with { type: 'json' };
 import substances from '../../data/search/substances.json' with { type: 'json' };
-import { findFormerItemId, getItemPath, type CatalogItem } from '../items/index.ts';
+import { findAliasId, getItemPath, type CatalogItem } from '../items/index.ts';
 
 type TextsById = Readonly<Record<string, readonly string[]>>;
 
@@ -32,7 +32,7 @@ export function listGameNames({ id, nameEn, nameEs, gameNames }: NamedResource):
   const idWords = getItemPath(id).replaceAll('_', ' ');
   // Most ids only repeat the English name.
   if (idWords !== nameEn.toLowerCase()) names.add(idWords);
-  const formerId = findFormerItemId(id);
+  const formerId = findAliasId(id);
   if (formerId !== undefined) names.add(getItemPath(formerId).replaceAll('_', ' '));
   return names;
 }

@@ -13,7 +13,7 @@ testFormats(formats, {
       'botania:brew',
       '1.20.1',
       'botania:brew/speed/vial',
-      '1 botania:vial + 1 nether_wart + 1 sugar + 1 redstone + 4000 energy/botania:mana -> 1 botania:brew_vial [Fleetfeet]',
+      '1 botania:vial + 1 nether_wart + 1 sugar + 1 redstone + 4000 energy/botania:mana -> 1 botania:brew_vial/speed',
     ],
     [
       'botania:elven_trade',
@@ -91,7 +91,7 @@ testFormats(formats, {
       'botania:runic_altar_head',
       '1.20.1',
       'botania:runic_altar/head',
-      '1 skeleton_skull + 1 botania:pixie_dust + 1 prismarine_crystals + 1 name_tag + 1 golden_apple + 1 botania:livingrock + 22500 energy/botania:mana -> 1 player_head',
+      '1 skeleton_skull + 1 botania:pixie_dust + 1 prismarine_crystals + 1 name_tag|written_book + 1 golden_apple + 1 botania:livingrock + 22500 energy/botania:mana -> 1 player_head',
     ],
     [
       'botania:state_copying_pure_daisy',
@@ -115,7 +115,7 @@ testFormats(formats, {
       'botania:water_bottle_matching_shaped',
       '1.20.1',
       'botania:water_rod',
-      '1 potion + 1 botania:livingwood_twig + 1 botania:rune_water -> 1 botania:water_rod',
+      '1 potion/water + 1 botania:livingwood_twig + 1 botania:rune_water -> 1 botania:water_rod',
     ],
   ],
   dynamic: [

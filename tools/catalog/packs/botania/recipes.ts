@@ -13,7 +13,6 @@ import {
 } from '../../recipes/draft-builders.ts';
 import type { FormatReader, InputDraft, PackFormats, ProcessDraft } from '../../recipes/draft.ts';
 import { createBuiltInRecipe, FILLING } from '../../recipes/in-world.ts';
-import { readVariant } from '../../recipes/names/variants.ts';
 import type { JsonNode } from '../../recipes/parsing/json-node.ts';
 import {
   defineShapedFormat,
@@ -21,9 +20,10 @@ import {
   defineSingleInputFormat,
   extendFormat,
 } from '../../recipes/parsing/layouts.ts';
-import { readIngredientList, readInput, readResults } from '../../recipes/parsing/stacks.ts';
-import { BREW_MANA_COSTS, ELVEN_TRADE_MANA_COST, FLOWER_MANA_COSTS } from './recipes/mana-costs.ts';
+import { readIngredientList, readInput, readResults, readVariant } from '../../recipes/parsing/stacks.ts';
+import { BREWS, ELVEN_TRADE_MANA_COST, FLOWER_MANA_COSTS } from './recipes/mana-costs.ts';
 import { DYNAMIC_READERS, ELVEN_TRADE } from './recipes/dynamic.ts';
+import { WATER_BOTTLE } from '../minecraft/variants/potions.ts';
 import { CRAFTING } from '../minecraft/recipes/processes.ts';
 
 const MANA = 'energy/botania:mana';
@@ -40,7 +40,7 @@ function readMana(file: JsonNode): InputDraft {
 function readBlockInput(state: JsonNode): InputDraft {
   const id = state.get('block', 'tag').asId();
   if (id === 'minecraft:water') return createInput(WATER, BUCKET_MILLIBUCKETS);
-  // This block tag has no item tag, and the sources have no block tags.
+  // This block tag has no item tag. Stone is its usual member.
   if (id === 'botania:marimorphosis_convertable') return createInput('minecraft:stone');
   return createInput(state.find('tag') ? `#${id}` : id);
 }
@@ -107,16 +107,15 @@ const readPureDaisy: FormatReader = (file) => {
 /** A flask holds more of a brew than a vial does, for twice the mana. */
 const readBrew: FormatReader = (file, context) => {
   const brew = file.get('brew');
-  const variant = context.names.getName(`botania.brew.${getPath(brew.asId())}`);
   return Object.entries({ vial: 1, flask: 2 }).map(([container, manaFactor]) => ({
     idSuffix: container,
     process: defineStation('brew', 'brewery'),
     inputs: [
       createInput(`botania:${container}`),
       ...readIngredientList(file, context),
-      createInput(MANA, brew.lookUp(BREW_MANA_COSTS) * manaFactor),
+      createInput(MANA, brew.lookUp(BREWS).manaCost * manaFactor),
     ],
-    outputs: [{ ...createOutput(`botania:brew_${container}`), variant }],
+    outputs: [createOutput(`botania:brew_${container}/${getPath(brew.asId())}`)],
   }));
 };
 
@@ -139,15 +138,23 @@ const readFlowerConversion: FormatReader = (file, context) => {
 };
 
 const readOutputDataWrapper: FormatReader = (file, context) => {
-  const variant = readVariant(file, context.names);
   return context
     .readRecipe(file.get('recipe'))
     .map((draft) =>
       'outputs' in draft
-        ? { ...draft, outputs: draft.outputs.map((output) => ({ ...output, variant })) }
+        ? { ...draft, outputs: draft.outputs.map((output) => ({ ...output, ...readVariant(file, output.resourceId, context) })) }
         : draft,
     );
 };
+
+/** The file names any potion, and the code accepts only water. */
+const readWaterBottleCrafting: FormatReader = (file, context) => {
+  const recipe = defineShapedFormat(CRAFTING)(file, context);
+  const isPotion = (cell: InputDraft | null) => cell?.selector.kind === 'resource' && cell.selector.id === 'minecraft:potion';
+  return { ...recipe, grid: recipe.grid?.map((row) => row.map((cell) => (isPotion(cell) ? createInput(WATER_BOTTLE) : cell))) };
+};
+
+const RELEASED_DYE_KEY = 'minecraft:white_dye|minecraft:orange_dye|minecraft:magenta_dye|minecraft:light_blue_dye|minecraft:yellow_dye|mi~6ab1e26b';
 
 export const formats: PackFormats = {
   readers: {
@@ -167,12 +174,21 @@ export const formats: PackFormats = {
     'botania:mana_upgrade': defineShapedFormat(CRAFTING),
     'botania:mana_upgrade_shapeless': defineShapelessFormat(CRAFTING),
     'botania:twig_wand': defineShapedFormat(CRAFTING),
-    'botania:water_bottle_matching_shaped': defineShapedFormat(CRAFTING),
+    'botania:water_bottle_matching_shaped': readWaterBottleCrafting,
     'botania:nbt_output_wrapper': readOutputDataWrapper,
     // The `gog` alternative needs the Garden of Glass add-on.
     'botania:gog_alternation': (file, context) => context.readRecipe(file.get('base')),
     ...DYNAMIC_READERS,
   },
+ignoredFields: {
+// These repeat whether a block state has `block` or `tag`.
+'*': 'catalyst.type input.type output.type',
+'botania:gog_alternation': 'base.category base.group base.show_notification gog',
+'botania:marimorphosis': 'biome_bonus_tag',
+'botania:nbt_output_wrapper': 'recipe.category recipe.group',
+'botania:pure_daisy': 'success_function',
+},
+releasedIngredientKeys: [["botania:fertilizer_dye", "#forge:dyes", RELEASED_DYE_KEY], ["botania:lens_normal", "#forge:glass/colorless|#forge:glass_panes/colorless", "minecraft:glass|minecraft:glass_pane"], ["botania:phantom_ink", "#forge:dyes", RELEASED_DYE_KEY], ["botania:phantom_ink", "#forge:glass", "minecraft:glass|minecraft:white_stained_glass|minecraft:orange_stained_glass|minecraft:magenta_stained_glass|mi~46a2ea3c"]],
   listBuiltInRecipes: () => [
     createBuiltInRecipe(
       FILLING,

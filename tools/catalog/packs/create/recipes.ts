@@ -22,10 +22,10 @@ import {
   defineWorldProcess,
   FILLING,
 } from '../../recipes/in-world.ts';
-import type { JsonNode } from '../../recipes/parsing/json-node.ts';
+import { JsonNode } from '../../recipes/parsing/json-node.ts';
 import { defineShapedFormat } from '../../recipes/parsing/layouts.ts';
 import { readInput, readOutput } from '../../recipes/parsing/stacks.ts';
-import { listDyeingRecipes } from '../minecraft/recipes/dyeing.ts';
+import { DYE_COLORS, listDyeingRecipes } from '../minecraft/recipes/dyeing.ts';
 import { CRAFTING } from '../minecraft/recipes/processes.ts';
 
 function defineMachine(path: string, nameKey: string, ...stations: string[]): ProcessDraft {
@@ -105,7 +105,7 @@ const readSequencedAssembly: FormatReader = (file, context) => {
   return {
     process: { ...defineMachine('sequenced_assembly', 'sequenced_assembly'), stationItemIds },
     inputs: [readInput(file.get('ingredient'), context)],
-    sequence: { loopCount: file.get('loops').asNumber(), steps },
+    sequence: { loopCount: file.find('loops')?.asNumber() ?? 1, steps },
     outputs: results.map((result) => ({
       ...readOutput(result, context),
       chance: createFraction(getWeight(result), totalWeight),
@@ -147,6 +147,19 @@ const BUILT_IN_RECIPES: RecipeDraft[] = [
   },
 ];
 
+/** Recipes that had files in 6.0.0, and that Create now generates when the game starts. */
+function listGeneratedRecipes(context: ReaderContext): RecipeDraft[] {
+  function createRecipe(process: string, input: string, output: string, count = 1): RecipeDraft {
+    const file = new JsonNode({ type: `create:${process}`, ingredients: [input], results: [{ id: output, count }] });
+    return { ...readProcessing(file, context), id: `create:${process}/${input}` };
+  }
+  return [
+    ...DYE_COLORS.map((color) => createRecipe('splashing', `${color}_concrete_powder`, `${color}_concrete`)),
+    createRecipe('cutting', 'bamboo_block', 'stripped_bamboo_block'),
+    createRecipe('cutting', 'stripped_bamboo_block', 'bamboo_planks', 3),
+  ];
+}
+
 export const formats: PackFormats = {
   readers: {
     ...Object.fromEntries(Object.keys(PROCESS_BY_TYPE).map((type) => [type, readProcessing])),
@@ -163,5 +176,12 @@ export const formats: PackFormats = {
       'Combina uno configurado con otros en blanco del mismo tipo para copiar su contenido.',
     ),
   },
-  listBuiltInRecipes: () => BUILT_IN_RECIPES,
+ignoredFields: {
+// The real time depends on the machine's speed. A fluid's `nbt` is empty.
+'*': 'processingTime processing_time ingredients.nbt',
+'create:mechanical_crafting': 'acceptMirrored accept_mirrored',
+'create:sequenced_assembly': 'sequence.ingredients.nbt transitionalItem transitional_item',
+},
+releasedIngredientKeys: [["create:pressing/path", "minecraft:dirt|minecraft:coarse_dirt|minecraft:rooted_dirt|minecraft:mycelium|minecraft:podzol", "minecraft:grass_block|minecraft:dirt|minecraft:coarse_dirt|minecraft:rooted_dirt"]],
+  listBuiltInRecipes: (context) => [...BUILT_IN_RECIPES, ...listGeneratedRecipes(context)],
 };

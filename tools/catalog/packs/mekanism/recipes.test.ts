@@ -2,7 +2,8 @@ import { testFormats } from '../../recipes/test-support/format-cases.ts';
 import { formats } from './recipes.ts';
 
 testFormats(formats, {
-  supported: [
+  supported: [["mekanism:separating", "26.4", "mekanism:separator/water", "2 #fluid/c:water -> 2 chemical/mekanism:hydrogen + 1 chemical/mekanism:oxygen"],
+
     [
       'mekanism:activating',
       '1.20.1',

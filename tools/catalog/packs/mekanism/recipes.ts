@@ -4,6 +4,7 @@ import {
   createOutput,
   defineDynamicFormat,
   defineProcess,
+getNamespace,
 } from '../../recipes/draft-builders.ts';
 import type {
   FormatReader,
@@ -16,12 +17,16 @@ import { defineWorldProcess } from '../../recipes/in-world.ts';
 import type { JsonNode } from '../../recipes/parsing/json-node.ts';
 import { defineShapedFormat, type LayoutReader } from '../../recipes/parsing/layouts.ts';
 import { readChance, readInput, readOutput } from '../../recipes/parsing/stacks.ts';
+import { isBeforeVersion } from '../../recipes/recipe-files.ts';
 import { defineShieldDecoration } from '../minecraft/recipes/dynamic.ts';
 import { CRAFTING } from '../minecraft/recipes/processes.ts';
+import { RELEASED_IDS } from './recipes/released-ids.ts';
 
-const ENERGY = 'energy/mekanism:joules';
+const JOULES = 'energy/mekanism:joules';
+/** From 26.4, the files no longer count in joules. */
+const ENERGY = 'energy/mekanism:energy';
 
-/** What each key of a recipe file holds. */
+/** What each key of a recipe file holds. A period separates nested keys. */
 type Slots = Record<string, Registry>;
 
 const ITEM_INPUT: Slots = { input: 'item' };
@@ -41,11 +46,13 @@ const SEPARATOR_OUTPUTS: Slots = {
   left_gas_output: 'chemical',
   right_chemical_output: 'chemical',
   right_gas_output: 'chemical',
+'output.left': 'chemical',
+'output.right': 'chemical',
 };
 
 function listStacks(file: JsonNode, slots: Slots) {
   return Object.entries(slots).flatMap(([key, registry]) =>
-    file.pick(key).map((stack) => ({ stack, registry })),
+    key.split('.').reduce((nodes, part) => nodes.flatMap((node) => node.pick(part)), [file]).map((stack) => ({ stack, registry })),
   );
 }
 
@@ -105,7 +112,7 @@ const MACHINES: [string, string, Slots, Slots, number?][] = [
     'reaction',
     'pressurized_reaction_chamber',
     MIXED_INPUTS,
-    { item_output: 'item', ...TANK_OUTPUT },
+    { item_output: 'item', 'output.item': 'item', ...TANK_OUTPUT, 'output.chemical': 'chemical' },
   ],
   ['separating', 'electrolytic_separator', { input: 'fluid' }, SEPARATOR_OUTPUTS],
   ['washing', 'chemical_washer', MIXED_INPUTS, CHEMICAL_OUTPUT],
@@ -152,7 +159,7 @@ const readEnergyConversion: FormatReader = (file, context) => ({
     'Ranura de energía de una máquina',
   ),
   inputs: [readInput(file.get('input'), context)],
-  outputs: [createOutput(ENERGY, file.get('output').asNumber())],
+  outputs: [createOutput(isBeforeVersion(context.archive.gameVersion, '26.4') ? JOULES : ENERGY, file.get('output').asNumber())],
 });
 
 const BINS = ['basic', 'advanced', 'elite', 'ultimate'].map((tier) => `mekanism:${tier}_bin`);
@@ -217,6 +224,20 @@ export const formats: PackFormats = {
       'Pon una máquina usada, sola, en la cuadrícula para restablecer sus ajustes.',
     ),
   },
+// Plans do not count the power that machines draw.
+ignoredFields: {
+'mekanism:crystallizing': 'chemicalType typeDisplay',
+'mekanism:dissolution': 'output.chemicalType',
+// The item data says only that a tool is undamaged.
+'mekanism:nucleosynthesizing': 'itemInput.ingredient.count itemInput.ingredient.nbt output.nbt',
+'mekanism:reaction': 'energyRequired energy_required',
+'mekanism:separating': 'energyMultiplier energy_multiplier',
+},
+...RELEASED_IDS,
   listBuiltInRecipes: () => [FISSION, PHASE_SHIFTING],
-  substanceNames: { [ENERGY]: createLabel('Energy (J)', 'Energía (J)') },
+  substanceNames: { [JOULES]: createLabel('Energy (J)', 'Energía (J)'), [ENERGY]: createLabel('Energy', 'Energía') },
+  conditionReaders: {
+    'mekanism:mod_version_loaded': (node, { requireMod }) => requireMod(node.get('modid').asString()),
+    'mekanism:condition_exists': (node, { requireMod }) => requireMod(getNamespace(node.get('condition').get('type').asId())),
+  },
 };

@@ -9,6 +9,8 @@ import {
   extendFormat,
 } from '../../recipes/parsing/layouts.ts';
 import { readInput, readOutput, readSelector } from '../../recipes/parsing/stacks.ts';
+import { isBeforeVersion } from '../../recipes/recipe-files.ts';
+import { listCodedBrewingRecipes, listTippedArrowRecipes, readBrewing } from './recipes/brewing.ts';
 import { DYE_COLORS, excludeItem, listDyeingRecipes } from './recipes/dyeing.ts';
 import {
   describeRocketEffects,
@@ -27,10 +29,13 @@ import {
   STONECUTTING,
 } from './recipes/processes.ts';
 
-function defineCookingFormat(process: ProcessDraft, defaultTicks: number): FormatReader {
-  return extendFormat(defineSingleInputFormat(process), (file) => ({
-    durationTicks: file.find('cookingtime')?.asNumber() ?? defaultTicks,
-  }));
+/** From 26.3, files state the time in a plain furnace, and the station applies its `speed`. */
+function defineCookingFormat(process: ProcessDraft, defaultTicks: number, speed = 1): FormatReader {
+  return extendFormat(defineSingleInputFormat(process), (file, { archive }) => {
+    const ticks = file.find('cookingtime')?.asNumber();
+    if (ticks === undefined) return { durationTicks: defaultTicks };
+    return { durationTicks: isBeforeVersion(archive.gameVersion, '26.3') ? ticks : Math.ceil(ticks / speed) };
+  });
 }
 
 /** In 1.20.1 the count is beside the result, not inside it. */
@@ -80,14 +85,16 @@ export const formats: PackFormats = {
     'minecraft:crafting_special_suspiciousstew': readSuspiciousStew,
     'minecraft:crafting_special_firework_rocket': describeRocketEffects,
     'minecraft:smelting': defineCookingFormat(SMELTING, 200),
-    'minecraft:blasting': defineCookingFormat(BLASTING, 100),
-    'minecraft:smoking': defineCookingFormat(SMOKING, 100),
+    'minecraft:blasting': defineCookingFormat(BLASTING, 100, 2),
+    'minecraft:smoking': defineCookingFormat(SMOKING, 100, 2),
     'minecraft:campfire_cooking': defineCookingFormat(CAMPFIRE_COOKING, 100),
     'minecraft:stonecutting': readStonecutting,
     'minecraft:smithing_transform': defineSlotFormat(SMITHING, 'template', 'base', 'addition'),
+'minecraft:brewing': readBrewing,
     ...DYNAMIC_READERS,
   },
-  listBuiltInRecipes: () => [...WORLD_RECIPES, POTION_BREWING],
+ ignoredFields: { '*': 'category experience group show_notification' },
+  listBuiltInRecipes: (context) => [...WORLD_RECIPES, ...listCodedBrewingRecipes(context), ...listTippedArrowRecipes(context), POTION_BREWING],
   containerByItemId: {
     'minecraft:water_bucket': BUCKET,
     'minecraft:lava_bucket': BUCKET,

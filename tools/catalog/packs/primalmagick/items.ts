@@ -1,6 +1,7 @@
 import type { ItemRules } from '../../items/item-rules.ts';
 
 export const itemRules: ItemRules = {
+  aliases: { 'primalmagick:marble': 'primalmagick:marble_raw' },
   nameKeys: [
     [/^primalmagick:static_book_.+$/, 'item.primalmagick.static_book'],
     [/^primalmagick:(.+)_armor_trim_smithing_template$/, 'trim_pattern.primalmagick.$1'],

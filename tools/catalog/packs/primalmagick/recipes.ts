@@ -91,37 +91,25 @@ function addManaAndResearch(readLayout: LayoutReader): LayoutReader {
   }));
 }
 
-/** Props stand around the altar. A prop that is listed twice is one block, used twice. */
+/** Props stand around the altar. The ritual uses each once, so one that is listed twice is two blocks. */
 const readRitual = extendFormat(
   defineShapelessFormat(defineStation('ritual', 'ritual_altar')),
-  (file) => {
-    const propById = new Map(
-      file
-        .get('props')
-        .asArray()
-        .map((prop) => [prop.get('block', 'tag').asId(), prop]),
-    );
-    return {
-      inputs: [...propById.values()].map((prop) => ({
-        selector: readSelector(prop.find('block') ?? prop),
-        amount: 1,
-        isKept: true,
-      })),
-    };
-  },
+  (file) => ({
+    inputs: file.get('props').asArray().map((prop) => ({ selector: readSelector(prop.find('block') ?? prop), amount: 1, isKept: true })),
+  }),
 );
 
 /** The result is a member of a tag: this pack's own if it has one, otherwise the first. */
 function defineTagResultFormat(process: ProcessDraft): LayoutReader {
   return (file, context) => {
-    const tag = `#${file.get('outputTag').asId()}`;
+    const tag = `#${file.get('outputTag', 'resultTag').asId()}`;
     const members = context.listMembers(createSelector(tag));
     const itemId = members.find((member) => context.packItemIds.has(member)) ?? members[0];
     if (itemId === undefined) throw new Error(`${tag} resolves to nothing.`);
     return {
       process,
       inputs: readInputs(file.find('ingredients')?.asArray() ?? [file.get('ingredient')], context),
-      outputs: [createOutput(itemId, file.get('outputAmount').asNumber())],
+      outputs: [createOutput(itemId, file.get('outputAmount', 'resultAmount').asNumber())],
     };
   };
 }
@@ -153,6 +141,9 @@ export const formats: PackFormats = {
     'primalmagick:arcane_crafting_shapeless': addManaAndResearch(
       defineShapelessFormat(ARCANE_CRAFTING),
     ),
+'primalmagick:shaped_arcane': addManaAndResearch(defineShapedFormat(ARCANE_CRAFTING)),
+'primalmagick:shapeless_arcane': addManaAndResearch(defineShapelessFormat(ARCANE_CRAFTING)),
+'primalmagick:shapeless_tag': defineTagResultFormat(CRAFTING),
     'primalmagick:concocting': addManaAndResearch(
       defineShapelessFormat(defineStation('concocting', 'concocter')),
     ),
@@ -164,11 +155,18 @@ export const formats: PackFormats = {
       defineSlotFormat(
         defineStation('runecarving', 'runecarving_table'),
         'ingredient1',
-        'ingredient2',
+        'ingredient2', 'base', 'etching',
       ),
     ),
     ...DYNAMIC_READERS,
   },
+ignoredFields: {
+// The expertise that crafting earns, and the type tags and stage of a research requirement.
+'*': `baseExpertiseOverride bonusExpertiseOverride disciplineOverride expertiseGroup researchTier
+      requirement.requirement_type requirement.rootKey.key_type requirement.rootKey.stage
+      requirement.subRequirements.requirement_type requirement.subRequirements.rootKey.key_type`,
+'primalmagick:ritual': 'instability result.nbt',
+},
   listBuiltInRecipes: () => WAND_TRANSFORMATIONS,
   toolItemIds: ['primalmagick:earthshatter_hammer'],
   substanceNames: Object.fromEntries(

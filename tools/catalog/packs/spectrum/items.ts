@@ -1,8 +1,39 @@
 import type { ItemRules } from '../../items/item-rules.ts';
 
+const GEMS = ['amethyst', 'citrine', 'moonstone', 'onyx', 'topaz'];
+
+/** [path in 1.21.1, path in 1.20.1, the values for `*`] */
+const RENAMES: [string, string, string[]?][] = [
+  ['*_basalt_light', '*_basalt_lamp', GEMS],
+  ['*_calcite_light', '*_calcite_lamp', GEMS],
+  ['polished_*', '*_storage_block', GEMS],
+  ['*_noxwood_pillar', '*_noxwood_beam', ['chestnut', 'ebony', 'ivory', 'slate']],
+  ['resplendent_*', 'effulgent_*', ['bed', 'block', 'carpet', 'cushion', 'feather']],
+  ['pure_*', 'refined_*', ['azurite', 'bloodstone', 'malachite']],
+  ['*_floatblock', '*_fragment_block', ['paltaeria', 'stratine']],
+  ['pyrite_tile_*', 'pyrite_tiles_*', ['slab', 'stairs', 'wall']],
+  ['pyrite_paneling', 'pyrite_panneling'],
+  ['bedrock_dust_block', 'bedrock_storage_block'],
+  ['creature_detector', 'entity_detector'],
+  ['enchanted_star_candy', 'purple_star_candy'],
+  ['fabrication_chest', 'restocking_chest'],
+  ['fanciful_tuff_ring', 'fanciful_stone_ring'],
+  ['fox_red_head', 'fox_head'],
+  ['parrot_red_blue_head', 'parrot_red_head'],
+  ['parrot_yellow_blue_head', 'parrot_cyan_head'],
+  ['enchanted_book/foundry_1', 'enchanted_book/autosmelt_1'],
+  ['enchanted_book/sniping_*', 'enchanted_book/sniper_*', ['1', '2', '3', '4', '5']],
+];
+
 export const itemRules: ItemRules = {
+  aliases: Object.fromEntries(
+    RENAMES.flatMap(([newPath, path, values = ['']]) =>
+      values.map((value) => [`spectrum:${newPath.replace('*', value)}`, `spectrum:${path.replace('*', value)}`]),
+    ),
+  ),
   technicalItemPattern: /^spectrum:.+_spirit_sallow_vines_body$/,
   qualifiers: {
+'spectrum:music_disc_alright': { en: "Radiarc – It'll be alright", es: "Radiarc – It'll be alright" },
     'spectrum:fusion_shrine_basalt': { en: 'Basalt', es: 'basalto' },
     'spectrum:fusion_shrine_calcite': { en: 'Calcite', es: 'calcita' },
     'spectrum:pedestal_all_basic': { en: 'CMY', es: 'CMY' },

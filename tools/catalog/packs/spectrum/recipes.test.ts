@@ -2,7 +2,11 @@ import { testFormats } from '../../recipes/test-support/format-cases.ts';
 import { formats } from './recipes.ts';
 
 testFormats(formats, {
-  supported: [
+  supported: [["spectrum:gated_crafting_shaped", "1.21.1", "spectrum:crafting_table/bismuth/bismuth_block", "9 spectrum:bismuth_crystal -> 1 spectrum:bismuth_block"],
+["spectrum:gated_crafting_shapeless", "1.21.1", "spectrum:crafting_table/bismuth/bismuth_crystals_from_bismuth_block", "1 spectrum:bismuth_block -> 9 spectrum:bismuth_crystal"],
+["spectrum:pedestal", "1.21.1", "spectrum:pedestal/tier2/multitool", "4 iron_ingot + 2 stick + 1 spectrum:topaz_powder + 1 spectrum:amethyst_powder + 1 spectrum:citrine_powder -> 1 spectrum:multitool [Efficiency I]"],
+["spectrum:enchantment_upgrade", "1.21.1", "spectrum:enchantment_upgrade/minecraft/sharpness/level_6", "1 enchanted_book/sharpness_5 + 128 spectrum:black_pigment + 3200 energy/experience -> 1 spectrum:enchanted_book/sharpness_6"],
+
     [
       'spectrum:anvil_crushing',
       '1.20.1',
@@ -31,13 +35,13 @@ testFormats(formats, {
       'spectrum:enchanter',
       '1.20.1',
       'spectrum:enchanter/spectrum_books/inertia',
-      '1 book + 4 spectrum:brown_pigment + 2 sugar + 2 spectrum:neolith + 100 energy/experience -> 1 enchanted_book [Inertia I]',
+      '1 book + 4 spectrum:brown_pigment + 2 sugar + 2 spectrum:neolith + 100 energy/experience -> 1 spectrum:enchanted_book/inertia_1',
     ],
     [
       'spectrum:enchantment_upgrade',
       '1.20.1',
       'spectrum:enchantment_upgrade/spectrum/big_catch/level_3',
-      '1 enchanted_book [Big Catch II] + 128 spectrum:light_blue_pigment + 800 energy/experience -> 1 enchanted_book [Big Catch III]',
+      '1 spectrum:enchanted_book/big_catch_2 + 128 spectrum:light_blue_pigment + 800 energy/experience -> 1 spectrum:enchanted_book/big_catch_3',
     ],
     [
       'spectrum:fusion_shrine',
@@ -86,7 +90,7 @@ testFormats(formats, {
       'spectrum:potion_workshop_brewing',
       '1.20.1',
       'spectrum:potion_workshop_brewing/regeneration_strong',
-      '2 glass_bottle + 1 nether_wart + 1 spectrum:milky_resin + 1 spectrum:mermaids_gem -> 2 potion [Regeneration]',
+      '2 glass_bottle + 1 nether_wart + 1 spectrum:milky_resin + 1 spectrum:mermaids_gem -> 2 spectrum:potion/regeneration',
     ],
     [
       'spectrum:potion_workshop_crafting',
@@ -104,13 +108,13 @@ testFormats(formats, {
       'spectrum:spirit_instiller',
       '1.20.1',
       'spectrum:spirit_instiller/memories/cow',
-      '4 #spectrum:memory_bonding_agents + 1 spectrum:cow_head + 1 wheat -> 1 spectrum:memory [Cow]',
+      '4 #spectrum:memory_bonding_agents + 1 spectrum:cow_head + 1 wheat -> 1 spectrum:memory/cow',
     ],
     [
       'spectrum:titration_barrel',
       '1.20.1',
       'spectrum:titration_barrel/infused_beverages/malt_beer',
-      '4 wheat + 2 sugar + 4 glass_bottle + 1000 fluid/water -> 4 spectrum:infused_beverage [Malt Beer]',
+      '4 wheat + 2 sugar + 4 glass_bottle + 1000 fluid/water -> 4 spectrum:infused_beverage/malt_beer',
     ],
     [
       'spectrum:titration_barrel_cheong',
@@ -119,7 +123,8 @@ testFormats(formats, {
       '8 #c:fruits + 16 sugar + 4 glass_bottle + 1000 fluid/water -> 4 spectrum:cheong',
     ],
   ],
-  dynamic: [
+  dynamic: [["spectrum:potion_workshop_brewing", "1.20.1", "spectrum:potion_workshop_brewing/fatal_slumber", "spectrum:nightfalls_blade"],
+
     [
       'spectrum:clear_crafting_tablet',
       '1.20.1',

@@ -1,9 +1,12 @@
 import type { LocalizedName } from '@village-planner/catalog/recipe-file';
+import { combineAll, negateCondition } from '../../recipes/condition.ts';
 import {
   BUCKET_MILLIBUCKETS,
   createInput,
   createLabel,
+createSelector,
   defineProcess,
+getNamespace,
   omitRecipe,
   prefixName,
 } from '../../recipes/draft-builders.ts';
@@ -17,11 +20,13 @@ import {
   defineSlotFormat,
   extendFormat,
 } from '../../recipes/parsing/layouts.ts';
-import { readOutput, readSelector } from '../../recipes/parsing/stacks.ts';
+import { readChanceOutput, readInput, readOutput, readSelector } from '../../recipes/parsing/stacks.ts';
+import { CRAFTING } from '../minecraft/recipes/processes.ts';
 import { CODED_READERS } from './recipes/coded-recipes.ts';
 import { readCrystallarieum } from './recipes/crystallarieum.ts';
 import { DYNAMIC_READERS } from './recipes/dynamic.ts';
 import { EXPERIENCE, readEnchanter, readEnchantmentUpgrade } from './recipes/enchanter.ts';
+import { IGNORED_FIELDS } from './recipes/ignored-fields.ts';
 import { INK_NAMES, readInkConversion } from './recipes/ink.ts';
 import { definePedestalFormat } from './recipes/pedestal.ts';
 import { readWorkshopBrewing, readWorkshopCrafting } from './recipes/potion-workshop.ts';
@@ -42,6 +47,8 @@ const WORLD_CONDITIONS = {
   midnight: createLabel('At midnight', 'A medianoche'),
   full_moon: createLabel('Full moon', 'Luna llena'),
   new_moon: createLabel('New moon', 'Luna nueva'),
+  rain: createLabel('Rain', 'Lluvia'),
+  not_thunder: createLabel('No thunderstorm', 'Sin tormenta'),
   clear_sky: createLabel('Clear sky', 'Cielo despejado'),
 };
 
@@ -52,15 +59,26 @@ function readFluid(file: JsonNode): InputDraft[] {
     .map((fluid) => ({ selector: readSelector(fluid, 'fluid'), amount: BUCKET_MILLIBUCKETS }));
 }
 
+const WORLD_CONDITION_KEYS = ['time', 'time_of_day', 'moon_phase', 'weather', 'weather_condition'];
+
+/** 1.20.1 has an array of conditions, and 1.21.1 one object. */
+function readWorldConditions(conditions: JsonNode): LocalizedName[] {
+  return (Array.isArray(conditions.value) ? conditions.asArray() : [conditions])
+    .flatMap((condition) => condition.pick(...WORLD_CONDITION_KEYS))
+    .map((value) => value.lookUp(WORLD_CONDITIONS));
+}
+
 const readFusion = extendFormat(defineShapelessFormat(FUSION_SHRINE), (file) => ({
   inputs: readFluid(file),
-  requirements: file
-    .get('world_conditions')
-    .asArray()
-    .map((condition) =>
-      condition.get('time', 'moon_phase', 'weather_condition').lookUp(WORLD_CONDITIONS),
-    ),
+  requirements: file.pick('world_conditions').flatMap(readWorldConditions),
 }));
+
+/** From 1.21.1, a result with a chance wraps its stack. */
+const readCinderhearth: FormatReader = (file, context) => ({
+  process: defineProcess('spectrum:cinderhearth', 'spectrum:cinderhearth'),
+  inputs: [readInput(file.get('ingredient'), context)],
+  outputs: file.get('results').asArray().map((entry) => readChanceOutput(entry, entry.find('result') ?? entry, context)),
+});
 
 const readTitrationBarrel = extendFormat(
   defineShapelessFormat(TITRATION_BARREL),
@@ -112,9 +130,7 @@ const READERS: Record<string, FormatReader> = {
     ...defineDropProcess('anvil_crushing', ANVIL),
     stationItemIds: [ANVIL],
   }),
-  cinderhearth: defineSingleInputFormat(
-    defineProcess('spectrum:cinderhearth', 'spectrum:cinderhearth'),
-  ),
+  cinderhearth: readCinderhearth,
   crystallarieum_growing: readCrystallarieum,
   dragonrot_converting: defineSingleInputFormat(defineDipping('dragonrot')),
   enchanter: readEnchanter,
@@ -122,6 +138,8 @@ const READERS: Record<string, FormatReader> = {
   // A fusion without a result changes the weather.
   fusion_shrine: (file, context) =>
     file.find('result') ? readFusion(file, context) : omitRecipe(),
+gated_crafting_shaped: defineShapedFormat(CRAFTING),
+gated_crafting_shapeless: defineShapelessFormat(CRAFTING),
   ink_converting: readInkConversion,
   liquid_crystal_converting: defineSingleInputFormat(defineDipping('liquid_crystal')),
   midnight_solution_converting: defineSingleInputFormat(defineDipping('midnight_solution')),
@@ -151,6 +169,24 @@ export const formats: PackFormats = {
     ),
     ...CODED_READERS,
     ...DYNAMIC_READERS,
+  },
+ignoredFields: IGNORED_FIELDS,
+conditionReaders: {
+    'spectrum:integration_pack_active': (node, { requireMod }) => requireMod(node.get('integration_pack').asString()),
+    'spectrum:enchantments_exist': (node, { requireMod }) => combineAll(node.get('values').asArray().map((id) => requireMod(getNamespace(id.asId())))),
+    'spectrum:fluid_tag_empty': (node, { requireTag }) => negateCondition(requireTag('fluid', node.get('tag'))),
+  },
+  tagSubstitutes: {
+  // On 1.20.1, Spectrum names the tags of the Fabric builds of Create and AE2; the sources are Forge builds.
+  'c:certus_quartz': createSelector('#forge:gems/certus_quartz'),
+  'c:copper_ores': createSelector('#forge:ores/copper'),
+  'c:gold_ores': createSelector('#forge:ores/gold'),
+  'c:iron_ores': createSelector('#forge:ores/iron'),
+  'c:zinc_ores': createSelector('#forge:ores/zinc'),
+  // Cheong is in code, where 1.21.1 has the newer name of this tag.
+  'c:fruits': createSelector('#c:foods/fruit'),
+  // The pillager memory writes `tag` where it means `item`.
+  'minecraft:emerald': createSelector('minecraft:emerald'),
   },
   containerByItemId: { 'spectrum:bloodboil_syrup': 'minecraft:glass_bottle' },
   substanceNames: {

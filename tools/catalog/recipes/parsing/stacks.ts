@@ -1,7 +1,7 @@
 import { createFraction, type Fraction } from '@village-planner/catalog/recipe-file';
 import { createSelector, createUnion, toResourceId } from '../draft-builders.ts';
 import type { InputDraft, OutputDraft, ReaderContext, Registry, Selector } from '../draft.ts';
-import { readVariant } from '../names/variants.ts';
+import { ITEM_DATA_KEYS, readItemData } from '../variant-rules.ts';
 import type { JsonNode } from './json-node.ts';
 
 const CHANCE_DENOMINATOR = 1_000_000;
@@ -12,7 +12,7 @@ export const MUD_SOURCES = createSelector(
   'minecraft:rooted_dirt',
 );
 
-/** The sources have no block tags. */
+/** The block tags that recipes use as ingredients, as items. */
 const BLOCK_TAGS = { 'minecraft:convertable_to_mud': MUD_SOURCES };
 
 /** Reads an ingredient of any game version or mod loader. */
@@ -25,7 +25,7 @@ export function readSelector(node: JsonNode, registry: Registry = 'item'): Selec
       : { kind: 'resource', id: toResourceId(registry, node.asId()) };
   }
 
-  const type = node.find('type')?.asString();
+  const type = node.find('type', 'neoforge:ingredient_type')?.asString();
   switch (type) {
     case 'forge:difference':
     case 'neoforge:difference':
@@ -37,14 +37,15 @@ export function readSelector(node: JsonNode, registry: Registry = 'item'): Selec
     case 'neoforge:intersection':
       return { kind: 'intersection', parts: node.get('children').asArray().map(readPart) };
     case 'neoforge:compound':
-      return readPart(node.get('children', 'ingredients'));
+case 'neoforge:or':
+      return readPart(node.get('children', 'ingredients', 'values'));
     case 'neoforge:block_tag':
     case 'create:block_tag_ingredient':
       return node.get('tag').lookUp(BLOCK_TAGS);
     case 'forge:nbt':
     case 'neoforge:components':
-    case 'fluid_stack':
-    case 'fluid_tag':
+case 'neoforge:single':
+case 'neoforge:tag':
     case undefined: {
       const tag = node.find('tag', 'fluid_tag');
       return tag ? { kind: 'tag', registry, id: tag.asId() } : readPart(getIdNode(node));
@@ -57,7 +58,7 @@ export function readSelector(node: JsonNode, registry: Registry = 'item'): Selec
 function getIdNode(stack: JsonNode): JsonNode {
   if (typeof stack.value === 'string') return stack;
   const chemicalKeys = ['chemical', 'gas', 'infuse_type', 'pigment', 'slurry'];
-  return stack.get('item', 'id', 'items', 'fluid', ...chemicalKeys);
+  return stack.get('item', 'id', 'items', 'fluid', 'fluids', ...chemicalKeys);
 }
 
 function readAmount(stack: JsonNode): number {
@@ -70,17 +71,27 @@ export function readChance(node: JsonNode): Fraction {
   return createFraction(Math.round(probability * CHANCE_DENOMINATOR), CHANCE_DENOMINATOR);
 }
 
+/** Item data selects a variant, gives a label, or else remains an unused field. */
+export function readVariant(stack: JsonNode, baseId: string, context: ReaderContext) {
+  const data = readItemData(stack);
+  if (data === '') return { resourceId: baseId };
+  const variantId = context.findVariantId(baseId, data);
+  const variant = variantId === undefined ? context.describeItemData(data) : undefined;
+  if (variantId ?? variant) stack.markUsed(...ITEM_DATA_KEYS, 'matchbook', 'predicates');
+  return { resourceId: variantId ?? baseId, variant };
+}
+
 export function readInput(
   stack: JsonNode,
   context: ReaderContext,
   registry: Registry = 'item',
 ): InputDraft {
   const ingredient = stack.find('ingredient') ?? stack;
-  return {
-    selector: readSelector(ingredient, registry),
-    amount: readAmount(stack),
-    variant: readVariant(ingredient, context.names),
-  };
+const selector = readSelector(ingredient, registry);
+const amount = readAmount(stack);
+if (selector.kind !== 'resource') return { selector, amount };
+const { resourceId, variant } = readVariant(ingredient, selector.id, context);
+return { selector: createSelector(resourceId), amount, variant };
 }
 
 export function readInputs(stacks: readonly JsonNode[], context: ReaderContext): InputDraft[] {
@@ -99,11 +110,16 @@ export function readOutput(
 ): OutputDraft {
   const chance = stack.find('chance');
   return {
-    resourceId: toResourceId(registry, getIdNode(stack).asId()),
+...readVariant(stack, toResourceId(registry, getIdNode(stack).asId()), context),
     amount: readAmount(stack),
     chance: chance && readChance(chance),
-    variant: readVariant(stack, context.names),
   };
+}
+
+/** Reads `stack` with the `chance` of the `entry` that holds it. */
+export function readChanceOutput(entry: JsonNode, stack: JsonNode, context: ReaderContext): OutputDraft {
+  const chance = entry.find('chance');
+  return { ...readOutput(stack, context), chance: chance && readChance(chance) };
 }
 
 /** Reads the item outputs of a recipe file, which holds either one stack or an array. */

@@ -18,7 +18,8 @@ import {
 import { useDispatch } from '../save/use-dispatch.ts';
 import { useNameForm } from '../save/use-name-form.ts';
 import { IconPicker, ThemePicker } from './AppearancePickers.tsx';
-import { GameVersionPicker, PackPicker } from './PackPickers.tsx';
+import { GameVersionPicker } from './GameVersionPicker.tsx';
+import { PackPicker } from './PackPicker.tsx';
 import { changeTheme, createDraft, getChangedSettings } from './world-draft.ts';
 
 function Field({ label, children }: { label: string; children: ReactNode }) {
@@ -101,6 +102,9 @@ export function WorldEditorSheet({ world, onClose, onSaved }: WorldEditorSheetPr
               })}
             />
           )}
+{!world && draft.preferredVersion !== undefined && draft.preferredVersion !== draft.gameVersion && (
+<Notice tone="warning" message={t('editor.versionReplaced', { from: draft.preferredVersion, to: draft.gameVersion })} />
+)}
           <Field label={t('editor.theme')}>
             <ThemePicker
               worldId={worldId}

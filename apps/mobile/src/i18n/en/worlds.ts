@@ -24,6 +24,10 @@ export const worlds = {
     theme: 'Theme',
     packs: 'Packs',
     gameVersion: 'Game version',
+series: 'Version series',
+mods: 'Mods for {{release}}: {{mods}}.',
+noMods: 'No mods for {{release}} here. These versions have some: {{releases}}.',
+versionReplaced: '{{from}} lacks one of your packs, so this world will be on {{to}}.',
     versionsLimited: 'Only versions that have all your packs can be chosen.',
     versionChange:
       'This world will move from {{from}} to {{to}}. Lines whose items that version lacks are kept and marked.',

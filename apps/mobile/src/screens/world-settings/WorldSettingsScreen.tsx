@@ -1,4 +1,4 @@
-import { getDisplayName, PACKS } from '@village-planner/catalog/items';
+import { findModVersion, getDisplayName, PACKS } from '@village-planner/catalog/items';
 import { isWorldOwner, type World } from '@village-planner/domain';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
@@ -37,8 +37,7 @@ function PackRows({ world }: { world: World }) {
           trailing={
             <Text color="muted">
               {
-                pack.versions.find(({ gameVersion }) => gameVersion === world.gameVersion)
-                  ?.modVersion
+                findModVersion(pack, world.gameVersion)
               }
             </Text>
           }

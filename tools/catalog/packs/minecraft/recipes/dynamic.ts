@@ -17,14 +17,14 @@ const TOOLS_AND_ARMOR = [
   '#minecraft:trimmable_armor',
 ];
 
-/** Newer files name their result; older files are empty and concern `defaultSubjects`. */
+/** A file that names no result concerns `defaultSubjects`. */
 function defineSpecialFormat(
   defaultSubjects: string[],
   noteEn: string,
   noteEs: string,
 ): FormatReader {
   return (file) => {
-    const result = file.find('result');
+    const result = file.find('result')?.find('id');
     const subject = result ? readSelector(result) : createSelector(...defaultSubjects);
     return { process: CRAFTING, subject, note: createLabel(noteEn, noteEs) };
   };

@@ -36,6 +36,7 @@ const CONVERSIONS: Conversion[] = [
     ],
   ),
   [FILLING, 'bucket', 'water_bucket', 'A water source', 'Una fuente de agua'],
+  [FILLING, 'glass_bottle', 'potion/water', 'A water source', 'Una fuente de agua'],
   [FILLING, 'bucket', 'lava_bucket', 'A lava source', 'Una fuente de lava'],
   [FILLING, 'bucket', 'powder_snow_bucket', 'Powder snow', 'Nieve polvo'],
   [FILLING, 'glass_bottle', 'honey_bottle', 'A full beehive', 'Una colmena llena'],

@@ -1,5 +1,6 @@
 import { defineDynamicFormats } from '../../../recipes/draft-builders.ts';
 import { CRAFTING } from '../../minecraft/recipes/processes.ts';
+import { POTION_FILLABLES } from './potion-workshop.ts';
 import {
   BASIC_PEDESTAL,
   defineDipping,
@@ -50,11 +51,7 @@ export const DYNAMIC_READERS = {
       'Ponlo, solo, en la cuadrícula para vaciar su tinta.',
     ],
     'spectrum:clear_potion_fillable': [
-      [
-        'spectrum:lesser_potion_pendant',
-        'spectrum:greater_potion_pendant',
-        'spectrum:nightfalls_blade',
-      ],
+POTION_FILLABLES,
       'Craft it by itself to remove its potion effects.',
       'Ponlo, solo, en la cuadrícula para quitarle los efectos de poción.',
     ],

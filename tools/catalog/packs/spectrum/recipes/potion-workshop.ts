@@ -1,6 +1,5 @@
-import { createInput, createOutput, markKept } from '../../../recipes/draft-builders.ts';
+import { createInput, createLabel, createOutput, createSelector, getPath, markKept } from '../../../recipes/draft-builders.ts';
 import type { FormatReader, InputDraft, ReaderContext } from '../../../recipes/draft.ts';
-import { findName } from '../../../recipes/names/variants.ts';
 import type { JsonNode } from '../../../recipes/parsing/json-node.ts';
 import { readInput, readInputs, readResults } from '../../../recipes/parsing/stacks.ts';
 import { EXPERIENCE } from './enchanter.ts';
@@ -32,15 +31,31 @@ export const readWorkshopCrafting: FormatReader = (file, context) => {
   };
 };
 
+export function getPigmentPotionId(effectId: string): string {
+  return `spectrum:potion/${getPath(effectId)}`;
+}
+
+/** False for an effect that can be brewed only into a pendant or a weapon. */
+export function isBottled(file: JsonNode): boolean {
+  return file.find('applicable_to_potions')?.value !== false;
+}
+
+export const POTION_FILLABLES = ['spectrum:lesser_potion_pendant', 'spectrum:greater_potion_pendant', 'spectrum:nightfalls_blade'];
+
 export const readWorkshopBrewing: FormatReader = (file, context) => {
+  const effectId = file.get('effect').asId();
+  if (!isBottled(file)) {
+    const { nameEn, nameEs } = context.names.getName(`effect.${effectId}`);
+    return {
+      process: POTION_WORKSHOP,
+      subject: createSelector(...POTION_FILLABLES),
+      note: createLabel(`${nameEn} can be brewed into this item, but not into a bottle.`, `${nameEs} se puede infundir en este objeto, pero no embotellar.`),
+    };
+  }
   const potionCount = file.find('base_yield')?.asNumber() ?? DEFAULT_POTION_YIELD;
-  const variant = findName(`effect.${file.get('effect').asId()}`, context.names);
   return {
     process: POTION_WORKSHOP,
-    inputs: [
-      createInput('minecraft:glass_bottle', potionCount),
-      ...readWorkshopInputs(file, context),
-    ],
-    outputs: [{ ...createOutput('minecraft:potion', potionCount), variant }],
+    inputs: [createInput('minecraft:glass_bottle', potionCount), ...readWorkshopInputs(file, context)],
+    outputs: [createOutput(getPigmentPotionId(effectId), potionCount)],
   };
 };
