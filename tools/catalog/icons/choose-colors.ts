@@ -1,7 +1,7 @@
 import type { IconColors } from '../../icons/rendering/palette.ts';
 import type { ShapeName } from '../../icons/shapes/index.ts';
 import type { Archive } from '../sources/index.ts';
-import { findAssignedColors } from './assigned-colors.ts';
+import type { IconRules } from './icon-rules.ts';
 import { createFullSurface, type ItemModel, type Surface } from './item-model.ts';
 import { emphasizeMidtones, measureColors } from './measure-colors.ts';
 import { findPrimaryRelevance } from './primary-relevance.ts';
@@ -54,7 +54,9 @@ async function measureItemColors(source: ColorSource, sampler: TextureSampler) {
 export async function chooseColors(
   source: ColorSource,
   sampler: TextureSampler,
+  rules: IconRules,
 ): Promise<IconColors> {
-  const colors = findAssignedColors(source.itemId) ?? (await measureItemColors(source, sampler));
-  return applyTint(source.itemId, colors ?? NEUTRAL_COLORS);
+  const assignedColors = rules.colors?.find(([pattern]) => pattern.test(source.itemId))?.[1];
+  const colors = assignedColors ?? (await measureItemColors(source, sampler));
+  return applyTint(source.itemId, colors ?? NEUTRAL_COLORS, rules.tints);
 }

@@ -4,7 +4,6 @@ import { chooseShape } from './choose-shape.ts';
 function createSource(itemId, overrides = {}) {
   return {
     itemId,
-    packId: itemId.split(':')[0],
     isBlock: false,
     template: '',
     tagCategories: [],
@@ -18,7 +17,9 @@ describe('chooseShape', () => {
   });
 
   it("prefers the pack's rules to the shared rules", () => {
-    expect(chooseShape(createSource('create:rose_quartz'))).toBe('crystal');
+    expect(chooseShape(createSource('example:rose', { packRules: { crystal: /rose/ } }))).toBe(
+      'crystal',
+    );
   });
 
   it('distinguishes a block from a flat item of the same name', () => {

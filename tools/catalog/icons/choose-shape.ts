@@ -2,7 +2,6 @@ import type { ShapeName } from '../../icons/shapes/index.ts';
 import {
   BLOCK_RULES,
   ITEM_RULES,
-  PACK_RULES,
   SHAPES_BY_TAG_CATEGORY,
   SHAPES_BY_TEMPLATE,
 } from './shape-rules/index.ts';
@@ -11,7 +10,7 @@ import { containsWords } from './words.ts';
 
 interface ShapeSource {
   readonly itemId: string;
-  readonly packId: string;
+  readonly packRules: ShapeRules | undefined;
   /** True when an inventory shows the item as a three-dimensional block. */
   readonly isBlock: boolean;
   readonly template: string;
@@ -26,13 +25,13 @@ function findShapeByName(itemId: string, rules: ShapeRules = {}): ShapeName | un
 /** Tries the pack's own rules, the shared name rules, tags and the model's template, in that order. */
 export function chooseShape({
   itemId,
-  packId,
+  packRules,
   isBlock,
   template,
   tagCategories,
 }: ShapeSource): ShapeName {
   return (
-    findShapeByName(itemId, PACK_RULES[packId]) ??
+    findShapeByName(itemId, packRules) ??
     findShapeByName(itemId, isBlock ? BLOCK_RULES : ITEM_RULES) ??
     tagCategories.map((category) => SHAPES_BY_TAG_CATEGORY[category]).find(Boolean) ??
     SHAPES_BY_TEMPLATE[template] ??

@@ -2,13 +2,14 @@ import { describe, expect, it } from 'vitest';
 import { readItemModel } from './item-model.ts';
 
 /** Resolves `example:item/widget` in an archive that contains `modelsByPath`. */
-function readWidgetModel(modelsByPath) {
+function readWidgetModel(modelsByPath, definition) {
   const files = new Map(
     Object.entries(modelsByPath).map(([path, model]) => [
       `assets/example/models/${path}.json`,
       model,
     ]),
   );
+  if (definition) files.set('assets/example/items/widget.json', definition);
   const archive = {
     label: 'example.zip',
     hasFile: (path) => files.has(path),
@@ -37,14 +38,22 @@ describe('readItemModel', () => {
     ]);
   });
 
+  it('follows an item definition to its model', () => {
+    const model = readWidgetModel(
+      { 'block/widget': { parent: 'minecraft:block/stairs' } },
+      { model: { type: 'minecraft:model', model: 'example:block/widget' } },
+    );
+    expect(model.template).toBe('block/stairs');
+  });
+
   it('leaves a circular texture variable unresolved', () => {
     const model = readWidgetModel({ 'item/widget': { textures: { all: '#all' } } });
     expect(model.surfaces[0].textureId).toBe('#all');
   });
 
-  it('names the file of an invalid model', () => {
+  it('names the item of an invalid model', () => {
     expect(() => readWidgetModel({ 'item/widget': { parent: 1 } })).toThrow(
-      'assets/example/models/item/widget.json in example.zip',
+      'example:widget in example.zip',
     );
   });
 });

@@ -1,5 +1,6 @@
+import { getItemIdInVersion } from '@village-planner/catalog/items';
 import { type } from 'arktype';
-import type { Archive } from '../sources/index.ts';
+import type { Archive, PackArchive } from '../sources/index.ts';
 
 const vectorSchema = type(['number', 'number', 'number']);
 const regionSchema = type(['number', 'number', 'number', 'number']);
@@ -8,9 +9,11 @@ const elementSchema = type({
   to: vectorSchema,
   faces: { '[string]': { texture: 'string', 'uv?': regionSchema } },
 });
+/** From 26.1, a texture may be an object with rendering options. */
+const textureSchema = type('string').or(type({ sprite: 'string' }).pipe(({ sprite }) => sprite));
 const modelSchema = type({
   'parent?': 'string',
-  'textures?': 'Record<string, string>',
+  'textures?': { '[string]': textureSchema },
   'elements?': elementSchema.array(),
   // Custom model loaders nest further models under these keys.
   'children?': 'Record<string, object>',
@@ -111,14 +114,37 @@ function resolveModel(
   };
 }
 
-/** Reads the item's model from the last of `archives` that has one. */
-export function readItemModel(archives: readonly Archive[], itemId: string) {
+/** An item definition selects among models by the item's state. Any of them has its colours. */
+function findModelId(definition: unknown): string | undefined {
+  if (typeof definition !== 'object' || definition === null) return undefined;
+  return Object.entries(definition)
+    .map(([key, value]: [string, unknown]) =>
+      typeof value === 'string' && ['model', 'base'].includes(key) ? value : findModelId(value),
+    )
+    .find(Boolean);
+}
+
+/** From 1.21.4, `items/` points to an item's model, which may be a block's or the base game's. */
+function findModelJson(archive: Archive, itemId: string): unknown {
   const modelPath = getAssetPath(itemId, 'models/item', 'json');
-  const archive = archives.findLast((candidate) => candidate.hasFile(modelPath));
-  if (!archive) throw new Error(`No archive contains ${modelPath}.`);
-  try {
-    return { archive, model: resolveModel(archive, archive.readJson(modelPath), {}) };
-  } catch (cause) {
-    throw new Error(`Cannot resolve ${modelPath} in ${archive.label}.`, { cause });
+  if (archive.hasFile(modelPath)) return archive.readJson(modelPath);
+  const definitionPath = getAssetPath(itemId, 'items', 'json');
+  if (!archive.hasFile(definitionPath)) return undefined;
+  const parent = findModelId(archive.readJson(definitionPath));
+  return parent === undefined ? {} : { parent };
+}
+
+/** Reads the item's model from the last of `archives` that has one, under that version's id. */
+export function readItemModel(archives: readonly PackArchive[], itemId: string) {
+  for (const archive of archives.toReversed()) {
+    const gameId = getItemIdInVersion(itemId, archive.gameVersion);
+    const modelJson = findModelJson(archive, gameId);
+    if (modelJson === undefined) continue;
+    try {
+      return { archive, gameId, model: resolveModel(archive, modelJson, {}) };
+    } catch (cause) {
+      throw new Error(`Cannot resolve the model of ${gameId} in ${archive.label}.`, { cause });
+    }
   }
+  throw new Error(`No archive contains a model of ${itemId}.`);
 }

@@ -1,5 +1,5 @@
 import { getItemPath } from '@village-planner/catalog/items';
-import type { IconEntry } from '../../icons/icon-file.ts';
+import type { DrawnIconEntry } from '../../icons/icon-file.ts';
 import type { ShapeName } from '../../icons/shapes/index.ts';
 import { containsWords } from './words.ts';
 
@@ -11,6 +11,7 @@ const METAL_SHAPES: readonly ShapeName[] = [
   'shovel',
   'hoe',
   'paxel',
+  'spear',
   'shears',
   'metal_block',
   'wooden_casing',
@@ -22,7 +23,7 @@ const METAL_SHAPES: readonly ShapeName[] = [
 ];
 
 /** Gives an item that is named after a metal the colour of that metal's ingot in the same pack. */
-export function applyMaterialColors(entries: readonly IconEntry[]): IconEntry[] {
+export function applyMaterialColors(entries: readonly DrawnIconEntry[]): DrawnIconEntry[] {
   const metals = entries
     .filter(({ shape }) => shape === 'ingot')
     .map(({ id, colors }) => ({

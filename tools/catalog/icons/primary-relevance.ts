@@ -45,6 +45,8 @@ const RELEVANCE_RULES: readonly RelevanceRule[] = [
       'sword',
       'greatsword',
       'dagger',
+      'spear',
+      'pasta',
       'pickaxe',
       'axe',
       'shovel',

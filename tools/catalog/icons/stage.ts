@@ -1,44 +1,46 @@
-import { BASE_PACK_ID } from '@village-planner/catalog/items';
+import type { CatalogItem } from '@village-planner/catalog/items';
 import { loadItemCatalog } from '@village-planner/catalog/items-node';
-import type { IconEntry } from '../../icons/icon-file.ts';
+import { hasBaseGameIcon } from '../../icons/base-game-icons.ts';
+import type { DrawnIconEntry } from '../../icons/icon-file.ts';
 import { isGenericShape } from '../../icons/shapes/index.ts';
-import { PACK_DEFINITIONS, type CatalogSources } from '../sources/index.ts';
+import { importPackModules, PACK_DEFINITIONS } from '../pack-registry.ts';
+import type { CatalogSources, PackArchive } from '../sources/index.ts';
 import { formatJsonRows, type StageOutput } from '../stage-output.ts';
 import { chooseColors, NEUTRAL_COLORS } from './choose-colors.ts';
 import { chooseShape } from './choose-shape.ts';
+import type { IconRules } from './icon-rules.ts';
 import { getAssetPath, readItemModel } from './item-model.ts';
 import { readTagCategories } from './item-tags.ts';
+import { markDuplicates } from './mark-duplicates.ts';
 import { applyMaterialColors } from './material-colors.ts';
 import { createTextureSampler, type TextureSampler } from './texture-sampler.ts';
+import { compileVariantIcons } from './variant-icons.ts';
 
-async function compilePackIcons(
-  packId: string,
-  sources: CatalogSources,
+async function compileDrawnIcons(
+  items: readonly CatalogItem[],
+  archives: readonly PackArchive[],
   sampler: TextureSampler,
-): Promise<IconEntry[]> {
-  const archives = sources.packArchives.filter((archive) => archive.packId === packId);
+  rules: IconRules,
+): Promise<DrawnIconEntry[]> {
   const categoriesByItemId = readTagCategories(archives);
-  const itemIds = loadItemCatalog()
-    .listItems({ enabledPacks: [packId] })
-    .map((item) => item.id);
-
-  const entries: IconEntry[] = [];
-  for (const itemId of itemIds.sort()) {
-    const { archive, model } = readItemModel(archives, itemId);
+  const entries: DrawnIconEntry[] = [];
+  for (const { id: itemId, variant } of items) {
+    if (variant || hasBaseGameIcon(itemId)) continue;
+    const { archive, gameId, model } = readItemModel(archives, itemId);
     const shape = chooseShape({
       itemId,
-      packId,
-      isBlock: !model.isFlat && archive.hasFile(getAssetPath(itemId, 'blockstates', 'json')),
+      packRules: rules.shapes,
+      isBlock: !model.isFlat && archive.hasFile(getAssetPath(gameId, 'blockstates', 'json')),
       template: model.template,
-      tagCategories: categoriesByItemId.get(itemId) ?? [],
+      tagCategories: categoriesByItemId.get(gameId) ?? [],
     });
-    const colors = await chooseColors({ itemId, shape, model, archive }, sampler);
+    const colors = await chooseColors({ itemId, shape, model, archive }, sampler, rules);
     entries.push({ id: itemId, shape, colors });
   }
-  return applyMaterialColors(entries);
+  return markDuplicates(applyMaterialColors(entries));
 }
 
-function formatReportLine(packId: string, entries: readonly IconEntry[]): string {
+function formatReportLine(packId: string, entries: readonly DrawnIconEntry[]): string {
   const shapeCount = new Set(entries.map(({ shape }) => shape)).size;
   const genericCount = entries.filter(({ shape }) => isGenericShape(shape)).length;
   const neutralCount = entries.filter(
@@ -48,12 +50,16 @@ function formatReportLine(packId: string, entries: readonly IconEntry[]): string
 }
 
 export async function buildStage(sources: CatalogSources): Promise<StageOutput> {
+  const modules = await importPackModules<{ iconRules: IconRules }>('icons.ts');
   const sampler = await createTextureSampler();
   const files: Record<string, string> = {};
   const reportLines: string[] = [];
-  for (const { id: packId } of PACK_DEFINITIONS.filter(({ id }) => id !== BASE_PACK_ID)) {
-    const entries = await compilePackIcons(packId, sources, sampler);
-    files[`${packId}.json`] = formatJsonRows(entries);
+  for (const { id: packId } of PACK_DEFINITIONS) {
+    const items = loadItemCatalog().listItems({ enabledPacks: [packId] });
+    const archives = sources.packArchives.filter((archive) => archive.packId === packId);
+    const rules = modules.get(packId)?.iconRules ?? {};
+    const entries = await compileDrawnIcons(items, archives, sampler, rules);
+    files[`${packId}.json`] = formatJsonRows([...entries, ...compileVariantIcons(items, entries)]);
     reportLines.push(formatReportLine(packId, entries));
   }
   return { files, reportLines };

@@ -1,5 +1,5 @@
 import { ICON_SIZE } from '../../../packages/catalog/src/icons/atlas-layout.ts';
-import { scaleColor } from './color.ts';
+import { parseHexColor, scaleColor } from './color.ts';
 import { createPalette, TRANSLUCENT_SYMBOL, type IconColors } from './palette.ts';
 
 export interface ShapePixel {
@@ -21,8 +21,24 @@ export function createShape(getPixel: (x: number, y: number) => ShapePixel | und
   );
 }
 
+const MARK_SIZE = 8;
+const MARK_OUTLINE_BRIGHTNESS = 0.36;
+
+/** Draws an outlined square in the bottom right corner of `pixels`. */
+function drawCornerMark(pixels: Uint8Array, hexColor: string): void {
+  const color = parseHexColor(hexColor);
+  const start = ICON_SIZE - MARK_SIZE;
+  for (let y = start; y < ICON_SIZE; y++) {
+    for (let x = start; x < ICON_SIZE; x++) {
+      const isOutline = Math.min(x, y) === start || Math.max(x, y) === ICON_SIZE - 1;
+      const shade = scaleColor(color, isOutline ? MARK_OUTLINE_BRIGHTNESS : 1);
+      pixels.set([...shade, 255], (y * ICON_SIZE + x) * RGBA_CHANNEL_COUNT);
+    }
+  }
+}
+
 /** Returns the icon's RGBA pixels. */
-export function renderShape(shape: Shape, colors: IconColors): Uint8Array {
+export function renderShape(shape: Shape, colors: IconColors, markColor?: string): Uint8Array {
   const palette = createPalette(colors);
   const pixels = new Uint8Array(shape.length * RGBA_CHANNEL_COUNT);
   shape.forEach((pixel, index) => {
@@ -33,5 +49,6 @@ export function renderShape(shape: Shape, colors: IconColors): Uint8Array {
     pixels.set(scaleColor(color, pixel.brightness), offset);
     pixels[offset + 3] = pixel.symbol === TRANSLUCENT_SYMBOL ? TRANSLUCENT_ALPHA : 255;
   });
+  if (markColor !== undefined) drawCornerMark(pixels, markColor);
   return pixels;
 }

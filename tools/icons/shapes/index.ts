@@ -2,13 +2,16 @@ import { GENERIC_SHAPES } from './generic.ts';
 import { BUILDING_BLOCK_SHAPES } from './solids/building-blocks.ts';
 import { FURNISHING_SHAPES } from './solids/furnishings.ts';
 import { KINETIC_SHAPES } from './solids/kinetics.ts';
+import { KITCHEN_SHAPES } from './solids/kitchen.ts';
 import { MACHINE_SHAPES } from './solids/machines.ts';
+import { MONUMENT_SHAPES } from './solids/monuments.ts';
 import { NETWORK_SHAPES } from './solids/networks.ts';
 import { WHEEL_SHAPES } from './solids/wheels.ts';
 import { COMPONENT_SHAPES } from './sprites/components.ts';
 import { FIXTURE_SHAPES } from './sprites/fixtures.ts';
 import { FOOD_SHAPES } from './sprites/food.ts';
 import { MAGIC_SHAPES } from './sprites/magic.ts';
+import { MEAL_SHAPES } from './sprites/meals.ts';
 import { MINERAL_SHAPES } from './sprites/minerals.ts';
 import { PLANT_SHAPES } from './sprites/plants.ts';
 import { RESOURCE_SHAPES } from './sprites/resources.ts';
@@ -21,13 +24,16 @@ export const SHAPES = {
   ...BUILDING_BLOCK_SHAPES,
   ...FURNISHING_SHAPES,
   ...KINETIC_SHAPES,
+  ...KITCHEN_SHAPES,
   ...MACHINE_SHAPES,
+  ...MONUMENT_SHAPES,
   ...NETWORK_SHAPES,
   ...WHEEL_SHAPES,
   ...COMPONENT_SHAPES,
   ...FIXTURE_SHAPES,
   ...FOOD_SHAPES,
   ...MAGIC_SHAPES,
+  ...MEAL_SHAPES,
   ...MINERAL_SHAPES,
   ...PLANT_SHAPES,
   ...RESOURCE_SHAPES,

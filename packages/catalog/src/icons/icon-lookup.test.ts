@@ -17,6 +17,15 @@ describe('getIconLocation', () => {
     },
   );
 
+  it.each(['minecraft:enchanted_book/mending_1', 'goety:enchanted_book/soul_eater_1'])(
+    'gives "%s" the icon of its base item',
+    (itemId) => {
+      expect(getIconLocation(NATIVE_ATLAS_LAYOUT, itemId)).toEqual(
+        getIconLocation(NATIVE_ATLAS_LAYOUT, 'minecraft:enchanted_book'),
+      );
+    },
+  );
+
   it.each(['minecraft:unknown_item', 'other_mod:stone', 'constructor:name', 'stone', ''])(
     'gives "%s" the unknown item icon',
     (itemId) => {

@@ -1,3 +1,4 @@
+import { BASE_PACK_ID } from '@village-planner/domain';
 import { ICON_INDEX } from '../../generated/icons/icon-index.ts';
 import {
   CUSTOM_ITEM_CELL_INDEX,
@@ -31,7 +32,16 @@ function getCellIndexes(namespace: string): ReadonlyMap<string, number> | undefi
 function getCellIndex(itemId: string): number {
   const [namespace = '', path = ''] = itemId.split(':');
   if (namespace === 'custom') return CUSTOM_ITEM_CELL_INDEX;
-  return getCellIndexes(namespace)?.get(path) ?? UNKNOWN_ITEM_CELL_INDEX;
+  // A variant without an icon of its own shows its base item, which may be the base game's.
+  const [basePath = ''] = path.split('/');
+  const cellIndexes = getCellIndexes(namespace);
+  const baseGameIndexes = basePath === path ? undefined : getCellIndexes(BASE_PACK_ID);
+  return (
+    cellIndexes?.get(path) ??
+    cellIndexes?.get(basePath) ??
+    baseGameIndexes?.get(basePath) ??
+    UNKNOWN_ITEM_CELL_INDEX
+  );
 }
 
 /** Custom items and unknown ids each resolve to a generic icon. */

@@ -1,25 +1,7 @@
 import type { ShapeName } from '../../../icons/shapes/index.ts';
-import { AE2_RULES } from './ae2.ts';
-import { BOTANIA_RULES } from './botania.ts';
-import { CREATE_RULES } from './create.ts';
-import { GOETY_RULES } from './goety.ts';
-import { MEKANISM_RULES } from './mekanism.ts';
-import { PRIMAL_MAGICK_RULES } from './primalmagick.ts';
-import { SPECTRUM_RULES } from './spectrum.ts';
-import type { ShapeRules } from './types.ts';
 
 export { BLOCK_RULES } from './blocks.ts';
 export { ITEM_RULES } from './items.ts';
-
-export const PACK_RULES: Readonly<Record<string, ShapeRules>> = {
-  ae2: AE2_RULES,
-  botania: BOTANIA_RULES,
-  create: CREATE_RULES,
-  goety: GOETY_RULES,
-  mekanism: MEKANISM_RULES,
-  primalmagick: PRIMAL_MAGICK_RULES,
-  spectrum: SPECTRUM_RULES,
-};
 
 export const SHAPES_BY_TAG_CATEGORY: Readonly<Record<string, ShapeName>> = {
   dusts: 'dust',

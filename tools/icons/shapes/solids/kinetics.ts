@@ -110,9 +110,43 @@ export const KINETIC_SHAPES = {
   ),
   harvester: drawSolid(
     createBox([0, 2, 0], [16, 14, 3], STEEL_CASING),
-    ...createRadialBoxes('x', { count: 6, radii: [0, 6], width: 1 }, [0, 16], 'p').map((part) =>
-      translatePart(part, [0, -1, 2]),
-    ),
+    ...[
+      ...createRadialBoxes('x', { count: 6, radii: [4, 6.5], width: 1 }, [0, 16], 'p'),
+      ...createRadialBoxes('x', { count: 6, radii: [0, 6.5], width: 1.5 }, [15, 16], 'w'),
+    ].map((part) => translatePart(part, [0, -1, 2])),
+  ),
+  plough: drawSolid(
+    createBox([3, 9, 0], [13, 14, 9], STEEL_CASING),
+    createBox([0, 5, 9], [16, 16, 11], 'm'),
+    createBox([0, 2, 10], [16, 5, 13], 'n'),
+    ...[0, 6.5, 13].map((x) => createBox([x, 1, 12], [x + 3, 2.5, 19], 'p')),
+  ),
+  roller: drawSolid(
+    translatePart(createCylinder('x', 6.5, [1, 15], STEEL), [0, -2, 2]),
+    createBox([0, 11, 0], [16, 16, 8], STEEL_CASING),
+    createBox([15, 5, 8], [16.5, 13, 11], 'v'),
+  ),
+  ejector: drawSolid(
+    createLayer(16, [0, 9], STEEL_CASING),
+    createBox([6, 9, 8], [10, 15, 12], STEEL),
+    createBox([1, 9, 1], [15, 12, 6], 'x'),
+    createBox([1, 12, 5], [15, 15, 10], 'y'),
+    createBox([1, 15, 9], [15, 17, 15], 'z'),
+  ),
+  cart_assembler: drawSolid(
+    createBox([4, 0, -1], [12, 1, 17], overrideFaces('u', { top: repeatDrawing('uoRRouu') })),
+    createBox([0, 0, 0], [3, 12, 16], DARK_WOOD),
+    createBox([13, 0, 0], [16, 12, 16], DARK_WOOD),
+    createLayer(16, [12, 16], STEEL),
+  ),
+  gantry_carriage: drawSolid(
+    createBox([6, -2, -3], [10, 2, 20], 'R'),
+    createCylinder('z', 4, [5, 17], 'w'),
+    createLayer(16, [7, 16], STEEL_CASING),
+  ),
+  turntable: drawSolid(
+    createLayer(4, [0, 8], STEEL),
+    createCylinder('y', 10, [8, 10], overrideFaces('u', { top: drawRings('onwwvwwvww') })),
   ),
   deployer: drawSolid(
     createBox([0, 0, 0], [16, 16, 10], STEEL_CASING),

@@ -14,20 +14,6 @@ function createGear(radius: number, toothCount: number) {
   ];
 }
 
-function drawWaterWheel(radius: number, paddleCount: number) {
-  const paddles = { count: paddleCount, radii: [radius - 4, radius], width: 1.3 } as const;
-  const rim = { count: 12, radii: [radius - 3.5, radius - 1.5], width: radius * 0.48 } as const;
-  const spokes = { count: 4, radii: [0, radius - 3], width: 2 } as const;
-  return drawSolid(
-    ...createRadialBoxes('z', rim, [3, 4], 'u'),
-    ...createRadialBoxes('z', paddles, [4, 11], 'v'),
-    ...createRadialBoxes('z', spokes, [11, 12], WHEEL_WOOD),
-    ...createRadialBoxes('z', rim, [11, 12], WHEEL_WOOD),
-    createCylinder('z', 2, [2, 14], 'o'),
-    createBox([-1, 8 - radius, 2], [13, 9 - radius, 13], addGrain('U', 0.15)),
-  );
-}
-
 function createSpokedWheel(radius: number, spokeCount: number, material: Material) {
   const rim = { count: 12, radii: [radius - 2.5, radius], width: radius * 0.55 } as const;
   const spokes = { count: spokeCount, radii: [0, radius - 1], width: 1.8 } as const;
@@ -49,8 +35,18 @@ export const WHEEL_SHAPES = {
     ...createRadialBoxes('z', { count: 4, radii: [0, 8], width: 3 }, [10, 10.5], 'v'),
     createBox([6, 6, 0], [10, 10, 15], 'o'),
   ),
-  water_wheel: drawWaterWheel(10, 8),
-  large_water_wheel: drawWaterWheel(12, 12),
+  water_wheel: drawSolid(
+    ...createRadialBoxes('z', { count: 8, radii: [0, 8], width: 1.5 }, [4, 12], 'v'),
+    createCylinder('z', 5.5, [3, 12.5], WHEEL_WOOD),
+    createCylinder('z', 2, [2, 15], 'o'),
+    createBox([0, 0, 2], [14, 1, 15], addGrain('U', 0.15)),
+  ),
+  large_water_wheel: drawSolid(
+    ...createRadialBoxes('z', { count: 12, radii: [10, 13.5], width: 1.5 }, [5, 10], 'w'),
+    ...createSpokedWheel(11.5, 8, 'u'),
+    createCylinder('z', 3, [4, 11], STEEL),
+    createBox([-3, -5, 5], [11, -3.5, 11], addGrain('U', 0.15)),
+  ),
   crushing_wheel: drawSolid(
     ...createRadialBoxes('z', { count: 12, radii: [0, 12.5], width: 3 }, [4, 11], 'm'),
     createCylinder('z', 10, [3.5, 12], STEEL),
