@@ -10,4 +10,3 @@ export function createIndexTable<Value>(getKey: (value: Value) => string = JSON.
   }
   return { values, getIndex };
 }
-

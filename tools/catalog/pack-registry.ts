@@ -34,14 +34,16 @@ export const PACK_DEFINITIONS = readdirSync(PACKS_DIRECTORY, { withFileTypes: tr
   .filter((entry) => entry.isDirectory())
   .map((entry) => readDefinition(entry.name))
   .sort((left, right) => left.position - right.position)
-  .map(({ id, name, nameEs = name, addOnNamespaces = [], author, license, url, releases = {} }) => ({
-    id,
-    nameEn: name,
-    nameEs,
-    namespaces: [id, ...addOnNamespaces],
-    credit: { author, license, url },
-releases,
-  }));
+  .map(
+    ({ id, name, nameEs = name, addOnNamespaces = [], author, license, url, releases = {} }) => ({
+      id,
+      nameEn: name,
+      nameEs,
+      namespaces: [id, ...addOnNamespaces],
+      credit: { author, license, url },
+      releases,
+    }),
+  );
 
 /** Imports `fileName` from each pack directory that has it. The map is by pack id, in pack order. */
 export async function importPackModules<Module>(fileName: string): Promise<Map<string, Module>> {

@@ -1,6 +1,6 @@
 import type { ParseArgsOptionsConfig } from 'node:util';
 import {
-getCatalogVersion,
+  getCatalogVersion,
   listGameVersions,
   type CatalogItem,
   type CatalogScope,

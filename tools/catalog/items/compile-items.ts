@@ -25,7 +25,10 @@ function findDuplicates(values: readonly string[]): Set<string> {
   return new Set(values.filter((value, index) => values.indexOf(value) !== index));
 }
 
-export function assertUniqueNames(packId: string, items: readonly Pick<CatalogItem, 'id' | 'nameEn'>[]): void {
+export function assertUniqueNames(
+  packId: string,
+  items: readonly Pick<CatalogItem, 'id' | 'nameEn'>[],
+): void {
   const sharedNames = findDuplicates(items.map((item) => item.nameEn));
   const messages = [...sharedNames].map((name) => {
     const ids = items.filter((item) => item.nameEn === name).map((item) => item.id);
@@ -117,7 +120,10 @@ export function compileItems(
     names: chooseDisplayNames(packId, history, sharedNames, translator, rules),
   }));
 
-  assertUniqueNames(packId, drafts.map(({ history, names }) => ({ id: history[0].id, ...names })));
+  assertUniqueNames(
+    packId,
+    drafts.map(({ history, names }) => ({ id: history[0].id, ...names })),
+  );
   // Where a translation merges two English names, the English name tells the items apart.
   const sharedSpanishNames = findDuplicates(drafts.map(({ names }) => names.nameEs));
   return drafts.map(({ history, names }) => {

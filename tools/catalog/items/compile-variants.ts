@@ -12,7 +12,12 @@ interface SourceVariant extends VariantDraft {
   readonly gameVersion: string;
 }
 
-export function readVariants(archive: PackArchive, names: NameLookup, variantRules: VariantRules, itemRules: ItemRules): SourceVariant[] {
+export function readVariants(
+  archive: PackArchive,
+  names: NameLookup,
+  variantRules: VariantRules,
+  itemRules: ItemRules,
+): SourceVariant[] {
   const { packId, gameVersion } = archive;
   let recipeFiles: RecipeFile[] | undefined;
   function listRecipeFiles(type: string) {
@@ -21,20 +26,33 @@ export function readVariants(archive: PackArchive, names: NameLookup, variantRul
   }
   return (variantRules.listVariants?.({ archive, names, listRecipeFiles }) ?? [])
     .filter(({ id }) => isObtainable(id, gameVersion, itemRules))
-    .map((draft) => ({ ...draft, id: itemRules.aliases?.[draft.id] ?? draft.id, gameId: draft.id, packId, gameVersion }));
+    .map((draft) => ({
+      ...draft,
+      id: itemRules.aliases?.[draft.id] ?? draft.id,
+      gameId: draft.id,
+      packId,
+      gameVersion,
+    }));
 }
 
 /** Removes each variant whose original another pack has in the same game version. */
 export function removeCopies(variants: readonly SourceVariant[]): SourceVariant[] {
   const keys = new Set(variants.map(({ gameVersion, gameId }) => `${gameVersion} ${gameId}`));
-  return variants.filter(({ gameVersion, gameId, originalId = gameId }) => originalId === gameId || !keys.has(`${gameVersion} ${originalId}`));
+  return variants.filter(
+    ({ gameVersion, gameId, originalId = gameId }) =>
+      originalId === gameId || !keys.has(`${gameVersion} ${originalId}`),
+  );
 }
 
 /**
  * Adds `variants`, given oldest version first, to a pack's `items`. A variant may continue an item
  * that had an id of its own in earlier versions.
  */
-export function addVariants(items: readonly CatalogItem[], variants: readonly SourceVariant[], baseItems: ItemCatalog): CatalogItem[] {
+export function addVariants(
+  items: readonly CatalogItem[],
+  variants: readonly SourceVariant[],
+  baseItems: ItemCatalog,
+): CatalogItem[] {
   const itemById = new Map(items.map((item) => [item.id, item]));
   for (const { id, packId, baseItemId, name, color, gameVersion } of variants) {
     const earlier = itemById.get(id);

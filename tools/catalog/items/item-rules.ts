@@ -39,7 +39,10 @@ export function listNameKeys(itemId: string, rules: ItemRules): string[] {
 }
 
 export function isObtainable(itemId: string, gameVersion: string, rules: ItemRules): boolean {
-  return !rules.technicalItemPattern?.test(itemId) && !rules.experimentalItemPatterns?.[gameVersion]?.test(itemId);
+  return (
+    !rules.technicalItemPattern?.test(itemId) &&
+    !rules.experimentalItemPatterns?.[gameVersion]?.test(itemId)
+  );
 }
 
 export function findQualifier(

@@ -22,7 +22,9 @@ export function createTranslator(packId: string, dictionary: Record<string, stri
   const requestedTexts = new Set<string>();
 
   function describeTexts(problem: string, texts: string[]): string[] {
-    return texts.length === 0 ? [] : [`packs/${packId}/translations.json ${problem}: ${JSON.stringify(texts)}`];
+    return texts.length === 0
+      ? []
+      : [`packs/${packId}/translations.json ${problem}: ${JSON.stringify(texts)}`];
   }
 
   return {
@@ -30,9 +32,15 @@ export function createTranslator(packId: string, dictionary: Record<string, stri
       requestedTexts.add(english);
       return dictionary[english] ?? english;
     },
-listErrors: () => [
-...describeTexts('is missing keys', [...requestedTexts].filter((text) => !(text in dictionary))),
-...describeTexts('has unused keys', Object.keys(dictionary).filter((text) => !requestedTexts.has(text))),
-],
-};
+    listErrors: () => [
+      ...describeTexts(
+        'is missing keys',
+        [...requestedTexts].filter((text) => !(text in dictionary)),
+      ),
+      ...describeTexts(
+        'has unused keys',
+        Object.keys(dictionary).filter((text) => !requestedTexts.has(text)),
+      ),
+    ],
+  };
 }

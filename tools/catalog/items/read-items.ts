@@ -9,8 +9,8 @@ import { inferStackSize } from './stack-sizes.ts';
 /** An item as one version of its pack describes it. */
 export interface SourceItem {
   readonly id: string;
-/** The id in this version, which differs from `id` after a rename. */
-readonly gameId: string;
+  /** The id in this version, which differs from `id` after a rename. */
+  readonly gameId: string;
   readonly gameVersion: string;
   readonly names: LocalizedText & { readonly en_us: string };
   /** The tooltip line under the name, such as a music disc's track. */
@@ -33,7 +33,10 @@ function listCandidateIds(archive: PackArchive): string[] {
   return archive.namespaces.flatMap((namespace) => {
     // From 1.21.4, each item has a file under `items/` that points to its model.
     const definitionPaths = archive.listPaths(`assets/${namespace}/items/`);
-    const filePaths = definitionPaths.length > 0 ? definitionPaths : archive.listPaths(`assets/${namespace}/models/item/`);
+    const filePaths =
+      definitionPaths.length > 0
+        ? definitionPaths
+        : archive.listPaths(`assets/${namespace}/models/item/`);
     return filePaths.flatMap((filePath) => {
       const path = /\/items?\/(\w+)\.json$/.exec(filePath)?.[1];
       return path === undefined ? [] : [`${namespace}:${path}`];
@@ -83,10 +86,13 @@ export function readItems(archive: PackArchive, rules: ItemRules): SourceItem[] 
       }
       return {
         id: rules.aliases?.[id] ?? id,
-gameId: id,
+        gameId: id,
         gameVersion: archive.gameVersion,
         names: { ...names, en_us: nameEn },
-        descriptions: findTexts([...nameKeys.map((key) => `${key}.desc`), `jukebox_song.${id.replace(':music_disc_', '.')}`]),
+        descriptions: findTexts([
+          ...nameKeys.map((key) => `${key}.desc`),
+          `jukebox_song.${id.replace(':music_disc_', '.')}`,
+        ]),
         stackSize: findStackSize(id),
         mentionCount: mentionCounts.get(id) ?? 0,
       };

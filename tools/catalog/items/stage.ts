@@ -18,7 +18,9 @@ function formatReportLine(pack: Pack, items: readonly CatalogItem[]): string {
   return `${pack.id}: ${items.length} items in ${pack.versions.length} versions, ${variantCount} variants, ${translatedCount} model-translated`;
 }
 
-function listAliases(sourceItems: readonly Pick<SourceItem, 'id' | 'gameId' | 'gameVersion'>[]): Pack['aliases'] {
+function listAliases(
+  sourceItems: readonly Pick<SourceItem, 'id' | 'gameId' | 'gameVersion'>[],
+): Pack['aliases'] {
   const aliasByGameId = new Map<string, Pack['aliases'][number]>();
   for (const { id: itemId, gameId, gameVersion } of sourceItems) {
     if (itemId === gameId) continue;
@@ -35,7 +37,11 @@ export async function buildStage(sources: CatalogSources): Promise<StageOutput> 
   const drafts = PACK_DEFINITIONS.map(({ releases, ...definition }) => {
     const archives = sources.packArchives.filter((archive) => archive.packId === definition.id);
     if (archives.length === 0) throw new Error(`The sources have no archive of ${definition.id}.`);
-    const versions = archives.map(({ gameVersion, modVersion }) => ({ gameVersion, modVersion, releases: releases[gameVersion] ?? [gameVersion] }));
+    const versions = archives.map(({ gameVersion, modVersion }) => ({
+      gameVersion,
+      modVersion,
+      releases: releases[gameVersion] ?? [gameVersion],
+    }));
     const rules = itemModules.get(definition.id)?.itemRules ?? {};
     const sourceItems = archives.flatMap((archive) => readItems(archive, rules));
     const translator = createTranslator(definition.id, readDictionary(definition.id));
@@ -46,10 +52,14 @@ export async function buildStage(sources: CatalogSources): Promise<StageOutput> 
   // Variants come second, because their names contain those of other packs' items.
   const baseItems = createItemCatalog(drafts.flatMap((draft) => draft.items));
   const nameIndex = createNameIndex(sources.packArchives, baseItems);
-  const allVariants = removeCopies(drafts.flatMap(({ definition, archives, rules }) => {
-    const variantRules = variantModules.get(definition.id)?.variantRules ?? {};
-    return archives.flatMap((archive) => readVariants(archive, nameIndex.getLookup(archive), variantRules, rules));
-  }));
+  const allVariants = removeCopies(
+    drafts.flatMap(({ definition, archives, rules }) => {
+      const variantRules = variantModules.get(definition.id)?.variantRules ?? {};
+      return archives.flatMap((archive) =>
+        readVariants(archive, nameIndex.getLookup(archive), variantRules, rules),
+      );
+    }),
+  );
   const packs = drafts.map(({ definition, versions, sourceItems, items }) => {
     const variants = allVariants.filter((variant) => variant.packId === definition.id);
     return {
@@ -57,12 +67,22 @@ export async function buildStage(sources: CatalogSources): Promise<StageOutput> 
       items: addVariants(items, variants, baseItems),
     };
   });
-throwErrors([...drafts.flatMap(({ translator }) => translator.listErrors()), ...nameIndex.listMissingTranslations()]);
+  throwErrors([
+    ...drafts.flatMap(({ translator }) => translator.listErrors()),
+    ...nameIndex.listMissingTranslations(),
+  ]);
   for (const { pack, items } of packs) assertUniqueNames(pack.id, items);
 
-  const itemFiles = packs.map(({ pack, items }) => ({ name: pack.id, selector: { packId: pack.id }, content: encodeItems(pack.id, items) }));
+  const itemFiles = packs.map(({ pack, items }) => ({
+    name: pack.id,
+    selector: { packId: pack.id },
+    content: encodeItems(pack.id, items),
+  }));
   return {
-    files: { ...createImportableFiles('items', itemFiles), 'packs.json': formatJsonRows(packs.map(({ pack }) => pack)) },
+    files: {
+      ...createImportableFiles('items', itemFiles),
+      'packs.json': formatJsonRows(packs.map(({ pack }) => pack)),
+    },
     reportLines: packs.map(({ pack, items }) => formatReportLine(pack, items)),
   };
 }

@@ -34,7 +34,7 @@ interface RecipeIdentity {
 }
 
 export interface CompiledRecipe extends RecipeIdentity {
-formerIds?: readonly string[];
+  formerIds?: readonly string[];
   process: ProcessDraft;
   inputs: CompiledInput[];
   outputs: OutputDraft[];

@@ -44,8 +44,8 @@ function compileRecipeFile(fields, tagValues = {}) {
     resources: createResourceRegistry({ packArchives, loaderTagArchives }, items, GAME_VERSION),
     names: createNameIndex(packArchives, items).getLookup(mod),
     packItemIds: new Set(),
-laterArchives: [],
-newerArchives: [],
+    laterArchives: [],
+    newerArchives: [],
   });
 }
 
@@ -59,9 +59,18 @@ describe('errors', () => {
     [{ result: { id: 'goety:missing' } }, 'goety:missing resolves to nothing'],
     [{ result: { id: 'minecraft:stone', count: 0 } }, 'outputs must have positive integer amounts'],
     [{ result: { id: 'minecraft:stone', count: '2' } }, '$.result.count must be a number'],
-[{ block_result: 'minecraft:sand' }, 'The reader of minecraft:crafting_shapeless did not use block_result'],
-[{ result: { id: 'minecraft:stone', bonus: 1 } }, 'The reader of minecraft:crafting_shapeless did not use result.bonus'],
-[{ ingredients: [{ item: 'minecraft:dirt', nbt: '{Wet:1b}' }] }, 'The reader of minecraft:crafting_shapeless did not use ingredients.nbt'],
+    [
+      { block_result: 'minecraft:sand' },
+      'The reader of minecraft:crafting_shapeless did not use block_result',
+    ],
+    [
+      { result: { id: 'minecraft:stone', bonus: 1 } },
+      'The reader of minecraft:crafting_shapeless did not use result.bonus',
+    ],
+    [
+      { ingredients: [{ item: 'minecraft:dirt', nbt: '{Wet:1b}' }] },
+      'The reader of minecraft:crafting_shapeless did not use ingredients.nbt',
+    ],
   ])('reports %j with its file', (fields, message) => {
     expect(compileRecipeFile(fields).errors).toEqual([
       expect.stringContaining(`goety.zip, data/goety/recipes/test.json: ${message}`),

@@ -24,7 +24,7 @@ export interface PackEnvironment {
   packItemIds: ReadonlySet<string>;
   /** Packs that load later. A recipe file of theirs replaces the one with the same path. */
   laterArchives: readonly PackArchive[];
- newerArchives: readonly PackArchive[];
+  newerArchives: readonly PackArchive[];
 }
 
 export interface CompiledPack {
@@ -37,23 +37,30 @@ export interface CompiledPack {
   errors: string[];
 }
 
-function createReaderContext(archive: PackArchive, files: readonly RecipeFile[], { formats, resources, names, packItemIds, newerArchives }: PackEnvironment): ReaderContext {
+function createReaderContext(
+  archive: PackArchive,
+  files: readonly RecipeFile[],
+  { formats, resources, names, packItemIds, newerArchives }: PackEnvironment,
+): ReaderContext {
   const context: ReaderContext = {
     archive,
     newerArchives,
     names,
     packItemIds,
     recipeFiles: files.map(({ file }) => file),
-    listMembers: (selector) => resources.resolveSelector(selector).map((member) => member.resourceId),
+    listMembers: (selector) =>
+      resources.resolveSelector(selector).map((member) => member.resourceId),
     findVariantId: (itemId, data) =>
       formats.variantRules
         .flatMap((rules) => rules.listVariantIds?.(itemId, data, archive.packId) ?? [])
         .find((variantId) => resources.resolveSelector(createSelector(variantId)).length > 0),
     describeItemData(data) {
-      const labels = formats.variantRules.flatMap((rules) => rules.dataLabels ?? []).flatMap(([pattern, describe]) => {
-        const captures = pattern.exec(data)?.slice(1);
-        return (captures && describe(captures, names)) ?? [];
-      });
+      const labels = formats.variantRules
+        .flatMap((rules) => rules.dataLabels ?? [])
+        .flatMap(([pattern, describe]) => {
+          const captures = pattern.exec(data)?.slice(1);
+          return (captures && describe(captures, names)) ?? [];
+        });
       return labels.length > 0 ? joinNames(labels, ', ') : undefined;
     },
     readRecipe: (file) => [formats.getReader(file.get('type').asId())(file, context)].flat(),
@@ -64,8 +71,8 @@ function createReaderContext(archive: PackArchive, files: readonly RecipeFile[],
 export function compilePack(archive: PackArchive, environment: PackEnvironment): CompiledPack {
   const { formats, resources, laterArchives } = environment;
   const packFormats = formats.getPackFormats(archive.packId);
-const { invalidRecipeIds = [], listBuiltInRecipes } = packFormats;
-const files = readRecipeFiles(archive).filter(({ id }) => !invalidRecipeIds.includes(id));
+  const { invalidRecipeIds = [], listBuiltInRecipes } = packFormats;
+  const files = readRecipeFiles(archive).filter(({ id }) => !invalidRecipeIds.includes(id));
   const context = createReaderContext(archive, files, environment);
   const builtInDrafts = [
     ...listCommonWorldRecipes(context),
@@ -86,8 +93,8 @@ const files = readRecipeFiles(archive).filter(({ id }) => !invalidRecipeIds.incl
       pack.dynamicRecipes.push(compileDynamicRecipe(draft, { id, condition }, resources));
     } else {
       const identity = { id: draft.id ?? id, condition };
-const recipe = compileRecipe(draft, identity, resources, formats.toolItemIds);
-pack.recipes.push(applyReleasedIds(recipe, packFormats));
+      const recipe = compileRecipe(draft, identity, resources, formats.toolItemIds);
+      pack.recipes.push(applyReleasedIds(recipe, packFormats));
     }
   }
 
@@ -106,7 +113,9 @@ pack.recipes.push(applyReleasedIds(recipe, packFormats));
     const ignoredFields = formats.listIgnoredFields(archive.packId, type);
     const unknownFields = unusedFields.filter((field) => !ignoredFields.includes(field));
     if (unknownFields.length > 0) {
-      throw new Error(`The reader of ${type} did not use ${unknownFields.join(', ')}. Read it, or add it to ignoredFields.`);
+      throw new Error(
+        `The reader of ${type} did not use ${unknownFields.join(', ')}. Read it, or add it to ignoredFields.`,
+      );
     }
   }
 
@@ -124,8 +133,8 @@ pack.recipes.push(applyReleasedIds(recipe, packFormats));
       pack.omittedCounts.noProduct += 1;
     } else {
       for (const draft of drafts) addDraft(draft, id, condition);
-// A dynamic recipe states no amounts, so no field can make it wrong.
-if (drafts.some((draft) => 'outputs' in draft)) assertFieldsUsed(file);
+      // A dynamic recipe states no amounts, so no field can make it wrong.
+      if (drafts.some((draft) => 'outputs' in draft)) assertFieldsUsed(file);
     }
   }
 

@@ -85,7 +85,13 @@ export interface ReaderContext {
 /** Returns an empty array for a recipe that has no product. */
 export type FormatReader = (file: JsonNode, context: ReaderContext) => Draft | Draft[];
 
-export type ConditionReader = (node: JsonNode, conditions: { requireMod: (modId: string) => Condition; requireTag: (registry: Registry, tagId: JsonNode) => Condition }) => Condition;
+export type ConditionReader = (
+  node: JsonNode,
+  conditions: {
+    requireMod: (modId: string) => Condition;
+    requireTag: (registry: Registry, tagId: JsonNode) => Condition;
+  },
+) => Condition;
 
 /** What a pack's `recipes.ts` exports as `formats`. */
 export interface PackFormats {
@@ -107,7 +113,11 @@ export interface PackFormats {
   /** By recipe id, the released ids that it replaces, which worlds may have stored. */
   formerRecipeIds?: Readonly<Record<string, readonly string[]>>;
   /** Keeps the released key of an ingredient that upstream has rewritten, for the same reason. */
-  releasedIngredientKeys?: readonly (readonly [recipeIdPrefix: string, text: string, releasedText: string])[];
+  releasedIngredientKeys?: readonly (readonly [
+    recipeIdPrefix: string,
+    text: string,
+    releasedText: string,
+  ])[];
   /** What an item leaves behind in a crafting grid. A mod's filled buckets need no entry. */
   containerByItemId?: Readonly<Record<string, string>>;
   /** Items that stay in a crafting grid. */

@@ -124,7 +124,9 @@ export function encodePack(
     substances: substanceIds.map(descriptions.describeSubstance).map(encodeName),
     names: names.values,
     containerByItemId,
-recipeIdByFormerId: Object.fromEntries(pack.recipes.flatMap(({ id, formerIds = [] }) => formerIds.map((formerId) => [formerId, id]))),
+    recipeIdByFormerId: Object.fromEntries(
+      pack.recipes.flatMap(({ id, formerIds = [] }) => formerIds.map((formerId) => [formerId, id])),
+    ),
     dynamicRecipes,
     resourceIds: joinRows(resources.values),
     resourceRows: joinRows(resourceRows.map((row) => JSON.stringify(row))),
@@ -134,4 +136,3 @@ recipeIdByFormerId: Object.fromEntries(pack.recipes.flatMap(({ id, formerIds = [
     recipeRows: joinRows(recipeRows.map((row) => JSON.stringify(row))),
   };
 }
-

@@ -15,18 +15,24 @@ export async function loadFormatRegistry() {
   const variantModules = await importPackModules<{ variantRules: VariantRules }>('variants.ts');
   const packs = [...modules.values()].map((module) => module.formats);
   const readerByType = mergeRecords(packs.map((pack) => pack.readers));
-  const getPackFormats = (packId: string): PackFormats => modules.get(packId)?.formats ?? { readers: {} };
+  const getPackFormats = (packId: string): PackFormats =>
+    modules.get(packId)?.formats ?? { readers: {} };
 
   return {
     getPackFormats,
     getReader(type: string): FormatReader {
       const reader = readerByType[type];
-      if (!reader) throw new Error(`Unknown recipe type "${type}". Add a reader to the pack's recipes.ts.`);
+      if (!reader)
+        throw new Error(`Unknown recipe type "${type}". Add a reader to the pack's recipes.ts.`);
       return reader;
     },
     /** For a file of `packId` that has the recipe type `type`. */
     listIgnoredFields: (packId: string, type: string): string[] =>
-      [getPackFormats(BASE_PACK_ID), getPackFormats(packId), ...packs.filter((pack) => type in pack.readers)]
+      [
+        getPackFormats(BASE_PACK_ID),
+        getPackFormats(packId),
+        ...packs.filter((pack) => type in pack.readers),
+      ]
         .flatMap(({ ignoredFields = {} }) => [ignoredFields['*'], ignoredFields[type]])
         .flatMap((fields) => fields?.split(/\s+/) ?? []),
     variantRules: [...variantModules.values()].map((module) => module.variantRules),

@@ -20,9 +20,11 @@ export function listRecipePaths(archive: PackArchive): string[] {
 }
 
 export function readRecipeFiles(archive: PackArchive, prefix = ''): RecipeFile[] {
-  return listRecipePaths(archive).filter((path) => path.startsWith(prefix)).map((path) => ({
-    id: path.replace(RECIPE_PATH, '$1:$3'),
-    path,
-    file: new JsonNode(archive.readJson(path)),
-  }));
+  return listRecipePaths(archive)
+    .filter((path) => path.startsWith(prefix))
+    .map((path) => ({
+      id: path.replace(RECIPE_PATH, '$1:$3'),
+      path,
+      file: new JsonNode(archive.readJson(path)),
+    }));
 }

@@ -91,7 +91,7 @@ export function createResourceRegistry(
   sources: CatalogSources,
   items: ItemCatalog,
   gameVersion: string,
- tagSubstitutes: Readonly<Record<string, Selector>> = {},
+  tagSubstitutes: Readonly<Record<string, Selector>> = {},
 ): ResourceRegistry {
   const packs = sources.packArchives.filter((archive) => archive.gameVersion === gameVersion);
   const itemIds = new Set(items.listItems({ gameVersion }).map((item) => item.id));
@@ -121,8 +121,8 @@ export function createResourceRegistry(
     return exists ? [{ resourceId, condition, archiveIndex: 0 }] : [];
   }
 
-const resolveTag = memoize((key: string): Member[] => {
- const substitute = tagSubstitutes[key.replace(/^item\//, '')];
+  const resolveTag = memoize((key: string): Member[] => {
+    const substitute = tagSubstitutes[key.replace(/^item\//, '')];
     if (substitute && !entriesByTag.has(key)) return resolveSelector(substitute);
     const members = (entriesByTag.get(key) ?? []).flatMap((entry) =>
       resolveSelector(entry.selector).map((member) => ({

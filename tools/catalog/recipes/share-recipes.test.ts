@@ -3,7 +3,12 @@ import { expect, it } from 'vitest';
 import { splitIntoLayers } from './share-recipes.ts';
 
 function splitKeys(keyLists) {
-  return splitIntoLayers(keyLists.map((keys, index) => ({ gameVersion: `${index}`, recipeByKey: new Map(keys.map((key) => [key, key])) })));
+  return splitIntoLayers(
+    keyLists.map((keys, index) => ({
+      gameVersion: `${index}`,
+      recipeByKey: new Map(keys.map((key) => [key, key])),
+    })),
+  );
 }
 
 it('stores a recipe that every version has once', () => {
@@ -18,7 +23,12 @@ it('gives each version exactly its own recipes', () => {
   return fc.assert(
     fc.property(keyListsArbitrary, (keyLists) => {
       const layers = splitKeys(keyLists);
-      const loadedLists = keyLists.map((_, index) => layers.filter((layer) => layer.gameVersions.includes(`${index}`)).flatMap((layer) => layer.recipes).sort());
+      const loadedLists = keyLists.map((_, index) =>
+        layers
+          .filter((layer) => layer.gameVersions.includes(`${index}`))
+          .flatMap((layer) => layer.recipes)
+          .sort(),
+      );
       expect(loadedLists).toEqual(keyLists);
     }),
     { seed: 1 },

@@ -16,7 +16,9 @@ interface Layer<Recipe> {
  */
 export function splitIntoLayers<Recipe>(versions: readonly Version<Recipe>[]): Layer<Recipe>[] {
   const shared = new Map(
-    [...(versions[0]?.recipeByKey ?? [])].filter(([key]) => versions.every(({ recipeByKey }) => recipeByKey.has(key))),
+    [...(versions[0]?.recipeByKey ?? [])].filter(([key]) =>
+      versions.every(({ recipeByKey }) => recipeByKey.has(key)),
+    ),
   );
   const gameVersions = versions.map((version) => version.gameVersion);
   const layers = shared.size > 0 ? [{ gameVersions, recipes: [...shared.values()] }] : [];
@@ -27,5 +29,9 @@ export function splitIntoLayers<Recipe>(versions: readonly Version<Recipe>[]): L
     recipeByKey: new Map([...recipeByKey].filter(([key]) => !shared.has(key))),
   }));
   const middleIndex = Math.floor(versions.length / 2);
-  return [...layers, ...splitIntoLayers(remainders.slice(0, middleIndex)), ...splitIntoLayers(remainders.slice(middleIndex))];
+  return [
+    ...layers,
+    ...splitIntoLayers(remainders.slice(0, middleIndex)),
+    ...splitIntoLayers(remainders.slice(middleIndex)),
+  ];
 }

@@ -16,7 +16,13 @@ import { splitIntoLayers } from './share-recipes.ts';
 
 type PackVersion = ReturnType<typeof compileGameVersion>[number];
 
-function compileGameVersion(sources: CatalogSources, items: ItemCatalog, formats: FormatRegistry, nameIndex: ReturnType<typeof createNameIndex>, gameVersion: string) {
+function compileGameVersion(
+  sources: CatalogSources,
+  items: ItemCatalog,
+  formats: FormatRegistry,
+  nameIndex: ReturnType<typeof createNameIndex>,
+  gameVersion: string,
+) {
   const archives = sources.packArchives.filter((archive) => archive.gameVersion === gameVersion);
   const versionItems = items.listItems({ gameVersion });
   const resources = createResourceRegistry(sources, items, gameVersion, formats.tagSubstitutes);
@@ -28,18 +34,29 @@ function compileGameVersion(sources: CatalogSources, items: ItemCatalog, formats
     const packItems = versionItems.filter((item) => item.packId === packId);
     const packItemIds = new Set(packItems.map((item) => item.id).sort());
     const pack = compilePack(archive, {
-      formats, resources, names, packItemIds,
+      formats,
+      resources,
+      names,
+      packItemIds,
       laterArchives: archives.slice(index + 1),
-      newerArchives: sources.packArchives.filter((other) => other.packId === packId && isBeforeVersion(gameVersion, other.gameVersion)),
+      newerArchives: sources.packArchives.filter(
+        (other) => other.packId === packId && isBeforeVersion(gameVersion, other.gameVersion),
+      ),
     });
     const containerByItemId = { ...formats.getPackFormats(packId).containerByItemId };
-    for (const { itemId } of listFluidBuckets(packItemIds, names)) containerByItemId[itemId] = BUCKET;
+    for (const { itemId } of listFluidBuckets(packItemIds, names))
+      containerByItemId[itemId] = BUCKET;
     const descriptions = createDescriptions(names, itemIds, formats.substanceNames);
     return { archive, pack, containerByItemId, descriptions };
   });
 }
 
-function encodeMod({ archive, pack, containerByItemId, descriptions }: PackVersion): ImportableFile {
+function encodeMod({
+  archive,
+  pack,
+  containerByItemId,
+  descriptions,
+}: PackVersion): ImportableFile {
   const { packId, gameVersion } = archive;
   return {
     name: `${packId}-${gameVersion}`,
@@ -53,20 +70,27 @@ function encodeBaseGame(versions: readonly PackVersion[]): ImportableFile[] {
   const layers = splitIntoLayers(
     versions.map(({ archive, pack }) => ({
       gameVersion: archive.gameVersion,
-      recipeByKey: new Map([...pack.recipes, ...pack.dynamicRecipes].map((recipe) => [JSON.stringify(recipe), recipe])),
+      recipeByKey: new Map(
+        [...pack.recipes, ...pack.dynamicRecipes].map((recipe) => [JSON.stringify(recipe), recipe]),
+      ),
     })),
   );
   return versions.flatMap(({ archive, containerByItemId, descriptions }) =>
-    layers.filter(({ gameVersions }) => gameVersions.at(-1) === archive.gameVersion).map(({ gameVersions, recipes }) => ({
-      name: [BASE_PACK_ID, ...new Set([gameVersions[0], archive.gameVersion])].join('-'),
-      selector: { packId: BASE_PACK_ID, gameVersions },
-      content: encodePack(
-        BASE_PACK_ID,
-        { recipes: recipes.filter((recipe) => 'outputs' in recipe), dynamicRecipes: recipes.filter((recipe) => 'note' in recipe) },
-        containerByItemId,
-        descriptions,
-      ),
-    })),
+    layers
+      .filter(({ gameVersions }) => gameVersions.at(-1) === archive.gameVersion)
+      .map(({ gameVersions, recipes }) => ({
+        name: [BASE_PACK_ID, ...new Set([gameVersions[0], archive.gameVersion])].join('-'),
+        selector: { packId: BASE_PACK_ID, gameVersions },
+        content: encodePack(
+          BASE_PACK_ID,
+          {
+            recipes: recipes.filter((recipe) => 'outputs' in recipe),
+            dynamicRecipes: recipes.filter((recipe) => 'note' in recipe),
+          },
+          containerByItemId,
+          descriptions,
+        ),
+      })),
   );
 }
 
@@ -74,8 +98,13 @@ export async function buildStage(sources: CatalogSources): Promise<StageOutput> 
   const items = loadItemCatalog();
   const formats = await loadFormatRegistry();
   const nameIndex = createNameIndex(sources.packArchives, items);
-  const packs = sources.gameVersions.flatMap((gameVersion) => compileGameVersion(sources, items, formats, nameIndex, gameVersion));
-  throwErrors([...packs.flatMap(({ pack }) => pack.errors), ...nameIndex.listMissingTranslations()]);
+  const packs = sources.gameVersions.flatMap((gameVersion) =>
+    compileGameVersion(sources, items, formats, nameIndex, gameVersion),
+  );
+  throwErrors([
+    ...packs.flatMap(({ pack }) => pack.errors),
+    ...nameIndex.listMissingTranslations(),
+  ]);
 
   const files = [
     ...encodeBaseGame(packs.filter(({ archive }) => archive.packId === BASE_PACK_ID)),

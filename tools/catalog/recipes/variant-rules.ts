@@ -22,7 +22,10 @@ export interface VariantContext {
 }
 
 /** A pattern over item data, and the label for its captured groups. */
-export type DataLabel = readonly [pattern: RegExp, describe: (captures: string[], names: NameLookup) => LocalizedName | undefined];
+export type DataLabel = readonly [
+  pattern: RegExp,
+  describe: (captures: string[], names: NameLookup) => LocalizedName | undefined,
+];
 
 /** What a pack's `variants.ts` exports as `variantRules`. They apply to the recipes of every pack. */
 export interface VariantRules {
@@ -37,7 +40,13 @@ export interface VariantRules {
 }
 
 /** The keys under which a stack has its item data, in any version or mod. */
-export const ITEM_DATA_KEYS = ['nbt', 'components', 'potion_contents', 'recipeViewNbt', 'preview_components'];
+export const ITEM_DATA_KEYS = [
+  'nbt',
+  'components',
+  'potion_contents',
+  'recipeViewNbt',
+  'preview_components',
+];
 
 /** The item data of `stack` without quotes or spaces, so that NBT text and JSON read alike. */
 export function readItemData(stack: JsonNode): string {

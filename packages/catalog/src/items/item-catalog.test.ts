@@ -13,14 +13,12 @@ describe('compiled items', () => {
   test.each([
     ['1.20.1', 1254],
     ['1.21.1', 1332],
-['1.21.7', 1415],
-['26.2', 1536],
-['26.4.1', 1685],
+    ['1.21.7', 1415],
+    ['26.2', 1536],
+    ['26.4.1', 1685],
   ])('hold the registry of %s, less air', (gameVersion, expectedCount) => {
     const items = catalog.listItems({ gameVersion, enabledPacks: ['minecraft'] });
-expect(items.filter((item) => !item.variant)).toHaveLength(
-      expectedCount,
-    );
+    expect(items.filter((item) => !item.variant)).toHaveLength(expectedCount);
   });
 
   test("belong to the pack of their id's namespace", () => {
@@ -42,9 +40,14 @@ expect(items.filter((item) => !item.variant)).toHaveLength(
   test.each([
     ['minecraft:cobblestone', 'Cobblestone', 'Roca', false],
     ['minecraft:music_disc_cat', 'Music Disc (C418 - cat)', 'Disco de música (C418 - cat)', false],
-['minecraft:potion/strong_healing', 'Potion of Healing II', 'Poción de curación II', false],
-['minecraft:enchanted_book/mending_1', 'Enchanted Book (Mending)', 'Libro encantado (Reparación)', false],
-['primalmagick:concoction/elixir_luck', 'Elixir of Luck', 'Elixir de suerte', true],
+    ['minecraft:potion/strong_healing', 'Potion of Healing II', 'Poción de curación II', false],
+    [
+      'minecraft:enchanted_book/mending_1',
+      'Enchanted Book (Mending)',
+      'Libro encantado (Reparación)',
+      false,
+    ],
+    ['primalmagick:concoction/elixir_luck', 'Elixir of Luck', 'Elixir de suerte', true],
     ['create:cogwheel', 'Cogwheel', 'Engranaje', false],
     ['spectrum:red_planks', 'Red Planks', 'Tablones rojos', true],
     ['spectrum:red_stairs', 'Red Stairs', 'Escaleras rojas', true],
@@ -56,8 +59,8 @@ expect(items.filter((item) => !item.variant)).toHaveLength(
   test.each([
     ['minecraft:ender_pearl', 16],
     ['minecraft:water_bucket', 1],
-['minecraft:potion/water', 1],
-['minecraft:tipped_arrow/poison', 64],
+    ['minecraft:potion/water', 1],
+    ['minecraft:tipped_arrow/poison', 64],
     ['create:wrench', 1],
     ['create:belt_connector', 64],
     ['create:copper_backtank', 1],
@@ -72,7 +75,9 @@ expect(items.filter((item) => !item.variant)).toHaveLength(
 
   test('are refused when a field is invalid', () => {
     const items = [{ id: 'a:b', nameEn: 'B', nameEs: 'B', versionList: 0, stackSize: 0 }];
-expect(() => parseItemFile({ packId: 'a', versionLists: [['26.4']], items })).toThrow(/stackSize/);
+    expect(() => parseItemFile({ packId: 'a', versionLists: [['26.4']], items })).toThrow(
+      /stackSize/,
+    );
   });
 });
 

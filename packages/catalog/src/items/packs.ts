@@ -16,17 +16,20 @@ export function findPackOfItem(itemId: string): Pack | undefined {
   );
 }
 
-
 const BASE_VERSIONS = findPack(BASE_PACK_ID)?.versions ?? [];
 
 /** The game versions that have data of their own, oldest first. */
 export const GAME_VERSIONS: readonly string[] = BASE_VERSIONS.map((version) => version.gameVersion);
 
 /** Every release that a world can have, oldest first. */
-export const GAME_RELEASES: readonly string[] = BASE_VERSIONS.flatMap((version) => version.releases);
+export const GAME_RELEASES: readonly string[] = BASE_VERSIONS.flatMap(
+  (version) => version.releases,
+);
 
 const VERSION_BY_RELEASE = new Map(
-  BASE_VERSIONS.flatMap(({ gameVersion, releases }) => releases.map((release) => [release, gameVersion])),
+  BASE_VERSIONS.flatMap(({ gameVersion, releases }) =>
+    releases.map((release) => [release, gameVersion]),
+  ),
 );
 
 /** The member of `GAME_VERSIONS` whose data serves `release`. An unknown release is unchanged. */

@@ -20,11 +20,18 @@ export interface Pack {
   /** `license` is omitted for a pack that is under terms of its own. */
   readonly credit: { readonly author: string; readonly license?: string; readonly url: string };
   /** Oldest game version first. */
-  readonly versions: readonly { readonly gameVersion: string; readonly modVersion: string;
-/** The releases of the game that this version serves, oldest first. */
-readonly releases: readonly string[] }[];
-/** Renamed items. In `gameVersions`, the game knows `itemId` as `gameId`. */
-readonly aliases: readonly { readonly itemId: string; readonly gameId: string; readonly gameVersions: readonly string[] }[];
+  readonly versions: readonly {
+    readonly gameVersion: string;
+    readonly modVersion: string;
+    /** The releases of the game that this version serves, oldest first. */
+    readonly releases: readonly string[];
+  }[];
+  /** Renamed items. In `gameVersions`, the game knows `itemId` as `gameId`. */
+  readonly aliases: readonly {
+    readonly itemId: string;
+    readonly gameId: string;
+    readonly gameVersions: readonly string[];
+  }[];
 }
 
 export interface CatalogItem {
@@ -45,8 +52,8 @@ export interface CatalogItem {
    * `nameEn` or `nameEs`, or has no name of its own for the item.
    */
   readonly gameNames?: Readonly<Partial<Record<GameLocale, readonly string[]>>>;
-/** Set where the game has one id for many items, as for potions. `color` is `#rrggbb`. */
-readonly variant?: { readonly baseItemId: string; readonly color?: string };
+  /** Set where the game has one id for many items, as for potions. `color` is `#rrggbb`. */
+  readonly variant?: { readonly baseItemId: string; readonly color?: string };
 }
 
 export type ItemAvailability = 'available' | 'packDisabled' | 'notInVersion' | 'custom' | 'unknown';

@@ -16,7 +16,11 @@ describe('a choice that version 1.0.0 stored', () => {
 
   it.each([
     ['1.20.1', 'botania:lens_normal', 'minecraft:glass|minecraft:glass_pane'],
-    ['1.21.1', 'mekanismadditions:plastic/fence/recolor/red', '#c:fences/plastic!mekanismadditions:red_plastic_fence'],
+    [
+      '1.21.1',
+      'mekanismadditions:plastic/fence/recolor/red',
+      '#c:fences/plastic!mekanismadditions:red_plastic_fence',
+    ],
   ])('still names an ingredient in %s of %s', async (gameVersion, recipeId, key) => {
     const { inputs } = (await loadRecipeBook({ gameVersion })).getRecipe(recipeId);
     expect(inputs.map((input) => input.ingredient.key)).toContain(key);

@@ -8,7 +8,9 @@ const baseItemIds = new Set(items.items.flatMap((item) => item.variant?.baseItem
 const packVersions = PACKS.flatMap(({ id, versions }) =>
   versions.map(({ gameVersion }) => ({ packId: id, gameVersion })),
 );
-const multiModVersions = GAME_VERSIONS.filter((gameVersion) => packVersions.filter((version) => version.gameVersion === gameVersion).length > 2);
+const multiModVersions = GAME_VERSIONS.filter(
+  (gameVersion) => packVersions.filter((version) => version.gameVersion === gameVersion).length > 2,
+);
 const scopes = [
   ...multiModVersions.map((gameVersion) => ({ gameVersion })),
   ...packVersions.map(({ packId, gameVersion }) => ({
@@ -78,7 +80,10 @@ describe.each(scopes)('recipes of $gameVersion with packs $enabledPacks', async 
   });
 
   it('names a variant by its own id, not by a label on its base item', () => {
-    const hasLabeledBaseItem = ({ inputs, outputs }) => [...inputs, ...outputs].some((stack) => stack.variant && baseItemIds.has(stack.resourceId ?? stack.ingredient.key));
+    const hasLabeledBaseItem = ({ inputs, outputs }) =>
+      [...inputs, ...outputs].some(
+        (stack) => stack.variant && baseItemIds.has(stack.resourceId ?? stack.ingredient.key),
+      );
     expect(findViolations((recipe) => !hasLabeledBaseItem(recipe))).toEqual([]);
   });
 

@@ -18,7 +18,10 @@ function listImporters({ gameVersion, enabledPacks }: RecipeScope) {
 
 /** Equal for scopes that see the same recipes. */
 export function getRecipeScopeKey(scope: RecipeScope): string {
-  return [scope.gameVersion, ...new Set(listImporters(scope).map((importer) => importer.packId))].join();
+  return [
+    scope.gameVersion,
+    ...new Set(listImporters(scope).map((importer) => importer.packId)),
+  ].join();
 }
 
 /** The book of `scope` if `loadRecipeBook` has already resolved for it. */

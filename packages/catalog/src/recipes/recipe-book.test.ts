@@ -123,7 +123,9 @@ describe('recipe details', async () => {
 
   it.each(['1.20.1', '26.2', '26.4'])('blasts an ore in 100 ticks in %s', async (gameVersion) => {
     const versionBook = await loadRecipeBook({ gameVersion, enabledPacks: [] });
-    expect(versionBook.getRecipe('minecraft:iron_ingot_from_blasting_raw_iron').durationTicks).toBe(100);
+    expect(versionBook.getRecipe('minecraft:iron_ingot_from_blasting_raw_iron').durationTicks).toBe(
+      100,
+    );
   });
 
   it('fills in the cooking time that newer files omit', async () => {

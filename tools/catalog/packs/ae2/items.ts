@@ -7,9 +7,9 @@ export const itemRules: ItemRules = {
     /^ae2:(debug_.+|cable_bus|matrix_frame|missing_content|paint|wrapped_generic_stack)$/,
   aliases: { 'ae2:me_chest': 'ae2:chest' },
   qualifiers: {
-'ae2:sky_stone_cable_energy_acceptor': CABLE_PART,
-'ae2:sky_stone_cable_interface': CABLE_PART,
-'ae2:sky_stone_cable_pattern_provider': CABLE_PART,
+    'ae2:sky_stone_cable_energy_acceptor': CABLE_PART,
+    'ae2:sky_stone_cable_interface': CABLE_PART,
+    'ae2:sky_stone_cable_pattern_provider': CABLE_PART,
 
     'ae2:cable_energy_acceptor': CABLE_PART,
     'ae2:cable_interface': CABLE_PART,

@@ -78,7 +78,8 @@ function readPlacedResource(side: JsonNode) {
   const [state] = side.pick('block', 'fluid');
   const id = state?.get('id').asId();
   const isFlowing = String(state?.find('properties')?.find('source')?.value) === 'false';
-  if (id === undefined || id === 'minecraft:air' || id.includes(':flowing_') || isFlowing) return undefined;
+  if (id === undefined || id === 'minecraft:air' || id.includes(':flowing_') || isFlowing)
+    return undefined;
   return side.find('fluid') ? createOutput(`fluid/${id}`, BUCKET_MILLIBUCKETS) : createOutput(id);
 }
 
@@ -152,7 +153,7 @@ export const formats: PackFormats = {
       'Ponlo, solo, en la cuadrícula para sacar una tarjeta de mejora instalada.',
     ),
   },
-ignoredFields: { 'ae2:transform': 'circumstance.type' },
+  ignoredFields: { 'ae2:transform': 'circumstance.type' },
   listBuiltInRecipes: () => BUILT_IN_RECIPES,
   toolItemIds: ['ae2:certus_quartz_cutting_knife', 'ae2:nether_quartz_cutting_knife'],
 };

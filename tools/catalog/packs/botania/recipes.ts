@@ -20,7 +20,12 @@ import {
   defineSingleInputFormat,
   extendFormat,
 } from '../../recipes/parsing/layouts.ts';
-import { readIngredientList, readInput, readResults, readVariant } from '../../recipes/parsing/stacks.ts';
+import {
+  readIngredientList,
+  readInput,
+  readResults,
+  readVariant,
+} from '../../recipes/parsing/stacks.ts';
 import { BREWS, ELVEN_TRADE_MANA_COST, FLOWER_MANA_COSTS } from './recipes/mana-costs.ts';
 import { DYNAMIC_READERS, ELVEN_TRADE } from './recipes/dynamic.ts';
 import { WATER_BOTTLE } from '../minecraft/variants/potions.ts';
@@ -142,7 +147,13 @@ const readOutputDataWrapper: FormatReader = (file, context) => {
     .readRecipe(file.get('recipe'))
     .map((draft) =>
       'outputs' in draft
-        ? { ...draft, outputs: draft.outputs.map((output) => ({ ...output, ...readVariant(file, output.resourceId, context) })) }
+        ? {
+            ...draft,
+            outputs: draft.outputs.map((output) => ({
+              ...output,
+              ...readVariant(file, output.resourceId, context),
+            })),
+          }
         : draft,
     );
 };
@@ -150,11 +161,18 @@ const readOutputDataWrapper: FormatReader = (file, context) => {
 /** The file names any potion, and the code accepts only water. */
 const readWaterBottleCrafting: FormatReader = (file, context) => {
   const recipe = defineShapedFormat(CRAFTING)(file, context);
-  const isPotion = (cell: InputDraft | null) => cell?.selector.kind === 'resource' && cell.selector.id === 'minecraft:potion';
-  return { ...recipe, grid: recipe.grid?.map((row) => row.map((cell) => (isPotion(cell) ? createInput(WATER_BOTTLE) : cell))) };
+  const isPotion = (cell: InputDraft | null) =>
+    cell?.selector.kind === 'resource' && cell.selector.id === 'minecraft:potion';
+  return {
+    ...recipe,
+    grid: recipe.grid?.map((row) =>
+      row.map((cell) => (isPotion(cell) ? createInput(WATER_BOTTLE) : cell)),
+    ),
+  };
 };
 
-const RELEASED_DYE_KEY = 'minecraft:white_dye|minecraft:orange_dye|minecraft:magenta_dye|minecraft:light_blue_dye|minecraft:yellow_dye|mi~6ab1e26b';
+const RELEASED_DYE_KEY =
+  'minecraft:white_dye|minecraft:orange_dye|minecraft:magenta_dye|minecraft:light_blue_dye|minecraft:yellow_dye|mi~6ab1e26b';
 
 export const formats: PackFormats = {
   readers: {
@@ -180,15 +198,28 @@ export const formats: PackFormats = {
     'botania:gog_alternation': (file, context) => context.readRecipe(file.get('base')),
     ...DYNAMIC_READERS,
   },
-ignoredFields: {
-// These repeat whether a block state has `block` or `tag`.
-'*': 'catalyst.type input.type output.type',
-'botania:gog_alternation': 'base.category base.group base.show_notification gog',
-'botania:marimorphosis': 'biome_bonus_tag',
-'botania:nbt_output_wrapper': 'recipe.category recipe.group',
-'botania:pure_daisy': 'success_function',
-},
-releasedIngredientKeys: [["botania:fertilizer_dye", "#forge:dyes", RELEASED_DYE_KEY], ["botania:lens_normal", "#forge:glass/colorless|#forge:glass_panes/colorless", "minecraft:glass|minecraft:glass_pane"], ["botania:phantom_ink", "#forge:dyes", RELEASED_DYE_KEY], ["botania:phantom_ink", "#forge:glass", "minecraft:glass|minecraft:white_stained_glass|minecraft:orange_stained_glass|minecraft:magenta_stained_glass|mi~46a2ea3c"]],
+  ignoredFields: {
+    // These repeat whether a block state has `block` or `tag`.
+    '*': 'catalyst.type input.type output.type',
+    'botania:gog_alternation': 'base.category base.group base.show_notification gog',
+    'botania:marimorphosis': 'biome_bonus_tag',
+    'botania:nbt_output_wrapper': 'recipe.category recipe.group',
+    'botania:pure_daisy': 'success_function',
+  },
+  releasedIngredientKeys: [
+    ['botania:fertilizer_dye', '#forge:dyes', RELEASED_DYE_KEY],
+    [
+      'botania:lens_normal',
+      '#forge:glass/colorless|#forge:glass_panes/colorless',
+      'minecraft:glass|minecraft:glass_pane',
+    ],
+    ['botania:phantom_ink', '#forge:dyes', RELEASED_DYE_KEY],
+    [
+      'botania:phantom_ink',
+      '#forge:glass',
+      'minecraft:glass|minecraft:white_stained_glass|minecraft:orange_stained_glass|minecraft:magenta_stained_glass|mi~46a2ea3c',
+    ],
+  ],
   listBuiltInRecipes: () => [
     createBuiltInRecipe(
       FILLING,

@@ -150,11 +150,17 @@ const BUILT_IN_RECIPES: RecipeDraft[] = [
 /** Recipes that had files in 6.0.0, and that Create now generates when the game starts. */
 function listGeneratedRecipes(context: ReaderContext): RecipeDraft[] {
   function createRecipe(process: string, input: string, output: string, count = 1): RecipeDraft {
-    const file = new JsonNode({ type: `create:${process}`, ingredients: [input], results: [{ id: output, count }] });
+    const file = new JsonNode({
+      type: `create:${process}`,
+      ingredients: [input],
+      results: [{ id: output, count }],
+    });
     return { ...readProcessing(file, context), id: `create:${process}/${input}` };
   }
   return [
-    ...DYE_COLORS.map((color) => createRecipe('splashing', `${color}_concrete_powder`, `${color}_concrete`)),
+    ...DYE_COLORS.map((color) =>
+      createRecipe('splashing', `${color}_concrete_powder`, `${color}_concrete`),
+    ),
     createRecipe('cutting', 'bamboo_block', 'stripped_bamboo_block'),
     createRecipe('cutting', 'stripped_bamboo_block', 'bamboo_planks', 3),
   ];
@@ -176,12 +182,18 @@ export const formats: PackFormats = {
       'Combina uno configurado con otros en blanco del mismo tipo para copiar su contenido.',
     ),
   },
-ignoredFields: {
-// The real time depends on the machine's speed. A fluid's `nbt` is empty.
-'*': 'processingTime processing_time ingredients.nbt',
-'create:mechanical_crafting': 'acceptMirrored accept_mirrored',
-'create:sequenced_assembly': 'sequence.ingredients.nbt transitionalItem transitional_item',
-},
-releasedIngredientKeys: [["create:pressing/path", "minecraft:dirt|minecraft:coarse_dirt|minecraft:rooted_dirt|minecraft:mycelium|minecraft:podzol", "minecraft:grass_block|minecraft:dirt|minecraft:coarse_dirt|minecraft:rooted_dirt"]],
+  ignoredFields: {
+    // The real time depends on the machine's speed. A fluid's `nbt` is empty.
+    '*': 'processingTime processing_time ingredients.nbt',
+    'create:mechanical_crafting': 'acceptMirrored accept_mirrored',
+    'create:sequenced_assembly': 'sequence.ingredients.nbt transitionalItem transitional_item',
+  },
+  releasedIngredientKeys: [
+    [
+      'create:pressing/path',
+      'minecraft:dirt|minecraft:coarse_dirt|minecraft:rooted_dirt|minecraft:mycelium|minecraft:podzol',
+      'minecraft:grass_block|minecraft:dirt|minecraft:coarse_dirt|minecraft:rooted_dirt',
+    ],
+  ],
   listBuiltInRecipes: (context) => [...BUILT_IN_RECIPES, ...listGeneratedRecipes(context)],
 };

@@ -5,16 +5,33 @@ const HEDGE = { en: 'Hedge', es: 'del cerco' };
 const OLD = { en: 'Old', es: 'diseño antiguo' };
 
 const STONES = {
- blackstone: { en: 'Blackstone', es: 'rocanegra' }, crypt_stone: { en: 'Crypt Stone', es: 'piedra de cripta' }, deepslate: { en: 'Deepslate', es: 'pizarra profunda' },
- end_stone: { en: 'End Stone', es: 'piedra del End' }, highrock: { en: 'Highrock', es: 'roca alta' }, marble: { en: 'Marble', es: 'mármol' }, nether_brick: { en: 'Nether Brick', es: 'ladrillo del Nether' },
- ominous_stone: { en: 'Ominous Stone', es: 'piedra ominosa' }, prismarine: { en: 'Prismarine', es: 'prismarina' }, stone: { en: 'Stone', es: 'piedra' },
+  blackstone: { en: 'Blackstone', es: 'rocanegra' },
+  crypt_stone: { en: 'Crypt Stone', es: 'piedra de cripta' },
+  deepslate: { en: 'Deepslate', es: 'pizarra profunda' },
+  end_stone: { en: 'End Stone', es: 'piedra del End' },
+  highrock: { en: 'Highrock', es: 'roca alta' },
+  marble: { en: 'Marble', es: 'mármol' },
+  nether_brick: { en: 'Nether Brick', es: 'ladrillo del Nether' },
+  ominous_stone: { en: 'Ominous Stone', es: 'piedra ominosa' },
+  prismarine: { en: 'Prismarine', es: 'prismarina' },
+  stone: { en: 'Stone', es: 'piedra' },
 };
 
-const CARPET_PIECES = { corner: { en: 'Corner', es: 'esquina' }, edge: { en: 'Edge', es: 'borde' }, inner_corner: { en: 'Inner Corner', es: 'esquina interior' } };
+const CARPET_PIECES = {
+  corner: { en: 'Corner', es: 'esquina' },
+  edge: { en: 'Edge', es: 'borde' },
+  inner_corner: { en: 'Inner Corner', es: 'esquina interior' },
+};
 
 /** The qualifiers of each of `paths` with each suffix. */
 function qualifyBySuffix(paths: string[], qualifierBySuffix: NonNullable<ItemRules['qualifiers']>) {
-  return Object.fromEntries(paths.flatMap((path) => Object.entries(qualifierBySuffix).map(([suffix, qualifier]) => [`goety:${path}_${suffix}`, qualifier] as const)));
+  return Object.fromEntries(
+    paths.flatMap((path) =>
+      Object.entries(qualifierBySuffix).map(
+        ([suffix, qualifier]) => [`goety:${path}_${suffix}`, qualifier] as const,
+      ),
+    ),
+  );
 }
 
 export const itemRules: ItemRules = {
@@ -23,10 +40,14 @@ export const itemRules: ItemRules = {
     'goety:bone_shard': 'Bone Shard',
   },
   qualifiers: {
-...qualifyBySuffix(['dark_altar', 'pedestal', 'plinth'], STONES),
-...qualifyBySuffix(['frosty_carpet', 'royal_carpet'], CARPET_PIECES),
-'goety:cursed_knight_boots_old': OLD, 'goety:cursed_knight_chestplate_old': OLD, 'goety:cursed_knight_helmet_old': OLD, 'goety:cursed_knight_leggings_old': OLD,
-'goety:dark_robe_fancy': { en: 'Fancy', es: 'elegante' }, 'goety:unholy_hat_halo': { en: 'Halo', es: 'con halo' },
+    ...qualifyBySuffix(['dark_altar', 'pedestal', 'plinth'], STONES),
+    ...qualifyBySuffix(['frosty_carpet', 'royal_carpet'], CARPET_PIECES),
+    'goety:cursed_knight_boots_old': OLD,
+    'goety:cursed_knight_chestplate_old': OLD,
+    'goety:cursed_knight_helmet_old': OLD,
+    'goety:cursed_knight_leggings_old': OLD,
+    'goety:dark_robe_fancy': { en: 'Fancy', es: 'elegante' },
+    'goety:unholy_hat_halo': { en: 'Halo', es: 'con halo' },
     'goety:frost_robe_cryo': { en: 'Cryologer', es: 'de criólogo' },
     'goety:illusion_robe_mirror': { en: 'Mirror', es: 'de espejo' },
     'goety:marble_wind_blower': { en: 'Marble', es: 'de mármol' },

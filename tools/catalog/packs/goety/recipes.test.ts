@@ -4,8 +4,19 @@ import { testFormats } from '../../recipes/test-support/format-cases.ts';
 import { formats } from './recipes.ts';
 
 testFormats(formats, {
-  supported: [["goety:cauldron", "1.20.1", "goety:cauldron/aging_cream", "1 #goety:ancient_plants + 1 ancient_debris + 1 #decorated_pot_sherds + 1 goety:grave_dust + 1 glass_bottle + 1000 energy/goety:soul -> 1 goety:aging_cream"],
-["goety:ritual", "1.20.1", "goety:wind_robe", "1 goety:wind_core + 3 goety:gale_fabric + 2 goety:magic_fabric + 1 orange_dye + 1 potion/slow_falling + 10 energy/goety:soul -> 1 goety:wind_robe"],
+  supported: [
+    [
+      'goety:cauldron',
+      '1.20.1',
+      'goety:cauldron/aging_cream',
+      '1 #goety:ancient_plants + 1 ancient_debris + 1 #decorated_pot_sherds + 1 goety:grave_dust + 1 glass_bottle + 1000 energy/goety:soul -> 1 goety:aging_cream',
+    ],
+    [
+      'goety:ritual',
+      '1.20.1',
+      'goety:wind_robe',
+      '1 goety:wind_core + 3 goety:gale_fabric + 2 goety:magic_fabric + 1 orange_dye + 1 potion/slow_falling + 10 energy/goety:soul -> 1 goety:wind_robe',
+    ],
 
     [
       'goety:brazier',
@@ -44,17 +55,28 @@ testFormats(formats, {
       '1 goety:ectoplasm -> 5 energy/goety:soul',
     ],
   ],
-dynamic: [['goety:cauldron_sus', '1.20.1', 'goety:cauldron/suspicious_stew', 'minecraft:suspicious_stew'], ['goety:scroll_cloning', '1.20.1', 'goety:scroll_cloning', 'goety:mistral_scroll']],
+  dynamic: [
+    ['goety:cauldron_sus', '1.20.1', 'goety:cauldron/suspicious_stew', 'minecraft:suspicious_stew'],
+    ['goety:scroll_cloning', '1.20.1', 'goety:scroll_cloning', 'goety:mistral_scroll'],
+  ],
   omitted: [['goety:ritual', '1.20.1', 'goety:thrall/summon_black_wolf_thrall']],
 });
 
 const book = await loadRecipeBook({ gameVersion: '1.20.1', enabledPacks: ['goety'] });
 
 it('pulverizes granite into both an item and a block', () => {
-  const recipe = book.getRecipesByInput('minecraft:granite').find(({ process }) => process.id === 'goety:pulverize');
-  expect(recipe.outputs.map((output) => output.resourceId)).toEqual(['minecraft:quartz', 'minecraft:diorite']);
+  const recipe = book
+    .getRecipesByInput('minecraft:granite')
+    .find(({ process }) => process.id === 'goety:pulverize');
+  expect(recipe.outputs.map((output) => output.resourceId)).toEqual([
+    'minecraft:quartz',
+    'minecraft:diorite',
+  ]);
 });
 
 it('makes four stairs from six blocks', () => {
-expect(book.getRecipe('goety:haunted/haunted_stairs')).toMatchObject({ inputs: [{ amount: 6 }], outputs: [{ amount: 4 }] });
+  expect(book.getRecipe('goety:haunted/haunted_stairs')).toMatchObject({
+    inputs: [{ amount: 6 }],
+    outputs: [{ amount: 4 }],
+  });
 });

@@ -3,7 +3,7 @@ import {
   createInput,
   createLabel,
   createOutput,
-defineDynamicFormat,
+  defineDynamicFormat,
   defineProcess,
   omitRecipe,
   prefixName,
@@ -31,7 +31,11 @@ const NO_RESULT = 'goety:jei_dummy/none';
 
 function readRitualRequirements(file: JsonNode, names: NameLookup): LocalizedName[] {
   return [
-    prefixName('Ritual Type', 'Tipo de ritual', names.getName(`jei.goety.craftType.${file.get('craftType').asString()}`)),
+    prefixName(
+      'Ritual Type',
+      'Tipo de ritual',
+      names.getName(`jei.goety.craftType.${file.get('craftType').asString()}`),
+    ),
     ...file
       .pick('research')
       .map((research) =>
@@ -78,7 +82,10 @@ const readRitual: FormatReader = (file, context) => {
 
 const readCursedInfuser: FormatReader = (file, context) => {
   const station = file.isTrue('grim') ? 'goety:grim_infuser' : 'goety:cursed_infuser';
-  return { ...defineSingleInputFormat(defineProcess(station, station))(file, context), durationTicks: file.find('cookingTime')?.asNumber() };
+  return {
+    ...defineSingleInputFormat(defineProcess(station, station))(file, context),
+    durationTicks: file.find('cookingTime')?.asNumber(),
+  };
 };
 
 const describeBrew = defineDynamicFormat(
@@ -96,12 +103,27 @@ export const formats: PackFormats = {
       defineShapelessFormat(defineProcess('goety:brazier', 'goety:necro_brazier')),
       (file) => ({ inputs: [createInput(SOUL_ENERGY, file.get('soulCost').asNumber())] }),
     ),
-'goety:cauldron': extendFormat(defineShapelessFormat(CAULDRON), (file, context) => ({
-  inputs: [readInput(file.get('take_with'), context), createInput(SOUL_ENERGY, file.get('soulCost').asNumber())],
-  requirements: [createLabel('Filled with water, over a fire', 'Lleno de agua, sobre un fuego')],
-})),
-'goety:cauldron_sus': defineDynamicFormat(CAULDRON, ['minecraft:suspicious_stew'], 'Boil a red and a brown mushroom with a flower, which sets the effect. Take it out with a bowl.', 'Hierve un champiñón rojo y uno marrón con una flor, que da el efecto. Sácalo con un cuenco.'),
-'goety:scroll_cloning': defineDynamicFormat(CRAFTING, ['#goety:replicable_scrolls'], 'Surround the scroll with eight paper to copy it.', 'Rodea el pergamino con ocho de papel para copiarlo.'),
+    'goety:cauldron': extendFormat(defineShapelessFormat(CAULDRON), (file, context) => ({
+      inputs: [
+        readInput(file.get('take_with'), context),
+        createInput(SOUL_ENERGY, file.get('soulCost').asNumber()),
+      ],
+      requirements: [
+        createLabel('Filled with water, over a fire', 'Lleno de agua, sobre un fuego'),
+      ],
+    })),
+    'goety:cauldron_sus': defineDynamicFormat(
+      CAULDRON,
+      ['minecraft:suspicious_stew'],
+      'Boil a red and a brown mushroom with a flower, which sets the effect. Take it out with a bowl.',
+      'Hierve un champiñón rojo y uno marrón con una flor, que da el efecto. Sácalo con un cuenco.',
+    ),
+    'goety:scroll_cloning': defineDynamicFormat(
+      CRAFTING,
+      ['#goety:replicable_scrolls'],
+      'Surround the scroll with eight paper to copy it.',
+      'Rodea el pergamino con ocho de papel para copiarlo.',
+    ),
     'goety:pulverize': (file, context) => ({
       process: defineProcess('goety:pulverize', 'goety:pulverize_focus'),
       inputs: [readInput(file.get('ingredient'), context)],
@@ -111,28 +133,43 @@ export const formats: PackFormats = {
       process: defineProcess('goety:soul_absorber', 'goety:soul_absorber'),
       inputs: [readInput(file.get('ingredient'), context)],
       outputs: [createOutput(SOUL_ENERGY, file.get('soulIncrease').asNumber())],
-durationTicks: file.find('cookingtime')?.asNumber(),
+      durationTicks: file.find('cookingtime')?.asNumber(),
     }),
   },
-ignoredFields: {
-'goety:cauldron': 'color levelLeft',
-// The requirement names the sacrifice by its `display_name`.
-'goety:ritual': 'entity_to_sacrifice.tag ritual_type',
-// A stash urn holds the emeralds that it was made from.
-'minecraft:crafting_shaped': 'result.nbt',
-},
-// Its result is an item that does not exist.
-invalidRecipeIds: ['goety:end/big_end_stone_bricks_stonecutting'],
-formerRecipeIds: {
-'goety:haunted/haunted_hanging_sign': ['goety:haunted_hanging_sign'],'goety:haunted/trapped_haunted_chest': ['goety:trapped_haunted_chest'],'goety:rotten/rotten_hanging_sign': ['goety:rotten_hanging_sign'],'goety:windswept/windswept_hanging_sign': ['goety:windswept_hanging_sign']},
-listBuiltInRecipes: () => [
-  ...POTION_FORMS.map((form) => ({
-    ...createBrewingRecipe(`minecraft:${form}/awkward`, createInput('goety:spider_egg'), `goety:${form}/climbing`),
-    idSuffix: `brewing/${form}_climbing`,
-  })),
-  { ...createBrewingRecipe('goety:snap_fungus', createInput('minecraft:lily_of_the_valley'), 'goety:berserk_fungus'), idSuffix: 'brewing/berserk_fungus' },
-  { ...describeBrew(), idSuffix: 'brew' },
-],
+  ignoredFields: {
+    'goety:cauldron': 'color levelLeft',
+    // The requirement names the sacrifice by its `display_name`.
+    'goety:ritual': 'entity_to_sacrifice.tag ritual_type',
+    // A stash urn holds the emeralds that it was made from.
+    'minecraft:crafting_shaped': 'result.nbt',
+  },
+  // Its result is an item that does not exist.
+  invalidRecipeIds: ['goety:end/big_end_stone_bricks_stonecutting'],
+  formerRecipeIds: {
+    'goety:haunted/haunted_hanging_sign': ['goety:haunted_hanging_sign'],
+    'goety:haunted/trapped_haunted_chest': ['goety:trapped_haunted_chest'],
+    'goety:rotten/rotten_hanging_sign': ['goety:rotten_hanging_sign'],
+    'goety:windswept/windswept_hanging_sign': ['goety:windswept_hanging_sign'],
+  },
+  listBuiltInRecipes: () => [
+    ...POTION_FORMS.map((form) => ({
+      ...createBrewingRecipe(
+        `minecraft:${form}/awkward`,
+        createInput('goety:spider_egg'),
+        `goety:${form}/climbing`,
+      ),
+      idSuffix: `brewing/${form}_climbing`,
+    })),
+    {
+      ...createBrewingRecipe(
+        'goety:snap_fungus',
+        createInput('minecraft:lily_of_the_valley'),
+        'goety:berserk_fungus',
+      ),
+      idSuffix: 'brewing/berserk_fungus',
+    },
+    { ...describeBrew(), idSuffix: 'brew' },
+  ],
   toolItemIds: ['goety:philosophers_stone'],
   substanceNames: { [SOUL_ENERGY]: createLabel('Soul Energy', 'Energía de almas') },
 };

@@ -18,7 +18,10 @@ export const variantRules: VariantRules = {
   listVariants: (context) => [
     ...listEnchantedBooks(ENCHANTMENTS_BY_MAX_LEVEL, context),
     ...Object.entries(COLOR_BY_POTION).flatMap(([potion, color]) =>
-      POTION_FORMS.map((form) => ({ ...createPotionVariant('goety', form, potion, context.names), color })),
+      POTION_FORMS.map((form) => ({
+        ...createPotionVariant('goety', form, potion, context.names),
+        color,
+      })),
     ),
   ],
   dataLabels: [[/Pure:1b/, () => createLabel('Pure', 'Pura')]],

@@ -2,7 +2,7 @@ import type { ItemRules } from '../../items/item-rules.ts';
 
 export const itemRules: ItemRules = {
   technicalItemPattern: /^mekanism:(bounding_block|module)$/,
- aliases: { 'mekanism:upgrade_gas': 'mekanism:upgrade_chemical' },
+  aliases: { 'mekanism:upgrade_gas': 'mekanism:upgrade_chemical' },
   nameKeys: [[/^(mekanism\w*):module_(.+_unit)$/, 'module.$1.$2']],
   blockStackSizes: {
     1: '*_energy_cube *_chemical_tank',

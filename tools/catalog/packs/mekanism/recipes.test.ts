@@ -2,7 +2,13 @@ import { testFormats } from '../../recipes/test-support/format-cases.ts';
 import { formats } from './recipes.ts';
 
 testFormats(formats, {
-  supported: [["mekanism:separating", "26.4", "mekanism:separator/water", "2 #fluid/c:water -> 2 chemical/mekanism:hydrogen + 1 chemical/mekanism:oxygen"],
+  supported: [
+    [
+      'mekanism:separating',
+      '26.4',
+      'mekanism:separator/water',
+      '2 #fluid/c:water -> 2 chemical/mekanism:hydrogen + 1 chemical/mekanism:oxygen',
+    ],
 
     [
       'mekanism:activating',

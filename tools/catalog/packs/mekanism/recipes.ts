@@ -4,7 +4,7 @@ import {
   createOutput,
   defineDynamicFormat,
   defineProcess,
-getNamespace,
+  getNamespace,
 } from '../../recipes/draft-builders.ts';
 import type {
   FormatReader,
@@ -46,13 +46,16 @@ const SEPARATOR_OUTPUTS: Slots = {
   left_gas_output: 'chemical',
   right_chemical_output: 'chemical',
   right_gas_output: 'chemical',
-'output.left': 'chemical',
-'output.right': 'chemical',
+  'output.left': 'chemical',
+  'output.right': 'chemical',
 };
 
 function listStacks(file: JsonNode, slots: Slots) {
   return Object.entries(slots).flatMap(([key, registry]) =>
-    key.split('.').reduce((nodes, part) => nodes.flatMap((node) => node.pick(part)), [file]).map((stack) => ({ stack, registry })),
+    key
+      .split('.')
+      .reduce((nodes, part) => nodes.flatMap((node) => node.pick(part)), [file])
+      .map((stack) => ({ stack, registry })),
   );
 }
 
@@ -159,7 +162,12 @@ const readEnergyConversion: FormatReader = (file, context) => ({
     'Ranura de energía de una máquina',
   ),
   inputs: [readInput(file.get('input'), context)],
-  outputs: [createOutput(isBeforeVersion(context.archive.gameVersion, '26.4') ? JOULES : ENERGY, file.get('output').asNumber())],
+  outputs: [
+    createOutput(
+      isBeforeVersion(context.archive.gameVersion, '26.4') ? JOULES : ENERGY,
+      file.get('output').asNumber(),
+    ),
+  ],
 });
 
 const BINS = ['basic', 'advanced', 'elite', 'ultimate'].map((tier) => `mekanism:${tier}_bin`);
@@ -224,20 +232,25 @@ export const formats: PackFormats = {
       'Pon una máquina usada, sola, en la cuadrícula para restablecer sus ajustes.',
     ),
   },
-// Plans do not count the power that machines draw.
-ignoredFields: {
-'mekanism:crystallizing': 'chemicalType typeDisplay',
-'mekanism:dissolution': 'output.chemicalType',
-// The item data says only that a tool is undamaged.
-'mekanism:nucleosynthesizing': 'itemInput.ingredient.count itemInput.ingredient.nbt output.nbt',
-'mekanism:reaction': 'energyRequired energy_required',
-'mekanism:separating': 'energyMultiplier energy_multiplier',
-},
-...RELEASED_IDS,
+  // Plans do not count the power that machines draw.
+  ignoredFields: {
+    'mekanism:crystallizing': 'chemicalType typeDisplay',
+    'mekanism:dissolution': 'output.chemicalType',
+    // The item data says only that a tool is undamaged.
+    'mekanism:nucleosynthesizing': 'itemInput.ingredient.count itemInput.ingredient.nbt output.nbt',
+    'mekanism:reaction': 'energyRequired energy_required',
+    'mekanism:separating': 'energyMultiplier energy_multiplier',
+  },
+  ...RELEASED_IDS,
   listBuiltInRecipes: () => [FISSION, PHASE_SHIFTING],
-  substanceNames: { [JOULES]: createLabel('Energy (J)', 'Energía (J)'), [ENERGY]: createLabel('Energy', 'Energía') },
+  substanceNames: {
+    [JOULES]: createLabel('Energy (J)', 'Energía (J)'),
+    [ENERGY]: createLabel('Energy', 'Energía'),
+  },
   conditionReaders: {
-    'mekanism:mod_version_loaded': (node, { requireMod }) => requireMod(node.get('modid').asString()),
-    'mekanism:condition_exists': (node, { requireMod }) => requireMod(getNamespace(node.get('condition').get('type').asId())),
+    'mekanism:mod_version_loaded': (node, { requireMod }) =>
+      requireMod(node.get('modid').asString()),
+    'mekanism:condition_exists': (node, { requireMod }) =>
+      requireMod(getNamespace(node.get('condition').get('type').asId())),
   },
 };

@@ -1,5 +1,10 @@
 import { qualifyName } from '../../recipes/draft-builders.ts';
-import { readItemData, type VariantContext, type VariantDraft, type VariantRules } from '../../recipes/variant-rules.ts';
+import {
+  readItemData,
+  type VariantContext,
+  type VariantDraft,
+  type VariantRules,
+} from '../../recipes/variant-rules.ts';
 
 // From 26.4, all modules are one item, as are all upgrades. Each keeps the id that it had before.
 
@@ -15,9 +20,20 @@ function listTypedItemIds(data: string): string[] {
 }
 
 function listTypedItems({ names, listRecipeFiles }: VariantContext): VariantDraft[] {
-  const getName = (itemId: string) => itemId === XP_UPGRADE ? qualifyName(names.getItemName(UPGRADE), names.getName('upgrade.mekanism.xp_containment')) : names.getItemName(itemId);
-  return ['minecraft:crafting_shaped', 'mekanism:mek_data'].flatMap(listRecipeFiles).map((file) => file.get('result'))
-    .flatMap((result) => listTypedItemIds(readItemData(result)).map((id) => ({ id, baseItemId: result.get('id').asId(), name: getName(id) })));
+  const getName = (itemId: string) =>
+    itemId === XP_UPGRADE
+      ? qualifyName(names.getItemName(UPGRADE), names.getName('upgrade.mekanism.xp_containment'))
+      : names.getItemName(itemId);
+  return ['minecraft:crafting_shaped', 'mekanism:mek_data']
+    .flatMap(listRecipeFiles)
+    .map((file) => file.get('result'))
+    .flatMap((result) =>
+      listTypedItemIds(readItemData(result)).map((id) => ({
+        id,
+        baseItemId: result.get('id').asId(),
+        name: getName(id),
+      })),
+    );
 }
 
 export const variantRules: VariantRules = {

@@ -11,7 +11,11 @@ const TRIALS_PATTERN = new RegExp(
 
 export const itemRules: ItemRules = {
   technicalItemPattern: /^minecraft:air$/,
-  experimentalItemPatterns: { '1.20.4': TRIALS_PATTERN, '1.20.6': TRIALS_PATTERN, '1.21.3': /pale_|creaking_/ },
+  experimentalItemPatterns: {
+    '1.20.4': TRIALS_PATTERN,
+    '1.20.6': TRIALS_PATTERN,
+    '1.21.3': /pale_|creaking_/,
+  },
   aliases: {
     'minecraft:grass': 'minecraft:short_grass',
     'minecraft:scute': 'minecraft:turtle_scute',

@@ -2,8 +2,19 @@ import { testFormats } from '../../recipes/test-support/format-cases.ts';
 import { formats } from './recipes.ts';
 
 testFormats(formats, {
-  supported: [["minecraft:brewing", "26.4", "minecraft:brewing/potion_awkward_phantom_membrane", "3 potion/awkward + 1 phantom_membrane -> 3 potion/slow_falling"],
-["minecraft:brewing", "1.20.1", "minecraft:brewing/potion_awkward_phantom_membrane", "3 potion/awkward + 1 phantom_membrane -> 3 potion/slow_falling"],
+  supported: [
+    [
+      'minecraft:brewing',
+      '26.4',
+      'minecraft:brewing/potion_awkward_phantom_membrane',
+      '3 potion/awkward + 1 phantom_membrane -> 3 potion/slow_falling',
+    ],
+    [
+      'minecraft:brewing',
+      '1.20.1',
+      'minecraft:brewing/potion_awkward_phantom_membrane',
+      '3 potion/awkward + 1 phantom_membrane -> 3 potion/slow_falling',
+    ],
 
     ['minecraft:crafting_shaped', '1.20.1', 'minecraft:bread', '3 wheat -> 1 bread'],
     [

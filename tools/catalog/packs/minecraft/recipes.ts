@@ -34,7 +34,11 @@ function defineCookingFormat(process: ProcessDraft, defaultTicks: number, speed 
   return extendFormat(defineSingleInputFormat(process), (file, { archive }) => {
     const ticks = file.find('cookingtime')?.asNumber();
     if (ticks === undefined) return { durationTicks: defaultTicks };
-    return { durationTicks: isBeforeVersion(archive.gameVersion, '26.3') ? ticks : Math.ceil(ticks / speed) };
+    return {
+      durationTicks: isBeforeVersion(archive.gameVersion, '26.3')
+        ? ticks
+        : Math.ceil(ticks / speed),
+    };
   });
 }
 
@@ -90,11 +94,16 @@ export const formats: PackFormats = {
     'minecraft:campfire_cooking': defineCookingFormat(CAMPFIRE_COOKING, 100),
     'minecraft:stonecutting': readStonecutting,
     'minecraft:smithing_transform': defineSlotFormat(SMITHING, 'template', 'base', 'addition'),
-'minecraft:brewing': readBrewing,
+    'minecraft:brewing': readBrewing,
     ...DYNAMIC_READERS,
   },
- ignoredFields: { '*': 'category experience group show_notification' },
-  listBuiltInRecipes: (context) => [...WORLD_RECIPES, ...listCodedBrewingRecipes(context), ...listTippedArrowRecipes(context), POTION_BREWING],
+  ignoredFields: { '*': 'category experience group show_notification' },
+  listBuiltInRecipes: (context) => [
+    ...WORLD_RECIPES,
+    ...listCodedBrewingRecipes(context),
+    ...listTippedArrowRecipes(context),
+    POTION_BREWING,
+  ],
   containerByItemId: {
     'minecraft:water_bucket': BUCKET,
     'minecraft:lava_bucket': BUCKET,

@@ -1,6 +1,12 @@
 import { createLabel } from '../../recipes/draft-builders.ts';
 import type { VariantRules } from '../../recipes/variant-rules.ts';
-import { describeEnchantment, ENCHANTED_BOOK, ENCHANTMENT_PATTERN, getBookId, listEnchantedBooks } from './variants/enchanted-books.ts';
+import {
+  describeEnchantment,
+  ENCHANTED_BOOK,
+  ENCHANTMENT_PATTERN,
+  getBookId,
+  listEnchantedBooks,
+} from './variants/enchanted-books.ts';
 import { getPotionName, listPotions, POTION_PATTERN } from './variants/potions.ts';
 
 const ENCHANTMENTS_BY_MAX_LEVEL = {
@@ -13,18 +19,30 @@ const ENCHANTMENTS_BY_MAX_LEVEL = {
 };
 
 export const variantRules: VariantRules = {
-  listVariants: (context) => [...listPotions(context.names), ...listEnchantedBooks(ENCHANTMENTS_BY_MAX_LEVEL, context)],
+  listVariants: (context) => [
+    ...listPotions(context.names),
+    ...listEnchantedBooks(ENCHANTMENTS_BY_MAX_LEVEL, context),
+  ],
   listVariantIds(itemId, data, packId) {
     const [, enchantmentId, level] = ENCHANTMENT_PATTERN.exec(data) ?? [];
     if (itemId === ENCHANTED_BOOK && enchantmentId) {
-      return [getBookId(enchantmentId, Number(level)), getBookId(enchantmentId, Number(level), packId)];
+      return [
+        getBookId(enchantmentId, Number(level)),
+        getBookId(enchantmentId, Number(level), packId),
+      ];
     }
     const potion = POTION_PATTERN.exec(data)?.[1];
     return potion && itemId.startsWith('minecraft:') ? [`${itemId}/${potion}`] : [];
   },
   dataLabels: [
     [POTION_PATTERN, ([potion = ''], names) => getPotionName('potion', potion, names)],
-    [ENCHANTMENT_PATTERN, ([id = '', level], names) => names.hasName(`enchantment.${id}`) ? describeEnchantment(id, Number(level), names) : undefined],
+    [
+      ENCHANTMENT_PATTERN,
+      ([id = '', level], names) =>
+        names.hasName(`enchantment.${id}`)
+          ? describeEnchantment(id, Number(level), names)
+          : undefined,
+    ],
     [/stew_effects:\[\{[^}]*id:([\w:]+)/, ([id], names) => names.getName(`effect.${id}`)],
     [/SkullOwner:(\w+)/, ([owner = '']) => createLabel(owner, owner)],
     [/unstable:true/, () => createLabel('Unstable', 'Inestable')],

@@ -2,11 +2,37 @@ import { testFormats } from '../../recipes/test-support/format-cases.ts';
 import { formats } from './recipes.ts';
 
 testFormats(formats, {
-  supported: [["primalmagick:shaped_arcane", "26.1.2", "primalmagick:arcanometer", "2 #c:ender_pearls + 3 #c:ingots/gold + 1 primalmagick:magitech_parts_enchanted + 1 #c:rods/wooden + 20 energy/primalmagick:earth + 20 energy/primalmagick:sea + 20 energy/primalmagick:sky + 20 energy/primalmagick:sun + 20 energy/primalmagick:moon -> 1 primalmagick:arcanometer"],
-["primalmagick:shapeless_arcane", "26.1.2", "primalmagick:adept_wand_gem_item", "1 #c:gems/diamond + 1 #primalmagick:essences/terrestrial_shards + 30 energy/primalmagick:earth + 30 energy/primalmagick:sea + 30 energy/primalmagick:sky + 30 energy/primalmagick:sun + 30 energy/primalmagick:moon -> 1 primalmagick:adept_wand_gem_item"],
-["primalmagick:runecarving", "26.1.2", "primalmagick:rune_absorb", "1 stone_slab + 1 #c:gems/lapis -> 1 primalmagick:rune_absorb"],
-["primalmagick:shapeless_tag", "26.1.2", "primalmagick:copper_grit_from_ore", "1 primalmagick:earthshatter_hammer kept + 1 #c:ores/copper -> 2 primalmagick:copper_grit"],
-["primalmagick:ritual", "26.1.2", "primalmagick:ambrosia_supreme_blood", "1 primalmagick:manafruit + 1 primalmagick:mana_prism + 1 primalmagick:essence_cluster_blood + 1 primalmagick:rune_absorb + 1 primalmagick:rune_self + 1 primalmagick:rune_power + 3 #primalmagick:ritual_candles kept + 1 primalmagick:ritual_lectern kept + 1 primalmagick:bloodletter kept + 1 primalmagick:celestial_harp kept + 200 energy/primalmagick:blood -> 1 primalmagick:ambrosia_supreme_blood"],
+  supported: [
+    [
+      'primalmagick:shaped_arcane',
+      '26.1.2',
+      'primalmagick:arcanometer',
+      '2 #c:ender_pearls + 3 #c:ingots/gold + 1 primalmagick:magitech_parts_enchanted + 1 #c:rods/wooden + 20 energy/primalmagick:earth + 20 energy/primalmagick:sea + 20 energy/primalmagick:sky + 20 energy/primalmagick:sun + 20 energy/primalmagick:moon -> 1 primalmagick:arcanometer',
+    ],
+    [
+      'primalmagick:shapeless_arcane',
+      '26.1.2',
+      'primalmagick:adept_wand_gem_item',
+      '1 #c:gems/diamond + 1 #primalmagick:essences/terrestrial_shards + 30 energy/primalmagick:earth + 30 energy/primalmagick:sea + 30 energy/primalmagick:sky + 30 energy/primalmagick:sun + 30 energy/primalmagick:moon -> 1 primalmagick:adept_wand_gem_item',
+    ],
+    [
+      'primalmagick:runecarving',
+      '26.1.2',
+      'primalmagick:rune_absorb',
+      '1 stone_slab + 1 #c:gems/lapis -> 1 primalmagick:rune_absorb',
+    ],
+    [
+      'primalmagick:shapeless_tag',
+      '26.1.2',
+      'primalmagick:copper_grit_from_ore',
+      '1 primalmagick:earthshatter_hammer kept + 1 #c:ores/copper -> 2 primalmagick:copper_grit',
+    ],
+    [
+      'primalmagick:ritual',
+      '26.1.2',
+      'primalmagick:ambrosia_supreme_blood',
+      '1 primalmagick:manafruit + 1 primalmagick:mana_prism + 1 primalmagick:essence_cluster_blood + 1 primalmagick:rune_absorb + 1 primalmagick:rune_self + 1 primalmagick:rune_power + 3 #primalmagick:ritual_candles kept + 1 primalmagick:ritual_lectern kept + 1 primalmagick:bloodletter kept + 1 primalmagick:celestial_harp kept + 200 energy/primalmagick:blood -> 1 primalmagick:ambrosia_supreme_blood',
+    ],
 
     [
       'primalmagick:arcane_crafting_shaped',

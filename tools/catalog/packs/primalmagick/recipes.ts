@@ -95,7 +95,14 @@ function addManaAndResearch(readLayout: LayoutReader): LayoutReader {
 const readRitual = extendFormat(
   defineShapelessFormat(defineStation('ritual', 'ritual_altar')),
   (file) => ({
-    inputs: file.get('props').asArray().map((prop) => ({ selector: readSelector(prop.find('block') ?? prop), amount: 1, isKept: true })),
+    inputs: file
+      .get('props')
+      .asArray()
+      .map((prop) => ({
+        selector: readSelector(prop.find('block') ?? prop),
+        amount: 1,
+        isKept: true,
+      })),
   }),
 );
 
@@ -141,9 +148,9 @@ export const formats: PackFormats = {
     'primalmagick:arcane_crafting_shapeless': addManaAndResearch(
       defineShapelessFormat(ARCANE_CRAFTING),
     ),
-'primalmagick:shaped_arcane': addManaAndResearch(defineShapedFormat(ARCANE_CRAFTING)),
-'primalmagick:shapeless_arcane': addManaAndResearch(defineShapelessFormat(ARCANE_CRAFTING)),
-'primalmagick:shapeless_tag': defineTagResultFormat(CRAFTING),
+    'primalmagick:shaped_arcane': addManaAndResearch(defineShapedFormat(ARCANE_CRAFTING)),
+    'primalmagick:shapeless_arcane': addManaAndResearch(defineShapelessFormat(ARCANE_CRAFTING)),
+    'primalmagick:shapeless_tag': defineTagResultFormat(CRAFTING),
     'primalmagick:concocting': addManaAndResearch(
       defineShapelessFormat(defineStation('concocting', 'concocter')),
     ),
@@ -155,18 +162,20 @@ export const formats: PackFormats = {
       defineSlotFormat(
         defineStation('runecarving', 'runecarving_table'),
         'ingredient1',
-        'ingredient2', 'base', 'etching',
+        'ingredient2',
+        'base',
+        'etching',
       ),
     ),
     ...DYNAMIC_READERS,
   },
-ignoredFields: {
-// The expertise that crafting earns, and the type tags and stage of a research requirement.
-'*': `baseExpertiseOverride bonusExpertiseOverride disciplineOverride expertiseGroup researchTier
+  ignoredFields: {
+    // The expertise that crafting earns, and the type tags and stage of a research requirement.
+    '*': `baseExpertiseOverride bonusExpertiseOverride disciplineOverride expertiseGroup researchTier
       requirement.requirement_type requirement.rootKey.key_type requirement.rootKey.stage
       requirement.subRequirements.requirement_type requirement.subRequirements.rootKey.key_type`,
-'primalmagick:ritual': 'instability result.nbt',
-},
+    'primalmagick:ritual': 'instability result.nbt',
+  },
   listBuiltInRecipes: () => WAND_TRANSFORMATIONS,
   toolItemIds: ['primalmagick:earthshatter_hammer'],
   substanceNames: Object.fromEntries(

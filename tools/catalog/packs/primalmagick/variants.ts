@@ -1,7 +1,17 @@
 import { getPath } from '../../recipes/draft-builders.ts';
-import { readItemData, type VariantContext, type VariantDraft, type VariantRules } from '../../recipes/variant-rules.ts';
+import {
+  readItemData,
+  type VariantContext,
+  type VariantDraft,
+  type VariantRules,
+} from '../../recipes/variant-rules.ts';
 import { listEnchantedBooks } from '../minecraft/variants/enchanted-books.ts';
-import { addPotionModifier, getBasePotion, getPotionColor, POTION_PATTERN } from '../minecraft/variants/potions.ts';
+import {
+  addPotionModifier,
+  getBasePotion,
+  getPotionColor,
+  POTION_PATTERN,
+} from '../minecraft/variants/potions.ts';
 
 const ENCHANTMENTS_BY_MAX_LEVEL = {
   1: 'enderport pondering regrowth',
@@ -28,12 +38,23 @@ function listConcoctions({ names, listRecipeFiles }: VariantContext): VariantDra
       const concoction = parseConcoction(baseItemId, readItemData(stack));
       if (!concoction) return [];
       const { id, type, potion } = concoction;
-      const keys = [type, 'bomb'].map((kind) => `item.primalmagick.${getPath(baseItemId)}.${kind}.effect.${getBasePotion(potion)}`);
-      return { id, baseItemId, name: addPotionModifier(names.getName(...keys), potion), color: getPotionColor(potion) };
+      const keys = [type, 'bomb'].map(
+        (kind) =>
+          `item.primalmagick.${getPath(baseItemId)}.${kind}.effect.${getBasePotion(potion)}`,
+      );
+      return {
+        id,
+        baseItemId,
+        name: addPotionModifier(names.getName(...keys), potion),
+        color: getPotionColor(potion),
+      };
     });
 }
 
 export const variantRules: VariantRules = {
-  listVariants: (context) => [...listConcoctions(context), ...listEnchantedBooks(ENCHANTMENTS_BY_MAX_LEVEL, context)],
+  listVariants: (context) => [
+    ...listConcoctions(context),
+    ...listEnchantedBooks(ENCHANTMENTS_BY_MAX_LEVEL, context),
+  ],
   listVariantIds: (itemId, data) => [parseConcoction(itemId, data)?.id ?? []].flat(),
 };

@@ -28,12 +28,18 @@ const RENAMES: [string, string, string[]?][] = [
 export const itemRules: ItemRules = {
   aliases: Object.fromEntries(
     RENAMES.flatMap(([newPath, path, values = ['']]) =>
-      values.map((value) => [`spectrum:${newPath.replace('*', value)}`, `spectrum:${path.replace('*', value)}`]),
+      values.map((value) => [
+        `spectrum:${newPath.replace('*', value)}`,
+        `spectrum:${path.replace('*', value)}`,
+      ]),
     ),
   ),
   technicalItemPattern: /^spectrum:.+_spirit_sallow_vines_body$/,
   qualifiers: {
-'spectrum:music_disc_alright': { en: "Radiarc – It'll be alright", es: "Radiarc – It'll be alright" },
+    'spectrum:music_disc_alright': {
+      en: "Radiarc – It'll be alright",
+      es: "Radiarc – It'll be alright",
+    },
     'spectrum:fusion_shrine_basalt': { en: 'Basalt', es: 'basalto' },
     'spectrum:fusion_shrine_calcite': { en: 'Calcite', es: 'calcita' },
     'spectrum:pedestal_all_basic': { en: 'CMY', es: 'CMY' },

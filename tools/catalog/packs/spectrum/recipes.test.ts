@@ -2,10 +2,31 @@ import { testFormats } from '../../recipes/test-support/format-cases.ts';
 import { formats } from './recipes.ts';
 
 testFormats(formats, {
-  supported: [["spectrum:gated_crafting_shaped", "1.21.1", "spectrum:crafting_table/bismuth/bismuth_block", "9 spectrum:bismuth_crystal -> 1 spectrum:bismuth_block"],
-["spectrum:gated_crafting_shapeless", "1.21.1", "spectrum:crafting_table/bismuth/bismuth_crystals_from_bismuth_block", "1 spectrum:bismuth_block -> 9 spectrum:bismuth_crystal"],
-["spectrum:pedestal", "1.21.1", "spectrum:pedestal/tier2/multitool", "4 iron_ingot + 2 stick + 1 spectrum:topaz_powder + 1 spectrum:amethyst_powder + 1 spectrum:citrine_powder -> 1 spectrum:multitool [Efficiency I]"],
-["spectrum:enchantment_upgrade", "1.21.1", "spectrum:enchantment_upgrade/minecraft/sharpness/level_6", "1 enchanted_book/sharpness_5 + 128 spectrum:black_pigment + 3200 energy/experience -> 1 spectrum:enchanted_book/sharpness_6"],
+  supported: [
+    [
+      'spectrum:gated_crafting_shaped',
+      '1.21.1',
+      'spectrum:crafting_table/bismuth/bismuth_block',
+      '9 spectrum:bismuth_crystal -> 1 spectrum:bismuth_block',
+    ],
+    [
+      'spectrum:gated_crafting_shapeless',
+      '1.21.1',
+      'spectrum:crafting_table/bismuth/bismuth_crystals_from_bismuth_block',
+      '1 spectrum:bismuth_block -> 9 spectrum:bismuth_crystal',
+    ],
+    [
+      'spectrum:pedestal',
+      '1.21.1',
+      'spectrum:pedestal/tier2/multitool',
+      '4 iron_ingot + 2 stick + 1 spectrum:topaz_powder + 1 spectrum:amethyst_powder + 1 spectrum:citrine_powder -> 1 spectrum:multitool [Efficiency I]',
+    ],
+    [
+      'spectrum:enchantment_upgrade',
+      '1.21.1',
+      'spectrum:enchantment_upgrade/minecraft/sharpness/level_6',
+      '1 enchanted_book/sharpness_5 + 128 spectrum:black_pigment + 3200 energy/experience -> 1 spectrum:enchanted_book/sharpness_6',
+    ],
 
     [
       'spectrum:anvil_crushing',
@@ -123,7 +144,13 @@ testFormats(formats, {
       '8 #c:fruits + 16 sugar + 4 glass_bottle + 1000 fluid/water -> 4 spectrum:cheong',
     ],
   ],
-  dynamic: [["spectrum:potion_workshop_brewing", "1.20.1", "spectrum:potion_workshop_brewing/fatal_slumber", "spectrum:nightfalls_blade"],
+  dynamic: [
+    [
+      'spectrum:potion_workshop_brewing',
+      '1.20.1',
+      'spectrum:potion_workshop_brewing/fatal_slumber',
+      'spectrum:nightfalls_blade',
+    ],
 
     [
       'spectrum:clear_crafting_tablet',

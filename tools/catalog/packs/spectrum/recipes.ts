@@ -4,9 +4,9 @@ import {
   BUCKET_MILLIBUCKETS,
   createInput,
   createLabel,
-createSelector,
+  createSelector,
   defineProcess,
-getNamespace,
+  getNamespace,
   omitRecipe,
   prefixName,
 } from '../../recipes/draft-builders.ts';
@@ -20,7 +20,12 @@ import {
   defineSlotFormat,
   extendFormat,
 } from '../../recipes/parsing/layouts.ts';
-import { readChanceOutput, readInput, readOutput, readSelector } from '../../recipes/parsing/stacks.ts';
+import {
+  readChanceOutput,
+  readInput,
+  readOutput,
+  readSelector,
+} from '../../recipes/parsing/stacks.ts';
 import { CRAFTING } from '../minecraft/recipes/processes.ts';
 import { CODED_READERS } from './recipes/coded-recipes.ts';
 import { readCrystallarieum } from './recipes/crystallarieum.ts';
@@ -77,7 +82,10 @@ const readFusion = extendFormat(defineShapelessFormat(FUSION_SHRINE), (file) => 
 const readCinderhearth: FormatReader = (file, context) => ({
   process: defineProcess('spectrum:cinderhearth', 'spectrum:cinderhearth'),
   inputs: [readInput(file.get('ingredient'), context)],
-  outputs: file.get('results').asArray().map((entry) => readChanceOutput(entry, entry.find('result') ?? entry, context)),
+  outputs: file
+    .get('results')
+    .asArray()
+    .map((entry) => readChanceOutput(entry, entry.find('result') ?? entry, context)),
 });
 
 const readTitrationBarrel = extendFormat(
@@ -138,8 +146,8 @@ const READERS: Record<string, FormatReader> = {
   // A fusion without a result changes the weather.
   fusion_shrine: (file, context) =>
     file.find('result') ? readFusion(file, context) : omitRecipe(),
-gated_crafting_shaped: defineShapedFormat(CRAFTING),
-gated_crafting_shapeless: defineShapelessFormat(CRAFTING),
+  gated_crafting_shaped: defineShapedFormat(CRAFTING),
+  gated_crafting_shapeless: defineShapelessFormat(CRAFTING),
   ink_converting: readInkConversion,
   liquid_crystal_converting: defineSingleInputFormat(defineDipping('liquid_crystal')),
   midnight_solution_converting: defineSingleInputFormat(defineDipping('midnight_solution')),
@@ -170,23 +178,31 @@ export const formats: PackFormats = {
     ...CODED_READERS,
     ...DYNAMIC_READERS,
   },
-ignoredFields: IGNORED_FIELDS,
-conditionReaders: {
-    'spectrum:integration_pack_active': (node, { requireMod }) => requireMod(node.get('integration_pack').asString()),
-    'spectrum:enchantments_exist': (node, { requireMod }) => combineAll(node.get('values').asArray().map((id) => requireMod(getNamespace(id.asId())))),
-    'spectrum:fluid_tag_empty': (node, { requireTag }) => negateCondition(requireTag('fluid', node.get('tag'))),
+  ignoredFields: IGNORED_FIELDS,
+  conditionReaders: {
+    'spectrum:integration_pack_active': (node, { requireMod }) =>
+      requireMod(node.get('integration_pack').asString()),
+    'spectrum:enchantments_exist': (node, { requireMod }) =>
+      combineAll(
+        node
+          .get('values')
+          .asArray()
+          .map((id) => requireMod(getNamespace(id.asId()))),
+      ),
+    'spectrum:fluid_tag_empty': (node, { requireTag }) =>
+      negateCondition(requireTag('fluid', node.get('tag'))),
   },
   tagSubstitutes: {
-  // On 1.20.1, Spectrum names the tags of the Fabric builds of Create and AE2; the sources are Forge builds.
-  'c:certus_quartz': createSelector('#forge:gems/certus_quartz'),
-  'c:copper_ores': createSelector('#forge:ores/copper'),
-  'c:gold_ores': createSelector('#forge:ores/gold'),
-  'c:iron_ores': createSelector('#forge:ores/iron'),
-  'c:zinc_ores': createSelector('#forge:ores/zinc'),
-  // Cheong is in code, where 1.21.1 has the newer name of this tag.
-  'c:fruits': createSelector('#c:foods/fruit'),
-  // The pillager memory writes `tag` where it means `item`.
-  'minecraft:emerald': createSelector('minecraft:emerald'),
+    // On 1.20.1, Spectrum names the tags of the Fabric builds of Create and AE2; the sources are Forge builds.
+    'c:certus_quartz': createSelector('#forge:gems/certus_quartz'),
+    'c:copper_ores': createSelector('#forge:ores/copper'),
+    'c:gold_ores': createSelector('#forge:ores/gold'),
+    'c:iron_ores': createSelector('#forge:ores/iron'),
+    'c:zinc_ores': createSelector('#forge:ores/zinc'),
+    // Cheong is in code, where 1.21.1 has the newer name of this tag.
+    'c:fruits': createSelector('#c:foods/fruit'),
+    // The pillager memory writes `tag` where it means `item`.
+    'minecraft:emerald': createSelector('minecraft:emerald'),
   },
   containerByItemId: { 'spectrum:bloodboil_syrup': 'minecraft:glass_bottle' },
   substanceNames: {

@@ -65,7 +65,10 @@ function toLanguageKey(key: string): string {
 export function createNameIndex(archives: readonly PackArchive[], items: ItemCatalog) {
   const textsByVersion = new Map<string, Texts>();
   for (const [gameVersion, group] of Map.groupBy(archives, (archive) => archive.gameVersion)) {
-    textsByVersion.set(gameVersion, { english: readLanguage(group, 'en_us'), spanish: readLanguage(group, 'es_es') });
+    textsByVersion.set(gameVersion, {
+      english: readLanguage(group, 'en_us'),
+      spanish: readLanguage(group, 'es_es'),
+    });
   }
   const fallbackByEnglish = new Map([
     ...[...textsByVersion.values()].flatMap(listTranslations),
@@ -82,7 +85,10 @@ export function createNameIndex(archives: readonly PackArchive[], items: ItemCat
   }
 
   /** The names of every pack at `gameVersion`. A missing translation is reported for `packId`. */
-  function getLookup({ packId, gameVersion }: Pick<PackArchive, 'packId' | 'gameVersion'>): NameLookup {
+  function getLookup({
+    packId,
+    gameVersion,
+  }: Pick<PackArchive, 'packId' | 'gameVersion'>): NameLookup {
     const texts = textsByVersion.get(gameVersion);
     const hasName = (key: string) => texts?.english.has(toLanguageKey(key)) ?? false;
 
@@ -96,13 +102,20 @@ export function createNameIndex(archives: readonly PackArchive[], items: ItemCat
       if (upstream && isTranslated) return { nameEn, nameEs: capitalizeText(upstream) };
 
       if (!fallbackByEnglish.has(nameEn)) {
-        missingTranslations.add(`packs/${packId}/${DICTIONARY_FILE_NAME} has no entry for "${nameEn}".`);
+        missingTranslations.add(
+          `packs/${packId}/${DICTIONARY_FILE_NAME} has no entry for "${nameEn}".`,
+        );
       }
       const nameEs = capitalizeText(fallbackByEnglish.get(nameEn) ?? nameEn);
       return { nameEn, nameEs, ...(nameEs !== nameEn && { isModelTranslated: true }) };
     }
 
-    return { hasName, getName, findName: (key) => (hasName(key) ? getName(key) : undefined), getItemName };
+    return {
+      hasName,
+      getName,
+      findName: (key) => (hasName(key) ? getName(key) : undefined),
+      getItemName,
+    };
   }
 
   return { getLookup, listMissingTranslations: () => [...missingTranslations] };

@@ -24,7 +24,9 @@ function listUnusedPaths(value: unknown, prefix: string): string[] {
   if (Array.isArray(value)) return value.flatMap((element) => listUnusedPaths(element, prefix));
   if (!isObject(value)) return [];
   return Object.entries(value).flatMap(([key, child]) =>
-    usedKeysByObject.get(value)?.has(key) ? listUnusedPaths(child, `${prefix}${key}.`) : prefix + key,
+    usedKeysByObject.get(value)?.has(key)
+      ? listUnusedPaths(child, `${prefix}${key}.`)
+      : prefix + key,
   );
 }
 

@@ -7,22 +7,30 @@ import type { JsonNode } from './json-node.ts';
 const CONDITION_KEYS = ['neoforge:conditions', 'fabric:load_conditions', 'conditions'];
 
 /** The packs under which Forge, NeoForge or Fabric loads a recipe file. */
-export function readLoadCondition(file: JsonNode, resources: ResourceRegistry, packReaders: Readonly<Record<string, ConditionReader>>): Condition {
+export function readLoadCondition(
+  file: JsonNode,
+  resources: ResourceRegistry,
+  packReaders: Readonly<Record<string, ConditionReader>>,
+): Condition {
   const requireMod = (modId: JsonNode) => resources.getModCondition(modId.asString());
-  const requireMembers = (selector: Selector) => combineAny(resources.resolveSelector(selector).map((member) => member.condition));
-  const requireTag = (registry: Registry, tagId: JsonNode) => requireMembers({ kind: 'tag', registry, id: tagId.asId() });
+  const requireMembers = (selector: Selector) =>
+    combineAny(resources.resolveSelector(selector).map((member) => member.condition));
+  const requireTag = (registry: Registry, tagId: JsonNode) =>
+    requireMembers({ kind: 'tag', registry, id: tagId.asId() });
 
   /** Stops once no world can meet them, since later conditions may be of an absent mod's types. */
   function readConjunction(nodes: readonly JsonNode[]): Condition {
     return nodes.reduce(
-      (condition, node) => (condition.length === 0 ? condition : combineAll([condition, readCondition(node)])),
+      (condition, node) =>
+        condition.length === 0 ? condition : combineAll([condition, readCondition(node)]),
       combineAll([]),
     );
   }
 
   function readCondition(node: JsonNode): Condition {
     const type = node.get('type', 'condition').asString();
-    const requireEach = (readValue: (value: JsonNode) => Condition) => combineAll(node.get('values').asArray().map(readValue));
+    const requireEach = (readValue: (value: JsonNode) => Condition) =>
+      combineAll(node.get('values').asArray().map(readValue));
 
     switch (type.replace(/^neoforge:/, 'forge:')) {
       case 'forge:and':
@@ -45,7 +53,10 @@ export function readLoadCondition(file: JsonNode, resources: ResourceRegistry, p
       default: {
         const readPackCondition = packReaders[type];
         if (!readPackCondition) throw new Error(`Unknown condition type "${type}".`);
-        return readPackCondition(node, { requireMod: (modId) => resources.getModCondition(modId), requireTag });
+        return readPackCondition(node, {
+          requireMod: (modId) => resources.getModCondition(modId),
+          requireTag,
+        });
       }
     }
   }

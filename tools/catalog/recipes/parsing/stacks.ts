@@ -37,15 +37,15 @@ export function readSelector(node: JsonNode, registry: Registry = 'item'): Selec
     case 'neoforge:intersection':
       return { kind: 'intersection', parts: node.get('children').asArray().map(readPart) };
     case 'neoforge:compound':
-case 'neoforge:or':
+    case 'neoforge:or':
       return readPart(node.get('children', 'ingredients', 'values'));
     case 'neoforge:block_tag':
     case 'create:block_tag_ingredient':
       return node.get('tag').lookUp(BLOCK_TAGS);
     case 'forge:nbt':
     case 'neoforge:components':
-case 'neoforge:single':
-case 'neoforge:tag':
+    case 'neoforge:single':
+    case 'neoforge:tag':
     case undefined: {
       const tag = node.find('tag', 'fluid_tag');
       return tag ? { kind: 'tag', registry, id: tag.asId() } : readPart(getIdNode(node));
@@ -87,11 +87,11 @@ export function readInput(
   registry: Registry = 'item',
 ): InputDraft {
   const ingredient = stack.find('ingredient') ?? stack;
-const selector = readSelector(ingredient, registry);
-const amount = readAmount(stack);
-if (selector.kind !== 'resource') return { selector, amount };
-const { resourceId, variant } = readVariant(ingredient, selector.id, context);
-return { selector: createSelector(resourceId), amount, variant };
+  const selector = readSelector(ingredient, registry);
+  const amount = readAmount(stack);
+  if (selector.kind !== 'resource') return { selector, amount };
+  const { resourceId, variant } = readVariant(ingredient, selector.id, context);
+  return { selector: createSelector(resourceId), amount, variant };
 }
 
 export function readInputs(stacks: readonly JsonNode[], context: ReaderContext): InputDraft[] {
@@ -110,14 +110,18 @@ export function readOutput(
 ): OutputDraft {
   const chance = stack.find('chance');
   return {
-...readVariant(stack, toResourceId(registry, getIdNode(stack).asId()), context),
+    ...readVariant(stack, toResourceId(registry, getIdNode(stack).asId()), context),
     amount: readAmount(stack),
     chance: chance && readChance(chance),
   };
 }
 
 /** Reads `stack` with the `chance` of the `entry` that holds it. */
-export function readChanceOutput(entry: JsonNode, stack: JsonNode, context: ReaderContext): OutputDraft {
+export function readChanceOutput(
+  entry: JsonNode,
+  stack: JsonNode,
+  context: ReaderContext,
+): OutputDraft {
   const chance = entry.find('chance');
   return { ...readOutput(stack, context), chance: chance && readChance(chance) };
 }

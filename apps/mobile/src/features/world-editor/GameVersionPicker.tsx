@@ -2,7 +2,13 @@ import { listGameVersions } from '@village-planner/catalog/items';
 import { useState } from 'react';
 import { useTranslation } from '../../i18n/index.ts';
 import { Chip, ChipRow, SegmentedControl, Text } from '../../ui/index.ts';
-import { getSeries, listModdedReleases, listModLabels, listSeriesReleases, RELEASE_SERIES } from './releases.ts';
+import {
+  getSeries,
+  listModdedReleases,
+  listModLabels,
+  listSeriesReleases,
+  RELEASE_SERIES,
+} from './releases.ts';
 import type { WorldDraft } from './world-draft.ts';
 
 function ReleaseMods({ release }: { release: string }) {
@@ -10,7 +16,9 @@ function ReleaseMods({ release }: { release: string }) {
   const mods = listModLabels(release).join(', ');
   return (
     <Text variant="caption" color="muted">
-      {mods === '' ? t('editor.noMods', { release, releases: listModdedReleases().join(', ') }) : t('editor.mods', { release, mods })}
+      {mods === ''
+        ? t('editor.noMods', { release, releases: listModdedReleases().join(', ') })
+        : t('editor.mods', { release, mods })}
     </Text>
   );
 }
@@ -25,7 +33,8 @@ export function GameVersionPicker({ draft, onChange }: GameVersionPickerProps) {
   const { gameVersion } = draft;
   // Browsing another series lasts until the version changes, as it does when a pack is ticked.
   const [browsed, setBrowsed] = useState({ gameVersion, series: getSeries(gameVersion) });
-  if (browsed.gameVersion !== gameVersion) setBrowsed({ gameVersion, series: getSeries(gameVersion) });
+  if (browsed.gameVersion !== gameVersion)
+    setBrowsed({ gameVersion, series: getSeries(gameVersion) });
   const releases = listSeriesReleases(browsed.series);
   const availableReleases = listGameVersions(draft.enabledPacks);
 

@@ -1,7 +1,4 @@
-import { getDisplayName,
-  PACKS,
-  BASE_PACK_ID,
-} from '@village-planner/catalog/items';
+import { getDisplayName, PACKS, BASE_PACK_ID } from '@village-planner/catalog/items';
 import Check from 'lucide-react-native/icons/check';
 import Lock from 'lucide-react-native/icons/lock';
 import Plus from 'lucide-react-native/icons/plus';

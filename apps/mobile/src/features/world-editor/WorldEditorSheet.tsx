@@ -102,9 +102,17 @@ export function WorldEditorSheet({ world, onClose, onSaved }: WorldEditorSheetPr
               })}
             />
           )}
-{!world && draft.preferredVersion !== undefined && draft.preferredVersion !== draft.gameVersion && (
-<Notice tone="warning" message={t('editor.versionReplaced', { from: draft.preferredVersion, to: draft.gameVersion })} />
-)}
+          {!world &&
+            draft.preferredVersion !== undefined &&
+            draft.preferredVersion !== draft.gameVersion && (
+              <Notice
+                tone="warning"
+                message={t('editor.versionReplaced', {
+                  from: draft.preferredVersion,
+                  to: draft.gameVersion,
+                })}
+              />
+            )}
           <Field label={t('editor.theme')}>
             <ThemePicker
               worldId={worldId}

@@ -12,9 +12,9 @@ import {
 describe('togglePack', () => {
   it.each([
     [[], '26.4.1'],
-[['mekanism'], '26.4'],
-[['primalmagick'], '26.1.2'],
-[['mekanism', 'primalmagick'], '1.21.1'],
+    [['mekanism'], '26.4'],
+    [['primalmagick'], '26.1.2'],
+    [['mekanism', 'primalmagick'], '1.21.1'],
     [['create'], '1.21.1'],
     [['create', 'botania'], '1.20.1'],
     [['create', 'botania', 'botania'], '1.21.1'],

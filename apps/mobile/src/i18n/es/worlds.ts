@@ -27,10 +27,11 @@ export const worlds: Translation<typeof english> = {
     theme: 'Tema',
     packs: 'Paquetes',
     gameVersion: 'Versión del juego',
-series: 'Serie de versiones',
-mods: 'Mods para la {{release}}: {{mods}}.',
-noMods: 'Aquí no hay mods para la {{release}}. Los hay para estas versiones: {{releases}}.',
-versionReplaced: 'A la {{from}} le falta uno de tus paquetes, así que este mundo usará la {{to}}.',
+    series: 'Serie de versiones',
+    mods: 'Mods para la {{release}}: {{mods}}.',
+    noMods: 'Aquí no hay mods para la {{release}}. Los hay para estas versiones: {{releases}}.',
+    versionReplaced:
+      'A la {{from}} le falta uno de tus paquetes, así que este mundo usará la {{to}}.',
     versionsLimited: 'Solo puedes elegir versiones que tengan todos tus paquetes.',
     versionChange:
       'Este mundo pasará de la {{from}} a la {{to}}. Las líneas con objetos que no existen en esa versión se conservan y se marcan.',

@@ -34,13 +34,7 @@ function PackRows({ world }: { world: World }) {
         <Row
           key={pack.id}
           title={getDisplayName(pack, language)}
-          trailing={
-            <Text color="muted">
-              {
-                findModVersion(pack, world.gameVersion)
-              }
-            </Text>
-          }
+          trailing={<Text color="muted">{findModVersion(pack, world.gameVersion)}</Text>}
         />
       ))}
     </RowGroup>

@@ -45,18 +45,27 @@ export function getPotionColor(potion: string): string {
 
 /** The game gives a potion's modified forms the same name. */
 export function addPotionModifier(name: LocalizedName, potion: string): LocalizedName {
-  if (potion.startsWith('long_')) return qualifyName(name, createLabel('Extended', 'larga duración'));
+  if (potion.startsWith('long_'))
+    return qualifyName(name, createLabel('Extended', 'larga duración'));
   return potion.startsWith('strong_') ? joinNames([name, createLabel('II', 'II')], ' ') : name;
 }
 
 export function getPotionName(form: string, potion: string, names: NameLookup): LocalizedName {
-  return addPotionModifier(names.getName(`item.minecraft.${form}.effect.${getBasePotion(potion)}`), potion);
+  return addPotionModifier(
+    names.getName(`item.minecraft.${form}.effect.${getBasePotion(potion)}`),
+    potion,
+  );
 }
 
 /** Captures the path of the potion in item data. */
 export const POTION_PATTERN = /\bpotions?:(?:minecraft:)?(\w+)/i;
 
-export function createPotionVariant(namespace: string, form: string, potion: string, names: NameLookup): VariantDraft {
+export function createPotionVariant(
+  namespace: string,
+  form: string,
+  potion: string,
+  names: NameLookup,
+): VariantDraft {
   return {
     id: `${namespace}:${form}/${potion}`,
     baseItemId: `minecraft:${form}`,
@@ -72,7 +81,11 @@ export function listPotions(names: NameLookup): VariantDraft[] {
     .flatMap(([potion, [, ...prefixes]]) => ['', ...prefixes].map((prefix) => prefix + potion));
   const potions = ['water', 'awkward', 'mundane', 'thick', ...effectPotions];
   return [
-    ...POTION_FORMS.flatMap((form) => potions.map((potion) => createPotionVariant('minecraft', form, potion, names))),
-    ...effectPotions.map((potion) => createPotionVariant('minecraft', 'tipped_arrow', potion, names)),
+    ...POTION_FORMS.flatMap((form) =>
+      potions.map((potion) => createPotionVariant('minecraft', form, potion, names)),
+    ),
+    ...effectPotions.map((potion) =>
+      createPotionVariant('minecraft', 'tipped_arrow', potion, names),
+    ),
   ];
 }

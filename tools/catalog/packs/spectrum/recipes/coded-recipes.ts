@@ -9,27 +9,32 @@ function defineCodedRecipe(content: object): FormatReader {
 }
 
 const readFixedStarCandy = defineCodedRecipe({
-    type: 'spectrum:pedestal',
-    tier: 'basic',
-    yellow: 1,
-    pattern: ['SSS', 'DDD', 'AAA'],
-    key: { S: 'minecraft:sugar', D: 'spectrum:stardust', A: 'spectrum:amaranth_grains' },
-    results: [
-      { item: 'spectrum:star_candy', chance: 0.99 },
-      { item: 'spectrum:purple_star_candy', chance: 0.01 },
-    ],
-    required_advancement: 'spectrum:unlocks/food/star_candy',
-  });
+  type: 'spectrum:pedestal',
+  tier: 'basic',
+  yellow: 1,
+  pattern: ['SSS', 'DDD', 'AAA'],
+  key: { S: 'minecraft:sugar', D: 'spectrum:stardust', A: 'spectrum:amaranth_grains' },
+  results: [
+    { item: 'spectrum:star_candy', chance: 0.99 },
+    { item: 'spectrum:purple_star_candy', chance: 0.01 },
+  ],
+  required_advancement: 'spectrum:unlocks/food/star_candy',
+});
 
 /** From 1.21.1 there are five candies, and the player's luck sets their odds. */
 const describeRandomStarCandy = defineDynamicFormat(
   BASIC_PEDESTAL,
-  ['sugary', 'mellow', 'gleaming', 'enchanted', 'magnificent'].map((kind) => `spectrum:${kind}_star_candy`),
+  ['sugary', 'mellow', 'gleaming', 'enchanted', 'magnificent'].map(
+    (kind) => `spectrum:${kind}_star_candy`,
+  ),
   'Craft sugar, stardust and amaranth grains with citrine powder. Which candy you get depends on your luck.',
   'Combina azúcar, polvo de estrellas y granos de amaranto con polvo de citrino. El caramelo que sale depende de tu suerte.',
 );
 
-const readStarCandy: FormatReader = (file, context) => context.packItemIds.has('spectrum:star_candy') ? readFixedStarCandy(file, context) : describeRandomStarCandy();
+const readStarCandy: FormatReader = (file, context) =>
+  context.packItemIds.has('spectrum:star_candy')
+    ? readFixedStarCandy(file, context)
+    : describeRandomStarCandy();
 
 export const CODED_READERS = {
   'spectrum:pedestal_star_candy': readStarCandy,

@@ -4,7 +4,7 @@ import {
   createOutput,
   defineProcess,
   getPath,
-prefixName,
+  prefixName,
   TICKS_PER_SECOND,
 } from '../../../recipes/draft-builders.ts';
 import type { FormatReader, OutputDraft, ReaderContext } from '../../../recipes/draft.ts';
@@ -15,7 +15,7 @@ import { INK_NAME_BY_COLOR } from './ink.ts';
 
 /** What breaking a grown cluster drops. A uniform range becomes its minimum plus chance outputs. */
 function readHarvest(clusterId: string, { archive }: ReaderContext): OutputDraft[] {
-const directory = isBeforeVersion(archive.gameVersion, '1.21') ? 'loot_tables' : 'loot_table';
+  const directory = isBeforeVersion(archive.gameVersion, '1.21') ? 'loot_tables' : 'loot_table';
   const path = `data/spectrum/${directory}/blocks/${getPath(clusterId)}.json`;
   const drop = new JsonNode(archive.readJson(path), path)
     .get('pools')
@@ -54,8 +54,8 @@ export const readCrystallarieum: FormatReader = (file, context) => {
       );
       const { numerator, denominator } = readChance(catalyst.get('consume_chance_per_second'));
       const amount = Math.ceil((durationSeconds * numerator) / denominator);
-const input = readInput(catalyst, context);
-if (!('id' in input.selector)) throw new Error('A catalyst must be one item or tag.');
+      const input = readInput(catalyst, context);
+      if (!('id' in input.selector)) throw new Error('A catalyst must be one item or tag.');
       return {
         idSuffix: getPath(input.selector.id),
         process: defineProcess('spectrum:crystallarieum', 'spectrum:crystallarieum'),
@@ -66,7 +66,15 @@ if (!('id' in input.selector)) throw new Error('A catalyst must be one item or t
         outputs: readHarvest(stageIds.at(-1) ?? '', context),
         requirements: [
           file.get('ink_color').lookUp(INK_NAME_BY_COLOR),
-...file.pick('fluid').map((fluid) => prefixName('Filled with', 'Lleno de', context.names.getName(`block.${fluid.get('fluid').asId()}`))),
+          ...file
+            .pick('fluid')
+            .map((fluid) =>
+              prefixName(
+                'Filled with',
+                'Lleno de',
+                context.names.getName(`block.${fluid.get('fluid').asId()}`),
+              ),
+            ),
           createLabel(
             'The catalyst amount is an average',
             'La cantidad de catalizador es una media',

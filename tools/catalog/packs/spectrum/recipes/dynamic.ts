@@ -51,7 +51,7 @@ export const DYNAMIC_READERS = {
       'Ponlo, solo, en la cuadrícula para vaciar su tinta.',
     ],
     'spectrum:clear_potion_fillable': [
-POTION_FILLABLES,
+      POTION_FILLABLES,
       'Craft it by itself to remove its potion effects.',
       'Ponlo, solo, en la cuadrícula para quitarle los efectos de poción.',
     ],

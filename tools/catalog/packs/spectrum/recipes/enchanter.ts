@@ -15,9 +15,14 @@ export const readEnchanter = extendFormat(defineShapelessFormat(ENCHANTER), (fil
 /** `levels[0]` is the cost of raising a book from level 1 to level 2. */
 export const readEnchantmentUpgrade: FormatReader = (file, context) => {
   const enchantmentId = file.get('enchantment').asId();
-  return file.get('levels').asArray().map((cost, index) => {
+  return file
+    .get('levels')
+    .asArray()
+    .map((cost, index) => {
       const level = index + 1;
-      const amount = cost.find('item_count')?.asNumber() ?? cost.get('ingredient_count_per_bowl').asNumber() * BOWL_COUNT;
+      const amount =
+        cost.find('item_count')?.asNumber() ??
+        cost.get('ingredient_count_per_bowl').asNumber() * BOWL_COUNT;
       return {
         idSuffix: `level_${level + 1}`,
         process: ENCHANTER,

@@ -41,7 +41,10 @@ export function definePedestalFormat(
     return {
       process: { ...process, hasRemainders: !file.isTrue('skip_recipe_remainders') },
       inputs: Object.entries(POWDER_BY_COLOR).map(([color, itemId]) =>
-        createInput(itemId, (file.find('colors') ?? file).find(color, `spectrum:${color}`)?.asNumber() ?? 0),
+        createInput(
+          itemId,
+          (file.find('colors') ?? file).find(color, `spectrum:${color}`)?.asNumber() ?? 0,
+        ),
       ),
       requirements: [requirement],
     };

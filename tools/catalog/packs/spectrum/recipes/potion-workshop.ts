@@ -1,4 +1,11 @@
-import { createInput, createLabel, createOutput, createSelector, getPath, markKept } from '../../../recipes/draft-builders.ts';
+import {
+  createInput,
+  createLabel,
+  createOutput,
+  createSelector,
+  getPath,
+  markKept,
+} from '../../../recipes/draft-builders.ts';
 import type { FormatReader, InputDraft, ReaderContext } from '../../../recipes/draft.ts';
 import type { JsonNode } from '../../../recipes/parsing/json-node.ts';
 import { readInput, readInputs, readResults } from '../../../recipes/parsing/stacks.ts';
@@ -40,7 +47,11 @@ export function isBottled(file: JsonNode): boolean {
   return file.find('applicable_to_potions')?.value !== false;
 }
 
-export const POTION_FILLABLES = ['spectrum:lesser_potion_pendant', 'spectrum:greater_potion_pendant', 'spectrum:nightfalls_blade'];
+export const POTION_FILLABLES = [
+  'spectrum:lesser_potion_pendant',
+  'spectrum:greater_potion_pendant',
+  'spectrum:nightfalls_blade',
+];
 
 export const readWorkshopBrewing: FormatReader = (file, context) => {
   const effectId = file.get('effect').asId();
@@ -49,13 +60,19 @@ export const readWorkshopBrewing: FormatReader = (file, context) => {
     return {
       process: POTION_WORKSHOP,
       subject: createSelector(...POTION_FILLABLES),
-      note: createLabel(`${nameEn} can be brewed into this item, but not into a bottle.`, `${nameEs} se puede infundir en este objeto, pero no embotellar.`),
+      note: createLabel(
+        `${nameEn} can be brewed into this item, but not into a bottle.`,
+        `${nameEs} se puede infundir en este objeto, pero no embotellar.`,
+      ),
     };
   }
   const potionCount = file.find('base_yield')?.asNumber() ?? DEFAULT_POTION_YIELD;
   return {
     process: POTION_WORKSHOP,
-    inputs: [createInput('minecraft:glass_bottle', potionCount), ...readWorkshopInputs(file, context)],
+    inputs: [
+      createInput('minecraft:glass_bottle', potionCount),
+      ...readWorkshopInputs(file, context),
+    ],
     outputs: [createOutput(getPigmentPotionId(effectId), potionCount)],
   };
 };
