@@ -143,19 +143,17 @@ const readFlowerConversion: FormatReader = (file, context) => {
 };
 
 const readOutputDataWrapper: FormatReader = (file, context) => {
-  return context
-    .readRecipe(file.get('recipe'))
-    .map((draft) =>
-      'outputs' in draft
-        ? {
-            ...draft,
-            outputs: draft.outputs.map((output) => ({
-              ...output,
-              ...readVariant(file, output.resourceId, context),
-            })),
-          }
-        : draft,
-    );
+  return context.readRecipe(file.get('recipe')).map((draft) =>
+    'outputs' in draft
+      ? {
+          ...draft,
+          outputs: draft.outputs.map((output) => ({
+            ...output,
+            ...readVariant(file, output.resourceId, context),
+          })),
+        }
+      : draft,
+  );
 };
 
 /** The file names any potion, and the code accepts only water. */

@@ -1,4 +1,10 @@
-import { getDisplayName, PACKS, type Pack } from '@village-planner/catalog/items';
+import {
+  BASE_PACK_ID,
+  GAME_RELEASES,
+  getDisplayName,
+  PACKS,
+  type Pack,
+} from '@village-planner/catalog/items';
 import { LinkRow } from '../../features/legal/links.tsx';
 import { useAppNavigation } from '../../features/navigation/index.ts';
 import { joinDetails, useLanguage, useTranslation } from '../../i18n/index.ts';
@@ -13,15 +19,15 @@ import {
   SectionLabel,
   Text,
 } from '../../ui/index.ts';
-import { PACK_CREDITS } from './pack-credits.ts';
 
 function PackCreditRow({ pack }: { pack: Pack }) {
   const { t } = useTranslation('settings');
   const language = useLanguage();
-  const credit = PACK_CREDITS[pack.id];
-  if (!credit) return null;
-
-  const versions = pack.versions.map(({ modVersion }) => modVersion).join(', ');
+  const { credit } = pack;
+  const versions =
+    pack.id === BASE_PACK_ID
+      ? `${GAME_RELEASES[0]} – ${GAME_RELEASES.at(-1)}`
+      : pack.versions.map(({ modVersion }) => modVersion).join(', ');
   const terms = joinDetails(versions, credit.license ?? t('about.ownTerms'));
   return (
     <LinkRow
