@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures.ts';
 import { ADD_ACTION, getTitle } from './support/item-detail.ts';
-import { createList, createWorld, getButton } from './support/worlds.ts';
+import { createList, createWorld, getButton, openTab } from './support/worlds.ts';
 
 function openItem(page: Page, itemId: string, params: Record<string, string> = {}) {
   return page.goto(`/catalog/items/${itemId}?${new URLSearchParams(params)}`);
@@ -14,6 +14,12 @@ function getPreview(page: Page) {
 async function requestCount(page: Page, count: string) {
   await getButton(page, ADD_ACTION).first().click();
   await page.getByRole('textbox', { name: 'How many do you want?' }).fill(count);
+}
+
+async function createWorldFromSheet(page: Page) {
+  await getButton(page, 'New world').click();
+  await page.getByRole('textbox', { name: 'Name', exact: true }).fill('Survival');
+  await getButton(page, 'Save').click();
 }
 
 async function submitRequest(page: Page) {
@@ -61,9 +67,7 @@ test('adds a picked alternative to a new list', async ({ page }) => {
 test('creates the first world without leaving the sheet', async ({ page }) => {
   await openItem(page, 'minecraft:stick');
   await requestCount(page, '10');
-  await getButton(page, 'New world').click();
-  await page.getByRole('textbox', { name: 'Name', exact: true }).fill('Survival');
-  await getButton(page, 'Save').click();
+  await createWorldFromSheet(page);
   await submitRequest(page);
 
   await getButton(page, 'Open').click();
@@ -102,7 +106,8 @@ test('leads from an item of a disabled pack to its recipes', async ({ page }) =>
 test('switches to the recipes of another game version', async ({ page }) => {
   await openItem(page, 'minecraft:saddle');
   await expect(getButton(page, ADD_ACTION)).toBeVisible();
-  await page.getByRole('radio', { name: '1.21.1' }).click();
+  await getButton(page, 'Version 26.4').click();
+  await page.getByRole('radio', { name: '1.20.3 – 1.20.4' }).click();
   await expect(page.getByText('No recipe makes this')).toBeVisible();
 });
 
@@ -135,6 +140,78 @@ test('filters uses by station and opens the product', async ({ page }) => {
   await page.getByRole('radio', { name: 'Pressing' }).click();
   await page.getByRole('button', { name: 'Iron Sheet' }).click();
   await expect(getTitle(page)).toHaveText('Iron Sheet');
+});
+
+test("opens the tapped use as the product's first recipe", async ({ page }) => {
+  await openItem(page, 'minecraft:iron_nugget', { gameVersion: '26.2' });
+  await page.getByRole('radio', { name: 'Used in' }).click();
+  await getButton(page, 'Iron Ingot').click();
+  await expect(page.getByRole('button', { name: /^Iron Nugget.*×9/ })).toBeInViewport();
+});
+
+test('finds a chemical, whose page and card name their version of the pack', async ({ page }) => {
+  await page.goto('/catalog');
+  await page.getByRole('searchbox').fill('fissile fuel');
+  await page.getByRole('button', { name: /^Fissile Fuel/ }).click();
+  await expect(page.getByText('Chemical · Mekanism 10.8.1 · 26.4')).toBeVisible();
+  await expect(page.getByTestId('recipe-card').first()).toContainText('Mekanism 10.8.1');
+});
+
+test('leads to the recipes of a mod that this version lacks', async ({ page }) => {
+  await openItem(page, 'minecraft:gravel', { gameVersion: '26.2' });
+  await getButton(page, 'Create 6.0.10 · 1.21.1').click();
+  await expect(page.getByRole('radio', { name: 'Milling' })).toBeVisible();
+});
+
+test('counts neither repairs nor trims as recipes', async ({ page }) => {
+  await openItem(page, 'minecraft:chainmail_helmet', { gameVersion: '26.2' });
+  await expect(page.getByRole('radio', { name: 'Recipes 0' })).toBeVisible();
+});
+
+test("filters an item's variants and stars one", async ({ page }) => {
+  await openItem(page, 'minecraft:enchanted_book');
+  await page.getByRole('searchbox', { name: 'Filter by name' }).fill('mending');
+  await getButton(page, 'Mending').click();
+  await expect(page).toHaveURL(/mending/);
+  await page.reload();
+  await getButton(page, 'to favorites').click();
+  await openTab(page, 'Favorites');
+  await expect(page.getByRole('main').getByTestId('item-row')).toHaveText([/Mending/]);
+});
+
+test('names the variant on the line that a recipe adds', async ({ page }) => {
+  await openItem(page, 'goety:wind_robe');
+  await requestCount(page, '1');
+  await createWorldFromSheet(page);
+  await submitRequest(page);
+  await getButton(page, 'Open').click();
+  await expect(
+    page.getByTestId('material-line').filter({ hasText: 'Potion of Slow Falling' }),
+  ).toBeVisible();
+});
+
+test('starts a new world with the pack of the recipe', async ({ page }) => {
+  await openItem(page, 'botania:rune_spring');
+  await requestCount(page, '1');
+  await getButton(page, 'New world').click();
+  await expect(page.getByRole('checkbox', { name: 'Botania' })).toBeChecked();
+});
+
+test('shows the list that Enter adds to, above a long recipe', async ({ page }) => {
+  await createWorld(page);
+  await createList(page);
+  await openItem(page, 'botania:rune_spring');
+  await requestCount(page, '1');
+  await expect(page.getByRole('dialog').getByRole('radio', { checked: true })).toBeInViewport();
+});
+
+test('refuses a count that takes an existing line past the limit', async ({ page }) => {
+  await openItem(page, 'minecraft:chest', { worldId: await createWorld(page) });
+  await requestCount(page, '100000');
+  await submitRequest(page);
+  await requestCount(page, '75001');
+  await expect(getPreview(page)).toContainText('800,000 already on the list');
+  await expect(getButton(page, 'Add to list')).toBeDisabled();
 });
 
 test('shows an id that the catalog does not know', async ({ page }) => {

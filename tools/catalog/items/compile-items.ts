@@ -61,7 +61,7 @@ function chooseDisplayNames(
     packId,
     history.map((version) => version.names),
   );
-  const spanishName = upstreamName ?? translate(names.en_us);
+  const spanishName = rules.spanishCorrections?.[id] ?? upstreamName ?? translate(names.en_us);
   const descriptionEn = sharedNames.has(names.en_us) ? descriptions.en_us : undefined;
   const descriptionEs =
     descriptionEn && (findUpstreamSpanish(packId, [descriptions]) ?? translate(descriptionEn));
@@ -125,9 +125,9 @@ export function compileItems(
     drafts.map(({ history, names }) => ({ id: history[0].id, ...names })),
   );
   // Where a translation merges two English names, the English name tells the items apart.
-  const sharedSpanishNames = findDuplicates(drafts.map(({ names }) => names.nameEs));
+  const sharedSpanishNames = findDuplicates(drafts.map(({ names }) => names.nameEs.toLowerCase()));
   return drafts.map(({ history, names }) => {
-    const qualifier = sharedSpanishNames.has(names.nameEs) ? names.nameEn : undefined;
+    const qualifier = sharedSpanishNames.has(names.nameEs.toLowerCase()) ? names.nameEn : undefined;
     return createItem(packId, history, {
       ...names,
       nameEs: appendQualifier(names.nameEs, qualifier),

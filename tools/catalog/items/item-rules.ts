@@ -16,6 +16,8 @@ export interface ItemRules {
   readonly aliases?: Readonly<Record<string, string>>;
   /** Language keys that do not follow from the id. `$1` and `$2` are the pattern's groups. */
   readonly nameKeys?: readonly (readonly [itemIdPattern: RegExp, key: string])[];
+  /** Model-translated names by id, for items that the mod's own Spanish names wrongly. */
+  readonly spanishCorrections?: Readonly<Record<string, string>>;
   /** English names of items that the game names at run time, from their contents. */
   readonly genericNames?: Readonly<Record<string, string>>;
   /** What tells an item from its namesakes, where the game gives it no description line. */

@@ -136,3 +136,11 @@ test.each([
 ])('getItemIdInVersion gives %s in %s as %s', (itemId, release, expected) => {
   expect(getItemIdInVersion(itemId, release)).toBe(expected);
 });
+
+test('no two items of a pack have Spanish names that differ only in case', () => {
+  const groups = Map.groupBy(
+    loadItemCatalog().items,
+    ({ packId, nameEs }) => `${packId} ${nameEs.toLowerCase()}`,
+  );
+  expect([...groups].filter(([, items]) => items.length > 1).map(([name]) => name)).toEqual([]);
+});

@@ -13,6 +13,18 @@ export interface EqualName {
   readonly isAlias: boolean;
 }
 
+/** Filled on demand, because most names are never compared and the index builds faster without it. */
+const wordsByName = new WeakMap<IndexedName, readonly string[]>();
+
+function getNameWords(name: IndexedName): readonly string[] {
+  let words = wordsByName.get(name);
+  if (!words) {
+    words = splitContentWords(name.text);
+    wordsByName.set(name, words);
+  }
+  return words;
+}
+
 /** The words that equal `word`: in either grammatical number, and then also by a synonym. */
 function listWordForms(word: string) {
   const inflections = [word, ...listSingularForms(word), ...listPluralForms(word)];
@@ -32,7 +44,7 @@ function listCandidates({ namesByWord }: NameIndex, formsByWord: string[][]): In
     lowestCount = nameCount;
   }
   return rarestGroups.flatMap((names) =>
-    names.filter(({ words }) => words.length === formsByWord.length),
+    names.filter(({ wordCount }) => wordCount === formsByWord.length),
   );
 }
 
@@ -46,14 +58,14 @@ export function findEqualNames(index: NameIndex, text: string): EqualName[] {
   const equalNames = candidates.filter(
     (name) =>
       name.kind !== 'keyword' &&
-      name.words.every((word, position) => wordForms[position]?.allForms.includes(word)),
+      getNameWords(name).every((word, position) => wordForms[position]?.allForms.includes(word)),
   );
   return [...new Set(equalNames)].map((name) => ({
     item: name.item,
     text: name.text,
-    isExact: name.words.every((word, position) => word === words[position]),
+    isExact: getNameWords(name).every((word, position) => word === words[position]),
     isAlias:
       name.kind === 'alias' ||
-      !name.words.every((word, position) => wordForms[position]?.inflections.includes(word)),
+      !getNameWords(name).every((word, position) => wordForms[position]?.inflections.includes(word)),
   }));
 }

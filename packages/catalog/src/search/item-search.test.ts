@@ -50,6 +50,10 @@ describe.each(['en', 'es'])('with the interface in %s', (language) => {
     ['an alias', 'redstone wire', 'minecraft:redstone'],
     ['an alias', 'iron plate', 'create:iron_sheet'],
     ['an unfinished alias', 'mesa de craf', 'minecraft:crafting_table'],
+    ['a variant', 'mending', 'minecraft:enchanted_book/mending_1'],
+    ['a level in digits', 'sharpness 5', 'minecraft:enchanted_book/sharpness_5'],
+    ['a potion by its effect', 'speed potion', 'minecraft:potion/swiftness'],
+    ['the base of many variants', 'enchanted book', 'minecraft:enchanted_book'],
     ['slang', 'cobble', 'minecraft:cobblestone'],
     ['slang within a name', 'diamond pick', 'minecraft:diamond_pickaxe'],
     ['a British spelling in a mod', 'grey toolbox', 'create:gray_toolbox'],
@@ -185,7 +189,7 @@ test('has only synonyms that some name uses', () => {
 
 test('has no alias that is also a name or an alias of another item of its pack', () => {
   const ambiguousAliases = items.flatMap(({ id, packId }) =>
-    (SEARCH_WORDS.aliases[id] ?? []).filter((alias) =>
+    (SEARCH_WORDS.aliases.get(id) ?? []).filter((alias) =>
       itemSearch
         .findEqualNames(alias)
         .some(({ item, isExact }) => isExact && item.packId === packId && item.id !== id),

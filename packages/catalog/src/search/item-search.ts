@@ -1,4 +1,5 @@
 import {
+  BASE_PACK_ID,
   isItemInScope,
   resolveItemId,
   type CatalogItem,
@@ -116,7 +117,10 @@ function moveExactIdFirst(results: CatalogItem[], query: string): CatalogItem[] 
 }
 
 export function createItemSearch(items: readonly CatalogItem[]): ItemSearch {
-  const substances = new Set(SEARCH_WORDS.substances);
+  // Without mods, water and lava have no page. Their buckets are found instead.
+  const substances = new Set(
+    SEARCH_WORDS.substances.filter(({ packId }) => packId !== BASE_PACK_ID),
+  );
   const resources = [...items, ...substances];
   const indexBuilder = buildNameIndex(resources);
   let buildStep: IteratorResult<void, NameIndex> = { done: false, value: undefined };

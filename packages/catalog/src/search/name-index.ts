@@ -15,7 +15,7 @@ export interface IndexedName {
   readonly kind: NameKind;
   readonly text: string;
   /** Without stop words. */
-  readonly words: readonly string[];
+  readonly wordCount: number;
   /** The part of the ranking cost that does not depend on the query. */
   readonly baseCost: number;
 }
@@ -27,7 +27,6 @@ export interface NameIndex {
 }
 
 interface WordEntry {
-  readonly word: string;
   readonly isContentWord: boolean;
   /** The word's list in `namesByWord`. */
   readonly names: IndexedName[];
@@ -61,33 +60,29 @@ export function* buildNameIndex(items: readonly CatalogItem[]): Generator<void, 
     const entries = splitWords(token).map((word) => {
       const names = namesByWord.get(word) ?? [];
       namesByWord.set(word, names);
-      return { word, isContentWord: !isStopWord(word), names };
+      return { isContentWord: !isStopWord(word), names };
     });
     entriesByToken.set(token, entries);
     return entries;
   }
 
-  function addItem(item: CatalogItem, itemIndex: number): void {
-    const itemCost = getItemCost(item);
+  function addName(item: CatalogItem, itemIndex: number, itemCost: number, kind: NameKind, text: string): void {
+    const name = { nameIndex: nameCount++, itemIndex, item, kind, text, wordCount: 0, baseCost: 0 };
+    const addWord = (entry: WordEntry) => {
+      entry.names.push(name);
+      if (entry.isContentWord) name.wordCount++;
+    };
+    text.split(' ').forEach((token) => (entriesByToken.get(token) ?? addToken(token)).forEach(addWord));
     // A storage block is not the plain item, even where Spanish calls it just "Cuarzo".
-    const minWordCount = item.nameEn.startsWith('Block of ') ? 2 : 1;
+    const wordCount = name.wordCount === 1 && item.nameEn.startsWith('Block of ') ? 2 : name.wordCount;
+    name.baseCost = itemCost + KIND_COSTS[kind] + wordCount * COSTS.nameWord;
+  }
 
-    function addName(kind: NameKind, text: string): void {
-      const words: string[] = [];
-      const name = { nameIndex: nameCount++, itemIndex, item, kind, text, words, baseCost: 0 };
-      for (const token of text.split(' ')) {
-        for (const entry of entriesByToken.get(token) ?? addToken(token)) {
-          entry.names.push(name);
-          if (entry.isContentWord) words.push(entry.word);
-        }
-      }
-      const wordCount = Math.max(words.length, minWordCount);
-      name.baseCost = itemCost + KIND_COSTS[kind] + wordCount * COSTS.nameWord;
-    }
-
-    listGameNames(item).forEach((text) => addName('gameName', text));
-    SEARCH_WORDS.aliases[item.id]?.forEach((text) => addName('alias', text));
-    SEARCH_WORDS.keywords[item.id]?.forEach((text) => addName('keyword', text));
+  function addItem(item: CatalogItem, itemIndex: number): void {
+    const cost = getItemCost(item);
+    listGameNames(item).forEach((text) => addName(item, itemIndex, cost, 'gameName', text));
+    SEARCH_WORDS.aliases.get(item.id)?.forEach((text) => addName(item, itemIndex, cost, 'alias', text));
+    SEARCH_WORDS.keywords.get(item.id)?.forEach((text) => addName(item, itemIndex, cost, 'keyword', text));
   }
 
   for (let startIndex = 0; startIndex < items.length; startIndex += ITEMS_PER_STEP) {

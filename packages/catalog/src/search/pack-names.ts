@@ -11,7 +11,7 @@ const MIN_UNFINISHED_WORD_LENGTH = 3;
 
 /** Longest first, so that "applied energistics 2" leaves no "2" behind. */
 const PACK_NAMES = PACKS.flatMap(({ id, nameEn, nameEs, namespaces }) =>
-  [nameEn, nameEs, ...namespaces, ...(SEARCH_WORDS.packNames[id] ?? [])].map((name) => ({
+  [nameEn, nameEs, ...namespaces, ...(SEARCH_WORDS.packNames.get(id) ?? [])].map((name) => ({
     packId: id,
     nameWords: splitWords(name),
   })),

@@ -9,9 +9,9 @@ export type RowFilter = (resource: NamedResource | undefined, ownText?: string) 
 /** Cached, because each keystroke in a filter reads the names of every row. */
 const normalizedNamesByResource = new WeakMap<NamedResource, readonly string[]>();
 
-/** Each word is followed by a space, so that a substring test can require the end of a word. */
+/** Each word is between spaces, so that a substring test can require a whole word. */
 function normalizeText(text: string): string {
-  return text === '' ? '' : `${splitWords(text).join(' ')} `;
+  return text === '' ? '' : ` ${splitWords(text).join(' ')} `;
 }
 
 function getNormalizedNames(resource: NamedResource): readonly string[] {
@@ -19,18 +19,18 @@ function getNormalizedNames(resource: NamedResource): readonly string[] {
     normalizedNamesByResource.get(resource) ??
     [
       ...listGameNames(resource),
-      ...(SEARCH_WORDS.aliases[resource.id] ?? []),
-      ...(SEARCH_WORDS.keywords[resource.id] ?? []),
+      ...(SEARCH_WORDS.aliases.get(resource.id) ?? []),
+      ...(SEARCH_WORDS.keywords.get(resource.id) ?? []),
     ].map(normalizeText);
   normalizedNamesByResource.set(resource, names);
   return names;
 }
 
-/** A typed word matches anywhere, so "stone" finds cobblestone; its equivalents must end a word. */
+/** A typed word matches anywhere, so "stone" finds cobblestone; its equivalents must be whole words. */
 function createWordFilter(words: readonly string[]): RowFilter {
   const substringsByWord = words.map((word) => [
     word,
-    ...listEquivalentWords(word).map((equivalent) => `${equivalent} `),
+    ...listEquivalentWords(word).map((equivalent) => ` ${equivalent} `),
   ]);
   return (resource, ownText = '') => {
     const normalizedOwnText = normalizeText(ownText);

@@ -4,7 +4,7 @@ import packNames from '../../data/search/pack-names.json' with { type: 'json' };
 import substances from '../../data/search/substances.json' with { type: 'json' };
 import { findAliasId, getItemPath, type CatalogItem } from '../items/index.ts';
 
-type TextsById = Readonly<Record<string, readonly string[]>>;
+type TextsById = ReadonlyMap<string, readonly string[]>;
 
 /** What players call things, compiled from each pack's search words. */
 interface SearchWordTable {
@@ -18,7 +18,7 @@ interface SearchWordTable {
   readonly substances: readonly CatalogItem[];
 }
 
-export const SEARCH_WORDS: SearchWordTable = { packNames, aliases, keywords, substances };
+export const SEARCH_WORDS: SearchWordTable = { packNames: new Map(Object.entries(packNames)), aliases: new Map(Object.entries(aliases)), keywords: new Map(Object.entries(keywords)), substances };
 
 /** An item or a substance. */
 export type NamedResource = Pick<CatalogItem, 'id' | 'nameEn' | 'nameEs' | 'gameNames'>;
@@ -35,4 +35,9 @@ export function listGameNames({ id, nameEn, nameEs, gameNames }: NamedResource):
   const formerId = findAliasId(id);
   if (formerId !== undefined) names.add(getItemPath(formerId).replaceAll('_', ' '));
   return names;
+}
+
+/** A substance's names, pack and game versions, without loading any recipes. */
+export function findSubstanceEntry(resourceId: string): CatalogItem | undefined {
+  return SEARCH_WORDS.substances.find(({ id }) => id === resourceId);
 }

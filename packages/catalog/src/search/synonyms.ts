@@ -19,6 +19,8 @@ const BRITISH_SPELLINGS = {
   vapour: 'vapor',
 };
 
+const LEVELS = { 1: 'i', 2: 'ii', 3: 'iii', 4: 'iv', 5: 'v' };
+
 const ENGLISH_WORDS = {
   bookcase: 'bookshelf',
   cobble: 'cobblestone cobbled',
@@ -77,7 +79,7 @@ const SPANISH_WORDS = {
  * `splitWords` gives them.
  */
 export const SYNONYMS: ReadonlyMap<string, readonly string[]> = new Map(
-  Object.entries({ ...BRITISH_SPELLINGS, ...ENGLISH_WORDS, ...SPANISH_WORDS }).map(
+  Object.entries({ ...BRITISH_SPELLINGS, ...LEVELS, ...ENGLISH_WORDS, ...SPANISH_WORDS }).map(
     ([word, synonyms]) => [word, synonyms.split(' ')],
   ),
 );

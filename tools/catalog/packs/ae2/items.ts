@@ -3,6 +3,7 @@ import type { ItemRules } from '../../items/item-rules.ts';
 const CABLE_PART = { en: 'Cable Part', es: 'pieza de cable' };
 
 export const itemRules: ItemRules = {
+  spanishCorrections: { 'ae2:black_smart_dense_cable': 'Cable ME denso inteligente negro' },
   technicalItemPattern:
     /^ae2:(debug_.+|cable_bus|matrix_frame|missing_content|paint|wrapped_generic_stack)$/,
   aliases: { 'ae2:me_chest': 'ae2:chest' },

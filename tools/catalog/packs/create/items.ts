@@ -1,6 +1,7 @@
 import type { ItemRules } from '../../items/item-rules.ts';
 
 export const itemRules: ItemRules = {
+  spanishCorrections: { 'create:light_blue_postbox': 'Buzón azul claro' },
   technicalItemPattern: /^create:.+_backtank_placeable$/,
   nameKeys: [
     [/^create:cardboard_package_.+$/, 'item.create.package'],

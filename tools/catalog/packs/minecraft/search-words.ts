@@ -125,6 +125,9 @@ export const searchRules: SearchRules = {
     [/^(Oak|Spruce|Birch|Jungle|Acacia|Dark Oak) (Planks|Stairs|Slab)$/, '$1 Wood $2'],
     [/^((?:Stripped )?(?:Crimson|Warped)) Stem$/, '$1 Log'],
     [/^((?:Stripped )?(?:Crimson|Warped)) Hyphae$/, '$1 Wood'],
+    [/Swiftness/, 'Speed'],
+    [/Leaping/, 'Jump Boost'],
+    [/of Healing/, 'of Health'],
     [/^Chainmail/, 'Chain'],
   ],
   keywords: {

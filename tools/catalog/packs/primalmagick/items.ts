@@ -1,6 +1,7 @@
 import type { ItemRules } from '../../items/item-rules.ts';
 
 export const itemRules: ItemRules = {
+  spanishCorrections: { 'primalmagick:hallowood_wood': 'Leño de Madera Sagrada' },
   aliases: { 'primalmagick:marble': 'primalmagick:marble_raw' },
   nameKeys: [
     [/^primalmagick:static_book_.+$/, 'item.primalmagick.static_book'],

@@ -27,11 +27,17 @@ export function useItemSearchIndex(): ItemSearch | undefined {
 export function useItemSearch(
   query: string,
   { gameVersion, enabledPacks }: CatalogScope = {},
+  { includesSubstances = false } = {},
 ): readonly CatalogItem[] | undefined {
   const itemSearch = useItemSearchIndex();
   const language = useLanguage();
   return useMemo(
-    () => itemSearch?.search(query, { language, scope: { gameVersion, enabledPacks } }),
-    [itemSearch, query, language, gameVersion, enabledPacks],
+    () =>
+      itemSearch?.search(query, {
+        language,
+        scope: { gameVersion, enabledPacks },
+        includesSubstances,
+      }),
+    [itemSearch, query, language, gameVersion, enabledPacks, includesSubstances],
   );
 }

@@ -1,4 +1,6 @@
 import type { LegendListRef } from '@legendapp/list/react-native';
+import { getDisplayName } from '@village-planner/catalog/items';
+import { findSubstanceEntry } from '@village-planner/catalog/search';
 import type { World } from '@village-planner/domain';
 import type { Ref } from 'react';
 import { StyleSheet } from 'react-native';
@@ -7,15 +9,15 @@ import { useItemCatalog, useItemName } from '../../data/catalog/items.ts';
 import { useLanguage, useTranslation } from '../../i18n/index.ts';
 import {
   getRowPosition,
-  ItemSlot,
   Row,
   ScreenList,
   spacing,
   useColumnCount,
   type RowPosition,
 } from '../../ui/index.ts';
+import { ResourceSlot } from '../items/ResourceSlot.tsx';
 import { useAppNavigation } from '../navigation/index.ts';
-import { describeItemSource } from './describe-item-source.ts';
+import { describePackAndGame } from './describe-pack.ts';
 import { FavoriteButton } from './FavoriteButton.tsx';
 
 const ESTIMATED_ROW_HEIGHT = 61;
@@ -37,9 +39,14 @@ function ItemRow({
   const language = useLanguage();
   const navigation = useAppNavigation();
   const item = useItemCatalog()?.findItem(itemId);
-  const name = useItemName(itemId);
-  const source = item ? describeItemSource(item, language, world?.gameVersion) : t('unknownItem');
-  const gameName = findInGameName(item, language);
+  const itemName = useItemName(itemId);
+  const substance = item ? undefined : findSubstanceEntry(itemId);
+  const resource = item ?? substance;
+  const gameVersion = world?.gameVersion ?? resource?.gameVersions.at(-1) ?? '';
+  const source = resource
+    ? describePackAndGame(resource.packId, gameVersion, language)
+    : t('unknownItem');
+  const gameName = findInGameName(resource, language);
   const params = { itemId, ...(world && { worldId: world.id }) };
 
   return (
@@ -47,11 +54,11 @@ function ItemRow({
       testID="item-row"
       position={position}
       style={styles.row}
-      leading={<ItemSlot itemId={itemId} />}
-      title={name}
+      leading={<ResourceSlot resourceId={itemId} />}
+      title={substance ? getDisplayName(substance, language) : itemName}
       subtitle={gameName ? `${gameName}\n${source}` : source}
       onPress={() => navigation.navigate('ItemDetail', params)}
-      action={<FavoriteButton itemId={itemId} onUnstarred={onUnstarred} />}
+      action={!substance && <FavoriteButton itemId={itemId} onUnstarred={onUnstarred} />}
     />
   );
 }

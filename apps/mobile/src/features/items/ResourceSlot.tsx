@@ -4,19 +4,27 @@ import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { Icon, ItemSlot, type ItemSlotProps } from '../../ui/index.ts';
 
-const SUBSTANCE_ICONS = { fluid: Droplet, chemical: FlaskConical, energy: Sparkles };
+const SUBSTANCE_ICONS = Object.entries({
+  fluid: Droplet,
+  chemical: FlaskConical,
+  energy: Sparkles,
+});
 
 interface ResourceSlotProps extends Omit<ItemSlotProps, 'itemId' | 'children'> {
-  book: RecipeBook | undefined;
+  /** Lets a fluid show its bucket. */
+  book?: RecipeBook;
   resourceId: string;
 }
 
 /** An `ItemSlot` that also shows fluids, chemicals and energy. */
 export function ResourceSlot({ book, resourceId, ...slotProps }: ResourceSlotProps) {
-  const substance = book?.getSubstance(resourceId);
+  const substanceIcon = SUBSTANCE_ICONS.find(([kind]) => resourceId.startsWith(`${kind}/`))?.[1];
+  const itemId = substanceIcon
+    ? (book?.getSubstance(resourceId)?.bucketItemId ?? null)
+    : resourceId;
   return (
-    <ItemSlot itemId={substance ? substance.bucketItemId : resourceId} {...slotProps}>
-      {substance && <Icon icon={SUBSTANCE_ICONS[substance.kind]} />}
+    <ItemSlot itemId={itemId} {...slotProps}>
+      {substanceIcon && <Icon icon={substanceIcon} />}
     </ItemSlot>
   );
 }

@@ -13,7 +13,7 @@ export type StackParamList = {
   GuideList: { worldId?: string } | undefined;
   GuideReader: { guideId: string; worldId?: string; step?: number };
   ImportList: { worldId: string; listId?: string };
-  ItemDetail: { itemId: string; worldId?: string; gameVersion?: string };
+  ItemDetail: { itemId: string; worldId?: string; gameVersion?: string; recipeId?: string };
   Join: { code?: string } | undefined;
   Licenses: undefined;
   ListDetail: { worldId: string; listId: string; view?: 'list' | 'gather' | 'craft' };

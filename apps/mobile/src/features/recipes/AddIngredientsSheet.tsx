@@ -1,3 +1,4 @@
+import { getCatalogVersion } from '@village-planner/catalog/items';
 import {
   calculateIngredients,
   isItemId,
@@ -13,7 +14,9 @@ import { Button, Notice, Sheet, useSubmit } from '../../ui/index.ts';
 import { ResourceSlot } from '../items/ResourceSlot.tsx';
 import { AmountField } from '../log/AmountField.tsx';
 import { ListPicker } from '../request/ListPicker.tsx';
+import { listRequiredPackIds } from '../request/required-packs.ts';
 import { useListPicker } from '../request/use-list-picker.ts';
+import { createIngredientRequests } from './ingredient-requests.ts';
 import { IngredientPreview } from './IngredientPreview.tsx';
 import type { RecipeView } from './recipe-view.ts';
 
@@ -51,11 +54,14 @@ export function AddIngredientsSheet({
   const stackSize = items.getStackSize(itemId);
   const count = parseTarget(countText, stackSize);
   const totals = calculateIngredients(worldRecipe, itemId, count.ok ? count.value : 1, choices);
-  const requests = Array.from(totals.countByItemId, ([id, amount]) => ({ itemId: id, amount }));
+  const requests = createIngredientRequests(totals, picker.getTarget);
+  const additions = requests.filter(({ amount }) => amount > 0);
 
   function findError(): string | undefined {
     if (!count.ok) return getAmountErrorMessage(count.reason);
-    const excess = requests.find(({ amount }) => amount > LIMITS.amount);
+    const excess = requests.find(
+      ({ amount, currentTarget }) => currentTarget + amount > LIMITS.amount,
+    );
     return (
       excess &&
       t('add.tooMany', { max: LIMITS.amount, name: labels.getResourceName(excess.itemId) })
@@ -63,8 +69,8 @@ export function AddIngredientsSheet({
   }
 
   const error = findError();
-  const canSubmit = world !== undefined && error === undefined && requests.length > 0;
-  const { submit } = useSubmit(() => canSubmit && picker.addItems(requests), onClose);
+  const canSubmit = world !== undefined && error === undefined && additions.length > 0;
+  const { submit } = useSubmit(() => canSubmit && picker.addItems(additions), onClose);
 
   return (
     <Sheet
@@ -78,23 +84,34 @@ export function AddIngredientsSheet({
         label={t('add.count')}
         text={countText}
         stackSize={stackSize}
-        hint={t(totals.isApproximate ? 'add.approximateRuns' : 'add.runs', {
-          count: totals.runCount,
-          amount: formatNumber(totals.outputCount),
-        })}
+        // Enter submits, so the list is named where the keyboard cannot cover it.
+        hint={joinDetails(
+          t(totals.isApproximate ? 'add.approximateRuns' : 'add.runs', {
+            count: totals.runCount,
+            amount: formatNumber(totals.outputCount),
+          }),
+          world && t('add.destination', { list: picker.list?.name ?? picker.newListName }),
+        )}
         error={error}
         onChangeText={setCountText}
         onSubmit={submit}
+      />
+      <ListPicker
+        picker={picker}
+        newWorldPresets={{
+          gameVersion: book.gameVersion,
+          enabledPacks: listRequiredPackIds([{ itemId }, ...requests], recipe.packId),
+        }}
       />
       <IngredientPreview
         view={view}
         totals={totals}
         world={world}
-        listId={picker.list?.id}
+        requests={requests}
         onChoose={(key, memberId) => setChoices({ ...choices, [key]: memberId })}
       />
-      {requests.length === 0 && <Notice message={t('add.noItems')} />}
-      {world && world.gameVersion !== book.gameVersion && (
+      {additions.length === 0 && <Notice message={t('add.noItems')} />}
+      {world && getCatalogVersion(world.gameVersion) !== getCatalogVersion(book.gameVersion) && (
         <Notice
           tone="warning"
           message={t('add.otherVersion', {
@@ -104,7 +121,6 @@ export function AddIngredientsSheet({
           })}
         />
       )}
-      <ListPicker picker={picker} />
     </Sheet>
   );
 }

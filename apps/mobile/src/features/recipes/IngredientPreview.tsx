@@ -1,13 +1,12 @@
 import { isItemId, type IngredientTotals, type InputTotal } from '@village-planner/catalog/recipes';
-import { type World } from '@village-planner/domain';
+import { LIMITS, type World } from '@village-planner/domain';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { useQuery } from '../../data/store/hooks/use-query.ts';
-import { observeMaterialLines } from '../../data/store/queries/lines.ts';
 import { useFormatters, useTranslation } from '../../i18n/index.ts';
 import { RowGroup, Text } from '../../ui/index.ts';
 import { AvailabilityBadge } from '../items/AvailabilityBadge.tsx';
 import { AlternativesSheet } from './AlternativesSheet.tsx';
+import type { IngredientRequest } from './ingredient-requests.ts';
 import type { RecipeView } from './recipe-view.ts';
 import { ResourceRow } from './ResourceRow.tsx';
 
@@ -15,8 +14,7 @@ interface IngredientPreviewProps {
   view: RecipeView;
   totals: IngredientTotals;
   world: World | undefined;
-  /** Undefined: a new list. */
-  listId: string | undefined;
+  requests: readonly IngredientRequest[];
   onChoose: (ingredientKey: string, memberId: string) => void;
 }
 
@@ -24,19 +22,21 @@ export function IngredientPreview({
   view,
   totals,
   world,
-  listId,
+  requests,
   onChoose,
 }: IngredientPreviewProps) {
   const { t } = useTranslation('itemDetail');
   const { formatStacks } = useFormatters();
-  const lines = useQuery(observeMaterialLines, listId ?? '');
   const [editedTotal, setEditedTotal] = useState<InputTotal>();
 
   function describeMerge(itemId: string): string | undefined {
-    const line = lines?.find((candidate) => candidate.itemId === itemId);
-    if (!line) return undefined;
-    const total = line.target + (totals.countByItemId.get(itemId) ?? 0);
-    return t('add.merged', { current: line.target, total });
+    const request = requests.find((candidate) => candidate.itemId === itemId);
+    if (!request || request.currentTarget === 0) return undefined;
+    const current = request.currentTarget;
+    const total = current + request.amount;
+    return total === current || total > LIMITS.amount
+      ? t('add.listed', { current })
+      : t('add.merged', { current, total });
   }
 
   function renderItem(total: InputTotal, index: number) {

@@ -5,34 +5,30 @@ import {
   type Recipe,
   type RecipeBook,
 } from '@village-planner/catalog/recipes';
-import Pickaxe from 'lucide-react-native/icons/pickaxe';
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ResourceLabels } from '../../data/catalog/use-resource-labels.ts';
 import { useTranslation } from '../../i18n/index.ts';
-import {
-  Chip,
-  ChipRow,
-  EmptyState,
-  getRowPosition,
-  ScreenList,
-  SegmentedControl,
-  spacing,
-} from '../../ui/index.ts';
+import { getRowPosition, Notice, ScreenList, SegmentedControl, spacing } from '../../ui/index.ts';
 import { AddIngredientsSheet } from './AddIngredientsSheet.tsx';
 import { AlternativesSheet } from './AlternativesSheet.tsx';
-import { listProcesses, listRecipeEntries, listUsageEntries, type Entry } from './entries.ts';
+import {
+  getEntryKey,
+  listRecipeEntries,
+  listUsageEntries,
+  listVariantEntries,
+  type Entry,
+  type Tab,
+} from './entries.ts';
+import { OtherRecipePacks } from './OtherRecipePacks.tsx';
 import type { RecipeView } from './recipe-view.ts';
 import { DynamicRecipeCard, RecipeCard } from './RecipeCard.tsx';
+import { ResourceRow } from './ResourceRow.tsx';
 import { UsageRow } from './UsageRow.tsx';
+import { useEntryFilters } from './use-entry-filters.tsx';
 import type { ResourceLinks } from './use-resource-links.ts';
 
-type Tab = 'recipes' | 'uses';
-
-const ESTIMATED_ENTRY_HEIGHTS = { recipes: 400, uses: 61 };
-
-/** Shorter lists are quicker to scroll than to filter. */
-const MIN_FILTERED_COUNTS = { recipes: 4, uses: 12 };
+const ESTIMATED_ENTRY_HEIGHTS = { variants: 61, recipes: 400, uses: 61 };
 
 export interface RecipeBrowserProps {
   book: RecipeBook;
@@ -40,42 +36,57 @@ export interface RecipeBrowserProps {
   labels: ResourceLabels;
   links: ResourceLinks;
   resourceId: string;
+  /** The recipe that the player followed to this page. */
+  recipeId: string | undefined;
   worldId: string | undefined;
   header: ReactNode;
   footer: ReactNode;
 }
 
-/** The recipes that make a resource and those that use it, as one virtualized list. */
+/** A resource's variants, the recipes that make it and those that use it, as one virtualized list. */
 export function RecipeBrowser({
   book,
   items,
   labels,
   links,
   resourceId,
+  recipeId,
   worldId,
   header,
   footer,
 }: RecipeBrowserProps) {
   const { t } = useTranslation('itemDetail');
-  const [tab, setTab] = useState<Tab>('recipes');
-  const [pickedProcessId, setPickedProcessId] = useState<string>();
+  const [pickedTab, setPickedTab] = useState<Tab | undefined>(recipeId ? 'recipes' : undefined);
+  const [firstRecipeId, setFirstRecipeId] = useState(recipeId);
   const [shownIngredient, setShownIngredient] = useState<Ingredient>();
   const [recipeToAdd, setRecipeToAdd] = useState<Recipe>();
 
-  const recipeEntries = listRecipeEntries(book, resourceId);
-  const usageEntries = listUsageEntries(book, resourceId);
-  const tabEntries = tab === 'recipes' ? recipeEntries : usageEntries;
-  const processes = tabEntries.length < MIN_FILTERED_COUNTS[tab] ? [] : listProcesses(tabEntries);
-  const processId = processes.find(({ id }) => id === pickedProcessId)?.id;
-  const entries = tabEntries.filter(({ recipe }) => !processId || recipe.process.id === processId);
+  const entriesByTab = useMemo(
+    () => ({
+      variants: listVariantEntries(book, items, resourceId),
+      recipes: listRecipeEntries(book, resourceId, firstRecipeId),
+      uses: listUsageEntries(book, resourceId),
+    }),
+    [book, items, resourceId, firstRecipeId],
+  );
+  const totals = {
+    variants: entriesByTab.variants.length,
+    // A dynamic recipe is not counted, since most only repair or decorate the item.
+    recipes: book.getRecipesByOutput(resourceId).length,
+    uses: entriesByTab.uses.length,
+  };
+  const tabs: [Tab, ...Tab[]] =
+    totals.variants > 0 ? ['variants', 'recipes', 'uses'] : ['recipes', 'uses'];
+  const tab = tabs.find((candidate) => candidate === pickedTab) ?? tabs[0];
 
-  function selectTab(nextTab: Tab) {
-    setTab(nextTab);
-    setPickedProcessId(undefined);
+  function openResource(id: string, followedRecipeId?: string) {
+    if (id !== resourceId) {
+      links.openResource(id, followedRecipeId);
+      return;
+    }
+    setPickedTab('recipes');
+    if (followedRecipeId) setFirstRecipeId(followedRecipeId);
   }
-
-  const openResource = (id: string) =>
-    id === resourceId ? selectTab('recipes') : links.openResource(id);
 
   const view: RecipeView = {
     book,
@@ -87,26 +98,46 @@ export function RecipeBrowser({
     addIngredients: isItemId(resourceId) ? setRecipeToAdd : undefined,
   };
 
+  const { entries, controls } = useEntryFilters(view, tab, entriesByTab[tab]);
+
+  function findNoticeKey() {
+    if (tab === 'variants' || totals[tab] > 0) return entries.length === 0 ? 'filtered' : undefined;
+    if (totals.variants > 0) return 'byVariant';
+    return entries.length > 0 ? 'onlyDynamic' : tab;
+  }
+
   function renderEntry({ item: entry, index }: { item: Entry; index: number }) {
+    const position = getRowPosition(index, entries.length);
     switch (entry.kind) {
       case 'recipe':
         return <RecipeCard view={view} recipe={entry.recipe} />;
       case 'dynamic':
         return <DynamicRecipeCard view={view} recipe={entry.recipe} />;
       case 'use':
+        return <UsageRow view={view} entry={entry} position={position} />;
+      case 'variant':
         return (
-          <UsageRow view={view} entry={entry} position={getRowPosition(index, entries.length)} />
+          <ResourceRow
+            hasChevron
+            view={view}
+            resourceId={entry.itemId}
+            position={position}
+            onPress={() => openResource(entry.itemId)}
+          />
         );
     }
   }
 
+  const noticeKey = findNoticeKey();
+  // A world's own recipes are all that its players need.
+  const showsOtherPacks = tab === 'recipes' && (!worldId || totals.recipes === 0);
   return (
     <>
       <ScreenList
         showImmediately
         data={entries}
         extraData={renderEntry}
-        keyExtractor={(entry) => `${entry.kind} ${entry.recipe.id}`}
+        keyExtractor={getEntryKey}
         getItemType={(entry) => entry.kind}
         estimatedItemSize={ESTIMATED_ENTRY_HEIGHTS[tab]}
         renderItem={renderEntry}
@@ -115,40 +146,30 @@ export function RecipeBrowser({
             {header}
             <SegmentedControl
               label={t('tabs.label')}
-              options={[
-                { value: 'recipes', label: t('tabs.recipes', { total: recipeEntries.length }) },
-                { value: 'uses', label: t('tabs.uses', { total: usageEntries.length }) },
-              ]}
+              options={tabs.map((value) => ({
+                value,
+                label: t(`tabs.${value}`, { total: totals[value] }),
+              }))}
               value={tab}
-              onChange={selectTab}
+              onChange={setPickedTab}
             />
-            {processes.length > 1 && (
-              <ChipRow key={tab} label={t('filter.label')}>
-                <Chip
-                  label={t('filter.all')}
-                  isSelected={!processId}
-                  onPress={() => setPickedProcessId(undefined)}
-                />
-                {processes.map((process) => (
-                  <Chip
-                    key={process.id}
-                    label={labels.translateName(process)}
-                    isSelected={process.id === processId}
-                    onPress={() => setPickedProcessId(process.id)}
-                  />
-                ))}
-              </ChipRow>
+            {controls}
+            {noticeKey && (
+              <Notice
+                title={t(`empty.${noticeKey}.title`)}
+                message={t(`empty.${noticeKey}.message`)}
+              />
             )}
           </View>
         }
-        ListEmptyComponent={
-          <EmptyState
-            icon={Pickaxe}
-            title={t(`empty.${tab}.title`)}
-            message={t(`empty.${tab}.message`)}
-          />
+        ListFooterComponent={
+          <View>
+            {showsOtherPacks && (
+              <OtherRecipePacks book={book} itemId={resourceId} onOpen={links.openWithAllPacks} />
+            )}
+            {footer}
+          </View>
         }
-        ListFooterComponent={<View>{footer}</View>}
       />
       {shownIngredient && (
         <AlternativesSheet

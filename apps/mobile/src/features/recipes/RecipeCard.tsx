@@ -1,9 +1,8 @@
-import { findPack } from '@village-planner/catalog/items';
 import type { DynamicRecipe, Recipe, RecipeInput } from '@village-planner/catalog/recipes';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { joinDetails, useFormatters, useTranslation } from '../../i18n/index.ts';
+import { joinDetails, useFormatters, useLanguage, useTranslation } from '../../i18n/index.ts';
 import {
   Button,
   Card,
@@ -15,6 +14,7 @@ import {
   Touchable,
   useIsWide,
 } from '../../ui/index.ts';
+import { describePack } from '../catalog/describe-pack.ts';
 import { describeAlternatives } from './describe-alternatives.ts';
 import type { RecipeView } from './recipe-view.ts';
 import { RecipeDiagram } from './RecipeDiagram.tsx';
@@ -33,7 +33,7 @@ interface CardFrameProps {
 function CardFrame({ view, recipe, duration, children }: CardFrameProps) {
   const { translateName, findGameName, getResourceName } = view.labels;
   const { process } = recipe;
-  const pack = findPack(recipe.packId);
+  const language = useLanguage();
   const title = translateName(process);
   const [stationItemId] = process.stationItemIds;
   const stationNames = process.stationItemIds.map(getResourceName).filter((name) => name !== title);
@@ -60,7 +60,7 @@ function CardFrame({ view, recipe, duration, children }: CardFrameProps) {
               {title}
             </Heading>
             <Text variant="caption" color="muted" align="right" style={styles.pack}>
-              {pack && translateName(pack)}
+              {describePack(recipe.packId, view.book.gameVersion, language)}
             </Text>
           </View>
           {caption ? (
@@ -196,7 +196,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   title: { flex: 1 },
-  pack: { maxWidth: '40%' },
+  pack: { maxWidth: '50%' },
   columns: { flexDirection: 'row', alignItems: 'center' },
   column: { flex: 1 },
   footer: { margin: spacing.md, marginTop: spacing.xs },

@@ -27,7 +27,7 @@ export function UsageRow({ view, entry, position }: UsageRowProps) {
         translateName(recipe.process),
         isKept ? t('use.kept') : t('use.takes', { amount: formatAmount(inputId, amount) }),
       ]}
-      onPress={() => view.openResource(product.resourceId)}
+      onPress={() => view.openResource(product.resourceId, recipe.id)}
     />
   );
 }

@@ -1,3 +1,4 @@
+import { isItemInScope, type ItemCatalog } from '@village-planner/catalog/items';
 import { getDefaultRecipe } from '@village-planner/catalog/planner';
 import type { DynamicRecipe, Process, Recipe, RecipeBook } from '@village-planner/catalog/recipes';
 
@@ -10,8 +11,11 @@ export interface UsageEntry {
   isKept: boolean;
 }
 
-export type Entry =
-  { kind: 'recipe'; recipe: Recipe } | { kind: 'dynamic'; recipe: DynamicRecipe } | UsageEntry;
+type RecipeEntry = { kind: 'recipe'; recipe: Recipe } | { kind: 'dynamic'; recipe: DynamicRecipe };
+
+export type Entry = RecipeEntry | UsageEntry | { kind: 'variant'; itemId: string };
+
+export type Tab = 'variants' | 'recipes' | 'uses';
 
 function removeDuplicates<Value>(
   values: readonly Value[],
@@ -25,12 +29,17 @@ function removeDuplicates<Value>(
   return [...valueByKey.values()];
 }
 
-/** The recipe that a plan would use comes first; by-products and dynamic recipes come last. */
-export function listRecipeEntries(book: RecipeBook, resourceId: string): Entry[] {
+/** `firstRecipeId` leads, then the recipe that a plan would use. By-products and dynamic recipes come last. */
+export function listRecipeEntries(
+  book: RecipeBook,
+  resourceId: string,
+  firstRecipeId?: string,
+): RecipeEntry[] {
   const recipes = book.getRecipesByOutput(resourceId);
   const mainRecipes = recipes.filter((recipe) => recipe.outputs[0]?.resourceId === resourceId);
   const defaultRecipe = getDefaultRecipe(book, resourceId, false);
   const orderedRecipes = new Set([
+    ...recipes.filter(({ id }) => id === firstRecipeId),
     ...(defaultRecipe ? [defaultRecipe] : []),
     ...mainRecipes,
     ...recipes,
@@ -41,8 +50,8 @@ export function listRecipeEntries(book: RecipeBook, resourceId: string): Entry[]
     (recipe) => recipe.note.nameEn,
   );
   return [
-    ...[...orderedRecipes].map((recipe): Entry => ({ kind: 'recipe', recipe })),
-    ...dynamicRecipes.map((recipe): Entry => ({ kind: 'dynamic', recipe })),
+    ...[...orderedRecipes].map((recipe): RecipeEntry => ({ kind: 'recipe', recipe })),
+    ...dynamicRecipes.map((recipe): RecipeEntry => ({ kind: 'dynamic', recipe })),
   ];
 }
 
@@ -67,7 +76,32 @@ export function listUsageEntries(book: RecipeBook, resourceId: string): UsageEnt
 
 export function listProcesses(entries: readonly Entry[]): Process[] {
   return removeDuplicates(
-    entries.map((entry) => entry.recipe.process),
+    entries.flatMap((entry) => (entry.kind === 'variant' ? [] : entry.recipe.process)),
     (process) => process.id,
   );
+}
+
+/** The potions of Potion, or the books of Enchanted Book, that the book's packs have. */
+export function listVariantEntries(
+  book: RecipeBook,
+  { items }: ItemCatalog,
+  baseItemId: string,
+): Entry[] {
+  const scope = { gameVersion: book.gameVersion, enabledPacks: book.packIds };
+  return items
+    .filter((item) => item.variant?.baseItemId === baseItemId && isItemInScope(item, scope))
+    .map(({ id }) => ({ kind: 'variant', itemId: id }));
+}
+
+/** The resources whose names an entry shows. */
+export function listEntryResourceIds(entry: Entry): string[] {
+  if (entry.kind === 'variant') return [entry.itemId];
+  if (entry.kind === 'dynamic') return [];
+  const outputIds = entry.recipe.outputs.map(({ resourceId }) => resourceId);
+  if (entry.kind === 'use') return outputIds.slice(0, 1);
+  return [...outputIds, ...entry.recipe.inputs.map(({ ingredient }) => ingredient.members[0])];
+}
+
+export function getEntryKey(entry: Entry): string {
+  return `${entry.kind} ${entry.kind === 'variant' ? entry.itemId : entry.recipe.id}`;
 }

@@ -9,7 +9,8 @@ export interface RecipeView {
   labels: ResourceLabels;
   /** The resource whose page this is. */
   pageResourceId: string;
-  openResource: (resourceId: string) => void;
+  /** With `recipeId`, the page shows that recipe first. */
+  openResource: (resourceId: string, recipeId?: string) => void;
   showAlternatives: (ingredient: Ingredient) => void;
   /** Undefined on the page of a substance, which cannot be requested. */
   addIngredients: ((recipe: Recipe) => void) | undefined;

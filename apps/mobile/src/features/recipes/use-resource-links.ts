@@ -10,8 +10,10 @@ export function useResourceLinks(
   const getParams = (itemId: string) => (worldId ? { itemId, worldId } : { itemId, gameVersion });
 
   return {
-    openResource: (itemId: string) => navigation.push('ItemDetail', getParams(itemId)),
-    openWithAllPacks: () => navigation.push('ItemDetail', { itemId: resourceId, gameVersion }),
+    openResource: (itemId: string, recipeId?: string) =>
+      navigation.push('ItemDetail', { ...getParams(itemId), ...(recipeId && { recipeId }) }),
+    openWithAllPacks: (version: string) =>
+      navigation.push('ItemDetail', { itemId: resourceId, gameVersion: version }),
     selectGameVersion: (version: string) => navigation.setParams({ gameVersion: version }),
   };
 }

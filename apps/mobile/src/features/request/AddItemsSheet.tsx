@@ -3,6 +3,7 @@ import { useFormatters, useLanguage, useTranslation } from '../../i18n/index.ts'
 import { Button, ItemSlot, Row, RowGroup, Sheet, Text, useSubmit } from '../../ui/index.ts';
 import { AvailabilityBadge } from '../items/AvailabilityBadge.tsx';
 import { ListPicker } from './ListPicker.tsx';
+import { listRequiredPackIds } from './required-packs.ts';
 import { useListPicker, type ItemRequest } from './use-list-picker.ts';
 
 interface AddItemsSheetProps {
@@ -48,7 +49,7 @@ export function AddItemsSheet({ items, worldId, onClose, onAdded }: AddItemsShee
           />
         ))}
       </RowGroup>
-      <ListPicker picker={picker} />
+      <ListPicker picker={picker} newWorldPresets={{ enabledPacks: listRequiredPackIds(items) }} />
     </Sheet>
   );
 }

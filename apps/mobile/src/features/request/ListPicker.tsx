@@ -2,10 +2,17 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useInputErrors, useTranslation } from '../../i18n/index.ts';
 import { Button, Chip, LabeledChips, Notice, TextField } from '../../ui/index.ts';
+import type { WorldSettings } from '../world-editor/world-draft.ts';
 import { WorldEditorSheet } from '../world-editor/WorldEditorSheet.tsx';
 import { NEW_LIST, type ListPickerState } from './use-list-picker.ts';
 
-function FirstWorldPrompt({ onCreated }: { onCreated: (worldId: string) => void }) {
+interface ListPickerProps {
+  picker: ListPickerState;
+  /** The settings with which a world that is created from the picker starts. */
+  newWorldPresets?: Partial<WorldSettings>;
+}
+
+function FirstWorldPrompt({ picker, newWorldPresets }: ListPickerProps) {
   const { t } = useTranslation(['lists', 'worlds']);
   const [isCreating, setIsCreating] = useState(false);
   return (
@@ -16,17 +23,23 @@ function FirstWorldPrompt({ onCreated }: { onCreated: (worldId: string) => void 
         label={t('worlds:newWorld')}
         onPress={() => setIsCreating(true)}
       />
-      {isCreating && <WorldEditorSheet onClose={() => setIsCreating(false)} onSaved={onCreated} />}
+      {isCreating && (
+        <WorldEditorSheet
+          presets={newWorldPresets}
+          onClose={() => setIsCreating(false)}
+          onSaved={picker.pickWorld}
+        />
+      )}
     </Notice>
   );
 }
 
 /** Lets the player pick the list that items go to, or name a new one. */
-export function ListPicker({ picker }: { picker: ListPickerState }) {
+export function ListPicker({ picker, newWorldPresets }: ListPickerProps) {
   const { t } = useTranslation('lists');
   const { getTextErrorMessage } = useInputErrors();
   const { worlds, world, lists, list, parsedName } = picker;
-  if (!world) return <FirstWorldPrompt onCreated={picker.pickWorld} />;
+  if (!world) return <FirstWorldPrompt picker={picker} newWorldPresets={newWorldPresets} />;
 
   return (
     <>

@@ -2,6 +2,7 @@ import type { OpInput } from '@village-planner/domain';
 import { parseText } from '@village-planner/domain/validation';
 import { useState } from 'react';
 import { useQuery, useStore } from '../../data/store/hooks/use-query.ts';
+import { observeMaterialLines } from '../../data/store/queries/lines.ts';
 import { observeLists } from '../../data/store/queries/lists.ts';
 import { observeWorlds } from '../../data/store/queries/worlds.ts';
 import { useTranslation } from '../../i18n/index.ts';
@@ -46,6 +47,13 @@ export function useListPicker(fixedWorldId: string | undefined) {
       : (lists.find(({ id }) => id === pickedListId) ?? lists[0]);
   const parsedName = parseText('name', list?.name ?? newListName);
 
+  const lines = useQuery(observeMaterialLines, list?.id ?? '');
+
+  /** The picked list's target for `itemId`, or zero. */
+  function getTarget(itemId: string): number {
+    return lines?.find((line) => line.itemId === itemId)?.target ?? 0;
+  }
+
   /** Adds `items` to the picked list, in the shape that `useSubmit` takes. */
   function addItems(items: readonly ItemRequest[]): false | Promise<boolean> {
     if (!world || !parsedName.ok) return false;
@@ -77,6 +85,7 @@ export function useListPicker(fixedWorldId: string | undefined) {
     newListName,
     setNewListName,
     parsedName,
+    getTarget,
     addItems,
   };
 }

@@ -20,7 +20,7 @@ import { useNameForm } from '../save/use-name-form.ts';
 import { IconPicker, ThemePicker } from './AppearancePickers.tsx';
 import { GameVersionPicker } from './GameVersionPicker.tsx';
 import { PackPicker } from './PackPicker.tsx';
-import { changeTheme, createDraft, getChangedSettings } from './world-draft.ts';
+import { changeTheme, createDraft, getChangedSettings, type WorldSettings } from './world-draft.ts';
 
 function Field({ label, children }: { label: string; children: ReactNode }) {
   return (
@@ -36,17 +36,19 @@ function Field({ label, children }: { label: string; children: ReactNode }) {
 interface WorldEditorSheetProps {
   /** Omitted: the sheet creates a world. */
   world?: World;
+  /** The settings with which a new world starts. */
+  presets?: Partial<WorldSettings>;
   onClose: () => void;
   onSaved: (worldId: string) => void;
 }
 
-export function WorldEditorSheet({ world, onClose, onSaved }: WorldEditorSheetProps) {
+export function WorldEditorSheet({ world, presets, onClose, onSaved }: WorldEditorSheetProps) {
   const { t } = useTranslation(['worlds', 'common']);
   const isWide = useIsWide();
   const store = useStore();
   const dispatch = useDispatch();
   const [worldId] = useState(() => world?.id ?? store.createId());
-  const [initialDraft] = useState(() => createDraft(world));
+  const [initialDraft] = useState(() => createDraft(world ?? presets));
   const [draft, setDraft] = useState(initialDraft);
   const selfMemberId = useSelfMemberId(worldId);
   const canRename = !world || isWorldOwner(world, selfMemberId);

@@ -45,7 +45,7 @@ export function changeTheme(draft: WorldDraft, theme: string): WorldDraft {
   return { ...draft, theme, icon: hasDefaultIcon ? getDefaultIcon(theme) : draft.icon };
 }
 
-export function createDraft(world?: WorldSettings): WorldDraft {
+export function createDraft(world?: Partial<WorldSettings>): WorldDraft {
   const enabledPacks = world?.enabledPacks ?? [BASE_PACK_ID];
   return {
     name: world?.name ?? '',

@@ -34,10 +34,14 @@ interface ResultsProps {
 function Results({ query, packId, world, onClearFilters }: ResultsProps) {
   const { t } = useTranslation('catalog');
   const listRef = useRef<LegendListRef>(null);
-  const items = useItemSearch(query, {
-    gameVersion: world?.gameVersion,
-    enabledPacks: packId ? [packId] : world?.enabledPacks,
-  });
+  const items = useItemSearch(
+    query,
+    {
+      gameVersion: world?.gameVersion,
+      enabledPacks: packId ? [packId] : world?.enabledPacks,
+    },
+    { includesSubstances: true },
+  );
 
   usePrefetchedRecipes(world ?? { gameVersion: items?.[0]?.gameVersions.at(-1) });
 

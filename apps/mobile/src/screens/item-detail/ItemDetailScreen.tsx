@@ -1,4 +1,5 @@
-import { resolveItemId } from '@village-planner/catalog/items';
+import { GAME_VERSIONS, getCatalogVersion, resolveItemId } from '@village-planner/catalog/items';
+import { findSubstanceEntry } from '@village-planner/catalog/search';
 import { useItemCatalog } from '../../data/catalog/items.ts';
 import { useRecipeBook } from '../../data/catalog/recipes.ts';
 import { useResourceLabels } from '../../data/catalog/use-resource-labels.ts';
@@ -7,7 +8,6 @@ import { FavoriteButton } from '../../features/catalog/FavoriteButton.tsx';
 import type { ScreenProps, StackParamList } from '../../features/navigation/index.ts';
 import { useResourceLinks } from '../../features/recipes/use-resource-links.ts';
 import { Header, LoadingState, Screen } from '../../ui/index.ts';
-import { listResourceVersions } from './game-versions.ts';
 import { ResourcePage } from './ResourcePage.tsx';
 
 function ItemDetail(params: StackParamList['ItemDetail']) {
@@ -16,8 +16,10 @@ function ItemDetail(params: StackParamList['ItemDetail']) {
   const world = useWorld(params.worldId);
   const item = items?.findItem(resourceId);
 
-  const gameVersions = listResourceVersions(resourceId, item);
-  const requestedVersion = gameVersions.find((version) => version === params.gameVersion);
+  const gameVersions = (item ?? findSubstanceEntry(resourceId))?.gameVersions ?? GAME_VERSIONS;
+  const requestedVersion = gameVersions.find(
+    (version) => version === getCatalogVersion(params.gameVersion ?? ''),
+  );
   const gameVersion = world?.gameVersion ?? requestedVersion ?? gameVersions.at(-1) ?? '';
   const scope = { gameVersion, enabledPacks: world?.enabledPacks };
   const book = useRecipeBook(items && world !== undefined ? scope : undefined);
@@ -37,6 +39,7 @@ function ItemDetail(params: StackParamList['ItemDetail']) {
           items={items}
           labels={labels}
           links={links}
+          recipeId={params.recipeId}
           resourceId={resourceId}
           world={world ?? undefined}
         />

@@ -1,3 +1,4 @@
+import { findSubstanceEntry } from '@village-planner/catalog/search';
 import type { World } from '@village-planner/domain';
 import { ItemGuideLinks } from '../../features/guides/ItemGuideLinks.tsx';
 import { RecipeBrowser, type RecipeBrowserProps } from '../../features/recipes/RecipeBrowser.tsx';
@@ -16,11 +17,14 @@ export function ResourcePage({ world, ...browserProps }: ResourcePageProps) {
   const { t } = useTranslation('itemDetail');
   const { book, items, labels, links, resourceId } = browserProps;
   const { gameVersion } = book;
-  const item = items.findItem(resourceId);
+  const item = items.findItem(resourceId) ?? findSubstanceEntry(resourceId);
   const availability = book.getSubstance(resourceId)
     ? 'available'
     : items.getAvailability(resourceId, { gameVersion, enabledPacks: world?.enabledPacks });
-  const showAllAction = { label: t('versions.showAll'), onPress: links.openWithAllPacks };
+  const showAllAction = {
+    label: t('versions.showAll'),
+    onPress: () => links.openWithAllPacks(gameVersion),
+  };
   const summary = (
     <>
       <ResourceSummary book={book} labels={labels} resourceId={resourceId} item={item} />

@@ -1,8 +1,8 @@
-import type { CatalogItem } from '@village-planner/catalog/items';
+import { isItemInScope, type CatalogItem } from '@village-planner/catalog/items';
 import type { RecipeBook } from '@village-planner/catalog/recipes';
 import { StyleSheet, View } from 'react-native';
 import type { ResourceLabels } from '../../data/catalog/use-resource-labels.ts';
-import { describeItemSource } from '../../features/catalog/describe-item-source.ts';
+import { describePackAndGame } from '../../features/catalog/describe-pack.ts';
 import { ResourceSlot } from '../../features/items/ResourceSlot.tsx';
 import { joinDetails, useLanguage, useTranslation } from '../../i18n/index.ts';
 import { Heading, spacing, Text, useWindowMetrics } from '../../ui/index.ts';
@@ -25,7 +25,7 @@ interface ResourceSummaryProps {
   book: RecipeBook;
   labels: ResourceLabels;
   resourceId: string;
-  /** Undefined for a substance, a custom item or an unknown id. */
+  /** An item or a substance. Undefined for a custom item or an unknown id. */
   item: CatalogItem | undefined;
 }
 
@@ -37,16 +37,14 @@ export function ResourceSummary({ book, labels, resourceId, item }: ResourceSumm
   const gameName = labels.findResourceGameName(resourceId);
 
   function describeResource(): string {
-    const substance = book.getSubstance(resourceId);
-    if (substance) return joinDetails(t(`kinds.${substance.kind}`), book.gameVersion);
     if (!item) return '';
-
-    const gameVersion = item.gameVersions.find((version) => version === book.gameVersion);
+    const isInVersion = isItemInScope(item, { gameVersion: book.gameVersion });
+    const gameVersion = isInVersion ? book.gameVersion : (item.gameVersions.at(-1) ?? '');
+    const source = describePackAndGame(item.packId, gameVersion, language);
+    const substance = book.getSubstance(resourceId);
+    if (substance) return joinDetails(t(`kinds.${substance.kind}`), source);
     const size = item.stackSize;
-    return joinDetails(
-      describeItemSource(item, language, gameVersion),
-      size === 1 ? t('notStackable') : t('stackSize', { size }),
-    );
+    return joinDetails(source, size === 1 ? t('notStackable') : t('stackSize', { size }));
   }
 
   return (
