@@ -46,9 +46,9 @@ test('acceptance 6: ten of a recipe that makes four adds three crafts to an exis
 });
 
 test('acceptance 7: a dynamic recipe has a note and no add action', async ({ page }) => {
-  await openItem(page, 'minecraft:tipped_arrow');
-  await expect(page.getByText('See original requirements')).toBeVisible();
-  await expect(page.getByText('Surround a lingering potion with eight arrows.')).toBeVisible();
+  await openItem(page, 'minecraft:chainmail_helmet', { gameVersion: '26.2' });
+  await expect(page.getByText('See original requirements').first()).toBeVisible();
+  await expect(page.getByText('Combine a trim template, a piece of armor')).toBeVisible();
   await expect(getButton(page, ADD_ACTION)).toHaveCount(0);
 });
 

@@ -45,9 +45,17 @@ async function readSourcePixels(itemId, packId) {
 }
 
 describe('generated atlases', () => {
-  it('give every catalog item a cell of its own', () => {
-    const itemIds = [...loadItemCatalog().items.map((item) => item.id), 'other_mod:unknown_item'];
+  it('give every item but a colourless variant a cell of its own', () => {
+    const items = loadItemCatalog().items.filter(({ variant }) => !variant || variant.color);
+    const itemIds = [...items.map((item) => item.id), 'other_mod:unknown_item'];
     expect(new Set(itemIds.map(getIconRef)).size).toBe(itemIds.length);
+  });
+
+  it("give a colourless variant its base item's cell", () => {
+    const variants = loadItemCatalog().items.filter(({ variant }) => variant && !variant.color);
+    expect(variants.map(({ id }) => getIconRef(id))).toEqual(
+      variants.map(({ variant }) => getIconRef(variant.baseItemId)),
+    );
   });
 
   it.each(SAMPLE_ITEMS)('hold the exact pixels of %s at its icon ref', async (itemId, packId) => {

@@ -16,8 +16,12 @@ export async function visitCatalogViews({ page, checkView, checkSheet }: Scenari
   await createBuild(page, 'Taiga');
   await page.goto('/catalog/items/create:precision_mechanism');
   await checkView('sequenced recipe', page.getByText('In this order, 5 times'));
-  await page.goto('/catalog/items/minecraft:tipped_arrow');
+  await page.goto('/catalog/items/minecraft:chainmail_helmet');
   await checkView('dynamic recipe', page.getByText('See original requirements'));
+  await page.goto('/catalog/items/minecraft:potion');
+  await checkView('variants', page.getByText('Awkward Potion'));
+  await pressButton(page, 'Version 26.4');
+  await checkSheet(page, 'Game version');
   await page.goto('/catalog/items/minecraft:piston');
   await pressButton(page, 'Add Piston to favorites');
   await checkView('shaped recipe', getButton(page, 'Add ingredients to list'));

@@ -66,6 +66,8 @@ export function findEqualNames(index: NameIndex, text: string): EqualName[] {
     isExact: getNameWords(name).every((word, position) => word === words[position]),
     isAlias:
       name.kind === 'alias' ||
-      !getNameWords(name).every((word, position) => wordForms[position]?.inflections.includes(word)),
+      !getNameWords(name).every((word, position) =>
+        wordForms[position]?.inflections.includes(word),
+      ),
   }));
 }

@@ -66,23 +66,36 @@ export function* buildNameIndex(items: readonly CatalogItem[]): Generator<void, 
     return entries;
   }
 
-  function addName(item: CatalogItem, itemIndex: number, itemCost: number, kind: NameKind, text: string): void {
+  function addName(
+    item: CatalogItem,
+    itemIndex: number,
+    itemCost: number,
+    kind: NameKind,
+    text: string,
+  ): void {
     const name = { nameIndex: nameCount++, itemIndex, item, kind, text, wordCount: 0, baseCost: 0 };
     const addWord = (entry: WordEntry) => {
       entry.names.push(name);
       if (entry.isContentWord) name.wordCount++;
     };
-    text.split(' ').forEach((token) => (entriesByToken.get(token) ?? addToken(token)).forEach(addWord));
+    text
+      .split(' ')
+      .forEach((token) => (entriesByToken.get(token) ?? addToken(token)).forEach(addWord));
     // A storage block is not the plain item, even where Spanish calls it just "Cuarzo".
-    const wordCount = name.wordCount === 1 && item.nameEn.startsWith('Block of ') ? 2 : name.wordCount;
+    const wordCount =
+      name.wordCount === 1 && item.nameEn.startsWith('Block of ') ? 2 : name.wordCount;
     name.baseCost = itemCost + KIND_COSTS[kind] + wordCount * COSTS.nameWord;
   }
 
   function addItem(item: CatalogItem, itemIndex: number): void {
     const cost = getItemCost(item);
     listGameNames(item).forEach((text) => addName(item, itemIndex, cost, 'gameName', text));
-    SEARCH_WORDS.aliases.get(item.id)?.forEach((text) => addName(item, itemIndex, cost, 'alias', text));
-    SEARCH_WORDS.keywords.get(item.id)?.forEach((text) => addName(item, itemIndex, cost, 'keyword', text));
+    SEARCH_WORDS.aliases
+      .get(item.id)
+      ?.forEach((text) => addName(item, itemIndex, cost, 'alias', text));
+    SEARCH_WORDS.keywords
+      .get(item.id)
+      ?.forEach((text) => addName(item, itemIndex, cost, 'keyword', text));
   }
 
   for (let startIndex = 0; startIndex < items.length; startIndex += ITEMS_PER_STEP) {

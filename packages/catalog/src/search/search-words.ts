@@ -18,7 +18,12 @@ interface SearchWordTable {
   readonly substances: readonly CatalogItem[];
 }
 
-export const SEARCH_WORDS: SearchWordTable = { packNames: new Map(Object.entries(packNames)), aliases: new Map(Object.entries(aliases)), keywords: new Map(Object.entries(keywords)), substances };
+export const SEARCH_WORDS: SearchWordTable = {
+  packNames: new Map(Object.entries(packNames)),
+  aliases: new Map(Object.entries(aliases)),
+  keywords: new Map(Object.entries(keywords)),
+  substances,
+};
 
 /** An item or a substance. */
 export type NamedResource = Pick<CatalogItem, 'id' | 'nameEn' | 'nameEs' | 'gameNames'>;

@@ -39,6 +39,7 @@ export const searchRules: SearchRules = {
     dirt_path: 'Grass Path, Path Block, Camino de hierba',
     dripstone_block: 'Dripstone, Bloque de espeleotema',
     elytra: 'Wings, Elitra, Alas',
+    'enchanted_book/mending_1': 'Mending, Mending Book, Libro de reparación',
     enchanted_golden_apple: 'Notch Apple, God Apple, Manzana de Notch',
     enchanting_table: 'Enchantment Table, Enchant Table, Mesa de encantar',
     end_crystal: 'Ender Crystal',

@@ -1,10 +1,11 @@
+import { loadItemCatalog } from '@village-planner/catalog/items-node';
 import { expect, test } from 'vitest';
 import { createLineArranger, NO_FILTERS } from './arrange-lines.ts';
 
 const LINES = [
-  { id: 'stone', order: 0, have: 10, target: 10 },
-  { id: 'tuberia', order: 1, have: 0, target: 5 },
-  { id: 'oak log', order: 2, have: 0, target: 50 },
+  { id: 'stone', itemId: 'minecraft:stone', note: '', order: 0, have: 10, target: 10 },
+  { id: 'tuberia', itemId: 'custom:Tubería', note: '', order: 1, have: 0, target: 5 },
+  { id: 'oak log', itemId: 'minecraft:oak_log', note: '', order: 2, have: 0, target: 50 },
 ];
 
 const JOBS = [
@@ -18,7 +19,8 @@ function createArranger(filters = {}) {
   const arrangeLines = createLineArranger({
     filters: { ...NO_FILTERS, ...filters },
     selfMemberId: 'self',
-    getSearchText: (line) => line.id,
+    catalog: loadItemCatalog(),
+    language: 'en',
   });
   return (lines) => arrangeLines(lines, JOBS);
 }
@@ -29,6 +31,7 @@ test.each([
   [{ sortOrder: 'remaining' }, ['oak log', 'tuberia', 'stone']],
   [{ isCompleteHidden: true }, ['tuberia', 'oak log']],
   [{ isMineOnly: true }, ['tuberia']],
+  [{ text: 'oak logs' }, ['oak log']],
   [{ text: 'TUBERÍA' }, ['tuberia']],
   [{ text: 'log oak' }, ['oak log']],
 ])('the filters %j give %j', (filters, expectedIds) => {

@@ -1,4 +1,5 @@
-import { splitContentWords } from '@village-planner/catalog/search';
+import type { ItemCatalog, Language } from '@village-planner/catalog/items';
+import { createRowFilter, splitContentWords } from '@village-planner/catalog/search';
 import {
   getRemaining,
   isSelf,
@@ -37,8 +38,8 @@ export interface LineRow {
 export interface ArrangerOptions {
   filters: LineFilters;
   selfMemberId: string;
-  /** The line's title and note in lowercase without accents, the title first. */
-  getSearchText: (line: Line) => string;
+  catalog: ItemCatalog;
+  language: Language;
 }
 
 export function isTask(line: Line): line is TaskLine {
@@ -58,19 +59,27 @@ function compareRows(left: LineRow, right: LineRow): number {
  * Returns a function that filters and sorts lines. A row that it has returned once keeps its
  * position and size whatever is logged afterwards, and an unchanged result keeps its identity.
  */
-export function createLineArranger({ filters, selfMemberId, getSearchText }: ArrangerOptions) {
-  const filterWords = splitContentWords(filters.text);
+export function createLineArranger({ filters, selfMemberId, catalog, language }: ArrangerOptions) {
+  const matchesText = createRowFilter(filters.text);
   let rowsById = new Map<string, LineRow>();
   let ownLineIds = new Set<string>();
   let sortedRows: LineRow[] = [];
 
+  const getTitle = (line: Line) =>
+    isTask(line) ? line.title : catalog.getName(line.itemId, language);
+
+  function matchesLineText(line: Line): boolean {
+    const item = isTask(line) ? undefined : catalog.findItem(line.itemId);
+    return matchesText(item, item ? line.note : `${getTitle(line)} ${line.note}`);
+  }
+
   const matchesFilters = (line: Line) =>
     !(filters.isCompleteHidden && getLineRemaining(line) === 0) &&
     !(filters.isMineOnly && !ownLineIds.has(line.id)) &&
-    filterWords.every((word) => getSearchText(line).includes(word));
+    matchesLineText(line);
 
   function getSortKey(line: Line): string | number {
-    if (filters.sortOrder === 'name') return getSearchText(line);
+    if (filters.sortOrder === 'name') return splitContentWords(getTitle(line)).join(' ');
     return filters.sortOrder === 'remaining' ? -getLineRemaining(line) : line.order;
   }
 
