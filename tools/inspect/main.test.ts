@@ -22,6 +22,14 @@ test('items prints the packs asked for, and the base game', () => {
   expect([...new Set(items.map(({ packId }) => packId))]).toEqual(['minecraft', 'create']);
 });
 
+test('sources prints the usual way first', () => {
+  expect(JSON.parse(runInspect('sources', 'raw_copper').stdout)[0]).toMatchObject({
+    from: 'minecraft:copper_ore',
+    dimension: 'minecraft:overworld',
+    bestY: 48,
+  });
+});
+
 test('search prints ids, best first', () => {
   expect(JSON.parse(runInspect('search', 'tuberia').stdout)[0]).toBe('create:fluid_pipe');
 });

@@ -22,6 +22,8 @@ export async function visitCatalogViews({ page, checkView, checkSheet }: Scenari
   await checkView('variants', page.getByText('Awkward Potion'));
   await pressButton(page, 'Version 26.4');
   await checkSheet(page, 'Game version');
+  await page.goto('/catalog/items/minecraft:emerald');
+  await checkView('sources', page.getByTestId('item-source'));
   await page.goto('/catalog/items/minecraft:piston');
   await pressButton(page, 'Add Piston to favorites');
   await checkView('shaped recipe', getButton(page, 'Add ingredients to list'));

@@ -78,7 +78,7 @@ export const itemDetail = {
   empty: {
     recipes: {
       title: 'No recipe makes this',
-      message: 'With these packs, it comes from the world: mining, farming, trading or loot.',
+      message: 'With these packs, it cannot be crafted.',
     },
     uses: {
       title: 'No recipe uses this',

@@ -9,6 +9,7 @@ import { logging } from './logging.ts';
 import { plan } from './plan.ts';
 import { settings } from './settings.ts';
 import { sharing } from './sharing.ts';
+import { sources } from './sources.ts';
 import { store } from './store.ts';
 import { totals } from './totals.ts';
 import { transfer } from './transfer.ts';
@@ -26,6 +27,7 @@ export const es = {
   plan,
   settings,
   sharing,
+  sources,
   store,
   totals,
   transfer,

@@ -81,7 +81,7 @@ export const itemDetail: Translation<typeof english> = {
   empty: {
     recipes: {
       title: 'Ninguna receta lo produce',
-      message: 'Con estos paquetes, se consigue en el mundo: minas, granjas, comercio o botín.',
+      message: 'Con estos paquetes, no se puede fabricar.',
     },
     uses: {
       title: 'Ninguna receta lo usa',

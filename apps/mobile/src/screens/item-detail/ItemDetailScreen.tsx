@@ -2,6 +2,7 @@ import { GAME_VERSIONS, getCatalogVersion, resolveItemId } from '@village-planne
 import { findSubstanceEntry } from '@village-planner/catalog/search';
 import { useItemCatalog } from '../../data/catalog/items.ts';
 import { useRecipeBook } from '../../data/catalog/recipes.ts';
+import { useSourceBook } from '../../data/catalog/sources.ts';
 import { useResourceLabels } from '../../data/catalog/use-resource-labels.ts';
 import { useWorld } from '../../data/store/hooks/use-rows.ts';
 import { FavoriteButton } from '../../features/catalog/FavoriteButton.tsx';
@@ -21,8 +22,10 @@ function ItemDetail(params: StackParamList['ItemDetail']) {
     (version) => version === getCatalogVersion(params.gameVersion ?? ''),
   );
   const gameVersion = world?.gameVersion ?? requestedVersion ?? gameVersions.at(-1) ?? '';
-  const scope = { gameVersion, enabledPacks: world?.enabledPacks };
-  const book = useRecipeBook(items && world !== undefined ? scope : undefined);
+  const scope =
+    items && world !== undefined ? { gameVersion, enabledPacks: world?.enabledPacks } : undefined;
+  const book = useRecipeBook(scope);
+  const sourceBook = useSourceBook(scope);
   const labels = useResourceLabels(book);
   const links = useResourceLinks(resourceId, world?.id, gameVersion);
 
@@ -33,7 +36,7 @@ function ItemDetail(params: StackParamList['ItemDetail']) {
         title={labels.getResourceName(resourceId)}
         actions={item && <FavoriteButton itemId={item.id} />}
       />
-      {items && book ? (
+      {items && book && sourceBook ? (
         <ResourcePage
           book={book}
           items={items}
@@ -41,6 +44,7 @@ function ItemDetail(params: StackParamList['ItemDetail']) {
           links={links}
           recipeId={params.recipeId}
           resourceId={resourceId}
+          sourceBook={sourceBook}
           world={world ?? undefined}
         />
       ) : (

@@ -1,7 +1,10 @@
+import { getDefaultRecipe } from '@village-planner/catalog/planner';
 import { findSubstanceEntry } from '@village-planner/catalog/search';
+import type { SourceBook } from '@village-planner/catalog/sources';
 import type { World } from '@village-planner/domain';
 import { ItemGuideLinks } from '../../features/guides/ItemGuideLinks.tsx';
 import { RecipeBrowser, type RecipeBrowserProps } from '../../features/recipes/RecipeBrowser.tsx';
+import { ItemSources } from '../../features/sources/ItemSources.tsx';
 import { ItemWorldTotals } from '../../features/totals/ItemWorldTotals.tsx';
 import { useTranslation } from '../../i18n/index.ts';
 import { Button, EmptyState, ScreenScrollView } from '../../ui/index.ts';
@@ -9,11 +12,12 @@ import { ResourceSummary } from './ResourceSummary.tsx';
 import { VersionSwitch } from './VersionSwitch.tsx';
 
 interface ResourcePageProps extends Omit<RecipeBrowserProps, 'worldId' | 'header' | 'footer'> {
+  sourceBook: SourceBook;
   world: World | undefined;
 }
 
 /** The page of an item, a fluid, a chemical or a form of energy. */
-export function ResourcePage({ world, ...browserProps }: ResourcePageProps) {
+export function ResourcePage({ sourceBook, world, ...browserProps }: ResourcePageProps) {
   const { t } = useTranslation('itemDetail');
   const { book, items, labels, links, resourceId } = browserProps;
   const { gameVersion } = book;
@@ -44,6 +48,9 @@ export function ResourcePage({ world, ...browserProps }: ResourcePageProps) {
       </ScreenScrollView>
     );
   }
+  const sources = <ItemSources itemId={resourceId} items={items} sourceBook={sourceBook} />;
+  // The usual way to get the item comes first.
+  const isGathered = !getDefaultRecipe(book, resourceId, false);
   return (
     <RecipeBrowser
       {...browserProps}
@@ -58,10 +65,12 @@ export function ResourcePage({ world, ...browserProps }: ResourcePageProps) {
               onChange={links.selectGameVersion}
             />
           )}
+          {isGathered && sources}
         </>
       }
       footer={
         <>
+          {!isGathered && sources}
           <ItemGuideLinks itemId={resourceId} worldId={world?.id} />
           {item && world && <Button variant="plain" {...showAllAction} />}
         </>
