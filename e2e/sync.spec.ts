@@ -115,3 +115,21 @@ test('a toast says that an amount reached a removed line', async ({ page, openDe
 
   await expect(friend.getByTestId('toast')).toContainText('A friend removed a line');
 });
+
+test('a reply of a newer format pauses the outbox and asks for an update', async ({
+  page,
+  openDevice,
+}) => {
+  await shareWithFriend(page, openDevice);
+  await page.context().route('**/sync', async (route) => {
+    const body = await (await route.fetch()).text();
+    await route.fulfill({ body: body.replaceAll('"type":"collected"', '"type":"traded"') });
+  });
+
+  await tapQuickButton(page, QUARTZ, '+16');
+
+  await expect(page.getByTestId('sync-problem')).toContainText(
+    /Update the app to sync.*1 change waiting/,
+  );
+  await expect(getAmount(page, QUARTZ)).toHaveText('16/72');
+});

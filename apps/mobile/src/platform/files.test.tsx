@@ -25,3 +25,11 @@ test('exportFile shares the newest text under a name that it has used before', a
   const [sharedUri] = shareAsync.mock.lastCall;
   expect(await new File(sharedUri).text()).toBe('second');
 });
+
+test('a text that exportFile wrote in parts can be picked and read by range', async () => {
+  const text = (appendText) => appendText('first,').then(() => appendText('second'));
+  await exportFile({ name: 'backup.json', mimeType: 'application/json', text });
+  getDocumentAsync.mockResolvedValue({ assets: [{ uri: shareAsync.mock.lastCall[0] }] });
+  const bytes = await (await pickFile()).slice(3, 100).arrayBuffer();
+  expect(new TextDecoder().decode(new Uint8Array(bytes))).toBe('st,second');
+});

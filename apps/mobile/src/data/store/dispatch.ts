@@ -8,6 +8,7 @@ import {
 } from '@village-planner/domain';
 import { isValidOp } from '@village-planner/domain/validation';
 import type { Transaction } from './database/transaction.ts';
+import { correctFutureTimes } from './future-times.ts';
 import { createOutboxEntry } from './outbox-entry.ts';
 import { getPredictedSeq, indexById, stageConfirmedRows } from './prediction.ts';
 import { createRowSource } from './row-source.ts';
@@ -71,12 +72,11 @@ export function dispatchOps(
     if (inputs.length === 0) return [];
 
     const replica = await tables.replicas.fetchRow(worldId);
+    const now = options.origin?.time ?? store.getTime();
+    // In a shared world, the server corrects the times.
+    if (!replica && !options.origin) await correctFutureTimes(transaction, worldId, now);
     const clock = (await tables.opClocks.fetchRow(worldId)) ?? { seq: 0, at: 0 };
-    const at = Math.max(
-      (options.origin?.time ?? store.getTime()) + (replica?.serverOffset ?? 0),
-      replica?.worldClock ?? 0,
-      clock.at,
-    );
+    const at = Math.max(now + (replica?.serverOffset ?? 0), replica?.worldClock ?? 0, clock.at);
     const ops = createOps(store, await addSeenAmounts(store, inputs), at, options);
     if (!ops.every(isValidOp)) throw new OpRefusedError('INVALID');
 

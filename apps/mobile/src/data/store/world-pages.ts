@@ -1,4 +1,9 @@
-import { SNAPSHOT_TABLES, type SnapshotTable, type WorldSnapshot } from '@village-planner/domain';
+import {
+  SNAPSHOT_TABLES,
+  type SnapshotTable,
+  type TableName,
+  type WorldSnapshot,
+} from '@village-planner/domain';
 import { getTable } from './database/tables.ts';
 import type { Store } from './store.ts';
 
@@ -12,18 +17,24 @@ export interface WorldPage {
 
 type PageVisitor = (page: WorldPage) => void | Promise<void>;
 
+export async function fetchWorldRowIds(
+  store: Store,
+  worldId: string,
+  table: TableName,
+): Promise<string[]> {
+  const sql = `select id from "${table}" where ${table === 'worlds' ? 'id' : 'worldId'} = ?`;
+  return (await store.selectRows<{ id: string }>(sql, [worldId])).map(({ id }) => id);
+}
+
 async function visitStatePages(
   store: Store,
   worldId: string,
   table: SnapshotTable,
   visitPage: PageVisitor,
 ): Promise<void> {
-  const keys = await store.selectRows<{ id: string }>(
-    `select id from "${table}" where ${table === 'worlds' ? 'id' : 'worldId'} = ?`,
-    [worldId],
-  );
-  for (let start = 0; start < keys.length; start += PAGE_ROW_COUNT) {
-    const ids = keys.slice(start, start + PAGE_ROW_COUNT).map(({ id }) => id);
+  const allIds = await fetchWorldRowIds(store, worldId, table);
+  for (let start = 0; start < allIds.length; start += PAGE_ROW_COUNT) {
+    const ids = allIds.slice(start, start + PAGE_ROW_COUNT);
     const rows = await getTable(store.tables, table).selectRows(
       'where id in (select value from json_each(?))',
       [JSON.stringify(ids)],
@@ -60,11 +71,7 @@ export async function visitWorldPages(
   worldId: string,
   visitPage: PageVisitor,
 ): Promise<void> {
-  const listKeys = await store.selectRows<{ id: string }>(
-    'select id from lists where worldId = ?',
-    [worldId],
-  );
-  const listIds = new Set(listKeys.map(({ id }) => id));
+  const listIds = new Set(await fetchWorldRowIds(store, worldId, 'lists'));
   // An interrupted pull can have stored a row before its list.
   const visitWholeRows: PageVisitor = ({ table, rows }) =>
     visitPage({

@@ -27,6 +27,22 @@ test.each([
   });
 });
 
+test.each([
+  [
+    'a reply with a row of an unknown shape',
+    200,
+    { worlds: [{ kind: 'realm' }] },
+    'CLIENT_TOO_OLD',
+  ],
+  ['a route that the server lacks', 404, { code: 'NOT_FOUND', message: '' }, 'SERVER_TOO_OLD'],
+])('%s is a version mismatch', async (_title, status, body, code) => {
+  const { url } = await startMockServer((_request, response) =>
+    response.writeHead(status).end(JSON.stringify(body)),
+  );
+
+  await expect(createHttpSyncApi(url).listWorlds('token')).rejects.toMatchObject({ code });
+});
+
 test('a response that stalls after its headers times out', async () => {
   const { url } = await startMockServer((_request, response) => response.write('{'));
   const api = createHttpSyncApi(url, { requestTimeoutMs: 200 });

@@ -1,4 +1,5 @@
 import type { EndpointName } from '@village-planner/domain/wire';
+import type { ArkErrors, Type } from 'arktype';
 import {
   createSyncApi,
   SyncApiError,
@@ -24,6 +25,12 @@ function loadWireModule() {
 
 function createNetworkError(name: EndpointName, problem: string): SyncApiError {
   return new SyncApiError({ code: 'NETWORK', message: `Request ${name} failed: ${problem}.` });
+}
+
+/** Whether the reply has the endpoint's own fields, so that only values inside them are unknown. */
+function hasUnknownValues(schema: Type, payload: unknown): boolean {
+  const errors = schema(payload) as ArkErrors;
+  return errors.issues.every(({ path }) => path.length > 1);
 }
 
 async function sendHttpRequest(
@@ -55,6 +62,10 @@ async function sendHttpRequest(
     });
     const payload: unknown = await response.json();
     if (response.ok && endpoint.response.allows(payload)) return payload;
+    if (response.ok && hasUnknownValues(endpoint.response, payload)) {
+      const message = `The response to ${name} has values that this version does not know.`;
+      throw new SyncApiError({ code: 'CLIENT_TOO_OLD', message });
+    }
     if (!response.ok && errorResponseSchema.allows(payload)) {
       // No handler answers NOT_FOUND, so the server lacks the route.
       const code = payload.code === 'NOT_FOUND' ? 'SERVER_TOO_OLD' : payload.code;

@@ -45,3 +45,36 @@ test('every batch from a clock that is a year ahead stays before a later total',
 
   expect(world.owner.readLine().have).toBe(50);
 });
+
+test('the ops that a response leaves unanswered are sent again', async () => {
+  const { owner, backend, reconnectDevice, readServerLine } = await createSharedWorld();
+  const { syncWorld } = backend.api;
+  vi.spyOn(backend.api, 'syncWorld').mockImplementation((token, worldId, request) =>
+    syncWorld(token, worldId, { ...request, ops: request.ops.slice(0, 2) }),
+  );
+  await owner.collectOneByOne(5);
+
+  await reconnectDevice(owner);
+
+  expect([readServerLine().have, owner.readLine().have]).toEqual([5, 5]);
+});
+
+/** The rows that a device writes while `opCount` queued ops meet as many later ones of a friend. */
+async function countDrainWrites(opCount) {
+  const { owner, friend, scheduler, reconnectDevice } = await createSharedWorld();
+  owner.setOnline(false);
+  await owner.collectOneByOne(opCount);
+  await scheduler.advanceTime(MINUTE_MS);
+  await friend.collectOneByOne(opCount);
+  await scheduler.advanceTime(MINUTE_MS);
+  let writeCount = 0;
+  for (const table of Object.values(owner.store.tables))
+    table.changes.subscribe((changes) => (writeCount += changes.size));
+  await reconnectDevice(owner);
+  expect(owner.readLine().have).toBe(2 * opCount);
+  return writeCount;
+}
+
+test("a drain's row writes grow linearly with the ops on both sides", async () => {
+  expect((await countDrainWrites(2_000)) / (await countDrainWrites(1_000))).toBeLessThan(2.2);
+}, 60_000);

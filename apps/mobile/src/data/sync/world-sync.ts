@@ -1,4 +1,3 @@
-import { TABLE_NAMES } from '@village-planner/domain';
 import {
   takeOpBatch,
   type SnapshotChunk,
@@ -12,10 +11,9 @@ import { hasErrorCode } from './errors.ts';
 import { getOpNotices } from './notices.ts';
 import { watchPulledRows } from './pull-notices.ts';
 import { applySyncResponse, type Exchange } from './replica/apply-response.ts';
-import { createOverlay } from './replica/confirmed-rows.ts';
 import { detachWorld, markUploadComplete } from './replica/lifecycle.ts';
 import { pruneAcknowledgedOps, queryOutbox } from './replica/outbox.ts';
-import { resetReplica } from './replica/recovery.ts';
+import { FullPull, resetReplica } from './replica/recovery.ts';
 import { SyncApiError } from './sync-api.ts';
 
 /** Below the server's limit, because a tap waits while a response is being stored. */
@@ -162,20 +160,16 @@ export class WorldSync {
 
   /** Stores nothing before the last page, so an interruption leaves the device's copy whole. */
   private async pullWholeWorld(): Promise<void> {
-    const rows = createOverlay();
+    const { store } = this.environment;
+    const pull = new FullPull(store, this.worldId);
     let response: SyncResponse | undefined;
     do {
       const cursor: string | null = response?.cursor ?? null;
       response = await this.sendSyncRequest(() => ({ cursor, ops: [] }));
-      for (const table of TABLE_NAMES) {
-        for (const row of response.rows[table]) rows[table].set(row.id, row);
-      }
+      await pull.addPage(response.rows);
     } while (response.hasMore);
-    await resetReplica(
-      this.environment.store,
-      { worldId: this.worldId, accountId: this.session.accountId },
-      { rows, cursor: response.cursor, serverTime: response.serverTime },
-    );
+    this.session.requireOpen();
+    await resetReplica(store, pull, { ...response, accountId: this.session.accountId });
   }
 
   /** `createRequest` runs after any session renewal, so that its `deviceTime` is current. */

@@ -1,6 +1,5 @@
 import {
   mapTables,
-  TABLE_NAMES,
   type CounterEntry,
   type RowByTable,
   type RowSet,
@@ -66,18 +65,4 @@ export function createOverlaySource(source: RowSource, overlay: RowOverlay): Row
       return applyOverlay(storedEntries, overlay.counterEntries).filter(isInRange);
     },
   };
-}
-
-/**
- * Returns the whole world without the effects of pending ops. It needs no transaction, and so delays
- * no edit: an edit saves the version that it replaces, and those versions are read last.
- */
-export async function queryConfirmedWorld(tables: Tables, worldId: string): Promise<RowSet> {
-  const storedRows = mapTables<WorldRow[]>(() => []);
-  for (const table of TABLE_NAMES) {
-    const column = table === 'worlds' ? 'id' : 'worldId';
-    storedRows[table] = await tables[table].selectRows(`where ${column} = ?`, [worldId]);
-  }
-  const overlay = await queryConfirmedOverlay(tables, worldId);
-  return mapTables((table) => applyOverlay(storedRows[table], overlay[table])) as RowSet;
 }
