@@ -78,7 +78,9 @@ export function createDataPack(archive: Archive, dependencies: readonly Archive[
   );
 
   function resolveIds(registry: string, holders: JsonNode | undefined): string[] {
-    return listNodes(holders)
+    // NeoForge writes a union of holder sets as an object.
+    const isUnion = holders?.find('type')?.value === 'neoforge:or';
+    return listNodes(isUnion ? holders.get('values') : holders)
       .map((holder) => holder.find('id') ?? holder)
       .flatMap((holder) =>
         holder.asString().startsWith('#')
