@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures.ts';
-import { createList, createWorld, getButton, goBack } from './support/worlds.ts';
+import { chooseRelease, createList, createWorld, getButton, goBack } from './support/worlds.ts';
 
 async function openNewWorldSheet(page, name) {
   await page.goto('/');
@@ -24,6 +24,24 @@ test('acceptance 1: a first world with Create shows as one card at 0%', async ({
   await createWorld(page, 'Survival', { packs: ['Create'] });
   await goBack(page);
   await expect(page.getByTestId('world-card')).toHaveAccessibleName('Survival 1.21.1 · Create 0%');
+});
+
+test('a world keeps the exact release that the player picked', async ({ page }) => {
+  await createWorld(page, 'Server', { gameVersion: '1.21.7' });
+  await expect(page.getByRole('main')).toContainText('1.21.7');
+});
+
+test('the editor names the mods of the picked release', async ({ page }) => {
+  await openNewWorldSheet(page, 'Server');
+  await chooseRelease(page, '26.1.2');
+  await expect(page.getByText('Mods for 26.1.2: Primal Magick 7.0.1.')).toBeVisible();
+});
+
+test('the editor warns when a pack replaces the picked release', async ({ page }) => {
+  await openNewWorldSheet(page, 'Server');
+  await chooseRelease(page, '1.21.8');
+  await page.getByRole('checkbox', { name: 'Create' }).click();
+  await expect(page.getByText('this world will be on 1.21.1')).toBeVisible();
 });
 
 test('a world survives an immediate reload', async ({ page }) => {

@@ -13,6 +13,13 @@ export async function goBack(page: Page) {
   await getButton(page, 'Back').click();
 }
 
+/** In the world editor, opens the release's series and picks the release. */
+export async function chooseRelease(page: Page, release: string) {
+  const series = /^(1\.)?\d+/.exec(release)?.[0];
+  await page.getByRole('radio', { name: `${series}.x` }).click();
+  await page.getByRole('radio', { name: release, exact: true }).click();
+}
+
 /** Loads the app, creates a world and stays on its World Home. Returns the world's id. */
 export async function createWorld(
   page: Page,
@@ -27,7 +34,7 @@ export async function createWorld(
   await getButton(page, 'New world').click();
   await page.getByRole('textbox', { name: 'Name' }).fill(name);
   for (const pack of packs) await page.getByRole('checkbox', { name: pack }).click();
-  if (gameVersion) await page.getByRole('radio', { name: gameVersion }).click();
+  if (gameVersion) await chooseRelease(page, gameVersion);
   if (theme) await page.getByRole('radio', { name: theme, exact: true }).click();
   await getButton(page, 'Save').click();
   await page.getByRole('heading', { name, level: 1 }).waitFor();
