@@ -35,6 +35,7 @@ export type {
 } from './rows/types.ts';
 export {
   createFileName,
+  formatItemLabel,
   writeListCsv,
   writeListText,
   writeLitematicaJson,

@@ -15,8 +15,8 @@ const GZIP_SIGNATURE = '\u001f\ufffd';
 const CODE_FENCE_PATTERN = /^```[a-z]*$/gm;
 const LINE_BREAK_PATTERN = /[\r\n\u2028\u2029]+/;
 const VERTICAL_BORDER_PATTERN = /[│┃║]/g;
-/** A blank line, a table's border, a row of empty cells, or Excel's "sep=;". */
-const CONTENTLESS_LINE_PATTERN = /^([\s+\-=_|:,;"\u2500-\u257f]*|\s?sep=.)$/;
+/** A blank line, a table's border, a row of empty cells, a link, or Excel's "sep=;". */
+const CONTENTLESS_LINE_PATTERN = /^([\s+\-=_|:,;"\u2500-\u257f]*|https?:\S+|\s?sep=.)$/;
 const QUOTED_TITLE_PATTERN = /(?:^|\s)'(.+)'/;
 const TOTALS_LABEL_PATTERN =
   /^\W{0,3}((grand |sub-?)?total(s|es)?|sum|suma)( (de )?(general|total|blocks?|items?|bloques|objetos|materials|materiales))?( count)?\W{0,3}$/i;
@@ -78,7 +78,8 @@ export function parseList(input: string, context: ReadContext): ParsedList | Lis
 
   const { preamble, sections } = splitSections(lines, context);
   const captions = readTypedLines(preamble, context);
-  const lists = sections.map((section) => readSection(section, context));
+  const isPlacement = preamble.some((line) => line.includes("for placement '"));
+  const lists = sections.map((section) => readSection(section, { ...context, isPlacement }));
   const rows = [
     ...captions.rowsByLine.flat().filter(isEntry),
     ...lists.flatMap((list) => list.rows),

@@ -37,9 +37,9 @@ function listMissingItems(lines: readonly ListLine[]) {
 }
 
 /** The item's name, with its id wherever the name alone could be read back as another item. */
-function formatItemLabel(
+export function formatItemLabel(
   itemId: string,
-  { catalog, language }: ListExport,
+  { catalog, language }: Pick<ListExport, 'catalog' | 'language'>,
   itemSearch: ItemSearch,
 ): string {
   const item = catalog.findItem(itemId);
@@ -76,13 +76,18 @@ export function writeListCsv({ lines, language, catalog }: ListExport): string {
   return `${BYTE_ORDER_MARK}${csv}\r\n`;
 }
 
-/** Custom items have no id that the game accepts, so they go under a key of their own. */
+/** A variant's id, such as "minecraft:potion/swiftness", is ours, as is a custom item's. */
+function isGameId(itemId: string): boolean {
+  return !isCustomItemId(itemId) && !itemId.includes('/');
+}
+
+/** Items without an id that the game accepts go under a key of their own. */
 export function writeLitematicaJson({ name, lines, gameVersion }: ListExport): string {
   const missingItems = listMissingItems(lines);
   const items = missingItems
-    .filter(({ id }) => !isCustomItemId(id))
+    .filter(({ id }) => isGameId(id))
     .map(({ id, count }) => ({ id: getItemIdInVersion(id, gameVersion), count }));
-  const customItems = missingItems.filter(({ id }) => isCustomItemId(id));
+  const customItems = missingItems.filter(({ id }) => !isGameId(id));
   return `${JSON.stringify({ name, items, ...(customItems.length > 0 && { customItems }) }, null, 2)}\n`;
 }
 

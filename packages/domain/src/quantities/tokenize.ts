@@ -9,7 +9,7 @@ export interface Token {
 
 // The first character decides the alternative, so matching never backtracks far.
 const TOKEN_PATTERN =
-  /([\d０-９]+(?:[.,'’]\d+){0,4}(?:[eE]\+\d+)?)|(\p{L}[\p{L}\p{M}]*)|[^\s\p{Cf}\p{M}]/gu;
+  /([\d０-９]+(?:[.,'’][\d０-９]+){0,4}(?:[eE]\+\d+)?)|(\p{L}[\p{L}\p{M}]*)|[^\s\p{Cf}\p{M}]/gu;
 const ASCII_PATTERN = /^[ -~]*$/;
 const ACCENT_PATTERN = /[\u0300-\u036f]/g;
 

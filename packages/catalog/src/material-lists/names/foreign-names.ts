@@ -2,7 +2,7 @@ import { importItemPaths, NAME_IMPORTERS } from '../../../data/list-names/import
 import { BASE_PACK_ID } from '../../items/index.ts';
 import { splitContentWords, type ItemSearch } from '../../search/index.ts';
 import type { ForeignNames, ParsedRow } from '../rows/types.ts';
-import { normalizeName } from '../rows/words.ts';
+import { isCatalogWord, normalizeName } from '../rows/words.ts';
 import { isRecognized } from './match-name.ts';
 import { isKindName } from './suggest-items.ts';
 
@@ -22,10 +22,6 @@ const MIN_FOREIGN_ROW_SHARE = 0.2;
 const MIN_ROWS_TO_JUDGE_LANGUAGE = 5;
 
 const namesByLocale = new Map<ForeignLocale, ForeignNames>();
-
-function isCatalogWord(word: string, { isKnownWord }: ItemSearch): boolean {
-  return [word, word.replace(/s$/, ''), word.replace(/es$/, '')].some(isKnownWord);
-}
 
 function listUnknownNames(rows: readonly ParsedRow[]): string[] {
   return rows.filter((row) => !isRecognized(row) && !isKindName(row.name)).map(({ name }) => name);

@@ -16,7 +16,7 @@ export const NO_MATCH: ItemMatch = { itemId: null, candidateIds: [] };
 export const BLOCK_WORDS = createWordSet('block blocks bloque bloques');
 
 /** An id with an optional block state: "minecraft:oak_slab[type=double]". */
-const ID_PATTERN = /^([\w.-]+:[\w./-]+)(?:\[([\w=, ]*)\])?$/;
+const ID_PATTERN = /^([\w.-]+:\w[\w./-]*)(?:\[([\w=, ]*)\])?$/;
 /** "Cobblestone (walls)" is not "Cobblestone Wall", although both have the same words. */
 const CLAUSE_PUNCTUATION_PATTERN = /[,;:([{–—+<>✓✔✅]|\s-\s|\.\s/;
 /** Items that are blocks although their names do not say so. "Blocks of wheat" are not wheat. */

@@ -1,7 +1,7 @@
 import { BASE_PACK_ID, getItemPath, isCustomItemId, type Language } from '../../items/index.ts';
 import { createRowFilter, splitContentWords, type ItemSearch } from '../../search/index.ts';
 import type { ForeignNames, MatchContext, ParsedRow } from '../rows/types.ts';
-import { createWordSet } from '../rows/words.ts';
+import { createWordSet, isCatalogWord } from '../rows/words.ts';
 
 /** Words that say only that any member of a kind will do. */
 const INDEFINITE_WORDS = createWordSet(`
@@ -63,7 +63,10 @@ function searchItemIds(
 ): string[] {
   const { enabledPacks } = scope;
   const queries = listQueries(words.slice(0, MAX_QUERY_WORDS), itemSearch);
-  for (const searchScope of [scope, { ...(enabledPacks && { enabledPacks }) }, {}]) {
+  const scopes = [scope, { ...(enabledPacks && { enabledPacks }) }];
+  // Among thousands of other packs' items, every word is a typo of something.
+  if (words.every((word) => isCatalogWord(word, itemSearch))) scopes.push({});
+  for (const searchScope of scopes) {
     for (const query of queries) {
       const items = itemSearch.search(query, { language, scope: searchScope });
       if (items.length > 0) return items.map(({ id }) => id);

@@ -1,4 +1,4 @@
-import { splitContentWords } from '../../search/index.ts';
+import { splitContentWords, type ItemSearch } from '../../search/index.ts';
 
 /** `words` is separated by whitespace, and written as the tokenizer gives them. */
 export function createWordSet(words: string): ReadonlySet<string> {
@@ -9,3 +9,9 @@ export function createWordSet(words: string): ReadonlySet<string> {
 export function normalizeName(name: string): string {
   return splitContentWords(name).join(' ');
 }
+
+/** Whether any item's name has `word` or its singular. */
+export function isCatalogWord(word: string, { isKnownWord }: ItemSearch): boolean {
+  return [word, word.replace(/s$/, ''), word.replace(/es$/, '')].some(isKnownWord);
+}
+

@@ -148,7 +148,7 @@ function readColumnGroup(group: ColumnGroup, context: ReadContext) {
     units: unitCells.map((cell) => findUnit(tokenize(cell.slice(0, IMPORT_LIMITS.rowLength)))),
     separatorMeaning: context.separatorMeaning,
   };
-  const assignment = assignColumns(group, facts, context.answers);
+  const assignment = assignColumns(group, facts, context);
   const { questions, total } = assignment;
   const isUndecided = questions.some((question) => !isAnswered(question, context.answers));
   const otherColumns = columns.filter(

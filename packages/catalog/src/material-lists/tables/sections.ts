@@ -15,6 +15,12 @@ export interface Section {
   readonly lines: (string | readonly string[])[];
 }
 
+interface Layout {
+  /** The lines above the first header. */
+  readonly preamble: readonly string[];
+  readonly sections: readonly Section[];
+}
+
 const DELIMITERS = ['\t', '|', ';', ','];
 const MAX_PREAMBLE_LINES = 30;
 const MAX_ROW_LENGTH = 2_000;
@@ -73,7 +79,7 @@ function findDelimiter(line: string, context: ReadContext): string | undefined {
 }
 
 /** Finds the rows of a table that has no header, or one in unknown words. */
-function createUnheadedSection(sourceLines: readonly string[], context: ReadContext): Section {
+function findUnheadedTable(sourceLines: readonly string[], context: ReadContext): Layout {
   const delimiters = sourceLines.map((line) => findDelimiter(line, context));
   const lines = sourceLines.map((line, index) => {
     const delimiter = delimiters[index];
@@ -89,15 +95,15 @@ function createUnheadedSection(sourceLines: readonly string[], context: ReadCont
     headings.length === lines[firstRowIndex]?.length &&
     headings.filter((cell) => cell !== '').length > 1 &&
     !headings.some((cell) => /^\d/.test(cell) || isRecognized(readEntry(cell, context)));
-  return isHeader
-    ? { headings, lines: lines.filter((_, index) => index !== firstRowIndex - 1) }
-    : { headings: undefined, lines };
+  if (!isHeader) return { preamble: [], sections: [{ headings: undefined, lines }] };
+  const headerLine = sourceLines[firstRowIndex - 1];
+  const bodyLines = lines.filter((_, index) => index >= firstRowIndex && sourceLines[index] !== headerLine);
+  return { preamble: sourceLines.slice(0, firstRowIndex - 1), sections: [{ headings, lines: bodyLines }] };
 }
 
-/** `preamble` is the lines above the first header. */
-export function splitSections(lines: readonly string[], context: ReadContext) {
+export function splitSections(lines: readonly string[], context: ReadContext): Layout {
   const header = findHeader(lines);
-  if (!header) return { preamble: [], sections: [createUnheadedSection(lines, context)] };
+  if (!header) return findUnheadedTable(lines, context);
   return {
     preamble: lines.slice(0, header.lineIndex),
     sections: splitAtHeaders(splitRows(lines.slice(header.lineIndex), header.delimiter)),

@@ -24,6 +24,8 @@ export interface AmountCell {
 }
 
 const DIGITS_PATTERN = /^\d{1,9}$/;
+/** "(3 x 64 + 5)". A plain number in brackets is an accountant's negative. */
+const BRACKETED_PATTERN = /^\((?=.*[a-z×])([^()]+)\)$/i;
 const BLANK_PATTERN = /^[\s–—-]*$/;
 const CONTAINER_PATTERN = /box|shulker|chest|caja|cofre/i;
 
@@ -59,7 +61,7 @@ export function readAmountCell(
   }
   if (BLANK_PATTERN.test(text)) return { amount: NO_AMOUNT, remarks: [] };
 
-  const writtenTokens = text.length > IMPORT_LIMITS.rowLength ? [] : tokenize(text);
+  const writtenTokens = text.length > IMPORT_LIMITS.rowLength ? [] : tokenize(text.replace(BRACKETED_PATTERN, ' $1'));
   const tokens = unit ? insertUnit(writtenTokens, unit) : writtenTokens;
   const match = listAmounts(tokens, 0, separatorMeaning).findLast(
     ({ end }) => end === tokens.length || isRemarkStart(tokens, end),

@@ -21,6 +21,8 @@ import { classifyRemark, isRemarkStart, sliceText, splitRemarks } from './remark
 export interface ReadContext extends MatchContext {
   readonly matchName: (name: string) => ItemMatch;
   readonly answers: FileAnswers;
+  /** Litematica counted the list against a placed build, so 0 missing means finished. */
+  readonly isPlacement?: boolean;
   readonly separatorMeaning: SeparatorMeaning | undefined;
 }
 

@@ -37,6 +37,8 @@ const MAX_SEPARATORS_PER_ENTRY = 6;
 const PUNCTUATION_SEPARATORS = createWordSet(', ; | 、 • ·');
 /** These also occur inside amounts and names: "3 stacks + 12", "flint and steel". */
 const CONJUNCTIONS = createWordSet('+ & and plus y e');
+/** The point of "2 st. + 4" ends no sentence. */
+const ABBREVIATION_PATTERN = /(\d ?(?:st|stks?|sb|pcs|uds))\./gi;
 /** Units that are also things to gather. */
 const CONTAINER_WORDS = createWordSet(
   'box boxes shulker shulkers chest chests caja cajas doble dobles',
@@ -139,7 +141,8 @@ function splitAtAmounts({ tokens, start, end }: Fragment): [start: number, end: 
  *
  *     line = entry { ("," | "and" | "+" | ".") entry }
  */
-export function readEntries(line: string, context: ReadContext): Entry[] {
+export function readEntries(sourceLine: string, context: ReadContext): Entry[] {
+  const line = sourceLine.replace(ABBREVIATION_PATTERN, '$1 ');
   const tokens = tokenize(line);
   const getOffsets = ({ start, end }: Pick<Fragment, 'start' | 'end'>) => ({
     start: tokens[start]?.start ?? 0,

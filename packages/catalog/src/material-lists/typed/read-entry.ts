@@ -8,6 +8,7 @@ import {
 } from '@village-planner/domain/quantities';
 import { BLOCK_WORDS, isMatched, isRecognized } from '../names/match-name.ts';
 import { IMPORT_LIMITS } from '../rows/limits.ts';
+import { isQuantity } from '../rows/quantities.ts';
 import type { ParsedRow } from '../rows/types.ts';
 import { createWordSet } from '../rows/words.ts';
 import { listAmounts, NO_AMOUNT, type Amount } from './amounts.ts';
@@ -80,7 +81,16 @@ export function skipFillerWords(tokens: readonly Token[]): number {
   return index < 0 ? tokens.length : index;
 }
 
-/** `amount ["(" remark ")"] ["of"] phrase` */
+/** Adds the 15 of "2 stacks of sand + 15". */
+function addTrailingItems(amount: Amount, tokens: readonly Token[]) {
+  const { quantity } = amount;
+  const plusIndex = tokens.length - 2;
+  const items = getTokenText(tokens, plusIndex) === '+' && readNumber(tokens, plusIndex + 1);
+  if (!items || !isQuantity(quantity) || quantity.items > 0) return { amount, nameEnd: tokens.length };
+  return { amount: { ...amount, quantity: { ...quantity, items: items.value } }, nameEnd: plusIndex };
+}
+
+/** `amount ["(" remark ")"] ["of"] phrase ["+" number]` */
 function listAmountFirstReadings(
   text: string,
   tokens: readonly Token[],
@@ -103,9 +113,10 @@ function listAmountFirstReadings(
     if (nameStart >= tokens.length || BLOCK_WORDS.has(lastText) || lastText === 'item') return [];
     const mayStartName =
       CONTAINER_WORDS.has(lastText) && !PREPOSITIONS.has(getTokenText(tokens, end));
+    const { amount, nameEnd } = addTrailingItems(match.value, tokens);
     return {
-      phraseText: sliceText(text, tokens, nameStart),
-      amount: match.value,
+      phraseText: sliceText(text, tokens, nameStart, nameEnd),
+      amount,
       remarks: splitRemarks(text, tokens, end, remarkEnd),
       priority: mayStartName ? PRIORITIES.unlikely : PRIORITIES.amountFirst,
     };

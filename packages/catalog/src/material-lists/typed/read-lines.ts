@@ -24,6 +24,8 @@ const DISTRIBUTION_PATTERN = /\d[.,]\d{3}%/;
 /** The numeric block id that old WorldEdit versions append. */
 const NUMERIC_ID_PATTERN = / #\d{1,4}(:\d{1,2})?$/;
 
+const NUMBERED_HEADING_PATTERN = /^(layer|floor|level|step|part|capa|piso|planta|nivel|paso|parte) \d+$/i;
+
 /** The text export writes "custom:Name: 5", and the name may hold anything. */
 function readCustomLine(content: string, context: ReadContext): ParsedRow {
   const separatorIndex = content.lastIndexOf(': ');
@@ -82,6 +84,7 @@ function isHeading(line: MarkedLine, rows: readonly ParsedRow[], hasColonRows: b
   const { content, hasHeadingMarker } = line;
   if (content.length > IMPORT_LIMITS.rowLength) return false;
   if (rows.some((row) => hasAmount(row) && isRecognized(row))) return false;
+  if (NUMBERED_HEADING_PATTERN.test(content)) return true;
   // Among rows such as "Dirt: 5", "Stone:" is a row that lacks its amount.
   if (content.endsWith(':')) return !(hasColonRows && rows.some(isRecognized));
   return hasHeadingMarker && (line.isTitle || !rows.some(hasAmount));

@@ -110,6 +110,9 @@ describe('amounts in words', () => {
     ['1.125 stacks of stone', 72],
     ['2 sb 22 st 57 stone', 4921],
     ['1 shulker box and 3 stacks of stone', 1920],
+    ['2 stacks of stone + 15', 143],
+    ['stone: 2 st. + 4', 132],
+    ['１.５ stacks stone', 96],
     ['about 20 stone', 20],
     ['approx. 20 stone', 20],
     ['40+ stone', 40],
@@ -220,6 +223,7 @@ describe('layout', () => {
     ['a conjunction', '64 stone and 2 dirt'],
     ['section headings', 'Walls:\n64 stone\n**Floor**\n2 dirt'],
     ['amounts on lines of their own', 'Stone\n64\nDirt\nx2'],
+    ['a link and layers', 'https://example.com/a1\nLayer 1\n64 stone\nLayer 2\n2 dirt'],
     ['one line', '64 stone, 2 dirt.'],
     ['blank lines and old Mac line ends', '\r64 stone\r  \r2 dirt\r'],
   ])('reads a list with %s', async (_layout, text) => {
