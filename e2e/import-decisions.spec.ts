@@ -80,7 +80,8 @@ test.describe("a list's own text of what is missing", () => {
 });
 
 test.describe('a pack that needs another game version', () => {
-  const getPackSwitch = (page: Page) => page.getByRole('switch', { name: 'Turn on Create and use 1.21.1' });
+  const getPackSwitch = (page: Page) =>
+    page.getByRole('switch', { name: 'Turn on Create and use 1.21.1' });
 
   test.beforeEach(async ({ page }) => {
     await createWorld(page);

@@ -52,6 +52,14 @@ test('writes only changed and added lines', () => {
   expect(summarizeOps({})).toEqual(['line.put minecraft:stone', 'line.put minecraft:glass']);
 });
 
+test('writes taken progress with the target, so that it credits nobody', () => {
+  const options = { takesProgress: true };
+  const changes = compareLines([createLine('dirt', 5, 1)], [createLine('dirt', 5, 4)], options);
+  expect(createImportOps('list', changes, options)).toMatchObject([
+    { kind: 'line.put', args: { target: 5, have: 4 } },
+  ]);
+});
+
 test('removes absent lines first, on request', () => {
   expect(summarizeOps({ removesAbsent: true })[0]).toBe('line.remove minecraft:sand');
 });

@@ -115,11 +115,10 @@ function createLineOps(
   const ops: OpInput[] = [];
   if (!previous) {
     ops.push({ kind: 'line.put', args: { listId, itemId, target, initialHave: have } });
-  } else {
-    if (target !== previous.target)
-      ops.push({ kind: 'line.put', args: { listId, itemId, target } });
-    if (have !== previous.have)
-      ops.push({ kind: 'line.setHave', args: { listId, itemId, have, mode: 'total' } });
+  } else if (have !== previous.have) {
+    ops.push({ kind: 'line.put', args: { listId, itemId, target, have } });
+  } else if (target !== previous.target) {
+    ops.push({ kind: 'line.put', args: { listId, itemId, target } });
   }
   if (note && note !== previous?.note)
     ops.push({ kind: 'line.update', args: { listId, itemId, note } });

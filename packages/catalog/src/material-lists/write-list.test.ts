@@ -20,7 +20,11 @@ describe.each([
   ['JSON', writeLitematicaJson],
 ])('%s', (_format, writeList) => {
   test.each(['en', 'es'])('reads back every catalog item in %s', async (language) => {
-    const lines = createLines(catalog.items.map(({ id }) => id));
+    // The JSON form lists variants last.
+    const items = catalog.items.toSorted(
+      (left, right) => Number(!!left.variant) - Number(!!right.variant),
+    );
+    const lines = createLines(items.map(({ id }) => id));
     expect((await importText(writeList(createExport(lines, { language })))).lines).toEqual(lines);
   });
 

@@ -28,6 +28,7 @@ import {
   useSubmit,
 } from '../../ui/index.ts';
 import { getRefusalMessage, useDispatch } from '../save/use-dispatch.ts';
+import { useUndoableDispatch } from '../undo/use-undoable-dispatch.ts';
 import { createAddPacksOps, getScopeWithPacks } from './added-packs.ts';
 import { AvailabilityNotices } from './AvailabilityNotices.tsx';
 import { FileQuestions } from './FileQuestions.tsx';
@@ -79,6 +80,7 @@ export function ImportPreview({
 
   const { catalog } = matchContext;
   const listId = existingList?.id ?? newListId;
+  const { dispatchUndoable } = useUndoableDispatch(world.id, listId);
   const existingLines = worldLines.filter((line) => line.listId === existingList?.id);
   const isUpdate = existingLines.length > 0;
   const { rows, review, changes, choices, mayBeRemainder, hasOpenQuestion } = planImport(
@@ -107,12 +109,15 @@ export function ImportPreview({
       kind: 'list.create',
       args: { listId, kind: 'materials', name: name.value },
     };
-    return dispatch(world.id, [
+    const ops = [
       ...createAddPacksOps(world, addedPackIds),
       ...(existingList ? [] : [createOp]),
       ...createImportOps(listId, changes, choices),
       ...createRememberOps(draft.list.rows, rows),
-    ]);
+    ];
+    return isUpdate
+      ? dispatchUndoable(ops, t('preview.updated'), { changeKind: 'update' })
+      : dispatch(world.id, ops, { changeKind: 'import' });
   }
   const { submit } = useSubmit(saveList, () => onSaved(listId));
 

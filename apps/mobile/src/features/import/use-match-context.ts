@@ -12,7 +12,7 @@ export function useMatchContext(world: World): MatchContext | undefined {
   const choiceRows = useQuery(observePlanChoices, world.id);
   if (!catalog || !itemSearch || !choiceRows) return undefined;
   const choices = new Map(
-    [...choiceRows.values()].flatMap(({ subject, choice }) =>
+    choiceRows.flatMap(({ subject, choice }) =>
       choice === null ? [] : [[subject, choice] as const],
     ),
   );

@@ -81,6 +81,7 @@ export const transfer = {
     create: 'Create list',
     add: 'Add to list',
     update: 'Update list',
+    updated: 'List updated',
     nothingToImport: 'Every row is skipped, so there is nothing to import.',
     namesakeList: 'This world already has a list with this name.',
     updateNamesake: 'Update that list instead',

@@ -85,6 +85,7 @@ export const transfer: Translation<typeof english> = {
     create: 'Crear lista',
     add: 'Añadir a la lista',
     update: 'Actualizar lista',
+    updated: 'Lista actualizada',
     nothingToImport: 'Has omitido todas las filas: no hay nada que importar.',
     namesakeList: 'Este mundo ya tiene una lista con este nombre.',
     updateNamesake: 'Actualizar esa lista',

@@ -50,6 +50,11 @@ describe('equal names', () => {
     expect(await importTargets('5 cogwheels', { scope })).toEqual({ 'create:cogwheel': 5 });
   });
 
+  test("prefers a newer base game's item to that of a pack that is off", async () => {
+    const scope = { enabledPacks: ['minecraft'], gameVersion: '1.20.1' };
+    expect(await importTargets('5 Calcite Stairs', { scope })).toEqual({ calcite_stairs: 5 });
+  });
+
   test('prefers the enabled pack when two share a name', async () => {
     const scope = { enabledPacks: ['minecraft', 'botania'] };
     expect(await importTargets('5 Incense Stick', { scope })).toEqual({

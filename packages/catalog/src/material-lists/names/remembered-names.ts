@@ -4,20 +4,10 @@ import type { ImportRow, MatchContext } from '../rows/types.ts';
 import { normalizeName } from '../rows/words.ts';
 
 const SKIP_CHOICE = 'skip';
-/** The limit of a choice and its subject, which are printable ASCII. */
-const MAX_KEY_LENGTH = 400;
+const MAX_SUBJECT_LENGTH = 400;
 
 function createSubject(name: string): string {
-  return `name ${encodeURIComponent(normalizeName(name))}`;
-}
-
-function decodeItemId(choice: string): string | undefined {
-  try {
-    return [decodeURIComponent(choice)].find((itemId) => itemIdSchema.allows(itemId));
-  } catch {
-    // Any member's device may have written the choice.
-    return undefined;
-  }
+  return `name ${normalizeName(name)}`;
 }
 
 /** Applies the world's earlier answer for the row's name. */
@@ -31,10 +21,10 @@ export function applyRememberedName(
   if (choice === SKIP_CHOICE) {
     return row.itemId === null ? { ...row, isSkipped: true, isRemembered: true } : row;
   }
-  const itemId = decodeItemId(choice);
   // An answer that replaces a matched item holds only where the replacement is in use.
-  const isApplicable = itemId && (row.itemId === null || preferredItemIds?.has(itemId));
-  return isApplicable ? { ...row, itemId, isRemembered: true } : row;
+  const isApplicable =
+    itemIdSchema.allows(choice) && (row.itemId === null || preferredItemIds?.has(choice));
+  return isApplicable ? { ...row, itemId: choice, isRemembered: true } : row;
 }
 
 function findAnswer(original: ImportRow, { itemId, isSkipped }: ImportRow): string | undefined {
@@ -42,7 +32,7 @@ function findAnswer(original: ImportRow, { itemId, isSkipped }: ImportRow): stri
     const isUnmatched = original.itemId === null || original.isRemembered;
     return isUnmatched && !original.isSkipped ? SKIP_CHOICE : undefined;
   }
-  return itemId === null || itemId === original.itemId ? undefined : encodeURIComponent(itemId);
+  return itemId === null || itemId === original.itemId ? undefined : itemId;
 }
 
 /** The ops that store what the player chose for each name. `rows` are `originalRows`, corrected. */
@@ -56,6 +46,6 @@ export function createRememberOps(
     if (choice && normalizeName(row.name) !== '') choices.set(createSubject(row.name), choice);
   }
   return [...choices]
-    .filter((keys) => keys.every((key) => key.length <= MAX_KEY_LENGTH))
+    .filter(([subject]) => subject.length <= MAX_SUBJECT_LENGTH)
     .map(([subject, choice]) => ({ kind: 'plan.choose', args: { subject, choice } }));
 }

@@ -14,4 +14,3 @@ export function normalizeName(name: string): string {
 export function isCatalogWord(word: string, { isKnownWord }: ItemSearch): boolean {
   return [word, word.replace(/s$/, ''), word.replace(/es$/, '')].some(isKnownWord);
 }
-

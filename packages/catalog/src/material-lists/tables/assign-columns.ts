@@ -54,7 +54,10 @@ function chooseSum(table: Table, kind: 'amountColumns' | 'progressColumns', cand
 }
 
 /** Undefined while its question has no answer. */
-function chooseTotal(table: Table, { held, placed, missing }: ProgressColumns): Columns | undefined {
+function chooseTotal(
+  table: Table,
+  { held, placed, missing }: ProgressColumns,
+): Columns | undefined {
   const totals = listByRole(table, 'total');
   const named = totals.length > 0 ? totals : listByRole(table, 'amount');
   if (named.length > 0) {
@@ -82,12 +85,18 @@ function isMissingDerived(missing: AmountColumn, total: Columns, held: Columns):
 }
 
 /** Accounts for every column of numbers outside `total`: it is derived, is progress, or is asked about. */
-function assignOtherColumns(table: Table, total: Columns, headed: ProgressColumns): ProgressColumns {
+function assignOtherColumns(
+  table: Table,
+  total: Columns,
+  headed: ProgressColumns,
+): ProgressColumns {
   const { placed } = headed;
   const independentMissing = headed.missing.filter(
     (column) =>
       !total.includes(column) &&
-      ![[...headed.held, ...placed], placed].some((progress) => isMissingDerived(column, total, progress)),
+      ![[...headed.held, ...placed], placed].some((progress) =>
+        isMissingDerived(column, total, progress),
+      ),
   );
   const isMissingContradicted = listByRole(table, 'held', 'placed').length > 0;
   const held = [...headed.held];
@@ -101,14 +110,20 @@ function assignOtherColumns(table: Table, total: Columns, headed: ProgressColumn
 
   // In "House, Barn, Total", the other columns are the total's breakdown.
   const unassignedSums = sumCounts(unassigned).map((sum) => sum ?? 0);
-  const isBreakdown = total.every((column) => column.role !== 'unknown' && isDifferenceColumn(column, unassignedSums, []));
+  const isBreakdown = total.every(
+    (column) => column.role !== 'unknown' && isDifferenceColumn(column, unassignedSums, []),
+  );
   for (const column of isBreakdown ? [] : unassigned) {
     const isDerived =
       !column.counts.some(Boolean) ||
       restatesProgress(table, column) ||
       isRestatingColumn(column, sumCounts(total), table.facts) ||
-      [held, missing].some((known) => isDifferenceColumn(column, sumCounts(total), sumCounts(known)));
-    const meaning = isDerived ? 'ignored' : table.askAboutColumn('meaning', column, ['held', 'missing', 'ignored']);
+      [held, missing].some((known) =>
+        isDifferenceColumn(column, sumCounts(total), sumCounts(known)),
+      );
+    const meaning = isDerived
+      ? 'ignored'
+      : table.askAboutColumn('meaning', column, ['held', 'missing', 'ignored']);
     // The answer may explain the next column too.
     if (meaning === undefined) break;
     if (meaning !== 'ignored') (meaning === 'held' ? held : missing).push(column);
@@ -118,7 +133,8 @@ function assignOtherColumns(table: Table, total: Columns, headed: ProgressColumn
 
 /** The brackets of "Amount (wagons)" may hold a unit. */
 function confirmTotalUnit(table: Table, column: AmountColumn): AmountColumn {
-  if (column.role !== 'unknown' || column.unit || !/\(\p{L}{2}/u.test(column.heading)) return column;
+  if (column.role !== 'unknown' || column.unit || !/\(\p{L}{2}/u.test(column.heading))
+    return column;
   const unit = table.askAboutColumn('unit', column, ['items', 'stack', 'sb']);
   return readAmountColumn({ ...column, unit }, table.facts);
 }
@@ -127,23 +143,37 @@ function confirmTotalUnit(table: Table, column: AmountColumn): AmountColumn {
 function confirmProgressUnit(table: Table, column: AmountColumn, total: Columns): AmountColumn {
   const totalUnit = total.length === 1 ? total[0]?.unit : undefined;
   if (totalUnit === undefined || totalUnit === 'items' || column.unit !== undefined) return column;
-  const hasOwnUnits = listQuantities(column).some(({ shulkerBoxes, stacks }) => shulkerBoxes + stacks > 0);
+  const hasOwnUnits = listQuantities(column).some(
+    ({ shulkerBoxes, stacks }) => shulkerBoxes + stacks > 0,
+  );
   if (hasOwnUnits || !column.counts.some(Boolean)) return column;
   const unit = table.askAboutColumn('unit', column, [totalUnit, 'items']);
   return readAmountColumn({ ...column, unit }, table.facts);
 }
 
 /** Decides what each column of numbers means, and asks where the table does not tell. */
-export function assignColumns(group: ColumnGroup, facts: RowFacts, { answers, isPlacement }: ReadContext): ColumnAssignment {
-  const columns = group.columns.filter(({ content }) => content === 'amounts').map((column) => readAmountColumn(column, facts));
+export function assignColumns(
+  group: ColumnGroup,
+  facts: RowFacts,
+  { answers, isPlacement }: ReadContext,
+): ColumnAssignment {
+  const columns = group.columns
+    .filter(({ content }) => content === 'amounts')
+    .map((column) => readAmountColumn(column, facts));
   const table: Table = { ...createQuestionnaire(group, answers), columns, facts };
   const { questions } = table;
-  const chooseProgress = (...roles: ColumnRole[]) => chooseSum(table, 'progressColumns', listByRole(table, ...roles)) ?? [];
-  const headed = { held: chooseProgress('held', 'available'), placed: chooseProgress('placed'), missing: chooseProgress('missing') };
+  const chooseProgress = (...roles: ColumnRole[]) =>
+    chooseSum(table, 'progressColumns', listByRole(table, ...roles)) ?? [];
+  const headed = {
+    held: chooseProgress('held', 'available'),
+    placed: chooseProgress('placed'),
+    missing: chooseProgress('missing'),
+  };
 
   const total = chooseTotal(table, headed) ?? [];
   // A lone Have column that the player confirmed as the amount is no progress as well.
-  const isProgressTheTotal = headed.missing.length === 0 && total.some(({ role }) => PROGRESS_ROLES.includes(role));
+  const isProgressTheTotal =
+    headed.missing.length === 0 && total.some(({ role }) => PROGRESS_ROLES.includes(role));
   if (total.length === 0 || isProgressTheTotal) return { total, ...NO_PROGRESS, questions };
 
   const { held, placed, missing } = assignOtherColumns(table, total, headed);

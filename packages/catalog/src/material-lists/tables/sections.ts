@@ -97,8 +97,13 @@ function findUnheadedTable(sourceLines: readonly string[], context: ReadContext)
     !headings.some((cell) => /^\d/.test(cell) || isRecognized(readEntry(cell, context)));
   if (!isHeader) return { preamble: [], sections: [{ headings: undefined, lines }] };
   const headerLine = sourceLines[firstRowIndex - 1];
-  const bodyLines = lines.filter((_, index) => index >= firstRowIndex && sourceLines[index] !== headerLine);
-  return { preamble: sourceLines.slice(0, firstRowIndex - 1), sections: [{ headings, lines: bodyLines }] };
+  const bodyLines = lines.filter(
+    (_, index) => index >= firstRowIndex && sourceLines[index] !== headerLine,
+  );
+  return {
+    preamble: sourceLines.slice(0, firstRowIndex - 1),
+    sections: [{ headings, lines: bodyLines }],
+  };
 }
 
 export function splitSections(lines: readonly string[], context: ReadContext): Layout {

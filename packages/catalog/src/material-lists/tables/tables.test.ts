@@ -33,7 +33,9 @@ describe("Litematica's table", () => {
   });
 
   test('does not take an area analysis as built', async () => {
-    const table = createTable([['Hopper', 14, 0, 0]], { title: "Area Analysis for selection 'Barn'" });
+    const table = createTable([['Hopper', 14, 0, 0]], {
+      title: "Area Analysis for selection 'Barn'",
+    });
     expect((await importText(table)).lines[0].have).toBe(0);
   });
 
@@ -92,7 +94,10 @@ describe('spreadsheets', () => {
     ['a map art list', 'Block\tAmount\nStone\t1200 (18x64 + 48, 0.69 SB)\nDirt\t5'],
     ['unused rows with checkboxes', 'Item,Qty,Done\nStone,1200,FALSE\nDirt,5,FALSE\n,,FALSE'],
     ['stacks in brackets', 'Stone\t1200\t(18 x 64 + 48)\nDirt\t5\t'],
-    ['a repeated header in unknown words', '| 列表 |\n| 物品 | 总计 |\n| stone | 1200 |\n| dirt | 5 |\n| 物品 | 总计 |'],
+    [
+      'a repeated header in unknown words',
+      '| 列表 |\n| 物品 | 总计 |\n| stone | 1200 |\n| dirt | 5 |\n| 物品 | 总计 |',
+    ],
     ['players under Name', 'Name,Item,Qty\nSteve,Stone,1200\nAlex,Dirt,5'],
     ['CSV without a header', '"Stone",1200,1200,0\nDirt,5'],
   ])('reads %s', async (_layout, text) => {

@@ -61,7 +61,8 @@ export function readAmountCell(
   }
   if (BLANK_PATTERN.test(text)) return { amount: NO_AMOUNT, remarks: [] };
 
-  const writtenTokens = text.length > IMPORT_LIMITS.rowLength ? [] : tokenize(text.replace(BRACKETED_PATTERN, ' $1'));
+  const writtenTokens =
+    text.length > IMPORT_LIMITS.rowLength ? [] : tokenize(text.replace(BRACKETED_PATTERN, ' $1'));
   const tokens = unit ? insertUnit(writtenTokens, unit) : writtenTokens;
   const match = listAmounts(tokens, 0, separatorMeaning).findLast(
     ({ end }) => end === tokens.length || isRemarkStart(tokens, end),

@@ -86,8 +86,12 @@ function addTrailingItems(amount: Amount, tokens: readonly Token[]) {
   const { quantity } = amount;
   const plusIndex = tokens.length - 2;
   const items = getTokenText(tokens, plusIndex) === '+' && readNumber(tokens, plusIndex + 1);
-  if (!items || !isQuantity(quantity) || quantity.items > 0) return { amount, nameEnd: tokens.length };
-  return { amount: { ...amount, quantity: { ...quantity, items: items.value } }, nameEnd: plusIndex };
+  if (!items || !isQuantity(quantity) || quantity.items > 0)
+    return { amount, nameEnd: tokens.length };
+  return {
+    amount: { ...amount, quantity: { ...quantity, items: items.value } },
+    nameEnd: plusIndex,
+  };
 }
 
 /** `amount ["(" remark ")"] ["of"] phrase ["+" number]` */

@@ -24,7 +24,8 @@ const DISTRIBUTION_PATTERN = /\d[.,]\d{3}%/;
 /** The numeric block id that old WorldEdit versions append. */
 const NUMERIC_ID_PATTERN = / #\d{1,4}(:\d{1,2})?$/;
 
-const NUMBERED_HEADING_PATTERN = /^(layer|floor|level|step|part|capa|piso|planta|nivel|paso|parte) \d+$/i;
+const NUMBERED_HEADING_PATTERN =
+  /^(layer|floor|level|step|part|capa|piso|planta|nivel|paso|parte) \d+$/i;
 
 /** The text export writes "custom:Name: 5", and the name may hold anything. */
 function readCustomLine(content: string, context: ReadContext): ParsedRow {
