@@ -62,6 +62,7 @@ export const itemRules: ItemRules = {
     1: `*_focus *_robe *_robe_* *_hat *_hat_* *_crown *_cape *_turban *_glove *_sash *_charm
        *_necklace *_monocle *_scythe *_blade *_mace *_scroll *_bag *brew grimoire_of_* pendant_of_*
        totem_of_* arca_compass cauldron_ladle focus_pack infernal_tome philosophers_stone
-       stormlander`,
+       stormlander blade_of_ender blazing_helm malefic_helm cursed_knight_*_old command_horn
+       raiding_horn esoteric_tesseract eternal_cauldron haunted_broom wicked_boline`,
   },
 };
