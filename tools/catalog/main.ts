@@ -9,7 +9,7 @@ const USAGE = 'Usage: npm run catalog:build -- SOURCE_DIRECTORY [--check] [--onl
 const DATA_DIRECTORY = join(import.meta.dirname, '../../packages/catalog/data');
 
 /** The stages whose output other stages load, in dependency order. */
-const FIRST_STAGE_NAMES = ['items', 'recipes', 'item-sources'];
+const FIRST_STAGE_NAMES = ['items', 'recipes', 'planner', 'item-sources'];
 
 interface StageModule {
   buildStage(sources: CatalogSources): StageOutput | Promise<StageOutput>;

@@ -24,8 +24,9 @@ export async function measureCoverage(
     itemIds
       .flatMap(
         (itemId) =>
-          createPlan(recipeBook, { goals: [{ itemId, target: 1, have: 0 }], stocks: [] }).materials,
+          createPlan(recipeBook, { lines: [{ listId: '', itemId, target: 1, have: 0 }] }).materials,
       )
+      .filter((material) => material.amount > material.toolAmount)
       .map((material) => material.resourceId),
   );
   const rawItemIds = itemIds.filter((itemId) => materialIds.has(itemId));

@@ -2,6 +2,9 @@ import {
   createFraction,
   isItemId,
   ROW_SEPARATOR,
+  ingredientRowSchema,
+  recipeRowSchema,
+  resourceRowSchema,
   type IngredientRow,
   type LocalizedName,
   type PackFile,
@@ -129,10 +132,14 @@ export function encodePack(
     ),
     dynamicRecipes,
     resourceIds: joinRows(resources.values),
-    resourceRows: joinRows(resourceRows.map((row) => JSON.stringify(row))),
-    ingredientRows: joinRows(ingredientRows.map((row) => JSON.stringify(row))),
+    resourceRows: joinRows(
+      resourceRows.map((row) => JSON.stringify(resourceRowSchema.assert(row))),
+    ),
+    ingredientRows: joinRows(
+      ingredientRows.map((row) => JSON.stringify(ingredientRowSchema.assert(row))),
+    ),
     recipeIds: joinRows(pack.recipes.map((recipe) => recipe.id)),
     recipeConditions,
-    recipeRows: joinRows(recipeRows.map((row) => JSON.stringify(row))),
+    recipeRows: joinRows(recipeRows.map((row) => JSON.stringify(recipeRowSchema.assert(row)))),
   };
 }

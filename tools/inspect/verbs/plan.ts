@@ -1,4 +1,12 @@
-import { createPlan, describeStep, type ResourceAmount } from '@village-planner/catalog/planner';
+import {
+  createPlan,
+  getReadyRunCount,
+  listLeftovers,
+  listStations,
+  listStepTotals,
+  type Material,
+  type ResourceAmount,
+} from '@village-planner/catalog/planner';
 import { loadRecipeBook } from '@village-planner/catalog/recipes';
 import { LIMITS } from '@village-planner/domain';
 import { chooseGameVersion, requireItem, type Verb } from '../verb.ts';
@@ -26,6 +34,17 @@ function indexAmounts(entries: readonly ResourceAmount[]): Record<string, number
   );
 }
 
+/** What is missing of an item for each use. Stock covers recipes first, then tools, then fuel. */
+function splitMaterial({ resourceId, amount, toolAmount, fuelAmount }: Material) {
+  const burnedAmount = Math.min(amount, fuelAmount);
+  const keptAmount = Math.min(amount - burnedAmount, toolAmount);
+  return {
+    consumed: { resourceId, amount: amount - burnedAmount - keptAmount },
+    kept: { resourceId, amount: keptAmount },
+    burned: { resourceId, amount: burnedAmount },
+  };
+}
+
 export const verb: Verb = {
   usage: 'plan ITEM=COUNT… [--stock ITEM=COUNT]… [--stonecutter]',
   options: { stock: { type: 'string', multiple: true }, stonecutter: { type: 'boolean' } },
@@ -35,29 +54,27 @@ export const verb: Verb = {
     const stock = parseCounts([options.stock ?? []].flat().map(String), LIMITS.total);
     const gameVersion = chooseGameVersion(scope, [...targets.keys(), ...stock.keys()]);
     const plan = createPlan(await loadRecipeBook({ ...scope, gameVersion }), {
-      goals: [...targets].map(([itemId, target]) => ({ itemId, target, have: 0 })),
-      stocks: [...stock].map(([itemId, have]) => ({ itemId, have })),
+      lines: [...targets].map(([itemId, target]) => ({ listId: '', itemId, target, have: 0 })),
+      spare: stock,
       preferStonecutter: options.stonecutter === true,
     });
+    const materials = plan.materials.map(splitMaterial);
     return {
-      gather: indexAmounts(plan.materials),
-      steps: plan.steps.map((step) => {
-        const details = describeStep(plan, step);
-        return {
-          recipe: step.recipe.id,
-          process: step.recipe.process.id,
-          runs: step.runCount,
-          readyRuns: details.readyRunCount,
-          inputs: indexAmounts(details.inputs),
-          tools: indexAmounts(details.tools),
-          outputs: { [step.productId]: step.productAmount, ...indexAmounts(details.byProducts) },
-        };
-      }),
-      tools: indexAmounts(plan.tools),
-      fuel: indexAmounts(plan.fuel ? [plan.fuel] : []),
-      leftovers: indexAmounts(plan.leftovers),
+      gather: indexAmounts(materials.map(({ consumed }) => consumed)),
+      steps: listStepTotals(plan).map(({ step, inputs, outputs }) => ({
+        recipe: step.recipe.id,
+        process: step.recipe.process.id,
+        runs: step.runCount,
+        readyRuns: getReadyRunCount(plan, step),
+        inputs: indexAmounts(inputs),
+        tools: indexAmounts(step.tools),
+        outputs: { [step.productId]: step.productAmount, ...indexAmounts(outputs) },
+      })),
+      tools: indexAmounts(materials.map(({ kept }) => kept)),
+      fuel: indexAmounts(materials.map(({ burned }) => burned)),
+      leftovers: indexAmounts(listLeftovers(plan)),
       substances: indexAmounts(plan.substances),
-      stations: plan.stationItemIds,
+      stations: listStations(plan).map(({ itemId }) => itemId),
     };
   },
 };

@@ -1,20 +1,17 @@
-export { createMemberChoice, createSourceChoice, GATHER_SOURCE, parseChoices } from './choices.ts';
-export { createPlan } from './create-plan.ts';
-export { getInputId } from './defaults/candidate-recipes.ts';
-export { getDefaultRecipe } from './defaults/default-recipe.ts';
-export { describeStep, findStep, type StepDetails, type StepInput } from './describe-step.ts';
-export { createPlanLogOps, getLogAmounts, type PlanLogTarget } from './log-ops.ts';
-export {
-  countAlternatives,
-  getPurpose,
-  getSource,
-  getStockStatus,
-  isRawMaterial,
-  isTool,
-  listMemberSelections,
-  listToolGoalIds,
-  type MemberSelection,
-} from './queries.ts';
-export { getGoalStockChanges } from './stock-usage.ts';
-export type * from './types.ts';
-export { listUsableRecipes } from './usable-recipes.ts';
+export { createPlan, type PlanRequest } from './create-plan.ts';
+export { createGatherEntryOps, getGatherAmounts } from './entries/gather-entry.ts';
+export { getLineCraft, listTakeOps } from './entries/line-entry.ts';
+export * from './entries/step-entry.ts';
+export * from './graph/choices.ts';
+export { findProducer } from './graph/resources.ts';
+export { listUsableRecipes, selectMember, WOOD_INGREDIENT_KEY } from './graph/selection.ts';
+export * from './queries/describe-step.ts';
+export * from './queries/purposes.ts';
+export { getLoggedRunCount, getReadyRunCount, isStepReady } from './queries/readiness.ts';
+export * from './queries/sources.ts';
+export { listStations, type Station } from './queries/stations.ts';
+export * from './queries/totals.ts';
+export type { InputPart } from './solve/inventory.ts';
+export { solvePlan } from './solve/solve-plan.ts';
+export type { Material, Plan, PlanStep, ResourceAmount } from './solve/types.ts';
+export * from './suggestions.ts';

@@ -1,5 +1,7 @@
+import { IMPORTERS as DEFAULTS_IMPORTERS } from '../../data/planner/importers.ts';
 import { IMPORTERS } from '../../data/recipes/importers.ts';
 import { BASE_PACK_ID, getCatalogVersion } from '../items/index.ts';
+import { defaultsFileSchema } from './defaults-file.ts';
 import { memoize } from './memoize.ts';
 import { packFileSchema } from './pack-file.ts';
 import { createRecipeBook } from './recipe-book.ts';
@@ -13,6 +15,15 @@ function listImporters({ gameVersion, enabledPacks }: RecipeScope) {
     (importer) =>
       importer.gameVersions.includes(getCatalogVersion(gameVersion)) &&
       (importer.packId === BASE_PACK_ID || !enabledPacks || enabledPacks.includes(importer.packId)),
+  );
+}
+
+function importFiles<File>(
+  importers: readonly { importFile: () => Promise<{ default: unknown }> }[],
+  validateFile: (content: unknown) => File,
+): Promise<File[]> {
+  return Promise.all(
+    importers.map(async ({ importFile }) => validateFile((await importFile()).default)),
   );
 }
 
@@ -34,12 +45,16 @@ export function findLoadedRecipeBook(scope: RecipeScope): RecipeBook | undefined
  * so a world that was made by a newer app still opens.
  */
 export async function loadRecipeBook(scope: RecipeScope): Promise<RecipeBook> {
-  const files = await Promise.all(
-    listImporters(scope).map(async ({ importFile }) =>
-      validatePackFile((await importFile()).default),
-    ),
+  const importers = listImporters(scope);
+  const defaultsImporters = DEFAULTS_IMPORTERS.filter(({ packId }) =>
+    importers.some((importer) => importer.packId === packId),
   );
-  const book = findLoadedRecipeBook(scope) ?? createRecipeBook(scope.gameVersion, files);
+  const [files, defaultsFiles] = await Promise.all([
+    importFiles(importers, validatePackFile),
+    importFiles(defaultsImporters, (content) => defaultsFileSchema.assert(content)),
+  ]);
+  const book =
+    findLoadedRecipeBook(scope) ?? createRecipeBook(scope.gameVersion, files, defaultsFiles);
   bookByScopeKey.set(getRecipeScopeKey(scope), book);
   return book;
 }

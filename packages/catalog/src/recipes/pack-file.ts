@@ -3,12 +3,12 @@ import { type as arkType } from 'arktype';
 /*
  * The format of the files in `data/recipes/`. Each large table is one string of rows, and
  * each row is JSON text, so that loading a pack compiles few literals and parses no recipe. A
- * number in a row is an index into another table.
+ * number in a row is an index into another table. The builder validates each row, so the app does not.
  */
 
 export const ROW_SEPARATOR = ' ';
 
-// A screen validates so few rows that compiling the validators would cost more than it saves.
+// The app validates so few files that compiling the validators would cost more than it saves.
 const { type } = arkType.scope({}, { jitless: true });
 
 const localizedName = type({

@@ -1,10 +1,9 @@
 import { memoize } from './memoize.ts';
 import {
-  ingredientRowSchema,
-  recipeRowSchema,
-  resourceRowSchema,
   ROW_SEPARATOR,
+  type IngredientRow,
   type PackFile,
+  type RecipeRow,
   type ResourceRow,
 } from './pack-file.ts';
 import type { DynamicRecipe, Ingredient, Process, Recipe, Substance } from './types.ts';
@@ -40,15 +39,20 @@ export function createPackReader(
   );
   const resourceIndexById = new Map<string, number>();
   resourceIds.forEach((resourceId, index) => resourceIndexById.set(resourceId, index));
+  const recipeIndexById = new Map<string, number | undefined>();
+  recipeIds.forEach((recipeId, index) => recipeIndexById.set(recipeId, index));
+  for (const [formerId, recipeId] of Object.entries(file.recipeIdByFormerId)) {
+    recipeIndexById.set(formerId, recipeIndexById.get(formerId) ?? recipeIndexById.get(recipeId));
+  }
 
   function readResourceRow(resourceId: string): ResourceRow {
     const index = resourceIndexById.get(resourceId);
     if (index === undefined) return [[], []];
-    return resourceRowSchema.assert(JSON.parse(getRow(resourceRows, index)));
+    return JSON.parse(getRow(resourceRows, index)) as ResourceRow;
   }
 
-  const readIngredientRow = memoize((index: number) =>
-    ingredientRowSchema.assert(JSON.parse(getRow(ingredientRows, index))),
+  const readIngredientRow = memoize(
+    (index: number) => JSON.parse(getRow(ingredientRows, index)) as IngredientRow,
   );
 
   const readIngredient = memoize((index: number): Ingredient => {
@@ -74,9 +78,9 @@ export function createPackReader(
   }
 
   const readRecipe = memoize((index: number): Recipe => {
-    const [process, inputs, outputs, returnsContainers, details] = recipeRowSchema.assert(
-      JSON.parse(getRow(recipeRows, index)),
-    );
+    const [process, inputs, outputs, returnsContainers, details] = JSON.parse(
+      getRow(recipeRows, index),
+    ) as RecipeRow;
     const { grid = null, sequence = null, requirements = [], durationTicks = null } = details;
     return {
       id: getRow(recipeIds, index),
@@ -108,10 +112,12 @@ export function createPackReader(
     };
   });
 
+  function isRecipeInScope(index: number): boolean {
+    return getRow(conditionResults, getRow(file.recipeConditions, index));
+  }
+
   function readRecipesInScope(indexes: readonly number[]): Recipe[] {
-    return indexes
-      .filter((index) => conditionResults[getRow(file.recipeConditions, index)])
-      .map(readRecipe);
+    return indexes.filter(isRecipeInScope).map(readRecipe);
   }
 
   function readDynamicRecipesInScope(rows: PackFile['dynamicRecipes']): DynamicRecipe[] {
@@ -125,16 +131,10 @@ export function createPackReader(
       }));
   }
 
-  function findRecipeIndex(recipeId: string): number {
-    const index = recipeIds.indexOf(recipeId);
-    const currentId = file.recipeIdByFormerId[recipeId];
-    return index < 0 && currentId !== undefined ? recipeIds.indexOf(currentId) : index;
-  }
-
   return {
     getRecipe(recipeId: string): Recipe | undefined {
-      const index = findRecipeIndex(recipeId);
-      return index < 0 ? undefined : readRecipesInScope([index])[0];
+      const index = recipeIndexById.get(recipeId);
+      return index !== undefined && isRecipeInScope(index) ? readRecipe(index) : undefined;
     },
     getRecipesByOutput(resourceId: string): Recipe[] {
       const [recipes] = readResourceRow(resourceId);

@@ -1,8 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import baseGameFile from '../../data/recipes/minecraft-26.2.json' with { type: 'json' };
 import { findLoadedRecipeBook, loadRecipeBook } from './index.ts';
-import { packFileSchema } from './pack-file.ts';
-import { createRecipeBook } from './recipe-book.ts';
+import { packFileSchema, recipeRowSchema } from './pack-file.ts';
 
 function loadBook(...enabledPacks) {
   return loadRecipeBook({ gameVersion: '1.20.1', enabledPacks });
@@ -155,9 +154,9 @@ describe('validation', () => {
     );
   });
 
-  it('rejects a row with an amount of zero when it is decoded', () => {
-    const recipeRows = '[0,[[0,0,0]],[[0,1,1,1]],0,{}]';
-    const book = createRecipeBook('26.2', [{ ...baseGameFile, recipeRows }]);
-    expect(() => book.listRecipes()).toThrow('must be positive');
+  it('rejects a row with an amount of zero', () => {
+    expect(() => recipeRowSchema.assert([0, [[0, 0, 0]], [[0, 1, 1, 1]], 0, {}])).toThrow(
+      'must be positive',
+    );
   });
 });

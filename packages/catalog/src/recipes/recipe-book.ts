@@ -1,7 +1,9 @@
-import { BASE_PACK_ID } from '../items/index.ts';
+import { BASE_PACK_ID, getCatalogVersion } from '../items/index.ts';
+import type { DefaultsFile } from './defaults-file.ts';
 import { memoize } from './memoize.ts';
 import type { PackFile } from './pack-file.ts';
 import { createPackReader } from './pack-reader.ts';
+import { createRecipeDefaults } from './recipe-defaults.ts';
 import type { Ingredient, Recipe, RecipeBook } from './types.ts';
 
 /** The base game's recipes come from several files, so they are put in the order of their ids. */
@@ -12,7 +14,11 @@ function sortRecipes(recipes: readonly Recipe[]): Recipe[] {
 }
 
 /** `files` holds the files of the enabled packs, in pack order. */
-export function createRecipeBook(gameVersion: string, files: readonly PackFile[]): RecipeBook {
+export function createRecipeBook(
+  gameVersion: string,
+  files: readonly PackFile[],
+  defaultsFiles: readonly DefaultsFile[],
+): RecipeBook {
   const packIds = [...new Set(files.map((file) => file.packId))];
   const ingredientByKey = new Map<string, Ingredient>();
   const packs = files.map((file) => createPackReader(file, packIds, ingredientByKey));
@@ -22,11 +28,19 @@ export function createRecipeBook(gameVersion: string, files: readonly PackFile[]
   const containerByItemId = new Map(
     files.flatMap((file) => Object.entries(file.containerByItemId)),
   );
+  const getRecipe = memoize((recipeId: string) => {
+    for (const pack of packs) {
+      const recipe = pack.getRecipe(recipeId);
+      if (recipe) return recipe;
+    }
+    return undefined;
+  });
 
   return {
     gameVersion,
     packIds,
-    getRecipe: memoize((recipeId) => packs.map((pack) => pack.getRecipe(recipeId)).find(Boolean)),
+    defaults: createRecipeDefaults(getCatalogVersion(gameVersion), defaultsFiles, getRecipe),
+    getRecipe,
     getRecipesByOutput: memoize((resourceId) =>
       sortRecipes(packs.flatMap((pack) => pack.getRecipesByOutput(resourceId))),
     ),

@@ -115,6 +115,32 @@ export interface DynamicRecipe {
   readonly note: LocalizedName;
 }
 
+/** `perInput`: one station for each item that a run takes. */
+export type StationCount = number | 'perInput';
+
+/** How a survival player gets things, as the catalog builder worked it out. */
+export interface RecipeDefaults {
+  /** Undefined: the resource is gathered. */
+  findRecipe(resourceId: string): Recipe | undefined;
+  /** Undefined when the stonecutter changes nothing for the item. */
+  findStonecutterRecipe(itemId: string): Recipe | undefined;
+  /** The recipes that pack or unpack other items into this one, and that can be undone. */
+  listLosslessRecipes(itemId: string): readonly Recipe[];
+  /** The recipes that replace defaults while one of `selfMadeStationIds` is made. */
+  listPartRecipes(stationId: string): readonly Recipe[];
+  /** The everyday member: oak, cobblestone, white. */
+  getMember(recipe: Recipe, ingredient: Ingredient): string;
+  /** The log that a wooden item is made of. */
+  findWood(itemId: string): string | undefined;
+  getStationCount(stationId: string): StationCount;
+  /** Stations that the default recipes of their own parts need. */
+  readonly selfMadeStationIds: readonly string[];
+  /** Blocks with a recipe that are mined as they are with Silk Touch. */
+  readonly silkTouchItemIds: readonly string[];
+  /** Crafted items for which players commonly build a farm. */
+  readonly farmItemIds: readonly string[];
+}
+
 /**
  * The recipes of one scope, with conditions and replacements applied. Recipes are decoded on first
  * use and cached. Lists are in pack order, the base game first.
@@ -122,6 +148,7 @@ export interface DynamicRecipe {
 export interface RecipeBook {
   readonly gameVersion: string;
   readonly packIds: readonly string[];
+  readonly defaults: RecipeDefaults;
   /** Also takes an id that an earlier catalog gave the recipe. */
   getRecipe(recipeId: string): Recipe | undefined;
   /** Includes recipes that have the resource as a by-product. */

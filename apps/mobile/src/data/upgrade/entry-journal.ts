@@ -1,7 +1,8 @@
 import type { EntryTarget } from '../commands/entry-ops.ts';
 
 /** A Collected entry that version 1.0.0 showed before its commit. */
-export interface JournalEntry extends EntryTarget {
+export interface JournalEntry extends Omit<EntryTarget, 'kind'> {
+  kind: 'line' | 'material' | 'tool' | 'fuel' | 'step' | 'stock';
   opId: string;
   time: number;
   amount: number;

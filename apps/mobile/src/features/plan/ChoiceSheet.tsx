@@ -1,12 +1,11 @@
 import {
   createSourceChoice,
+  findProducer,
   GATHER_SOURCE,
-  getDefaultRecipe,
-  getInputId,
   getSource,
-  isRawMaterial,
   listMemberSelections,
   listUsableRecipes,
+  selectMember,
   type MemberSelection,
 } from '@village-planner/catalog/planner';
 import {
@@ -46,12 +45,13 @@ interface RecipeOptionProps {
 function RecipeOption({ recipe, resourceId, isDefault, isSelected, onPress }: RecipeOptionProps) {
   const { t } = useTranslation('plan');
   const { labels } = usePlanScreen();
+  const { settings } = usePlan().graph;
   const { numerator, denominator } = getExpectedYield(recipe, resourceId);
   const amount = labels.formatAmount(resourceId, numerator / denominator);
   const variant = recipe.outputs.find((output) => output.resourceId === resourceId)?.variant;
 
   function formatInput(input: RecipeInput): string {
-    const inputId = getInputId(recipe, input);
+    const inputId = selectMember(settings, recipe, input.ingredient);
     return `${labels.getResourceName(inputId)}\u00a0${labels.formatAmount(inputId, input.amount)}`;
   }
 
@@ -111,17 +111,16 @@ export function ChoiceSheet({ resourceId, onClose }: { resourceId: string; onClo
   const { saveChoice } = usePlanChoices(onClose);
   const [openSelection, setOpenSelection] = useState<MemberSelection | null>(null);
 
-  const { recipe: currentRecipe, isCycleBreak } = getSource(plan, resourceId);
-  const defaultRecipe = getDefaultRecipe(book, resourceId, preferStonecutter);
+  const { recipe: currentRecipe, defaultRecipe, isCycleBreak } = getSource(plan, resourceId);
   // An item that is only a tool or fuel is never crafted, so a recipe for it would change nothing.
-  const hasSource = currentRecipe !== null || isRawMaterial(plan, resourceId);
+  const hasSource = findProducer(plan.graph, resourceId) !== undefined;
   const otherRecipes = listUsableRecipes(book, resourceId).filter(
     (recipe) => recipe !== defaultRecipe,
   );
   const recipes = defaultRecipe ? [defaultRecipe, ...otherRecipes] : otherRecipes;
 
   /** The default is stored as no choice, so that it keeps following the stonecutter switch. */
-  function chooseRecipe(recipe: Recipe | null): void {
+  function chooseRecipe(recipe: Recipe | undefined): void {
     const source = recipe?.id ?? GATHER_SOURCE;
     void saveChoice(createSourceChoice(resourceId, recipe === defaultRecipe ? null : source));
   }
@@ -138,8 +137,8 @@ export function ChoiceSheet({ resourceId, onClose }: { resourceId: string; onClo
             title={t('choice.gather')}
             subtitle={defaultRecipe ? undefined : t('choice.default')}
             leading={<ItemSlot itemId="minecraft:iron_pickaxe" />}
-            isSelected={currentRecipe === null}
-            onPress={() => chooseRecipe(null)}
+            isSelected={currentRecipe === undefined}
+            onPress={() => chooseRecipe(undefined)}
           />
         </>
       )}

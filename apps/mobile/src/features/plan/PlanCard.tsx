@@ -47,19 +47,18 @@ export function PlanCard({ testID, resourceId, caption, amount, children }: Plan
 
 interface AmountPillProps {
   amount: number;
-  meaning: 'toGather' | 'toCraft' | 'inStock';
   itemName: string;
   onPress: () => void;
 }
 
-export function AmountPill({ amount, meaning, itemName, onPress }: AmountPillProps) {
+export function AmountPill({ amount, itemName, onPress }: AmountPillProps) {
   const styles = useStyles();
   const { t } = useTranslation('plan');
   const amountText = useFormatters().formatNumber(amount);
   return (
     <Touchable
       testID="plan-amount"
-      aria-label={t(meaning, { amount: amountText, item: itemName })}
+      aria-label={t('toGather', { amount: amountText, item: itemName })}
       onPress={onPress}
       style={styles.pill}
     >

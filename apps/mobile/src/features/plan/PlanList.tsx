@@ -11,8 +11,8 @@ import { usePlan, usePlanScreen } from './plan-context.ts';
 import { createRowArranger, type PlanRow, type PlanViewKind } from './plan-rows.ts';
 import { RequirementRow } from './RequirementRow.tsx';
 import { StepRow } from './StepRow.tsx';
-import { StockRow } from './StockRow.tsx';
 import { StonecutterSwitch } from './StonecutterSwitch.tsx';
+import { TakeRow } from './TakeRow.tsx';
 import { TileRow } from './TileRow.tsx';
 
 const EMPTY_STATE_ICONS = { gather: Pickaxe, craft: Hammer, noMatch: SearchX };
@@ -45,13 +45,13 @@ function renderListItem({ item }: { item: ListItem }) {
     case 'tiles':
       return <TileRow rows={item.rows} columnCount={item.columnCount} />;
     case 'step':
-      return <StepRow recipe={item.recipe} />;
+      return <StepRow stepKey={item.key} productId={item.resourceId} />;
     case 'material':
     case 'fuel':
     case 'tool':
       return <RequirementRow kind={item.type} itemId={item.resourceId} />;
     default:
-      return <StockRow itemId={item.resourceId} />;
+      return <TakeRow itemId={item.resourceId} />;
   }
 }
 

@@ -1,5 +1,5 @@
 import type { ItemCatalog } from '@village-planner/catalog/items';
-import { getLogAmounts, type PlanLogTarget } from '@village-planner/catalog/planner';
+import { createPurposes, getGatherAmounts } from '@village-planner/catalog/planner';
 import type { RecipeBook } from '@village-planner/catalog/recipes';
 import type { LogEntry } from '@village-planner/domain';
 import { useState, type ReactNode } from 'react';
@@ -10,13 +10,19 @@ import { getPlan } from '../../data/commands/load-plan.ts';
 import { useQuery } from '../../data/store/hooks/use-query.ts';
 import { useSettings, useWorld } from '../../data/store/hooks/use-rows.ts';
 import { observeMaterialLines } from '../../data/store/queries/lines.ts';
-import { observeStorageItems } from '../../data/store/queries/storage.ts';
+import { observeSpareAmounts } from '../../data/store/queries/storage.ts';
 import { observePlanChoices } from '../../data/store/queries/worlds.ts';
 import { LoadingState } from '../../ui/index.ts';
 import { AmountSheet } from '../log/AmountSheet.tsx';
 import { useLogEntry } from '../log/use-log-entry.ts';
 import { ChoiceSheet } from './ChoiceSheet.tsx';
-import { PlanContext, PlanScreenContext, usePlan, usePlanScreen } from './plan-context.ts';
+import {
+  PlanContext,
+  PlanScreenContext,
+  PurposesContext,
+  usePlan,
+  usePlanScreen,
+} from './plan-context.ts';
 import type { PlanViewKind } from './plan-rows.ts';
 import { PlanList } from './PlanList.tsx';
 
@@ -33,27 +39,24 @@ interface LoadedPlanViewProps extends PlanViewProps {
   preferStonecutter: boolean;
 }
 
-/** Plans during render, so that a write that changes lines and stock together plans once. */
+/** Plans during render, so that a write that changes lines and Storage together plans once. */
 function PlanProvider({ listId, children }: { listId: string; children: ReactNode }) {
   const { worldId, book, preferStonecutter } = usePlanScreen();
   const lines = useQuery(observeMaterialLines, listId);
-  const stocks = useQuery(observeStorageItems, worldId);
+  const spare = useQuery(observeSpareAmounts, worldId);
   const choices = useQuery(observePlanChoices, worldId);
-  if (!lines || !stocks || !choices) return <LoadingState />;
-  const plan = getPlan(book, lines, stocks, choices, preferStonecutter);
-  return <PlanContext value={plan}>{children}</PlanContext>;
+  if (!lines || !spare || !choices) return <LoadingState />;
+  const plan = getPlan(book, { lines, spare, choices, preferStonecutter });
+  return (
+    <PlanContext value={plan}>
+      <PurposesContext value={createPurposes(plan)}>{children}</PurposesContext>
+    </PlanContext>
+  );
 }
 
-function PlanAmountSheet({
-  logTarget,
-  onClose,
-}: {
-  logTarget: PlanLogTarget;
-  onClose: () => void;
-}) {
+function PlanAmountSheet({ itemId, onClose }: { itemId: string; onClose: () => void }) {
   const { catalog, labels, logAmount } = usePlanScreen();
-  const { have, target } = getLogAmounts(usePlan(), logTarget);
-  const { itemId } = logTarget;
+  const { have, target } = getGatherAmounts(usePlan(), itemId);
   return (
     <AmountSheet
       itemId={itemId}
@@ -61,7 +64,7 @@ function PlanAmountSheet({
       stackSize={catalog.getStackSize(itemId)}
       have={have}
       target={target}
-      onLog={(entry) => logAmount(logTarget, entry)}
+      onLog={(entry) => logAmount(itemId, entry)}
       onClose={onClose}
     />
   );
@@ -79,20 +82,21 @@ function LoadedPlanView({
   const labels = useResourceLabels(book);
   const logEntry = useLogEntry(worldId, listId);
   const isCompact = useSettings().compactRows;
-  const [amountTarget, setAmountTarget] = useState<PlanLogTarget | null>(null);
+  const [amountItemId, setAmountItemId] = useState<string | null>(null);
   const [choiceResourceId, setChoiceResourceId] = useState<string | null>(null);
 
-  const logAmount = ({ kind, itemId }: PlanLogTarget, entry: LogEntry) =>
-    logEntry({ kind, itemId, itemName: labels.getResourceName(itemId) }, entry);
+  const logAmount = (itemId: string, entry: LogEntry) =>
+    logEntry({ kind: 'gather', itemId, itemName: labels.getResourceName(itemId) }, entry);
   const screen = {
     worldId,
+    listId,
     preferStonecutter,
     book,
     catalog,
     labels,
     isCompact,
     logAmount,
-    openAmountSheet: setAmountTarget,
+    openAmountSheet: setAmountItemId,
     openChoiceSheet: setChoiceResourceId,
   };
 
@@ -100,8 +104,8 @@ function LoadedPlanView({
     <PlanScreenContext value={screen}>
       <PlanProvider listId={listId}>
         <PlanList key={view} view={view} filterText={filterText} />
-        {amountTarget && (
-          <PlanAmountSheet logTarget={amountTarget} onClose={() => setAmountTarget(null)} />
+        {amountItemId !== null && (
+          <PlanAmountSheet itemId={amountItemId} onClose={() => setAmountItemId(null)} />
         )}
         {choiceResourceId !== null && (
           <ChoiceSheet resourceId={choiceResourceId} onClose={() => setChoiceResourceId(null)} />

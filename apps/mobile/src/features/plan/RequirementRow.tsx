@@ -1,4 +1,4 @@
-import { getLogAmounts, getStockStatus, type Plan } from '@village-planner/catalog/planner';
+import { getGatherAmounts } from '@village-planner/catalog/planner';
 import { getRemaining } from '@village-planner/domain';
 import { StyleSheet, View } from 'react-native';
 import { joinDetails, useFormatters } from '../../i18n/index.ts';
@@ -6,9 +6,10 @@ import { ProgressBar, spacing, Text } from '../../ui/index.ts';
 import { ControlsLayout } from '../log/ControlsLayout.tsx';
 import { useAmountTexts } from '../log/use-amount-texts.ts';
 import { usePlan, usePlanScreen } from './plan-context.ts';
+import type { RequirementKind } from './plan-rows.ts';
 import { AmountPill, PlanCard } from './PlanCard.tsx';
 import { PlanQuickButtons } from './PlanQuickButtons.tsx';
-import { usePurposeText, type RequirementKind } from './use-purpose-text.ts';
+import { usePurposeText } from './use-purpose-text.ts';
 
 interface RequirementRowProps {
   kind: RequirementKind;
@@ -21,21 +22,10 @@ interface RequirementCardProps extends RequirementRowProps {
   purpose: string;
 }
 
-/** This row's share of the item's stock. A material also counts what its own goal line holds. */
-function getRowAmounts(plan: Plan, kind: RequirementKind, itemId: string) {
-  const requirements = { material: plan.materials, tool: plan.tools, fuel: [plan.fuel] }[kind];
-  const requirement = requirements.find((candidate) => candidate?.resourceId === itemId);
-  const stock = getStockStatus(plan, itemId);
-  const lineHave =
-    kind === 'material' ? getLogAmounts(plan, { kind, itemId }).have - stock.amount : 0;
-  const target = lineHave + (requirement?.requiredAmount ?? 0);
-  return { target, have: target - (requirement?.amount ?? 0) + stock.unusedAmount };
-}
-
 function RequirementCard({ kind, itemId, have, target, purpose }: RequirementCardProps) {
   const { formatStacks } = useFormatters();
   const { formatStatus } = useAmountTexts();
-  const { catalog, labels, isCompact, openAmountSheet } = usePlanScreen();
+  const { catalog, labels, isCompact, logAmount, openAmountSheet } = usePlanScreen();
   const name = labels.getResourceName(itemId);
   const remaining = getRemaining({ have, target });
   const stacks = formatStacks(remaining, catalog.getStackSize(itemId));
@@ -45,12 +35,7 @@ function RequirementCard({ kind, itemId, have, target, purpose }: RequirementCar
       resourceId={itemId}
       caption={isCompact ? joinDetails(stacks, purpose) : purpose}
       amount={
-        <AmountPill
-          amount={remaining}
-          meaning="toGather"
-          itemName={name}
-          onPress={() => openAmountSheet({ kind, itemId })}
-        />
+        <AmountPill amount={remaining} itemName={name} onPress={() => openAmountSheet(itemId)} />
       }
     >
       {!isCompact && (
@@ -63,7 +48,13 @@ function RequirementCard({ kind, itemId, have, target, purpose }: RequirementCar
               <ProgressBar fraction={remaining > 0 ? have / target : 1} />
             </View>
           }
-          buttons={<PlanQuickButtons kind={kind} itemId={itemId} isComplete={remaining === 0} />}
+          buttons={
+            <PlanQuickButtons
+              itemId={itemId}
+              isComplete={remaining === 0}
+              onLog={(entry) => void logAmount(itemId, entry)}
+            />
+          }
         />
       )}
     </PlanCard>
@@ -73,8 +64,8 @@ function RequirementCard({ kind, itemId, have, target, purpose }: RequirementCar
 /** Reduces the plan to primitive props, so that an entry renders only the cards that it changes. */
 export function RequirementRow({ kind, itemId }: RequirementRowProps) {
   const plan = usePlan();
-  const purpose = usePurposeText(plan, kind, itemId);
-  const { have, target } = getRowAmounts(plan, kind, itemId);
+  const purpose = usePurposeText(itemId);
+  const { have, target } = getGatherAmounts(plan, itemId);
   return (
     <RequirementCard kind={kind} itemId={itemId} have={have} target={target} purpose={purpose} />
   );

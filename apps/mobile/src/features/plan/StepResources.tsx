@@ -1,5 +1,4 @@
-import type { StepDetails, StepInput } from '@village-planner/catalog/planner';
-import { isItemId } from '@village-planner/catalog/recipes';
+import type { InputPart, StepDetails, StepInput } from '@village-planner/catalog/planner';
 import { StyleSheet, View } from 'react-native';
 import { joinDetails, useFormatters, useTranslation } from '../../i18n/index.ts';
 import { spacing, Text } from '../../ui/index.ts';
@@ -34,17 +33,16 @@ function ResourceLine({ resourceId, label, amountText, isCovered = false }: Reso
   );
 }
 
-/** A step's inputs and tools with the available stock, and its by-products. */
+/** A step's inputs, fuel and tools with what is spare of them, and its by-products. */
 export function StepResources({ details }: { details: StepDetails }) {
   const { t } = useTranslation('plan');
   const { formatNumber } = useFormatters();
   const { labels } = usePlanScreen();
 
   function renderInput(
-    { resourceId, amount, availableAmount, variant }: StepInput,
+    { resourceId, amount, availableAmount, isImplied, variant }: InputPart & Partial<StepInput>,
     isKept: boolean,
   ) {
-    const isItem = isItemId(resourceId);
     return (
       <ResourceLine
         key={resourceId}
@@ -55,11 +53,11 @@ export function StepResources({ details }: { details: StepDetails }) {
           isKept && t('step.kept'),
         )}
         amountText={
-          isItem
-            ? `${formatNumber(availableAmount)}/${formatNumber(amount)}`
-            : labels.formatAmount(resourceId, amount)
+          isImplied
+            ? labels.formatAmount(resourceId, amount)
+            : `${formatNumber(availableAmount)}/${formatNumber(amount)}`
         }
-        isCovered={isItem && availableAmount === amount}
+        isCovered={availableAmount === amount}
       />
     );
   }
@@ -67,6 +65,7 @@ export function StepResources({ details }: { details: StepDetails }) {
   return (
     <View style={styles.lines}>
       {details.inputs.map((input) => renderInput(input, false))}
+      {details.fuel && renderInput(details.fuel, false)}
       {details.tools.map((tool) => renderInput(tool, true))}
       {details.byProducts.map(({ resourceId, amount }) => (
         <ResourceLine

@@ -1,108 +1,121 @@
-import { describeStep, findStep } from '@village-planner/catalog/planner';
-import { isItemId, type Recipe } from '@village-planner/catalog/recipes';
+import {
+  describeStep,
+  findStep,
+  getLoggedRunCount,
+  getStepKey,
+  getStepRunCount,
+  getStepYield,
+  type PlanStep,
+} from '@village-planner/catalog/planner';
+import type { LogEntry } from '@village-planner/domain';
 import { StyleSheet, View } from 'react-native';
+import { loadRunOps } from '../../data/commands/entry-ops.ts';
+import { useStore } from '../../data/store/hooks/use-query.ts';
 import { joinDetails, useTranslation } from '../../i18n/index.ts';
 import { Badge, Button, sizes, Text, useSubmit } from '../../ui/index.ts';
 import { ControlsLayout } from '../log/ControlsLayout.tsx';
+import { useUndoableDispatch } from '../undo/use-undoable-dispatch.ts';
 import { usePlan, usePlanScreen } from './plan-context.ts';
-import { AmountPill, PlanCard } from './PlanCard.tsx';
+import { PlanCard } from './PlanCard.tsx';
 import { PlanQuickButtons } from './PlanQuickButtons.tsx';
 import { StepResources } from './StepResources.tsx';
 
 function ReadinessBadge({ runCount, readyRunCount }: { runCount: number; readyRunCount: number }) {
   const { t } = useTranslation('plan');
-  if (runCount === 0) return <Badge tone="accent" label={t('step.done')} />;
   if (readyRunCount === runCount) return <Badge tone="accent" label={t('step.ready')} />;
   if (readyRunCount === 0) return <Badge label={t('step.waiting')} />;
   return <Badge tone="warning" label={t('step.partlyReady', { count: readyRunCount })} />;
 }
 
-function LogReadyButton({ itemId, amount }: { itemId: string; amount: number }) {
+function StepControls({ step, readyRunCount }: { step: PlanStep; readyRunCount: number }) {
   const { t } = useTranslation('plan');
-  const { labels, logAmount } = usePlanScreen();
-  // The first tap uses the stock up, so the second tap of a double tap must not log it again.
+  const store = useStore();
+  const { worldId, listId, labels, isCompact } = usePlanScreen();
+  const { dispatchUndoable } = useUndoableDispatch(worldId, listId);
+  const item = labels.getResourceName(step.productId);
+
+  const logRuns = (runCount: number) =>
+    dispatchUndoable(
+      () =>
+        loadRunOps(store, { worldId, listIds: [listId] }, { stepKey: getStepKey(step), runCount }),
+      t('step.logged', { amount: getStepYield(step, runCount), item }),
+    );
+  const logEntry = (entry: LogEntry) =>
+    void logRuns(
+      entry.mode === 'done' ? getLoggedRunCount(step) : getStepRunCount(step, entry.amount),
+    );
+  // The first tap uses the inputs up, so the second tap of a double tap must not log them again.
   const { submit } = useSubmit(
-    () => logAmount({ kind: 'step', itemId }, { mode: 'collected', amount }),
+    () => logRuns(readyRunCount),
     () => undefined,
   );
-  const label = t('step.logReady', { amount });
-  return (
-    <Button
-      variant="plain"
-      size="compact"
-      label={label}
-      aria-label={`${label}, ${labels.getResourceName(itemId)}`}
-      onPress={submit}
-    />
-  );
-}
 
-interface StepControlsProps {
-  itemId: string;
-  runCount: number;
-  readyRunCount: number;
-  readyAmount: number;
-}
-
-function StepControls({ itemId, runCount, readyRunCount, readyAmount }: StepControlsProps) {
-  const { isCompact } = usePlanScreen();
+  const label = t('step.logReady', { amount: getStepYield(step, readyRunCount) });
   return (
     <View>
       <ControlsLayout
         progress={
           <View style={styles.readiness}>
             <View style={styles.fill}>
-              <ReadinessBadge runCount={runCount} readyRunCount={readyRunCount} />
+              <ReadinessBadge runCount={getLoggedRunCount(step)} readyRunCount={readyRunCount} />
             </View>
-            {readyAmount > 0 && <LogReadyButton itemId={itemId} amount={readyAmount} />}
+            {readyRunCount > 0 && (
+              <Button
+                variant="plain"
+                size="compact"
+                label={label}
+                aria-label={`${label}, ${item}`}
+                onPress={submit}
+              />
+            )}
           </View>
         }
         buttons={
-          !isCompact && <PlanQuickButtons kind="step" itemId={itemId} isComplete={runCount === 0} />
+          !isCompact && (
+            <PlanQuickButtons itemId={step.productId} isComplete={false} onLog={logEntry} />
+          )
         }
       />
     </View>
   );
 }
 
-export function StepRow({ recipe }: { recipe: Recipe }) {
+export function StepRow({ stepKey, productId }: { stepKey: string; productId: string }) {
   const { t } = useTranslation('plan');
-  const { labels, openAmountSheet } = usePlanScreen();
+  const { labels } = usePlanScreen();
   const plan = usePlan();
-  const step = findStep(plan, recipe);
-  // After a choice, the list renders a row once more before it receives the new rows.
-  if (!step) return null;
+  const step = findStep(plan, stepKey);
+  if (!step) {
+    const badge = <Badge tone="accent" label={t('step.done')} />;
+    return (
+      <PlanCard
+        testID="plan-step"
+        resourceId={productId}
+        caption={t('step.runs', { count: 0 })}
+        amount={badge}
+      />
+    );
+  }
 
-  const { productId, productAmount, runCount } = step;
   const details = describeStep(plan, step);
-  const { readyRunCount, readyAmount } = details;
-  const isItem = isItemId(productId);
+  const { readyRunCount, awaitedStationId } = details;
   const note = joinDetails(
-    ...recipe.requirements.map(labels.translateName),
-    details.refillsContainers && t('step.refills'),
-    !isItem && t('step.substance'),
-  );
-  const amount = isItem ? (
-    <AmountPill
-      amount={productAmount}
-      meaning="toCraft"
-      itemName={labels.getResourceName(productId)}
-      onPress={() => openAmountSheet({ kind: 'step', itemId: productId })}
-    />
-  ) : (
-    <Text isTabular variant="headline">
-      {labels.formatAmount(productId, productAmount)}
-    </Text>
+    ...step.recipe.requirements.map(labels.translateName),
+    awaitedStationId && t('step.awaits', { station: labels.getResourceName(awaitedStationId) }),
+    step.refillCount > 0 && t('step.refills'),
+    step.isImplied && t('step.substance'),
   );
 
   return (
     <PlanCard
       testID="plan-step"
-      resourceId={productId}
-      caption={t(details.hasChanceYield && runCount > 0 ? 'step.aboutRuns' : 'step.runs', {
-        count: runCount,
-      })}
-      amount={amount}
+      resourceId={step.productId}
+      caption={t(details.hasChanceYield ? 'step.aboutRuns' : 'step.runs', { count: step.runCount })}
+      amount={
+        <Text isTabular variant="headline">
+          {labels.formatAmount(step.productId, step.productAmount)}
+        </Text>
+      }
     >
       <StepResources details={details} />
       {note !== '' && (
@@ -110,15 +123,10 @@ export function StepRow({ recipe }: { recipe: Recipe }) {
           {note}
         </Text>
       )}
-      {isItem ? (
-        <StepControls
-          itemId={productId}
-          runCount={runCount}
-          readyRunCount={readyRunCount}
-          readyAmount={readyAmount}
-        />
+      {step.isImplied ? (
+        <ReadinessBadge runCount={step.runCount} readyRunCount={readyRunCount} />
       ) : (
-        <ReadinessBadge runCount={runCount} readyRunCount={readyRunCount} />
+        <StepControls step={step} readyRunCount={readyRunCount} />
       )}
     </PlanCard>
   );

@@ -1,3 +1,4 @@
+import { listLeftovers } from '@village-planner/catalog/planner';
 import { isItemId } from '@village-planner/catalog/recipes';
 import { StyleSheet, View } from 'react-native';
 import { GridRow, PressableCard, radii, spacing, Text } from '../../ui/index.ts';
@@ -34,7 +35,7 @@ export function TileRow({ rows, columnCount }: { rows: readonly PlanRow[]; colum
 
   function getAmount({ type, resourceId }: PlanRow): number | null {
     if (type === 'station') return null;
-    const entries = type === 'substance' ? plan.substances : plan.leftovers;
+    const entries = type === 'substance' ? plan.substances : listLeftovers(plan);
     return entries.find((entry) => entry.resourceId === resourceId)?.amount ?? 0;
   }
 

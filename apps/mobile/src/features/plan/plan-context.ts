@@ -1,5 +1,5 @@
 import type { ItemCatalog } from '@village-planner/catalog/items';
-import type { Plan, PlanLogTarget } from '@village-planner/catalog/planner';
+import type { Plan, Purposes } from '@village-planner/catalog/planner';
 import type { RecipeBook } from '@village-planner/catalog/recipes';
 import type { LogEntry } from '@village-planner/domain';
 import { use } from 'react';
@@ -9,19 +9,21 @@ import { createScreenContext } from '../../ui/index.ts';
 /** What does not change when an amount is logged. */
 interface PlanScreen {
   worldId: string;
+  listId: string;
   preferStonecutter: boolean;
   book: RecipeBook;
   catalog: ItemCatalog;
   labels: ResourceLabels;
   isCompact: boolean;
   /** Resolves with whether the entry was saved. */
-  logAmount: (logTarget: PlanLogTarget, entry: LogEntry) => Promise<boolean>;
-  openAmountSheet: (logTarget: PlanLogTarget) => void;
+  logAmount: (itemId: string, entry: LogEntry) => Promise<boolean>;
+  openAmountSheet: (itemId: string) => void;
   openChoiceSheet: (resourceId: string) => void;
 }
 
 export const PlanScreenContext = createScreenContext<PlanScreen | null>(null);
 export const PlanContext = createScreenContext<Plan | null>(null);
+export const PurposesContext = createScreenContext<Purposes | null>(null);
 
 export function usePlanScreen(): PlanScreen {
   const screen = use(PlanScreenContext);

@@ -1,7 +1,10 @@
 import {
-  findStep,
-  isRawMaterial,
-  isTool,
+  findProducer,
+  getStepKey,
+  listLeftovers,
+  listStations,
+  listTakeOps,
+  type Material,
   type Plan,
   type ResourceAmount,
 } from '@village-planner/catalog/planner';
@@ -9,17 +12,19 @@ import type { Recipe } from '@village-planner/catalog/recipes';
 
 export type PlanViewKind = 'gather' | 'craft';
 
+const REQUIREMENT_KINDS = ['material', 'fuel', 'tool'] as const;
+export type RequirementKind = (typeof REQUIREMENT_KINDS)[number];
+
 /** In display order. */
-const RESOURCE_ROW_TYPES = [
-  'material',
-  'fuel',
+const ROW_TYPES = [
+  ...REQUIREMENT_KINDS,
   'substance',
-  'tool',
-  'stock',
   'station',
+  'step',
+  'take',
   'leftover',
 ] as const;
-export type ResourceRowType = (typeof RESOURCE_ROW_TYPES)[number];
+export type ResourceRowType = Exclude<(typeof ROW_TYPES)[number], 'step'>;
 
 interface RowIdentity {
   key: string;
@@ -40,79 +45,71 @@ function sortIdsByAmount(entries: readonly ResourceAmount[]): string[] {
     .map((entry) => entry.resourceId);
 }
 
-function listGatherRows(plan: Plan, retainedRows: readonly PlanRow[]): PlanRow[] {
-  const requirementRows = [
-    ...createRows('material', sortIdsByAmount(plan.materials)),
-    ...createRows('fuel', plan.fuel ? [plan.fuel.resourceId] : []),
-    ...createRows('tool', sortIdsByAmount(plan.tools)),
-  ];
-  const idsWithRow = new Set(
-    [...requirementRows, ...retainedRows.filter(({ type }) => type === 'material')].map(
-      (row) => row.resourceId,
-    ),
-  );
+function getRequirementKind({ requiredAmount, toolAmount, fuelAmount }: Material): RequirementKind {
+  if (requiredAmount === toolAmount) return 'tool';
+  return requiredAmount === fuelAmount ? 'fuel' : 'material';
+}
+
+function listGatherRows(plan: Plan): PlanRow[] {
   return [
-    ...requirementRows,
+    ...REQUIREMENT_KINDS.flatMap((kind) =>
+      createRows(
+        kind,
+        sortIdsByAmount(plan.materials.filter((material) => getRequirementKind(material) === kind)),
+      ),
+    ),
     ...createRows('substance', sortIdsByAmount(plan.substances)),
     ...createRows(
-      'stock',
-      plan.stockedItemIds.filter((itemId) => !idsWithRow.has(itemId)),
-    ),
-    ...createRows('station', plan.stationItemIds),
-    ...createRows(
-      'leftover',
-      plan.leftovers.map((leftover) => leftover.resourceId),
+      'station',
+      listStations(plan).map((station) => station.itemId),
     ),
   ];
 }
 
 function listCraftRows(plan: Plan): PlanRow[] {
-  return plan.steps.map(({ recipe, productId }) => ({
-    type: 'step',
-    key: `step ${recipe.id}`,
-    resourceId: productId,
-    recipe,
-  }));
+  return [
+    ...createRows('take', [...new Set(listTakeOps(plan).map(({ args }) => args.itemId))]),
+    ...plan.steps.map((step): PlanRow => ({
+      type: 'step',
+      key: getStepKey(step),
+      resourceId: step.productId,
+      recipe: step.recipe,
+    })),
+    ...createRows(
+      'leftover',
+      listLeftovers(plan).map((leftover) => leftover.resourceId),
+    ),
+  ];
 }
 
 /** A row stays when logging finishes it, and goes when a changed goal or choice takes it away. */
-function isRetainedRow(plan: Plan, row: PlanRow): boolean {
-  switch (row.type) {
-    case 'material':
-    case 'substance':
-      return isRawMaterial(plan, row.resourceId);
-    case 'tool':
-      return isTool(plan, row.resourceId);
-    case 'step':
-      return findStep(plan, row.recipe) !== undefined;
-    case 'stock':
-      return true;
-    default:
-      return false;
+function isRetainedRow({ graph, materials }: Plan, row: PlanRow): boolean {
+  const producer = findProducer(graph, row.resourceId);
+  if (row.type === 'step') return producer?.recipe === row.recipe;
+  return (
+    row.type === 'material' &&
+    producer === null &&
+    !materials.some(({ resourceId }) => resourceId === row.resourceId)
+  );
+}
+
+/** A new row goes after the other rows of its type, or a new step after the one that it follows in the plan. */
+function mergeRows(keptRows: readonly PlanRow[], currentRows: readonly PlanRow[]): PlanRow[] {
+  const indexByKey = new Map(keptRows.map((row, index) => [row.key, index]));
+  const entries = keptRows.map((row, index) => ({ row, index }));
+  let previousIndex = -1;
+  for (const row of currentRows) {
+    previousIndex = indexByKey.get(row.key) ?? previousIndex;
+    if (!indexByKey.has(row.key))
+      entries.push({ row, index: row.type === 'step' ? previousIndex : keptRows.length });
   }
-}
-
-function getSortIndex(plan: Plan, row: PlanRow): number {
-  return row.type === 'step'
-    ? (findStep(plan, row.recipe)?.index ?? 0)
-    : RESOURCE_ROW_TYPES.indexOf(row.type);
-}
-
-function haveSameIds(left: readonly ResourceAmount[], right: readonly ResourceAmount[]): boolean {
-  return (
-    left.length === right.length &&
-    left.every(({ resourceId }, index) => resourceId === right[index]?.resourceId)
-  );
-}
-
-/** True after most entries on a raw material. */
-function haveSameRows(left: Plan, right: Plan): boolean {
-  return (
-    left.steps === right.steps &&
-    haveSameIds(left.materials, right.materials) &&
-    haveSameIds(left.leftovers, right.leftovers) &&
-    left.stockedItemIds.join() === right.stockedItemIds.join()
-  );
+  return entries
+    .sort(
+      (left, right) =>
+        ROW_TYPES.indexOf(left.row.type) - ROW_TYPES.indexOf(right.row.type) ||
+        left.index - right.index,
+    )
+    .map(({ row }) => row);
 }
 
 /**
@@ -121,22 +118,12 @@ function haveSameRows(left: Plan, right: Plan): boolean {
  */
 export function createRowArranger(view: PlanViewKind): (plan: Plan) => readonly PlanRow[] {
   let rows: readonly PlanRow[] = [];
-  let arrangedPlan: Plan | undefined;
   return (plan) => {
-    if (arrangedPlan && haveSameRows(arrangedPlan, plan)) return rows;
-    arrangedPlan = plan;
-    const retainedRows = new Set(rows.filter((row) => isRetainedRow(plan, row)));
-    const currentRows =
-      view === 'gather' ? listGatherRows(plan, [...retainedRows]) : listCraftRows(plan);
-    const newRowByKey = new Map(currentRows.map((row) => [row.key, row]));
-    const keptRows = rows.filter((row) => newRowByKey.has(row.key) || retainedRows.has(row));
-    for (const row of keptRows) newRowByKey.delete(row.key);
-    if (newRowByKey.size > 0 || keptRows.length < rows.length) {
-      rows = [...keptRows, ...newRowByKey.values()]
-        .map((row) => ({ row, index: getSortIndex(plan, row) }))
-        .sort((left, right) => left.index - right.index)
-        .map(({ row }) => row);
-    }
+    const currentRows = view === 'gather' ? listGatherRows(plan) : listCraftRows(plan);
+    const newKeys = new Set(currentRows.map((row) => row.key));
+    const keptRows = rows.filter((row) => newKeys.has(row.key) || isRetainedRow(plan, row));
+    for (const row of keptRows) newKeys.delete(row.key);
+    if (newKeys.size > 0 || keptRows.length < rows.length) rows = mergeRows(keptRows, currentRows);
     return rows;
   };
 }

@@ -1,5 +1,4 @@
 import { isItemInScope, type ItemCatalog } from '@village-planner/catalog/items';
-import { getDefaultRecipe } from '@village-planner/catalog/planner';
 import type { DynamicRecipe, Process, Recipe, RecipeBook } from '@village-planner/catalog/recipes';
 
 export interface UsageEntry {
@@ -37,7 +36,7 @@ export function listRecipeEntries(
 ): RecipeEntry[] {
   const recipes = book.getRecipesByOutput(resourceId);
   const mainRecipes = recipes.filter((recipe) => recipe.outputs[0]?.resourceId === resourceId);
-  const defaultRecipe = getDefaultRecipe(book, resourceId, false);
+  const defaultRecipe = book.defaults.findRecipe(resourceId);
   const orderedRecipes = new Set([
     ...recipes.filter(({ id }) => id === firstRecipeId),
     ...(defaultRecipe ? [defaultRecipe] : []),

@@ -1,4 +1,3 @@
-import { getDefaultRecipe } from '@village-planner/catalog/planner';
 import { findSubstanceEntry } from '@village-planner/catalog/search';
 import type { SourceBook } from '@village-planner/catalog/sources';
 import type { World } from '@village-planner/domain';
@@ -50,7 +49,7 @@ export function ResourcePage({ sourceBook, world, ...browserProps }: ResourcePag
   }
   const sources = <ItemSources itemId={resourceId} items={items} sourceBook={sourceBook} />;
   // The usual way to get the item comes first.
-  const isGathered = !getDefaultRecipe(book, resourceId, false);
+  const isGathered = !book.defaults.findRecipe(resourceId);
   return (
     <RecipeBrowser
       {...browserProps}

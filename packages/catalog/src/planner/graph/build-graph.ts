@@ -1,104 +1,128 @@
-import { FUEL_ITEM_ID } from '../fuel.ts';
-import { breakCycle, findCycle } from './break-cycles.ts';
-import {
-  addContainerLoops,
-  addReturnedContainers,
-  extractRefills,
-  type ContainerRefill,
-} from './containers.ts';
-import { expandGoals, type CycleBreaks, type ExpansionSettings } from './expand-goals.ts';
-import type { PlanGraph, ResourceNode, StepNode } from './nodes.ts';
-import { orderSteps, type ByProduct } from './order-steps.ts';
+import type { Recipe } from '../../recipes/index.ts';
+import { createNode } from './create-node.ts';
+import { orderNodes } from './order-nodes.ts';
+import { findProducer, getOrCreateResource, type ResourceDraft } from './resources.ts';
+import { FUEL_ITEM_ID, selectRecipe } from './selection.ts';
+import type { PlanGraph, PlanSettings, RecipeGraph, RecipeNode, StationGraph } from './types.ts';
 
-/** Terminates because each iteration adds a new entry to `cycleBreaks`, and the book is finite. */
-function expandWithoutCycles(goalItemIds: readonly string[], settings: ExpansionSettings) {
-  const cycleBreaks: CycleBreaks = { gatheredIds: new Set(), defaultedIngredients: new Set() };
-  for (;;) {
-    const graph = expandGoals(goalItemIds, settings, cycleBreaks);
-    const cycle = findCycle(graph);
-    if (!cycle) return graph;
-    breakCycle(cycle, settings.choices, cycleBreaks);
-  }
-}
+type RecipeSelector = (resourceId: string) => Recipe | undefined;
 
-function involvesItem({ resources, steps }: PlanGraph, itemId: string): boolean {
+/** True when the node only gives back what it took of `resource`, as draining does of a bottle. */
+function onlyReturns({ recipe, outputs }: RecipeNode, resource: ResourceDraft): boolean {
   return (
-    resources.has(itemId) ||
-    (itemId === FUEL_ITEM_ID && steps.some((step) => step.recipe.process.usesFuel))
+    outputs.length < recipe.outputs.length &&
+    outputs.every((output) => output.resource !== resource)
   );
 }
 
+/** `cycle` lists resources of which each is made from the next, and the last from the first. */
+function expandGoals(
+  settings: PlanSettings,
+  goalIds: readonly string[],
+  findRecipe: RecipeSelector,
+) {
+  const resources = new Map<string, ResourceDraft>();
+  const getResource = (resourceId: string) =>
+    getOrCreateResource(settings.book, resources, resourceId);
+  const expansion = { settings, getResource, expandResource };
+  const nodes: RecipeNode[] = [];
+  const path: ResourceDraft[] = [];
+  let cycle: ResourceDraft[] = [];
+
+  function addNode(recipe: Recipe, product: ResourceDraft): RecipeNode {
+    path.push(product);
+    const node = createNode(expansion, recipe, product.index);
+    path.pop();
+    nodes.push(node);
+    return node;
+  }
+
+  function getNode(recipe: Recipe, product: ResourceDraft): RecipeNode {
+    if (recipe.outputs.length === 1) return addNode(recipe, product);
+    // Co-products, such as hydrogen and oxygen, share one node.
+    const producers = recipe.outputs.map(({ resourceId }) => resources.get(resourceId)?.producer);
+    return producers.find((node) => node?.recipe === recipe) ?? addNode(recipe, product);
+  }
+
+  function expandResource(resource: ResourceDraft): RecipeNode | null {
+    if (resource.producer !== undefined) return resource.producer;
+    if (path.includes(resource)) {
+      cycle = path.slice(path.indexOf(resource));
+      return null;
+    }
+    const recipe = findRecipe(resource.id);
+    const node = recipe ? getNode(recipe, resource) : null;
+    if (node && onlyReturns(node, resource)) cycle = [resource];
+    resource.producer = node;
+    return node;
+  }
+
+  for (const goalId of goalIds) expandResource(getResource(goalId));
+  getResource(FUEL_ITEM_ID);
+  return { resources, nodes, cycle: cycle.map(({ id }) => id) };
+}
+
 /**
- * Lets stock select members only when a tag matches a stocked item that the plan would otherwise
- * not involve, so that logging the plan's own materials does not replace them with others.
+ * A chosen recipe is kept and its input is gathered. Among equal candidates the smallest id is
+ * gathered, so that the order of the goals does not matter.
  */
-function expandWithStock(goalItemIds: readonly string[], settings: ExpansionSettings): PlanGraph {
-  const matchedIds: string[] = [];
-  const ignoreStock = (itemId: string) => {
-    if (settings.isStocked(itemId)) matchedIds.push(itemId);
-    return false;
+function selectCycleBreak({ choices }: PlanSettings, cycle: readonly string[]): string {
+  const isChosen = cycle.map((resourceId) => choices.sourceByResourceId.has(resourceId));
+  const inputsOfChosen = cycle.filter((_, index) => isChosen.at(index - 1) && !isChosen[index]);
+  const candidateIds = inputsOfChosen.length > 0 ? inputsOfChosen : cycle;
+  return candidateIds.reduce((left, right) => (left < right ? left : right));
+}
+
+function buildRecipeGraph(
+  settings: PlanSettings,
+  goalIds: readonly string[],
+  findRecipe: RecipeSelector,
+): RecipeGraph {
+  const cycleBreakIds = new Set<string>();
+  for (;;) {
+    const { resources, nodes, cycle } = expandGoals(settings, goalIds, (resourceId) =>
+      cycleBreakIds.has(resourceId) ? undefined : findRecipe(resourceId),
+    );
+    if (cycle.length === 0) {
+      return { nodes: orderNodes(nodes, resources), resources, cycleBreakIds };
+    }
+    cycleBreakIds.add(selectCycleBreak(settings, cycle));
+  }
+}
+
+function buildStationGraph(
+  settings: PlanSettings,
+  mainGraph: RecipeGraph,
+  stationId: string,
+): StationGraph {
+  const partRecipes = settings.book.defaults.listPartRecipes(stationId);
+  const findRecipe = (resourceId: string) => {
+    const recipe = mainGraph.cycleBreakIds.has(resourceId)
+      ? undefined
+      : selectRecipe(settings, resourceId);
+    return (
+      recipe && (partRecipes.find(({ outputs }) => outputs[0]?.resourceId === resourceId) ?? recipe)
+    );
   };
-  const graph = expandWithoutCycles(goalItemIds, { ...settings, isStocked: ignoreStock });
-  return matchedIds.every((itemId) => involvesItem(graph, itemId))
-    ? graph
-    : expandWithoutCycles(goalItemIds, settings);
+
+  function addNeededStations(goalIds: readonly string[]): StationGraph {
+    const graph = buildRecipeGraph(settings, goalIds, findRecipe);
+    const neededIds = graph.nodes
+      .flatMap((node) => node.recipe.process.stationItemIds)
+      .filter((itemId) => findProducer(mainGraph, itemId) && !goalIds.includes(itemId));
+    return neededIds.length > 0
+      ? addNeededStations([...goalIds, ...new Set(neededIds)])
+      : { ...graph, stationId, goalIds };
+  }
+  return addNeededStations([stationId]);
 }
 
-function linkRecycledOutputs({ inputs, outputs }: StepNode): void {
-  for (const input of inputs) {
-    input.recycledOutput = outputs.find((output) => output.resource === input.resource);
-  }
-}
-
-/** Makes the furnace steps consumers of crafted `fuel`, unless crafting it takes a furnace. */
-function addFuelInputs(fuel: ResourceNode, steps: readonly StepNode[]): void {
-  const { producer } = fuel;
-  if (!producer) return;
-  const furnaceSteps = steps.filter((step) => step.recipe.process.usesFuel);
-  if (furnaceSteps.some((step) => step.index <= producer.index)) return;
-  for (const step of furnaceSteps) {
-    step.fuelInput = {
-      step,
-      resource: fuel,
-      recipeInputs: [],
-      amountPerRun: 0,
-      recycledOutput: undefined,
-      consumedAmount: 0,
-    };
-    fuel.consumers.push(step.fuelInput);
-  }
-}
-
-/** The acyclic, ordered graph of everything that the goals can need. All amounts are still 0. */
-export function buildGraph(goalItemIds: readonly string[], settings: ExpansionSettings): PlanGraph {
-  const graph = expandWithStock(goalItemIds, settings);
-  const refills: ContainerRefill[] = [];
-  const byProducts: ByProduct[] = [];
-  const tools = new Set<ResourceNode>();
-  for (const step of graph.steps) {
-    addReturnedContainers(settings.book, graph, step);
-    if (step.outputs.length > 1) {
-      refills.push(...extractRefills(settings.book, step));
-      byProducts.push(...step.outputs.filter(({ resource }) => resource.producer !== step));
-      linkRecycledOutputs(step);
-    }
-    for (const input of step.inputs) input.resource.consumers.push(input);
-    for (const output of step.outputs) output.resource.suppliers.push(output);
-    for (const { resource } of step.tools) tools.add(resource);
-  }
-  for (const { emptyingInput, containerInput } of refills) {
-    // A filled container from stock is emptied without being refilled. One that is a tool counts as
-    // stocked from the start, so that logging it does not reorder the steps.
-    if (tools.has(emptyingInput.resource) || settings.isStocked(emptyingInput.resource.id)) {
-      byProducts.push({ step: emptyingInput.step, resource: containerInput.resource });
-    }
-  }
-  const fuel = graph.resources.get(FUEL_ITEM_ID);
-  const steps = orderSteps(graph.steps, byProducts, fuel);
-  steps.forEach((step, index) => {
-    step.index = index;
-  });
-  addContainerLoops(refills);
-  if (fuel) addFuelInputs(fuel, steps);
-  return { ...graph, steps };
+export function buildGraph(settings: PlanSettings, goalIds: readonly string[]): PlanGraph {
+  const graph = buildRecipeGraph(settings, goalIds, (resourceId) =>
+    selectRecipe(settings, resourceId),
+  );
+  const stationGraphs = settings.book.defaults.selfMadeStationIds
+    .filter((stationId) => findProducer(graph, stationId))
+    .map((stationId) => buildStationGraph(settings, graph, stationId));
+  return { ...graph, settings, stationGraphs };
 }

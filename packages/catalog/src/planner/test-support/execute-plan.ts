@@ -1,82 +1,45 @@
-import type { Recipe, RecipeBook } from '../../recipes/index.ts';
-import { describeStep, type Plan, type PlanRequest, type PlanStep } from '../index.ts';
+import { listStepTotals } from '../index.ts';
 
-/** A plan as plain instructions. The executor below shares no arithmetic with the planner. */
-export interface Instructions {
-  readonly supplies: ReadonlyMap<string, number>;
-  readonly goalAmounts: ReadonlyMap<string, number>;
-  /** Part of the supplies. Only a step that refills containers may take them. */
-  readonly toolAmounts: ReadonlyMap<string, number>;
-  /** The supplied coal that may only be burned. Coal that steps yield may be burned too. */
-  readonly fuelAmount: number;
-  readonly steps: readonly Instruction[];
-}
+const FUEL_IDS = ['minecraft:coal', 'minecraft:charcoal'];
+const BURN_RATES = { 'minecraft:blasting': 2, 'minecraft:smoking': 2 };
 
-interface Instruction {
-  readonly recipe: Recipe;
-  readonly runCount: number;
-  readonly consumedPerRun: ReadonlyMap<string, number>;
-  readonly keptAmounts: ReadonlyMap<string, number>;
-  /** Set for a step that runs only when another step lacks its product. */
-  readonly onDemandProductId: string | null;
-}
-
-const COAL_ID = 'minecraft:coal';
-const TICKS_PER_COAL: Record<string, number> = {
-  'minecraft:blasting': 800,
-  'minecraft:smoking': 800,
-};
-
-function addAmount(amounts: Map<string, number>, id: string, amount: number): void {
+function addAmount(amounts, id, amount) {
   amounts.set(id, (amounts.get(id) ?? 0) + amount);
 }
 
-function sumAmounts(entries: readonly (readonly [string, number])[]): Map<string, number> {
-  const amounts = new Map<string, number>();
+function sumAmounts(entries) {
+  const amounts = new Map();
   for (const [id, amount] of entries) addAmount(amounts, id, amount);
   return amounts;
 }
 
-function sumInputs(plan: Plan, { index, recipe }: PlanStep, isKept: boolean): Map<string, number> {
-  const { inputs = [], tools = [] } = plan.graph.steps[index] ?? {};
-  return sumAmounts(
-    recipe.inputs
-      .filter((input) => input.isKept === isKept)
-      .map((input) => {
-        const edge = [...inputs, ...tools].find(({ recipeInputs }) => recipeInputs.includes(input));
-        if (!edge || !input.ingredient.members.includes(edge.resource.id)) {
-          throw new Error(`${recipe.id} has no valid member for ${input.ingredient.key}.`);
-        }
-        return [edge.resource.id, input.amount];
-      }),
-  );
-}
-
-export function createInstructions(plan: Plan, request: PlanRequest): Instructions {
-  const gathered = [...plan.materials, ...plan.substances, ...plan.tools];
-  if (plan.fuel) gathered.push(plan.fuel);
+/** A plan as plain instructions. The executor below shares no arithmetic with the planner. */
+export function createInstructions(plan, { lines, spare = [] }) {
+  const toEntry = ({ resourceId, amount }) => [resourceId, amount];
   return {
-    supplies: sumAmounts([
-      ...gathered.map(({ resourceId, amount }) => [resourceId, amount] as const),
-      ...(request.stocks ?? []).map(({ itemId, have }) => [itemId, have] as const),
-    ]),
-    goalAmounts: sumAmounts(
-      request.goals.map((goal) => [goal.itemId, Math.max(goal.target - goal.have, 0)]),
+    supplies: sumAmounts([...[...plan.materials, ...plan.substances].map(toEntry), ...spare]),
+    lineAmounts: sumAmounts(
+      lines.map(({ itemId, have, target }) => [itemId, Math.min(have, target)]),
     ),
-    toolAmounts: sumAmounts(plan.tools.map((tool) => [tool.resourceId, tool.requiredAmount])),
-    fuelAmount: plan.fuel?.requiredAmount ?? 0,
-    steps: plan.steps.map((step) => ({
-      recipe: step.recipe,
-      runCount: step.runCount,
-      consumedPerRun: sumInputs(plan, step, false),
-      keptAmounts: sumInputs(plan, step, true),
-      onDemandProductId: describeStep(plan, step).refillsContainers ? step.productId : null,
-    })),
+    finalAmounts: sumAmounts([
+      ...lines.map(({ itemId, have, target }) => [itemId, Math.max(target - have, 0)]),
+      ...plan.materials.map(({ resourceId, toolAmount }) => [resourceId, toolAmount]),
+    ]),
+    steps: listStepTotals(plan).map(
+      ({ step: { recipe, runCount, refillCount, productId, forStationId }, inputs }) => ({
+        forStationId,
+        recipe,
+        runCount,
+        refillCount,
+        productId,
+        inputAmounts: sumAmounts(inputs.map(toEntry)),
+      }),
+    ),
   };
 }
 
 /** The expected amount of `resourceId` after `runCount` runs, rounded down. */
-function getTotalYield(recipe: Recipe, resourceId: string, runCount: number): number {
+function getTotalYield(recipe, resourceId, runCount) {
   let numerator = 0n;
   let denominator = 1n;
   for (const { amount, chance } of recipe.outputs.filter((o) => o.resourceId === resourceId)) {
@@ -87,103 +50,106 @@ function getTotalYield(recipe: Recipe, resourceId: string, runCount: number): nu
   return Number((numerator * BigInt(runCount)) / denominator);
 }
 
-/** True when a run gives back all that it takes of `resourceId`, as in template copying. */
-function isSelfSustaining({ recipe, consumedPerRun }: Instruction, resourceId: string): boolean {
-  return getTotalYield(recipe, resourceId, 1) >= (consumedPerRun.get(resourceId) ?? 0);
-}
-
-/** The coal that the furnaces burn, rounded up for each process. */
-function getBurnedAmount(ticksByProcessId: ReadonlyMap<string, number>): number {
-  let amount = 0;
-  for (const [processId, ticks] of ticksByProcessId) {
-    amount += Math.ceil(ticks / (TICKS_PER_COAL[processId] ?? 1600));
-  }
-  return amount;
-}
-
 /** Follows the instructions with an inventory. Returns the first shortage, or null on success. */
-export function findShortage(book: RecipeBook, instructions: Instructions): string | null {
-  const inventory = new Map(instructions.supplies);
-  const completedRunCounts = new Map<Instruction, number>();
-  let burnedAmount = 0;
-  const getAmount = (id: string) => inventory.get(id) ?? 0;
-  const getUnburnedAmount = (id: string) =>
-    id === COAL_ID ? Math.max(instructions.fuelAmount - burnedAmount, 0) : 0;
-  const getFreeAmount = (id: string) =>
-    getAmount(id) - (instructions.toolAmounts.get(id) ?? 0) - getUnburnedAmount(id);
-  const getRemainingRunCount = (step: Instruction) =>
-    step.runCount - (completedRunCounts.get(step) ?? 0);
+export function findShortage(book, { supplies, lineAmounts, finalAmounts, steps }) {
+  const inventory = new Map(supplies);
+  const allowances = new Map(steps.map((step) => [step, new Map(step.inputAmounts)]));
+  const completedCounts = new Map();
+  const ticksByFurnace = new Map();
+  const refills = steps.filter((step) => step.refillCount > 0);
+  const shortages = [];
+  const getAmount = (id) => inventory.get(id) ?? 0;
+  const getRemainingCount = (step) => step.runCount - (completedCounts.get(step) ?? 0);
 
-  function applyRuns(step: Instruction, runCount: number): void {
-    for (const [id, amount] of step.consumedPerRun) {
-      addAmount(inventory, id, -amount * runCount);
-      const containerId = book.getReturnedContainer(step.recipe, id);
-      if (containerId) addAmount(inventory, containerId, amount * runCount);
-    }
-    const countBefore = completedRunCounts.get(step) ?? 0;
-    for (const id of new Set(step.recipe.outputs.map((output) => output.resourceId))) {
-      addAmount(inventory, id, getTotalYield(step.recipe, id, countBefore + runCount));
-      addAmount(inventory, id, -getTotalYield(step.recipe, id, countBefore));
-    }
-    completedRunCounts.set(step, countBefore + runCount);
+  function checkFuel(getUsableAmount) {
+    let amount = FUEL_IDS.reduce((sum, id) => sum + getUsableAmount(id), 0);
+    for (const ticks of ticksByFurnace.values()) amount -= Math.ceil(ticks / 1600);
+    if (amount < 0) shortages.push('The furnaces lack fuel');
   }
 
-  function runStep(step: Instruction, runCount: number): string | null {
-    const getUsableAmount = step.onDemandProductId ? getAmount : getFreeAmount;
-    for (let pendingCount = runCount; pendingCount > 0;) {
-      let batchSize = pendingCount;
-      for (const [id, amount] of step.consumedPerRun) {
-        const filling = instructions.steps.find((other) => other.onDemandProductId === id);
-        if (filling) {
-          const missingAmount = amount - getUsableAmount(id);
-          runStep(filling, Math.min(missingAmount, getRemainingRunCount(filling)));
-        }
-      }
-      for (const [id, amount] of step.consumedPerRun) {
-        const usableAmount = getUsableAmount(id);
-        if (usableAmount < amount && !isSelfSustaining(step, id))
-          return `${step.recipe.id} lacks ${id}`;
-        if (getAmount(id) < amount) return `${step.recipe.id} lacks its first ${id}`;
-        batchSize = Math.min(batchSize, Math.max(Math.floor(usableAmount / amount), 1));
-      }
-      for (const [id, amount] of step.keptAmounts) {
-        if (getAmount(id) < amount) return `${step.recipe.id} lacks the tool ${id}`;
-      }
-      applyRuns(step, batchSize);
-      pendingCount -= batchSize;
+  /** Takes only members of the ingredient, and of each no more than the plan says. */
+  function takeInput(step, { ingredient }, totalAmount) {
+    const allowance = allowances.get(step);
+    let remainingAmount = totalAmount;
+    for (const id of ingredient.members.filter((member) => allowance.get(member) > 0)) {
+      const amount = Math.min(remainingAmount, allowance.get(id));
+      const refill = refills.find(
+        (other) => other.productId === id && getRemainingCount(other) > 0,
+      );
+      if (refill) runStep(refill, Math.min(amount - getAmount(id), getRemainingCount(refill)));
+      if (getAmount(id) < amount) shortages.push(`${step.recipe.id} lacks ${id}`);
+      addAmount(inventory, id, -amount);
+      addAmount(allowance, id, -amount);
+      remainingAmount -= amount;
     }
-    return null;
+    if (remainingAmount > 0)
+      shortages.push(`${step.recipe.id} has no member for ${ingredient.key}`);
   }
 
-  function getBurnableAmount(): number {
-    let amount = instructions.fuelAmount;
-    for (const [{ recipe }, runCount] of completedRunCounts) {
-      amount += getTotalYield(recipe, COAL_ID, runCount);
+  function runBatch(step, runCount) {
+    const { recipe } = step;
+    const allowanceBefore = new Map(allowances.get(step));
+    const countBefore = completedCounts.get(step) ?? 0;
+    const copies = [];
+    // An exact ingredient has the first claim on an item that a tag also accepts.
+    for (const input of recipe.inputs.toSorted(
+      (left, right) => left.ingredient.members.length - right.ingredient.members.length,
+    )) {
+      const { members } = input.ingredient;
+      const copiedId = members.find(
+        (id) =>
+          !step.inputAmounts.has(id) &&
+          members.length === 1 &&
+          getTotalYield(recipe, id, 1) >= input.amount,
+      );
+      if (!input.isKept && !copiedId) takeInput(step, input, input.amount * runCount);
+      else if (!members.some((id) => getAmount(id) + (lineAmounts.get(id) ?? 0) >= input.amount)) {
+        shortages.push(`${recipe.id} lacks the tool ${input.ingredient.key}`);
+      }
+      if (copiedId && !input.isKept) copies.push([copiedId, input.amount * runCount]);
     }
-    return amount;
+    for (const [id, amount] of copies) addAmount(inventory, id, -amount);
+    for (const [id, amount] of allowanceBefore) {
+      const containerId = book.getReturnedContainer(recipe, id);
+      if (containerId) addAmount(inventory, containerId, amount - allowances.get(step).get(id));
+    }
+    for (const id of new Set(recipe.outputs.map((output) => output.resourceId))) {
+      addAmount(
+        inventory,
+        id,
+        getTotalYield(recipe, id, countBefore + runCount) - getTotalYield(recipe, id, countBefore),
+      );
+    }
+    completedCounts.set(step, countBefore + runCount);
   }
 
-  const ticksByProcessId = new Map<string, number>();
-  const orderedSteps = [
-    ...instructions.steps.filter((step) => step.onDemandProductId === null),
-    ...instructions.steps.filter((step) => step.onDemandProductId !== null),
-  ];
-  for (const step of orderedSteps) {
-    const { process, durationTicks } = step.recipe;
+  function runStep(step, runCount) {
+    if (runCount <= 0) return;
+    const { process, durationTicks, outputs } = step.recipe;
     if (process.usesFuel) {
-      addAmount(ticksByProcessId, process.id, step.runCount * (durationTicks ?? NaN));
-      const totalAmount = getBurnedAmount(ticksByProcessId);
-      addAmount(inventory, COAL_ID, burnedAmount - totalAmount);
-      burnedAmount = totalAmount;
-      const hasFuel = burnedAmount <= getBurnableAmount() && getFreeAmount(COAL_ID) >= 0;
-      if (!hasFuel) return `${step.recipe.id} lacks fuel`;
+      // The furnace goes out while a station that comes first is made.
+      addAmount(
+        ticksByFurnace,
+        `${process.id} ${step.forStationId}`,
+        runCount * durationTicks * (BURN_RATES[process.id] ?? 1),
+      );
+      checkFuel(getAmount);
     }
-    const shortage = runStep(step, getRemainingRunCount(step));
-    if (shortage) return shortage;
+    const circulatingIds = [
+      ...refills.map(({ productId }) => productId),
+      ...outputs.map(({ resourceId }) => resourceId),
+    ];
+    const batchSize = circulatingIds.some((id) => step.inputAmounts.has(id)) ? 1 : runCount;
+    for (let count = 0; count < runCount && shortages.length === 0; count += batchSize)
+      runBatch(step, batchSize);
   }
-  for (const id of new Set([...inventory.keys(), ...instructions.goalAmounts.keys()])) {
-    const isEnough = getFreeAmount(id) >= (instructions.goalAmounts.get(id) ?? 0);
-    if (!isEnough) return `The result lacks ${id}`;
+
+  for (const step of steps) runStep(step, step.runCount - step.refillCount);
+  for (const step of refills) runStep(step, getRemainingCount(step));
+  const getSurplus = (id) => getAmount(id) - (finalAmounts.get(id) ?? 0);
+  for (const id of finalAmounts.keys()) {
+    if (getSurplus(id) < 0) shortages.push(`The result lacks ${id}`);
   }
-  return null;
+  checkFuel(getSurplus);
+  return shortages[0] ?? null;
 }

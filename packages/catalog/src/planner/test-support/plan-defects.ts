@@ -1,9 +1,12 @@
-import type { RecipeBook } from '../../recipes/index.ts';
-import { createPlan, type PlanRequest } from '../index.ts';
+import { BASIC_STATION_IDS, createPlan } from '../index.ts';
 import { createInstructions, findShortage } from './execute-plan.ts';
 
+export function findPlanShortage(book, request) {
+  return findShortage(book, createInstructions(createPlan(book, request), request));
+}
+
 /** Describes why the plan of `request` is infeasible or wasteful; null when it is neither. */
-export function findPlanDefect(book: RecipeBook, request: PlanRequest): string | null {
+export function findPlanDefect(book, request) {
   const plan = createPlan(book, request);
   const instructions = createInstructions(plan, request);
   const shortage = findShortage(book, instructions);
@@ -17,13 +20,25 @@ export function findPlanDefect(book: RecipeBook, request: PlanRequest): string |
       return `${reducedStep.recipe.id} could run once fewer`;
     }
   }
-  const requirements = plan.fuel ? [...plan.materials, plan.fuel] : plan.materials;
-  for (const { resourceId } of requirements.filter(({ amount }) => amount > 0)) {
+  for (const { resourceId } of plan.materials.filter(
+    ({ amount, toolAmount }) => amount > toolAmount,
+  )) {
     const supplies = new Map(instructions.supplies);
-    supplies.set(resourceId, (supplies.get(resourceId) ?? 0) - 1);
+    supplies.set(resourceId, supplies.get(resourceId) - 1);
     if (!findShortage(book, { ...instructions, supplies })) {
       return `${resourceId} could be gathered once fewer`;
     }
   }
   return null;
+}
+
+/** The stations on the plan's lines that a step uses before the plan first makes them. */
+export function listLateStationIds({ steps, linesByItemId }) {
+  return [...linesByItemId.keys()].filter((itemId) => {
+    const useIndex = steps.findIndex(({ recipe }) =>
+      recipe.process.stationItemIds.includes(itemId),
+    );
+    const makeIndex = steps.findIndex(({ productId }) => productId === itemId);
+    return useIndex >= 0 && useIndex <= makeIndex && !BASIC_STATION_IDS.includes(itemId);
+  });
 }

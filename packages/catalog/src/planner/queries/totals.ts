@@ -1,0 +1,63 @@
+import { sumBy, sumRemaining } from '../solve/amounts.ts';
+import { solvePlan } from '../solve/solve-plan.ts';
+import { listStageTotals, sumStageTotals, type StepTotals } from '../solve/step-totals.ts';
+import type { Plan, ResourceAmount } from '../solve/types.ts';
+
+export interface PlanProgress {
+  /** The share of the raw materials that is no longer missing, from 0 to 1. */
+  readonly gatheredFraction: number;
+  readonly missingAmount: number;
+  /** The inventory slots that the missing items fill. */
+  readonly missingStackCount: number;
+  /** The steps that are left to log. */
+  readonly stepCount: number;
+}
+
+/** Each step with the members that it takes when the steps are followed in order. */
+export function listStepTotals({ graph, stationStages, mainStage }: Plan): StepTotals[] {
+  return [...stationStages, mainStage].flatMap((stage) =>
+    listStageTotals(graph.settings.book, stage),
+  );
+}
+
+/** What the steps make beyond the demand. */
+export function listLeftovers(plan: Plan): ResourceAmount[] {
+  const { graph, stationStages, mainStage, spare, linesByItemId } = plan;
+  const { consumedAmounts, producedAmounts } = sumStageTotals(graph.settings.book, [
+    ...stationStages,
+    mainStage,
+  ]);
+  const materialById = new Map(plan.materials.map((material) => [material.resourceId, material]));
+  return [...producedAmounts].flatMap(([resourceId, producedAmount]) => {
+    const { amount: gatheredAmount = 0, toolAmount = 0 } = materialById.get(resourceId) ?? {};
+    const initialAmount = (spare.get(resourceId) ?? 0) + gatheredAmount - toolAmount;
+    const demandAmount =
+      (consumedAmounts.get(resourceId) ?? 0) + sumRemaining(linesByItemId.get(resourceId));
+    const amount = producedAmount - Math.max(demandAmount - initialAmount, 0);
+    return amount > 0 ? { resourceId, amount } : [];
+  });
+}
+
+/** Compares what is missing with what the same lines need from nothing. */
+export function getPlanProgress(
+  plan: Plan,
+  getStackSize: (itemId: string) => number,
+): PlanProgress {
+  const emptyLines = [...plan.linesByItemId.values()]
+    .flat()
+    .map(({ listId, itemId, target }) => ({ listId, itemId, target, have: 0 }));
+  const sumMissing = ({ materials }: Plan) => sumBy(materials, (material) => material.amount);
+  const missingAmount = sumMissing(plan);
+  const totalAmount = Math.max(
+    sumMissing(solvePlan(plan.graph, emptyLines, new Map())),
+    missingAmount,
+  );
+  return {
+    gatheredFraction: missingAmount === 0 ? 1 : 1 - missingAmount / totalAmount,
+    missingAmount,
+    missingStackCount: sumBy(plan.materials, ({ resourceId, amount }) =>
+      Math.ceil(amount / getStackSize(resourceId)),
+    ),
+    stepCount: plan.steps.filter((step) => !step.isImplied).length,
+  };
+}
