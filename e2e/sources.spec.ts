@@ -11,7 +11,7 @@ test('a long list of sources opens on request', async ({ page }) => {
   await page.goto('/catalog/items/minecraft:emerald');
   await expect(page.getByTestId('item-source')).toHaveCount(2);
   await page.getByRole('button', { name: /Show \d+ more/ }).click();
-  await expect(page.getByText('Novice · 24 × Paper for 1')).toBeVisible();
+  await expect(page.getByText('Novice · 32 × Stick for 1')).toBeVisible();
 });
 
 test('a page without a known source claims nothing', async ({ page }) => {

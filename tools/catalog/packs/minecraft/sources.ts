@@ -54,6 +54,8 @@ export const sourceRules: SourceRules = {
   items,
   fallbackItems,
   usualItemsByOrigin: {
+    'minecraft:emerald_ore': 'emerald',
+    'minecraft:fletcher': 'emerald',
     'minecraft:drowned': 'copper_ingot',
     'minecraft:cow': 'leather beef',
     'minecraft:pig': 'porkchop',
