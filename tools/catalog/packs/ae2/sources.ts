@@ -30,6 +30,8 @@ export const sourceRules: SourceRules = {
       note: { en: 'Inside meteorites', es: 'Dentro de los meteoritos' },
     },
   ],
+  // Its only recipe converts the sky stone form, which is creative-only too.
+  items: [{ ids: '*creative_energy_cell', kind: 'unobtainable' }],
   fallbackItems: [
     { ids: 'creative_* debug_* flawless_budding_quartz', kind: 'unobtainable' },
     {

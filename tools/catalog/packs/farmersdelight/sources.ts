@@ -3,7 +3,19 @@ import { OVERWORLD, type SourceRules } from '../../item-sources/rules.ts';
 /** Model-labelled. */
 export const sourceRules: SourceRules = {
   injectedTablePrefixes: { 'chests/fd_': 'chests/' },
+  blockDetails: [
+    {
+      ids: 'wild_carrots wild_onions',
+      place: 'plains',
+      biomes: undefined,
+      note: {
+        en: 'Grassy ground in temperate biomes',
+        es: 'Suelos con hierba de biomas templados',
+      },
+    },
+  ],
   naturalBlocks: [
+    { ids: 'sandy_shrub', biomes: ['minecraft:beach'] },
     {
       ids: 'cabbages onions tomatoes rice rice_panicles',
       kind: 'crop',
@@ -24,6 +36,13 @@ export const sourceRules: SourceRules = {
     { ids: 'ham', kind: 'mob', from: 'minecraft:pig', dimension: OVERWORLD, tool: 'knife' },
   ],
   fallbackItems: [
+    {
+      ids: 'tree_bark',
+      note: {
+        en: 'Strip a log with an axe on a cutting board',
+        es: 'Descorteza un tronco con un hacha en una tabla de cortar',
+      },
+    },
     { ids: 'debug_* rich_soil_farmland', kind: 'unobtainable' },
     {
       ids: 'rich_soil',

@@ -227,6 +227,13 @@ export const sourceRules: SourceRules = {
   ],
   fallbackItems: [
     {
+      ids: 'enchanted_book/*_4 enchanted_book/*_5',
+      note: {
+        en: 'Raise a lower book’s level in an enchanter',
+        es: 'Sube el nivel de un libro inferior en un encantador',
+      },
+    },
+    {
       ids: '*_spawn_egg creative_* *_structure_placer *preservation_* !*_turret_head dike_gate* dream_gate invisible_wall courier_statue item_bowl_enlightenment downstone budding_* *infested_* tilled_* suspicious_* !suspicious_brew cracked_end_portal_frame fading failing ruin spirit_sallow_* *_spirit_sallow_*',
       kind: 'unobtainable',
     },
