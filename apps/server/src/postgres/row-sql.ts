@@ -11,6 +11,8 @@ import type { Commit, RowChange, TableVersions } from '../service/store.ts';
 
 // Statements that span the tables that devices receive. Their rows travel as JSON.
 
+const TABLES_WITH_TEXT_IDS: TableName[] = ['counterEntries', 'fieldEdits'];
+
 /** Every column but `version`. */
 export const ROW_COLUMNS = mapTables((table) => rowSchemas[table].props.map(({ key }) => key)) as {
   [Table in TableName]: (keyof RowByTable[Table] & string)[];
@@ -32,10 +34,22 @@ export function selectChanges(worldId: string, table: TableName, clauses: RawBui
   )`;
 }
 
+/** One index look-up for each value. With `= any(…)`, a cached plan may scan the whole world. */
+export function selectChangesByField(worldId: string, table: TableName, field: string, values: string[], limit: number | null = null) {
+  const isText = field === 'itemId' || (field === 'id' && TABLES_WITH_TEXT_IDS.includes(table));
+  // `offset 0` keeps the planner from turning the look-ups into a join.
+  const clauses = sql`${sql.ref(field)} = "requestedValue" offset 0`;
+  return sql<RowChange>`(
+    select found.* from unnest(${values}::${sql.raw(isText ? 'text' : 'uuid')}[]) "requestedValue",
+      lateral ${selectChanges(worldId, table, clauses)} found
+    limit ${limit}
+  )`;
+}
+
 /** `ids` holds at least one id. */
 export function selectChangesByIds(worldId: string, ids: RowIds) {
   const selections = TABLE_NAMES.filter((table) => ids[table].length > 0).map((table) =>
-    selectChanges(worldId, table, sql`id = any(${ids[table]})`),
+    selectChangesByField(worldId, table, 'id', ids[table]),
   );
   return sql<RowChange>`${sql.join(selections, sql` union all `)}`;
 }

@@ -100,7 +100,7 @@ export function createTemporaryRepository(database: Database): TemporaryReposito
         .selectFrom('worlds')
         .innerJoin('worldHeads', 'worldId', 'id')
         .select('id')
-        .where('deleted', '=', true)
+        .where('deleted', '=', sql.lit(true))
         .where('clock', '<', time)
         .execute();
       return worlds.map((world) => world.id);

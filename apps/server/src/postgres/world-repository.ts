@@ -15,6 +15,7 @@ import {
   ROW_COLUMNS,
   selectChanges,
   selectChangesAfter,
+  selectChangesByField,
   selectChangesByIds,
 } from './row-sql.ts';
 import type { Database } from './schema.ts';
@@ -26,12 +27,16 @@ function selectState(worldId: string, { opIds, versions }: StateRequest) {
         select "userId" from members where "worldId" = ${worldId} and "leftAt" is null
       )) as "memberIds",
       to_json(array(
-        select json_build_object('opId', "opId", 'at', at, 'seq', seq, 'outcome', outcome)
-        from ops where "worldId" = ${worldId} and "opId" = any(${opIds})
+        select found from unnest(${opIds}::uuid[]) "requestedId", lateral (
+          select "opId", at, seq, outcome from ops
+          where "worldId" = ${worldId} and "opId" = "requestedId" limit 1
+        ) found
       )) as "opResults",
       to_json(array(
-        select json_build_object('version', version, 'token', token)
-        from commits where "worldId" = ${worldId} and version = any(${versions})
+        select found from unnest(${versions}::bigint[]) "requestedVersion", lateral (
+          select version, token from commits
+          where "worldId" = ${worldId} and version = "requestedVersion" limit 1
+        ) found
       )) as commits
     from "worldHeads" where "worldId" = ${worldId}`;
 }
@@ -87,8 +92,8 @@ export function createWorldRepository(
     },
 
     async fetchRowsByField(table, field, values, limit) {
-      const clauses = sql`${sql.ref(field)} = any(${values}) limit ${limit ?? null}`;
-      const { rows: changes } = await selectChanges(worldId, table, clauses).execute(database);
+      const query = selectChangesByField(worldId, table, field, values, limit);
+      const { rows: changes } = await query.execute(database);
       return changes.map(({ row }) => row as RowByTable[typeof table]);
     },
 
@@ -143,7 +148,9 @@ export function createWorldRepository(
       const query = database
         .selectFrom('activityEvents')
         .select(ROW_COLUMNS.activityEvents)
-        .where((expression) => expression.and({ worldId, undone: false }))
+        .where('worldId', '=', worldId)
+        // A parameter would not match the predicate of the partial index.
+        .where('undone', '=', sql.lit(false))
         .where(sql<boolean>`("createdAt", "order") < (${createdAt}, ${order})`)
         .orderBy('createdAt', 'desc')
         .orderBy('order', 'desc')

@@ -8,6 +8,8 @@ import { runExchanges } from './exchanges.ts';
 const MAX_EXCHANGES_PER_BATCH = 32;
 const FULL_BATCH_ENTRY_COUNT = 500;
 
+export type QueueContext = ServiceContext & { exchangeQueue: ExchangeQueue };
+
 type QueuedExchange = PromiseWithResolvers<SyncResponse> & { exchange: Exchange };
 
 function takeBatch(queue: QueuedExchange[]): QueuedExchange[] {

@@ -1,11 +1,9 @@
 import { createLineLogOp, type LogEntry, type MaterialLine } from '@village-planner/domain';
 import type { EndpointInput, EndpointResponse } from '@village-planner/domain/wire';
-import { createNonMemberError, fetchRowsByIds } from './access.ts';
 import { ApiError, createForbiddenError } from './api-error.ts';
 import { addClaims } from './claims.ts';
-import { commitOps } from './commit-ops.ts';
-import { createNotification } from './commits.ts';
-import type { ServiceContext } from './context.ts';
+import { encodeCursor } from './cursor.ts';
+import type { QueueContext } from './exchange-queue.ts';
 import type { Transaction } from './store.ts';
 
 type LineOpRequest = Omit<EndpointInput<'applyDelta'>['body'], 'delta'>;
@@ -24,39 +22,25 @@ async function requireLine(
   return line;
 }
 
-/** Applies one log entry to a line that the caller names by id, with no cursor. */
+/** Sends one log entry, for a line that the caller names by id, as an exchange of one op. */
 export async function logToLine(
-  context: ServiceContext,
+  { store, exchangeQueue }: QueueContext,
   userId: string,
   request: LineOpRequest,
   entry: LogEntry,
 ): Promise<EndpointResponse<'applyDelta'>> {
-  const { notification, ...response } = await context.store.runTransaction(
-    'write',
-    async (transaction) => {
-      const lineBefore = await requireLine(transaction, userId, request);
-      const { clientEventId: opId, at = Number.MAX_SAFE_INTEGER } = request;
-      const repository = transaction.getWorld(lineBefore.worldId);
-      const state = await repository.readState({ opIds: [opId], versions: [] });
-      if (!state?.memberIds.includes(userId)) throw await createNonMemberError(repository, userId);
-
-      // commitOps clamps the default `at` to the world clock.
-      const op = { ...createLineLogOp(lineBefore, entry), id: opId, at };
-      const exchange = { userId, cursor: null, ops: [op] };
-      const { commit, resultsByOpId } = await commitOps(context, repository, state, [exchange]);
-
-      const result = resultsByOpId.get(opId);
-      const rows = await fetchRowsByIds(repository, { materialLines: [lineBefore.id] });
-      const [line] = await addClaims(repository, rows.materialLines ?? []);
-      if (!result || !line) throw new Error('clientEventId has no result, or lineId has no row.');
-      return {
-        result,
-        line,
-        notification:
-          commit && createNotification(repository.worldId, commit.head, state.memberIds),
-      };
-    },
+  // The exchange clamps the default `at` to the world clock.
+  const { clientEventId: id, at = Number.MAX_SAFE_INTEGER } = request;
+  const { worldId, ...exchange } = await store.runTransaction('read', async (transaction) => {
+    const line = await requireLine(transaction, userId, request);
+    const state = await transaction.getWorld(line.worldId).readState({ opIds: [], versions: [] });
+    const ops = [{ ...createLineLogOp(line, entry), id, at }];
+    return { worldId: line.worldId, userId, ops, cursor: state ? encodeCursor(state.head) : null };
+  });
+  const [result] = (await exchangeQueue.runExchange(worldId, exchange)).results;
+  const [line] = await store.runTransaction('read', async (transaction) =>
+    addClaims(transaction.getWorld(worldId), [await requireLine(transaction, userId, request)]),
   );
-  if (notification) context.publishNotification(notification);
-  return response;
+  if (!result || !line) throw new Error('clientEventId has no result, or lineId has no row.');
+  return { result, line };
 }

@@ -1,8 +1,7 @@
 import type { EndpointInput, EndpointName, EndpointResponse } from '@village-planner/domain/wire';
 import { deleteAccount, getAccount, renameAccount } from './accounts.ts';
 import { acceptAppleNotification } from './apple-notifications.ts';
-import type { ServiceContext } from './context.ts';
-import type { ExchangeQueue } from './exchange-queue.ts';
+import type { QueueContext } from './exchange-queue.ts';
 import { createInvite, listInvites, redeemInvite, revokeInvite } from './invites.ts';
 import { logToLine } from './line-ops.ts';
 import { leaveWorld, removeMember } from './members.ts';
@@ -17,7 +16,7 @@ import {
 import { uploadSnapshotChunk } from './snapshots.ts';
 
 type Handler<Name extends EndpointName, Caller> = (
-  context: ServiceContext & { exchangeQueue: ExchangeQueue },
+  context: QueueContext,
   request: EndpointInput<Name> & Caller,
 ) => Promise<EndpointResponse<Name>>;
 
