@@ -39,7 +39,9 @@ function rethrowDriverError(error: unknown): never {
 async function acquireClient(pool: Pool): Promise<PostgresPoolClient> {
   const client = await pool.connect().catch(rethrowDriverError);
   const query = (text: string, values: unknown[]) =>
-    client.query({ name: hash('sha256', text, 'base64url'), text, values }).catch(rethrowDriverError);
+    client
+      .query({ name: hash('sha256', text, 'base64url'), text, values })
+      .catch(rethrowDriverError);
   return {
     // The other overload takes a cursor, which the server does not use.
     query: query as unknown as PostgresPoolClient['query'],

@@ -35,7 +35,13 @@ export function selectChanges(worldId: string, table: TableName, clauses: RawBui
 }
 
 /** One index look-up for each value. With `= any(…)`, a cached plan may scan the whole world. */
-export function selectChangesByField(worldId: string, table: TableName, field: string, values: string[], limit: number | null = null) {
+export function selectChangesByField(
+  worldId: string,
+  table: TableName,
+  field: string,
+  values: string[],
+  limit: number | null = null,
+) {
   const isText = field === 'itemId' || (field === 'id' && TABLES_WITH_TEXT_IDS.includes(table));
   // `offset 0` keeps the planner from turning the look-ups into a join.
   const clauses = sql`${sql.ref(field)} = "requestedValue" offset 0`;
