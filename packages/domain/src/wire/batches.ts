@@ -5,7 +5,7 @@ import { WIRE_LIMITS } from './limits.ts';
 import type { SnapshotRows } from './sync-schemas.ts';
 
 /** Returns the longest prefix of `items` that fits in one request, and at least one item. */
-export function takeBatch<Item>(items: readonly Item[]): Item[] {
+function takeBatch<Item>(items: readonly Item[]): Item[] {
   const batch: Item[] = [];
   let jsonLength = 0;
   for (const item of items) {

@@ -6,7 +6,7 @@ export type {
   Invite,
   Session,
 } from './account-schemas.ts';
-export { countOpEntries, splitSnapshot, takeBatch, takeOpBatch } from './batches.ts';
+export { countOpEntries, splitSnapshot, takeOpBatch } from './batches.ts';
 export * from './endpoints.ts';
 export * from './errors.ts';
 export * from './invite-code.ts';
