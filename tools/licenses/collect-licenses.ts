@@ -8,7 +8,7 @@ export const LICENSES_PATH = path.join(
   'src/screens/licenses/package-licenses.json',
 );
 
-/** Expo and React Native depend on their own build tools, none of which reaches a bundle. */
+/** Expo and React Native depend on their own build tools, whose dependencies reach no bundle. */
 const UNSHIPPED_PACKAGE_PATTERNS = [
   /^@types\//,
   // WatermelonDB's native part is not linked.
@@ -18,6 +18,9 @@ const UNSHIPPED_PACKAGE_PATTERNS = [
   /^@react-native\/(codegen|community-cli-plugin|gradle-plugin)/,
   /^(commander|expo-build-properties|expo-modules-(autolinking|cli)|flow-parser|glob|tinyglobby|xcode|yargs)$/,
 ];
+
+/** The bundler adds its module loader and polyfills from these, without an import. */
+const INJECTED_PACKAGE_NAMES = ['@expo/cli', '@react-native/js-polyfills'];
 
 interface Manifest {
   name: string;
@@ -29,18 +32,26 @@ function readManifest(manifestPath: string): Manifest {
   return JSON.parse(readFileSync(manifestPath, 'utf8')) as Manifest;
 }
 
+function findManifest(name: string, dependentPath: string): string {
+  const manifestPath = findPackageJSON(`${name}/package.json`, dependentPath);
+  if (!manifestPath) throw new Error(`${name}, required by ${dependentPath}, is missing.`);
+  return realpathSync(manifestPath);
+}
+
 /** The paths of the manifests of the app's direct and indirect dependencies. */
 function listManifestPaths(): string[] {
-  const manifestPaths = new Set([path.join(MOBILE_DIRECTORY, 'package.json')]);
+  const appManifestPath = path.join(MOBILE_DIRECTORY, 'package.json');
+  const manifestPaths = new Set([appManifestPath]);
   // A Set's iterator also visits the entries that the loop adds.
   for (const manifestPath of manifestPaths) {
     for (const name of Object.keys(readManifest(manifestPath).dependencies ?? {})) {
       if (UNSHIPPED_PACKAGE_PATTERNS.some((pattern) => pattern.test(name))) continue;
-      const dependencyPath = findPackageJSON(`${name}/package.json`, manifestPath);
-      if (!dependencyPath) throw new Error(`${name}, required by ${manifestPath}, is missing.`);
-      manifestPaths.add(realpathSync(dependencyPath));
+      manifestPaths.add(findManifest(name, manifestPath));
     }
   }
+  const expoManifestPath = findManifest('expo', appManifestPath);
+  for (const name of INJECTED_PACKAGE_NAMES)
+    manifestPaths.add(findManifest(name, expoManifestPath));
   return [...manifestPaths].filter((manifestPath) => manifestPath.includes('node_modules'));
 }
 

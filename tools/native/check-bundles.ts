@@ -38,7 +38,10 @@ function isForbiddenSource(source: string): boolean {
 
 function listUncreditedPackages(sources: string[]): string[] {
   const creditedNames = collectLicenses().packages.map(({ name }) => name);
-  const bundledNames = sources.flatMap((source) => PACKAGE_NAME_PATTERN.exec(source)?.[1] ?? []);
+  // A `require.context` source can name an optional package that is not installed.
+  const bundledNames = sources
+    .filter((source) => !source.includes('?ctx='))
+    .flatMap((source) => PACKAGE_NAME_PATTERN.exec(source)?.[1] ?? []);
   return [...new Set(bundledNames)].filter((name) => !creditedNames.includes(name));
 }
 
