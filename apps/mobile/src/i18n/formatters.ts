@@ -49,6 +49,19 @@ function createFormatters(language: Language) {
       .join(' + ');
   }
 
+  /** "1 sb 2 st 5", as the amount fields read it. Null when `formatStacks` is. */
+  function formatShortStacks(amount: number, stackSize: number): string | null {
+    const { shulkerBoxes, stacks, items } = splitAmount(amount, stackSize);
+    if (shulkerBoxes === 0 && stacks === 0) return null;
+    return [
+      shulkerBoxes > 0 && `${formatNumber(shulkerBoxes)} sb`,
+      stacks > 0 && `${stacks} st`,
+      items > 0 && items,
+    ]
+      .filter(Boolean)
+      .join(' ');
+  }
+
   function formatRelativeTime(timestamp: number, now: number): string {
     const elapsedMs = now - timestamp;
     if (elapsedMs < MINUTE_MS) return t('time.justNow');
@@ -72,6 +85,7 @@ function createFormatters(language: Language) {
     formatNumber,
     formatPercent,
     formatStacks,
+    formatShortStacks,
     formatTime,
     formatDate,
     formatDay,

@@ -7,7 +7,7 @@ import Animated, {
   withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
-import { Icon, playHaptic, sizes, useTheme } from '../../ui/index.ts';
+import { Icon, playHaptic, useTheme } from '../../ui/index.ts';
 
 const FLOURISH_DURATION_MS = 550;
 const PARTICLE_DISTANCE = 34;
@@ -57,7 +57,7 @@ export function CompletionMark({
   return (
     <View style={styles.mark}>
       {incompleteItemName === itemName && <Flourish />}
-      <Icon icon={CircleCheck} size={28} color="accent" />
+      <Icon icon={CircleCheck} size={26} color="accent" />
     </View>
   );
 }
@@ -66,7 +66,6 @@ const styles = StyleSheet.create({
   mark: {
     alignItems: 'center',
     justifyContent: 'center',
-    minHeight: sizes.touchTarget,
     pointerEvents: 'none',
   },
   particle: { position: 'absolute', width: 6, height: 6 },

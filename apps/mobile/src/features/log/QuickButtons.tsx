@@ -1,48 +1,69 @@
 import type { LogEntry } from '@village-planner/domain';
+import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { PixelRatio, StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useTranslation } from '../../i18n/index.ts';
-import { Button, spacing } from '../../ui/index.ts';
+import { createStyles, Icon, radii, sizes, spacing, Text, Touchable } from '../../ui/index.ts';
 import { CompletionMark } from './CompletionMark.tsx';
 
-const QUICK_AMOUNTS = [1, 16, 64];
+const QUICK_AMOUNTS = [1, 16, 64].map((amount) => ({ amount, label: `+${amount}` }));
+const MAX_FONT_SCALE = 1.5;
 
 interface QuickButtonsProps {
   itemName: string;
   /** Replaces Mark done with a check mark of the same size, so that no button moves. */
   isComplete: boolean;
+  /** `compact` shares a line with text, `stretched` fills a line, and `dense` fits a table's row. */
+  size?: 'compact' | 'stretched' | 'dense';
+  /** Adds a "+1 sb" button that logs this amount. */
+  shulkerBoxAmount?: number;
   onLog: (entry: LogEntry) => void;
   /** A trailing control. */
   children?: ReactNode;
 }
 
-export function QuickButtons({ itemName, isComplete, onLog, children }: QuickButtonsProps) {
+export function QuickButtons({
+  itemName,
+  isComplete,
+  size = 'compact',
+  shulkerBoxAmount,
+  onLog,
+  children,
+}: QuickButtonsProps) {
+  const styles = useStyles();
   const { t } = useTranslation('logging');
+  const amounts = shulkerBoxAmount
+    ? [...QUICK_AMOUNTS, { amount: shulkerBoxAmount, label: '+1 sb' }]
+    : QUICK_AMOUNTS;
   return (
     <View style={styles.row}>
-      {QUICK_AMOUNTS.map((amount) => (
-        <Button
-          key={amount}
+      {amounts.map(({ amount, label }) => (
+        <Touchable
+          key={label}
           isRepeatable
-          variant="tinted"
-          size="compact"
-          label={`+${amount}`}
-          aria-label={`+${amount}, ${itemName}`}
+          aria-label={`${label}, ${itemName}`}
           onPress={() => onLog({ mode: 'collected', amount })}
-          style={styles.quickButton}
-        />
+          style={[styles.button, styles[size], styles.amountButton]}
+        >
+          <Text
+            variant={size === 'dense' ? 'label' : 'headline'}
+            color="accent"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
+            {label}
+          </Text>
+        </Touchable>
       ))}
-      <View style={styles.completionArea}>
+      <View style={[styles.completionArea, styles[size]]}>
         <CompletionMark itemName={itemName} isComplete={isComplete} />
         {!isComplete && (
-          <Button
-            variant="outline"
-            size="compact"
-            label={t('markDone')}
+          <Touchable
             aria-label={`${t('markDone')}, ${itemName}`}
             onPress={() => onLog({ mode: 'done' })}
-            style={styles.doneButton}
-          />
+            style={[styles.button, styles[size], styles.doneButton]}
+          >
+            <Icon icon={Check} size={size === 'dense' ? 16 : 20} />
+          </Touchable>
         )}
       </View>
       {children}
@@ -50,13 +71,18 @@ export function QuickButtons({ itemName, isComplete, onLog, children }: QuickBut
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  quickButton: { flexGrow: 1, paddingHorizontal: spacing.xs },
-  completionArea: {
-    flexGrow: 3,
-    flexBasis: 64 * PixelRatio.getFontScale(),
-    justifyContent: 'center',
+const useStyles = createStyles(({ colors }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  button: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: spacing.xs },
+  compact: { minWidth: 46, minHeight: sizes.touchTarget, borderRadius: radii.md },
+  stretched: {
+    flexGrow: 1,
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    borderRadius: radii.md,
   },
-  doneButton: { paddingVertical: 0, paddingHorizontal: spacing.xxs },
-});
+  dense: { minWidth: 38, minHeight: 28, borderRadius: radii.sm },
+  amountButton: { backgroundColor: colors.accentTint },
+  completionArea: { justifyContent: 'center' },
+  doneButton: { borderWidth: 1, borderColor: colors.line, backgroundColor: colors.card },
+}));

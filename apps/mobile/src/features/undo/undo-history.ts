@@ -1,40 +1,137 @@
-import type { OpInput } from '@village-planner/domain';
-import { useSyncExternalStore } from 'react';
+import {
+  createUndoOps,
+  fetchAppliedOpIds,
+  OpRefusedError,
+  type Op,
+  type OpInput,
+} from '@village-planner/domain';
+import { BehaviorSubject, combineLatest, switchMap } from 'rxjs';
+import { dispatchOps, type DispatchOptions } from '../../data/store/dispatch.ts';
+import { fetchQueryValue } from '../../data/store/queries/live-query.ts';
+import { observeSelfMemberId } from '../../data/store/queries/worlds.ts';
+import { createRowSource } from '../../data/store/row-source.ts';
+import type { Store } from '../../data/store/store.ts';
 
 const MAX_HISTORY_LENGTH = 100;
 
-export interface UndoableChange {
-  listId: string;
+export interface Change {
+  ops: readonly OpInput[];
+  /** What happened, in the player's words: "+64 Sand". */
   description: string;
-  inverseOps: OpInput[];
 }
 
-/** This device's committed changes since the app started, oldest first. */
-let history: UndoableChange[] = [];
-const listeners = new Set<() => void>();
-
-function setHistory(changes: UndoableChange[]): void {
-  history = changes;
-  for (const listener of listeners) listener();
+export interface SavedChange extends Change {
+  ops: readonly Op[];
+  worldId: string;
+  memberId: string;
 }
 
-function subscribeToHistory(listener: () => void): () => void {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
+interface UndoHistory {
+  /** The changes saved since the app started, oldest first. */
+  changes: BehaviorSubject<readonly SavedChange[]>;
+  /** Settles once `changes` reflects every save and undo that has begun. */
+  pendingWrites: Promise<unknown>;
 }
 
-export function rememberChange(change: UndoableChange): void {
-  setHistory([...history, change].slice(-MAX_HISTORY_LENGTH));
+const historiesByStore = new WeakMap<Store, UndoHistory>();
+
+function getHistory(store: Store): UndoHistory {
+  const history = historiesByStore.get(store) ?? {
+    changes: new BehaviorSubject<readonly SavedChange[]>([]),
+    pendingWrites: Promise.resolve(),
+  };
+  historiesByStore.set(store, history);
+  return history;
 }
 
-export function forgetChange(change: UndoableChange): void {
-  setHistory(history.filter((other) => other !== change));
+function trackWrite<Result>(store: Store, write: Promise<Result>): Promise<Result> {
+  const history = getHistory(store);
+  history.pendingWrites = Promise.allSettled([history.pendingWrites, write]).then(() => null);
+  return write;
 }
 
-export function findLastChange(listId: string): UndoableChange | undefined {
-  return history.filter((change) => change.listId === listId).at(-1);
+function rememberChange(store: Store, change: SavedChange): void {
+  const { changes } = getHistory(store);
+  const undoneOpIds = new Set(change.ops.map((op) => op.kind === 'undo' && op.args.opId));
+  const otherChanges = changes.value.filter(({ ops }) => !undoneOpIds.has(ops[0]?.id ?? ''));
+  changes.next([...otherChanges, change].slice(-MAX_HISTORY_LENGTH));
 }
 
-export function useLastChange(listId: string): UndoableChange | undefined {
-  return useSyncExternalStore(subscribeToHistory, () => findLastChange(listId));
+function forgetChange(store: Store, change: SavedChange): void {
+  const { changes } = getHistory(store);
+  changes.next(changes.value.filter((other) => other !== change));
+}
+
+/** Only its author can undo an op, and a first share or the server's refusal erases its history. */
+async function fetchUndoOps(store: Store, { worldId, memberId, ops }: SavedChange) {
+  if (memberId !== (await fetchQueryValue(observeSelfMemberId(store, worldId)))) return [];
+  const opIds = ops.map(({ id }) => id);
+  const appliedOpIds = await fetchAppliedOpIds(createRowSource(store.tables, worldId), opIds);
+  return createUndoOps(ops.filter(({ id }) => appliedOpIds.has(id)));
+}
+
+async function fetchLastChange(store: Store, worldId: string): Promise<SavedChange | null> {
+  const changes = getHistory(store).changes.value.filter((change) => change.worldId === worldId);
+  for (const change of changes.reverse()) {
+    if ((await fetchUndoOps(store, change)).length > 0) return change;
+  }
+  return null;
+}
+
+/** The world's latest change that can be undone, or null. */
+export function observeLastChange(store: Store, worldId: string) {
+  return combineLatest([getHistory(store).changes, observeSelfMemberId(store, worldId)]).pipe(
+    switchMap(() => fetchLastChange(store, worldId)),
+  );
+}
+
+/**
+ * Dispatches the change that `createChange` builds inside the write, and adds it to the undo
+ * history. Resolves with null for a change without ops.
+ */
+export function dispatchChange<Input extends Change>(
+  store: Store,
+  worldId: string,
+  createChange: () => Input | Promise<Input>,
+  options?: DispatchOptions,
+): Promise<(SavedChange & Omit<Input, 'ops'>) | null> {
+  let draft: (Input & { memberId: string }) | undefined;
+  const createOps = async () => {
+    const memberId = await fetchQueryValue(observeSelfMemberId(store, worldId));
+    draft = { ...(await createChange()), memberId };
+    return draft.ops;
+  };
+  const write = dispatchOps(store, worldId, createOps, options).then((ops) => {
+    if (!draft || ops.length === 0) return null;
+    const change = { ...draft, worldId, ops };
+    rememberChange(store, change);
+    return change;
+  });
+  return trackWrite(store, write);
+}
+
+async function dispatchUndo(store: Store, change: SavedChange): Promise<SavedChange | null> {
+  try {
+    const ops = await dispatchOps(store, change.worldId, () => fetchUndoOps(store, change));
+    forgetChange(store, change);
+    return ops.length > 0 ? change : null;
+  } catch (error) {
+    // A refused undo would block every older change. A failed write can be tried again.
+    if (error instanceof OpRefusedError) forgetChange(store, change);
+    throw error;
+  }
+}
+
+/** Resolves with `change`, or with null if it can no longer be undone. */
+export function undoChange(store: Store, change: SavedChange): Promise<SavedChange | null> {
+  return trackWrite(store, dispatchUndo(store, change));
+}
+
+/** Waits for queued saves first. Resolves with the undone change, or with null if there is none. */
+export function undoLastChange(store: Store, worldId: string): Promise<SavedChange | null> {
+  const write = getHistory(store).pendingWrites.then(async () => {
+    const change = await fetchLastChange(store, worldId);
+    return change && dispatchUndo(store, change);
+  });
+  return trackWrite(store, write);
 }

@@ -5,6 +5,7 @@ export const logging: Translation<typeof english> = {
   markDone: 'Listo',
   complete: 'Completo',
   enterAmount: '{{fraction}}, anotar una cantidad de {{item}}',
+  collectedAmount: 'Cantidad recogida de {{item}}',
   left_one: 'Falta {{count, number}}',
   left_other: 'Faltan {{count, number}}',
   extra_one: 'Sobra {{count, number}}',
@@ -27,6 +28,14 @@ export const logging: Translation<typeof english> = {
     total: '{{item}}: hay {{amount, number}}',
     missing: '{{item}}: {{amount, number}} por reunir',
     done: '{{item}}: meta cumplida',
+    doneWithAmount: '{{item}}: meta cumplida, +{{amount, number}}',
+    takenPart: '{{amount, number}} del almacén',
+    taken: '{{item}}: {{amount, number}} del almacén',
   },
-  undone: 'Deshecho: {{change}}',
+  inputs: { used: 'gastó {{inputs}}', keep: 'No gastar', kept: 'sin gastar nada' },
+  undo: {
+    last: 'Deshacer el último cambio',
+    done: 'Deshecho: {{change}}',
+    nothing: 'No hay nada que deshacer',
+  },
 };

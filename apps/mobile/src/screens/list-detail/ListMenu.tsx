@@ -6,12 +6,10 @@ import Replace from 'lucide-react-native/icons/replace';
 import Scaling from 'lucide-react-native/icons/scaling';
 import Share from 'lucide-react-native/icons/share';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useQuery, useStore } from '../../data/store/hooks/use-query.ts';
 import { observeSettings, updateSettings } from '../../data/store/queries/settings.ts';
 import { reportWriteFailure } from '../../features/save/use-dispatch.ts';
-import { useLastChange } from '../../features/undo/undo-history.ts';
-import { useUndoableDispatch } from '../../features/undo/use-undoable-dispatch.ts';
+import { UndoRow } from '../../features/undo/UndoRow.tsx';
 import { useTranslation } from '../../i18n/index.ts';
 import { Row, RowGroup, Sheet, SwitchRow } from '../../ui/index.ts';
 import type { ListSheetKind } from './ListSheet.tsx';
@@ -33,8 +31,6 @@ export function ListMenu({ list, onOpenSheet, onImport, onClose }: ListMenuProps
   const { t } = useTranslation('lists');
   const store = useStore();
   const settings = useQuery(observeSettings);
-  const { undoLastChange } = useUndoableDispatch(list.worldId, list.id);
-  const lastChange = useLastChange(list.id);
   const acceptsMaterials = list.kind !== 'tasks';
   const hasLines = list.lineCount > 0;
 
@@ -48,18 +44,8 @@ export function ListMenu({ list, onOpenSheet, onImport, onClose }: ListMenuProps
 
   return (
     <Sheet title={t('menu.title')} subtitle={list.name} onClose={onClose}>
+      <UndoRow worldId={list.worldId} onPress={onClose} />
       <RowGroup>
-        {lastChange && (
-          <Row
-            icon={Undo2}
-            title={t('menu.undo')}
-            subtitle={lastChange.description}
-            onPress={() => {
-              onClose();
-              void undoLastChange();
-            }}
-          />
-        )}
         {acceptsMaterials && (
           <Row
             icon={ClipboardPaste}

@@ -1,10 +1,17 @@
 import Toast from 'react-native-toast-message';
 import { createObservableValue } from '../../platform/observable-value.ts';
 
+export interface ToastAction {
+  label: string;
+  onPress: () => void;
+}
+
 export interface ToastOptions {
   message: string;
   tone?: 'info' | 'error';
-  action?: { label: string; onPress: () => void };
+  action?: ToastAction;
+  /** Only beside an `action`. */
+  secondaryAction?: ToastAction;
 }
 
 export interface ToastContent extends ToastOptions {

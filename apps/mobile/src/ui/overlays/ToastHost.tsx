@@ -9,6 +9,7 @@ import {
   hideToast,
   tallSheetCount,
   TOAST_HEIGHT,
+  type ToastAction,
   type ToastContent,
   type ToastFrame,
 } from '../feedback/toast.ts';
@@ -17,6 +18,7 @@ import { Touchable } from '../primitives/Touchable.tsx';
 import { getTheme } from '../theme/palettes.ts';
 import { createStyles } from '../theme/ThemeScope.tsx';
 import { radii, sizes, spacing } from '../theme/tokens.ts';
+import { useWindowMetrics } from '../theme/WindowScope.tsx';
 
 const AVERAGE_CHARACTER_WIDTH = 7;
 const MAX_ANCHORED_LINE_COUNT = 2;
@@ -26,8 +28,19 @@ const MAX_FONT_SCALE = 1.3;
 const ANIMATION = { type: 'timing', duration: 120 } as const;
 
 /** A message too long for `frame` spreads over the header, and lets touches through. */
-function getAnchoredStyle({ message, action }: ToastContent, frame: ToastFrame | null) {
+function getAnchoredStyle(content: ToastContent, frame: ToastFrame | null, windowWidth: number) {
+  const { message, action, secondaryAction } = content;
   if (!frame) return undefined;
+  if (secondaryAction) {
+    // Two actions can fill the frame, so they lead, and the message lies over the header's buttons.
+    const width = Math.min(windowWidth - frame.left - spacing.sm, sizes.sheetMaxWidth);
+    return {
+      alignSelf: 'flex-start',
+      flexDirection: 'row-reverse',
+      left: frame.left,
+      width,
+    } as const;
+  }
   const actionWidth = action ? action.label.length * AVERAGE_CHARACTER_WIDTH + spacing.xl : 0;
   const lineWidth = frame.width - actionWidth - spacing.md;
   const isFitting = message.length * AVERAGE_CHARACTER_WIDTH <= lineWidth * MAX_ANCHORED_LINE_COUNT;
@@ -42,10 +55,34 @@ function useToastFrame(): ToastFrame | null {
   return useObservableValue(tallSheetCount) > 0 ? null : frame;
 }
 
+function ToastButton({ action, isError }: { action: ToastAction; isError: boolean }) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      aria-label={action.label}
+      style={styles.action}
+      onPress={() => {
+        hideToast();
+        action.onPress();
+      }}
+    >
+      <Text
+        variant="label"
+        color="background"
+        align="center"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={[styles.message, !isError && styles.actionLabel]}
+      >
+        {action.label}
+      </Text>
+    </Touchable>
+  );
+}
+
 function ToastCard({ content }: { content: ToastContent }) {
   const styles = useStyles();
-  const anchoredStyle = getAnchoredStyle(content, useToastFrame());
-  const { message, tone, action } = content;
+  const anchoredStyle = getAnchoredStyle(content, useToastFrame(), useWindowMetrics().width);
+  const { message, tone, action, secondaryAction } = content;
 
   // VoiceOver has no live regions.
   useEffect(() => {
@@ -54,7 +91,13 @@ function ToastCard({ content }: { content: ToastContent }) {
 
   return (
     <View testID="toast" style={[styles.card, tone === 'error' && styles.errorCard, anchoredStyle]}>
-      <View style={[styles.messageArea, !action && styles.messageAreaWithoutAction]}>
+      <View
+        style={[
+          styles.messageArea,
+          !action && styles.messageAreaWithoutAction,
+          secondaryAction && anchoredStyle && styles.trailingMessageArea,
+        ]}
+      >
         {/* A live region announces a repeated message only if its node is new. */}
         <Text
           key={content.id}
@@ -66,25 +109,8 @@ function ToastCard({ content }: { content: ToastContent }) {
           {message}
         </Text>
       </View>
-      {action && (
-        <Touchable
-          aria-label={action.label}
-          style={styles.action}
-          onPress={() => {
-            hideToast();
-            action.onPress();
-          }}
-        >
-          <Text
-            variant="label"
-            color="background"
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
-            style={tone !== 'error' && styles.actionLabel}
-          >
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
+      {secondaryAction && <ToastButton action={secondaryAction} isError={tone === 'error'} />}
+      {action && <ToastButton action={action} isError={tone === 'error'} />}
     </View>
   );
 }
@@ -132,10 +158,12 @@ const useStyles = createStyles(({ colors, biomeId, appearance }) => ({
     pointerEvents: 'none',
   },
   messageAreaWithoutAction: { paddingRight: spacing.md },
+  trailingMessageArea: { paddingLeft: 0, paddingRight: spacing.sm },
   message: { fontWeight: '600', lineHeight: 16 },
   action: {
     alignSelf: 'flex-start',
     justifyContent: 'center',
+    maxWidth: 110,
     minHeight: sizes.touchTarget,
     marginVertical: (TOAST_HEIGHT - sizes.touchTarget) / 2,
     paddingHorizontal: spacing.md,

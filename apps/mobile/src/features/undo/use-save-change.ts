@@ -1,0 +1,76 @@
+import type { Op } from '@village-planner/domain';
+import type { DispatchOptions } from '../../data/store/dispatch.ts';
+import { useStore } from '../../data/store/hooks/use-query.ts';
+import { i18n } from '../../i18n/index.ts';
+import { hideToast, showToast } from '../../ui/index.ts';
+import { reportWriteFailure } from '../save/use-dispatch.ts';
+import {
+  dispatchChange,
+  undoChange,
+  undoLastChange,
+  type Change,
+  type SavedChange,
+} from './undo-history.ts';
+
+interface ChangeWithAction extends Change {
+  /** A toast action beside Undo. `onPress` receives the saved ops. */
+  action?: { label: string; onPress: (ops: readonly Op[]) => void };
+}
+
+interface SaveOptions extends Pick<DispatchOptions, 'changeKind'> {
+  /** Shows no toast, for a result that is in plain view. */
+  isQuiet?: boolean;
+}
+
+function reportUndo(change: SavedChange | null): void {
+  const message = change
+    ? i18n.t('undo.done', { ns: 'logging', change: change.description })
+    : i18n.t('undo.nothing', { ns: 'logging' });
+  showToast({ message });
+}
+
+/**
+ * Returns the function that saves every edit of a world, so that Undo can take it back. It resolves
+ * with false after it has shown the player a failure. A `source` that is a function runs inside the
+ * write, and sees every earlier edit.
+ */
+export function useSaveChange(worldId: string) {
+  const store = useStore();
+
+  function showChange(change: SavedChange & Pick<ChangeWithAction, 'action'>): void {
+    const { description, action, ops } = change;
+    showToast({
+      message: description,
+      secondaryAction: action && { label: action.label, onPress: () => action.onPress(ops) },
+      action: {
+        label: i18n.t('undo', { ns: 'common' }),
+        onPress: () => void undoChange(store, change).then(reportUndo, reportWriteFailure),
+      },
+    });
+  }
+
+  return (
+    source: ChangeWithAction | (() => Promise<ChangeWithAction>),
+    { changeKind, isQuiet }: SaveOptions = {},
+  ): Promise<boolean> => {
+    const createChange = typeof source === 'function' ? source : () => source;
+    return dispatchChange(store, worldId, createChange, { changeKind }).then(
+      (change) => {
+        // An older toast's Undo would no longer take back the last change.
+        if (change && isQuiet) hideToast();
+        else if (change) showChange(change);
+        return true;
+      },
+      (error: unknown) => {
+        reportWriteFailure(error);
+        return false;
+      },
+    );
+  };
+}
+
+/** Returns a function that takes back the world's last change, and says what that was. */
+export function useUndoLastChange(worldId: string): () => void {
+  const store = useStore();
+  return () => void undoLastChange(store, worldId).then(reportUndo, reportWriteFailure);
+}
