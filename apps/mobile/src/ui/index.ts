@@ -32,6 +32,18 @@ export { Heading, Text } from './primitives/Text.tsx';
 export { BIOME_IDS, resolveBiomeId, type BiomeId } from './theme/palettes.ts';
 export { createStyles, ThemeScope, useTheme } from './theme/ThemeScope.tsx';
 export { radii, sizes, spacing } from './theme/tokens.ts';
-export { useIsWide, useWindowMetrics, WindowScope } from './theme/WindowScope.tsx';
+export {
+  InsetWindowScope,
+  useHasTables,
+  useIsWide,
+  useWindowMetrics,
+  WindowScope,
+} from './theme/WindowScope.tsx';
 export { useColumnCount } from './layout/use-column-count.ts';
 export { GridRow, splitIntoRows } from './layout/GridRow.tsx';
+export { KeyHint } from './keyboard/KeyHint.tsx';
+export { useShortcut } from './keyboard/use-shortcut.ts';
+export type { TableColumn, TableSort } from './table/columns.ts';
+export { Table } from './table/Table.tsx';
+export { TableRow, TableSection } from './table/TableRow.tsx';
+export { useRowNavigation, type RowNavigation } from './table/use-row-navigation.ts';

@@ -1,4 +1,5 @@
 import { ActivityIndicator } from 'react-native';
+import { KeyHint } from '../keyboard/KeyHint.tsx';
 import { Icon, type IconComponent } from '../primitives/Icon.tsx';
 import { Text } from '../primitives/Text.tsx';
 import { Touchable, type TouchableProps } from '../primitives/Touchable.tsx';
@@ -20,6 +21,8 @@ interface ButtonProps extends Omit<TouchableProps, 'children'> {
   /** `compact` is 44 points high with narrow padding, for rows of buttons. */
   size?: 'regular' | 'compact';
   icon?: IconComponent;
+  /** The key that also presses the button. The caller registers the shortcut. */
+  keyHint?: string;
   /** Shows a spinner and ignores presses. */
   isLoading?: boolean;
 }
@@ -29,6 +32,7 @@ export function Button({
   variant = 'primary',
   size = 'regular',
   icon,
+  keyHint,
   isLoading = false,
   onPress,
   style,
@@ -55,6 +59,7 @@ export function Button({
       >
         {label}
       </Text>
+      {keyHint ? <KeyHint label={keyHint} color={color} /> : null}
     </Touchable>
   );
 }

@@ -20,6 +20,8 @@ import {
 } from 'react-native';
 import { useTranslation } from '../../i18n/index.ts';
 import { useLiveRegionFallback } from '../feedback/use-live-region-fallback.ts';
+import { KeyHint } from '../keyboard/KeyHint.tsx';
+import { useScreenKeyListener } from '../keyboard/use-shortcut.ts';
 import { Icon } from '../primitives/Icon.tsx';
 import { IsInsideSheetContext } from '../primitives/sheet-context.ts';
 import { SYSTEM_FONT_FAMILY, Text } from '../primitives/Text.tsx';
@@ -41,6 +43,8 @@ interface InputBoxProps extends Omit<TextInputProps, 'style'> {
   leading?: ReactNode;
   trailing?: ReactNode;
   isInvalid?: boolean;
+  /** This key focuses the input and selects its text. Escape blurs it. */
+  shortcutKey?: string;
   style?: StyleProp<ViewStyle>;
   inputStyle?: TextInputProps['style'];
 }
@@ -61,6 +65,7 @@ function InputBox({
   leading,
   trailing,
   isInvalid = false,
+  shortcutKey,
   autoFocus = false,
   selectTextOnFocus = false,
   style,
@@ -73,19 +78,30 @@ function InputBox({
   const { colors, appearance } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const inputRef = useRef<TextInputInstance>(null);
-  const Input = use(IsInsideSheetContext) ? SheetTextInput : TextInput;
+  const isInsideSheet = use(IsInsideSheetContext);
+  const Input = isInsideSheet ? SheetTextInput : TextInput;
   const textProps = useControlledText(props.value, props.onChangeText);
   // react-native-web selects in a timeout, so a digit typed at once would be appended to the old text.
   const selectsSynchronously = Platform.OS === 'web' && autoFocus && selectTextOnFocus;
 
   useImperativeHandle(ref, () => ({ focus: () => focusInput(inputRef.current) }), []);
 
-  // Deferred by a frame, so that an enclosing sheet first records where to return focus.
   useEffect(() => {
     if (!autoFocus) return undefined;
+    if (!isInsideSheet) return focusInput(inputRef.current);
+    // Deferred by a frame, so that the sheet first records where to return focus.
     const frameId = requestAnimationFrame(() => focusInput(inputRef.current));
     return () => cancelAnimationFrame(frameId);
-  }, [autoFocus]);
+  }, [autoFocus, isInsideSheet]);
+
+  useScreenKeyListener(({ key, target, blurTarget }) => {
+    if (!shortcutKey) return false;
+    if (key === 'Escape' && isFocused) blurTarget();
+    if (key !== shortcutKey || target === 'input') return false;
+    focusInput(inputRef.current);
+    (inputRef.current as unknown as HTMLInputElement).select();
+    return true;
+  });
 
   return (
     <View
@@ -161,13 +177,20 @@ interface SearchFieldProps extends Omit<InputBoxProps, 'leading' | 'trailing' | 
   onChangeText: (text: string) => void;
 }
 
-/** `label` is also the placeholder. */
+/** `label` is also the placeholder. Outside a sheet, the `/` key focuses the field. */
 export function SearchField({ style, ...props }: SearchFieldProps) {
   const styles = useStyles();
   const { t } = useTranslation('common');
+  const shortcutKey = use(IsInsideSheetContext) ? undefined : '/';
+  const keyHint = shortcutKey && (
+    <View style={styles.keyHint}>
+      <KeyHint label={shortcutKey} />
+    </View>
+  );
   return (
     <InputBox
       role="searchbox"
+      shortcutKey={shortcutKey}
       placeholder={props.label}
       autoCapitalize="none"
       autoComplete="off"
@@ -177,7 +200,9 @@ export function SearchField({ style, ...props }: SearchFieldProps) {
       style={[styles.searchBox, style]}
       leading={<Icon icon={Search} size={20} color="muted" />}
       trailing={
-        props.value !== '' && (
+        props.value === '' ? (
+          keyHint
+        ) : (
           <IconButton icon={X} label={t('clearSearch')} onPress={() => props.onChangeText('')} />
         )
       }
@@ -198,6 +223,7 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.card,
   },
   searchBox: { paddingRight: 0, borderColor: colors.line },
+  keyHint: { paddingRight: spacing.md },
   focusedBox: { borderColor: colors.accent, boxShadow: `inset 0 0 0 1px ${colors.accent}` },
   invalidBox: { borderColor: colors.danger, boxShadow: `inset 0 0 0 1px ${colors.danger}` },
   input: {

@@ -11,9 +11,11 @@ import { HeaderTitle, type HeaderTitleProps } from './HeaderTitle.tsx';
 interface HeaderProps extends HeaderTitleProps {
   /** `IconButton`s or a plain compact `Button`. */
   actions?: ReactNode;
+  /** Above a table: the view switch and search field, which share the width beside the title. */
+  controls?: ReactNode;
 }
 
-export function Header({ title, subtitle, variant = 'stack', actions }: HeaderProps) {
+export function Header({ title, subtitle, variant = 'stack', actions, controls }: HeaderProps) {
   const { t } = useTranslation('common');
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
@@ -30,6 +32,7 @@ export function Header({ title, subtitle, variant = 'stack', actions }: HeaderPr
         <IconButton icon={ChevronLeft} label={t('back')} onPress={() => navigation.goBack()} />
       )}
       <HeaderTitle title={title} subtitle={subtitle} variant={variant} />
+      {controls && <View style={styles.controls}>{controls}</View>}
       {actions && <View style={styles.actions}>{actions}</View>}
     </View>
   );
@@ -42,6 +45,13 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingHorizontal: spacing.sm,
     paddingBottom: spacing.sm,
+  },
+  controls: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    width: '55%',
+    maxWidth: 560,
   },
   actions: { flexDirection: 'row', alignItems: 'center', maxWidth: '48%' },
 });

@@ -1,12 +1,10 @@
 import { PortalProvider, usePortal } from '@gorhom/portal';
 import { useId, useLayoutEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { createObservableValue, useObservableValue } from '../../platform/observable-value.ts';
+import { useObservableValue } from '../../platform/observable-value.ts';
+import { openSheetIds } from '../primitives/sheet-context.ts';
 import { useDialogProps, useDismissKey, useLayerProps, useVisibleFrame } from './modality';
 import { useContextBridge } from './screen-context.tsx';
-
-/** In stacking order: the last is on top. */
-const openSheetIds = createObservableValue<readonly string[]>([]);
 
 function AppLayer({ children }: { children: ReactNode }) {
   const layerProps = useLayerProps(useObservableValue(openSheetIds).length > 0);

@@ -15,6 +15,22 @@ export function WindowScope({ children }: { children: ReactNode }) {
   );
 }
 
+/** Subtracts `inset`, the width of the panes beside `children`, from their `useWindowMetrics`. */
+export function InsetWindowScope({ inset, children }: { inset: number; children: ReactNode }) {
+  const { width, fontScale } = useWindowMetrics();
+  return (
+    <WindowMetricsContext value={{ width: width - inset, fontScale }}>
+      {children}
+    </WindowMetricsContext>
+  );
+}
+
+/** Whether the screen is wide enough to show rows of items as a table. */
+export function useHasTables(): boolean {
+  const { width, fontScale } = useWindowMetrics();
+  return width / Math.max(fontScale, 1) >= sizes.tableBreakpoint;
+}
+
 /** Unlike `useWindowDimensions`, this does not render again when a keyboard changes the height. */
 export function useWindowMetrics(): { width: number; fontScale: number } {
   return use(WindowMetricsContext);

@@ -1,0 +1,1 @@
+export const IS_TOUCH_DEVICE: boolean = true;

@@ -1,0 +1,1 @@
+export const IS_TOUCH_DEVICE = matchMedia('(pointer: coarse)').matches;
