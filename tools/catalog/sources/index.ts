@@ -1,4 +1,3 @@
 export type { Archive } from './archive.ts';
-export { PACK_DEFINITIONS } from '../pack-registry.ts';
 export { readSources } from './read-sources.ts';
 export type { CatalogSources, PackArchive } from './read-sources.ts';
