@@ -26,7 +26,11 @@ async function openCrashingScreen() {
 }
 
 function startMonitorWithSdk(sdk) {
-  return createEmbraceMonitor({ loadSdk: async () => sdk, errorUtils: ErrorUtils });
+  return createEmbraceMonitor({
+    loadSdk: async () => sdk,
+    errorUtils: ErrorUtils,
+    isAllowed: () => true,
+  });
 }
 
 beforeEach(() => {

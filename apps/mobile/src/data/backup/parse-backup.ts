@@ -83,7 +83,7 @@ async function parseWholeFile(file: PickedFile): Promise<BackupContent> {
   function listChunks(): Iterable<unknown> {
     if (version === 1) return convertVersion1Worlds(worlds);
     if (!Array.isArray(chunks)) throw new BackupRefusedError('damaged');
-    return chunks;
+    return chunks as unknown[];
   }
   async function visitChunks(visitChunk: ChunkVisitor): Promise<void> {
     for (const chunk of listChunks()) await visitChunk(requireChunk(chunk));

@@ -7,7 +7,6 @@ import {
   type OpInput,
 } from '@village-planner/domain';
 import { isValidOp } from '@village-planner/domain/validation';
-import type { Transaction } from './database/transaction.ts';
 import { correctFutureTimes } from './future-times.ts';
 import { createOutboxEntry } from './outbox-entry.ts';
 import { getPredictedSeq, indexById, stageConfirmedRows } from './prediction.ts';
