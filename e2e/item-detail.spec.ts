@@ -106,7 +106,7 @@ test('leads from an item of a disabled pack to its recipes', async ({ page }) =>
 test('switches to the recipes of another game version', async ({ page }) => {
   await openItem(page, 'minecraft:saddle');
   await expect(getButton(page, ADD_ACTION)).toBeVisible();
-  await getButton(page, 'Version 26.4').click();
+  await page.getByRole('button', { name: 'Version 26.4' }).click();
   await page.getByRole('radio', { name: '1.20.3 – 1.20.4' }).click();
   await expect(page.getByText('No recipe makes this')).toBeVisible();
 });
@@ -145,7 +145,7 @@ test('filters uses by station and opens the product', async ({ page }) => {
 test("opens the tapped use as the product's first recipe", async ({ page }) => {
   await openItem(page, 'minecraft:iron_nugget', { gameVersion: '26.2' });
   await page.getByRole('radio', { name: 'Used in' }).click();
-  await getButton(page, 'Iron Ingot').click();
+  await page.getByRole('button', { name: 'Iron Ingot' }).click();
   await expect(page.getByRole('button', { name: /^Iron Nugget.*×9/ })).toBeInViewport();
 });
 
@@ -171,10 +171,10 @@ test('counts neither repairs nor trims as recipes', async ({ page }) => {
 test("filters an item's variants and stars one", async ({ page }) => {
   await openItem(page, 'minecraft:enchanted_book');
   await page.getByRole('searchbox', { name: 'Filter by name' }).fill('mending');
-  await getButton(page, 'Mending').click();
+  await page.getByRole('button', { name: 'Mending' }).click();
   await expect(page).toHaveURL(/mending/);
   await page.reload();
-  await getButton(page, 'to favorites').click();
+  await page.getByRole('button', { name: 'to favorites' }).click();
   await openTab(page, 'Favorites');
   await expect(page.getByRole('main').getByTestId('item-row')).toHaveText([/Mending/]);
 });
