@@ -55,14 +55,10 @@ function CardFrame({ view, recipe, duration, children }: CardFrameProps) {
           <View style={styles.station}>{icon}</View>
         )}
         <View style={styles.titles}>
-          <View style={styles.titleLine}>
-            <Heading variant="headline" style={styles.title}>
-              {title}
-            </Heading>
-            <Text variant="caption" color="muted" align="right" style={styles.pack}>
-              {describePack(recipe.packId, view.book.gameVersion, language)}
-            </Text>
-          </View>
+          <Heading variant="headline">{title}</Heading>
+          <Text variant="caption" color="muted">
+            {describePack(recipe.packId, view.book.gameVersion, language)}
+          </Text>
           {caption ? (
             <Text variant="caption" color="muted">
               {caption}
@@ -189,14 +185,6 @@ const styles = StyleSheet.create({
   },
   station: { padding: 6 },
   titles: { flex: 1 },
-  titleLine: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    columnGap: spacing.sm,
-  },
-  title: { flex: 1 },
-  pack: { maxWidth: '50%' },
   columns: { flexDirection: 'row', alignItems: 'center' },
   column: { flex: 1 },
   footer: { margin: spacing.md, marginTop: spacing.xs },

@@ -17,7 +17,7 @@ export const itemDetail: Translation<typeof english> = {
     label: 'Recetas o usos',
     variants: 'Tipos {{total, number}}',
     recipes: 'Recetas {{total, number}}',
-    uses: 'Se usa en {{total, number}}',
+    uses: 'Usos {{total, number}}',
   },
   filter: { text: 'Filtrar por nombre', label: 'Estación', all: 'Todo' },
   recipe: {
