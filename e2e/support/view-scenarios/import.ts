@@ -17,7 +17,7 @@ export async function visitImportViews({ page, checkView, checkSheet }: Scenario
   await checkView('import question', answer);
   await answer.click();
   await checkView('import preview', getButton(page, 'Update list'));
-  await pressButton(page, 'Fix: 10 cobblestne');
+  await pressButton(page, 'Fix: cobblestne');
   await checkSheet(page, 'Edit row');
   await pressButton(page, 'Update list');
   await checkSheet(page, 'still need a decision');

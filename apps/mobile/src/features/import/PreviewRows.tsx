@@ -1,15 +1,7 @@
 import type { LineChange, ListLine, MatchContext } from '@village-planner/catalog/material-lists';
 import { View } from 'react-native';
 import { joinDetails, useFormatters, useLanguage, useTranslation } from '../../i18n/index.ts';
-import {
-  Button,
-  createStyles,
-  ItemSlot,
-  Row,
-  spacing,
-  Text,
-  type RowPosition,
-} from '../../ui/index.ts';
+import { Button, createStyles, ItemSlot, Row, Text, type RowPosition } from '../../ui/index.ts';
 import { getModName } from './mod-name.ts';
 import { UnresolvedRow, type PreviewRowProps } from './UnresolvedRow.tsx';
 

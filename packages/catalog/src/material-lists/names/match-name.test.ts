@@ -1,11 +1,9 @@
-import { isValidOp } from '@village-planner/domain/validation';
 import { describe, expect, test } from 'vitest';
 import { GAME_LOCALES, getDisplayName, getLocaleLanguage } from '../../items/index.ts';
-import { createRememberOps, suggestItems } from '../index.ts';
+import { suggestItems } from '../index.ts';
 import {
   catalog,
   createTable,
-  importOutcome,
   importTargets,
   itemSearch,
   readText,

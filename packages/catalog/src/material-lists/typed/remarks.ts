@@ -13,7 +13,7 @@ import { listAmounts, type Amount } from './amounts.ts';
 import { readCount } from './counts.ts';
 
 /** What a remark beside a name or an amount says. */
-export type Remark =
+type Remark =
   | { readonly kind: 'irrelevant' | 'id' | 'done' }
   | { readonly kind: 'amounts' | 'held'; readonly amounts: readonly Amount[] }
   /** `mayChangeAmount`: it has a number or a word that the grammar cannot account for. */
