@@ -20,6 +20,19 @@ export async function chooseRelease(page: Page, release: string) {
   await page.getByRole('radio', { name: release, exact: true }).click();
 }
 
+/** In the New world sheet, expands the appearance pickers and picks the theme. */
+export async function chooseTheme(page: Page, theme: string) {
+  await page.getByRole('button', { name: 'Theme and icon' }).click();
+  await page.getByRole('radio', { name: theme, exact: true }).click();
+}
+
+/** Loads the app, creates the sample village and stays on its World Home. */
+export async function openSampleVillage(page: Page) {
+  await page.goto('/');
+  await getButton(page, 'Explore a sample village').click();
+  await page.getByRole('heading', { name: 'Spruce Hollow', level: 1 }).waitFor();
+}
+
 /** Loads the app, creates a world and stays on its World Home. Returns the world's id. */
 export async function createWorld(
   page: Page,
@@ -35,7 +48,7 @@ export async function createWorld(
   await page.getByRole('textbox', { name: 'Name' }).fill(name);
   for (const pack of packs) await page.getByRole('checkbox', { name: pack }).click();
   if (gameVersion) await chooseRelease(page, gameVersion);
-  if (theme) await page.getByRole('radio', { name: theme, exact: true }).click();
+  if (theme) await chooseTheme(page, theme);
   await getButton(page, 'Save').click();
   await page.getByRole('heading', { name, level: 1 }).waitFor();
   return waitForIdInUrl(page, 'worlds');

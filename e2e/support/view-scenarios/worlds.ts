@@ -1,5 +1,5 @@
 import { tapQuickButton } from '../lists.ts';
-import { getButton, goBack, openTab } from '../worlds.ts';
+import { chooseTheme, getButton, goBack, openTab } from '../worlds.ts';
 import {
   createBuild,
   LIST_NAME,
@@ -12,7 +12,7 @@ export async function visitWorldViews({ page, checkView, checkSheet }: ScenarioC
   await page.goto('/');
   await checkView('no worlds', page.getByText('Plan your first world'));
   await pressButton(page, 'New world');
-  await selectOption(page, 'Swamp');
+  await chooseTheme(page, 'Swamp');
   await getButton(page, 'Save').click();
   await checkView('world editor', page.getByText('Enter a name.'));
   await pressButton(page, 'Close');

@@ -30,6 +30,7 @@ import { linking } from './linking.ts';
 import { LAZY_ROUTES } from './routes.ts';
 import { TabBar } from './TabBar.tsx';
 import { TABS, type Tab, type TabParamList } from './tabs.ts';
+import { WorldIconScope } from './WorldIconScope.tsx';
 import { FocusedWorldThemeScope, WorldThemeScope } from './WorldThemeScope.tsx';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
@@ -74,7 +75,9 @@ function TabStack({ firstRouteName }: Pick<Tab, 'firstRouteName'>) {
         screenOptions={{ headerShown: false }}
         screenLayout={({ route, children }) => (
           <WorldThemeScope worldId={getRouteWorldId(route)}>
-            <CrashGuard>{children}</CrashGuard>
+            <CrashGuard>
+              <WorldIconScope worldId={getRouteWorldId(route)}>{children}</WorldIconScope>
+            </CrashGuard>
           </WorldThemeScope>
         )}
       >

@@ -12,6 +12,7 @@ export { playHaptic } from './feedback/haptics.ts';
 export { ProgressBar } from './feedback/ProgressBar.tsx';
 export { EmptyState, ErrorState, LoadingState } from './layout/StateViews.tsx';
 export { Icon, type IconComponent } from './primitives/Icon.tsx';
+export { IconOverridesContext, NO_ICON_OVERRIDES } from './pictures/icon-overrides.ts';
 export { ItemIcon } from './pictures/ItemIcon.tsx';
 export { ItemSlot, type ItemSlotProps } from './pictures/ItemSlot.tsx';
 export { Card, PressableCard, SectionLabel } from './layout/Card.tsx';

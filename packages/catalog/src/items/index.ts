@@ -2,6 +2,8 @@ export { BASE_PACK_ID } from '@village-planner/domain';
 export { createItemCatalog, DEFAULT_STACK_SIZE, isItemInScope } from './item-catalog.ts';
 export {
   createCustomItemId,
+  findEqualCustomItemId,
+  getCustomItemKey,
   findAliasId,
   getItemIdInVersion,
   getItemPath,

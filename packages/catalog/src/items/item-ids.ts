@@ -33,3 +33,18 @@ export function createCustomItemId(name: string): string {
 export function getItemPath(itemId: string): string {
   return itemId.slice(itemId.indexOf(':') + 1);
 }
+
+/** Equal for custom items whose names differ only in letter case or spacing. */
+export function getCustomItemKey(itemId: string): string {
+  return itemId.normalize().toLowerCase().replace(/\s+/g, ' ');
+}
+
+/** The id in `itemIds` that has the same `getCustomItemKey` as `itemId`. */
+export function findEqualCustomItemId(
+  itemId: string,
+  itemIds: readonly string[],
+): string | undefined {
+  if (itemIds.includes(itemId)) return itemId;
+  const key = getCustomItemKey(itemId);
+  return itemIds.find((otherId) => getCustomItemKey(otherId) === key);
+}

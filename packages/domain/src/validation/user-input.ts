@@ -1,6 +1,7 @@
 import { countItems, listQuantityMatches, tokenize } from '../quantities/index.ts';
 import {
   amountSchema,
+  coordinatesSchema,
   customItemNameSchema,
   nameSchema,
   normalizeText,
@@ -52,6 +53,7 @@ const TEXT_SCHEMAS = {
   customItemName: customItemNameSchema,
   taskTitle: taskTitleSchema,
   note: noteSchema,
+  coordinates: coordinatesSchema,
 };
 
 /** The maximum length of a field is `LIMITS[`${field}Length`]`. */

@@ -1,3 +1,4 @@
+import { getCustomItemKey, isCustomItemId } from '@village-planner/catalog/items';
 import {
   readMaterialList,
   type FileAnswers,
@@ -35,9 +36,21 @@ export async function readDraft(
   return { text, fileName, answers, corrections, list: { ...result.list, title } };
 }
 
+/** Gives custom items whose names differ only in letter case or spacing the first such id. */
+function mergeCustomItems(corrections: readonly RowCorrection[]): RowCorrection[] {
+  const itemIdsByKey = new Map<string, string>();
+  return corrections.map((correction) => {
+    if (!correction.itemId || !isCustomItemId(correction.itemId)) return correction;
+    const key = getCustomItemKey(correction.itemId);
+    const itemId = itemIdsByKey.get(key) ?? correction.itemId;
+    itemIdsByKey.set(key, itemId);
+    return { ...correction, itemId };
+  });
+}
+
 export function listCorrectedRows({ list, corrections }: ImportDraft): ImportRow[] {
   const rows = [...list.rows];
-  for (const correction of corrections) {
+  for (const correction of mergeCustomItems(corrections)) {
     const row = rows[correction.index];
     if (row) rows[correction.index] = { ...row, ...correction };
   }

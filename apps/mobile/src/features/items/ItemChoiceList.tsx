@@ -7,8 +7,10 @@ import { LoadingState, SectionLabel, SheetList } from '../../ui/index.ts';
 import { ITEM_CHOICE_ROW_HEIGHT, ItemChoiceRow } from './ItemChoiceRow.tsx';
 
 interface ItemChoiceListProps {
-  /** Undefined while the catalog loads. */
+  /** Undefined while the catalog loads. A custom item in the last position is offered as new. */
   itemIds: string[] | undefined;
+  /** The heading of each item that starts a section. */
+  headingsByItemId?: ReadonlyMap<string, string>;
   onPick: (itemId: string) => void;
   /** Shown above the choices. */
   children?: ReactNode;
@@ -18,7 +20,12 @@ function scrollToTop(list: LegendListRef | null): void {
   if (list?.getState().scroll) void list.scrollToOffset({ offset: 0, animated: false });
 }
 
-export function ItemChoiceList({ itemIds, onPick, children }: ItemChoiceListProps) {
+export function ItemChoiceList({
+  itemIds,
+  headingsByItemId,
+  onPick,
+  children,
+}: ItemChoiceListProps) {
   const { t } = useTranslation('lists');
   const listRef = useRef<LegendListRef>(null);
   useEffect(() => scrollToTop(listRef.current), [itemIds]);
@@ -27,6 +34,16 @@ export function ItemChoiceList({ itemIds, onPick, children }: ItemChoiceListProp
   const pickItem = (itemId: string) => {
     scrollToTop(listRef.current);
     onPick(itemId);
+  };
+  const isNewItem = (itemId: string) => isCustomItemId(itemId) && itemId === itemIds.at(-1);
+  const renderChoice = ({ item: itemId }: { item: string }) => {
+    const heading = headingsByItemId?.get(itemId);
+    return (
+      <>
+        {heading ? <SectionLabel>{heading}</SectionLabel> : null}
+        <ItemChoiceRow itemId={itemId} isNew={isNewItem(itemId)} onPick={pickItem} />
+      </>
+    );
   };
   return (
     <SheetList
@@ -39,10 +56,11 @@ export function ItemChoiceList({ itemIds, onPick, children }: ItemChoiceListProp
       ListHeaderComponent={
         <View>
           {children}
-          {itemIds.every(isCustomItemId) && <SectionLabel>{t('request.noMatch')}</SectionLabel>}
+          {itemIds.every(isNewItem) && <SectionLabel>{t('request.noMatch')}</SectionLabel>}
         </View>
       }
-      renderItem={({ item: itemId }) => <ItemChoiceRow itemId={itemId} onPick={pickItem} />}
+      extraData={renderChoice}
+      renderItem={renderChoice}
     />
   );
 }

@@ -6,13 +6,14 @@ import { ItemSlot, Row } from '../../ui/index.ts';
 
 export const ITEM_CHOICE_ROW_HEIGHT = 61;
 
-export function ItemChoiceRow({
-  itemId,
-  onPick,
-}: {
+interface ItemChoiceRowProps {
   itemId: string;
+  /** Whether picking the row creates a custom item. */
+  isNew?: boolean;
   onPick: (itemId: string) => void;
-}) {
+}
+
+export function ItemChoiceRow({ itemId, isNew = false, onPick }: ItemChoiceRowProps) {
   const { t } = useTranslation('lists');
   const language = useLanguage();
   const catalog = useItemCatalog();
@@ -22,10 +23,10 @@ export function ItemChoiceRow({
   return (
     <Row
       testID="item-choice"
-      title={isCustom ? t('request.custom', { name }) : name}
+      title={isNew ? t('request.custom', { name }) : name}
       subtitle={
         isCustom
-          ? t('request.customHint')
+          ? t(isNew ? 'request.customHint' : 'availability.custom')
           : joinDetails(
               findInGameName(catalog?.findItem(itemId), language),
               pack && getDisplayName(pack, language),

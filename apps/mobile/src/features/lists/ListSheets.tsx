@@ -4,9 +4,10 @@ import { useStore } from '../../data/store/hooks/use-query.ts';
 import { useTranslation } from '../../i18n/index.ts';
 import { Button, ConfirmDialog, SegmentedControl, Sheet, Text, TextField } from '../../ui/index.ts';
 import { useAppNavigation } from '../navigation/index.ts';
-import { useDispatch } from '../save/use-dispatch.ts';
 import { useNameForm } from '../save/use-name-form.ts';
+import { useSaveChange } from '../undo/use-save-change.ts';
 import { LIST_KINDS } from './list-kinds.ts';
+import { useListActions } from './use-list-actions.ts';
 
 interface NewListSheetProps {
   worldId: string;
@@ -19,12 +20,19 @@ export function NewListSheet({ worldId, initialKind, onClose }: NewListSheetProp
   const { t } = useTranslation('worlds');
   const navigation = useAppNavigation();
   const store = useStore();
-  const dispatch = useDispatch();
+  const saveChange = useSaveChange(worldId);
   const [kind, setKind] = useState(initialKind);
   const [listId] = useState(() => store.createId());
   const { fieldProps, isEdited, submit } = useNameForm(
     '',
-    (name) => dispatch(worldId, [{ kind: 'list.create', args: { listId, kind, name } }]),
+    (name) =>
+      saveChange(
+        {
+          ops: [{ kind: 'list.create', args: { listId, kind, name } }],
+          description: t('list.created', { name }),
+        },
+        { isQuiet: true },
+      ),
     () => {
       onClose();
       navigation.navigate('ListDetail', { worldId, listId });
@@ -59,12 +67,8 @@ interface ListSheetProps {
 
 export function RenameListSheet({ list, onClose }: ListSheetProps) {
   const { t } = useTranslation(['worlds', 'common']);
-  const dispatch = useDispatch();
-  const { fieldProps, isEdited, submit } = useNameForm(
-    list.name,
-    (name) => dispatch(list.worldId, [{ kind: 'list.update', args: { listId: list.id, name } }]),
-    onClose,
-  );
+  const { renameList } = useListActions(list);
+  const { fieldProps, isEdited, submit } = useNameForm(list.name, renameList, onClose);
 
   return (
     <Sheet
@@ -84,12 +88,7 @@ export function DeleteListDialog({
   onDeleted,
 }: ListSheetProps & { onDeleted?: () => void }) {
   const { t } = useTranslation('worlds');
-  const dispatch = useDispatch();
-
-  async function deleteList() {
-    const args = { listId: list.id };
-    if (await dispatch(list.worldId, [{ kind: 'list.delete', args }])) onDeleted?.();
-  }
+  const { deleteList } = useListActions(list);
 
   return (
     <ConfirmDialog
@@ -101,7 +100,7 @@ export function DeleteListDialog({
           : t('list.deleteEmptyMessage')
       }
       confirmLabel={t('list.delete')}
-      onConfirm={() => void deleteList()}
+      onConfirm={() => void deleteList().then((isDeleted) => isDeleted && onDeleted?.())}
       onClose={onClose}
     />
   );

@@ -70,7 +70,10 @@ export function AddIngredientsSheet({
 
   const error = findError();
   const canSubmit = world !== undefined && error === undefined && additions.length > 0;
-  const { submit } = useSubmit(() => canSubmit && picker.addItems(additions), onClose);
+  const { submit } = useSubmit(
+    () => canSubmit && picker.addItems(additions, 'ingredients'),
+    onClose,
+  );
 
   return (
     <Sheet

@@ -22,7 +22,7 @@ export function AddItemsSheet({ items, worldId, onClose, onAdded }: AddItemsShee
   const catalog = useItemCatalog();
   const picker = useListPicker(worldId);
   const { world } = picker;
-  const { submit } = useSubmit(() => picker.addItems(items), onAdded ?? onClose);
+  const { submit } = useSubmit(() => picker.addItems(items, 'request'), onAdded ?? onClose);
   return (
     <Sheet
       title={t('picker.title')}
@@ -36,7 +36,7 @@ export function AddItemsSheet({ items, worldId, onClose, onAdded }: AddItemsShee
       onClose={onClose}
     >
       <RowGroup>
-        {items.map(({ itemId, amount }) => (
+        {items.map(({ itemId, amount, iconItemId }) => (
           <Row
             key={itemId}
             title={catalog?.getName(itemId, language) ?? ''}
@@ -44,7 +44,7 @@ export function AddItemsSheet({ items, worldId, onClose, onAdded }: AddItemsShee
               catalog &&
               world && <AvailabilityBadge availability={catalog.getAvailability(itemId, world)} />
             }
-            leading={<ItemSlot itemId={itemId} />}
+            leading={<ItemSlot itemId={iconItemId ?? itemId} />}
             trailing={<Text variant="number">×{formatNumber(amount)}</Text>}
           />
         ))}

@@ -1,7 +1,13 @@
-import { isCustomItemId, type ItemCatalog } from '@village-planner/catalog/items';
+import {
+  findEqualCustomItemId,
+  isCustomItemId,
+  type ItemCatalog,
+} from '@village-planner/catalog/items';
 import type { World } from '@village-planner/domain';
 import { parseTarget } from '@village-planner/domain/validation';
 import { useRef, useState } from 'react';
+import { useItemCatalog } from '../../data/catalog/items.ts';
+import { useList } from '../../data/store/hooks/use-rows.ts';
 import { useTranslation } from '../../i18n/index.ts';
 import {
   Button,
@@ -11,27 +17,23 @@ import {
   useSubmit,
   type TextFieldHandle,
 } from '../../ui/index.ts';
+import { IconPickerSheet } from '../items/IconSheets.tsx';
 import { ItemChoiceList } from '../items/ItemChoiceList.tsx';
 import { useItemChoices } from '../items/use-item-choices.ts';
-import { useDispatch } from '../save/use-dispatch.ts';
+import { useSaveChange } from '../undo/use-save-change.ts';
 import { AddItemsSheet } from './AddItemsSheet.tsx';
-import { RequestedItemRow } from './RequestedItemRow.tsx';
+import { RequestedItemRow, type DraftItem } from './RequestedItemRow.tsx';
 import { createAddOps, type ItemRequest } from './use-list-picker.ts';
-import { useItemCatalog } from '../../data/catalog/items.ts';
-
-interface DraftItem {
-  itemId: string;
-  quantityText: string;
-}
+import { useSuggestedItems } from './use-suggested-items.ts';
 
 /** Null if any quantity is invalid. */
 function parseDraft(
   draft: readonly DraftItem[],
   catalog: ItemCatalog | undefined,
 ): ItemRequest[] | null {
-  const items = draft.flatMap(({ itemId, quantityText }) => {
+  const items = draft.flatMap(({ itemId, quantityText, iconItemId }) => {
     const parsed = parseTarget(quantityText, catalog?.getStackSize(itemId));
-    return parsed.ok ? [{ itemId, amount: parsed.value }] : [];
+    return parsed.ok ? [{ itemId, amount: parsed.value, iconItemId }] : [];
   });
   return items.length === draft.length ? items : null;
 }
@@ -45,23 +47,39 @@ interface QuickRequestSheetProps {
 
 export function QuickRequestSheet({ world, listId, onClose }: QuickRequestSheetProps) {
   const { t } = useTranslation('lists');
-  const dispatch = useDispatch();
+  const saveChange = useSaveChange(world.id);
+  const listName = useList(listId ?? '')?.name ?? '';
   const searchRef = useRef<TextFieldHandle>(null);
   const [query, setQuery] = useState('');
   const [draft, setDraft] = useState<DraftItem[]>([]);
   const [pickedItemId, setPickedItemId] = useState<string | null>(null);
   const [isPickingList, setIsPickingList] = useState(false);
+  const [iconTargetId, setIconTargetId] = useState<string>();
   const choices = useItemChoices(query, world);
+  const suggestions = useSuggestedItems(world);
+  const isSearching = query.trim() !== '';
   const items = parseDraft(draft, useItemCatalog());
 
   const { submit, hasSubmitted } = useSubmit(() => {
     setQuery('');
-    if (items && listId) return dispatch(world.id, createAddOps(listId, items));
+    if (items && listId) {
+      const description = t('picker.added', { count: items.length, list: listName });
+      return saveChange(
+        { ops: createAddOps(listId, items), description },
+        { changeKind: 'request' },
+      );
+    }
     setIsPickingList(items !== null);
     return false;
   }, onClose);
 
-  function pickItem(itemId: string) {
+  function updateDraftItem(itemId: string, changes: Partial<DraftItem>) {
+    setDraft(draft.map((other) => (other.itemId === itemId ? { ...other, ...changes } : other)));
+  }
+
+  function pickItem(choiceId: string) {
+    const draftIds = draft.map((other) => other.itemId);
+    const itemId = findEqualCustomItemId(choiceId, draftIds) ?? choiceId;
     const draftItem = draft.find((other) => other.itemId === itemId) ?? {
       itemId,
       quantityText: '1',
@@ -73,21 +91,21 @@ export function QuickRequestSheet({ world, listId, onClose }: QuickRequestSheetP
 
   function pickBestMatch() {
     const itemId = choices?.[0];
-    if (query.trim() !== '' && itemId && !isCustomItemId(itemId)) pickItem(itemId);
+    if (!isSearching || !itemId) return;
+    // Enter never turns a mistyped name into a custom item.
+    if (choices.length > 1 || !isCustomItemId(itemId)) pickItem(itemId);
   }
 
-  const renderDraftItem = ({ itemId, quantityText }: DraftItem) => (
+  const renderDraftItem = ({ itemId, quantityText, iconItemId }: DraftItem) => (
     <RequestedItemRow
       key={itemId}
       itemId={itemId}
       quantityText={quantityText}
       autoFocus={itemId === pickedItemId}
       isErrorVisible={hasSubmitted}
-      onChangeQuantity={(text) =>
-        setDraft(
-          draft.map((other) => (other.itemId === itemId ? { itemId, quantityText: text } : other)),
-        )
-      }
+      iconItemId={iconItemId}
+      onChangeQuantity={(text) => updateDraftItem(itemId, { quantityText: text })}
+      onChooseIcon={() => setIconTargetId(itemId)}
       onSubmitQuantity={() => searchRef.current?.focus()}
       onRemove={() => setDraft(draft.filter((other) => other.itemId !== itemId))}
     />
@@ -117,15 +135,24 @@ export function QuickRequestSheet({ world, listId, onClose }: QuickRequestSheetP
         blurOnSubmit={false}
         onSubmitEditing={query === '' && draft.length > 0 ? submit : pickBestMatch}
       />
-      <ItemChoiceList itemIds={choices} onPick={pickItem}>
-        {query === '' && draft.length > 0 && (
-          <>
-            {/* Newest first, so that the quantity being typed stays above the keyboard. */}
-            {[...draft].reverse().map(renderDraftItem)}
-            <SectionLabel>{t('request.suggestions')}</SectionLabel>
-          </>
-        )}
+      <ItemChoiceList
+        itemIds={isSearching ? choices : suggestions?.itemIds}
+        headingsByItemId={isSearching ? undefined : suggestions?.headingsByItemId}
+        onPick={pickItem}
+      >
+        {/* Newest first, so that the quantity being typed stays above the keyboard. */}
+        {!isSearching && [...draft].reverse().map(renderDraftItem)}
       </ItemChoiceList>
+      {iconTargetId && (
+        <IconPickerSheet
+          itemId={iconTargetId}
+          onPick={(iconItemId) => {
+            updateDraftItem(iconTargetId, { iconItemId });
+            setIconTargetId(undefined);
+          }}
+          onClose={() => setIconTargetId(undefined)}
+        />
+      )}
       {isPickingList && items && (
         <AddItemsSheet
           items={items}

@@ -1,17 +1,43 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { View } from 'react-native';
 import { useTranslation } from '../../i18n/index.ts';
 import {
   BIOME_IDS,
   createStyles,
+  Icon,
   ItemSlot,
   radii,
+  resolveBiomeId,
+  Row,
   spacing,
   Text,
   ThemeScope,
   Touchable,
 } from '../../ui/index.ts';
 import { Skyline } from '../worlds/skyline/Skyline.tsx';
-import { getWorldIconItemId, WORLD_ICONS } from './world-draft.ts';
+import { getWorldIconItemId, WORLD_ICONS, type WorldDraft } from './world-draft.ts';
+
+interface AppearanceToggleProps {
+  draft: WorldDraft;
+  isOpen: boolean;
+  onPress: () => void;
+}
+
+/** Shows the draft's theme and icon, and expands their pickers. */
+export function AppearanceToggle({ draft, isOpen, onPress }: AppearanceToggleProps) {
+  const { t } = useTranslation('worlds');
+  return (
+    <Row
+      aria-expanded={isOpen}
+      leading={<ItemSlot itemId={draft.icon} />}
+      title={t('editor.appearance')}
+      subtitle={t(`themes.${resolveBiomeId(draft.theme)}`)}
+      trailing={<Icon icon={isOpen ? ChevronUp : ChevronDown} size={18} color="muted" />}
+      onPress={onPress}
+    />
+  );
+}
 
 interface PickerProps {
   value: string;

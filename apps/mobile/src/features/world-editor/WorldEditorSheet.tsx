@@ -1,4 +1,4 @@
-import { isWorldOwner, type OpInput, type World } from '@village-planner/domain';
+import { isWorldOwner, type World } from '@village-planner/domain';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from '../../data/store/hooks/use-query.ts';
@@ -17,7 +17,8 @@ import {
 } from '../../ui/index.ts';
 import { useDispatch } from '../save/use-dispatch.ts';
 import { useNameForm } from '../save/use-name-form.ts';
-import { IconPicker, ThemePicker } from './AppearancePickers.tsx';
+import { useSaveChange } from '../undo/use-save-change.ts';
+import { AppearanceToggle, IconPicker, ThemePicker } from './AppearancePickers.tsx';
 import { GameVersionPicker } from './GameVersionPicker.tsx';
 import { PackPicker } from './PackPicker.tsx';
 import { changeTheme, createDraft, getChangedSettings, type WorldSettings } from './world-draft.ts';
@@ -50,24 +51,23 @@ export function WorldEditorSheet({ world, presets, onClose, onSaved }: WorldEdit
   const [worldId] = useState(() => world?.id ?? store.createId());
   const [initialDraft] = useState(() => createDraft(world ?? presets));
   const [draft, setDraft] = useState(initialDraft);
+  const [isAppearanceOpen, setIsAppearanceOpen] = useState(world !== undefined);
+  const saveChange = useSaveChange(worldId);
   const selfMemberId = useSelfMemberId(worldId);
   const canRename = !world || isWorldOwner(world, selfMemberId);
 
-  function createOps(name: string): OpInput[] {
+  function saveWorld(name: string): Promise<unknown> {
     const { preferredVersion, ...settings } = { ...draft, name };
-    if (!world) return [{ kind: 'world.create', args: settings }];
-    const changes = getChangedSettings(initialDraft, settings);
-    return Object.keys(changes).length > 0 ? [{ kind: 'world.update', args: changes }] : [];
+    if (!world) return dispatch(worldId, [{ kind: 'world.create', args: settings }]);
+    const args = getChangedSettings(initialDraft, settings);
+    const ops = Object.keys(args).length > 0 ? [{ kind: 'world.update', args } as const] : [];
+    return saveChange({ ops, description: t('editor.edited', { name }) }, { isQuiet: true });
   }
 
-  const { fieldProps, isEdited, submit } = useNameForm(
-    initialDraft.name,
-    (name) => dispatch(worldId, createOps(name)),
-    () => {
-      onClose();
-      onSaved(worldId);
-    },
-  );
+  const { fieldProps, isEdited, submit } = useNameForm(initialDraft.name, saveWorld, () => {
+    onClose();
+    onSaved(worldId);
+  });
 
   return (
     <ThemeScope themeId={draft.theme}>
@@ -82,7 +82,7 @@ export function WorldEditorSheet({ world, presets, onClose, onSaved }: WorldEdit
       >
         <TextField
           {...fieldProps}
-          // A phone's keyboard would cover the packs and themes.
+          // A phone's keyboard would cover the packs.
           autoFocus={!world && isWide}
           placeholder={t('editor.namePlaceholder')}
           readOnly={!canRename}
@@ -115,16 +115,27 @@ export function WorldEditorSheet({ world, presets, onClose, onSaved }: WorldEdit
                 })}
               />
             )}
-          <Field label={t('editor.theme')}>
-            <ThemePicker
-              worldId={worldId}
-              value={draft.theme}
-              onChange={(theme) => setDraft(changeTheme(draft, theme))}
+          {!world && (
+            <AppearanceToggle
+              draft={draft}
+              isOpen={isAppearanceOpen}
+              onPress={() => setIsAppearanceOpen(!isAppearanceOpen)}
             />
-          </Field>
-          <Field label={t('editor.icon')}>
-            <IconPicker value={draft.icon} onChange={(icon) => setDraft({ ...draft, icon })} />
-          </Field>
+          )}
+          {isAppearanceOpen && (
+            <>
+              <Field label={t('editor.theme')}>
+                <ThemePicker
+                  worldId={worldId}
+                  value={draft.theme}
+                  onChange={(theme) => setDraft(changeTheme(draft, theme))}
+                />
+              </Field>
+              <Field label={t('editor.icon')}>
+                <IconPicker value={draft.icon} onChange={(icon) => setDraft({ ...draft, icon })} />
+              </Field>
+            </>
+          )}
         </SheetScrollView>
       </Sheet>
     </ThemeScope>

@@ -1,38 +1,45 @@
 import type { World } from '@village-planner/domain';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactNode } from 'react';
+import { useQuery } from '../../data/store/hooks/use-query.ts';
 import { useWorld } from '../../data/store/hooks/use-rows.ts';
 import { useTranslation } from '../../i18n/index.ts';
 import { EmptyState, Header, LoadingState, Screen, ScreenScrollView } from '../../ui/index.ts';
 import { useAppNavigation } from '../navigation/index.ts';
+import { observeAbsenceReason } from './absence-reason.ts';
 
 interface WorldGateProps {
   worldId: string;
   children: (world: World) => ReactNode;
 }
 
-/** Renders a world's screen, or a screen that says the world is not on this device. */
-export function WorldGate({ worldId, children }: WorldGateProps) {
-  const { t } = useTranslation(['worlds', 'common']);
+function MissingWorld({ worldId }: { worldId: string }) {
+  const { t } = useTranslation('worlds');
   const navigation = useAppNavigation();
+  const reason = useQuery(observeAbsenceReason, worldId);
+  if (!reason) return <LoadingState />;
+  return (
+    <EmptyState
+      icon={MapPinOff}
+      headingLevel={1}
+      title={t('notFound.title')}
+      message={t(`notFound.${reason}`)}
+      action={{ label: t('notFound.action'), onPress: () => navigation.popToTop() }}
+    />
+  );
+}
+
+/** Renders a world's screen, or a screen that says why the world cannot be shown. */
+export function WorldGate({ worldId, children }: WorldGateProps) {
+  const { t } = useTranslation('common');
   const world = useWorld(worldId);
   if (world) return children(world);
 
   return (
     <Screen>
-      <Header variant="bare" title={t('common:tabs.worlds')} />
+      <Header variant="bare" title={t('tabs.worlds')} />
       <ScreenScrollView>
-        {world === undefined ? (
-          <LoadingState />
-        ) : (
-          <EmptyState
-            icon={MapPinOff}
-            headingLevel={1}
-            title={t('notFound.title')}
-            message={t('notFound.message')}
-            action={{ label: t('notFound.action'), onPress: () => navigation.popToTop() }}
-          />
-        )}
+        {world === undefined ? <LoadingState /> : <MissingWorld worldId={worldId} />}
       </ScreenScrollView>
     </Screen>
   );

@@ -6,15 +6,10 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { useList } from '../../data/store/hooks/use-rows.ts';
 import { useIsSharingAvailable } from '../../features/account/sharing-context.ts';
 import { ListCardMenu } from '../../features/lists/ListCardMenu.tsx';
 import { ListSections } from '../../features/lists/ListSections.tsx';
-import {
-  DeleteListDialog,
-  NewListSheet,
-  RenameListSheet,
-} from '../../features/lists/ListSheets.tsx';
+import { NewListSheet } from '../../features/lists/ListSheets.tsx';
 import { useAppNavigation, type ScreenProps } from '../../features/navigation/index.ts';
 import { QuickRequestSheet } from '../../features/request/QuickRequestSheet.tsx';
 import { getSky } from '../../features/worlds/skyline/create-skyline.ts';
@@ -72,38 +67,13 @@ function SkyHeader({ world, hasTitle }: { world: World; hasTitle: boolean }) {
   );
 }
 
-interface ListDialogState {
-  type: 'menu' | 'rename' | 'delete';
-  listId: string;
-}
-
-interface ListDialogProps extends ListDialogState {
-  onChange: (dialog: ListDialogState | undefined) => void;
-}
-
-function ListDialog({ type, listId, onChange }: ListDialogProps) {
-  const list = useList(listId);
-  const closeDialog = () => onChange(undefined);
-  if (!list) return null;
-  if (type === 'rename') return <RenameListSheet list={list} onClose={closeDialog} />;
-  if (type === 'delete') return <DeleteListDialog list={list} onClose={closeDialog} />;
-  return (
-    <ListCardMenu
-      list={list}
-      onRename={() => onChange({ type: 'rename', listId })}
-      onDelete={() => onChange({ type: 'delete', listId })}
-      onClose={closeDialog}
-    />
-  );
-}
-
 function WorldHome({ world }: { world: World }) {
   const { t } = useTranslation('worlds');
   const columnCount = useColumnCount();
   const [isScrolled, setIsScrolled] = useState(false);
   const [isRequesting, setIsRequesting] = useState(false);
   const [newListKind, setNewListKind] = useState<ListKind>();
-  const [listDialog, setListDialog] = useState<ListDialogState>();
+  const [listDialog, setListDialog] = useState<string>();
 
   return (
     <Screen isFullWidth>
@@ -113,7 +83,7 @@ function WorldHome({ world }: { world: World }) {
         columnCount={columnCount}
         header={<WorldOverview world={world} onQuickRequest={() => setIsRequesting(true)} />}
         onCreateList={setNewListKind}
-        onOpenMenu={(listId) => setListDialog({ type: 'menu', listId })}
+        onOpenMenu={setListDialog}
         onScroll={({ nativeEvent }) =>
           setIsScrolled(nativeEvent.contentOffset.y > TITLE_SCROLL_OFFSET)
         }
@@ -131,7 +101,7 @@ function WorldHome({ world }: { world: World }) {
         />
       )}
       {isRequesting && <QuickRequestSheet world={world} onClose={() => setIsRequesting(false)} />}
-      {listDialog && <ListDialog {...listDialog} onChange={setListDialog} />}
+      {listDialog && <ListCardMenu listId={listDialog} onClose={() => setListDialog(undefined)} />}
     </Screen>
   );
 }

@@ -1,58 +1,28 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useQuery } from '../../data/store/hooks/use-query.ts';
 import { observeWorlds } from '../../data/store/queries/worlds.ts';
 import { useIsSharingAvailable } from '../../features/account/sharing-context.ts';
 import { useAppNavigation } from '../../features/navigation/index.ts';
 import { DetachNotices } from '../../features/sync-status/DetachNotices.tsx';
 import { WorldEditorSheet } from '../../features/world-editor/WorldEditorSheet.tsx';
-import { Skyline } from '../../features/worlds/skyline/Skyline.tsx';
 import { useTranslation } from '../../i18n/index.ts';
 import {
   Button,
-  EmptyState,
   FloatingAction,
   GridRow,
   Header,
   LoadingState,
-  radii,
   Screen,
   ScreenList,
-  ScreenScrollView,
   splitIntoRows,
   ThemeScope,
   useColumnCount,
 } from '../../ui/index.ts';
+import { FirstWorldPrompt } from './FirstWorldPrompt.tsx';
 import { WorldCard } from './WorldCard.tsx';
 
 const ESTIMATED_CARD_HEIGHT = 184;
-
-function FirstWorldPrompt({ onCreate }: { onCreate: () => void }) {
-  const { t } = useTranslation('worlds');
-  const navigation = useAppNavigation();
-  return (
-    <ScreenScrollView>
-      <EmptyState
-        illustration={
-          <View style={styles.illustration}>
-            <Skyline worldId="welcome" cellSize={6} />
-          </View>
-        }
-        title={t('empty.title')}
-        message={t('empty.message')}
-        action={{ icon: Plus, label: t('newWorld'), onPress: onCreate }}
-      >
-        <Button
-          variant="plain"
-          size="compact"
-          label={t('empty.restore')}
-          onPress={() => navigation.navigate('Backup')}
-        />
-      </EmptyState>
-    </ScreenScrollView>
-  );
-}
 
 export function WorldListScreen() {
   const { t } = useTranslation(['worlds', 'common']);
@@ -112,7 +82,3 @@ export function WorldListScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  illustration: { width: '100%', maxWidth: 480, overflow: 'hidden', borderRadius: radii.xl },
-});

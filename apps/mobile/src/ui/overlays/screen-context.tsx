@@ -1,9 +1,11 @@
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
 import { createContext, use, useState, type Context, type ReactNode } from 'react';
+import { IconOverridesContext } from '../pictures/icon-overrides.ts';
 import { ThemeContext } from '../theme/ThemeScope.tsx';
 
 let screenContexts = [
   ThemeContext,
+  IconOverridesContext,
   NavigationContext,
   NavigationRouteContext,
 ] as Context<unknown>[];

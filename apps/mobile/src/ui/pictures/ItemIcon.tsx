@@ -1,5 +1,7 @@
 import { getAtlasSize, getIconLocation, ICON_SIZE } from '@village-planner/catalog/icons';
+import { use } from 'react';
 import { Image, Platform, StyleSheet, View, type ImageRequireSource } from 'react-native';
+import { IconOverridesContext } from './icon-overrides.ts';
 import { ATLAS_LAYOUT, ATLAS_LOADERS } from './item-atlases';
 
 interface ItemIconProps {
@@ -10,7 +12,8 @@ interface ItemIconProps {
 
 /** Decorative: the enclosing row or control carries the item's name for screen readers. */
 export function ItemIcon({ itemId, size }: ItemIconProps) {
-  const { atlasIndex, x, y } = getIconLocation(ATLAS_LAYOUT, itemId);
+  const iconItemId = use(IconOverridesContext).get(itemId) ?? itemId;
+  const { atlasIndex, x, y } = getIconLocation(ATLAS_LAYOUT, iconItemId);
   const scale = size / ICON_SIZE;
   const atlasSize = getAtlasSize(ATLAS_LAYOUT) * scale;
   return (

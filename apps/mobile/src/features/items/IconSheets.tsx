@@ -1,0 +1,53 @@
+import { getItemPath } from '@village-planner/catalog/items';
+import { useState } from 'react';
+import { useItemSearch } from '../../data/catalog/search.ts';
+import { createIconOp } from '../../data/store/queries/custom-items.ts';
+import { useTranslation } from '../../i18n/index.ts';
+import { SearchField, Sheet } from '../../ui/index.ts';
+import { useSaveChange } from '../undo/use-save-change.ts';
+import { ItemChoiceList } from './ItemChoiceList.tsx';
+
+interface IconSheetProps {
+  /** A custom item. */
+  itemId: string;
+  onClose: () => void;
+}
+
+/** Searches every pack for an item whose icon a custom item can take. */
+export function IconPickerSheet({
+  itemId,
+  onPick,
+  onClose,
+}: IconSheetProps & { onPick: (iconItemId: string) => void }) {
+  const { t } = useTranslation('worlds');
+  const [query, setQuery] = useState('');
+  const items = useItemSearch(query);
+  return (
+    <Sheet
+      variant="tall"
+      title={t('customIcon.title')}
+      subtitle={getItemPath(itemId)}
+      onClose={onClose}
+    >
+      <SearchField autoFocus label={t('customIcon.search')} value={query} onChangeText={setQuery} />
+      <ItemChoiceList itemIds={items?.map(({ id }) => id)} onPick={onPick} />
+    </Sheet>
+  );
+}
+
+/** Changes the icon of a custom item throughout its world. */
+export function CustomIconSheet({
+  worldId,
+  itemId,
+  onClose,
+}: IconSheetProps & { worldId: string }) {
+  const { t } = useTranslation('worlds');
+  const saveChange = useSaveChange(worldId);
+
+  async function saveIcon(iconItemId: string) {
+    const description = t('customIcon.changed', { item: getItemPath(itemId) });
+    if (await saveChange({ ops: [createIconOp(itemId, iconItemId)], description })) onClose();
+  }
+
+  return <IconPickerSheet itemId={itemId} onPick={(id) => void saveIcon(id)} onClose={onClose} />;
+}
