@@ -1,5 +1,6 @@
 import type { Member } from '@village-planner/domain';
 import { useQuery } from '../../data/store/hooks/use-query.ts';
+import { useSelfMemberId } from '../../data/store/hooks/use-rows.ts';
 import { observeMembers } from '../../data/store/queries/worlds.ts';
 import { useTranslation } from '../../i18n/index.ts';
 
@@ -10,4 +11,11 @@ export function useCurrentMembers(worldId: string): Member[] {
   return members
     .filter(({ leftAt }) => leftAt === null)
     .map((member) => ({ ...member, displayName: member.displayName || t('unnamedMember') }));
+}
+
+/** The ids of the members who have not left, the device's player first. */
+export function useMemberIds(worldId: string): string[] {
+  const selfMemberId = useSelfMemberId(worldId);
+  const members = useCurrentMembers(worldId);
+  return [...new Set([selfMemberId, ...members.map(({ userId }) => userId)])];
 }

@@ -2,6 +2,7 @@ import { activity } from './activity.ts';
 import { catalog } from './catalog.ts';
 import { common } from './common.ts';
 import { favorites } from './favorites.ts';
+import { group } from './group.ts';
 import { guides } from './guides.ts';
 import { itemDetail } from './item-detail.ts';
 import { lists } from './lists.ts';
@@ -20,6 +21,7 @@ export const es = {
   catalog,
   common,
   favorites,
+  group,
   guides,
   itemDetail,
   lists,

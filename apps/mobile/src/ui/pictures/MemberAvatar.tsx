@@ -10,10 +10,12 @@ export function getMemberColor(colorIndex: number): string {
 interface MemberAvatarProps {
   colorIndex?: number;
   name: string;
+  /** Omitted: the initials of `name`. */
+  initials?: string;
   size?: number;
 }
 
-export function MemberAvatar({ colorIndex = 0, name, size = 30 }: MemberAvatarProps) {
+export function MemberAvatar({ colorIndex = 0, name, initials, size = 30 }: MemberAvatarProps) {
   const backgroundColor = getMemberColor(colorIndex);
   return (
     <View
@@ -26,7 +28,7 @@ export function MemberAvatar({ colorIndex = 0, name, size = 30 }: MemberAvatarPr
       ]}
     >
       <Text allowFontScaling={false} style={[styles.initial, { fontSize: size * 0.4 }]}>
-        {getInitials(name)}
+        {initials ?? getInitials(name)}
       </Text>
     </View>
   );

@@ -1,0 +1,53 @@
+import { isSelf } from '@village-planner/domain';
+import { View } from 'react-native';
+import { useSelfMemberId } from '../../data/store/hooks/use-rows.ts';
+import { useTranslation } from '../../i18n/index.ts';
+import { Button, MemberAvatar, Row, RowGroup } from '../../ui/index.ts';
+import { useMemberAvatars } from '../members/use-member-avatars.ts';
+import { useMemberNames } from '../members/use-member-names.ts';
+import type { OpenJob } from './job-shares.ts';
+
+interface JobHoldersProps {
+  worldId: string;
+  jobs: readonly OpenJob[];
+  describeJobs: (memberJobs: OpenJob[]) => string | undefined;
+  onRelease: (memberJobs: OpenJob[]) => void;
+}
+
+/** A row for each member who has one of `jobs`, with a button that releases them. */
+export function JobHolders({ worldId, jobs, describeJobs, onRelease }: JobHoldersProps) {
+  const { t } = useTranslation('group');
+  const selfMemberId = useSelfMemberId(worldId);
+  const getMemberName = useMemberNames(worldId);
+  const getAvatar = useMemberAvatars(worldId);
+  if (jobs.length === 0) return null;
+  return (
+    <RowGroup>
+      {[...new Set(jobs.map(({ memberId }) => memberId))].map((memberId) => {
+        const memberJobs = jobs.filter((job) => job.memberId === memberId);
+        const label = t(isSelf(memberId, selfMemberId) ? 'jobs.handBack' : 'jobs.release');
+        return (
+          <Row
+            key={memberId}
+            leading={
+              <View aria-hidden>
+                <MemberAvatar {...getAvatar(memberId)} />
+              </View>
+            }
+            title={getMemberName(memberId)}
+            subtitle={describeJobs(memberJobs)}
+            action={
+              <Button
+                variant="plain"
+                size="compact"
+                label={label}
+                aria-label={`${label}, ${getMemberName(memberId)}`}
+                onPress={() => onRelease(memberJobs)}
+              />
+            }
+          />
+        );
+      })}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,17 @@
+import { of } from 'rxjs';
+import { useQuery } from '../../data/store/hooks/use-query.ts';
+import type { Store } from '../../data/store/store.ts';
+import { useIsGroup } from '../members/use-is-group.ts';
+import { createJobMatcher, type JobFilter } from './job-filter.ts';
+import { observeOpenJobs } from './open-jobs.ts';
+
+/** Without a filter, a change to a job must not render the whole view again. */
+function observeFilteredJobs(store: Store, worldId: string, isFiltered: boolean) {
+  return isFiltered ? observeOpenJobs(store, worldId) : of([]);
+}
+
+export function useJobMatcher(worldId: string, jobFilter: JobFilter) {
+  const activeFilter = useIsGroup(worldId) ? jobFilter : null;
+  const jobs = useQuery(observeFilteredJobs, worldId, activeFilter !== null);
+  return createJobMatcher(jobs ?? [], activeFilter);
+}
