@@ -13,6 +13,7 @@ import type { WorldSnapshot } from './rows.ts';
 
 /** Includes deleted lists, which `LIMITS.listsPerWorld` does not count. */
 const MAX_LIST_ROW_COUNT = 50_000;
+const ID_SUFFIX_LENGTH = 12;
 
 export class SnapshotError extends Error {
   readonly reason: RefusalReason;
@@ -171,6 +172,16 @@ export function createShareConverter(options: {
   });
 }
 
+function parseIdSuffix(id: string): number {
+  return parseInt(id.slice(-ID_SUFFIX_LENGTH), 16);
+}
+
+/** Adds `offset` to the last group of the UUID `id`. */
+function shiftIdSuffix(id: string, offset: number): string {
+  const suffix = (parseIdSuffix(id) + offset) % 16 ** ID_SUFFIX_LENGTH;
+  return id.slice(0, -ID_SUFFIX_LENGTH) + suffix.toString(16).padStart(ID_SUFFIX_LENGTH, '0');
+}
+
 /**
  * For a local copy under the new id `worldId`. `selfMemberId` becomes the local player, and the other
  * members become former members whose ids match no account.
@@ -181,9 +192,14 @@ export function createCopyConverter(options: {
   now: number;
 }): SnapshotConverter {
   const { worldId, selfMemberId, now } = options;
-  // Derived, so that no table of ids grows with the world's history.
-  const mapRowId = (id: string) => uuidv5(id, worldId);
-  const mapMemberId = (id: string) =>
-    id === selfMemberId || id === LOCAL_MEMBER_ID ? LOCAL_MEMBER_ID : mapRowId(id);
+  const offset = parseIdSuffix(uuidv5('offset', worldId));
+  // Computed, so that no table of ids grows with the history. A hash for each event is too slow.
+  const mapRowId = (id: string) => shiftIdSuffix(id, offset);
+  const memberIds = new Map([selfMemberId, LOCAL_MEMBER_ID].map((id) => [id, LOCAL_MEMBER_ID]));
+  const mapMemberId = (id: string) => {
+    const newId = memberIds.get(id) ?? uuidv5(id, worldId);
+    memberIds.set(id, newId);
+    return newId;
+  };
   return new SnapshotConverter({ worldId, ownerId: null, now, mapRowId, mapMemberId });
 }
