@@ -5,13 +5,6 @@ function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
   // expo-sqlite's web build loads SQLite as a WebAssembly asset.
   config.resolver.assetExts.push('wasm');
-  // WatermelonDB requires rxjs's CommonJS build. Without this, the app's imports add a second copy.
-  config.resolver.resolveRequest = (context, name, platform) =>
-    context.resolveRequest(
-      name === 'rxjs' ? { ...context, isESMImport: false } : context,
-      name,
-      platform,
-    );
   // Inline requires defer each module's evaluation to its first use, which shortens start-up.
   config.transformer.getTransformOptions = async () => ({
     transform: { experimentalImportSupport: true, inlineRequires: true },
