@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer, useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { BASE_PACK_ID } from '@village-planner/domain';
 import { useEffect, type ComponentType } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -31,6 +32,7 @@ import { LAZY_ROUTES } from './routes.ts';
 import { TabBar } from './TabBar.tsx';
 import { TABS, type Tab, type TabParamList } from './tabs.ts';
 import { WorldIconScope } from './WorldIconScope.tsx';
+import { WorldItemScope } from './WorldItemScope.tsx';
 import { FocusedWorldThemeScope, WorldThemeScope } from './WorldThemeScope.tsx';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
@@ -62,7 +64,7 @@ const PRELOAD_TASKS = [
   ...LAZY_SCREENS.filter(({ name }) => PRELOADED_ROUTE_NAMES.includes(name)).map(
     ({ preload }) => preload,
   ),
-  () => loadItemCatalog(),
+  () => loadItemCatalog([BASE_PACK_ID]),
   () => preloadSheetLibraries(),
 ];
 
@@ -76,7 +78,9 @@ function TabStack({ firstRouteName }: Pick<Tab, 'firstRouteName'>) {
         screenLayout={({ route, children }) => (
           <WorldThemeScope worldId={getRouteWorldId(route)}>
             <CrashGuard>
-              <WorldIconScope worldId={getRouteWorldId(route)}>{children}</WorldIconScope>
+              <WorldItemScope route={route}>
+                <WorldIconScope worldId={getRouteWorldId(route)}>{children}</WorldIconScope>
+              </WorldItemScope>
             </CrashGuard>
           </WorldThemeScope>
         )}

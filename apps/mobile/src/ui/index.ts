@@ -24,7 +24,7 @@ export { ActionMenu } from './overlays/ActionMenu.tsx';
 export { ConfirmDialog, Sheet, SheetList, SheetScrollView } from './overlays/Sheet.tsx';
 export { preloadSheetLibraries } from './overlays/SheetFrame.tsx';
 export { hideToast, showToast } from './feedback/toast.ts';
-export { createScreenContext } from './overlays/screen-context.tsx';
+export { addScreenContext, createScreenContext } from './overlays/screen-context.tsx';
 export { SheetHost } from './overlays/SheetPortal.tsx';
 export { TapShield } from './overlays/TapShield.tsx';
 export { shieldPoint } from './primitives/tap-guard.ts';

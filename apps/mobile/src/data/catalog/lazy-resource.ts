@@ -29,16 +29,20 @@ export function createLazyResource<Value>(loadValue: () => Promise<Value>): Lazy
 
 /**
  * Starts the load and returns undefined until it ends. A failure goes to the nearest error
- * boundary. `resource` must be the same object on every render.
+ * boundary. While another `resource` loads, the previous one's value stays.
  */
 export function useLazyResource<Value extends object>(
-  resource: LazyResource<Value>,
+  resource: LazyResource<Value> | undefined,
 ): Value | undefined {
-  const [value, setValue] = useState(resource.getLoadedValue);
+  const [value, setValue] = useState(() => resource?.getLoadedValue());
   const [loadError, setLoadError] = useState<Error>();
   useEffect(() => {
-    if (!value) resource.load().then(setValue, setLoadError);
-  }, [resource, value]);
+    let isCurrent = true;
+    resource?.load().then((loadedValue) => isCurrent && setValue(loadedValue), setLoadError);
+    return () => {
+      isCurrent = false;
+    };
+  }, [resource]);
   if (loadError) throw loadError;
   return value;
 }

@@ -1,9 +1,10 @@
 import type { CatalogItem, CatalogScope } from '@village-planner/catalog/items';
 import { createItemSearch, type ItemSearch } from '@village-planner/catalog/search';
-import { useMemo } from 'react';
+import { use, useMemo } from 'react';
 import { useLanguage } from '../../i18n/index.ts';
+import { createPackResources, ItemPacksContext } from './item-packs.ts';
 import { loadItemCatalog } from './items.ts';
-import { createLazyResource, useLazyResource } from './lazy-resource.ts';
+import { useLazyResource } from './lazy-resource.ts';
 
 /** One step per task, so that the index is ready before the first keystroke and drops no frame. */
 function buildIndexInBackground(itemSearch: ItemSearch): void {
@@ -12,15 +13,16 @@ function buildIndexInBackground(itemSearch: ItemSearch): void {
   });
 }
 
-const itemSearchResource = createLazyResource(async () => {
-  const itemSearch = createItemSearch((await loadItemCatalog()).items);
+const getSearchResource = createPackResources(async (packIds) => {
+  const itemSearch = createItemSearch((await loadItemCatalog(packIds)).items);
   buildIndexInBackground(itemSearch);
   return itemSearch;
 });
 
 /** Undefined while the items load. */
 export function useItemSearchIndex(): ItemSearch | undefined {
-  return useLazyResource(itemSearchResource);
+  const packIds = use(ItemPacksContext);
+  return useLazyResource(packIds && getSearchResource(packIds));
 }
 
 /** Best match first; every item in `scope` for a blank `query`. Undefined while the items load. */

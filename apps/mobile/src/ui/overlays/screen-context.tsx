@@ -10,10 +10,15 @@ let screenContexts = [
   NavigationRouteContext,
 ] as Context<unknown>[];
 
+/** Makes a screen's value of `context` reach its sheets. Call it when a module loads. */
+export function addScreenContext<Value>(context: Context<Value>): void {
+  screenContexts = [...screenContexts, context as Context<unknown>];
+}
+
 /** Like `createContext`, but the value also reaches sheets, which render outside their screen. */
 export function createScreenContext<Value>(defaultValue: Value): Context<Value> {
   const context = createContext(defaultValue);
-  screenContexts = [...screenContexts, context as Context<unknown>];
+  addScreenContext(context);
   return context;
 }
 
