@@ -15,9 +15,10 @@ import {
 } from '@village-planner/domain';
 import { observeSurplusLines } from '../store/queries/lines.ts';
 import { fetchQueryValue } from '../store/queries/live-query.ts';
+import type { PlanScope } from '../store/queries/plans.ts';
 import { observeSpareAmounts } from '../store/queries/storage.ts';
 import type { Store } from '../store/store.ts';
-import { loadPlan, type PlanScope } from './load-plan.ts';
+import { loadPlan } from './load-plan.ts';
 
 /* Call these inside the entry's write, since earlier taps may have been queued when it was made. */
 

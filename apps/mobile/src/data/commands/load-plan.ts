@@ -6,23 +6,14 @@ import {
 } from '@village-planner/catalog/planner';
 import { loadRecipeBook, type RecipeBook } from '@village-planner/catalog/recipes';
 import { OpRefusedError } from '@village-planner/domain';
-import { observeMaterialLines } from '../store/queries/lines.ts';
 import { fetchQueryValue } from '../store/queries/live-query.ts';
-import { observeSpareAmounts } from '../store/queries/storage.ts';
-import { observePlanChoices, observeWorlds } from '../store/queries/worlds.ts';
+import { observePlanRequest, type PlanScope } from '../store/queries/plans.ts';
+import { observeWorld } from '../store/queries/worlds.ts';
 import type { Store } from '../store/store.ts';
-
-/** The lists that are planned together, in their order. */
-export interface PlanScope {
-  worldId: string;
-  listIds: readonly string[];
-}
 
 type Request = Required<PlanRequest>;
 
-let latest: { book: RecipeBook; request: Request; plan: Plan } | undefined;
-
-function haveSameGraph(left: Request, right: Request): boolean {
+export function haveSameGraph(left: Request, right: Request): boolean {
   return (
     left.preferStonecutter === right.preferStonecutter &&
     left.choices.length === right.choices.length &&
@@ -38,27 +29,26 @@ function haveSameAmounts(left: Request, right: Request): boolean {
   );
 }
 
-/** Remembers the last plan, so that an entry reuses the plan that is on screen, and then its graph. */
-export function getPlan(book: RecipeBook, request: Request): Plan {
-  if (latest?.book !== book || !haveSameGraph(latest.request, request)) {
-    latest = { book, request, plan: createPlan(book, request) };
-  } else if (!haveSameAmounts(latest.request, request)) {
-    latest = { book, request, plan: solvePlan(latest.plan.graph, request.lines, request.spare) };
-  }
-  return latest.plan;
+/** Returns a function that plans, on its previous plan's graph while only amounts have changed. */
+export function createPlanner(): (book: RecipeBook, request: Request) => Plan {
+  let latest: { request: Request; plan: Plan } | undefined;
+  return (book, request) => {
+    if (latest?.plan.graph.settings.book !== book || !haveSameGraph(latest.request, request)) {
+      latest = { request, plan: createPlan(book, request) };
+    } else if (!haveSameAmounts(latest.request, request)) {
+      latest = { request, plan: solvePlan(latest.plan.graph, request.lines, request.spare) };
+    }
+    return latest.plan;
+  };
 }
 
+/** Shared by the screen and the entries that are made on it. */
+export const getPlan = createPlanner();
+
 /** Inside a write, the plan reflects every earlier write. */
-export async function loadPlan(store: Store, { worldId, listIds }: PlanScope): Promise<Plan> {
-  const world = (await fetchQueryValue(observeWorlds(store))).find(({ id }) => id === worldId);
+export async function loadPlan(store: Store, scope: PlanScope): Promise<Plan> {
+  const world = await fetchQueryValue(observeWorld(store, scope.worldId));
   if (!world) throw new OpRefusedError('GONE');
-  const linesByList = await Promise.all(
-    listIds.map((listId) => fetchQueryValue(observeMaterialLines(store, listId))),
-  );
-  return getPlan(await loadRecipeBook(world), {
-    lines: linesByList.flat(),
-    spare: await fetchQueryValue(observeSpareAmounts(store, worldId)),
-    choices: await fetchQueryValue(observePlanChoices(store, worldId)),
-    preferStonecutter: world.preferStonecutter,
-  });
+  const book = await loadRecipeBook(world);
+  return getPlan(book, await fetchQueryValue(observePlanRequest(store, scope)));
 }

@@ -1,0 +1,27 @@
+import type { PlanProgress } from '@village-planner/catalog/planner';
+import { STACKS_PER_SHULKER_BOX } from '@village-planner/domain';
+import { Platform } from 'react-native';
+import { useFormatters, useTranslation } from '../../i18n/index.ts';
+
+export type Load = Pick<PlanProgress, 'missingAmount' | 'missingStackCount'>;
+
+const FULL_STACK_AMOUNT = 64;
+
+/** A browser ignores `aria-label` on text that has no role. */
+export const LABELED_TEXT_ROLE = Platform.select({ web: 'img' } as const);
+
+/** Returns a function from a load of mixed items to "9 sb" and "9 shulker boxes", rounded up. */
+export function useLoadText(): (load: Load) => { short: string; spoken: string } {
+  const { t } = useTranslation('common');
+  const { formatNumber } = useFormatters();
+  return ({ missingAmount, missingStackCount }) => {
+    if (missingAmount < FULL_STACK_AMOUNT) {
+      return { short: formatNumber(missingAmount), spoken: formatNumber(missingAmount) };
+    }
+    if (missingStackCount < STACKS_PER_SHULKER_BOX) {
+      return { short: `${missingStackCount} st`, spoken: t('amounts.stacks', { count: missingStackCount }) };
+    }
+    const count = Math.ceil(missingStackCount / STACKS_PER_SHULKER_BOX);
+    return { short: `${formatNumber(count)} sb`, spoken: t('amounts.shulkerBoxes', { count }) };
+  };
+}
