@@ -21,10 +21,9 @@ export const LAZY_ROUTES: readonly LazyRoute[] = [
       (await import('../screens/list-detail/ListDetailScreen.tsx')).ListDetailScreen,
   },
   {
-    name: 'WorldTotals',
+    name: 'Village',
     path: 'worlds/:worldId/totals',
-    loadScreen: async () =>
-      (await import('../screens/world-totals/WorldTotalsScreen.tsx')).WorldTotalsScreen,
+    loadScreen: async () => (await import('../screens/village/VillageScreen.tsx')).VillageScreen,
   },
   {
     name: 'Activity',

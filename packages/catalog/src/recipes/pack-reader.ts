@@ -155,6 +155,7 @@ export function createPackReader(
       );
     },
     listRecipes: () => readRecipesInScope(recipeIds.map((_, index) => index)),
+    listStationIds: () => file.processes.flatMap((process) => process.stationItemIds),
     listDynamicRecipes: () => readDynamicRecipesInScope(file.dynamicRecipes),
     listSubstances: (): Substance[] =>
       file.substances.map(({ name, ...fields }) => ({ ...fields, ...getRow(file.names, name) })),

@@ -49,6 +49,7 @@ export function createRecipeBook(
     ),
     getDynamicRecipes: (itemId) => packs.flatMap((pack) => pack.getDynamicRecipes(itemId)),
     listRecipes: () => packs.flatMap((pack) => pack.listRecipes()),
+    listStationIds: () => [...new Set(packs.flatMap((pack) => pack.listStationIds()))],
     listDynamicRecipes: () => packs.flatMap((pack) => pack.listDynamicRecipes()),
     getSubstance: (resourceId) => substanceById.get(resourceId),
     getReturnedContainer: (recipe, itemId) =>

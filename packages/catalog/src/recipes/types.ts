@@ -158,6 +158,7 @@ export interface RecipeBook {
   getDynamicRecipes(itemId: string): readonly DynamicRecipe[];
   /** Decodes every recipe; screens should use the lookups. */
   listRecipes(): readonly Recipe[];
+  listStationIds(): readonly string[];
   listDynamicRecipes(): readonly DynamicRecipe[];
   getSubstance(resourceId: string): Substance | undefined;
   /** The item that comes back for each `itemId` that the recipe consumes, such as a bucket. */

@@ -25,14 +25,24 @@ export function FarmSheet({ world, book, onClose }: HabitSheetProps) {
       ? [...new Set([...search.farmedIds, ...book.defaults.farmItemIds])]
       : (matches ?? []).map(({ id }) => id);
   return (
-    <Sheet variant="tall" title={t('habits.farms')} subtitle={t('habits.farmsHint')} onClose={onClose}>
+    <Sheet
+      variant="tall"
+      title={t('habits.farms')}
+      subtitle={t('habits.farmsHint')}
+      onClose={onClose}
+    >
       <SearchField
         label={t('habits.findFarm')}
         value={search.text}
         onChangeText={(text) => setSearch({ text, farmedIds: choices.farmedItemIds })}
       />
       {matches?.length === 0 && <Text color="muted">{t('habits.noFarmMatch')}</Text>}
-      <ItemChecklist key={search.text} itemIds={itemIds} checkedIds={choices.farmedItemIds} onChange={saveFarm} />
+      <ItemChecklist
+        key={search.text}
+        itemIds={itemIds}
+        checkedIds={choices.farmedItemIds}
+        onChange={saveFarm}
+      />
     </Sheet>
   );
 }
@@ -42,8 +52,17 @@ export function OwnedStationSheet({ world, book, onClose }: HabitSheetProps) {
   const { choices, saveStation } = useChoices(world.id);
   const itemIds = book.listStationIds().filter((itemId) => !BASIC_STATION_IDS.includes(itemId));
   return (
-    <Sheet variant="tall" title={t('stations.title')} subtitle={t('stations.hint')} onClose={onClose}>
-      <ItemChecklist itemIds={itemIds} checkedIds={choices.ownedStationIds} onChange={saveStation} />
+    <Sheet
+      variant="tall"
+      title={t('stations.title')}
+      subtitle={t('stations.hint')}
+      onClose={onClose}
+    >
+      <ItemChecklist
+        itemIds={itemIds}
+        checkedIds={choices.ownedStationIds}
+        onChange={saveStation}
+      />
     </Sheet>
   );
 }

@@ -23,7 +23,11 @@ export function HowWePlay({ world }: { world: World }) {
   const saveSilkTouch = (isOn: boolean) =>
     void saveSwitch(createChoiceOp(createSilkTouchChoice(isOn)), t('habits.silkTouch'), isOn);
   const saveStonecutter = (isOn: boolean) =>
-    void saveSwitch({ kind: 'world.update', args: { preferStonecutter: isOn } }, t('stonecutter.title'), isOn);
+    void saveSwitch(
+      { kind: 'world.update', args: { preferStonecutter: isOn } },
+      t('stonecutter.title'),
+      isOn,
+    );
 
   return (
     <RowGroup>
@@ -57,7 +61,9 @@ export function HowWePlay({ world }: { world: World }) {
       />
       {book && <WoodRow worldId={world.id} book={book} />}
       {book && sheet === 'farms' && <FarmSheet world={world} book={book} onClose={closeSheet} />}
-      {book && sheet === 'stations' && <OwnedStationSheet world={world} book={book} onClose={closeSheet} />}
+      {book && sheet === 'stations' && (
+        <OwnedStationSheet world={world} book={book} onClose={closeSheet} />
+      )}
     </RowGroup>
   );
 }

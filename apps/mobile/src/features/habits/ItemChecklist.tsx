@@ -18,7 +18,11 @@ function ItemCheckboxRow({ itemId, checkedIds, onChange }: SelectionProps & { it
   );
 }
 
-export function ItemChecklist({ itemIds, checkedIds, onChange }: SelectionProps & { itemIds: readonly string[] }) {
+export function ItemChecklist({
+  itemIds,
+  checkedIds,
+  onChange,
+}: SelectionProps & { itemIds: readonly string[] }) {
   return (
     <SheetList<string>
       recycleItems

@@ -16,7 +16,14 @@ interface MemberSheetProps {
 }
 
 /** Chooses which member of a tag the world's plans use. */
-export function MemberSheet({ worldId, book, ingredient, title, onSaved, onClose }: MemberSheetProps) {
+export function MemberSheet({
+  worldId,
+  book,
+  ingredient,
+  title,
+  onSaved,
+  onClose,
+}: MemberSheetProps) {
   const { t } = useTranslation('plan');
   const labels = useResourceLabels(book);
   const { choices, saveChoice } = useChoices(worldId);
@@ -25,7 +32,8 @@ export function MemberSheet({ worldId, book, ingredient, title, onSaved, onClose
 
   async function chooseMember(memberId: string | null): Promise<void> {
     const choice = memberId === null ? t('choice.automatic') : labels.getResourceName(memberId);
-    if (await saveChoice(createMemberChoice(ingredient.key, memberId), { subject: title, choice })) onSaved();
+    if (await saveChoice(createMemberChoice(ingredient.key, memberId), { subject: title, choice }))
+      onSaved();
   }
 
   return (

@@ -31,8 +31,16 @@ export function useChoices(worldId: string) {
     saveChoice: (entry: PlanChoiceEntry, names: { subject: string; choice: string }) =>
       saveChange({ ops: [createChoiceOp(entry)], description: t('habits.chosen', names) }),
     saveFarm: (itemId: string, item: string, hasFarm: boolean) =>
-      saveSwitch(createChoiceOp(createFarmChoice(itemId, hasFarm)), t('habits.farm', { item }), hasFarm),
+      saveSwitch(
+        createChoiceOp(createFarmChoice(itemId, hasFarm)),
+        t('habits.farm', { item }),
+        hasFarm,
+      ),
     saveStation: (itemId: string, item: string, isOwned: boolean) =>
-      saveSwitch(createChoiceOp(createStationChoice(itemId, isOwned)), t('stations.have', { item }), isOwned),
+      saveSwitch(
+        createChoiceOp(createStationChoice(itemId, isOwned)),
+        t('stations.have', { item }),
+        isOwned,
+      ),
   };
 }

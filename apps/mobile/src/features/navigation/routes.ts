@@ -18,10 +18,10 @@ export type StackParamList = {
   Licenses: undefined;
   ListDetail: { worldId: string; listId: string; view?: 'list' | 'gather' | 'craft' };
   Share: { worldId: string };
+  Village: { worldId: string; view?: 'items' | 'gather' | 'craft' };
   WorldCatalog: { worldId: string };
   WorldHome: { worldId: string };
   WorldSettings: { worldId: string };
-  WorldTotals: { worldId: string };
 };
 
 export type RouteName = keyof StackParamList;

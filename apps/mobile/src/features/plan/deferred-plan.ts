@@ -12,7 +12,9 @@ const DELAY_MS = 150;
 /** A failed load emits nothing. Gather retries and reports it. */
 function observeRecipeBook(store: Store, worldId: string) {
   return observeWorld(store, worldId).pipe(
-    switchMap((world) => (world ? from(loadRecipeBook(world)).pipe(catchError(() => EMPTY)) : EMPTY)),
+    switchMap((world) =>
+      world ? from(loadRecipeBook(world)).pipe(catchError(() => EMPTY)) : EMPTY,
+    ),
   );
 }
 
@@ -28,5 +30,7 @@ export function observeDeferredRequest(store: Store, scope: PlanScope) {
 /** The plan behind a figure that may lag behind an entry, such as a card's. */
 export const observeDeferredPlan = shareQuery((store, scope: PlanScope) => {
   const getPlan = createPlanner();
-  return observeDeferredRequest(store, scope).pipe(map(({ book, request }) => getPlan(book, request)));
+  return observeDeferredRequest(store, scope).pipe(
+    map(({ book, request }) => getPlan(book, request)),
+  );
 });

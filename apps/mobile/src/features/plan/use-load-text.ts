@@ -19,7 +19,10 @@ export function useLoadText(): (load: Load) => { short: string; spoken: string }
       return { short: formatNumber(missingAmount), spoken: formatNumber(missingAmount) };
     }
     if (missingStackCount < STACKS_PER_SHULKER_BOX) {
-      return { short: `${missingStackCount} st`, spoken: t('amounts.stacks', { count: missingStackCount }) };
+      return {
+        short: `${missingStackCount} st`,
+        spoken: t('amounts.stacks', { count: missingStackCount }),
+      };
     }
     const count = Math.ceil(missingStackCount / STACKS_PER_SHULKER_BOX);
     return { short: `${formatNumber(count)} sb`, spoken: t('amounts.shulkerBoxes', { count }) };

@@ -9,7 +9,10 @@ export const plan: Translation<typeof english> = {
     listCount_other: '{{count, number}} listas',
     someLists: '{{selected, number}} de {{total, number}} listas',
     chooseLists: 'Listas que planear juntas',
-    noLists: { title: 'No hay listas marcadas', message: 'Marca las listas que quieras construir ahora.' },
+    noLists: {
+      title: 'No hay listas marcadas',
+      message: 'Marca las listas que quieras construir ahora.',
+    },
   },
   progress: {
     left: '{{load}} por reunir',
@@ -36,11 +39,15 @@ export const plan: Translation<typeof english> = {
   moreAbout: 'Más sobre {{item}}',
   spare: '{{amount, number}} en reserva',
   listShare: '{{list}}: {{amount, number}}',
-  otherLists: { mark: 'Otras listas también lo necesitan', shares: 'Otras listas también lo necesitan. {{shares}}' },
+  otherLists: {
+    mark: 'Otras listas también lo necesitan',
+    shares: 'Otras listas también lo necesitan. {{shares}}',
+  },
   habits: {
     title: 'Cómo jugamos',
     silkTouch: 'Tenemos Toque de seda',
-    silkTouchHint: 'La piedra, la pizarra profunda, la piedra luminosa y similares se pican tal cual',
+    silkTouchHint:
+      'La piedra, la pizarra profunda, la piedra luminosa y similares se pican tal cual',
     turnedOn: 'Activado: {{setting}}',
     turnedOff: 'Desactivado: {{setting}}',
     chosen: '{{subject}}: {{choice}}',

@@ -102,7 +102,7 @@ export function WorldOverview({ world, onQuickRequest }: WorldOverviewProps) {
             <Shortcut
               icon={ChartColumn}
               label={t('home.totals')}
-              onPress={() => navigation.navigate('WorldTotals', params)}
+              onPress={() => navigation.navigate('Village', params)}
             />
             <Shortcut
               icon={BookOpen}

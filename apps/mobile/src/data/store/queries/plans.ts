@@ -31,7 +31,8 @@ export const observePlannedListIds = shareQuery((store, worldId: string) =>
 export const observePlanRequest = shareQuery((store, { worldId, listIds }: PlanScope) => {
   const lineQueries = listIds.map((listId) => observeMaterialLines(store, listId));
   return combineLatest({
-    lines: listIds.length > 0 ? combineLatest(lineQueries).pipe(map((lists) => lists.flat())) : of([]),
+    lines:
+      listIds.length > 0 ? combineLatest(lineQueries).pipe(map((lists) => lists.flat())) : of([]),
     spare: observeSpareAmounts(store, worldId),
     choices: observePlanChoices(store, worldId),
     preferStonecutter: observeWorld(store, worldId).pipe(

@@ -14,7 +14,7 @@ function getWeekStart(now: number): number {
   return new Date(today.getFullYear(), today.getMonth(), today.getDate() - 6).getTime();
 }
 
-export function WorldTotalsScreen({ route }: ScreenProps<'WorldTotals'>) {
+export function VillageScreen({ route }: ScreenProps<'Village'>) {
   const { t } = useTranslation('totals');
   const { worldId } = route.params;
   const [view, setView] = useState<(typeof VIEWS)[number]>('items');
