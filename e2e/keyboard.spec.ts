@@ -122,13 +122,13 @@ test('a nested sheet returns the focus to its parent', async ({ page }) => {
   await expect(page.getByRole('textbox', { name: 'Name' })).toBeFocused();
 });
 
-test('Tab continues in the same row after Mark done', async ({ page }) => {
-  await createListWithItems(page, { Glass: 100 });
+test('Tab continues with the next row after Mark done', async ({ page }) => {
+  await createListWithItems(page, { Glass: 100, Stone: 5 });
   await activateControl(getButton(page, 'Mark done, Glass'));
   await expect(getAmount(page, 'Glass')).toHaveText('100/100');
   await page.keyboard.press('Tab');
 
-  await expect(getButton(page, 'Options for Glass')).toBeFocused();
+  await expect(getButton(page, 'Options for Stone')).toBeFocused();
 });
 
 test('the space bar toggles a checkbox', async ({ page }) => {

@@ -3,7 +3,28 @@ import { createList, createWorld, getButton } from './worlds.ts';
 
 /** A material line or a task, by its name. */
 export function getLine(page: Page, name: string) {
-  return page.getByRole('group', { name, exact: true });
+  const tableRow = page
+    .getByRole('row')
+    .and(page.getByTestId('material-line'))
+    .filter({ has: getButton(page, `Options for ${name}`) });
+  return page.getByRole('group', { name, exact: true }).or(tableRow);
+}
+
+/** Recycled rows are in no particular order in the document, so this sorts them by position. */
+export function readLineNames(page: Page) {
+  return page
+    .getByTestId(/^(material|task)-line$/)
+    .getByRole('button', { name: 'Options for' })
+    .evaluateAll((buttons) =>
+      buttons
+        .map((button) => ({
+          label: button.ariaLabel ?? '',
+          top: button.getBoundingClientRect().top,
+        }))
+        .filter(({ top }) => top > 0)
+        .sort((left, right) => left.top - right.top)
+        .map(({ label }) => label.replace('Options for ', '')),
+    );
 }
 
 export function getAmount(page: Page, itemName: string) {

@@ -20,7 +20,6 @@ export async function visitLineViews({ page, checkView, checkSheet }: ScenarioCo
   await checkView('Add task', getButton(page, 'Save'));
   await getButton(page, 'Save').click();
 
-  await chooseLineAction(page, itemName, 'I’ll get this');
   await chooseLineAction(page, itemName, 'Add note');
   await page.getByRole('textbox', { name: 'Note' }).fill('Top chest, left of the furnaces');
   await checkView('note', getButton(page, 'Save'));

@@ -8,7 +8,7 @@ export async function visitListViews({ page, checkView, checkSheet }: ScenarioCo
   await checkView('List Detail', page.getByTestId('toast'));
   for (const action of [
     'Share what is missing',
-    'Multiply targets',
+    'Multiply or divide',
     'Duplicate',
     'Rename',
     'Delete',
@@ -17,12 +17,18 @@ export async function visitListViews({ page, checkView, checkSheet }: ScenarioCo
     await checkSheet(page, action);
   }
   await pressButton(page, 'List options');
-  await page.getByRole('switch', { name: 'Compact rows' }).click();
   await checkSheet(page, 'List options');
   await pressButton(page, 'Filter and sort');
-  await checkView('filters and compact rows', page.getByRole('searchbox'));
+  await page.getByRole('checkbox', { name: 'By family' }).click();
+  await checkView('filters and groups', page.getByText('Oak · 1 line'));
   await pressButton(page, 'List order');
   await checkSheet(page, 'Sort by');
+  await chooseListAction(page, 'Select lines');
+  await getButton(page, 'All').click();
+  await checkView('selected lines', page.getByText('5 selected'));
+  await getButton(page, 'Move').click();
+  await checkSheet(page, 'Move to another list');
+  await pressButton(page, 'Stop selecting');
   await chooseListAction(page, 'Swap wood');
   await page.getByRole('radio', { name: 'Oak', exact: true }).first().click();
   await selectOption(page, 'Spruce');

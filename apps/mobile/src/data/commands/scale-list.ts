@@ -11,11 +11,24 @@ export function getMaxScaleFactor(lines: readonly MaterialLine[]): number {
   return Math.floor(LIMITS.amount / lines.reduce((max, { target }) => Math.max(max, target), 1));
 }
 
-export function createScaleOps(lines: readonly MaterialLine[], factor: number): OpInput[] {
-  return lines.map(({ listId, itemId, target }) => ({
-    kind: 'line.setTarget',
-    args: { listId, itemId, target: target * factor },
-  }));
+export type ScaleOperation = 'multiply' | 'divide';
+
+/** A division rounds up, so that a build never runs short. */
+export function scaleTarget(target: number, operation: ScaleOperation, factor: number): number {
+  return operation === 'multiply' ? target * factor : Math.ceil(target / factor);
+}
+
+export function createScaleOps(
+  lines: readonly MaterialLine[],
+  operation: ScaleOperation,
+  factor: number,
+): OpInput[] {
+  return lines.flatMap(({ listId, itemId, target: oldTarget }): OpInput[] => {
+    const target = scaleTarget(oldTarget, operation, factor);
+    return target === oldTarget
+      ? []
+      : [{ kind: 'line.setTarget', args: { listId, itemId, target } }];
+  });
 }
 
 interface ListCopy {
@@ -27,7 +40,7 @@ interface ListCopy {
   factor: number;
 }
 
-/** The copy keeps targets, titles and notes. Progress and claims stay with the original. */
+/** The copy keeps targets, titles and notes. Progress and jobs stay with the original. */
 export function createDuplicateOps(
   { listId, kind, name, lines, tasks, factor }: ListCopy,
   createId: () => string,

@@ -1,54 +1,47 @@
+import type { ListKind } from '@village-planner/domain';
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import { useState } from 'react';
 import { useTranslation } from '../../i18n/index.ts';
-import { Chip, ChipRow, RadioRow, RowGroup, Sheet } from '../../ui/index.ts';
-import type { LineFilters, SortOrder } from './arrange-lines.ts';
+import { Chip, ChipRow, RadioRow, RowGroup, Sheet, useHasTables } from '../../ui/index.ts';
+import { JobFilterChips } from '../jobs/JobFilterChips.tsx';
+import type { LineFilters, LineSort } from './line-filters.ts';
 
-const SORT_ORDERS: SortOrder[] = ['order', 'name', 'remaining'];
+const SORT_OPTIONS = [
+  { name: 'order', sort: null },
+  { name: 'name', sort: { key: 'item', direction: 'ascending' } },
+  { name: 'remaining', sort: { key: 'left', direction: 'descending' } },
+  { name: 'almostDone', sort: { key: 'progress', direction: 'descending' } },
+] as const;
 
-export function FilterChips({
-  filters,
-  onChange,
-}: {
-  filters: LineFilters;
-  onChange: (filters: LineFilters) => void;
-}) {
+interface SortChipProps {
+  sort: LineSort | null;
+  onChange: (sort: LineSort | null) => void;
+}
+
+function SortChip({ sort, onChange }: SortChipProps) {
   const { t } = useTranslation('lists');
-  const [isSortSheetOpen, setIsSortSheetOpen] = useState(false);
-  const { isCompleteHidden, isMineOnly } = filters;
+  const [isOpen, setIsOpen] = useState(false);
+  const selectedOption = SORT_OPTIONS.find(
+    (option) => option.sort?.key === sort?.key && option.sort?.direction === sort?.direction,
+  );
+  // A table's header offers more orders, and the window may have been wide before.
+  const label = selectedOption
+    ? t(`filters.sort.${selectedOption.name}`)
+    : t(`columns.${sort?.key ?? 'item'}`);
   return (
     <>
-      <ChipRow label={t('filters.toggle')}>
-        <Chip
-          role="checkbox"
-          label={t('filters.hideComplete')}
-          isSelected={isCompleteHidden}
-          onPress={() => onChange({ ...filters, isCompleteHidden: !isCompleteHidden })}
-        />
-        <Chip
-          role="checkbox"
-          label={t('filters.mine')}
-          isSelected={isMineOnly}
-          onPress={() => onChange({ ...filters, isMineOnly: !isMineOnly })}
-        />
-        <Chip
-          role="button"
-          icon={ArrowDownUp}
-          label={t(`filters.sort.${filters.sortOrder}`)}
-          onPress={() => setIsSortSheetOpen(true)}
-        />
-      </ChipRow>
-      {isSortSheetOpen && (
-        <Sheet title={t('filters.sortTitle')} onClose={() => setIsSortSheetOpen(false)}>
+      <Chip role="button" icon={ArrowDownUp} label={label} onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <Sheet title={t('filters.sortTitle')} onClose={() => setIsOpen(false)}>
           <RowGroup role="radiogroup" aria-label={t('filters.sortTitle')}>
-            {SORT_ORDERS.map((sortOrder) => (
+            {SORT_OPTIONS.map((option) => (
               <RadioRow
-                key={sortOrder}
-                title={t(`filters.sort.${sortOrder}`)}
-                isSelected={sortOrder === filters.sortOrder}
+                key={option.name}
+                title={t(`filters.sort.${option.name}`)}
+                isSelected={option === selectedOption}
                 onPress={() => {
-                  onChange({ ...filters, sortOrder });
-                  setIsSortSheetOpen(false);
+                  onChange(option.sort);
+                  setIsOpen(false);
                 }}
               />
             ))}
@@ -56,5 +49,44 @@ export function FilterChips({
         </Sheet>
       )}
     </>
+  );
+}
+
+interface FilterChipsProps {
+  worldId: string;
+  listKind: ListKind;
+  filters: LineFilters;
+  onChange: (changes: Partial<LineFilters>) => void;
+}
+
+export function FilterChips({ worldId, listKind, filters, onChange }: FilterChipsProps) {
+  const { t } = useTranslation('lists');
+  const hasTables = useHasTables();
+  const hasMaterials = listKind !== 'tasks';
+  return (
+    <ChipRow label={t('filters.toggle')}>
+      <Chip
+        role="checkbox"
+        label={t('filters.hideComplete')}
+        isSelected={filters.isCompleteHidden}
+        onPress={() => onChange({ isCompleteHidden: !filters.isCompleteHidden })}
+      />
+      <JobFilterChips
+        worldId={worldId}
+        value={filters.jobFilter}
+        onChange={(jobFilter) => onChange({ jobFilter })}
+      />
+      {hasMaterials && (
+        <Chip
+          role="checkbox"
+          label={t('filters.group')}
+          isSelected={filters.isGrouped}
+          onPress={() => onChange({ isGrouped: !filters.isGrouped })}
+        />
+      )}
+      {hasMaterials && !hasTables && (
+        <SortChip sort={filters.sort} onChange={(sort) => onChange({ sort })} />
+      )}
+    </ChipRow>
   );
 }

@@ -27,8 +27,8 @@ import {
   TextField,
   useSubmit,
 } from '../../ui/index.ts';
-import { getRefusalMessage, useDispatch } from '../save/use-dispatch.ts';
-import { useUndoableDispatch } from '../undo/use-undoable-dispatch.ts';
+import { getRefusalMessage } from '../save/use-dispatch.ts';
+import { useSaveChange } from '../undo/use-save-change.ts';
 import { createAddPacksOps, getScopeWithPacks } from './added-packs.ts';
 import { AvailabilityNotices } from './AvailabilityNotices.tsx';
 import { FileQuestions } from './FileQuestions.tsx';
@@ -69,7 +69,7 @@ export function ImportPreview({
   const { t } = useTranslation('transfer');
   const styles = useStyles();
   const { getTextErrorMessage } = useInputErrors();
-  const dispatch = useDispatch();
+  const saveChange = useSaveChange(world.id);
   const [newListId] = useState(useStore().createId);
   const [nameText, setNameText] = useState(
     [...(draft.list.title || t('preview.defaultName'))].slice(0, LIMITS.nameLength).join(''),
@@ -80,7 +80,6 @@ export function ImportPreview({
 
   const { catalog } = matchContext;
   const listId = existingList?.id ?? newListId;
-  const { dispatchUndoable } = useUndoableDispatch(world.id, listId);
   const existingLines = worldLines.filter((line) => line.listId === existingList?.id);
   const isUpdate = existingLines.length > 0;
   const { rows, review, changes, choices, mayBeRemainder, hasOpenQuestion } = planImport(
@@ -116,8 +115,11 @@ export function ImportPreview({
       ...createRememberOps(draft.list.rows, rows),
     ];
     return isUpdate
-      ? dispatchUndoable(ops, t('preview.updated'), { changeKind: 'update' })
-      : dispatch(world.id, ops, { changeKind: 'import' });
+      ? saveChange({ ops, description: t('preview.updated') }, { changeKind: 'update' })
+      : saveChange(
+          { ops, description: t('preview.imported', { name: name.value }) },
+          { changeKind: 'import', isQuiet: true },
+        );
   }
   const { submit } = useSubmit(saveList, () => onSaved(listId));
 
@@ -142,7 +144,10 @@ export function ImportPreview({
       )}
       <FileQuestions questions={draft.list.questions} answers={draft.answers} onChange={onAnswer} />
       {isUpdate && !choices.isRemainder && (
-        <Notice icon={Info} message={t('preview.keepsProgress')} />
+        <Notice
+          icon={Info}
+          message={t(choices.removesAbsent ? 'preview.removesProgress' : 'preview.keepsProgress')}
+        />
       )}
       {draft.list.isIngredientList && <Notice icon={Info} message={t('preview.ingredientList')} />}
       {review.lines.length > LIMITS.linesPerList && (

@@ -3,21 +3,14 @@ import { parseText } from '@village-planner/domain/validation';
 import { useRef, useState } from 'react';
 import { useStore } from '../../data/store/hooks/use-query.ts';
 import { useInputErrors, useTranslation } from '../../i18n/index.ts';
-import {
-  Button,
-  Sheet,
-  showToast,
-  TextField,
-  useSubmit,
-  type TextFieldHandle,
-} from '../../ui/index.ts';
-import { useDispatch } from '../save/use-dispatch.ts';
+import { Button, Sheet, TextField, useSubmit, type TextFieldHandle } from '../../ui/index.ts';
+import { useSaveChange } from '../undo/use-save-change.ts';
 
 export function AddTaskSheet({ list, onClose }: { list: List; onClose: () => void }) {
   const { t } = useTranslation(['lists', 'common']);
   const { getTextErrorMessage } = useInputErrors();
   const store = useStore();
-  const dispatch = useDispatch();
+  const saveChange = useSaveChange(list.worldId);
   const fieldRef = useRef<TextFieldHandle>(null);
   const [text, setText] = useState('');
   const [hasAddedTask, setHasAddedTask] = useState(false);
@@ -25,19 +18,21 @@ export function AddTaskSheet({ list, onClose }: { list: List; onClose: () => voi
 
   const createTask = () =>
     parsed.ok &&
-    dispatch(list.worldId, [
-      {
-        kind: 'task.create',
-        args: { listId: list.id, taskId: store.createId(), title: parsed.value },
-      },
-    ]);
+    saveChange({
+      ops: [
+        {
+          kind: 'task.create',
+          args: { listId: list.id, taskId: store.createId(), title: parsed.value },
+        },
+      ],
+      description: t('task.added', { title: parsed.value }),
+    });
 
   function prepareNextTask() {
     // Keeps the characters that were typed during the save.
     setText((currentText) => (currentText.startsWith(text) ? currentText.slice(text.length) : ''));
     setHasAddedTask(true);
     fieldRef.current?.focus();
-    showToast({ message: t('task.added', { title: text }) });
   }
 
   const saveAndClose = useSubmit(createTask, onClose);

@@ -1,11 +1,11 @@
-import { getRemaining, STACKS_PER_SHULKER_BOX, type LineAmounts } from '@village-planner/domain';
+import { getRemaining, type LineAmounts } from '@village-planner/domain';
 import { use, type ComponentProps } from 'react';
-import { joinDetails, useFormatters } from '../../i18n/index.ts';
-import { createScreenContext, ProgressBar, Text, useIsWide } from '../../ui/index.ts';
+import { createScreenContext, ProgressBar, Text } from '../../ui/index.ts';
 import { AmountButton } from '../log/AmountButton.tsx';
+import { ShortAmount } from '../log/ShortAmount.tsx';
 import { useAmountTexts } from '../log/use-amount-texts.ts';
 
-/** Lets an entry render the three components below, and not the card around them. */
+/** Lets an entry render the three components below, and not the row around them. */
 export const LineAmountsContext = createScreenContext<LineAmounts>({ have: 0, target: 0 });
 
 export function LineAmountButton(
@@ -20,18 +20,14 @@ export function LineProgressBar() {
   return <ProgressBar fraction={have / target} />;
 }
 
-export function LineStatus({ stackSize, isBrief }: { stackSize: number; isBrief: boolean }) {
+/** "82 left" and "1 st 18", for the parent to lay out. */
+export function LineStatus({ stackSize }: { stackSize: number }) {
   const amounts = use(LineAmountsContext);
-  const isWide = useIsWide();
-  const { formatStacks } = useFormatters();
   const { formatStatus } = useAmountTexts();
-  const status = formatStatus(amounts);
-  const stacks = isBrief ? null : formatStacks(getRemaining(amounts), stackSize);
-  // The line count depends on the target alone, so that logging never changes the row's height.
-  const hasTwoLines = !isBrief && !isWide && amounts.target > stackSize * STACKS_PER_SHULKER_BOX;
   return (
-    <Text variant="caption" color="muted">
-      {hasTwoLines ? `${status}\n${stacks ?? '\u00a0'}` : joinDetails(status, stacks)}
-    </Text>
+    <>
+      <Text variant="caption">{formatStatus(amounts)}</Text>
+      <ShortAmount amount={getRemaining(amounts)} stackSize={stackSize} />
+    </>
   );
 }

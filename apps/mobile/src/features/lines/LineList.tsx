@@ -1,107 +1,96 @@
 import type { ItemCatalog } from '@village-planner/catalog/items';
-import type { ListKind, World } from '@village-planner/domain';
-import Plus from 'lucide-react-native/icons/plus';
+import type { World } from '@village-planner/domain';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState } from 'react';
-import { useSettings } from '../../data/store/hooks/use-rows.ts';
+import { useState, type Dispatch, type SetStateAction } from 'react';
 import { useTranslation } from '../../i18n/index.ts';
-import { Button, EmptyState, LoadingState, ScreenList, SectionLabel } from '../../ui/index.ts';
-import { EvictionNotice } from '../eviction/EvictionNotice.tsx';
-import type { LineFilters, LineRow } from '../filter/arrange-lines.ts';
+import { EmptyState, LoadingState } from '../../ui/index.ts';
+import type { LineFilters, LineSort } from '../filter/line-filters.ts';
+import { LineRows } from './LineRows.tsx';
 import { LineSheet } from './LineSheet.tsx';
-import { ListContext, type LineSheetKind } from './list-context.ts';
-import { MaterialRow } from './MaterialRow.tsx';
-import { TaskRow } from './TaskRow.tsx';
+import { LineTable } from './LineTable.tsx';
+import {
+  ListContext,
+  SelectionContext,
+  type LineSelection,
+  type LineSheetKind,
+} from './list-context.ts';
+import { SelectionBar } from './SelectionBar.tsx';
 import { useLineActions } from './use-line-actions.ts';
-import { useListRows } from './use-list-rows.ts';
+import { useListEntries } from './use-list-entries.ts';
 
-type ListRow = LineRow | { type: 'heading'; id: 'tasks' | 'materials' };
-
-const TASKS_HEADING: ListRow = { type: 'heading', id: 'tasks' };
-const MATERIALS_HEADING: ListRow = { type: 'heading', id: 'materials' };
-const ROW_HEIGHTS = { regular: 146, compact: 58 };
-const HEADING_BUTTON_STYLE = { marginVertical: -8 };
-
-function getProjectRows(taskRows: LineRow[], materialRows: LineRow[]): ListRow[] {
-  const materialSection = materialRows.length > 0 ? [MATERIALS_HEADING, ...materialRows] : [];
-  return [TASKS_HEADING, ...taskRows, ...materialSection];
+function toggleLineId(selection: LineSelection, lineId: string): LineSelection {
+  const lineIds = new Set(selection);
+  if (!lineIds.delete(lineId)) lineIds.add(lineId);
+  return lineIds;
 }
 
 interface LineListProps {
   world: World;
   listId: string;
-  kind: ListKind;
   catalog: ItemCatalog;
+  isTable: boolean;
   filters: LineFilters;
+  searchText: string;
+  selection: LineSelection;
+  onSort: (sort: LineSort | null) => void;
   onClearFilters: () => void;
-  onAddTask: () => void;
+  onSelect: Dispatch<SetStateAction<LineSelection>>;
 }
 
 export function LineList({
   world,
   listId,
-  kind,
   catalog,
+  isTable,
   filters,
+  searchText,
+  selection,
+  onSort,
   onClearFilters,
-  onAddTask,
+  onSelect,
 }: LineListProps) {
   const { t } = useTranslation('lists');
-  const isCompact = useSettings().compactRows;
-  const { materialRows, taskRows } = useListRows(world.id, listId, catalog, filters);
+  const entries = useListEntries({ worldId: world.id, listId, catalog, filters, searchText });
   const actions = useLineActions(world.id, listId);
   const [sheet, setSheet] = useState<{ kind: LineSheetKind; lineId: string } | null>(null);
-  const openLineSheet = (sheetKind: LineSheetKind, lineId: string) =>
-    setSheet({ kind: sheetKind, lineId });
-  const context = { world, listId, catalog, isCompact, actions, openLineSheet };
-  if (!materialRows || !taskRows) return <LoadingState />;
+  const openLineSheet = (kind: LineSheetKind, lineId: string) => setSheet({ kind, lineId });
+  const toggleSelection = (lineId: string) => onSelect((current) => toggleLineId(current, lineId));
+  const context = { world, listId, catalog, actions, openLineSheet, toggleSelection };
+  if (!entries) return <LoadingState />;
 
-  const rows =
-    kind === 'project' ? getProjectRows(taskRows, materialRows) : [...taskRows, ...materialRows];
-
-  const renderRow = ({ item: row }: { item: ListRow }) => {
-    if (row.type === 'material')
-      return <MaterialRow lineId={row.id} isCollapsed={row.isCollapsed} />;
-    if (row.type === 'task') return <TaskRow taskId={row.id} />;
-    if (row.id === 'materials') return <SectionLabel>{t('sections.materials')}</SectionLabel>;
-    const addButton = (
-      <Button
-        variant="plain"
-        size="compact"
-        icon={Plus}
-        label={t('task.add')}
-        onPress={onAddTask}
-        style={HEADING_BUTTON_STYLE}
-      />
-    );
-    return <SectionLabel trailing={addButton}>{t('sections.tasks')}</SectionLabel>;
-  };
+  const selectShownLines = () =>
+    onSelect(new Set(entries.filter(({ type }) => type !== 'heading').map(({ id }) => id)));
+  // A new order or filter starts from the top, with no stale measurements.
+  const listKey = JSON.stringify(filters);
 
   return (
     <ListContext value={context}>
-      {materialRows.length + taskRows.length === 0 ? (
-        <EmptyState
-          icon={SearchX}
-          title={t('filters.noMatch')}
-          action={{ label: t('filters.clear'), onPress: onClearFilters }}
-        />
-      ) : (
-        <ScreenList<ListRow>
-          // A new row size, order or selection starts from the top, with no stale measurements.
-          key={[isCompact, filters.sortOrder, filters.isCompleteHidden, filters.isMineOnly].join()}
-          recycleItems
-          hasFloatingAction
-          maintainVisibleContentPosition={filters.text === ''}
-          data={rows}
-          keyExtractor={(row) => row.id}
-          getItemType={(row) =>
-            row.type === 'material' && row.isCollapsed ? 'collapsed' : row.type
-          }
-          estimatedItemSize={
-            isCompact || kind === 'tasks' ? ROW_HEIGHTS.compact : ROW_HEIGHTS.regular
-          }
-          renderItem={renderRow}
-          ListFooterComponent={<EvictionNotice world={world} />}
+      <SelectionContext value={selection}>
+        {entries.length === 0 && (
+          <EmptyState
+            icon={SearchX}
+            title={t('filters.noMatch')}
+            action={{ label: t('filters.clear'), onPress: onClearFilters }}
+          />
+        )}
+        {entries.length > 0 && isTable && (
+          <LineTable
+            listKey={listKey}
+            entries={entries}
+            searchText={searchText}
+            sort={filters.sort}
+            onSort={onSort}
+          />
+        )}
+        {entries.length > 0 && !isTable && (
+          <LineRows key={listKey} entries={entries} searchText={searchText} />
+        )}
+      </SelectionContext>
+      {selection && (
+        <SelectionBar
+          selectedIds={selection}
+          onSelectAll={selectShownLines}
+          onClose={() => onSelect(null)}
         />
       )}
       {sheet && <LineSheet key={sheet.kind} {...sheet} onClose={() => setSheet(null)} />}

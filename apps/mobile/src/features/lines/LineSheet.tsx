@@ -1,14 +1,16 @@
 import { useEffect } from 'react';
-import { useQuery } from '../../data/store/hooks/use-query.ts';
-import { observeMaterialLine, observeTaskLine } from '../../data/store/queries/lines.ts';
 import { useLanguage, useTranslation } from '../../i18n/index.ts';
-import { isTask } from '../filter/arrange-lines.ts';
-import { AmountSheet } from '../log/AmountSheet.tsx';
+import { getLineName, isTask } from '../filter/arrange-lines.ts';
+import { CustomIconSheet } from '../items/IconSheets.tsx';
+import { JobSheet } from '../jobs/JobSheet.tsx';
 import { ReplaceItemSheet } from '../replace/ReplaceItemSheet.tsx';
+import { createJobTarget } from './job-target.ts';
+import { LineAmountSheet } from './LineAmountSheet.tsx';
 import { LineMenu } from './LineMenu.tsx';
 import { useListContext, type LineSheetKind } from './list-context.ts';
 import { TargetSheet } from './TargetSheet.tsx';
 import { TextSheet } from './TextSheet.tsx';
+import { useLine } from './use-line.ts';
 
 interface LineSheetProps {
   kind: LineSheetKind;
@@ -21,16 +23,18 @@ export function LineSheet({ kind, lineId, onClose }: LineSheetProps) {
   const { t } = useTranslation('lists');
   const language = useLanguage();
   const { world, catalog, actions } = useListContext();
-  const material = useQuery(observeMaterialLine, lineId);
-  const task = useQuery(observeTaskLine, lineId);
-  const line = material ?? task;
-  const isGone = line ? line.removed : material === null && task === null;
+  const line = useLine(lineId);
+  const isGone = line === null;
   useEffect(() => {
     if (isGone) onClose();
   }, [isGone, onClose]);
-  if (!line || isGone) return null;
+  if (!line) return null;
 
-  const name = isTask(line) ? line.title : catalog.getName(line.itemId, language);
+  const name = getLineName(line, catalog, language);
+  if (kind === 'job') {
+    const targets = [createJobTarget(line, catalog, language)];
+    return <JobSheet worldId={world.id} targets={targets} onClose={onClose} />;
+  }
   if (kind === 'menu') return <LineMenu line={line} name={name} onClose={onClose} />;
   if (kind === 'note') {
     return (
@@ -40,7 +44,7 @@ export function LineSheet({ kind, lineId, onClose }: LineSheetProps) {
         label={t('line.note')}
         hint={t('line.noteHint')}
         initialText={line.note}
-        onSave={(note) => actions.setNote(line, note)}
+        onSave={(note) => actions.setNote(line, name, note)}
         onClose={onClose}
       />
     );
@@ -52,26 +56,18 @@ export function LineSheet({ kind, lineId, onClose }: LineSheetProps) {
         field="taskTitle"
         label={t('task.title')}
         initialText={line.title}
-        onSave={(title) => actions.updateTask(line, { title })}
+        onSave={(title) => actions.renameTask(line, title)}
         onClose={onClose}
       />
     );
   }
+  if (kind === 'icon')
+    return <CustomIconSheet worldId={world.id} itemId={line.itemId} onClose={onClose} />;
   if (kind === 'target') return <TargetSheet line={line} name={name} onClose={onClose} />;
   if (kind === 'replace') {
     return (
       <ReplaceItemSheet world={world} catalog={catalog} line={line} name={name} onClose={onClose} />
     );
   }
-  return (
-    <AmountSheet
-      itemId={line.itemId}
-      itemName={name}
-      stackSize={catalog.getStackSize(line.itemId)}
-      have={line.have}
-      target={line.target}
-      onLog={(entry) => actions.logAmount(line.itemId, name, entry)}
-      onClose={onClose}
-    />
-  );
+  return <LineAmountSheet line={line} name={name} onClose={onClose} />;
 }

@@ -1,11 +1,22 @@
 import { isComplete, type MaterialLine } from '@village-planner/domain';
-import { View } from 'react-native';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { StyleSheet, View } from 'react-native';
 import { useQuery } from '../../data/store/hooks/use-query.ts';
 import { observeMaterialLine } from '../../data/store/queries/lines.ts';
-import { useLanguage } from '../../i18n/index.ts';
-import { createStyles, ItemSlot, radii, sizes, spacing, Text, Touchable } from '../../ui/index.ts';
+import { useLanguage, useTranslation } from '../../i18n/index.ts';
+import {
+  Icon,
+  ItemSlot,
+  radii,
+  sizes,
+  spacing,
+  Text,
+  Touchable,
+  useWindowMetrics,
+  type RowPosition,
+} from '../../ui/index.ts';
 import { AvailabilityBadge } from '../items/AvailabilityBadge.tsx';
-import { ControlsLayout } from '../log/ControlsLayout.tsx';
+import { JobBadges } from '../jobs/JobBadges.tsx';
 import { QuickButtons } from '../log/QuickButtons.tsx';
 import {
   LineAmountButton,
@@ -13,90 +24,101 @@ import {
   LineProgressBar,
   LineStatus,
 } from './LineAmounts.tsx';
-import { LineMenuButton, LineNote } from './LineAnnotations.tsx';
+import { LineFrame } from './LineFrame.tsx';
+import { LineNote } from './LineNote.tsx';
 import { useListContext } from './list-context.ts';
-import { SwipeToDelete } from './SwipeToDelete.tsx';
+
+/** In text-scaled points. A narrower window has no room for the status beside the buttons. */
+const MIN_SHARED_LINE_WIDTH = 350;
 
 interface MaterialRowProps {
   lineId: string;
   isCollapsed: boolean;
+  position: RowPosition;
 }
 
-interface MaterialCardProps extends MaterialRowProps, Pick<MaterialLine, 'itemId' | 'note'> {
+interface MaterialLayoutProps extends MaterialRowProps, Pick<MaterialLine, 'itemId' | 'note'> {
   isLineComplete: boolean;
 }
 
-function MaterialCard({ lineId, isCollapsed, itemId, note, isLineComplete }: MaterialCardProps) {
-  const styles = useStyles();
+function MaterialLayout({
+  lineId,
+  isCollapsed,
+  position,
+  itemId,
+  note,
+  isLineComplete,
+}: MaterialLayoutProps) {
+  const { t } = useTranslation('lists');
   const language = useLanguage();
-  const { world, catalog, isCompact, actions, openLineSheet } = useListContext();
+  const { width, fontScale } = useWindowMetrics();
+  const { world, listId, catalog, actions, openLineSheet } = useListContext();
   const name = catalog.getName(itemId, language);
   const availability = catalog.getAvailability(itemId, world);
-  const isBrief = isCompact || isCollapsed;
-  const menuButton = <LineMenuButton lineId={lineId} name={name} />;
-  const details = (
-    <>
-      <LineStatus stackSize={catalog.getStackSize(itemId)} isBrief={isBrief} />
-      {availability !== 'available' && <AvailabilityBadge availability={availability} />}
-      {note !== '' && <LineNote note={note} />}
-    </>
-  );
-  const quickButtons = (
-    <QuickButtons
-      itemName={name}
-      isComplete={isLineComplete}
-      onLog={(entry) => void actions.logAmount(itemId, name, entry)}
-    >
-      {menuButton}
-    </QuickButtons>
-  );
+  const isStacked = width / fontScale < MIN_SHARED_LINE_WIDTH;
+  const status = <LineStatus stackSize={catalog.getStackSize(itemId)} />;
 
   return (
-    <SwipeToDelete
-      marginBottom={isCompact ? spacing.xs : CARD_SPACING}
+    <LineFrame
+      name={name}
+      position={position}
+      testID="material-line"
       onDelete={() => actions.removeLine(itemId, name)}
     >
-      <View
-        role="group"
-        aria-label={name}
-        testID="material-line"
-        style={[styles.card, isCompact && styles.compactCard]}
-      >
-        <View style={[styles.summary, isBrief && styles.briefSummary]}>
-          <Touchable
-            onPress={() => openLineSheet('menu', lineId)}
-            onLongPress={() => openLineSheet('target', lineId)}
-            style={styles.item}
-          >
-            <ItemSlot itemId={itemId} size={isCompact ? 33 : 44} />
-            <View style={[styles.texts, !isBrief && styles.textsAboveDetails]}>
-              <Text variant="headline">{name}</Text>
-              {isBrief && details}
+      <View style={styles.summary}>
+        <Touchable
+          aria-label={t('line.options', { name })}
+          onPress={() => openLineSheet('menu', lineId)}
+          onLongPress={() => openLineSheet('target', lineId)}
+          style={styles.item}
+        >
+          <ItemSlot itemId={itemId} size={33} />
+          <View style={styles.texts}>
+            <View style={styles.title}>
+              <Text variant="headline" style={styles.name}>
+                {name}
+              </Text>
+              <Icon icon={Ellipsis} size={16} color="muted" />
             </View>
-          </Touchable>
-          <LineAmountButton
-            itemName={name}
-            onPress={() => openLineSheet('amount', lineId)}
-            style={!isBrief && styles.amountAboveDetails}
-          />
-          {isBrief && menuButton}
-        </View>
-        {!isBrief && <View style={styles.details}>{details}</View>}
-        {!isBrief && <ControlsLayout progress={<LineProgressBar />} buttons={quickButtons} />}
+            <LineProgressBar />
+          </View>
+        </Touchable>
+        <LineAmountButton itemName={name} onPress={() => openLineSheet('amount', lineId)} />
       </View>
-    </SwipeToDelete>
+      <View style={isStacked ? styles.stackedControls : styles.controls}>
+        <View style={[styles.statusArea, !isStacked && styles.fill]}>
+          {!isCollapsed && (
+            <JobBadges worldId={world.id} subject={{ listId, itemId, taskId: null }} />
+          )}
+          <View style={[styles.fill, isStacked && styles.inlineStatus]}>{status}</View>
+        </View>
+        {!isCollapsed && (
+          <QuickButtons
+            itemName={name}
+            isComplete={isLineComplete}
+            size={isStacked ? 'stretched' : 'compact'}
+            onLog={(entry) => void actions.logAmount(itemId, name, entry)}
+          />
+        )}
+      </View>
+      {(availability !== 'available' || note !== '') && (
+        <View style={styles.annotations}>
+          <AvailabilityBadge availability={availability} />
+          {note !== '' && <LineNote note={note} />}
+        </View>
+      )}
+    </LineFrame>
   );
 }
 
-export function MaterialRow({ lineId, isCollapsed }: MaterialRowProps) {
-  const line = useQuery(observeMaterialLine, lineId);
+export function MaterialRow(props: MaterialRowProps) {
+  const line = useQuery(observeMaterialLine, props.lineId);
   if (!line) return null;
   const { have, target } = line;
   return (
     <LineAmountsContext value={{ have, target }}>
-      <MaterialCard
-        lineId={lineId}
-        isCollapsed={isCollapsed}
+      <MaterialLayout
+        {...props}
         itemId={line.itemId}
         note={line.note}
         isLineComplete={isComplete(line)}
@@ -105,35 +127,24 @@ export function MaterialRow({ lineId, isCollapsed }: MaterialRowProps) {
   );
 }
 
-const CARD_SPACING = 10;
-/** The details overlap the summary's last line, so that they also get the width under the amount. */
-const DETAILS_OVERLAP = 18;
-
-const useStyles = createStyles(({ colors }) => ({
-  card: {
-    gap: spacing.sm,
-    padding: spacing.md,
-    borderRadius: radii.lg,
-    backgroundColor: colors.card,
-  },
-  compactCard: { paddingVertical: spacing.xs, borderRadius: radii.md },
-  summary: { flexDirection: 'row', gap: spacing.xs },
-  briefSummary: { alignItems: 'center', gap: 0, marginRight: -spacing.sm },
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingTop: spacing.xxs },
   item: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    gap: spacing.sm,
     minHeight: sizes.touchTarget,
     borderRadius: radii.sm,
   },
-  texts: { flex: 1 },
-  textsAboveDetails: { paddingBottom: DETAILS_OVERLAP },
-  amountAboveDetails: { alignSelf: 'flex-start', marginTop: -11, marginBottom: 11 },
-  details: {
-    gap: spacing.xxs,
-    marginTop: -DETAILS_OVERLAP - spacing.sm,
-    marginLeft: 44 + spacing.md,
-    pointerEvents: 'none',
-  },
-}));
+  texts: { flex: 1, gap: spacing.xxs },
+  title: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, minHeight: 22 },
+  // Two lines and the bar fit in one touch target's height.
+  name: { flex: 1, lineHeight: 17 },
+  controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingBottom: 6 },
+  stackedControls: { gap: spacing.xs, paddingBottom: spacing.sm },
+  statusArea: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingLeft: spacing.xxs },
+  inlineStatus: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  fill: { flex: 1 },
+  annotations: { gap: spacing.xxs, paddingLeft: spacing.xxs, paddingBottom: spacing.sm },
+});

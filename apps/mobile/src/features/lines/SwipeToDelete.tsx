@@ -13,7 +13,6 @@ const RETURN_DURATION_MS = 160;
 interface SwipeToDeleteProps {
   /** Resolves with whether the row was deleted. */
   onDelete: () => Promise<boolean>;
-  marginBottom: number;
   children: ReactNode;
 }
 
@@ -26,7 +25,7 @@ function SwipeBackdrop() {
   );
 }
 
-export function SwipeToDelete({ onDelete, marginBottom, children }: SwipeToDeleteProps) {
+export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps) {
   const offset = useSharedValue(0);
   const [isSwiping, setIsSwiping] = useState(false);
 
@@ -60,7 +59,7 @@ export function SwipeToDelete({ onDelete, marginBottom, children }: SwipeToDelet
 
   return (
     <GestureDetector gesture={panGesture} touchAction="pan-y">
-      <View collapsable={false} style={{ marginBottom }}>
+      <View collapsable={false}>
         {isSwiping && <SwipeBackdrop />}
         <Animated.View style={animatedStyle}>{children}</Animated.View>
       </View>

@@ -1,23 +1,41 @@
-import { View } from 'react-native';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { StyleSheet, View } from 'react-native';
 import { useQuery } from '../../data/store/hooks/use-query.ts';
 import { observeTaskLine } from '../../data/store/queries/lines.ts';
-import { Checkbox, createStyles, radii, sizes, spacing, Text, Touchable } from '../../ui/index.ts';
-import { LineMenuButton, LineNote } from './LineAnnotations.tsx';
+import { useTranslation } from '../../i18n/index.ts';
+import {
+  Checkbox,
+  IconButton,
+  radii,
+  sizes,
+  spacing,
+  Text,
+  Touchable,
+  type RowPosition,
+} from '../../ui/index.ts';
+import { JobBadges } from '../jobs/JobBadges.tsx';
+import { getLineSubject } from '../jobs/job-subjects.ts';
+import { LineFrame } from './LineFrame.tsx';
+import { LineNote } from './LineNote.tsx';
 import { useListContext } from './list-context.ts';
-import { SwipeToDelete } from './SwipeToDelete.tsx';
 
-export function TaskRow({ taskId }: { taskId: string }) {
-  const styles = useStyles();
+export function TaskRow({ taskId, position }: { taskId: string; position: RowPosition }) {
+  const { t } = useTranslation('lists');
   const { actions, openLineSheet } = useListContext();
   const task = useQuery(observeTaskLine, taskId);
   if (!task) return null;
   return (
-    <SwipeToDelete marginBottom={6} onDelete={() => actions.removeTask(task)}>
-      <View role="group" aria-label={task.title} testID="task-line" style={styles.card}>
+    <LineFrame
+      name={task.title}
+      position={position}
+      testID="task-line"
+      onDelete={() => actions.removeTask(task)}
+    >
+      <View style={styles.row}>
         <Checkbox
           label={task.title}
           isChecked={task.done}
-          onChange={(done) => void actions.updateTask(task, { done })}
+          onChange={(isDone) => void actions.setTaskDone(task, isDone)}
         />
         <Touchable onPress={() => openLineSheet('title', taskId)} style={styles.texts}>
           <Text color={task.done ? 'muted' : 'text'} style={task.done && styles.doneTitle}>
@@ -25,20 +43,25 @@ export function TaskRow({ taskId }: { taskId: string }) {
           </Text>
           {task.note !== '' && <LineNote note={task.note} />}
         </Touchable>
-        <LineMenuButton lineId={taskId} name={task.title} />
+        <JobBadges worldId={task.worldId} subject={getLineSubject(task)} />
+        <IconButton
+          icon={Ellipsis}
+          color="muted"
+          label={t('line.options', { name: task.title })}
+          onPress={() => openLineSheet('menu', taskId)}
+        />
       </View>
-    </SwipeToDelete>
+    </LineFrame>
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  card: {
+const styles = StyleSheet.create({
+  row: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    padding: 6,
-    borderRadius: radii.lg,
-    backgroundColor: colors.card,
+    marginHorizontal: -spacing.xs,
+    paddingVertical: spacing.xxs,
   },
   texts: {
     flex: 1,
@@ -47,4 +70,4 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radii.sm,
   },
   doneTitle: { textDecorationLine: 'line-through' },
-}));
+});

@@ -1,73 +1,66 @@
-import type { JobSubject, LogEntry, MaterialLine, TaskLine } from '@village-planner/domain';
-import { useSelfMemberId } from '../../data/store/hooks/use-rows.ts';
+import type { LogEntry, MaterialLine, OpArgs, OpInput, TaskLine } from '@village-planner/domain';
+import { createTaskMoveOps } from '../../data/commands/list-order.ts';
 import { useTranslation } from '../../i18n/index.ts';
 import { playHaptic } from '../../ui/index.ts';
 import { isTask, type Line } from '../filter/arrange-lines.ts';
-import { useLogEntry } from '../log/use-log-entry.ts';
-import { useDispatch } from '../save/use-dispatch.ts';
-import { useUndoableDispatch } from '../undo/use-undoable-dispatch.ts';
-
-function getJobSubject(line: Line): JobSubject {
-  return isTask(line)
-    ? { listId: line.listId, itemId: null, taskId: line.id }
-    : { listId: line.listId, itemId: line.itemId, taskId: null };
-}
+import { useLogLine } from '../log/use-log-line.ts';
+import { useSaveChange } from '../undo/use-save-change.ts';
 
 /** The edits that a player makes to one line of a list. */
 export function useLineActions(worldId: string, listId: string) {
   const { t } = useTranslation('lists');
-  const dispatch = useDispatch();
-  const selfMemberId = useSelfMemberId(worldId);
-  const logEntry = useLogEntry(worldId, listId);
-  const { dispatchUndoable } = useUndoableDispatch(worldId, listId);
+  const saveChange = useSaveChange(worldId);
+  const { logAmount, takeSpareItems } = useLogLine(worldId);
+
+  const saveOp = (op: OpInput, description: string) => saveChange({ ops: [op], description });
+  const saveOpQuietly = (op: OpInput, description: string) =>
+    saveChange({ ops: [op], description }, { isQuiet: true });
+  const createTaskOp = (task: TaskLine, changes: Partial<OpArgs<'task.update'>>): OpInput => ({
+    kind: 'task.update',
+    args: { listId, taskId: task.id, ...changes },
+  });
 
   return {
     logAmount: (itemId: string, itemName: string, entry: LogEntry) =>
-      logEntry({ kind: 'line', itemId, itemName }, entry),
+      logAmount({ listId, itemId, itemName }, entry),
+
+    takeSpareItems: (itemId: string, itemName: string) =>
+      takeSpareItems({ listId, itemId, itemName }),
 
     setTarget: ({ itemId }: MaterialLine, itemName: string, target: number) =>
-      dispatchUndoable(
-        [{ kind: 'line.setTarget', args: { listId, itemId, target } }],
+      saveOp(
+        { kind: 'line.setTarget', args: { listId, itemId, target } },
         t('line.targetChanged', { item: itemName, target }),
       ),
 
     removeLine: (itemId: string, name: string) =>
-      dispatchUndoable(
-        [{ kind: 'line.remove', args: { listId, itemId } }],
-        t('line.deleted', { name }),
-      ),
+      saveOp({ kind: 'line.remove', args: { listId, itemId } }, t('line.deleted', { name })),
 
-    removeTask: ({ id: taskId, title: name }: TaskLine) =>
-      dispatchUndoable(
-        [{ kind: 'task.update', args: { listId, taskId, removed: true } }],
-        t('line.deleted', { name }),
-      ),
+    removeTask: (task: TaskLine) =>
+      saveOp(createTaskOp(task, { removed: true }), t('line.deleted', { name: task.title })),
 
-    claimLine: (line: Line) =>
-      dispatch(worldId, [
-        { kind: 'job.release', args: getJobSubject(line) },
-        {
-          kind: 'job.assign',
-          args: { ...getJobSubject(line), memberId: selfMemberId, amount: null },
-        },
-      ]),
-
-    releaseLine: (line: Line) =>
-      dispatch(worldId, [{ kind: 'job.release', args: getJobSubject(line) }]),
-
-    setNote: (line: Line, note: string) =>
-      dispatch(worldId, [
+    setNote: (line: Line, name: string, note: string) =>
+      saveOpQuietly(
         isTask(line)
-          ? { kind: 'task.update', args: { listId, taskId: line.id, note } }
+          ? createTaskOp(line, { note })
           : { kind: 'line.update', args: { listId, itemId: line.itemId, note } },
-      ]),
+        t('line.noteChanged', { name }),
+      ),
 
-    updateTask: (task: TaskLine, changes: { done?: boolean; title?: string }) => {
-      playHaptic(changes.done ? 'success' : 'tap');
-      return dispatch(worldId, [
-        { kind: 'task.update', args: { listId, taskId: task.id, ...changes } },
-      ]);
+    setTaskDone: (task: TaskLine, done: boolean) => {
+      playHaptic(done ? 'success' : 'tap');
+      const description = t(done ? 'task.ticked' : 'task.unticked', { title: task.title });
+      return saveOpQuietly(createTaskOp(task, { done }), description);
     },
+
+    renameTask: (task: TaskLine, title: string) =>
+      saveOpQuietly(createTaskOp(task, { title }), t('task.renamed', { title })),
+
+    moveTask: (tasks: readonly TaskLine[], fromIndex: number, toIndex: number) =>
+      saveChange({
+        ops: createTaskMoveOps(tasks, fromIndex, toIndex),
+        description: t('task.moved', { title: tasks[fromIndex]?.title ?? '' }),
+      }),
   };
 }
 

@@ -60,14 +60,14 @@ const useStyles = createStyles(({ colors }) => ({
   touchTarget: {
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
-    paddingVertical: 6,
     borderRadius: radii.md,
   },
   pill: {
     paddingVertical: 6,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: 6,
+    borderWidth: 1,
+    borderColor: colors.outline,
     borderRadius: radii.sm,
-    backgroundColor: colors.sunken,
   },
   number: { lineHeight: 19 },
   have: { fontWeight: '700' },

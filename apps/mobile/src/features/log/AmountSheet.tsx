@@ -5,7 +5,7 @@ import {
   type LogMode,
 } from '@village-planner/domain';
 import { parseAmount } from '@village-planner/domain/validation';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { joinDetails, useInputErrors, useTranslation } from '../../i18n/index.ts';
 import {
@@ -30,6 +30,8 @@ interface AmountSheetProps extends LineAmounts {
   /** Resolves with whether the entry was saved. The sheet stays open if it was not. */
   onLog: (entry: LogEntry) => Promise<boolean>;
   onClose: () => void;
+  /** Shown below the preview. */
+  children?: ReactNode;
 }
 
 export function AmountSheet({
@@ -40,6 +42,7 @@ export function AmountSheet({
   target,
   onLog,
   onClose,
+  children,
 }: AmountSheetProps) {
   const { t } = useTranslation(['logging', 'common']);
   const { formatFraction, formatStatus } = useAmountTexts();
@@ -90,6 +93,7 @@ export function AmountSheet({
         </Text>
       </View>
       <ProgressBar fraction={after.have / target} />
+      {children}
     </Sheet>
   );
 }

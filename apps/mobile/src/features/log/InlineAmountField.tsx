@@ -7,6 +7,7 @@ import {
   createStyles,
   radii,
   showToast,
+  sizes,
   spacing,
   Text,
   useSubmit,
@@ -70,7 +71,7 @@ const useStyles = createStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   input: {
     width: 96,
-    minHeight: 28,
+    minHeight: sizes.tableControl,
     paddingVertical: 0,
     paddingHorizontal: spacing.sm,
     borderWidth: 2,

@@ -8,6 +8,9 @@ import { CompletionMark } from './CompletionMark.tsx';
 
 const QUICK_AMOUNTS = [1, 16, 64].map((amount) => ({ amount, label: `+${amount}` }));
 const MAX_FONT_SCALE = 1.5;
+const DENSE_BUTTON_WIDTH = Math.max(38, sizes.tableControl);
+/** The width of the four `dense` buttons. */
+export const DENSE_BUTTONS_WIDTH = 4 * DENSE_BUTTON_WIDTH + 3 * spacing.xs;
 
 interface QuickButtonsProps {
   itemName: string;
@@ -81,7 +84,7 @@ const useStyles = createStyles(({ colors }) => ({
     minHeight: sizes.touchTarget,
     borderRadius: radii.md,
   },
-  dense: { minWidth: 38, minHeight: 28, borderRadius: radii.sm },
+  dense: { minWidth: DENSE_BUTTON_WIDTH, minHeight: sizes.tableControl, borderRadius: radii.sm },
   amountButton: { backgroundColor: colors.accentTint },
   completionArea: { justifyContent: 'center' },
   doneButton: { borderWidth: 1, borderColor: colors.line, backgroundColor: colors.card },

@@ -1,13 +1,11 @@
 import {
   createLineLogOp,
   createTakeOps,
-  createUndoOps,
   getLineId,
   getRemaining,
   OpRefusedError,
   type LogEntry,
   type MaterialLine,
-  type Op,
 } from '@village-planner/domain';
 import { loadLineCraft } from '../../data/commands/entry-ops.ts';
 import { useStore } from '../../data/store/hooks/use-query.ts';
@@ -17,7 +15,7 @@ import type { Store } from '../../data/store/store.ts';
 import { joinDetails, useTranslation } from '../../i18n/index.ts';
 import { playHaptic } from '../../ui/index.ts';
 import { useSaveChange } from '../undo/use-save-change.ts';
-import { useInputsText } from './use-inputs-text.ts';
+import { useEntryChange } from './use-entry-change.ts';
 
 interface NamedLine extends Pick<MaterialLine, 'listId' | 'itemId'> {
   itemName: string;
@@ -38,7 +36,7 @@ export function useLogLine(worldId: string) {
   const { t } = useTranslation('logging');
   const store = useStore();
   const saveChange = useSaveChange(worldId);
-  const formatInputs = useInputsText();
+  const createEntryChange = useEntryChange(worldId);
 
   async function describeEntry(line: MaterialLine, item: string, entry: LogEntry) {
     if (entry.mode !== 'done') return t(`logged.${entry.mode}`, { item, amount: entry.amount });
@@ -49,27 +47,13 @@ export function useLogLine(worldId: string) {
     );
   }
 
-  function logAmount(namedLine: NamedLine, entry: LogEntry, { keepsInputs = false } = {}) {
+  function logAmount(namedLine: NamedLine, entry: LogEntry) {
     if (entry.mode === 'collected' && entry.amount === 0) return Promise.resolve(true);
     playHaptic('tap');
     return saveChange(async () => {
       const line = await fetchLine(store, namedLine);
-      const craft = keepsInputs ? undefined : await loadLineCraft(store, line, entry);
-      const ops = [createLineLogOp(line, entry, craft)];
-      const description = await describeEntry(line, namedLine.itemName, entry);
-      const inputs = formatInputs(craft);
-      if (inputs === '') return { ops, description };
-
-      const keepInputs = (savedOps: readonly Op[]) =>
-        void saveChange({
-          ops: [...createUndoOps(savedOps), createLineLogOp(line, entry)],
-          description: joinDetails(description, t('inputs.kept')),
-        });
-      return {
-        ops,
-        description: joinDetails(description, t('inputs.used', { inputs })),
-        action: { label: t('inputs.keep'), onPress: keepInputs },
-      };
+      const op = createLineLogOp(line, entry, await loadLineCraft(store, line, entry));
+      return createEntryChange([op], await describeEntry(line, namedLine.itemName, entry));
     });
   }
 

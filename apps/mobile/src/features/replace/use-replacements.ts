@@ -2,7 +2,7 @@ import type { ItemCatalog } from '@village-planner/catalog/items';
 import type { MaterialLine, OpInput } from '@village-planner/domain';
 import { useLiveMaterialLines } from '../../data/store/hooks/use-live-lines.ts';
 import { useLanguage, useTranslation } from '../../i18n/index.ts';
-import { useUndoableDispatch } from '../undo/use-undoable-dispatch.ts';
+import { useSaveChange } from '../undo/use-save-change.ts';
 
 export interface Replacement {
   line: MaterialLine;
@@ -13,7 +13,7 @@ export function useReplacements(worldId: string, listId: string, catalog: ItemCa
   const { t } = useTranslation('lists');
   const language = useLanguage();
   const lines = useLiveMaterialLines(listId) ?? [];
-  const { dispatchUndoable } = useUndoableDispatch(worldId, listId);
+  const saveChange = useSaveChange(worldId);
 
   function describeReplacement({ line, newItemId }: Replacement): string {
     const mergedLine = lines.find(({ itemId }) => itemId === newItemId);
@@ -31,7 +31,8 @@ export function useReplacements(worldId: string, listId: string, catalog: ItemCa
       kind: 'line.replace',
       args: { listId, itemId: line.itemId, newItemId },
     }));
-    return dispatchUndoable(ops, t('replace.done', { count: ops.length }));
+    const description = t('replace.done', { count: ops.length });
+    return saveChange({ ops, description }, { changeKind: 'swap' });
   }
 
   return { lines, describeReplacement, applyReplacements };

@@ -1,56 +1,37 @@
-import { LIMITS, type List } from '@village-planner/domain';
-import { parseTarget, parseText } from '@village-planner/domain/validation';
+import type { List } from '@village-planner/domain';
+import { parseText } from '@village-planner/domain/validation';
 import { useState } from 'react';
 import {
   createDuplicateOps,
   createScaleOps,
-  getMaxScaleFactor,
+  type ScaleOperation,
 } from '../../data/commands/scale-list.ts';
-import { useLiveMaterialLines, useLiveTasks } from '../../data/store/hooks/use-live-lines.ts';
+import { useLiveTasks } from '../../data/store/hooks/use-live-lines.ts';
 import { useStore } from '../../data/store/hooks/use-query.ts';
 import { useInputErrors, useTranslation } from '../../i18n/index.ts';
-import { Button, Sheet, TextField, useSubmit } from '../../ui/index.ts';
+import { Button, SegmentedControl, Sheet, TextField, useSubmit } from '../../ui/index.ts';
+import { createCopyName } from '../backup/copy-name.ts';
 import { useAppNavigation } from '../navigation/index.ts';
-import { useDispatch } from '../save/use-dispatch.ts';
-import { useUndoableDispatch } from '../undo/use-undoable-dispatch.ts';
+import { useSaveChange } from '../undo/use-save-change.ts';
+import { useFactorField } from './use-factor-field.ts';
+
+const OPERATIONS: ScaleOperation[] = ['multiply', 'divide'];
 
 interface ScaleSheetProps {
   list: List;
   onClose: () => void;
 }
 
-/** `factor` is null while the field is invalid. */
-function useFactorField(listId: string, initialText: string) {
-  const { t } = useTranslation('lists');
-  const { getAmountErrorMessage } = useInputErrors();
-  const lines = useLiveMaterialLines(listId);
-  const [text, setText] = useState(initialText);
-  const parsed = parseTarget(text);
-  const maxFactor = getMaxScaleFactor(lines ?? []);
-  const factor = parsed.ok && parsed.value <= maxFactor ? parsed.value : null;
-  const itemCount = (lines ?? []).reduce((sum, { target }) => sum + target, 0);
-  const errorMessage = parsed.ok
-    ? t('scale.tooLarge', { max: maxFactor, limit: LIMITS.amount })
-    : getAmountErrorMessage(parsed.reason);
-  const fieldProps = {
-    label: t('scale.factor'),
-    hint: t('scale.preview', { before: itemCount, after: itemCount * (factor ?? 1) }),
-    error: factor === null ? errorMessage : null,
-    inputMode: 'numeric',
-    selectTextOnFocus: true,
-    value: text,
-    onChangeText: setText,
-  } as const;
-  return { lines, factor, fieldProps };
-}
-
 export function ScaleListSheet({ list, onClose }: ScaleSheetProps) {
   const { t } = useTranslation(['lists', 'common']);
-  const { dispatchUndoable } = useUndoableDispatch(list.worldId, list.id);
-  const { lines, factor, fieldProps } = useFactorField(list.id, '2');
+  const saveChange = useSaveChange(list.worldId);
+  const [operation, setOperation] = useState<ScaleOperation>('multiply');
+  const { lines, factor, fieldProps } = useFactorField(list.id, operation, '2');
   const { submit } = useSubmit(() => {
     if (!lines || factor === null) return false;
-    return dispatchUndoable(createScaleOps(lines, factor), t('scale.done', { factor }));
+    const ops = createScaleOps(lines, operation, factor);
+    const description = t(`scale.${operation}.done`, { factor });
+    return saveChange({ ops, description }, { changeKind: 'scale' });
   }, onClose);
   return (
     <Sheet
@@ -59,6 +40,12 @@ export function ScaleListSheet({ list, onClose }: ScaleSheetProps) {
       footer={<Button label={t('common:save')} onPress={submit} />}
       onClose={onClose}
     >
+      <SegmentedControl
+        label={t('scale.operation')}
+        options={OPERATIONS.map((value) => ({ value, label: t(`scale.${value}.name`) }))}
+        value={operation}
+        onChange={setOperation}
+      />
       <TextField {...fieldProps} autoFocus size="large" onSubmitEditing={submit} />
     </Sheet>
   );
@@ -68,18 +55,22 @@ export function DuplicateListSheet({ list, onClose }: ScaleSheetProps) {
   const { t } = useTranslation('lists');
   const { getTextErrorMessage } = useInputErrors();
   const store = useStore();
-  const dispatch = useDispatch();
+  const saveChange = useSaveChange(list.worldId);
   const navigation = useAppNavigation();
   const tasks = useLiveTasks(list.id);
-  const { lines, factor, fieldProps } = useFactorField(list.id, '1');
+  const { lines, factor, fieldProps } = useFactorField(list.id, 'multiply', '1');
   const [listId] = useState(store.createId);
-  const [name, setName] = useState<string>(t('scale.copyName', { name: list.name }));
+  const [name, setName] = useState(() =>
+    createCopyName(list.name, (baseName) => t('scale.copyName', { name: baseName })),
+  );
   const parsedName = parseText('name', name);
   const { submit } = useSubmit(
     () => {
       if (!lines || !tasks || factor === null || !parsedName.ok) return false;
       const copy = { listId, kind: list.kind, name: parsedName.value, lines, tasks, factor };
-      return dispatch(list.worldId, createDuplicateOps(copy, store.createId));
+      const ops = createDuplicateOps(copy, store.createId);
+      const description = t('scale.duplicated', { name: list.name });
+      return saveChange({ ops, description }, { changeKind: 'duplicate', isQuiet: true });
     },
     () => navigation.replace('ListDetail', { worldId: list.worldId, listId }),
   );

@@ -29,6 +29,11 @@ export const logging = {
     takenPart: '{{amount, number}} from Storage',
     taken: '{{amount, number}} {{item}} taken from Storage',
   },
-  inputs: { used: 'used {{inputs}}', keep: 'Keep inputs', kept: 'inputs kept' },
+  inputs: {
+    used: 'used {{inputs}}',
+    more: '{{inputs}} and {{amount, number}} more',
+    keep: 'Keep inputs',
+    kept: 'inputs kept',
+  },
   undo: { last: 'Undo last change', done: 'Undone: {{change}}', nothing: 'Nothing to undo' },
 } as const;

@@ -4,8 +4,6 @@ export const settings = {
     title: 'Lists',
     keepAwake: 'Keep the screen awake',
     keepAwakeHint: 'While a list is open',
-    compactRows: 'Compact rows',
-    compactRowsHint: 'Fit more lines on the screen',
   },
   backup: 'Back up and restore',
   backupHint: 'Your worlds and favorites in one file',

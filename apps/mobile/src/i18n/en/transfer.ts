@@ -82,10 +82,13 @@ export const transfer = {
     add: 'Add to list',
     update: 'Update list',
     updated: 'List updated',
+    imported: '{{name}} imported',
     nothingToImport: 'Every row is skipped, so there is nothing to import.',
     namesakeList: 'This world already has a list with this name.',
     updateNamesake: 'Update that list instead',
     keepsProgress: 'Targets follow the file. What is already collected stays.',
+    removesProgress:
+      'Targets follow the file. Removed lines take their progress, notes and jobs with them. Undo brings them back.',
     ingredientList: 'This export holds raw ingredients, not the build’s blocks.',
     packDisabled_one: '{{count, number}} item is from {{pack}}, which is off in this world.',
     packDisabled_other: '{{count, number}} items are from {{pack}}, which is off in this world.',

@@ -32,7 +32,12 @@ export const logging: Translation<typeof english> = {
     takenPart: '{{amount, number}} del almacén',
     taken: '{{item}}: {{amount, number}} del almacén',
   },
-  inputs: { used: 'gastó {{inputs}}', keep: 'No gastar', kept: 'sin gastar nada' },
+  inputs: {
+    used: 'gastó {{inputs}}',
+    more: '{{inputs}} y {{amount, number}} más',
+    keep: 'No gastar',
+    kept: 'sin gastar nada',
+  },
   undo: {
     last: 'Deshacer el último cambio',
     done: 'Deshecho: {{change}}',

@@ -7,8 +7,6 @@ export const settings: Translation<typeof english> = {
     title: 'Listas',
     keepAwake: 'Mantener la pantalla encendida',
     keepAwakeHint: 'Mientras haya una lista abierta',
-    compactRows: 'Filas compactas',
-    compactRowsHint: 'Caben más líneas en la pantalla',
   },
   backup: 'Copia de seguridad',
   backupHint: 'Tus mundos y favoritos en un archivo',

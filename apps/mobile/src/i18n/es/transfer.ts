@@ -86,10 +86,13 @@ export const transfer: Translation<typeof english> = {
     add: 'Añadir a la lista',
     update: 'Actualizar lista',
     updated: 'Lista actualizada',
+    imported: 'Se importó {{name}}',
     nothingToImport: 'Has omitido todas las filas: no hay nada que importar.',
     namesakeList: 'Este mundo ya tiene una lista con este nombre.',
     updateNamesake: 'Actualizar esa lista',
     keepsProgress: 'Las metas se toman del archivo. Lo ya recogido se conserva.',
+    removesProgress:
+      'Las metas se toman del archivo. Las líneas eliminadas se llevan su progreso, notas y encargos. Deshacer las recupera.',
     ingredientList: 'Esta exportación contiene materias primas, no los bloques de la construcción.',
     packDisabled_one:
       '{{count, number}} objeto es de {{pack}}, que está desactivado en este mundo.',

@@ -5,7 +5,13 @@ import { observeListTotals } from '../../data/store/queries/lists.ts';
 import { joinDetails, useFormatters, useTranslation } from '../../i18n/index.ts';
 import { Header } from '../../ui/index.ts';
 
-export function ListHeader({ list, actions }: { list: List; actions: ReactNode }) {
+interface ListHeaderProps {
+  list: List;
+  actions: ReactNode;
+  controls?: ReactNode;
+}
+
+export function ListHeader({ list, ...headerProps }: ListHeaderProps) {
   const { t } = useTranslation('lists');
   const { formatPercent } = useFormatters();
   const totals = useQuery(observeListTotals, list.id);
@@ -19,5 +25,5 @@ export function ListHeader({ list, actions }: { list: List; actions: ReactNode }
           count: totals.materialCount + totals.taskCount,
         }),
     );
-  return <Header title={list.name} subtitle={subtitle} actions={actions} />;
+  return <Header title={list.name} subtitle={subtitle} {...headerProps} />;
 }

@@ -1,18 +1,22 @@
 import type { List } from '@village-planner/domain';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Copy from 'lucide-react-native/icons/copy';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Replace from 'lucide-react-native/icons/replace';
 import Scaling from 'lucide-react-native/icons/scaling';
 import Share from 'lucide-react-native/icons/share';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useQuery, useStore } from '../../data/store/hooks/use-query.ts';
-import { observeSettings, updateSettings } from '../../data/store/queries/settings.ts';
+import { useStore } from '../../data/store/hooks/use-query.ts';
+import { useSettings } from '../../data/store/hooks/use-rows.ts';
+import { updateSettings } from '../../data/store/queries/settings.ts';
+import { ListMenuRows } from '../../features/lists/ListMenuRows.tsx';
 import { reportWriteFailure } from '../../features/save/use-dispatch.ts';
 import { UndoRow } from '../../features/undo/UndoRow.tsx';
 import { useTranslation } from '../../i18n/index.ts';
 import { Row, RowGroup, Sheet, SwitchRow } from '../../ui/index.ts';
 import type { ListSheetKind } from './ListSheet.tsx';
+import type { ListView } from './ViewSwitch.tsx';
 
 const MATERIAL_ACTIONS = [
   { kind: 'export', icon: Share },
@@ -22,30 +26,41 @@ const MATERIAL_ACTIONS = [
 
 interface ListMenuProps {
   list: List;
-  onOpenSheet: (kind: ListSheetKind) => void;
+  view: ListView;
+  onOpenSheet: (kind: ListSheetKind | 'chat') => void;
+  onSelectLines: () => void;
   onImport: () => void;
   onClose: () => void;
 }
 
-export function ListMenu({ list, onOpenSheet, onImport, onClose }: ListMenuProps) {
-  const { t } = useTranslation('lists');
+export function ListMenu({
+  list,
+  view,
+  onOpenSheet,
+  onSelectLines,
+  onImport,
+  onClose,
+}: ListMenuProps) {
+  const { t } = useTranslation(['lists', 'group']);
   const store = useStore();
-  const settings = useQuery(observeSettings);
+  const settings = useSettings();
   const acceptsMaterials = list.kind !== 'tasks';
   const hasLines = list.lineCount > 0;
-
-  const renderSwitch = (setting: 'compactRows' | 'keepAwake') => (
-    <SwitchRow
-      title={t(`menu.${setting}`)}
-      isChecked={settings?.[setting] ?? false}
-      onChange={(isOn) => void updateSettings(store, { [setting]: isOn }).catch(reportWriteFailure)}
-    />
-  );
 
   return (
     <Sheet title={t('menu.title')} subtitle={list.name} onClose={onClose}>
       <UndoRow worldId={list.worldId} onPress={onClose} />
       <RowGroup>
+        {hasLines && view === 'list' && (
+          <Row
+            icon={ListChecks}
+            title={t('selection.start')}
+            onPress={() => {
+              onClose();
+              onSelectLines();
+            }}
+          />
+        )}
         {acceptsMaterials && (
           <Row
             icon={ClipboardPaste}
@@ -65,14 +80,20 @@ export function ListMenu({ list, onOpenSheet, onImport, onClose }: ListMenuProps
           ))}
         <Row icon={Copy} title={t('menu.duplicate')} onPress={() => onOpenSheet('duplicate')} />
         <Row icon={Pencil} title={t('menu.rename')} onPress={() => onOpenSheet('rename')} />
+        <ListMenuRows list={list} onClose={onClose} />
         <Row
           isDestructive
           icon={Trash2}
           title={t('menu.delete')}
           onPress={() => onOpenSheet('delete')}
         />
-        {acceptsMaterials && renderSwitch('compactRows')}
-        {renderSwitch('keepAwake')}
+        <SwitchRow
+          title={t('menu.keepAwake')}
+          isChecked={settings.keepAwake}
+          onChange={(keepAwake) =>
+            void updateSettings(store, { keepAwake }).catch(reportWriteFailure)
+          }
+        />
       </RowGroup>
     </Sheet>
   );

@@ -58,12 +58,6 @@ function Preferences() {
           isChecked={settings.keepAwake}
           onChange={(keepAwake) => saveSettings({ keepAwake })}
         />
-        <SwitchRow
-          title={t('lists.compactRows')}
-          subtitle={t('lists.compactRowsHint')}
-          isChecked={settings.compactRows}
-          onChange={(compactRows) => saveSettings({ compactRows })}
-        />
       </RowGroup>
     </>
   );

@@ -1,0 +1,110 @@
+import { use } from 'react';
+import { View } from 'react-native';
+import { useTranslation } from '../../i18n/index.ts';
+import {
+  ScreenList,
+  sizes,
+  Table,
+  TableSection,
+  useRowNavigation,
+  type TableColumn,
+} from '../../ui/index.ts';
+import type { LineSort } from '../filter/line-filters.ts';
+import type { ListEntry } from '../filter/list-entries.ts';
+import { DENSE_BUTTONS_WIDTH } from '../log/QuickButtons.tsx';
+import { useIsGroup } from '../members/use-is-group.ts';
+import { LineTableRow, type LineColumnKey } from './LineTableRow.tsx';
+import { SelectionContext, useListContext } from './list-context.ts';
+import { SelectableRow } from './SelectableRow.tsx';
+import { TaskRow } from './TaskRow.tsx';
+import { useHeadingTexts } from './use-heading-texts.ts';
+import { useListRef } from './use-list-ref.ts';
+
+const COLUMNS: Omit<TableColumn<LineColumnKey>, 'label'>[] = [
+  { key: 'item', width: 170, flex: 3, firstSortDirection: 'ascending' },
+  { key: 'need', width: 62, align: 'right', firstSortDirection: 'descending' },
+  { key: 'have', width: 74, align: 'right', firstSortDirection: 'descending' },
+  { key: 'left', width: 62, align: 'right', firstSortDirection: 'descending' },
+  { key: 'stacks', width: 106, firstSortDirection: 'descending' },
+  { key: 'progress', width: 56, flex: 1, firstSortDirection: 'descending' },
+  { key: 'who', width: 56, firstSortDirection: 'ascending', isOptional: true },
+  { key: 'note', width: 64, flex: 2, firstSortDirection: 'ascending', isOptional: true },
+  { key: 'log', width: DENSE_BUTTONS_WIDTH + 12, isLabelHidden: true },
+];
+
+interface LineTableProps {
+  /** A new value remounts the rows, but not the header, which may have the focus. */
+  listKey: string;
+  entries: readonly ListEntry[];
+  searchText: string;
+  sort: LineSort | null;
+  onSort: (sort: LineSort | null) => void;
+}
+
+/** A list's lines in a wide window. */
+export function LineTable({ listKey, entries, searchText, sort, onSort }: LineTableProps) {
+  const { t } = useTranslation('lists');
+  const isSelecting = use(SelectionContext) !== null;
+  const { getHeadingText } = useHeadingTexts();
+  const isGroup = useIsGroup(useListContext().world.id);
+  const columns = COLUMNS.filter(({ key }) => isGroup || key !== 'who').map((column) => ({
+    ...column,
+    label: t(`columns.${column.key}`),
+  }));
+  const listRef = useListRef(searchText);
+  const rowNavigation = useRowNavigation(
+    entries.filter(({ type }) => type === 'material').map(({ id }) => id),
+    (lineId) => {
+      const index = entries.findIndex(({ id }) => id === lineId);
+      void listRef.current?.scrollIndexIntoView({ index, animated: false });
+    },
+  );
+
+  const renderEntry = ({ item: entry }: { item: ListEntry }) => {
+    if (entry.type === 'heading') return <TableSection title={getHeadingText(entry)} />;
+    if (entry.type === 'task') {
+      return (
+        <View role="row">
+          <View role="cell">
+            {isSelecting ? (
+              <SelectableRow lineId={entry.id} position="middle" />
+            ) : (
+              <TaskRow taskId={entry.id} position="middle" />
+            )}
+          </View>
+        </View>
+      );
+    }
+    return (
+      <LineTableRow
+        lineId={entry.id}
+        isActive={entry.id === rowNavigation.activeRowId}
+        isEditing={entry.id === rowNavigation.editedRowId}
+        isLast={entry === entries.at(-1)}
+        onStopEditing={rowNavigation.stopEditing}
+      />
+    );
+  };
+
+  return (
+    <Table<LineColumnKey>
+      label={t('sections.materials')}
+      columns={columns}
+      sort={sort}
+      onSort={(next) => onSort(next && next.key !== 'log' ? { ...next, key: next.key } : null)}
+    >
+      <ScreenList<ListEntry>
+        key={listKey}
+        ref={listRef}
+        recycleItems
+        maintainVisibleContentPosition={searchText === ''}
+        data={entries}
+        extraData={renderEntry}
+        keyExtractor={({ id }) => id}
+        getItemType={({ type }) => type}
+        estimatedItemSize={sizes.tableRow}
+        renderItem={renderEntry}
+      />
+    </Table>
+  );
+}
