@@ -59,6 +59,17 @@ export const LAZY_ROUTES: readonly LazyRoute[] = [
       (await import('../screens/import-list/ImportListScreen.tsx')).ImportListScreen,
   },
   {
+    name: 'Storage',
+    path: 'worlds/:worldId/storage',
+    loadScreen: async () => (await import('../screens/storage/StorageScreen.tsx')).StorageScreen,
+  },
+  {
+    name: 'StorageImport',
+    path: 'worlds/:worldId/storage/import',
+    loadScreen: async () =>
+      (await import('../screens/storage-import/StorageImportScreen.tsx')).StorageImportScreen,
+  },
+  {
     name: 'Backup',
     path: 'backup',
     loadScreen: async () => (await import('../screens/backup/BackupScreen.tsx')).BackupScreen,

@@ -18,6 +18,8 @@ export type StackParamList = {
   Licenses: undefined;
   ListDetail: { worldId: string; listId: string; view?: 'list' | 'gather' | 'craft' };
   Share: { worldId: string };
+  Storage: { worldId: string };
+  StorageImport: { worldId: string };
   Village: { worldId: string; view?: 'items' | 'gather' | 'craft' };
   WorldCatalog: { worldId: string };
   WorldHome: { worldId: string };

@@ -11,6 +11,7 @@ import { plan } from './plan.ts';
 import { settings } from './settings.ts';
 import { sharing } from './sharing.ts';
 import { sources } from './sources.ts';
+import { storage } from './storage.ts';
 import { store } from './store.ts';
 import { totals } from './totals.ts';
 import { transfer } from './transfer.ts';
@@ -30,6 +31,7 @@ export const es = {
   settings,
   sharing,
   sources,
+  storage,
   store,
   totals,
   transfer,

@@ -1,4 +1,3 @@
-import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { isCustomItemId } from '@village-planner/catalog/items';
 import type { MatchContext } from '@village-planner/catalog/material-lists';
 import type { List, MaterialLine, World } from '@village-planner/domain';
@@ -6,18 +5,14 @@ import { useEffect, useState } from 'react';
 import { useQuery } from '../../data/store/hooks/use-query.ts';
 import { observeWorldLines } from '../../data/store/queries/lines.ts';
 import { observeLists } from '../../data/store/queries/lists.ts';
-import {
-  readDraft,
-  type ImportDraft,
-  type RowCorrection,
-} from '../../features/import/import-draft.ts';
 import { ImportPreview } from '../../features/import/ImportPreview.tsx';
 import { ImportSource } from '../../features/import/ImportSource.tsx';
+import { useImportSteps } from '../../features/import/use-import-steps.tsx';
 import { useMatchContext } from '../../features/import/use-match-context.ts';
 import { useAppNavigation, type ScreenProps } from '../../features/navigation/index.ts';
 import { WorldGate } from '../../features/worlds/WorldGate.tsx';
 import { useTranslation } from '../../i18n/index.ts';
-import { ConfirmDialog, Header, LoadingState, Screen } from '../../ui/index.ts';
+import { Header, LoadingState, Screen } from '../../ui/index.ts';
 
 interface ImportFlowProps {
   world: World;
@@ -29,12 +24,10 @@ interface ImportFlowProps {
 }
 
 function ImportFlow({ world, lists, worldLines, existingList, matchContext }: ImportFlowProps) {
-  const { t } = useTranslation('common');
   const navigation = useAppNavigation();
-  const [text, setText] = useState('');
-  const [draft, setDraft] = useState<ImportDraft>();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
   const [savedListId, setSavedListId] = useState<string>();
+  const { text, setText, draft, setDraft, rereadDraft, addCorrections, discardDialog } =
+    useImportSteps(savedListId !== undefined);
 
   /** Names match the items of the list being updated, and the custom items of the whole world. */
   function createListContext(listId: string | undefined): MatchContext {
@@ -47,30 +40,7 @@ function ImportFlow({ world, lists, worldLines, existingList, matchContext }: Im
     };
   }
 
-  async function rereadDraft(changedDraft: ImportDraft, listId: string | undefined): Promise<void> {
-    const result = await readDraft(changedDraft, createListContext(listId));
-    if (typeof result !== 'string') setDraft(result);
-  }
-
-  function addCorrections(corrections: readonly RowCorrection[]): void {
-    setDraft(
-      (current) => current && { ...current, corrections: [...current.corrections, ...corrections] },
-    );
-  }
-
-  /** Back leads from the preview to the text, and from there out of the screen. */
-  function leaveStep(action: NavigationAction): void {
-    if (draft) setDraft(undefined);
-    else navigation.dispatch(action);
-  }
-
-  const hasUnsavedInput = draft ? draft.corrections.length > 0 : text.trim() !== '';
-  usePreventRemove(!savedListId && (hasUnsavedInput || draft !== undefined), ({ data }) => {
-    if (hasUnsavedInput) setBlockedAction(data.action);
-    else leaveStep(data.action);
-  });
-
-  // Runs after the render that lifts the guard above.
+  // Runs after the render that lifts the guard of useImportSteps.
   const isUpdate = existingList !== undefined;
   useEffect(() => {
     if (savedListId === undefined) return;
@@ -90,11 +60,11 @@ function ImportFlow({ world, lists, worldLines, existingList, matchContext }: Im
           worldLines={worldLines}
           matchContext={listContext}
           draft={draft}
-          onAnswer={(answers) => void rereadDraft({ ...draft, answers }, existingList?.id)}
+          onAnswer={(answers) => void rereadDraft({ ...draft, answers }, listContext)}
           onCorrect={addCorrections}
           onChooseList={(listId) => {
             navigation.setParams({ listId });
-            void rereadDraft(draft, listId);
+            void rereadDraft(draft, createListContext(listId));
           }}
           onSaved={setSavedListId}
         />
@@ -106,17 +76,7 @@ function ImportFlow({ world, lists, worldLines, existingList, matchContext }: Im
           onRead={setDraft}
         />
       )}
-      {blockedAction && (
-        <ConfirmDialog
-          isDestructive
-          title={t('discard.title')}
-          message={t('discard.message')}
-          confirmLabel={t('discard.confirm')}
-          cancelLabel={t('discard.cancel')}
-          onConfirm={() => leaveStep(blockedAction)}
-          onClose={() => setBlockedAction(undefined)}
-        />
-      )}
+      {discardDialog}
     </>
   );
 }
