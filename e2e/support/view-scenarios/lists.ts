@@ -20,7 +20,7 @@ export async function visitListViews({ page, checkView, checkSheet }: ScenarioCo
   await checkSheet(page, 'List options');
   await pressButton(page, 'Filter and sort');
   await page.getByRole('checkbox', { name: 'By family' }).click();
-  await checkView('filters and groups', page.getByText('Oak · 1 line'));
+  await checkView('filters and groups', page.getByText('Other · 5 lines'));
   await pressButton(page, 'List order');
   await checkSheet(page, 'Sort by');
   await chooseListAction(page, 'Select lines');

@@ -57,3 +57,11 @@ describe('formatDay', () => {
     expect(getFormatters('en').formatDay(date.getTime(), NOW)).toBe(expected);
   });
 });
+
+test.each([
+  [4921, '2 sb 22 st 57'],
+  [3456, '2 sb'],
+  [63, null],
+])('the short form of %i items is %s', (amount, expected) => {
+  expect(getFormatters('en').formatShortStacks(amount, 64)).toBe(expected);
+});

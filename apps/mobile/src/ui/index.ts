@@ -29,7 +29,7 @@ export { SheetHost } from './overlays/SheetPortal.tsx';
 export { TapShield } from './overlays/TapShield.tsx';
 export { shieldPoint } from './primitives/tap-guard.ts';
 export { ToastHost } from './overlays/ToastHost.tsx';
-export { Heading, Text } from './primitives/Text.tsx';
+export { Heading, SYSTEM_FONT_FAMILY, Text } from './primitives/Text.tsx';
 export { BIOME_IDS, resolveBiomeId, type BiomeId } from './theme/palettes.ts';
 export { createStyles, ThemeScope, useTheme } from './theme/ThemeScope.tsx';
 export { radii, sizes, spacing } from './theme/tokens.ts';

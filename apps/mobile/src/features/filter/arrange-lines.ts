@@ -97,7 +97,9 @@ export function createLineArranger(options: ArrangerOptions) {
   }
 
   function createRow(line: Line): LineRow {
-    const { sort, isGrouped } = filters;
+    const { sort } = filters;
+    // Search results are not grouped, so that the best match comes first.
+    const isGrouped = filters.isGrouped && searchedName === '';
     return {
       type: isTask(line) ? 'task' : 'material',
       id: line.id,

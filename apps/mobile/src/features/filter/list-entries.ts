@@ -26,21 +26,27 @@ function createSection(id: HeadingEntry['id'] | null, rows: readonly LineRow[]):
   return [{ type: 'heading', id, lineCount: rows.length }, ...lineEntries];
 }
 
-/** Tasks, then materials. Groups follow the order of their first rows, with `other` last. */
+/** Groups follow the order of their first rows. A row that is alone in its group joins `other`, last. */
+function createGroupSections(rows: readonly LineRow[]): ListEntry[] {
+  const listGroupRows = (group: LineRow['group']) => rows.filter((row) => row.group === group);
+  const namedGroups = [...new Set(rows.map(({ group }) => group))].filter(
+    (group) => group !== 'other' && listGroupRows(group).length > 1,
+  );
+  const otherRows = rows.filter(({ group }) => !namedGroups.includes(group));
+  return [
+    ...namedGroups.flatMap((group) => createSection(group, listGroupRows(group))),
+    ...createSection('other', otherRows),
+  ];
+}
+
+/** Tasks, then materials. */
 export function createListEntries(
   taskRows: readonly LineRow[],
   materialRows: readonly LineRow[],
 ): ListEntry[] {
   const hasBothTypes = taskRows.length > 0 && materialRows.length > 0;
-  const groups = [...new Set(materialRows.map(({ group }) => group))];
-  const sortedGroups = [...groups.filter((group) => group !== 'other'), 'other' as const];
-  return [
-    ...createSection(hasBothTypes ? 'tasks' : null, taskRows),
-    ...sortedGroups.flatMap((group) =>
-      createSection(
-        group ?? (hasBothTypes ? 'materials' : null),
-        materialRows.filter((row) => row.group === group),
-      ),
-    ),
-  ];
+  const materialEntries = materialRows[0]?.group
+    ? createGroupSections(materialRows)
+    : createSection(hasBothTypes ? 'materials' : null, materialRows);
+  return [...createSection(hasBothTypes ? 'tasks' : null, taskRows), ...materialEntries];
 }

@@ -142,7 +142,7 @@ const styles = StyleSheet.create({
   // Two lines and the bar fit in one touch target's height.
   name: { flex: 1, lineHeight: 17 },
   controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingBottom: 6 },
-  stackedControls: { gap: spacing.xs, paddingBottom: spacing.sm },
+  stackedControls: { gap: spacing.xs, paddingTop: spacing.xxs, paddingBottom: spacing.sm },
   statusArea: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingLeft: spacing.xxs },
   inlineStatus: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   fill: { flex: 1 },

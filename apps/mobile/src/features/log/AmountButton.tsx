@@ -14,7 +14,7 @@ import {
 const DIGIT_WIDTH = 9.5;
 const MAX_FONT_SCALE = 1.5;
 /** Past this share of the window's width, the target goes on a second line to leave room for the name. */
-const MAX_WIDTH_RATIO = 0.36;
+const MAX_WIDTH_RATIO = 0.34;
 
 interface AmountButtonProps extends LineAmounts, Pick<ViewProps, 'style'> {
   itemName: string;
@@ -45,7 +45,7 @@ export function AmountButton({ have, target, itemName, onPress, style }: AmountB
         color="muted"
         align={isStacked ? 'right' : 'center'}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
-        style={[styles.number, styles.pill, { minWidth }]}
+        style={[styles.number, styles.pill, isStacked && styles.stackedPill, { minWidth }]}
       >
         <Text isTabular style={[styles.number, styles.have]}>
           {haveText}
@@ -69,6 +69,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.outline,
     borderRadius: radii.sm,
   },
+  stackedPill: { paddingVertical: 0 },
   number: { lineHeight: 19 },
   have: { fontWeight: '700' },
 }));

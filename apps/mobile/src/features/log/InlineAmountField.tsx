@@ -9,6 +9,7 @@ import {
   showToast,
   sizes,
   spacing,
+  SYSTEM_FONT_FAMILY,
   Text,
   useSubmit,
   useTheme,
@@ -79,6 +80,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radii.sm,
     backgroundColor: colors.card,
     color: colors.text,
+    fontFamily: SYSTEM_FONT_FAMILY,
     fontSize: 14,
     // The border is the focus ring.
     outlineWidth: 0,
