@@ -134,6 +134,13 @@ describe('spare items in another form', () => {
     });
   });
 
+  test('stripped logs cover their own wood before a tag', () => {
+    const goals = { oak_door: 3, birch_planks: 8, chest: 1 };
+    expect(planAmounts(baseBook, goals, { spare: { stripped_birch_log: 2 } }).gather).toEqual({
+      oak_log: 4,
+    });
+  });
+
   test('planks that are cut for a line and for a tag are one step', () => {
     const goals = { oak_door: 3, birch_planks: 4, chest: 1 };
     const { productIds } = planAmounts(baseBook, goals, { spare: { birch_log: 6 } });

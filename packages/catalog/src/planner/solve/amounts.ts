@@ -37,7 +37,7 @@ export function getProducedAmount(runCount: number, yieldPerRun: Fraction): numb
 }
 
 /** What runs before the last one give back of `input`, and later runs take again. */
-export function getRecycledAmount({ returnedPerRun }: RunInput, runCount: number): number {
+function getRecycledAmount({ returnedPerRun }: RunInput, runCount: number): number {
   return returnedPerRun ? getProducedAmount(Math.max(runCount - 1, 0), returnedPerRun) : 0;
 }
 

@@ -2,7 +2,7 @@ import { getRunCount, type Fraction, type Ingredient } from '../../recipes/index
 import { isStorable } from '../graph/order-nodes.ts';
 import { findProducer } from '../graph/resources.ts';
 import { FUEL_ITEM_ID } from '../graph/selection.ts';
-import type { NodeInput, RecipeGraph, RecipeNode } from '../graph/types.ts';
+import type { RecipeGraph, RecipeNode } from '../graph/types.ts';
 import { addAmount, getInputAmount, getProducedAmount, sumBy, sumHeld } from './amounts.ts';
 import { Balances, getShortfall, type Balance } from './balances.ts';
 import { FUEL_INGREDIENT, getFuelTicks, sumFuelAmounts } from './fuel.ts';

@@ -1,6 +1,7 @@
 import { createFraction } from '../../recipes/index.ts';
 import { FUEL_ITEM_ID } from '../graph/selection.ts';
 import type { PlanSettings } from '../graph/types.ts';
+import type { Balance } from './balances.ts';
 import { addConversionSteps } from './conversion-steps.ts';
 import { countRuns, type Problem, type Tally } from './count-runs.ts';
 import { FUEL_INGREDIENT, sumFuelAmounts } from './fuel.ts';
@@ -45,6 +46,17 @@ function completeSchedule(
   };
 }
 
+/** Items that no tag accepts come first, so that they have the first claim on their own blocks. */
+function listGatheredBalances({ balances }: Tally): Balance[] {
+  const countTags = ({ amountByIngredient }: Balance) => amountByIngredient?.size ?? 0;
+  return balances.all
+    .filter(({ resource }) => !resource.producer)
+    .sort(
+      (left, right) =>
+        countTags(left) - countTags(right) || left.resource.index - right.resource.index,
+    );
+}
+
 export function createSchedule(settings: PlanSettings, problem: Problem): Schedule {
   const plainTally = countRuns(problem);
   if (problem.spare.size === 0) return completeSchedule(plainTally, [], []);
@@ -54,8 +66,6 @@ export function createSchedule(settings: PlanSettings, problem: Problem): Schedu
     plainTally,
   );
   const tally = countRuns({ ...problem, spare: neededSpare }, substitute);
-  for (const balance of tally.balances.all) {
-    if (!balance.resource.producer) substitute(balance, ONE_AT_A_TIME);
-  }
+  for (const balance of listGatheredBalances(tally)) substitute(balance, ONE_AT_A_TIME);
   return completeSchedule(tally, substitutions, conversions);
 }

@@ -31,12 +31,22 @@ export class Inventory {
     );
   }
 
+  /** What may stand in for another item, because the plan does not need it as it is. */
+  private getUnusedAmount(resourceId: string): number {
+    const demandAmount = this.stage.balances.get(resourceId)?.demandAmount ?? 0;
+    return Math.max(this.getAmount(resourceId) - demandAmount, 0);
+  }
+
   addResource(resourceId: string, amount: number): void {
     addAmount(this.deltas, resourceId, amount);
   }
 
-  takeResource(resourceId: string, amount: number): InputPart {
-    const availableAmount = Math.min(this.getAmount(resourceId), amount);
+  takeResource(
+    resourceId: string,
+    amount: number,
+    maxAvailableAmount = this.getAmount(resourceId),
+  ): InputPart {
+    const availableAmount = Math.min(maxAvailableAmount, amount);
     this.addResource(resourceId, -availableAmount);
     return { resourceId, amount, availableAmount };
   }
@@ -52,12 +62,16 @@ export class Inventory {
     let remainingAmount = amount;
     for (const mustBeAtHand of [true, false]) {
       for (const source of sources) {
+        const heldAmount =
+          source.resourceId === resourceId
+            ? this.getAmount(resourceId)
+            : this.getUnusedAmount(source.resourceId);
         const sourceAmount = Math.min(
           remainingAmount,
           source.amount - (this.usedAmounts.get(source) ?? 0),
-          mustBeAtHand ? this.getAmount(source.resourceId) : Infinity,
+          mustBeAtHand ? heldAmount : Infinity,
         );
-        parts.push(this.takeResource(source.resourceId, sourceAmount));
+        parts.push(this.takeResource(source.resourceId, sourceAmount, heldAmount));
         addAmount(this.usedAmounts, source, sourceAmount);
         remainingAmount -= sourceAmount;
       }

@@ -1,5 +1,5 @@
 import { getRunCount, type Fraction, type Ingredient } from '../../recipes/index.ts';
-import type { PlanSettings } from '../graph/types.ts';
+import type { PlanSettings, Resource } from '../graph/types.ts';
 import { getProducedAmount, mergeAmounts, sumBy } from './amounts.ts';
 import { getShortfall, type Balance } from './balances.ts';
 import type { Tally } from './count-runs.ts';
@@ -14,6 +14,21 @@ function getUnusedAmounts({ spare, balances }: Tally): Map<string, number> {
     if (amount > 0) amounts.set(itemId, amount);
   }
   return amounts;
+}
+
+/** Stripped logs and wood blocks are kept for their own wood's logs, where those are too few. */
+function reserveLogs({ book }: PlanSettings, { balances }: Tally, unusedItems: UnusedItems) {
+  const reservesByLog = new Map<Resource, ResourceAmount[]>();
+  for (const itemId of unusedItems.formIds) {
+    const logs = balances.get(book.defaults.findWood(itemId) ?? '');
+    const ingredients = [...(logs?.amountByIngredient?.keys() ?? [])];
+    if (!logs || !ingredients.some(({ members }) => members.includes(itemId))) continue;
+    const reserves = reservesByLog.get(logs.resource) ?? [];
+    const maxAmount = getShortfall(logs) - sumBy(reserves, ({ amount }) => amount);
+    const amount = unusedItems.takeItem(itemId, maxAmount);
+    reservesByLog.set(logs.resource, [...reserves, { resourceId: itemId, amount }]);
+  }
+  return reservesByLog;
 }
 
 /**
@@ -32,6 +47,7 @@ export function createSubstitutes(settings: PlanSettings, plainTally: Tally) {
   const convertibleResources = new Set(
     [...unusedItems.formIds].map((itemId) => plainTally.graph.resources.get(itemId)),
   );
+  const reservesByLog = reserveLogs(settings, plainTally, unusedItems);
   const substitutions: Substitution[] = [];
 
   /** Other woods are cut only when the spare items of the selected wood are too few. */
@@ -73,8 +89,11 @@ export function createSubstitutes(settings: PlanSettings, plainTally: Tally) {
     const tagAmount = sumBy(amountByIngredient.values(), (amount) => amount);
     const exactAmount = Math.max(getShortfall(balance) - tagAmount, 0);
     const unavoidableAmount = getProducedAmount(getRunCount(exactAmount, yieldPerRun), yieldPerRun);
-    // Fuel was added last, and has the first claim on charcoal.
-    for (const [ingredient, amount] of [...amountByIngredient].reverse()) {
+    // The narrowest tag has the first claim. Of equal ones that is the fuel, which was added last.
+    const tagAmounts = [...amountByIngredient]
+      .reverse()
+      .sort(([left], [right]) => left.members.length - right.members.length);
+    for (const [ingredient, amount] of tagAmounts) {
       const maxAmount = Math.min(amount, getShortfall(balance) - unavoidableAmount);
       if (maxAmount <= 0) return;
       const sources = takeOtherMembers(resourceId, ingredient, maxAmount);
@@ -95,6 +114,9 @@ export function createSubstitutes(settings: PlanSettings, plainTally: Tally) {
       const { toolAmount } = plainTally.balances.getOrCreate(resource);
       balance.toolAmount = Math.max(balance.toolAmount, Math.min(toolAmount, spareAmount));
     }
+    reservesByLog
+      .get(resource)
+      ?.forEach(({ resourceId, amount }) => unusedItems.returnItem(resourceId, amount));
     substituteMembers(balance, yieldPerRun);
     if (!convertibleResources.has(resource)) return;
     // The inputs of the resource's own recipe are used through that recipe's step.

@@ -55,6 +55,10 @@ export class UnusedItems {
     return amount;
   }
 
+  returnItem(itemId: string, amount: number): void {
+    addAmount(this.amounts, itemId, amount);
+  }
+
   /** As `takeItem`, but also converts other items, except `excludedIds`. */
   takeAnyForm(itemId: string, maxAmount: number, excludedIds: readonly string[] = []): number {
     for (const conversion of this.listConversions(itemId, excludedIds)) {

@@ -21,10 +21,12 @@ export function createInstructions(plan, { lines, spare = [] }) {
     lineAmounts: sumAmounts(
       lines.map(({ itemId, have, target }) => [itemId, Math.min(have, target)]),
     ),
-    finalAmounts: sumAmounts([
-      ...lines.map(({ itemId, have, target }) => [itemId, Math.max(target - have, 0)]),
-      ...plan.materials.map(({ resourceId, toolAmount }) => [resourceId, toolAmount]),
-    ]),
+    toolAmounts: sumAmounts(
+      plan.materials.map(({ resourceId, toolAmount }) => [resourceId, toolAmount]),
+    ),
+    goalAmounts: sumAmounts(
+      lines.map(({ itemId, have, target }) => [itemId, Math.max(target - have, 0)]),
+    ),
     steps: listStepTotals(plan).map(
       ({ step: { recipe, runCount, refillCount, productId, forStationId }, inputs }) => ({
         forStationId,
@@ -51,7 +53,7 @@ function getTotalYield(recipe, resourceId, runCount) {
 }
 
 /** Follows the instructions with an inventory. Returns the first shortage, or null on success. */
-export function findShortage(book, { supplies, lineAmounts, finalAmounts, steps }) {
+export function findShortage(book, { supplies, lineAmounts, toolAmounts, goalAmounts, steps }) {
   const inventory = new Map(supplies);
   const allowances = new Map(steps.map((step) => [step, new Map(step.inputAmounts)]));
   const completedCounts = new Map();
@@ -59,6 +61,7 @@ export function findShortage(book, { supplies, lineAmounts, finalAmounts, steps 
   const refills = steps.filter((step) => step.refillCount > 0);
   const shortages = [];
   const getAmount = (id) => inventory.get(id) ?? 0;
+  const getFreeAmount = (id) => getAmount(id) - (toolAmounts.get(id) ?? 0);
   const getRemainingCount = (step) => step.runCount - (completedCounts.get(step) ?? 0);
 
   function checkFuel(getUsableAmount) {
@@ -67,16 +70,18 @@ export function findShortage(book, { supplies, lineAmounts, finalAmounts, steps 
     if (amount < 0) shortages.push('The furnaces lack fuel');
   }
 
+  function refillContainers(id, amount) {
+    const refill = refills.find((step) => step.productId === id && getRemainingCount(step) > 0);
+    if (refill) runStep(refill, Math.min(amount, getRemainingCount(refill)));
+  }
+
   /** Takes only members of the ingredient, and of each no more than the plan says. */
   function takeInput(step, { ingredient }, totalAmount) {
     const allowance = allowances.get(step);
     let remainingAmount = totalAmount;
     for (const id of ingredient.members.filter((member) => allowance.get(member) > 0)) {
       const amount = Math.min(remainingAmount, allowance.get(id));
-      const refill = refills.find(
-        (other) => other.productId === id && getRemainingCount(other) > 0,
-      );
-      if (refill) runStep(refill, Math.min(amount - getAmount(id), getRemainingCount(refill)));
+      refillContainers(id, amount - getFreeAmount(id));
       if (getAmount(id) < amount) shortages.push(`${step.recipe.id} lacks ${id}`);
       addAmount(inventory, id, -amount);
       addAmount(allowance, id, -amount);
@@ -102,6 +107,7 @@ export function findShortage(book, { supplies, lineAmounts, finalAmounts, steps 
           members.length === 1 &&
           getTotalYield(recipe, id, 1) >= input.amount,
       );
+      if (input.isKept) members.forEach((id) => refillContainers(id, input.amount - getAmount(id)));
       if (!input.isKept && !copiedId) takeInput(step, input, input.amount * runCount);
       else if (!members.some((id) => getAmount(id) + (lineAmounts.get(id) ?? 0) >= input.amount)) {
         shortages.push(`${recipe.id} lacks the tool ${input.ingredient.key}`);
@@ -146,8 +152,8 @@ export function findShortage(book, { supplies, lineAmounts, finalAmounts, steps 
 
   for (const step of steps) runStep(step, step.runCount - step.refillCount);
   for (const step of refills) runStep(step, getRemainingCount(step));
-  const getSurplus = (id) => getAmount(id) - (finalAmounts.get(id) ?? 0);
-  for (const id of finalAmounts.keys()) {
+  const getSurplus = (id) => getFreeAmount(id) - (goalAmounts.get(id) ?? 0);
+  for (const id of [...goalAmounts.keys(), ...toolAmounts.keys()]) {
     if (getSurplus(id) < 0) shortages.push(`The result lacks ${id}`);
   }
   checkFuel(getSurplus);
