@@ -1,5 +1,14 @@
 import { expect, test } from './support/fixtures.ts';
-import { chooseRelease, createList, createWorld, getButton, goBack } from './support/worlds.ts';
+import { setOffline, shareWithFriend, shareWorld } from './support/sharing.ts';
+import {
+  chooseCardAction,
+  chooseRelease,
+  createList,
+  createWorld,
+  getButton,
+  goBack,
+  openTab,
+} from './support/worlds.ts';
 
 async function openNewWorldSheet(page, name) {
   await page.goto('/');
@@ -15,9 +24,25 @@ async function createWorldWithLists(page, listNames) {
   }
 }
 
-async function chooseCardAction(page, listName, action) {
-  await getButton(page, `Options for ${listName}`).click();
-  await getButton(page, action).click();
+async function openWorldEditor(page) {
+  await getButton(page, 'World settings').click();
+  await page.getByRole('button', { name: 'Edit world' }).click();
+}
+
+/** The friend ticks Create offline while the owner saves `editWorld`. Returns both pages. */
+async function editConcurrently(page, openDevice, editWorld) {
+  await createWorld(page, 'Server', { gameVersion: '1.21.1' });
+  const { friend } = await shareWithFriend(page, openDevice);
+  await openWorldEditor(friend);
+  await setOffline(friend, true);
+  await friend.getByRole('checkbox', { name: 'Create' }).click();
+  await getButton(friend, 'Save').click();
+  await openWorldEditor(page);
+  await editWorld();
+  await getButton(page, 'Save').click();
+  await page.getByText('Synced').waitFor();
+  await setOffline(friend, false);
+  return [page, friend];
 }
 
 test('acceptance 1: a first world with Create shows as one card at 0%', async ({ page }) => {
@@ -95,14 +120,43 @@ test('discarding a sheet saves nothing', async ({ page }) => {
 
 test('saving an edited world returns to World Home with the changes', async ({ page }) => {
   await createWorld(page);
-  await getButton(page, 'World settings').click();
-  await page.getByRole('button', { name: 'Edit world' }).click();
+  await openWorldEditor(page);
   await page.getByRole('textbox', { name: 'Name' }).fill('Mana farm');
   await page.getByRole('checkbox', { name: 'Botania' }).click();
   await expect(page.getByText('will move from 26.4.1 to 1.20.1')).toBeVisible();
   await getButton(page, 'Save').click();
   await expect(page.getByRole('heading', { level: 1 })).toHaveText('Mana farm');
   await expect(page.getByRole('main')).toContainText('0% · 1.20.1 · Botania');
+});
+
+test('packs that two members turn on at once are both kept', async ({ page, openDevice }) => {
+  const devices = await editConcurrently(page, openDevice, () =>
+    page.getByRole('checkbox', { name: 'Mekanism' }).click(),
+  );
+
+  for (const device of devices) {
+    await expect(device.getByRole('main')).toContainText(
+      /1\.21\.1 · (Create, Mekanism|Mekanism, Create)/,
+    );
+  }
+});
+
+test("a version that lacks a friend's new pack gives way", async ({ page, openDevice }) => {
+  const devices = await editConcurrently(page, openDevice, () => chooseRelease(page, '26.2'));
+
+  for (const device of devices)
+    await expect(device.getByRole('main')).toContainText('1.21.1 · Create');
+});
+
+test('after sign-out, an open shared world asks for a sign-in', async ({ page }) => {
+  await createWorld(page);
+  await shareWorld(page);
+  await goBack(page);
+  await openTab(page, 'Settings');
+  await getButton(page, 'Sign out').click();
+  await openTab(page, 'Worlds');
+
+  await expect(page.getByText('If it is a shared world, sign in')).toBeVisible();
 });
 
 test('the tab bar takes the accent of the open world', async ({ page }) => {

@@ -96,6 +96,27 @@ function listClippedTexts() {
     .map((text) => text.textContent);
 }
 
+/** Runs in the page. Returns the words of up to 15 letters that wrap onto a second line. */
+function listBrokenWords() {
+  const brokenWords = [];
+  const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+  while (walker.nextNode()) {
+    const node = walker.currentNode;
+    for (const { 0: word, index } of node.textContent.matchAll(/(?<!\S)\p{L}{2,15}(?!\p{L})/gu)) {
+      const range = new Range();
+      range.setStart(node, index);
+      range.setEnd(node, index + word.length);
+      const lineTops = new Set(Array.from(range.getClientRects(), ({ top }) => top));
+      if (lineTops.size > 1) brokenWords.push(word);
+    }
+  }
+  return brokenWords;
+}
+
+export async function expectNoBrokenWords(page: Page) {
+  expect.soft(await page.evaluate(listBrokenWords)).toEqual([]);
+}
+
 export async function expectNoClippedText(page: Page) {
   await waitForStableLayout(page);
   expect.soft(await page.evaluate(listClippedTexts)).toEqual([]);

@@ -68,6 +68,12 @@ export async function createList(
   return waitForIdInUrl(page, 'lists');
 }
 
+/** On World Home, opens a list card's menu and presses `action`. */
+export async function chooseCardAction(page: Page, listName: string, action: string) {
+  await getButton(page, `Options for ${listName}`).click();
+  await getButton(page, action).click();
+}
+
 async function waitForIdInUrl(page: Page, collection: 'worlds' | 'lists') {
   await page.waitForURL(new RegExp(`/${collection}/[0-9a-f-]+$`));
   return page.url().slice(page.url().lastIndexOf('/') + 1);

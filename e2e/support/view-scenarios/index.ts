@@ -5,11 +5,13 @@ import { visitListViews } from './lists.ts';
 import { visitPlanViews } from './plan.ts';
 import { visitSettingsViews } from './settings.ts';
 import { visitSharingViews } from './sharing.ts';
+import { visitWorldHomeViews } from './world-home.ts';
 import { visitWorldViews } from './worlds.ts';
 
 /** Together these open every screen and sheet. Add a new one to the scenario of its area. */
 export const VIEW_SCENARIOS = {
   worlds: visitWorldViews,
+  'World Home': visitWorldHomeViews,
   lists: visitListViews,
   'lines and tasks': visitLineViews,
   'Gather and Craft': visitPlanViews,

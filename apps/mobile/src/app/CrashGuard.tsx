@@ -29,15 +29,21 @@ function CrashScreen({ onRetry }: { onRetry: () => void }) {
   );
 }
 
+interface CrashGuardProps {
+  /** Renders nothing after an error, for a subtree that takes no space. */
+  isSilent?: boolean;
+  children: ReactNode;
+}
+
 /** Reports a render error in its subtree and offers a retry and a way back. */
-export function CrashGuard({ children }: { children: ReactNode }) {
+export function CrashGuard({ isSilent = false, children }: CrashGuardProps) {
   const { monitor } = useServices();
   return (
     <ErrorBoundary
       onError={(error) =>
         monitor.recordEvent({ type: 'crash', phase: 'render', error: redactError(error) })
       }
-      renderFallback={(retry) => <CrashScreen onRetry={retry} />}
+      renderFallback={(retry) => !isSilent && <CrashScreen onRetry={retry} />}
     >
       {children}
     </ErrorBoundary>

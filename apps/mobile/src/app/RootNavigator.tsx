@@ -8,11 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { loadItemCatalog } from '../data/catalog/items.ts';
 import { useServices } from '../data/services.ts';
 import { MonitoringPrompt } from '../features/legal/MonitoringConsent.tsx';
-import {
-  getRouteWorldId,
-  type RouteName,
-  type StackParamList,
-} from '../features/navigation/index.ts';
+import type { RouteName, StackParamList } from '../features/navigation/index.ts';
 import { DetachRedirect } from '../features/sync-status/DetachRedirect.tsx';
 import { runInBackground } from '../platform/run-in-background.ts';
 import { WorldListScreen } from '../screens/world-list/WorldListScreen.tsx';
@@ -28,12 +24,12 @@ import {
 import { CrashGuard } from './CrashGuard.tsx';
 import { createLazyScreen } from './create-lazy-screen.tsx';
 import { linking } from './linking.ts';
+import { RouteScope } from './RouteScope.tsx';
 import { LAZY_ROUTES } from './routes.ts';
 import { TabBar } from './TabBar.tsx';
 import { TABS, type Tab, type TabParamList } from './tabs.ts';
-import { WorldIconScope } from './WorldIconScope.tsx';
-import { WorldItemScope } from './WorldItemScope.tsx';
-import { FocusedWorldThemeScope, WorldThemeScope } from './WorldThemeScope.tsx';
+import { WorldFrame } from './WorldFrame.tsx';
+import { FocusedWorldThemeScope } from './WorldThemeScope.tsx';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 const Stack = createNativeStackNavigator<StackParamList>();
@@ -75,15 +71,15 @@ function TabStack({ firstRouteName }: Pick<Tab, 'firstRouteName'>) {
     <View style={isHidden ? styles.hidden : styles.visible}>
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
-        screenLayout={({ route, children }) => (
-          <WorldThemeScope worldId={getRouteWorldId(route)}>
-            <CrashGuard>
-              <WorldItemScope route={route}>
-                <WorldIconScope worldId={getRouteWorldId(route)}>{children}</WorldIconScope>
-              </WorldItemScope>
-            </CrashGuard>
-          </WorldThemeScope>
-        )}
+        layout={({ state, descriptors, children }) => {
+          const route = state.routes[state.index];
+          return (
+            <WorldFrame route={route} navigation={route && descriptors[route.key]?.navigation}>
+              {children}
+            </WorldFrame>
+          );
+        }}
+        screenLayout={({ route, children }) => <RouteScope route={route}>{children}</RouteScope>}
       >
         <Stack.Screen name={firstRouteName} component={FIRST_SCREENS[firstRouteName]} />
         {LAZY_SCREENS.map(({ name, component }) => (

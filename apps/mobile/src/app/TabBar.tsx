@@ -6,7 +6,16 @@ import Star from 'lucide-react-native/icons/star';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '../i18n/index.ts';
-import { createStyles, Icon, radii, spacing, Text, Touchable, useIsWide } from '../ui/index.ts';
+import {
+  createStyles,
+  Icon,
+  radii,
+  sizes,
+  spacing,
+  Text,
+  Touchable,
+  useIsWide,
+} from '../ui/index.ts';
 import { TABS, type Tab } from './tabs.ts';
 
 const TAB_ICONS = { worlds: Earth, catalog: BookOpen, favorites: Star, settings: Settings };
@@ -64,7 +73,7 @@ export function TabBar({ selectedIndex, navigation }: TabBarProps) {
               ]}
             >
               <Icon icon={TAB_ICONS[tab.name]} size={23} color={color} />
-              <Text variant="micro" color={color} maxFontSizeMultiplier={1.35}>
+              <Text variant="micro" color={color} maxFontSizeMultiplier={isWide ? 1.2 : 1.35}>
                 {label}
               </Text>
             </Touchable>
@@ -80,7 +89,12 @@ const useStyles = createStyles(({ colors }) => ({
   bar: { borderTopWidth: 1 },
   rail: { borderRightWidth: 1 },
   barTabs: { flexDirection: 'row' },
-  railTabs: { gap: spacing.xs, padding: spacing.sm, paddingTop: spacing.md },
+  railTabs: {
+    width: sizes.railWidth - 1,
+    gap: spacing.xs,
+    padding: spacing.xs,
+    paddingTop: spacing.md,
+  },
   tab: {
     alignItems: 'center',
     justifyContent: 'center',
@@ -88,6 +102,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radii.md,
   },
   barTab: { flex: 1, minHeight: 56 },
-  railTab: { width: 76, minHeight: 64 },
+  railTab: { minHeight: 60 },
   selectedRailTab: { backgroundColor: colors.accentTint },
 }));

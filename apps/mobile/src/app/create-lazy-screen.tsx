@@ -1,7 +1,13 @@
-import { useEffect, useState, type ComponentType } from 'react';
+import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
 import { LoadingState, Screen } from '../ui/index.ts';
 
 type LoadResult<Props> = { Component: ComponentType<Props> } | { error: unknown };
+
+const LOADING_SCREEN = (
+  <Screen>
+    <LoadingState />
+  </Screen>
+);
 
 /**
  * Loads a screen's code when it first renders. React.lazy is unsuitable here: Suspense holds its
@@ -9,6 +15,7 @@ type LoadResult<Props> = { Component: ComponentType<Props> } | { error: unknown 
  */
 export function createLazyScreen<Props extends object>(
   loadScreen: () => Promise<ComponentType<Props>>,
+  fallback: ReactNode = LOADING_SCREEN,
 ) {
   let cachedResult: LoadResult<Props> | undefined;
 
@@ -27,13 +34,7 @@ export function createLazyScreen<Props extends object>(
       if (!result) void loadResult().then(setResult);
     }, [result]);
 
-    if (!result) {
-      return (
-        <Screen>
-          <LoadingState />
-        </Screen>
-      );
-    }
+    if (!result) return fallback;
     if ('error' in result) throw result.error;
     return <result.Component {...props} />;
   }

@@ -1,11 +1,26 @@
-import { getItemPath } from '@village-planner/catalog/items';
+import { getItemPath, PACKS } from '@village-planner/catalog/items';
 import { useState } from 'react';
+import { ItemPacksContext } from '../../data/catalog/item-packs.ts';
 import { useItemSearch } from '../../data/catalog/search.ts';
 import { createIconOp } from '../../data/store/queries/custom-items.ts';
 import { useTranslation } from '../../i18n/index.ts';
 import { SearchField, Sheet } from '../../ui/index.ts';
 import { useSaveChange } from '../undo/use-save-change.ts';
 import { ItemChoiceList } from './ItemChoiceList.tsx';
+
+const ALL_PACK_IDS = PACKS.map(({ id }) => id);
+
+function IconSearch({ onPick }: { onPick: (iconItemId: string) => void }) {
+  const { t } = useTranslation('worlds');
+  const [query, setQuery] = useState('');
+  const items = useItemSearch(query);
+  return (
+    <>
+      <SearchField autoFocus label={t('customIcon.search')} value={query} onChangeText={setQuery} />
+      <ItemChoiceList itemIds={items?.map(({ id }) => id)} onPick={onPick} />
+    </>
+  );
+}
 
 interface IconSheetProps {
   /** A custom item. */
@@ -20,8 +35,6 @@ export function IconPickerSheet({
   onClose,
 }: IconSheetProps & { onPick: (iconItemId: string) => void }) {
   const { t } = useTranslation('worlds');
-  const [query, setQuery] = useState('');
-  const items = useItemSearch(query);
   return (
     <Sheet
       variant="tall"
@@ -29,8 +42,9 @@ export function IconPickerSheet({
       subtitle={getItemPath(itemId)}
       onClose={onClose}
     >
-      <SearchField autoFocus label={t('customIcon.search')} value={query} onChangeText={setQuery} />
-      <ItemChoiceList itemIds={items?.map(({ id }) => id)} onPick={onPick} />
+      <ItemPacksContext value={ALL_PACK_IDS}>
+        <IconSearch onPick={onPick} />
+      </ItemPacksContext>
     </Sheet>
   );
 }

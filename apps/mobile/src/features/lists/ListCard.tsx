@@ -1,24 +1,29 @@
-import { getPercent, type ListTotals } from '@village-planner/domain';
+import { getPercent, isListFinished, type List } from '@village-planner/domain';
+import Archive from 'lucide-react-native/icons/archive';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { View } from 'react-native';
 import { useQuery } from '../../data/store/hooks/use-query.ts';
 import { observePreviewItemIds } from '../../data/store/queries/lines.ts';
 import type { ListSummary } from '../../data/store/queries/lists.ts';
-import { joinDetails, useFormatters, useTranslation } from '../../i18n/index.ts';
+import { useTranslation } from '../../i18n/index.ts';
 import {
+  Button,
   createStyles,
   IconButton,
   ItemSlot,
-  PressableCard,
-  ProgressBar,
+  radii,
   spacing,
   Text,
   useWindowMetrics,
 } from '../../ui/index.ts';
 import { useAppNavigation } from '../navigation/index.ts';
+import { PlanProgressText } from '../plan/PlanProgressText.tsx';
+import { usePlanProgress } from '../plan/use-plan-progress.ts';
+import { ProgressCard } from './ProgressCard.tsx';
+import { useListActions } from './use-list-actions.ts';
 
 /** Below this window width, in text-scaled points, the name needs the previews' room. */
-const MIN_WIDTH_FOR_PREVIEWS = 370;
+const MIN_WIDTH_FOR_PREVIEWS = 350;
 
 function ItemPreviews({ listId }: { listId: string }) {
   const styles = useStyles();
@@ -26,71 +31,87 @@ function ItemPreviews({ listId }: { listId: string }) {
   return (
     <View style={styles.previews}>
       {itemIds?.map((itemId) => (
-        <ItemSlot key={itemId} itemId={itemId} size={28} />
+        <ItemSlot key={itemId} itemId={itemId} size={22} />
       ))}
     </View>
   );
 }
 
-function TotalsCaption({ totals }: { totals: ListTotals }) {
-  const { t } = useTranslation('worlds');
-  const lines = { done: totals.completeMaterialCount, count: totals.materialCount };
-  const tasks = { done: totals.doneTaskCount, count: totals.taskCount };
-
-  function getCaption() {
-    if (lines.count > 0 && tasks.count > 0) {
-      return joinDetails(t('list.lines', lines), t('list.tasks', tasks));
-    }
-    if (lines.count > 0) return t('list.linesDone', lines);
-    return tasks.count > 0 ? t('list.tasksDone', tasks) : t('list.empty');
-  }
-
+function Caption({ children }: { children: string }) {
   return (
     <Text variant="caption" color="muted">
-      {getCaption()}
+      {children}
     </Text>
   );
 }
 
+function ArchiveButton({ list }: { list: List }) {
+  const styles = useStyles();
+  const { t } = useTranslation('worlds');
+  const { archiveList } = useListActions(list);
+  return (
+    <Button
+      variant="tinted"
+      size="compact"
+      icon={Archive}
+      label={t('list.archive')}
+      aria-label={t('list.archiveList', { name: list.name })}
+      onPress={() => void archiveList()}
+      style={styles.archiveButton}
+    />
+  );
+}
+
 interface ListCardProps extends ListSummary {
-  isSelected?: boolean;
-  /** Omitted in the side pane, where the card has neither a menu nor item previews. */
+  isSelected: boolean;
+  /** Omitted in the side pane, where the card has no buttons and no item previews. */
   onOpenMenu?: () => void;
 }
 
-export function ListCard({ list, totals, isSelected = false, onOpenMenu }: ListCardProps) {
+export function ListCard({ list, totals, isSelected, onOpenMenu }: ListCardProps) {
   const styles = useStyles();
   const { t } = useTranslation('worlds');
-  const { formatPercent } = useFormatters();
   const navigation = useAppNavigation();
   const { width, fontScale } = useWindowMetrics();
-  const percent = getPercent(totals);
+  const progress = usePlanProgress(list.worldId, list.id);
+  const { materialCount, completeMaterialCount, taskCount, doneTaskCount } = totals;
   const hasPreviews =
-    onOpenMenu && totals.materialCount > 0 && width / fontScale >= MIN_WIDTH_FOR_PREVIEWS;
+    onOpenMenu && materialCount > 0 && width / fontScale >= MIN_WIDTH_FOR_PREVIEWS;
+
+  const materialsCaption =
+    progress && completeMaterialCount < materialCount ? (
+      <PlanProgressText progress={progress} isBrief={!onOpenMenu} />
+    ) : (
+      <Caption>
+        {t('list.linesDone', { done: completeMaterialCount, count: materialCount })}
+      </Caption>
+    );
 
   return (
     <View style={styles.container}>
-      <PressableCard
+      <ProgressCard
         testID="list-card"
-        aria-current={isSelected ? 'page' : undefined}
-        style={[styles.card, isSelected && styles.selectedCard]}
+        title={list.name}
+        icons={hasPreviews && <ItemPreviews listId={list.id} />}
+        percent={getPercent(totals)}
+        gatheredFraction={progress?.gatheredFraction}
+        isSelected={isSelected}
+        hasMenuButton={onOpenMenu !== undefined}
         onPress={() =>
-          navigation.navigate('ListDetail', { worldId: list.worldId, listId: list.id })
+          navigation.navigate(
+            'ListDetail',
+            { worldId: list.worldId, listId: list.id },
+            { pop: true },
+          )
         }
         onLongPress={onOpenMenu}
       >
-        <View style={[styles.summary, onOpenMenu && styles.summaryBesideMenu]}>
-          <View style={styles.texts}>
-            <Text variant="headline">{list.name}</Text>
-            <TotalsCaption totals={totals} />
-          </View>
-          {hasPreviews && <ItemPreviews listId={list.id} />}
-          <Text variant="number" color="accent">
-            {formatPercent(percent)}
-          </Text>
-        </View>
-        <ProgressBar fraction={percent / 100} />
-      </PressableCard>
+        {materialCount > 0 && materialsCaption}
+        {taskCount > 0 && (
+          <Caption>{t('list.tasksDone', { done: doneTaskCount, count: taskCount })}</Caption>
+        )}
+        {materialCount + taskCount === 0 && <Caption>{t('list.empty')}</Caption>}
+      </ProgressCard>
       {onOpenMenu && (
         <IconButton
           icon={EllipsisVertical}
@@ -100,24 +121,14 @@ export function ListCard({ list, totals, isSelected = false, onOpenMenu }: ListC
           style={styles.menuButton}
         />
       )}
+      {onOpenMenu && isListFinished(list) && !list.archived && <ArchiveButton list={list} />}
     </View>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  container: { flexGrow: 1 },
-  card: { flexGrow: 1 },
-  selectedCard: { boxShadow: `inset 0 0 0 2px ${colors.accent}` },
-  summary: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  summaryBesideMenu: { paddingRight: spacing.xl + spacing.xs },
-  texts: { flex: 1 },
-  previews: { flexDirection: 'row', gap: spacing.xxs },
-  // Level with the summary, whatever its height.
-  menuButton: {
-    position: 'absolute',
-    top: spacing.sm,
-    right: 0,
-    bottom: spacing.xl,
-    height: 'auto',
-  },
+  container: { flexGrow: 1, borderRadius: radii.lg, backgroundColor: colors.card },
+  previews: { flexDirection: 'row', gap: spacing.xxs, height: 22 },
+  menuButton: { position: 'absolute', top: spacing.sm, right: 0 },
+  archiveButton: { marginHorizontal: spacing.md, marginBottom: spacing.md },
 }));

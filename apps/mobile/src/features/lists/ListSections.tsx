@@ -1,138 +1,102 @@
 import type { ListKind } from '@village-planner/domain';
-import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
-import { View, type ScrollViewProps } from 'react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useQuery } from '../../data/store/hooks/use-query.ts';
-import { observeListSummaries, type ListSummary } from '../../data/store/queries/lists.ts';
-import { useTranslation } from '../../i18n/index.ts';
-import {
-  createStyles,
-  GridRow,
-  Heading,
-  Icon,
-  radii,
-  ScreenList,
-  spacing,
-  splitIntoRows,
-  Text,
-  Touchable,
-} from '../../ui/index.ts';
-import { LIST_KINDS } from './list-kinds.ts';
+import { observeListSummaries } from '../../data/store/queries/lists.ts';
+import { GridRow, ScreenList, spacing, useColumnCount } from '../../ui/index.ts';
 import { ListCard } from './ListCard.tsx';
+import { ListCardMenu } from './ListCardMenu.tsx';
+import { NewListSheet } from './ListSheets.tsx';
+import { createSectionRows, type SectionRow } from './section-rows.ts';
+import { ArchiveHeading, KindHeading } from './SectionHeadings.tsx';
 
-const ESTIMATED_ROW_HEIGHT = 100;
-
-interface SectionRow {
-  kind: ListKind;
-  rowIndex: number;
-  /** Empty in the only row of a section that has no list. */
-  summaries: ListSummary[];
-}
-
-function createSectionRows(summaries: readonly ListSummary[], columnCount: number): SectionRow[] {
-  return LIST_KINDS.flatMap((kind) => {
-    const sectionSummaries = summaries.filter(({ list }) => list.kind === kind);
-    const rows = sectionSummaries.length > 0 ? splitIntoRows(sectionSummaries, columnCount) : [[]];
-    return rows.map((row, rowIndex) => ({ kind, rowIndex, summaries: row }));
-  });
-}
-
-/** Fills the first free cell of a section. */
-function AddListPrompt({ kind, onPress }: { kind: ListKind; onPress: () => void }) {
-  const styles = useStyles();
-  const { t } = useTranslation('worlds');
-  return (
-    <Touchable style={styles.prompt} onPress={onPress}>
-      <Icon icon={Plus} color="accent" />
-      <View style={styles.promptTexts}>
-        <Text variant="headline" color="accent">
-          {t(`kinds.${kind}.add`)}
-        </Text>
-        <Text variant="caption" color="muted">
-          {t(`kinds.${kind}.description`)}
-        </Text>
-      </View>
-    </Touchable>
-  );
-}
+const ESTIMATED_ROW_HEIGHT = 72;
 
 interface ListSectionsProps {
   worldId: string;
-  columnCount: number;
+  /** One column of cards without menus. */
+  isInPane?: boolean;
   selectedListId?: string;
   header?: ReactElement;
-  onCreateList: (kind: ListKind) => void;
-  onOpenMenu?: (listId: string) => void;
-  onScroll?: ScrollViewProps['onScroll'];
+  footer?: ReactElement;
+  /** A control in the heading of Materials. */
+  materialsAction?: ReactNode;
 }
 
-/** A world's lists under the headings Materials, Tasks and Projects. */
+/** A world's lists under the headings Materials, Tasks, Projects and Archived. */
 export function ListSections({
   worldId,
-  columnCount,
+  isInPane = false,
   selectedListId,
   header,
-  onCreateList,
-  onOpenMenu,
-  onScroll,
+  footer,
+  materialsAction,
 }: ListSectionsProps) {
-  const styles = useStyles();
-  const { t } = useTranslation('worlds');
   const summaries = useQuery(observeListSummaries, worldId);
-
-  function renderCards({ kind, summaries: rowSummaries }: SectionRow) {
-    const cards = rowSummaries.map(({ list, totals }) => (
-      <ListCard
-        key={list.id}
-        list={list}
-        totals={totals}
-        isSelected={list.id === selectedListId}
-        onOpenMenu={onOpenMenu && (() => onOpenMenu(list.id))}
-      />
-    ));
-    if (cards.length === columnCount) return cards;
-    return [...cards, <AddListPrompt key={kind} kind={kind} onPress={() => onCreateList(kind)} />];
-  }
+  const screenColumnCount = useColumnCount();
+  const [newListKind, setNewListKind] = useState<ListKind>();
+  const [menuListId, setMenuListId] = useState<string>();
+  const [isArchiveOpen, setIsArchiveOpen] = useState(false);
+  const columnCount = isInPane ? 1 : screenColumnCount;
 
   function renderRow({ item: row }: { item: SectionRow }) {
+    if (row.type === 'heading') {
+      return (
+        <KindHeading
+          kind={row.kind}
+          listCount={row.listCount}
+          action={row.kind === 'materials' && materialsAction}
+          onCreateList={() => setNewListKind(row.kind)}
+        />
+      );
+    }
+    if (row.type === 'archiveHeading') {
+      return (
+        <ArchiveHeading
+          listCount={row.listCount}
+          isOpen={isArchiveOpen}
+          onPress={() => setIsArchiveOpen(!isArchiveOpen)}
+        />
+      );
+    }
     return (
-      <>
-        {row.rowIndex === 0 && (
-          <Heading variant="label" color="muted" style={styles.heading}>
-            {t(`kinds.${row.kind}.section`)}
-          </Heading>
-        )}
-        <GridRow columnCount={columnCount}>{renderCards(row)}</GridRow>
-      </>
+      <GridRow columnCount={columnCount} style={styles.cards}>
+        {row.summaries.map(({ list, totals }) => (
+          <ListCard
+            key={list.id}
+            list={list}
+            totals={totals}
+            isSelected={list.id === selectedListId}
+            onOpenMenu={isInPane ? undefined : () => setMenuListId(list.id)}
+          />
+        ))}
+      </GridRow>
     );
   }
 
   return (
-    <ScreenList
-      hasFloatingAction
-      data={summaries ? createSectionRows(summaries, columnCount) : []}
-      keyExtractor={({ kind, rowIndex }) => `${kind} ${rowIndex}`}
-      extraData={renderRow}
-      estimatedItemSize={ESTIMATED_ROW_HEIGHT}
-      ListHeaderComponent={header}
-      renderItem={renderRow}
-      onScroll={onScroll}
-    />
+    <>
+      <ScreenList
+        hasFloatingAction={!isInPane}
+        data={summaries ? createSectionRows(summaries, columnCount, isArchiveOpen) : []}
+        keyExtractor={({ key }) => key}
+        getItemType={({ type }) => type}
+        extraData={renderRow}
+        estimatedItemSize={ESTIMATED_ROW_HEIGHT}
+        ListHeaderComponent={header}
+        ListFooterComponent={footer}
+        renderItem={renderRow}
+      />
+      {newListKind && (
+        <NewListSheet
+          worldId={worldId}
+          initialKind={newListKind}
+          onClose={() => setNewListKind(undefined)}
+        />
+      )}
+      {menuListId && <ListCardMenu listId={menuListId} onClose={() => setMenuListId(undefined)} />}
+    </>
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  heading: { padding: spacing.xs, paddingBottom: spacing.sm },
-  prompt: {
-    flexGrow: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.md,
-    borderWidth: 1,
-    borderStyle: 'dashed',
-    borderColor: colors.outline,
-    borderRadius: radii.lg,
-  },
-  promptTexts: { flex: 1 },
-}));
+const styles = StyleSheet.create({ cards: { gap: spacing.sm, paddingBottom: spacing.sm } });

@@ -7,7 +7,6 @@ import { GuideFigures } from '../../features/guides/GuideFigures.tsx';
 import { GuideParts } from '../../features/guides/GuideParts.tsx';
 import { StepControls } from '../../features/guides/StepControls.tsx';
 import { StepPager } from '../../features/guides/StepPager.tsx';
-import { useArrowKeys } from '../../features/guides/use-arrow-keys.ts';
 import { useStepIndex } from '../../features/guides/use-step-index.ts';
 import { useAppNavigation, type ScreenProps } from '../../features/navigation/index.ts';
 import { joinDetails, useLanguage, useTranslation } from '../../i18n/index.ts';
@@ -18,6 +17,7 @@ import {
   Screen,
   ScreenScrollView,
   useIsWide,
+  useShortcut,
 } from '../../ui/index.ts';
 
 export function GuideReaderScreen({ route }: ScreenProps<'GuideReader'>) {
@@ -75,7 +75,8 @@ function StepColumn({ guide, stepParam, worldId, children }: PropsWithChildren<G
     requestAnimationFrame(() => setTimeout(() => announceStep(index, step[language])));
   }
 
-  useArrowKeys((offset) => changeStep(stepIndex + offset));
+  useShortcut('ArrowLeft', () => changeStep(stepIndex - 1));
+  useShortcut('ArrowRight', () => changeStep(stepIndex + 1));
 
   return (
     <View style={styles.stepColumn}>

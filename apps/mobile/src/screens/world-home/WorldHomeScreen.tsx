@@ -1,107 +1,68 @@
-import type { ListKind, World } from '@village-planner/domain';
-import Plus from 'lucide-react-native/icons/plus';
-import Settings from 'lucide-react-native/icons/settings';
-import UserPlus from 'lucide-react-native/icons/user-plus';
+import type { World } from '@village-planner/domain';
+import Backpack from 'lucide-react-native/icons/backpack';
 import { useState } from 'react';
-import { View } from 'react-native';
-import { useIsFocused } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
-import { useIsSharingAvailable } from '../../features/account/sharing-context.ts';
-import { ListCardMenu } from '../../features/lists/ListCardMenu.tsx';
+import { StyleSheet, View } from 'react-native';
+import { EvictionNotice } from '../../features/eviction/EvictionNotice.tsx';
+import { HaulSheet } from '../../features/haul/HaulSheet.tsx';
 import { ListSections } from '../../features/lists/ListSections.tsx';
-import { NewListSheet } from '../../features/lists/ListSheets.tsx';
 import { useAppNavigation, type ScreenProps } from '../../features/navigation/index.ts';
 import { QuickRequestSheet } from '../../features/request/QuickRequestSheet.tsx';
-import { getSky } from '../../features/worlds/skyline/create-skyline.ts';
+import { Skyline } from '../../features/worlds/skyline/Skyline.tsx';
 import { WorldGate } from '../../features/worlds/WorldGate.tsx';
 import { useTranslation } from '../../i18n/index.ts';
-import {
-  FloatingAction,
-  Header,
-  IconButton,
-  Screen,
-  ThemeScope,
-  useColumnCount,
-  useTheme,
-} from '../../ui/index.ts';
-import { WorldOverview } from './WorldOverview.tsx';
-
-/** The scroll offset at which the world's name has passed under the header. */
-const TITLE_SCROLL_OFFSET = 130;
-
-function SkyHeader({ world, hasTitle }: { world: World; hasTitle: boolean }) {
-  const { t } = useTranslation('worlds');
-  const navigation = useAppNavigation();
-  const isSharingAvailable = useIsSharingAvailable();
-  const isFocused = useIsFocused();
-  const { biomeId, appearance } = useTheme();
-  const sky = getSky(biomeId, appearance);
-  const params = { worldId: world.id };
-
-  return (
-    <ThemeScope themeId={biomeId} appearance={sky.appearance}>
-      {isFocused && sky.appearance === 'dark' && <StatusBar style="light" />}
-      <View style={{ backgroundColor: sky.color }}>
-        <Header
-          variant={hasTitle ? 'stack' : 'bare'}
-          title={world.name}
-          actions={
-            <>
-              {isSharingAvailable && (
-                <IconButton
-                  icon={UserPlus}
-                  label={t('home.share')}
-                  onPress={() => navigation.navigate('Share', params)}
-                />
-              )}
-              <IconButton
-                icon={Settings}
-                label={t('settings.title')}
-                onPress={() => navigation.navigate('WorldSettings', params)}
-              />
-            </>
-          }
-        />
-      </View>
-    </ThemeScope>
-  );
-}
+import { Button, FloatingAction, Screen, spacing, useIsWide } from '../../ui/index.ts';
+import { EmptyWorldPrompt } from './EmptyWorldPrompt.tsx';
+import { SkyHeader } from './SkyHeader.tsx';
+import { WorldLinks } from './WorldLinks.tsx';
+import { WorldStatus } from './WorldStatus.tsx';
 
 function WorldHome({ world }: { world: World }) {
-  const { t } = useTranslation('worlds');
-  const columnCount = useColumnCount();
-  const [isScrolled, setIsScrolled] = useState(false);
-  const [isRequesting, setIsRequesting] = useState(false);
-  const [newListKind, setNewListKind] = useState<ListKind>();
-  const [listDialog, setListDialog] = useState<string>();
+  const { t } = useTranslation(['worlds', 'storage']);
+  const navigation = useAppNavigation();
+  const isWide = useIsWide();
+  const [sheet, setSheet] = useState<'request' | 'haul'>();
+  const worldId = world.id;
+  const isEmpty = world.listCount === 0;
+  const closeSheet = () => setSheet(undefined);
+  const openRequest = () => setSheet('request');
+  const openImport = () => navigation.navigate('ImportList', { worldId });
+
+  const header = (
+    <View>
+      <View style={styles.skyline}>
+        <Skyline worldId={worldId} cellSize={isWide ? 5 : 3} />
+      </View>
+      <WorldStatus world={world} />
+      <View style={styles.cards}>
+        {isEmpty && <EmptyWorldPrompt onImport={openImport} onQuickRequest={openRequest} />}
+        <WorldLinks worldId={worldId} onQuickRequest={isEmpty ? undefined : openRequest} />
+        <EvictionNotice world={world} />
+      </View>
+    </View>
+  );
+  const importButton = (
+    <Button
+      variant="plain"
+      size="compact"
+      label={t('home.import')}
+      aria-label={t('home.importList')}
+      onPress={openImport}
+    />
+  );
 
   return (
     <Screen isFullWidth>
-      <SkyHeader world={world} hasTitle={isScrolled} />
-      <ListSections
-        worldId={world.id}
-        columnCount={columnCount}
-        header={<WorldOverview world={world} onQuickRequest={() => setIsRequesting(true)} />}
-        onCreateList={setNewListKind}
-        onOpenMenu={setListDialog}
-        onScroll={({ nativeEvent }) =>
-          setIsScrolled(nativeEvent.contentOffset.y > TITLE_SCROLL_OFFSET)
-        }
-      />
-      <FloatingAction
-        icon={Plus}
-        label={t('list.new')}
-        onPress={() => setNewListKind('materials')}
-      />
-      {newListKind && (
-        <NewListSheet
-          worldId={world.id}
-          initialKind={newListKind}
-          onClose={() => setNewListKind(undefined)}
+      <SkyHeader world={world} />
+      <ListSections worldId={worldId} header={header} materialsAction={!isEmpty && importButton} />
+      {!isEmpty && (
+        <FloatingAction
+          icon={Backpack}
+          label={t('storage:haul.title')}
+          onPress={() => setSheet('haul')}
         />
       )}
-      {isRequesting && <QuickRequestSheet world={world} onClose={() => setIsRequesting(false)} />}
-      {listDialog && <ListCardMenu listId={listDialog} onClose={() => setListDialog(undefined)} />}
+      {sheet === 'haul' && <HaulSheet worldId={worldId} onClose={closeSheet} />}
+      {sheet === 'request' && <QuickRequestSheet world={world} onClose={closeSheet} />}
     </Screen>
   );
 }
@@ -111,3 +72,8 @@ export function WorldHomeScreen({ route }: ScreenProps<'WorldHome'>) {
     <WorldGate worldId={route.params.worldId}>{(world) => <WorldHome world={world} />}</WorldGate>
   );
 }
+
+const styles = StyleSheet.create({
+  skyline: { marginHorizontal: -spacing.lg },
+  cards: { gap: spacing.sm },
+});

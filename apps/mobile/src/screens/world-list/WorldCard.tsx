@@ -48,10 +48,10 @@ export function WorldCard({ world }: { world: World }) {
         </View>
         <ProgressBar fraction={percent / 100} />
       </View>
-      {world.shared && (
-        <Badge icon={Users} label={t('shared')} style={[styles.badge, styles.sharedBadge]} />
-      )}
-      <EvictionBadge world={world} style={styles.badge} />
+      <View style={styles.badges}>
+        {world.shared && <Badge icon={Users} label={t('shared')} style={styles.sharedBadge} />}
+        <EvictionBadge world={world} />
+      </View>
     </PressableCard>
   );
 }
@@ -61,6 +61,15 @@ const useStyles = createStyles(({ colors }) => ({
   body: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.sm, padding: spacing.md },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1 },
-  badge: { position: 'absolute', top: spacing.sm, right: spacing.sm },
+  badges: {
+    position: 'absolute',
+    top: spacing.sm,
+    left: spacing.sm,
+    right: spacing.sm,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: spacing.xs,
+  },
   sharedBadge: { backgroundColor: colors.card },
 }));

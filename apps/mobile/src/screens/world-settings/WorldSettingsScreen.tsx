@@ -8,6 +8,7 @@ import { useStore } from '../../data/store/hooks/use-query.ts';
 import { useSelfMemberId } from '../../data/store/hooks/use-rows.ts';
 import { stageWorldPurge } from '../../data/store/purge.ts';
 import { useIsSharingAvailable } from '../../features/account/sharing-context.ts';
+import { HowWePlay } from '../../features/habits/HowWePlay.tsx';
 import { useAppNavigation, type ScreenProps } from '../../features/navigation/index.ts';
 import { reportWriteFailure, useDispatch } from '../../features/save/use-dispatch.ts';
 import { WorldEditorSheet } from '../../features/world-editor/WorldEditorSheet.tsx';
@@ -69,7 +70,7 @@ function DeleteWorldDialog({ world, onClose }: { world: World; onClose: () => vo
 }
 
 function WorldSettings({ world }: { world: World }) {
-  const { t } = useTranslation('worlds');
+  const { t } = useTranslation(['worlds', 'plan']);
   const navigation = useAppNavigation();
   const isSharingAvailable = useIsSharingAvailable();
   const isOwner = isWorldOwner(world, useSelfMemberId(world.id));
@@ -103,6 +104,8 @@ function WorldSettings({ world }: { world: World }) {
             />
           )}
         </RowGroup>
+        <SectionLabel>{t('plan:habits.title')}</SectionLabel>
+        <HowWePlay world={world} />
         <SectionLabel>{t('editor.packs')}</SectionLabel>
         <PackRows world={world} />
         <SectionLabel>{t('settings.dangerZone')}</SectionLabel>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { spacing } from '../theme/tokens.ts';
 
 export function splitIntoRows<Item>(items: readonly Item[], columnCount: number): Item[][] {
@@ -10,13 +10,14 @@ export function splitIntoRows<Item>(items: readonly Item[], columnCount: number)
 
 interface GridRowProps {
   columnCount: number;
+  style?: StyleProp<ViewStyle>;
   children: readonly ReactElement[];
 }
 
 /** One virtualized row of cards. A short last row keeps the width of its cells. */
-export function GridRow({ columnCount, children }: GridRowProps) {
+export function GridRow({ columnCount, style, children }: GridRowProps) {
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, style]}>
       {Array.from({ length: columnCount }, (_, index) => (
         <View key={children[index]?.key ?? index} style={styles.cell}>
           {children[index]}

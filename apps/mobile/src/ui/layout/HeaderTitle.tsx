@@ -12,19 +12,26 @@ const TITLE_CLEARANCE = spacing.md;
 const TOAST_OVERHANG = spacing.xs;
 const ANIMATION_CONFIG = { duration: 120, useNativeDriver: Platform.OS !== 'web' };
 
+const HEADING_PROPS = {
+  stack: { variant: 'title', numberOfLines: 2, maxFontSizeMultiplier: 1.6 },
+  large: { variant: 'display', numberOfLines: 2, maxFontSizeMultiplier: 1.3 },
+  world: { variant: 'banner', maxFontSizeMultiplier: 1.3 },
+} as const;
+
 export interface HeaderTitleProps {
   /** Also names the browser tab. */
   title: string;
   subtitle?: string;
   /**
    * `stack`: back button and title. `large`: a tab's first screen, without a back button.
+   * `world`: like `stack`, with a bolder title that is never truncated.
    * `bare`: back button only, for a screen whose content draws its own level 1 heading.
    */
-  variant?: 'stack' | 'large' | 'bare';
+  variant?: 'stack' | 'large' | 'world' | 'bare';
 }
 
 /** Lifts the title above a toast with a transform, so that the header's height stays the same. */
-export function HeaderTitle({ title, subtitle, variant }: HeaderTitleProps) {
+export function HeaderTitle({ title, subtitle, variant = 'stack' }: HeaderTitleProps) {
   const isFocused = useIsFocused();
   const hasToast = useObservableValue(isToastVisible) && isFocused;
   const areaRef = useRef<ViewInstance>(null);
@@ -65,12 +72,7 @@ export function HeaderTitle({ title, subtitle, variant }: HeaderTitleProps) {
           onLayout={({ nativeEvent }) => setHeading(nativeEvent.layout)}
           style={[styles.heading, { transform }]}
         >
-          <Heading
-            level={1}
-            variant={isLarge ? 'display' : 'title'}
-            numberOfLines={2}
-            maxFontSizeMultiplier={isLarge ? 1.3 : 1.6}
-          >
+          <Heading level={1} {...HEADING_PROPS[variant]}>
             {title}
           </Heading>
         </Animated.View>

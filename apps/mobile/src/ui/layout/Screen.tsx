@@ -12,7 +12,6 @@ import {
 import { useLanguage } from '../../i18n/index.ts';
 import { createStyles } from '../theme/ThemeScope.tsx';
 import { sizes, spacing } from '../theme/tokens.ts';
-import { useIsWide } from '../theme/WindowScope.tsx';
 import { FreezeWhileHidden } from './FreezeWhileHidden';
 
 // A browser resizes the page for its keyboard.
@@ -20,20 +19,16 @@ const ScreenFrame: ComponentType<KeyboardAvoidingViewProps> =
   Platform.OS === 'web' ? View : KeyboardAvoidingView;
 
 interface ScreenProps {
-  /** Shown left of the content in a wide window, and not mounted otherwise. */
-  sidePane?: ReactNode;
   /** Lifts the `sizes.contentMaxWidth` limit, for grids and multi-column layouts. */
   isFullWidth?: boolean;
   children: ReactNode;
 }
 
 /** The root of every screen: a `Header`, then content, then an optional `FloatingAction`. */
-export function Screen({ sidePane, isFullWidth = false, children }: ScreenProps) {
+export function Screen({ isFullWidth = false, children }: ScreenProps) {
   const styles = useStyles();
-  const isWide = useIsWide();
   return (
     <ScreenFrame role="main" behavior="padding" style={styles.screen}>
-      {isWide && sidePane}
       <View style={[styles.fill, !isFullWidth && styles.column]}>{children}</View>
     </ScreenFrame>
   );

@@ -1,6 +1,6 @@
 import { useWindowMetrics } from '../theme/WindowScope.tsx';
 
-const MIN_COLUMN_WIDTH = 380;
+const MIN_COLUMN_WIDTH = 350;
 const MAX_COLUMN_COUNT = 5;
 
 /** How many cards fit side by side on a full-width screen. */

@@ -13,6 +13,7 @@ export const sizes = {
   tableBreakpoint: 760,
   /** Window width from which the tab bar is a side rail. */
   wideBreakpoint: 900,
+  railWidth: 77,
   contentMaxWidth: 840,
   sheetMaxWidth: 560,
   /** Bottom padding that lets the last row scroll clear of a floating action. */
@@ -21,6 +22,7 @@ export const sizes = {
 
 export const typography = {
   display: { fontSize: 30, lineHeight: 36, fontWeight: '800', letterSpacing: -0.6 },
+  banner: { fontSize: 23, lineHeight: 28, fontWeight: '800', letterSpacing: -0.4 },
   title: { fontSize: 19, lineHeight: 24, fontWeight: '600', letterSpacing: -0.2 },
   number: { fontSize: 18, lineHeight: 24, fontWeight: '700', fontVariant: ['tabular-nums'] },
   headline: { fontSize: 15, lineHeight: 21, fontWeight: '600' },
