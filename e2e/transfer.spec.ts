@@ -137,11 +137,12 @@ test.describe('export', () => {
     await chooseListAction(page, 'Share what is missing');
   });
 
-  test('what is missing is copied as text', async ({ page }) => {
-    await page.getByRole('button', { name: 'Copy as text' }).click();
+  test('what is missing is copied for chat', async ({ page }) => {
+    await page.getByRole('button', { name: 'Copy for chat' }).click();
+    await getButton(page, 'Copy').click();
     await expect
       .poll(() => page.evaluate(() => navigator.clipboard.readText()))
-      .toBe('# Barn\n- Stone: 76 (1 stack + 12)');
+      .toBe('```\n# Barn\n- Stone: 76 (1 st 12)\n```');
   });
 
   for (const format of ['CSV file', 'Litematica JSON file']) {

@@ -33,6 +33,7 @@ export type {
   MatchContext,
   QuantityError,
 } from './rows/types.ts';
+export { writeChatParts, type ChatRow, type ChatView } from './write-chat.ts';
 export {
   createFileName,
   formatItemLabel,

@@ -1,3 +1,4 @@
+import { removeChatFormatting } from './chat-text.ts';
 import { isMatched, isRecognized } from './names/match-name.ts';
 import { IMPORT_LIMITS } from './rows/limits.ts';
 import type { ListRefusal, ParsedList, ParsedRow } from './rows/types.ts';
@@ -68,7 +69,7 @@ export function parseList(input: string, context: ReadContext): ParsedList | Lis
   if (input.startsWith(GZIP_SIGNATURE)) return 'schematic';
   if (input.includes('\0')) return 'notText';
 
-  const text = input.replace(CODE_FENCE_PATTERN, '');
+  const text = removeChatFormatting(input).replace(CODE_FENCE_PATTERN, '');
   if (isJson(text.trim())) return readJsonList(text.trim(), context);
   const lines = text
     .replace(VERTICAL_BORDER_PATTERN, '|')

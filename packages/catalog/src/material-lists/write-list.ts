@@ -8,6 +8,7 @@ import {
   type Language,
 } from '../items/index.ts';
 import type { ItemSearch } from '../search/index.ts';
+import { escapeChatText, isOwnText } from './chat-text.ts';
 import { IMPORT_LIMITS } from './rows/limits.ts';
 import type { ListLine } from './rows/types.ts';
 
@@ -25,6 +26,8 @@ interface TextOptions {
   /** Such as "3 stacks + 12", or null to add nothing. */
   readonly formatStacks: (amount: number, stackSize: number) => string | null;
 }
+
+export type ItemRowOptions = TextOptions & Pick<ListExport, 'catalog' | 'language'>;
 
 const CSV_HEADINGS = { en: ['Item', 'Amount', 'ID'], es: ['Objeto', 'Cantidad', 'ID'] };
 // Without it, Excel reads UTF-8 as the system's legacy encoding.
@@ -58,12 +61,17 @@ export function formatItemLabel(
   return isAmbiguous ? `${name} [${item.id}]` : name;
 }
 
-export function writeListText(list: ListExport, { itemSearch, formatStacks }: TextOptions): string {
-  const rows = listMissingItems(list.lines).map(({ id, count }) => {
-    const stacks = formatStacks(count, list.catalog.getStackSize(id));
-    return `- ${formatItemLabel(id, list, itemSearch)}: ${count}${stacks === null ? '' : ` (${stacks})`}`;
-  });
-  return [`# ${list.name}`, ...rows].join('\n');
+export function formatItemRow(itemId: string, amount: number, options: ItemRowOptions): string {
+  const stacks = options.formatStacks(amount, options.catalog.getStackSize(itemId));
+  const label = formatItemLabel(itemId, options, options.itemSearch);
+  return `- ${label}: ${amount}${stacks === null ? '' : ` (${stacks})`}`;
+}
+
+export function writeListText(list: ListExport, options: TextOptions): string {
+  const rows = listMissingItems(list.lines).map(({ id, count }) =>
+    formatItemRow(id, count, { ...list, ...options }),
+  );
+  return escapeChatText([`# ${list.name}`, ...rows].join('\n'));
 }
 
 export function writeListCsv({ lines, language, catalog }: ListExport): string {
@@ -91,11 +99,11 @@ export function writeLitematicaJson({ name, lines, gameVersion }: ListExport): s
   return `${JSON.stringify({ name, items, ...(customItems.length > 0 && { customItems }) }, null, 2)}\n`;
 }
 
-/** Whether `text` starts as `writeListText` or `writeListCsv` start, and so holds what is missing. */
+/** Whether `text` starts as one of our text or CSV exports starts, and so holds what is missing. */
 export function isOwnExport(text: string): boolean {
   const start = text.trimStart().slice(0, IMPORT_LIMITS.rowLength);
   return (
-    /^# .+\r?\n- .+: \d/.test(start) ||
+    isOwnText(text) ||
     Object.values(CSV_HEADINGS).some((headings) => start.startsWith(headings.join(',')))
   );
 }

@@ -6,8 +6,7 @@ import {
   type ListExport,
 } from '@village-planner/catalog/material-lists';
 import type { ItemSearch } from '@village-planner/catalog/search';
-import { isComplete } from '@village-planner/domain';
-import { setStringAsync } from 'expo-clipboard';
+import { getRemaining, isComplete } from '@village-planner/domain';
 import Braces from 'lucide-react-native/icons/braces';
 import Copy from 'lucide-react-native/icons/copy';
 import MessageSquareShare from 'lucide-react-native/icons/message-square-share';
@@ -20,7 +19,8 @@ import { useLiveMaterialLines } from '../../data/store/hooks/use-live-lines.ts';
 import { useList, useWorld } from '../../data/store/hooks/use-rows.ts';
 import { joinDetails, useFormatters, useLanguage, useTranslation } from '../../i18n/index.ts';
 import { exportFile } from '../../platform/files';
-import { LoadingState, Notice, Row, RowGroup, Sheet, showToast } from '../../ui/index.ts';
+import { LoadingState, Notice, Row, RowGroup, Sheet } from '../../ui/index.ts';
+import { CopyForChatSheet } from './CopyForChatSheet.tsx';
 
 interface ExportActionsProps {
   listExport: ListExport;
@@ -29,18 +29,14 @@ interface ExportActionsProps {
 }
 
 function ExportActions({ listExport, itemSearch, onExported }: ExportActionsProps) {
-  const { t } = useTranslation('transfer');
+  const { t } = useTranslation(['transfer', 'group']);
   const { formatStacks } = useFormatters();
   const [hasFailed, setHasFailed] = useState(false);
+  const [isCopying, setIsCopying] = useState(false);
   const writeText = () => writeListText(listExport, { itemSearch, formatStacks });
 
   function runExport(action: () => Promise<unknown>): void {
     action().then(onExported, () => setHasFailed(true));
-  }
-
-  async function copyText() {
-    if (!(await setStringAsync(writeText()))) throw new Error('The clipboard refused the text.');
-    showToast({ message: t('export.copied') });
   }
 
   const shareText = () => Share.share({ message: writeText() });
@@ -59,7 +55,6 @@ function ExportActions({ listExport, itemSearch, onExported }: ExportActionsProp
 
   const actions = [
     { key: 'share', icon: MessageSquareShare, run: shareText },
-    { key: 'copy', icon: Copy, run: copyText },
     { key: 'csv', icon: Table, run: exportCsv },
     { key: 'json', icon: Braces, run: exportJson },
   ] as const;
@@ -68,6 +63,12 @@ function ExportActions({ listExport, itemSearch, onExported }: ExportActionsProp
     <>
       {hasFailed && <Notice tone="danger" message={t('export.failed')} />}
       <RowGroup>
+        <Row
+          icon={Copy}
+          title={t('group:chat.title')}
+          subtitle={t('group:chat.description')}
+          onPress={() => setIsCopying(true)}
+        />
         {actions
           // Most desktop browsers have no share sheet.
           .filter(({ key }) => key !== 'share' || Platform.OS !== 'web')
@@ -81,6 +82,13 @@ function ExportActions({ listExport, itemSearch, onExported }: ExportActionsProp
             />
           ))}
       </RowGroup>
+      {isCopying && (
+        <CopyForChatSheet
+          title={listExport.name}
+          rows={listExport.lines.map((line) => ({ ...line, amount: getRemaining(line) }))}
+          onClose={onExported}
+        />
+      )}
     </>
   );
 }

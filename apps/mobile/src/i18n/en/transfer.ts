@@ -192,10 +192,6 @@ export const transfer = {
       title: 'Send as text',
       description: 'To a chat or another app',
     },
-    copy: {
-      title: 'Copy as text',
-      description: 'To paste in a chat',
-    },
     csv: {
       title: 'CSV file',
       description: 'For a spreadsheet',
@@ -204,7 +200,6 @@ export const transfer = {
       title: 'Litematica JSON file',
       description: 'A custom material list for the mod',
     },
-    copied: 'List copied',
     failed: 'That did not work. Try again, or choose another format.',
     nothingMissing: 'No materials are missing from this list.',
   },

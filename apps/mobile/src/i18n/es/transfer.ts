@@ -199,10 +199,6 @@ export const transfer: Translation<typeof english> = {
       title: 'Enviar como texto',
       description: 'A un chat o a otra app',
     },
-    copy: {
-      title: 'Copiar como texto',
-      description: 'Para pegarlo en un chat',
-    },
     csv: {
       title: 'Archivo CSV',
       description: 'Para una hoja de cálculo',
@@ -211,7 +207,6 @@ export const transfer: Translation<typeof english> = {
       title: 'Archivo JSON de Litematica',
       description: 'Una lista de materiales personalizada para el mod',
     },
-    copied: 'Lista copiada',
     failed: 'No ha funcionado. Vuelve a intentarlo o elige otro formato.',
     nothingMissing: 'A esta lista no le falta ningún material.',
   },
