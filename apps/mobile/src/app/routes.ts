@@ -31,6 +31,17 @@ export const LAZY_ROUTES: readonly LazyRoute[] = [
     loadScreen: async () => (await import('../screens/activity/ActivityScreen.tsx')).ActivityScreen,
   },
   {
+    name: 'Contributions',
+    path: 'worlds/:worldId/contributions',
+    loadScreen: async () =>
+      (await import('../screens/contributions/ContributionsScreen.tsx')).ContributionsScreen,
+  },
+  {
+    name: 'Member',
+    path: 'worlds/:worldId/members/:memberId',
+    loadScreen: async () => (await import('../screens/member/MemberScreen.tsx')).MemberScreen,
+  },
+  {
     name: 'WorldCatalog',
     path: 'worlds/:worldId/catalog',
     loadScreen: async () =>

@@ -1,37 +1,25 @@
 import { useIsFocused } from '@react-navigation/native';
-import {
-  compareActivityEvents,
-  type ActivityEvent,
-  type ActivityGroup,
-} from '@village-planner/domain';
+import { compareActivityEvents, type ActivityEvent } from '@village-planner/domain';
 import { useEffect, useState } from 'react';
 import { useQuery } from '../../data/store/hooks/use-query.ts';
 import { useSelfMemberId } from '../../data/store/hooks/use-rows.ts';
-import { observeLatestEvent } from '../../data/store/queries/activity.ts';
+import { observeLatestEvent } from '../../data/store/queries/activity-events.ts';
+import { createEventGroup } from '../../data/store/queries/activity.ts';
 import { joinDetails } from '../../i18n/index.ts';
 import { announceMessage } from '../../ui/index.ts';
 import { useMemberNames } from '../members/use-member-names.ts';
-import { DESCRIBED_TYPES } from './describe-activity.ts';
 import { useActivityText } from './use-activity-text.ts';
 
 function EventAnnouncement({ event, memberName }: { event: ActivityEvent; memberName: string }) {
-  const group: ActivityGroup = {
-    event,
-    bulkEvents: null,
-    entryCount: 1,
-    totalDelta: event.delta,
-    listIds: [],
-    startedAt: event.createdAt,
-  };
-  const { action } = useActivityText(group);
+  const { action } = useActivityText(createEventGroup(event));
   const message = joinDetails(memberName, action);
   useEffect(() => announceMessage(message), [message]);
   return null;
 }
 
 /** Returns the newest event since the first load. An undo, which reveals an older one, is ignored. */
-function useNewEvent(worldId: string): ActivityEvent | undefined {
-  const latestEvent = useQuery(observeLatestEvent, { worldId, type: DESCRIBED_TYPES });
+function useNewEvent(listId: string): ActivityEvent | undefined {
+  const latestEvent = useQuery(observeLatestEvent, listId);
   const [newest, setNewest] = useState<{ event: ActivityEvent | undefined; isNew: boolean }>();
 
   if (!newest) {
@@ -54,8 +42,8 @@ function FriendEventListener({ worldId, listId }: ActivityAnnouncerProps) {
   const selfMemberId = useSelfMemberId(worldId);
   // Subscribed before any event arrives, so that the name has loaded by then.
   const getMemberName = useMemberNames(worldId);
-  const event = useNewEvent(worldId);
-  if (event?.listId !== listId || event.memberId === selfMemberId) return null;
+  const event = useNewEvent(listId);
+  if (!event || event.memberId === selfMemberId) return null;
   return (
     <EventAnnouncement key={event.id} event={event} memberName={getMemberName(event.memberId)} />
   );

@@ -1,14 +1,12 @@
-import type { ActivityGroup } from '@village-planner/domain';
 import Activity from 'lucide-react-native/icons/activity';
 import { useQuery } from '../../data/store/hooks/use-query.ts';
-import { observeActivityFeed } from '../../data/store/queries/activity.ts';
+import { observeActivityFeed, type FeedGroup } from '../../data/store/queries/activity.ts';
 import { joinDetails, useTranslation } from '../../i18n/index.ts';
 import { Row, Text } from '../../ui/index.ts';
 import { useAppNavigation } from '../navigation/index.ts';
-import { DESCRIBED_TYPES } from './describe-activity.ts';
 import { useActivityText } from './use-activity-text.ts';
 
-function LatestActivity({ group }: { group: ActivityGroup }) {
+function LatestActivity({ group }: { group: FeedGroup }) {
   const { memberName, action } = useActivityText(group);
   return (
     <Text variant="caption" color="muted">
@@ -21,8 +19,7 @@ function LatestActivity({ group }: { group: ActivityGroup }) {
 export function ActivityLink({ worldId }: { worldId: string }) {
   const { t } = useTranslation('activity');
   const navigation = useAppNavigation();
-  const latestGroup = useQuery(observeActivityFeed, { worldId, type: DESCRIBED_TYPES }, 1)
-    ?.groups[0];
+  const latestGroup = useQuery(observeActivityFeed, { worldId }, 1)?.groups[0];
   return (
     <Row
       hasChevron

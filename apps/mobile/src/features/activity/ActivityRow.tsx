@@ -1,79 +1,73 @@
-import type { ActivityEvent } from '@village-planner/domain';
-import SquareCheck from 'lucide-react-native/icons/square-check';
-import Trophy from 'lucide-react-native/icons/trophy';
-import { View } from 'react-native';
-import { useQuery } from '../../data/store/hooks/use-query.ts';
-import { observeList } from '../../data/store/queries/lists.ts';
+import type { FeedGroup } from '../../data/store/queries/activity.ts';
 import { joinDetails, useFormatters, useTranslation } from '../../i18n/index.ts';
-import {
-  createStyles,
-  getRowPosition,
-  Icon,
-  ItemSlot,
-  MemberAvatar,
-  radii,
-  Row,
-  SectionLabel,
-  sizes,
-} from '../../ui/index.ts';
+import { Row, Text, type RowPosition } from '../../ui/index.ts';
+import { MemberBadge } from '../members/MemberBadge.tsx';
 import { useAppNavigation } from '../navigation/index.ts';
-import { isSameDay, type FeedRow } from './feed-rows.ts';
+import { EventIcon } from './EventIcon.tsx';
+import { formatGroupTime } from './feed-rows.ts';
+import { isRestorable, RestoreButton } from './RestoreButton.tsx';
 import { useActivityText } from './use-activity-text.ts';
 
-function EventIcon({ event }: { event: ActivityEvent }) {
-  const styles = useStyles();
-  if (event.type !== 'completed' && event.type !== 'taskDone') {
-    return <ItemSlot itemId={event.itemId} />;
-  }
-  return (
-    <View style={styles.goalTile}>
-      <Icon icon={event.type === 'completed' ? Trophy : SquareCheck} color="accent" />
-    </View>
-  );
+interface ActivityRowProps {
+  group: FeedGroup;
+  now: number;
+  isNew?: boolean;
+  /** For a narrow section without day headings: no icon, and a relative time. */
+  isCompact?: boolean;
+  position?: RowPosition;
+  onOpenChange: (group: FeedGroup) => void;
 }
 
-export function ActivityRow({ group, indexInDay, dayRowCount, now }: FeedRow & { now: number }) {
+export function ActivityRow({
+  group,
+  now,
+  isNew = false,
+  isCompact = false,
+  position,
+  onOpenChange,
+}: ActivityRowProps) {
   const { t } = useTranslation('activity');
-  const { formatDay, formatRelativeTime, formatTime } = useFormatters();
+  const formatters = useFormatters();
   const navigation = useAppNavigation();
-  const { action, memberName, avatar } = useActivityText(group);
-  const { event, listIds } = group;
-  const { worldId, listId, createdAt } = event;
-  const list = useQuery(observeList, listId ?? '');
+  const { action, subject, location, list, memberName } = useActivityText(group);
+  const { event } = group;
+  const { worldId, memberId } = event;
+  const isBulk = group.bulkCounts !== null;
+  const canRestore = !isBulk && isRestorable(event, list);
+
+  function getPressHandler() {
+    if (isBulk) return () => onOpenChange(group);
+    if (list?.deleted !== false) return undefined;
+    return () => navigation.navigate('ListDetail', { worldId, listId: list.id });
+  }
 
   return (
-    <>
-      {indexInDay === 0 && <SectionLabel>{formatDay(createdAt, now)}</SectionLabel>}
-      <Row
-        testID="activity-row"
-        position={getRowPosition(indexInDay, dayRowCount)}
-        leading={
-          <View aria-hidden>
-            <MemberAvatar {...avatar} />
-          </View>
-        }
-        title={action}
-        subtitle={joinDetails(
-          memberName,
-          listIds.length > 1 ? t('listCount', { count: listIds.length }) : list?.name,
-          event.type === 'taskDone' && t('taskDone'),
-          event.isStock && t('stock'),
-          isSameDay(createdAt, now) ? formatRelativeTime(createdAt, now) : formatTime(createdAt),
-        )}
-        trailing={<EventIcon event={event} />}
-        onPress={listId ? () => navigation.navigate('ListDetail', { worldId, listId }) : undefined}
-      />
-    </>
+    <Row
+      testID={isCompact ? 'recent-activity-row' : 'activity-row'}
+      position={position}
+      leading={<MemberBadge worldId={worldId} memberId={memberId} size={isCompact ? 26 : 30} />}
+      title={action}
+      subtitle={
+        <Text variant="caption" color="muted">
+          {isNew && (
+            <Text variant="label" color="accent">
+              {t('isNew')}
+              {' · '}
+            </Text>
+          )}
+          {joinDetails(
+            memberName,
+            location,
+            !isBulk && event.type === 'taskDone' && t('taskDone'),
+            !isBulk && event.restored && t('wasRestored'),
+            formatGroupTime(group, now, formatters, { hasDayHeading: !isCompact }),
+          )}
+        </Text>
+      }
+      hasChevron={isBulk}
+      trailing={!isBulk && !isCompact && !canRestore && <EventIcon event={event} />}
+      action={canRestore && <RestoreButton event={event} subject={subject} />}
+      onPress={getPressHandler()}
+    />
   );
 }
-
-const useStyles = createStyles(({ colors }) => ({
-  goalTile: {
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.sm,
-    backgroundColor: colors.accentTint,
-  },
-}));

@@ -1,9 +1,8 @@
 import { isSelf } from '@village-planner/domain';
-import { View } from 'react-native';
 import { useSelfMemberId } from '../../data/store/hooks/use-rows.ts';
 import { useTranslation } from '../../i18n/index.ts';
-import { Button, MemberAvatar, Row, RowGroup } from '../../ui/index.ts';
-import { useMemberAvatars } from '../members/use-member-avatars.ts';
+import { Button, Row, RowGroup } from '../../ui/index.ts';
+import { MemberBadge } from '../members/MemberBadge.tsx';
 import { useMemberNames } from '../members/use-member-names.ts';
 import type { OpenJob } from './job-shares.ts';
 
@@ -19,7 +18,6 @@ export function JobHolders({ worldId, jobs, describeJobs, onRelease }: JobHolder
   const { t } = useTranslation('group');
   const selfMemberId = useSelfMemberId(worldId);
   const getMemberName = useMemberNames(worldId);
-  const getAvatar = useMemberAvatars(worldId);
   if (jobs.length === 0) return null;
   return (
     <RowGroup>
@@ -29,11 +27,7 @@ export function JobHolders({ worldId, jobs, describeJobs, onRelease }: JobHolder
         return (
           <Row
             key={memberId}
-            leading={
-              <View aria-hidden>
-                <MemberAvatar {...getAvatar(memberId)} />
-              </View>
-            }
+            leading={<MemberBadge worldId={worldId} memberId={memberId} />}
             title={getMemberName(memberId)}
             subtitle={describeJobs(memberJobs)}
             action={

@@ -6,8 +6,8 @@ import { useInputErrors, useTranslation } from '../../i18n/index.ts';
 import {
   Button,
   Chip,
-  ChipRow,
   ItemSlot,
+  LabeledChips,
   SegmentedControl,
   Sheet,
   Text,
@@ -102,10 +102,7 @@ export function JobSheet({ worldId, targets, onSaved, onClose }: JobSheetProps) 
           )
         }
       />
-      <Text variant="label" color="muted">
-        {t('jobs.who')}
-      </Text>
-      <ChipRow isWrapping label={t('jobs.who')}>
+      <LabeledChips label={t('jobs.who')}>
         {memberIds.map((id) => (
           <Chip
             key={id}
@@ -114,7 +111,7 @@ export function JobSheet({ worldId, targets, onSaved, onClose }: JobSheetProps) 
             onPress={() => setMemberId(id)}
           />
         ))}
-      </ChipRow>
+      </LabeledChips>
       {itemId !== null && neededAmount > 1 && (
         <SegmentedControl
           label={t('jobs.extent.label')}

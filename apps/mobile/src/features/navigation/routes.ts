@@ -8,8 +8,9 @@ export type StackParamList = {
   Favorites: undefined;
   Settings: undefined;
   About: undefined;
-  Activity: { worldId: string };
+  Activity: { worldId: string; memberId?: string; listId?: string };
   Backup: undefined;
+  Contributions: { worldId: string };
   GuideList: { worldId?: string } | undefined;
   GuideReader: { guideId: string; worldId?: string; step?: number };
   ImportList: { worldId: string; listId?: string };
@@ -17,6 +18,7 @@ export type StackParamList = {
   Join: { code?: string } | undefined;
   Licenses: undefined;
   ListDetail: { worldId: string; listId: string; view?: 'list' | 'gather' | 'craft' };
+  Member: { worldId: string; memberId: string };
   Share: { worldId: string };
   Storage: { worldId: string };
   StorageImport: { worldId: string };

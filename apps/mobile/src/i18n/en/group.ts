@@ -1,6 +1,7 @@
 export const group = {
   jobs: {
     own: 'Your jobs',
+    ofMember: 'Jobs of {{name}}',
     title: 'Jobs',
     showAll: 'All {{amount, number}}',
     none: 'No open jobs. Claim or ask for one in the menu of a line, a task or a Gather row.',
@@ -25,10 +26,15 @@ export const group = {
     jobCount_one: '{{count, number}} job',
     jobCount_other: '{{count, number}} jobs',
     askedBy: '{{name}} asked',
+    askedBySelf: 'You asked',
+    showMore: 'Show more',
     village: 'Whole village',
-    progress: '{{have, number}} of {{target, number}} brought',
+    toBring: '{{amount, number}} to bring',
+    collectedAmount: 'Amount collected',
+    markDone: 'Mark done',
     enterAmount: 'Enter an amount',
     openList: 'Open list',
+    openGather: 'Open Gather',
     saved: {
       claimed: 'Claimed {{subject}}',
       asked: 'Asked {{name}} for {{subject}}',
@@ -42,6 +48,7 @@ export const group = {
     asked: '{{name}} asked you for {{subjects}}',
     brought_one: '{{name}} brought {{count, number}} kind of item',
     brought_other: '{{name}} brought {{count, number}} kinds of item',
+    alsoBrought: 'Brought {{subjects}}',
     changedList: '{{name}} changed {{listName}}',
     changedLists: '{{name}} changed {{amount, number}} lists',
     changedStorage: '{{name}} changed Storage',
@@ -66,8 +73,9 @@ export const group = {
   },
   member: {
     recentActivity: 'Recent activity',
-    allActivity: 'All activity',
+    allActivity: 'See all',
     hasLeft: 'No longer a member',
+    members: 'Members',
   },
   chat: {
     title: 'Copy for chat',

@@ -4,6 +4,7 @@ import type { Translation } from './translation.ts';
 export const group: Translation<typeof english> = {
   jobs: {
     own: 'Tus encargos',
+    ofMember: 'Encargos de {{name}}',
     title: 'Encargos',
     showAll: 'Ver todos ({{amount, number}})',
     none: 'No hay encargos pendientes. Toma o pide uno en el menú de una línea, una tarea o una fila de Reunir.',
@@ -28,10 +29,15 @@ export const group: Translation<typeof english> = {
     jobCount_one: '{{count, number}} encargo',
     jobCount_other: '{{count, number}} encargos',
     askedBy: 'Lo pidió {{name}}',
+    askedBySelf: 'Lo pediste tú',
+    showMore: 'Mostrar más',
     village: 'Toda la aldea',
-    progress: 'Van {{have, number}} de {{target, number}}',
+    toBring: '{{amount, number}} por traer',
+    collectedAmount: 'Cantidad reunida',
+    markDone: 'Marcar como hecha',
     enterAmount: 'Escribir una cantidad',
     openList: 'Abrir lista',
+    openGather: 'Abrir Reunir',
     saved: {
       claimed: 'Te encargas de {{subject}}',
       asked: 'Has pedido {{subject}} a {{name}}',
@@ -45,6 +51,7 @@ export const group: Translation<typeof english> = {
     asked: '{{name}} te pidió {{subjects}}',
     brought_one: '{{name}} trajo {{count, number}} tipo de objeto',
     brought_other: '{{name}} trajo {{count, number}} tipos de objeto',
+    alsoBrought: 'Trajo {{subjects}}',
     changedList: '{{name}} cambió {{listName}}',
     changedLists: '{{name}} cambió {{amount, number}} listas',
     changedStorage: '{{name}} cambió el Almacén',
@@ -69,8 +76,9 @@ export const group: Translation<typeof english> = {
   },
   member: {
     recentActivity: 'Actividad reciente',
-    allActivity: 'Ver toda',
+    allActivity: 'Ver todo',
     hasLeft: 'Ya no es miembro',
+    members: 'Miembros',
   },
   chat: {
     title: 'Copiar para el chat',

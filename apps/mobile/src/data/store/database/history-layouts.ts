@@ -11,6 +11,9 @@ const OP_COLUMNS = {
   undone: 'boolean',
 } as const;
 
+/** SQLite uses a partial index only for a query that repeats its condition. */
+export const IS_COMPLETED_GOAL = "type in ('completed', 'taskDone')";
+
 /** The tables that grow with every edit. They have no model: WatermelonDB never frees a record. */
 export const HISTORY_LAYOUTS = {
   counterEntries: {
@@ -42,8 +45,16 @@ export const HISTORY_LAYOUTS = {
   activityEvents: {
     table: 'activityEvents',
     indexes: [
-      // Covers the feed's filters and the sums of contributions.
-      '(worldId, createdAt, "order", undone, type, memberId, listId, gathered, crafted)',
+      // Covers the feed and the sums of contributions.
+      '(worldId, createdAt, "order", undone, type, changeId, memberId, gathered, crafted)',
+      // The feed's filters, and the events of one bulk change.
+      '(worldId, memberId, createdAt, "order", type, changeId) where not undone',
+      '(listId, createdAt, "order", type, changeId, memberId) where not undone',
+      `(worldId, createdAt, "order", memberId, listId) where not undone and ${IS_COMPLETED_GOAL}`,
+      '(changeId, type, "order", listId, itemId) where not undone and changeId is not null',
+      // News goes by arrival.
+      '(worldId, memberId, "order") where not undone',
+      `(worldId, type, "order") where not undone and type = 'jobAsked'`,
       '(worldId, "order")',
       '(worldId, itemId, createdAt)',
       '(worldId, createdAt) where delta < 0',

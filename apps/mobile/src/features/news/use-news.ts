@@ -1,0 +1,88 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { isSelf } from '@village-planner/domain';
+import { useCallback, useEffect } from 'react';
+import { AppState } from 'react-native';
+import { BehaviorSubject, combineLatest, map } from 'rxjs';
+import { useQuery, useStore } from '../../data/store/hooks/use-query.ts';
+import { useSelfMemberId } from '../../data/store/hooks/use-rows.ts';
+import type { Store } from '../../data/store/store.ts';
+import type { FeedNews } from '../activity/feed-rows.ts';
+import { reportWriteFailure } from '../save/use-dispatch.ts';
+import { markNewsSeen, observeNews, observeSeenOrder } from './news-queries.ts';
+
+/** Where the news of each world's present visit starts. It outlasts the stored mark's advance. */
+const visitStartOrders = new BehaviorSubject<Record<string, number | null | undefined>>({});
+
+function setVisitStart(worldId: string, order: number | null | undefined): void {
+  visitStartOrders.next({ ...visitStartOrders.value, [worldId]: order });
+}
+
+function observeNewsStart(store: Store, worldId: string) {
+  return combineLatest([visitStartOrders, observeSeenOrder(store, worldId)]).pipe(
+    map(([startOrders, seenOrder]) => startOrders[worldId] ?? seenOrder),
+  );
+}
+
+function useNews(worldId: string) {
+  const startOrder = useQuery(observeNewsStart, worldId) ?? null;
+  return { startOrder, news: useQuery(observeNews, worldId, startOrder) ?? [] };
+}
+
+/**
+ * The news for World Home. Leaving the screen clears the world card's mark. The news itself lasts
+ * until the player has read Activity, or leaves the world or the app.
+ */
+export function useVisitNews(worldId: string) {
+  const store = useStore();
+  const { news } = useNews(worldId);
+
+  useFocusEffect(
+    useCallback(() => {
+      let startOrder: number | null = null;
+      const subscription = observeNewsStart(store, worldId).subscribe(
+        (order) => (startOrder = order),
+      );
+      return () => {
+        subscription.unsubscribe();
+        setVisitStart(worldId, startOrder);
+        markNewsSeen(store, worldId).catch(reportWriteFailure);
+      };
+    }, [store, worldId]),
+  );
+
+  useEffect(() => {
+    const endVisit = () => setVisitStart(worldId, undefined);
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'background') endVisit();
+    });
+    return () => {
+      subscription.remove();
+      endVisit();
+    };
+  }, [worldId]);
+
+  return news;
+}
+
+/** The news for Activity. It counts as read once the player leaves the screen. */
+export function useFeedNews(worldId: string): FeedNews | undefined {
+  const store = useStore();
+  const selfMemberId = useSelfMemberId(worldId);
+  const { startOrder, news } = useNews(worldId);
+
+  useFocusEffect(
+    useCallback(
+      () => () => {
+        setVisitStart(worldId, undefined);
+        markNewsSeen(store, worldId).catch(reportWriteFailure);
+      },
+      [store, worldId],
+    ),
+  );
+
+  if (startOrder === null || news.length === 0) return undefined;
+  return {
+    isNews: ({ order, memberId }) => order > startOrder && !isSelf(memberId, selfMemberId),
+    startedAt: Math.min(...news.map(({ startedAt }) => startedAt)),
+  };
+}
