@@ -37,6 +37,13 @@ function getInitialURL(): Promise<string | null | undefined> {
   });
 }
 
+/** On a phone, React Navigation would read a link's fragment as part of its last segment. */
+function moveFragmentToQuery(path: string): string {
+  const [address = '', fragment] = path.split('#');
+  if (!fragment) return address;
+  return `${address}${address.includes('?') ? '&' : '?'}fragment=${encodeURIComponent(fragment)}`;
+}
+
 export const linking: LinkingOptions<ParamListBase> = {
   // The system delivers only the https links that app.config.ts claims.
   prefixes: ['villageplanner://', 'https://*'],
@@ -54,7 +61,7 @@ export const linking: LinkingOptions<ParamListBase> = {
     ),
   },
   getStateFromPath(path, options) {
-    const state = getStateFromPath(path, options);
+    const state = getStateFromPath(moveFragmentToQuery(path), options);
     if (!state) return undefined;
     const routes = state.routes.map((tab) =>
       tab.name === 'worlds' && tab.state ? { ...tab, state: insertWorldHome(tab.state) } : tab,

@@ -131,10 +131,10 @@ describe('with a server address', () => {
   });
 
   it('opens Join from an https link that a slow cold start reports late', async () => {
-    const link = 'https://server.invalid/join/ABCD2345';
+    const link = 'https://server.invalid/join/ABCD2345#world=Cherry+%26+Oak&from=Sam';
     jest.mocked(Linking.getInitialURL).mockImplementationOnce(() => sleep(600, link));
     await launchApp({ sharing });
-    expect(await findText('Sign in to join')).toBeOnTheScreen();
+    expect(await findText('Sam invites you to “Cherry & Oak”')).toBeOnTheScreen();
   });
 
   it('opens Join from an invite link', async () => {

@@ -1,5 +1,4 @@
 import type { Session } from '@village-planner/domain/wire';
-import type { DetachReason } from '../store/database/rows.ts';
 import { fetchSettings, updateSettings } from '../store/queries/settings.ts';
 import {
   AccountSession,
@@ -9,7 +8,8 @@ import {
 } from './account-session.ts';
 import { AccountSync } from './account-sync.ts';
 import type { SyncEnvironment } from './environment.ts';
-import { hasErrorCode } from './errors.ts';
+import { AccountDeletionError, hasErrorCode } from './errors.ts';
+import { fetchFallbackCopies, markAccountDeleted } from './replica/copies.ts';
 import { detachWorld } from './replica/lifecycle.ts';
 import { countUnsentOps } from './replica/outbox.ts';
 import { SyncApiError } from './sync-api.ts';
@@ -22,6 +22,8 @@ export class AccountManager {
   private readonly environment: SyncEnvironment;
   private readonly stateStore: SyncStateStore;
   private accountSync: AccountSync | undefined;
+  /** Set during a request to delete the account, whose success any other request may learn first. */
+  private deletion: { isConfirmed: boolean } | undefined;
 
   constructor(environment: SyncEnvironment, stateStore: SyncStateStore) {
     this.environment = environment;
@@ -86,18 +88,28 @@ export class AccountManager {
     await session.saveAccount(account);
   }
 
-  /** The account's worlds stay on this device as local worlds. */
-  async deleteAccount(): Promise<void> {
+  async downloadAllWorlds(): Promise<void> {
+    await this.requireSync().downloadAllWorlds();
+  }
+
+  /**
+   * Keeps a copy of each world. They are downloaded first, because the server erases those that have
+   * no other member. Rejects with an `AccountDeletionError`.
+   */
+  async deleteAccount({ skipDownload = false } = {}): Promise<void> {
     const { session } = this.requireSync();
-    await this.flushChanges();
+    let step: AccountDeletionError['step'] = 'download';
     try {
-      await session.authorizeRequest((accessToken) =>
-        this.environment.api.deleteAccount(accessToken),
-      );
+      if (!skipDownload) await this.downloadAllWorlds();
+      step = 'request';
+      await this.requestDeletion(session);
+      step = 'copy';
+      await this.removeAccount(session.accountId);
     } catch (error) {
-      if (!hasErrorCode(error, 'ACCOUNT_UNKNOWN')) throw error;
+      throw new AccountDeletionError(step, error);
+    } finally {
+      this.deletion = undefined;
     }
-    await this.removeAccount(null);
   }
 
   requireSync(): AccountSync {
@@ -112,9 +124,7 @@ export class AccountManager {
 
   private async startSync(storedSession: StoredSession): Promise<void> {
     const { account } = storedSession;
-    const replicas = await this.environment.store.tables.replicas.fetchRows({
-      accountId: account.userId,
-    });
+    const worldIds = await this.fetchWorldIds(account.userId);
     const session = new AccountSession(this.environment, storedSession, {
       onAccountChanged: (changedAccount) =>
         this.stateStore.updateState({ account: changedAccount }),
@@ -122,19 +132,50 @@ export class AccountManager {
         this.stopSync();
         this.stateStore.updateState({ isSessionEnded: true });
       },
-      onAccountUnknown: () => this.removeAccount('accountUnknown'),
+      onAccountUnknown: () => this.removeAccount(account.userId),
     });
     this.stopSync();
     this.accountSync = new AccountSync(this.environment, session, this.stateStore);
-    this.stateStore.updateState({ account, isSessionEnded: false, worldResults: {} });
-    this.accountSync.start(replicas.map(({ id }) => id));
+    this.stateStore.updateState({ account, isSessionEnded: false, worldResults: {}, discoveryResult: null });
+    this.accountSync.start(worldIds);
   }
 
-  private async removeAccount(reason: DetachReason | null): Promise<void> {
-    for (const { id: worldId, accountId } of await this.fetchReplicas()) {
-      await detachWorld(this.environment.store, { worldId, accountId }, reason);
+  private async requestDeletion(session: AccountSession): Promise<void> {
+    const deletion = { isConfirmed: false };
+    this.deletion = deletion;
+    const sendRequest = () =>
+      session.authorizeRequest((accessToken) => this.environment.api.deleteAccount(accessToken));
+    try {
+      // After a lost reply, the repeated request is answered with ACCOUNT_UNKNOWN.
+      await sendRequest().catch((error: unknown) => {
+        if (!hasErrorCode(error, 'NETWORK')) throw error;
+        return sendRequest();
+      });
+    } catch (error) {
+      if (!deletion.isConfirmed) throw error;
     }
+  }
+
+  private async removeAccount(accountId: string): Promise<void> {
+    const { store, showNotices } = this.environment;
+    const { deletion } = this;
+    if (deletion) deletion.isConfirmed = true;
+    for (const worldId of await this.fetchWorldIds(accountId)) {
+      await detachWorld(store, { worldId, accountId }, deletion ? null : 'accountUnknown');
+    }
+    await markAccountDeleted(store, accountId);
+    // Several requests can learn at once that the account is gone.
+    if (this.stateStore.getState().account?.userId !== accountId) return;
     await this.signOut();
+    if (!deletion) showNotices([{ type: 'accountRemoved' }]);
+  }
+
+  /** Includes the worlds whose replica another account has taken over. */
+  private async fetchWorldIds(accountId: string): Promise<string[]> {
+    const { store } = this.environment;
+    const replicas = await store.tables.replicas.fetchRows({ accountId });
+    const copies = await fetchFallbackCopies(store, accountId);
+    return [...replicas.map(({ id }) => id), ...copies.map(({ origin }) => origin.sharedWorldId)];
   }
 
   private async fetchReplicas() {

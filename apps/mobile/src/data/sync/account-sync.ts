@@ -1,18 +1,27 @@
 import type { AccountSession } from './account-session.ts';
 import type { SyncEnvironment } from './environment.ts';
-import { hasErrorCode } from './errors.ts';
+import { classifyFailure } from './errors.ts';
 import { maintainLiveConnection } from './live-connection.ts';
-import { attachServerWorld } from './replica/lifecycle.ts';
+import { attachServerWorld, cancelledUploads } from './replica/lifecycle.ts';
 import { RetryLoop } from './retry-loop.ts';
-import type { SyncStateStore, WorldResult } from './sync-state.ts';
+import type { SyncResult, SyncStateStore } from './sync-state.ts';
 import { WorldSync } from './world-sync.ts';
 
 /** Bounds the delay that a lost notification or a blocked WebSocket causes. */
 const POLL_INTERVAL_MS = 60_000;
 
-function getFailureResult(error: unknown): WorldResult {
-  if (hasErrorCode(error, 'CLIENT_TOO_OLD')) return 'appOutdated';
-  return hasErrorCode(error, 'SERVER_TOO_OLD') ? 'serverOutdated' : 'failed';
+async function runRecordedStep(
+  runStep: () => Promise<boolean>,
+  recordResult: (result: SyncResult) => void,
+): Promise<boolean> {
+  try {
+    const hasMoreWork = await runStep();
+    recordResult('succeeded');
+    return hasMoreWork;
+  } catch (error) {
+    recordResult(classifyFailure(error));
+    throw error;
+  }
 }
 
 /** Decides when each world of the signed-in account syncs. */
@@ -31,7 +40,8 @@ export class AccountSync {
     this.environment = environment;
     this.session = session;
     this.stateStore = stateStore;
-    this.discoveryLoop = new RetryLoop(environment, 'listWorlds', () => this.discoverWorlds());
+    this.discoveryLoop = new RetryLoop(environment, 'listWorlds', () =>
+      runRecordedStep(() => this.discoverWorlds(), (result) => stateStore.setDiscoveryResult(result)));
   }
 
   start(worldIds: readonly string[]): void {
@@ -77,6 +87,12 @@ export class AccountSync {
     await Promise.allSettled([...this.worldLoops.values()].map((loop) => loop.runUntilIdle()));
   }
 
+  /** Resolves when the device has all of every world of the account. Rejects with the first failure. */
+  async downloadAllWorlds(): Promise<void> {
+    await this.discoveryLoop.runUntilIdle();
+    await Promise.all([...this.worldLoops.values()].map((loop) => loop.runUntilIdle()));
+  }
+
   private resumeSync(): void {
     for (const loop of this.getAllLoops()) loop.skipBackoff();
     this.stopListening();
@@ -119,8 +135,14 @@ export class AccountSync {
       api.listWorlds(accessToken),
     );
     const replicas = await store.tables.replicas.fetchRows({ accountId: this.session.accountId });
+    const cancellingAccountIds = await cancelledUploads.fetchAllValues(store);
     for (const { id } of worlds) {
       if (replicas.some((replica) => replica.id === id) && this.worldLoops.has(id)) continue;
+      if (cancellingAccountIds.get(id) === this.session.accountId) {
+        await this.session.authorizeRequest((accessToken) => api.leaveWorld(accessToken, id));
+        await cancelledUploads.saveValue(store, { worldId: id }, null);
+        continue;
+      }
       await attachServerWorld(store, id, this.session.accountId);
       this.getWorldLoop(id).requestRun();
     }
@@ -141,16 +163,12 @@ export class AccountSync {
 
   private createWorldLoop(worldId: string): RetryLoop {
     const worldSync = new WorldSync(this.environment, this.session, worldId);
-    return new RetryLoop(this.environment, 'syncWorld', async () => {
-      try {
-        const hasMoreWork = await worldSync.runStep();
-        this.stateStore.setWorldResult(worldId, 'succeeded');
-        return hasMoreWork;
-      } catch (error) {
-        this.stateStore.setWorldResult(worldId, getFailureResult(error));
-        throw error;
-      }
-    });
+    return new RetryLoop(this.environment, 'syncWorld', () =>
+      runRecordedStep(
+        () => worldSync.runStep(),
+        (result) => this.stateStore.setWorldResult(worldId, result),
+      ),
+    );
   }
 
   private removeWorldLoop(worldId: string): void {

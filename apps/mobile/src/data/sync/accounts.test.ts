@@ -1,9 +1,5 @@
 import { expect, test, vi } from 'vitest';
-import { fetchQueryValue } from '../store/queries/live-query.ts';
-import { observeWorlds } from '../store/queries/worlds.ts';
 import { createSharedWorld, MINUTE_MS } from './test-support/shared-world.ts';
-
-const fetchVisibleWorlds = (device) => fetchQueryValue(observeWorlds(device.store));
 
 test('500 queued ops all arrive after the session is renewed', async () => {
   const { owner, friend, backend, scheduler, reconnectDevice } = await createSharedWorld();
@@ -40,7 +36,7 @@ test('a database without its token keeps its worlds and asks for a sign-in', asy
   await owner.launchApp();
 
   expect(owner.engine.state.getState().isSessionEnded).toBe(true);
-  expect(await fetchVisibleWorlds(owner)).toHaveLength(1);
+  expect(await owner.fetchVisibleWorlds()).toHaveLength(1);
 });
 
 test('flushChanges counts the edits that it cannot send', async () => {
@@ -54,12 +50,6 @@ test('flushChanges counts the edits that it cannot send', async () => {
   expect(await scheduler.runUntilSettled(owner.engine.accounts.flushChanges())).toBe(0);
 });
 
-async function switchAccount({ owner, reconnectDevice }, playerName) {
-  await owner.engine.accounts.signOut();
-  await owner.signIn(playerName);
-  await reconnectDevice(owner);
-}
-
 async function createWorldWithUnsentEdit() {
   const world = await createSharedWorld();
   world.owner.setOnline(false);
@@ -70,28 +60,29 @@ async function createWorldWithUnsentEdit() {
 test('another account on the device sees and sends nothing of the first', async () => {
   const world = await createWorldWithUnsentEdit();
 
-  await switchAccount(world, 'Stranger');
+  await world.owner.switchAccount('Stranger');
 
-  expect(await fetchVisibleWorlds(world.owner)).toEqual([]);
+  expect(await world.owner.fetchVisibleWorlds()).toEqual([]);
   expect(world.readServerLine().have).toBe(0);
 });
 
 test('a second member on the device sees the world without the unsent edits of the first', async () => {
   const world = await createWorldWithUnsentEdit();
 
-  await switchAccount(world, 'Friend');
+  await world.owner.switchAccount('Friend');
 
-  expect(await fetchVisibleWorlds(world.owner)).toHaveLength(1);
-  expect([world.owner.readLine().have, world.readServerLine().have]).toEqual([0, 0]);
+  expect(await world.owner.fetchVisibleWorlds()).toHaveLength(1);
+  expect(world.owner.readWorld(world.worldId).materialLines).toMatchObject([{ have: 0 }]);
+  expect(world.readServerLine().have).toBe(0);
 });
 
 test('unsent edits outlast a second member who uses the device and leaves the world', async () => {
   const world = await createWorldWithUnsentEdit();
-  await switchAccount(world, 'Friend');
+  await world.owner.switchAccount('Friend');
   await world.owner.dispatchOp('line.collect', { amount: 1 });
   await world.scheduler.runUntilSettled(world.owner.engine.worlds.leaveWorld(world.worldId));
 
-  await switchAccount(world, 'Owner');
+  await world.owner.switchAccount('Owner');
 
   expect(world.readServerLine().have).toBe(17);
 });
@@ -103,21 +94,4 @@ test('the worlds of an account appear on a new device', async () => {
   await waitForSync();
 
   expect(secondDevice.readWorld(worldId)).toEqual(owner.readWorld(worldId));
-});
-
-test('deleting an account leaves a local world on each of its devices', async () => {
-  const { owner, friend, scheduler, openDevice, waitForSync } = await createSharedWorld();
-  const secondDevice = await openDevice('Owner');
-  await waitForSync();
-
-  await scheduler.runUntilSettled(owner.engine.accounts.deleteAccount());
-  await secondDevice.launchApp();
-  await waitForSync();
-
-  for (const device of [owner, secondDevice]) {
-    expect(device.engine.state.getState().account).toBeNull();
-    expect(await device.secureStorage.readSecret()).toBeNull();
-    expect(await fetchVisibleWorlds(device)).toMatchObject([{ name: 'Survival', shared: false }]);
-  }
-  expect(friend.readTable('worlds')).toMatchObject([{ ownerId: friend.getAccountId() }]);
 });

@@ -10,6 +10,8 @@ type Unsubscribe = () => void;
 export type SyncNotice =
   | { type: 'refused'; reason: RefusalReason; opCount: number }
   | { type: 'applied'; notice: OpNotice; opCount: number }
+  /** The server no longer has the account, so the device has signed out. */
+  | { type: 'accountRemoved' }
   | { type: 'gameVersionChanged'; worldName: string; gameVersion: string }
   /** Another member removed what holds amounts that this player logged. */
   | { type: 'loggedLineRemoved' | 'loggedListDeleted'; listName: string };

@@ -13,18 +13,18 @@ async function startMockServer(handleRequest) {
 }
 
 test.each([
-  ["a captive portal's page", 200, '<html>Log in to Wi-Fi</html>'],
-  ['JSON of another shape', 200, '{}'],
-  ["a proxy's own 403", 403, '{"message":"Forbidden"}'],
-  ['an empty 502', 502, ''],
-])('%s is a network error, not a success or a refusal', async (_title, status, body) => {
+  ["a captive portal's page", 'NETWORK', 200, '<html>Log in to Wi-Fi</html>'],
+  ["a captive portal's 511", 'NETWORK', 511, '<html>Log in to Wi-Fi</html>'],
+  ['JSON of another shape', 'UNEXPECTED_RESPONSE', 200, '{}'],
+  ["a proxy's own 403", 'UNEXPECTED_RESPONSE', 403, '{"message":"Forbidden"}'],
+  ["a proxy's own 429", 'RATE_LIMITED', 429, 'Too many requests'],
+  ['an empty 502', 'UNAVAILABLE', 502, ''],
+])('%s is %s, not a success or a refusal', async (_title, code, status, body) => {
   const { url } = await startMockServer((_request, response) =>
     response.writeHead(status).end(body),
   );
 
-  await expect(createHttpSyncApi(url).deleteAccount('token')).rejects.toMatchObject({
-    code: 'NETWORK',
-  });
+  await expect(createHttpSyncApi(url).deleteAccount('token')).rejects.toMatchObject({ code });
 });
 
 test.each([

@@ -16,6 +16,8 @@ const DEFAULT_TIMEOUTS = {
   socketIdleTimeoutMs: 60_000,
 };
 
+const CAPTIVE_PORTAL_STATUS = 511;
+
 type HttpOptions = typeof DEFAULT_TIMEOUTS & { baseUrl: string };
 
 /** Loads on first use, because building the schemas would delay the app's start-up. */
@@ -25,6 +27,14 @@ function loadWireModule() {
 
 function createNetworkError(name: EndpointName, problem: string): SyncApiError {
   return new SyncApiError({ code: 'NETWORK', message: `Request ${name} failed: ${problem}.` });
+}
+
+/** Classifies a reply that is not the API's own. No such reply may count as a refusal. */
+function createStatusError(name: EndpointName, status: number): SyncApiError {
+  const message = `Request ${name} failed: unexpected body with status ${status}.`;
+  if (status === CAPTIVE_PORTAL_STATUS) return new SyncApiError({ code: 'NETWORK', message });
+  if (status === 429) return new SyncApiError({ code: 'RATE_LIMITED', message });
+  return new SyncApiError({ code: status >= 500 ? 'UNAVAILABLE' : 'UNEXPECTED_RESPONSE', message });
 }
 
 /** Whether the reply has the endpoint's own fields, so that only values inside them are unknown. */
@@ -60,7 +70,9 @@ async function sendHttpRequest(
       body: body === undefined ? undefined : JSON.stringify(body),
       signal: controller.signal,
     });
-    const payload: unknown = await response.json();
+    const payload: unknown = await response.json().catch((error: unknown) => {
+      throw response.ok ? error : createStatusError(name, response.status);
+    });
     if (response.ok && endpoint.response.allows(payload)) return payload;
     if (response.ok && hasUnknownValues(endpoint.response, payload)) {
       const message = `The response to ${name} has values that this version does not know.`;
@@ -71,7 +83,7 @@ async function sendHttpRequest(
       const code = payload.code === 'NOT_FOUND' ? 'SERVER_TOO_OLD' : payload.code;
       throw new SyncApiError({ ...payload, code });
     }
-    throw createNetworkError(name, `unexpected body with status ${response.status}`);
+    throw createStatusError(name, response.status);
   } catch (error) {
     if (error instanceof SyncApiError) throw error;
     throw createNetworkError(name, controller.signal.aborted ? 'timeout' : 'no readable response');

@@ -16,8 +16,11 @@ import type {
 } from '@village-planner/domain/wire';
 import type { SignInApi } from '../../platform/sign-in/sign-in-provider.ts';
 
-/** `NETWORK`: no connection, a timeout, or an unreadable reply. The request may have been applied. */
-type SyncErrorCode = ErrorCode | 'NETWORK';
+/**
+ * `NETWORK`: no connection, a timeout, or a captive portal. `UNEXPECTED_RESPONSE`: a reply that is
+ * not the API's, such as a proxy's own 400. After either, the request may have been applied.
+ */
+type SyncErrorCode = ErrorCode | 'NETWORK' | 'UNEXPECTED_RESPONSE';
 
 export class SyncApiError extends Error {
   readonly code: SyncErrorCode;

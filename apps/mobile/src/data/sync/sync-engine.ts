@@ -1,6 +1,6 @@
 import { AccountManager } from './account-manager.ts';
 import type { SyncEnvironment } from './environment.ts';
-import { hasErrorCode } from './errors.ts';
+import { classifyFailure, hasErrorCode } from './errors.ts';
 import { attachLocalWorld, attachServerWorld, detachWorld } from './replica/lifecycle.ts';
 import { SyncStateStore } from './sync-state.ts';
 
@@ -25,6 +25,11 @@ function createWorldActions({ store, api }: SyncEnvironment, accounts: AccountMa
       await syncWorld(worldId);
     },
 
+    /** Makes a world whose first share is unfinished local again. It needs no connection. */
+    async cancelShare(worldId: string): Promise<void> {
+      await detachWorld(store, { worldId, accountId: getAccountId() }, 'uploadCancelled');
+    },
+
     /** Resolves with the world's id. The world appears once its download has gone far enough. */
     async joinWorld(code: string): Promise<string> {
       const accountSync = accounts.requireSync();
@@ -38,7 +43,10 @@ function createWorldActions({ store, api }: SyncEnvironment, accounts: AccountMa
     /** Sends the player's last edits first. The world stays on this device as a local one. */
     async leaveWorld(worldId: string): Promise<void> {
       const accountId = getAccountId();
-      await syncWorld(worldId);
+      await syncWorld(worldId).catch((error: unknown) => {
+        // Edits that the server never accepts must not prevent leaving. The copy has them.
+        if (classifyFailure(error) !== 'requestRefused') throw error;
+      });
       try {
         await sendRequest((accessToken) => api.leaveWorld(accessToken, worldId));
       } catch (error) {
@@ -49,7 +57,8 @@ function createWorldActions({ store, api }: SyncEnvironment, accounts: AccountMa
 
     async removeMember(worldId: string, userId: string): Promise<void> {
       await sendRequest((accessToken) => api.removeMember(accessToken, worldId, userId));
-      await syncWorld(worldId);
+      // The member is removed even if this pull fails, and the world's loop retries it.
+      await syncWorld(worldId).catch(() => undefined);
     },
 
     listInvites: (worldId: string) =>
@@ -67,7 +76,7 @@ export interface SyncEngine {
   state: Pick<SyncStateStore, 'getState' | 'subscribe'>;
   accounts: Pick<
     AccountManager,
-    'signIn' | 'flushChanges' | 'signOut' | 'renameAccount' | 'deleteAccount'
+    'signIn' | 'flushChanges' | 'signOut' | 'renameAccount' | 'downloadAllWorlds' | 'deleteAccount'
   >;
   worlds: ReturnType<typeof createWorldActions>;
   stop(): void;

@@ -1,7 +1,7 @@
 import type { Account } from '@village-planner/domain/wire';
+import type { FailureKind } from './errors.ts';
 
-/** With either `…Outdated`, the outbox is paused until the two sides share a protocol version. */
-export type WorldResult = 'succeeded' | 'failed' | 'appOutdated' | 'serverOutdated';
+export type SyncResult = 'succeeded' | FailureKind;
 
 export interface SyncState {
   /** Null when nobody is signed in. */
@@ -9,7 +9,9 @@ export interface SyncState {
   /** The account's worlds stay editable, and sync is paused until the player signs in again. */
   isSessionEnded: boolean;
   /** The result of each world's latest exchange. A world that has had none yet is absent. */
-  worldResults: Readonly<Record<string, WorldResult>>;
+  worldResults: Readonly<Record<string, SyncResult>>;
+  /** The result of the latest request for the account's worlds. */
+  discoveryResult: SyncResult | null;
 }
 
 /** The engine's state, in the shape that `useSyncExternalStore` takes. */
@@ -19,6 +21,7 @@ export class SyncStateStore {
     account: null,
     isSessionEnded: false,
     worldResults: {},
+    discoveryResult: null,
   };
 
   getState = (): SyncState => this.state;
@@ -33,7 +36,11 @@ export class SyncStateStore {
     for (const listener of [...this.listeners]) listener();
   }
 
-  setWorldResult(worldId: string, result: WorldResult): void {
+  setDiscoveryResult(discoveryResult: SyncResult): void {
+    if (this.state.discoveryResult !== discoveryResult) this.updateState({ discoveryResult });
+  }
+
+  setWorldResult(worldId: string, result: SyncResult): void {
     const { worldResults } = this.state;
     if (worldResults[worldId] === result) return;
     this.updateState({ worldResults: { ...worldResults, [worldId]: result } });

@@ -1,7 +1,4 @@
-import { expect, test, vi } from 'vitest';
-import { fetchQueryValue } from '../store/queries/live-query.ts';
-import { observeWorlds } from '../store/queries/worlds.ts';
-import { SyncApiError } from './sync-api.ts';
+import { expect, test } from 'vitest';
 import { createLocalWorld, createSharedWorld, MINUTE_MS } from './test-support/shared-world.ts';
 
 /** More lines than one chunk or one page holds. */
@@ -35,9 +32,8 @@ test('a first share resumes after a restart, and edits made meanwhile count once
 });
 
 test('a refused first share leaves the world local, with the edits made meanwhile', async () => {
-  const { owner, worldId, backend, scheduler } = await createLocalWorld();
-  const error = new SyncApiError({ code: 'SNAPSHOT_REFUSED', message: 'Injected.' });
-  vi.spyOn(backend.api, 'uploadSnapshotChunk').mockRejectedValue(error);
+  const { owner, worldId, failRequests, scheduler } = await createLocalWorld();
+  failRequests('uploadSnapshotChunk', 'SNAPSHOT_REFUSED');
 
   const sharing = owner.engine.worlds.shareWorld(worldId);
   await owner.dispatchOp('line.collect', { amount: 16 });
@@ -53,7 +49,7 @@ test('a joined world stays hidden until all its lines have arrived', async () =>
   await scheduler.runUntilSettled(owner.engine.worlds.shareWorld(worldId));
   const device = await openDevice('Owner');
 
-  while ((await fetchQueryValue(observeWorlds(device.store))).length === 0) {
+  while ((await device.fetchVisibleWorlds()).length === 0) {
     await scheduler.advanceTime(10);
   }
 

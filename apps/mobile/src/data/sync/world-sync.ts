@@ -11,7 +11,8 @@ import { hasErrorCode } from './errors.ts';
 import { getOpNotices } from './notices.ts';
 import { watchPulledRows } from './pull-notices.ts';
 import { applySyncResponse, type Exchange } from './replica/apply-response.ts';
-import { detachWorld, markUploadComplete } from './replica/lifecycle.ts';
+import { fetchFallbackCopy, stageFallbackPurge } from './replica/copies.ts';
+import { attachServerWorld, detachWorld, markUploadComplete } from './replica/lifecycle.ts';
 import { pruneAcknowledgedOps, queryOutbox } from './replica/outbox.ts';
 import { FullPull, resetReplica } from './replica/recovery.ts';
 import { SyncApiError } from './sync-api.ts';
@@ -21,16 +22,10 @@ const OPS_PER_EXCHANGE = 250;
 const PRUNE_INTERVAL_MS = 24 * 60 * 60 * 1000;
 
 /** Returns null for a failure that is worth a retry. */
-function getDetachReason(error: unknown, replica: Replica): DetachReason | null {
-  if (replica.uploadId !== null) {
-    return hasErrorCode(
-      error,
-      'SNAPSHOT_REFUSED',
-      'FORBIDDEN',
-      'INVALID_REQUEST',
-      'TOO_LARGE',
-      'WORLD_LIMIT',
-    )
+function getDetachReason(error: unknown, isUploading: boolean): DetachReason | null {
+  if (isUploading) {
+    if (hasErrorCode(error, 'WORLD_LIMIT')) return 'worldLimit';
+    return hasErrorCode(error, 'SNAPSHOT_REFUSED', 'FORBIDDEN', 'INVALID_REQUEST', 'TOO_LARGE')
       ? 'uploadRefused'
       : null;
   }
@@ -57,7 +52,7 @@ export class WorldSync {
     const { store } = this.environment;
     const { accountId } = this.session;
     const replica = await store.tables.replicas.fetchRow(this.worldId);
-    if (!replica) return false;
+    if (!replica) return this.reattachWorld();
     try {
       // Another account that uses this device is also a member, and holds the device's copy.
       if (replica.accountId !== accountId) await this.pullWholeWorld();
@@ -65,11 +60,22 @@ export class WorldSync {
       else return await this.exchangeOrRecover(replica);
       return true;
     } catch (error) {
-      const reason = getDetachReason(error, replica);
+      const isUploading = replica.accountId === accountId && replica.uploadId !== null;
+      const reason = getDetachReason(error, isUploading);
       if (reason === null) throw error;
       await detachWorld(store, { worldId: this.worldId, accountId }, reason);
       return false;
     }
+  }
+
+  /** Another account took over the replica and then left. Resolves with true if a download follows. */
+  private async reattachWorld(): Promise<boolean> {
+    const { store } = this.environment;
+    const { worldId } = this;
+    const { accountId } = this.session;
+    if (!(await fetchFallbackCopy(store, { worldId, accountId }))) return false;
+    await attachServerWorld(store, worldId, accountId);
+    return true;
   }
 
   private async uploadSnapshot(uploadId: string): Promise<void> {
@@ -97,7 +103,7 @@ export class WorldSync {
     try {
       const response = await this.exchangeOrPull(replica, entries);
       if (response.hasMore || (await this.queryPendingEntries(replica, 1)).length > 0) return true;
-      await this.pruneOutbox(replica, response.serverTime);
+      await this.pruneRecoveryData(replica, response.serverTime);
       return false;
     } catch (error) {
       if (!hasErrorCode(error, 'CURSOR_MISMATCH')) throw error;
@@ -152,10 +158,13 @@ export class WorldSync {
     return response;
   }
 
-  private async pruneOutbox(replica: Replica, serverTime: number): Promise<void> {
+  private async pruneRecoveryData(replica: Replica, serverTime: number): Promise<void> {
     if (serverTime < this.nextPruneTime) return;
     this.nextPruneTime = serverTime + PRUNE_INTERVAL_MS;
-    await pruneAcknowledgedOps(this.environment.store, replica, serverTime);
+    const { store } = this.environment;
+    const key = { worldId: replica.id, accountId: replica.accountId };
+    await store.write((transaction) => stageFallbackPurge(store, transaction, key));
+    await pruneAcknowledgedOps(store, replica, serverTime);
   }
 
   /** Stores nothing before the last page, so an interruption leaves the device's copy whole. */

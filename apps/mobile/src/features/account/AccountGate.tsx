@@ -13,8 +13,6 @@ import { useDisplayNameForm } from './use-display-name-form.ts';
 interface AccountGateProps {
   signInTitle: string;
   signInMessage: string;
-  /** True when the server cannot be reached although the device has a network. */
-  isServerUnreachable?: boolean;
   children: ReactNode;
 }
 
@@ -64,7 +62,7 @@ export function AccountGate(props: AccountGateProps) {
   }
   return (
     <>
-      {(!isOnline || props.isServerUnreachable) && (
+      {!isOnline && (
         <Notice
           tone="warning"
           icon={WifiOff}

@@ -1,8 +1,11 @@
 import type { Account } from '@village-planner/domain/wire';
+import Copy from 'lucide-react-native/icons/copy';
 import LogOut from 'lucide-react-native/icons/log-out';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useQuery } from '../../data/store/hooks/use-query.ts';
+import { observeOrphanedCopyCount } from '../../data/sync/replica/queries.ts';
 import { useTranslation } from '../../i18n/index.ts';
 import {
   Button,
@@ -20,6 +23,7 @@ import {
   TextField,
 } from '../../ui/index.ts';
 import { ActionError } from './ActionError.tsx';
+import { DeletionStatus } from './DeletionStatus.tsx';
 import {
   useAccount,
   useIsSharingAvailable,
@@ -27,6 +31,8 @@ import {
   useSyncState,
 } from './sharing-context.ts';
 import { SignInButton } from './SignInButton.tsx';
+import { useAccountDeletion } from './use-account-deletion.ts';
+import { useAdoptCopies } from './use-adopt-copies.ts';
 import { useDisplayNameForm } from './use-display-name-form.ts';
 import { useServerAction } from './use-server-action.ts';
 
@@ -60,7 +66,9 @@ function SignedInAccount({ account }: { account: Account }) {
   const { accounts } = useSyncEngine();
   const isSessionEnded = useSyncState()?.isSessionEnded;
   const signOut = useServerAction();
-  const deletion = useServerAction();
+  const deletion = useAccountDeletion();
+  const adoptCopies = useAdoptCopies();
+  const orphanedCopyCount = useQuery(observeOrphanedCopyCount) ?? 0;
   const [openSheet, setOpenSheet] = useState<'name' | 'delete' | { unsentCount: number }>();
   const closeSheet = () => setOpenSheet(undefined);
   const name = account.displayName || t('store:unnamedMember');
@@ -69,11 +77,6 @@ function SignedInAccount({ account }: { account: Account }) {
     const unsentCount = await accounts.flushChanges();
     if (unsentCount > 0) setOpenSheet({ unsentCount });
     else await accounts.signOut();
-  }
-
-  async function deleteAccount() {
-    await accounts.deleteAccount();
-    showToast({ message: t('account.deleted') });
   }
 
   return (
@@ -91,6 +94,14 @@ function SignedInAccount({ account }: { account: Account }) {
             onPress={() => setOpenSheet('name')}
           />
         )}
+        {orphanedCopyCount > 0 && (
+          <Row
+            icon={Copy}
+            title={t('copies.adopt')}
+            subtitle={t('copies.orphaned', { count: orphanedCopyCount })}
+            onPress={adoptCopies}
+          />
+        )}
         <Row
           icon={LogOut}
           title={t('account.signOut')}
@@ -102,12 +113,13 @@ function SignedInAccount({ account }: { account: Account }) {
             isDestructive
             icon={UserX}
             title={t('account.delete')}
-            subtitle={deletion.isPending ? t('account.deleting') : undefined}
+            subtitle={deletion.isPending && !deletion.cancelDeletion ? t('account.deleting') : undefined}
             onPress={() => setOpenSheet('delete')}
           />
         )}
       </RowGroup>
-      <ActionError message={signOut.errorMessage ?? deletion.errorMessage} />
+      <ActionError message={signOut.errorMessage} />
+      <DeletionStatus deletion={deletion} />
 
       {openSheet === 'name' && <NameSheet displayName={account.displayName} onClose={closeSheet} />}
       {openSheet === 'delete' && (
@@ -116,7 +128,7 @@ function SignedInAccount({ account }: { account: Account }) {
           title={t('account.deleteTitle')}
           message={t('account.deleteMessage')}
           confirmLabel={t('account.delete')}
-          onConfirm={() => deletion.runAction(deleteAccount)}
+          onConfirm={() => deletion.startDeletion()}
           onClose={closeSheet}
         />
       )}

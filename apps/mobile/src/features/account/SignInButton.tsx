@@ -93,6 +93,9 @@ export function SignInButton() {
           {retryButton}
         </Notice>
       )}
+      <Text variant="caption" color="muted" align="center">
+        {t('signIn.appleAccount')}
+      </Text>
       <SignInTerms />
     </View>
   );

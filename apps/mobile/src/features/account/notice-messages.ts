@@ -11,6 +11,8 @@ export function getNoticeMessage(notice: SyncNotice): string {
       return notice.reason === 'GONE'
         ? t('gone', { count: notice.opCount })
         : t('refused', { count: notice.opCount, reason: getRefusalMessage(notice.reason) });
+    case 'accountRemoved':
+      return i18n.t('account.removed', { ns: 'sharing' });
     case 'gameVersionChanged':
       return t(notice.type, { name: notice.worldName, gameVersion: notice.gameVersion });
     case 'loggedLineRemoved':

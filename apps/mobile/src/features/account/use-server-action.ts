@@ -1,42 +1,33 @@
 import { LIMITS } from '@village-planner/domain';
 import { useRef, useState } from 'react';
+import { AccountDeletionError, classifyFailure } from '../../data/sync/errors.ts';
 import { SyncApiError } from '../../data/sync/sync-api.ts';
 import { useTranslation } from '../../i18n/index.ts';
 import { playHaptic } from '../../ui/index.ts';
 
 function getErrorKey(error: unknown) {
-  if (!(error instanceof SyncApiError)) return 'unknown';
+  if (!(error instanceof SyncApiError)) return classifyFailure(error);
   switch (error.code) {
-    case 'NETWORK':
-      return 'offline';
     case 'INVITE_INVALID':
       return 'inviteInvalid';
     case 'WORLD_FULL':
       return 'worldFull';
     case 'WORLD_LIMIT':
       return 'worldLimit';
-    case 'CLIENT_TOO_OLD':
-      return 'appOutdated';
-    case 'SERVER_TOO_OLD':
-      return 'serverOutdated';
-    case 'RATE_LIMITED':
-      return 'rateLimited';
-    case 'SESSION_ENDED':
-    case 'ACCOUNT_UNKNOWN':
-      return 'sessionEnded';
     case 'FORBIDDEN':
       return error.reason === 'OWNER_ONLY' ? 'ownerOnly' : 'notMember';
-    case 'INTERNAL':
-    case 'UNAVAILABLE':
-      return 'serverUnavailable';
-    default:
+    case 'SIGN_IN_FAILED':
       return 'unknown';
+    default:
+      return classifyFailure(error);
   }
 }
 
 export function useErrorMessage(): (error: unknown) => string {
   const { t } = useTranslation('sharing');
-  return (error) => t(`errors.${getErrorKey(error)}`, { max: LIMITS.membersPerWorld });
+  const describeError = (error: unknown) =>
+    t(`errors.${getErrorKey(error)}`, { max: LIMITS.membersPerWorld });
+  return (error) => describeError(error instanceof AccountDeletionError ? error.cause : error);
 }
 
 /** Runs one action at a time, and keeps its failure in the player's words. */
@@ -66,6 +57,7 @@ export function useServerAction() {
   return {
     runAction,
     isPending,
+    error: failure?.error,
     errorMessage: failure && getErrorMessage(failure.error),
     clearError: () => setFailure(undefined),
   };

@@ -15,7 +15,7 @@ export type StackParamList = {
   GuideReader: { guideId: string; worldId?: string; step?: number };
   ImportList: { worldId: string; listId?: string };
   ItemDetail: { itemId: string; worldId?: string; gameVersion?: string; recipeId?: string };
-  Join: { code?: string } | undefined;
+  Join: { code?: string; fragment?: string } | undefined;
   Licenses: undefined;
   ListDetail: { worldId: string; listId: string; view?: 'list' | 'gather' | 'craft' };
   Member: { worldId: string; memberId: string };

@@ -9,7 +9,8 @@ import { useServices } from '../../data/services.ts';
 import { useFormatters, useTranslation } from '../../i18n/index.ts';
 import { shareMessage } from '../../platform/share-message';
 import { Button, Card, createStyles, radii, showToast, spacing, Text } from '../../ui/index.ts';
-import { formatInviteCode, getJoinPath } from './invite-text.ts';
+import { useAccount } from '../account/sharing-context.ts';
+import { formatInviteCode, formatInviteFragment, getJoinPath } from './invite-text.ts';
 
 interface InviteCardProps {
   invite: Invite;
@@ -17,7 +18,7 @@ interface InviteCardProps {
   onRevoke: () => void;
 }
 
-function createInviteLink(code: string, webAppUrl: string | undefined): string {
+function createJoinUrl(code: string, webAppUrl: string | undefined): string {
   const path = getJoinPath(code);
   return webAppUrl ? new URL(path, webAppUrl).href : createURL(path);
 }
@@ -27,7 +28,9 @@ export function InviteCard({ invite, worldName, onRevoke }: InviteCardProps) {
   const styles = useStyles();
   const { formatDate, formatTime } = useFormatters();
   const code = formatInviteCode(invite.code);
-  const link = createInviteLink(invite.code, useServices().sharing?.webAppUrl);
+  const joinUrl = createJoinUrl(invite.code, useServices().sharing?.webAppUrl);
+  const senderName = useAccount()?.displayName ?? null;
+  const link = `${joinUrl}#${formatInviteFragment({ worldName, senderName })}`;
 
   async function copyText(text: string, confirmation: string) {
     const isCopied = await setStringAsync(text).catch(() => false);

@@ -1,15 +1,17 @@
-import { INVITE_CODE_LENGTH } from '@village-planner/domain/wire';
-import { useEffect, useState } from 'react';
-import { useWorld } from '../../data/store/hooks/use-rows.ts';
+import { INVITE_CODE_LENGTH, parseInviteCode } from '@village-planner/domain/wire';
+import { useState } from 'react';
 import { useTranslation } from '../../i18n/index.ts';
-import { Button, playHaptic, TextField } from '../../ui/index.ts';
+import { Button, TextField } from '../../ui/index.ts';
 import { useSyncEngine } from '../account/sharing-context.ts';
 import { useServerAction } from '../account/use-server-action.ts';
 import { useAppNavigation } from '../navigation/index.ts';
-import { extractInviteCode, formatInviteCode } from './invite-text.ts';
+import { extractInvitationDetails, extractInviteCode, formatInviteCode } from './invite-text.ts';
+import { JoinProgress } from './JoinProgress.tsx';
 
 interface JoinFormProps {
   initialCode?: string;
+  /** The name that the link gave the world of `initialCode`. */
+  initialWorldName?: string;
   /** True where joining is the screen's main action. */
   isPrimary?: boolean;
 }
@@ -19,7 +21,7 @@ function formatIfCode(text: string): string {
   return code === null ? text : formatInviteCode(code);
 }
 
-export function JoinForm({ initialCode = '', isPrimary = false }: JoinFormProps) {
+export function JoinForm({ initialCode = '', initialWorldName, isPrimary = false }: JoinFormProps) {
   const { t } = useTranslation('sharing');
   const navigation = useAppNavigation();
   const { worlds } = useSyncEngine();
@@ -27,16 +29,23 @@ export function JoinForm({ initialCode = '', isPrimary = false }: JoinFormProps)
   const [input, setInput] = useState(() => formatIfCode(initialCode));
   const [isMalformed, setIsMalformed] = useState(false);
   const [joinedWorldId, setJoinedWorldId] = useState<string>();
-  const downloadedWorldId = useWorld(joinedWorldId)?.id;
+  const [invitation, setInvitation] = useState({
+    code: extractInviteCode(initialCode),
+    worldName: initialWorldName,
+  });
+  const code = extractInviteCode(input);
 
-  useEffect(() => {
-    if (downloadedWorldId === undefined) return;
-    playHaptic('success');
-    navigation.replace('WorldHome', { worldId: downloadedWorldId });
-  }, [downloadedWorldId, navigation]);
+  function changeInput(text: string) {
+    const details = extractInvitationDetails(text);
+    if (details) setInvitation({ code: extractInviteCode(text), worldName: details.worldName });
+    // A pasted invitation shrinks to its code. A typed code is left alone, so the caret stays put.
+    setInput(parseInviteCode(text) === null ? formatIfCode(text) : text);
+    setIsMalformed(false);
+    setJoinedWorldId(undefined);
+    clearError();
+  }
 
   function submitCode() {
-    const code = extractInviteCode(input);
     setIsMalformed(code === null);
     if (code !== null) runAction(async () => setJoinedWorldId(await worlds.joinWorld(code)));
   }
@@ -50,7 +59,7 @@ export function JoinForm({ initialCode = '', isPrimary = false }: JoinFormProps)
         size={isPrimary ? 'large' : 'regular'}
         value={input}
         placeholder="XXXX-XXXX"
-        hint={joinedWorldId ? t('join.downloading') : t('join.hint', codeLength)}
+        hint={t('join.hint', codeLength)}
         error={isMalformed ? t('join.malformed', codeLength) : errorMessage}
         autoFocus={isPrimary && initialCode === ''}
         autoCapitalize="characters"
@@ -59,20 +68,24 @@ export function JoinForm({ initialCode = '', isPrimary = false }: JoinFormProps)
         spellCheck={false}
         enterKeyHint="go"
         onSubmitEditing={submitCode}
-        onChangeText={(text) => {
-          // A pasted link shrinks to its code. Typed text is left alone, so the caret stays put.
-          setInput(text.includes('/') ? formatIfCode(text) : text);
-          setIsMalformed(false);
-          setJoinedWorldId(undefined);
-          clearError();
-        }}
+        onChangeText={changeInput}
       />
-      <Button
-        variant={isPrimary ? 'primary' : 'tinted'}
-        label={t('join.submit')}
-        isLoading={isPending || joinedWorldId !== undefined}
-        onPress={submitCode}
-      />
+      {joinedWorldId === undefined ? (
+        <Button
+          variant={isPrimary ? 'primary' : 'tinted'}
+          label={t('join.submit')}
+          isLoading={isPending}
+          onPress={submitCode}
+        />
+      ) : (
+        <>
+          <JoinProgress
+            worldId={joinedWorldId}
+            expectedName={invitation.code === code ? invitation.worldName : undefined}
+          />
+          <Button variant="outline" label={t('join.stopWaiting')} onPress={() => navigation.popToTop()} />
+        </>
+      )}
     </>
   );
 }

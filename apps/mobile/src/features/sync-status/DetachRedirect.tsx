@@ -14,16 +14,18 @@ export function DetachRedirect() {
   const navigation = use(NavigationContainerRefContext);
 
   useEffect(() => {
-    const subscription = tables.detachNotices.changes.subscribe((notices) => {
+    async function leadToNotice() {
       const route = navigation?.getCurrentRoute();
-      for (const notice of notices.values()) {
-        if (!notice || route?.name === 'WorldList') continue;
-        if (getRouteWorldId(route) === notice.id) {
-          navigation?.resetRoot({ routes: [{ name: 'worlds' }] });
-        } else {
-          showToast({ message: i18n.t('detached.toast', { ns: 'sharing' }) });
-        }
+      if (route?.name === 'WorldList') return;
+      const worldId = getRouteWorldId(route);
+      if (worldId !== undefined && !(await tables.worlds.fetchRow(worldId))) {
+        navigation?.resetRoot({ routes: [{ name: 'worlds' }] });
+      } else {
+        showToast({ message: i18n.t('detached.toast', { ns: 'sharing' }) });
       }
+    }
+    const subscription = tables.detachNotices.changes.subscribe((notices) => {
+      if ([...notices.values()].some(Boolean)) void leadToNotice();
     });
     return () => subscription.unsubscribe();
   }, [navigation, tables]);

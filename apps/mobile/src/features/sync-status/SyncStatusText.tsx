@@ -13,8 +13,7 @@ export function useSyncProblem(worldId: string) {
   if (state?.isSessionEnded) return 'sessionEnded';
   if (!isOnline) return 'offline';
   const result = state?.worldResults[worldId] ?? 'succeeded';
-  if (result === 'succeeded') return null;
-  return result === 'failed' ? 'unreachable' : result;
+  return result === 'succeeded' ? null : result;
 }
 
 /** Returns null for a local world. */

@@ -13,7 +13,7 @@ export type MonitorEvent =
       type: 'syncFailure';
       operation: SyncOperation;
       /** `LOCAL`: the failure was on this device. */
-      code: ErrorCode | 'NETWORK' | 'LOCAL';
+      code: ErrorCode | 'NETWORK' | 'UNEXPECTED_RESPONSE' | 'LOCAL';
       error: RedactedError;
     }
   | { type: 'slowCatalogLoad'; part: CatalogPart; durationMs: number };

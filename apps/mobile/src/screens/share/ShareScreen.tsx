@@ -4,20 +4,21 @@ import { useSelfMemberId } from '../../data/store/hooks/use-rows.ts';
 import { AccountGate } from '../../features/account/AccountGate.tsx';
 import { ActionError } from '../../features/account/ActionError.tsx';
 import { PromptCard } from '../../features/account/PromptCard.tsx';
-import { useSyncEngine, useSyncState } from '../../features/account/sharing-context.ts';
+import { useSyncEngine } from '../../features/account/sharing-context.ts';
 import { useServerAction } from '../../features/account/use-server-action.ts';
 import type { ScreenProps } from '../../features/navigation/index.ts';
 import { InviteSection } from '../../features/share/InviteSection.tsx';
 import { JoinForm } from '../../features/share/JoinForm.tsx';
 import { MemberSection } from '../../features/share/MemberSection.tsx';
-import { useSyncStatusText } from '../../features/sync-status/SyncStatusText.tsx';
+import { UploadStatus } from '../../features/share/UploadStatus.tsx';
+import { SyncFailureNotice } from '../../features/sync-status/SyncFailureNotice.tsx';
+import { useSyncProblem, useSyncStatusText } from '../../features/sync-status/SyncStatusText.tsx';
 import { WorldGate } from '../../features/worlds/WorldGate.tsx';
 import { joinDetails, useTranslation } from '../../i18n/index.ts';
 import {
   Button,
   Card,
   Header,
-  LoadingState,
   Screen,
   ScreenScrollView,
   SectionLabel,
@@ -29,6 +30,7 @@ function WorldSharing({ world }: { world: World }) {
   const { worlds } = useSyncEngine();
   const { runAction, isPending, errorMessage } = useServerAction();
   const selfId = useSelfMemberId(world.id);
+  const problem = useSyncProblem(world.id);
 
   async function shareAndInvite() {
     await worlds.shareWorld(world.id);
@@ -43,11 +45,11 @@ function WorldSharing({ world }: { world: World }) {
         title={t('share.promptTitle')}
         message={t('share.promptMessage', { max: LIMITS.membersPerWorld })}
       >
-        {world.shared || isPending ? (
-          <LoadingState label={t('share.uploading')} />
+        {world.shared ? (
+          <UploadStatus worldId={world.id} />
         ) : (
           <>
-            <Button label={t('share.start')} onPress={() => runAction(shareAndInvite)} />
+            <Button label={t('share.start')} isLoading={isPending} onPress={() => runAction(shareAndInvite)} />
             <ActionError message={errorMessage} />
           </>
         )}
@@ -56,6 +58,9 @@ function WorldSharing({ world }: { world: World }) {
   }
   return (
     <>
+      {problem !== null && problem !== 'offline' && (
+        <SyncFailureNotice title={t('share.syncFailed')} failure={problem} worldId={world.id} />
+      )}
       <SectionLabel>{t('invite.title')}</SectionLabel>
       {world.ownerId === selfId ? (
         <InviteSection world={world} />
@@ -73,7 +78,6 @@ export function ShareScreen({ route }: ScreenProps<'Share'>) {
   const { t } = useTranslation('sharing');
   const { worldId } = route.params;
   const statusText = useSyncStatusText(worldId);
-  const isServerUnreachable = useSyncState()?.worldResults[worldId] === 'failed';
   return (
     <WorldGate worldId={worldId}>
       {(world) => (
@@ -83,7 +87,6 @@ export function ShareScreen({ route }: ScreenProps<'Share'>) {
             <AccountGate
               signInTitle={t('share.signInTitle')}
               signInMessage={t('share.signInMessage')}
-              isServerUnreachable={isServerUnreachable}
             >
               <WorldSharing world={world} />
               <SectionLabel>{t('join.title')}</SectionLabel>

@@ -47,11 +47,10 @@ export interface OutboxEntry {
 }
 
 export type DetachReason =
-  'membershipEnded' | 'worldDeleted' | 'worldUnknown' | 'accountUnknown' | 'uploadRefused';
+  'membershipEnded' | 'worldDeleted' | 'worldUnknown' | 'accountUnknown' | 'sharingStopped' | 'uploadRefused' | 'uploadCancelled' | 'worldLimit';
 
 /** Says why a shared world became a local one, until the player has read it. */
 export interface DetachNotice {
-  /** The id that the world had while it was shared. */
   id: string;
   /** The id of the local world. */
   worldId: string;

@@ -1,4 +1,5 @@
 import { distinctUntilChanged, map } from 'rxjs';
+import type { Setting } from '../database/rows.ts';
 import type { Transaction } from '../database/transaction.ts';
 import type { Store } from '../store.ts';
 import { shareQuery } from './live-query.ts';
@@ -27,12 +28,18 @@ export function defineWorldSetting<Value>(name: string, defaultValue: Value) {
       map((setting) => (setting ? (setting.value as Value) : defaultValue)),
     );
 
+  const indexByWorldId = (rows: readonly Setting[]) =>
+    new Map(rows.map(({ worldId, value }) => [worldId, value as Value]));
+
   /** The stored values by world id, for a setting that has no list. */
   const observeAllValues = shareQuery((store) =>
     store.tables.settings
       .observeRows({ name })
-      .pipe(map((rows) => new Map(rows.map(({ worldId, value }) => [worldId, value as Value])))),
+      .pipe(map(indexByWorldId)),
   );
+
+  const fetchAllValues = async (store: Store) =>
+    indexByWorldId(await store.tables.settings.fetchRows({ name }));
 
   const stageValue = (transaction: Transaction, scope: SettingScope, value: Value) =>
     transaction.putRow('settings', {
@@ -45,5 +52,5 @@ export function defineWorldSetting<Value>(name: string, defaultValue: Value) {
   const saveValue = (store: Store, scope: SettingScope, value: Value) =>
     store.write((transaction) => stageValue(transaction, scope, value));
 
-  return { observeValue, observeAllValues, stageValue, saveValue };
+  return { observeValue, observeAllValues, fetchAllValues, stageValue, saveValue };
 }

@@ -2,22 +2,26 @@ import { LOCAL_MEMBER_ID } from '@village-planner/domain';
 import { combineLatest, distinctUntilChanged, map } from 'rxjs';
 import { hasSameItems } from '../database/model-table.ts';
 import type { Store } from '../store.ts';
+import { copyOrigins, isCopyVisible } from './copy-origins.ts';
 import { shareQuery } from './live-query.ts';
 import { observeAccountId } from './settings.ts';
 
-const observeReplicas = shareQuery((store) => store.tables.replicas.observeRows());
+export const observeReplicas = shareQuery((store) => store.tables.replicas.observeRows());
 
-/** The local worlds and the signed-in account's shared worlds, oldest first. */
+/** The local worlds and the signed-in account's shared worlds and copies, oldest first. */
 export const observeWorlds = shareQuery((store) =>
   combineLatest([
     store.tables.worlds.observeRows({ deleted: false }, { sortBy: 'createdAt' }),
     observeReplicas(store),
     observeAccountId(store),
+    copyOrigins.observeAllValues(store),
   ]).pipe(
-    map(([worlds, replicas, accountId]) =>
+    map(([worlds, replicas, accountId, origins]) =>
       worlds.filter((world) => {
         const replica = replicas.find(({ id }) => id === world.id);
-        return !replica || (replica.accountId === accountId && !replica.isDownloading);
+        if (replica) return replica.accountId === accountId && !replica.isDownloading;
+        const origin = origins.get(world.id);
+        return !origin || isCopyVisible(origin, accountId);
       }),
     ),
     distinctUntilChanged(hasSameItems),

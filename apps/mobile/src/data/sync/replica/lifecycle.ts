@@ -1,10 +1,14 @@
 import type { DetachReason, Replica } from '../../store/database/rows.ts';
 import type { Transaction } from '../../store/database/transaction.ts';
-import { LocalCopyWriter, purgeAbandonedWorlds } from '../../store/local-copy.ts';
+import { purgeAbandonedWorlds } from '../../store/local-copy.ts';
 import { stageHistoryDeletion, stageWorldPurge } from '../../store/purge.ts';
+import { defineWorldSetting } from '../../store/queries/world-settings.ts';
 import type { Store } from '../../store/store.ts';
-import { visitWorldPages } from '../../store/world-pages.ts';
+import { stageFallbackPromotion, writeCopy, type AccountWorldKey } from './copies.ts';
 import { writeUploadChunks } from './upload-chunks.ts';
+
+/** The account that cancelled a first share, which the server may have completed nonetheless. */
+export const cancelledUploads = defineWorldSetting<string | null>('cancelledUpload', null);
 
 function createReplica(worldId: string, accountId: string): Replica {
   return {
@@ -56,12 +60,11 @@ export function markUploadComplete(store: Store, worldId: string): Promise<void>
   });
 }
 
-/** Another account on this device may still be a member, so its outbox stays. */
+/** Another account on this device may still be a member, so the clock of its outbox stays. */
 async function stageReplicaPurge(transaction: Transaction, replica: Replica): Promise<void> {
   const { outbox, opClocks } = transaction.tables;
   const { id: worldId, accountId } = replica;
   await stageWorldPurge(transaction, worldId);
-  stageHistoryDeletion(transaction, 'outbox', { worldId, accountId });
   const [otherEntry] = await outbox.fetchRows({ worldId }, 'and accountId != ? limit 1', [
     accountId,
   ]);
@@ -69,29 +72,43 @@ async function stageReplicaPurge(transaction: Transaction, replica: Replica): Pr
   if (clock && otherEntry) transaction.putRow('opClocks', clock);
 }
 
+/** Nobody can remove a world's only member, so that member stopped sharing it. */
+async function resolveDetachReason(
+  { tables }: Store,
+  { id: worldId, accountId }: Replica,
+  reason: DetachReason | null,
+): Promise<DetachReason | null> {
+  if (reason !== 'membershipEnded') return reason;
+  const members = await tables.members.fetchRows({ worldId });
+  const [firstMember, ...otherMembers] = members.filter(({ leftAt }) => leftAt === null);
+  return firstMember?.userId === accountId && otherMembers.length === 0 ? 'sharingStopped' : reason;
+}
+
 /**
  * Turns the account's shared world into a local one under fresh ids, unsent edits included. A world
- * that the player deleted, or never saw, is only removed. A null `reason` leaves no notice. The
+ * that the player deleted, or never saw, is only removed. A null `cause` leaves no notice. The
  * shared world stays whole until the one batch that replaces it with the finished copy.
  */
 export async function detachWorld(
   store: Store,
-  { worldId, accountId }: { worldId: string; accountId: string },
-  reason: DetachReason | null,
+  key: AccountWorldKey,
+  cause: DetachReason | null,
 ): Promise<void> {
+  const { worldId, accountId } = key;
   await purgeAbandonedWorlds(store);
   await store.write(async (transaction) => {
     const replica = await store.tables.replicas.fetchRow(worldId);
-    if (replica?.accountId !== accountId) return;
-    const world = await store.tables.worlds.fetchRow(worldId);
-    if (world && !world.deleted && !replica.isDownloading) {
-      const writer = new LocalCopyWriter(store, transaction, accountId);
-      await visitWorldPages(store, worldId, ({ table, rows }) =>
-        writer.writeChunk({ [table]: rows }),
-      );
-      const copy = writer.stageWorld();
-      if (reason) transaction.putRow('detachNotices', { id: worldId, worldId: copy.id, reason });
+    let reason = cause;
+    let copyId: string | null = null;
+    if (replica?.accountId === accountId) {
+      reason = await resolveDetachReason(store, replica, cause);
+      const kind = reason === 'sharingStopped' || reason === 'uploadCancelled' ? 'unshared' : 'copy';
+      copyId = await writeCopy(store, transaction, replica, kind);
+      await stageReplicaPurge(transaction, replica);
     }
-    await stageReplicaPurge(transaction, replica);
+    copyId ??= await stageFallbackPromotion(store, transaction, key);
+    stageHistoryDeletion(transaction, 'outbox', { worldId, accountId });
+    if (reason === 'uploadCancelled') cancelledUploads.stageValue(transaction, key, accountId);
+    if (reason && copyId) transaction.putRow('detachNotices', { id: copyId, worldId: copyId, reason });
   });
 }

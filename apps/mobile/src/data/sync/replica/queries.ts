@@ -1,4 +1,9 @@
+import { combineLatest, map } from 'rxjs';
+import { copyOrigins } from '../../store/queries/copy-origins.ts';
 import { observeFetchedValue, shareQuery } from '../../store/queries/live-query.ts';
+import { observeAccountId } from '../../store/queries/settings.ts';
+import { observeReplicas } from '../../store/queries/worlds.ts';
+import type { Store } from '../../store/store.ts';
 import { countUnsentOps } from './outbox.ts';
 
 export const observeUnsentOpCount = shareQuery((store, worldId: string, accountId: string) =>
@@ -8,3 +13,51 @@ export const observeUnsentOpCount = shareQuery((store, worldId: string, accountI
 );
 
 export const observeDetachNotices = shareQuery((store) => store.tables.detachNotices.observeRows());
+
+function observeOwnership(store: Store) {
+  return combineLatest({
+    replicas: observeReplicas(store),
+    origins: copyOrigins.observeAllValues(store),
+    accountId: observeAccountId(store),
+  });
+}
+
+/** For a world that `observeWorlds` leaves out, says why. */
+export function observeHiddenReason(store: Store, worldId: string) {
+  return observeOwnership(store).pipe(
+    map(({ replicas, origins, accountId }) => {
+      const replica = replicas.find(({ id }) => id === worldId);
+      const origin = origins.get(worldId);
+      const holderId = (replica ?? origin)?.accountId;
+      if (holderId === undefined) return 'missing';
+      if (holderId === accountId) return replica?.isDownloading ? 'downloading' : 'missing';
+      if (accountId === null) return 'signedOut';
+      return !replica && origin?.isAccountDeleted ? 'deletedAccount' : 'otherAccount';
+    }),
+  );
+}
+
+export const observeDownloadingWorldIds = shareQuery((store) =>
+  observeOwnership(store).pipe(
+    map(({ replicas, accountId }) =>
+      replicas
+        .filter((replica) => replica.isDownloading && replica.accountId === accountId)
+        .map(({ id }) => id),
+    ),
+  ),
+);
+
+/** Counts the copies of deleted accounts, other than the signed-in account's own. */
+export function observeOrphanedCopyCount(store: Store) {
+  return observeOwnership(store).pipe(
+    map(
+      ({ replicas, origins, accountId }) =>
+        [...origins].filter(
+          ([worldId, origin]) =>
+            origin?.isAccountDeleted &&
+            origin.accountId !== accountId &&
+            !replicas.some(({ id }) => id === worldId),
+        ).length,
+    ),
+  );
+}

@@ -1,6 +1,7 @@
 import { fetchAppliedOpIds, mapTables, TABLE_NAMES, type RowSet } from '@village-planner/domain';
 import { encodeRow } from '../../store/database/columns.ts';
 import type { OutboxEntry } from '../../store/database/rows.ts';
+import { purgeAbandonedWorlds } from '../../store/local-copy.ts';
 import { getConfirmedRowId, indexById } from '../../store/prediction.ts';
 import { createRowSource } from '../../store/row-source.ts';
 import type { Store } from '../../store/store.ts';
@@ -11,6 +12,7 @@ import {
   type RowOverlay,
   type WorldRow,
 } from './confirmed-rows.ts';
+import { writeCopy } from './copies.ts';
 import { queryOutbox } from './outbox.ts';
 import { stageReplay } from './replay.ts';
 
@@ -61,17 +63,22 @@ export class FullPull {
 /**
  * Makes `pull` the confirmed state of a world that `accountId` then holds, and queues again the
  * account's acknowledged ops, which the server may have lost. The server ignores those it knows.
+ * Another account that held the world gets a fallback copy of it.
  */
-export function resetReplica(
+export async function resetReplica(
   store: Store,
   pull: FullPull,
   { accountId, cursor, serverTime }: { accountId: string; cursor: string; serverTime: number },
 ): Promise<void> {
   const { tables } = store;
   const { worldId } = pull;
-  return store.write(async (transaction) => {
+  await purgeAbandonedWorlds(store);
+  await store.write(async (transaction) => {
     const storedReplica = await tables.replicas.fetchRow(worldId);
     if (!storedReplica) return;
+    if (storedReplica.accountId !== accountId) {
+      await writeCopy(store, transaction, storedReplica, 'fallback');
+    }
     const replica = { ...storedReplica, accountId, uploadId: null, isDownloading: false, cursor };
     transaction.putRow('replicas', replica);
 

@@ -1,6 +1,9 @@
-import { onTestFinished } from 'vitest';
+import { onTestFinished, vi } from 'vitest';
 import { Device } from '../../../../../../dev/simulation/device.ts';
 import { Sandbox } from '../../../../../../dev/simulation/sandbox.ts';
+import { fetchQueryValue } from '../../store/queries/live-query.ts';
+import { observeWorlds } from '../../store/queries/worlds.ts';
+import { SyncApiError } from '../sync-api.ts';
 
 export { DAY_MS, MINUTE_MS, YEAR_MS } from '../../../../../../dev/simulation/scheduler.ts';
 
@@ -25,6 +28,13 @@ export async function createLocalWorld() {
         (await device.dispatchOps(worldId, [createOp(kind, args)]))[0],
       collectOneByOne: (count) =>
         device.dispatchOps(worldId, Array(count).fill(createOp('line.collect', { amount: 1 }))),
+      fetchVisibleWorlds: () => fetchQueryValue(observeWorlds(device.store)),
+      async switchAccount(otherPlayerName) {
+        await device.engine.accounts.signOut();
+        device.setOnline(true);
+        await device.signIn(otherPlayerName);
+        await scheduler.advanceTime(SYNC_DURATION_MS);
+      },
       /** Finds the line in whichever world the device has, so also in a local copy. */
       readLine: (itemId = QUARTZ) =>
         device.readTable('materialLines').find((line) => line.itemId === itemId),
@@ -60,6 +70,9 @@ export async function createLocalWorld() {
     owner,
     openDevice,
     waitForSync,
+    /** Returns the mock, whose `mockRestore` ends the failures. */
+    failRequests: (methodName, code) =>
+      vi.spyOn(backend.api, methodName).mockRejectedValue(new SyncApiError({ code, message: 'Injected.' })),
     async reconnectDevice(device) {
       device.link.isDroppingReplies = false;
       device.setOnline(true);
