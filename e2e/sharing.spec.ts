@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import { Client } from 'pg';
 import { expectAccessible } from './support/accessibility.ts';
 import { expect, test } from './support/fixtures.ts';
@@ -78,16 +79,95 @@ test('a player with no world joins from World List with a typed code', async ({
   await expect(friend.getByTestId('world-card')).toContainText('Shared');
 });
 
-test('the copied link opens the join screen with the code', async ({ page, context }) => {
-  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
-  await createWorld(page);
-  const code = await shareWorld(page);
-
+async function copyInviteLink(page: Page) {
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
   await getButton(page, 'Copy link').click();
   await expect(page.getByTestId('toast')).toContainText('Link copied');
-  await page.goto(await page.evaluate(() => navigator.clipboard.readText()));
+  return page.evaluate(() => navigator.clipboard.readText());
+}
 
-  await expect(page.getByRole('textbox', { name: 'Invite code' })).toHaveValue(code);
+test('a link names its world and sender, before and after sign-in', async ({
+  page,
+  openDevice,
+}) => {
+  const ownerName = createPlayerName('Owner');
+  await createWorld(page);
+  const code = await shareWorld(page, ownerName);
+  const link = await copyInviteLink(page);
+  const friend = await openDevice();
+  const invitation = friend.getByRole('heading', {
+    name: `${ownerName} invites you to “Survival”`,
+  });
+
+  await friend.goto(link);
+  await expect(invitation).toBeVisible();
+  await signIn(friend, createPlayerName('Friend'));
+
+  await expect(invitation).toBeVisible();
+  await expect(friend.getByRole('textbox', { name: 'Invite code' })).toHaveValue(code);
+});
+
+test('no request carries the names in a link', async ({ page, context }) => {
+  const requests: string[] = [];
+  context.on('request', (request) =>
+    requests.push([request.url(), request.headers().referer, request.postData()].join(' ')),
+  );
+
+  await page.goto('/join/ABCD2345#world=Hideout&from=Sam');
+  await signIn(page, createPlayerName('Friend'));
+
+  expect(requests.join()).toContain('/join/ABCD2345');
+  expect(requests.filter((request) => request.includes('Hideout'))).toEqual([]);
+});
+
+test("joining says so if the world's name is not the link's", async ({ page, openDevice }) => {
+  await createWorld(page);
+  const code = await shareWorld(page);
+  const friend = await openDevice();
+
+  await redeemInvite(friend, `${code}#world=Creative`);
+
+  await expect(friend.getByTestId('toast')).toContainText(
+    'You joined “Survival”. The invitation called it “Creative”.',
+  );
+});
+
+test('a first share that the server fails can be cancelled', async ({ page, context }) => {
+  await createWorld(page);
+  await openShareScreen(page);
+  await signIn(page, createPlayerName('Owner'));
+  await context.route('**/snapshot', (route) => route.fulfill({ status: 500 }));
+  await getButton(page, 'Share this world').click();
+  await expect(page.getByText('The server has a problem right now.')).toBeVisible();
+
+  await getButton(page, 'Cancel sharing').click();
+
+  await expect(page.getByText('“Survival” was not shared')).toBeVisible();
+  await expect(page.getByTestId('world-card')).not.toContainText('Shared');
+});
+
+test('a joined world opens once the failing server recovers', async ({ page, openDevice }) => {
+  await createWorld(page);
+  const code = await shareWorld(page);
+  const friend = await openDevice();
+  await friend.context().route('**/sync', (route) => route.fulfill({ status: 500 }));
+  await redeemInvite(friend, code);
+  await expect(friend.getByText('You have joined, but the world has not arrived')).toBeVisible();
+
+  await friend.context().unrouteAll();
+
+  await expect(friend.getByRole('heading', { name: 'Survival', level: 1 })).toBeVisible();
+});
+
+test('an owner who stops sharing is not offered to delete the world', async ({ page }) => {
+  await createWorld(page);
+  await shareWorld(page);
+
+  await getButton(page, 'Stop sharing').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Stop sharing' }).click();
+
+  await expect(page.getByText('You stopped sharing it.')).toBeVisible();
+  await expect(getButton(page, 'Delete copy')).toHaveCount(0);
 });
 
 test('the Share screen says that sharing needs a connection', async ({ page }) => {
@@ -128,7 +208,7 @@ test('a removed member keeps the world, unsent amounts included', async ({ page,
   await expect(friend.getByText('You are no longer a member.')).toBeVisible();
   await expectAccessible(friend);
   await getButton(friend, 'Keep copy').click();
-  await friend.getByTestId('world-card').click();
+  await friend.getByTestId('world-card').filter({ hasText: 'Copy ·' }).click();
   await friend.getByTestId('list-card').click();
   await expect(getAmount(friend, QUARTZ)).toHaveText('16/72');
 });

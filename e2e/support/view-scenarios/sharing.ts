@@ -16,10 +16,16 @@ export async function visitSharingViews({
   await checkView('sign-in prompt', getButton(page, 'Sign in with Apple'));
   await signIn(page, createPlayerName('Owner'));
   await checkView('sharing prompt', getButton(page, 'Share this world'));
+  await page.context().route('**/snapshot', (route) => route.fulfill({ status: 500 }));
   await pressButton(page, 'Share this world');
+  await checkView('failed upload', page.getByText('This world is not shared yet'));
+  await page.context().unroute('**/snapshot');
+  await page.reload();
+  await pressButton(page, 'Create invite code');
 
   const friend = await openDevice();
-  await friend.goto(`/join/${await readInviteCode(page)}`);
+  await friend.goto(`/join/${await readInviteCode(page)}#world=Cherry+Village&from=Sam`);
+  await checkView('invitation', getButton(friend, 'Sign in with Apple'));
   await signIn(friend, createPlayerName('Friend'));
   await checkView('Join', getButton(friend, 'Join'));
   await getButton(friend, 'Join').click();

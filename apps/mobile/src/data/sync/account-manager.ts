@@ -136,7 +136,12 @@ export class AccountManager {
     });
     this.stopSync();
     this.accountSync = new AccountSync(this.environment, session, this.stateStore);
-    this.stateStore.updateState({ account, isSessionEnded: false, worldResults: {}, discoveryResult: null });
+    this.stateStore.updateState({
+      account,
+      isSessionEnded: false,
+      worldResults: {},
+      discoveryResult: null,
+    });
     this.accountSync.start(worldIds);
   }
 

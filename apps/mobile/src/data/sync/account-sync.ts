@@ -41,7 +41,11 @@ export class AccountSync {
     this.session = session;
     this.stateStore = stateStore;
     this.discoveryLoop = new RetryLoop(environment, 'listWorlds', () =>
-      runRecordedStep(() => this.discoverWorlds(), (result) => stateStore.setDiscoveryResult(result)));
+      runRecordedStep(
+        () => this.discoverWorlds(),
+        (result) => stateStore.setDiscoveryResult(result),
+      ),
+    );
   }
 
   start(worldIds: readonly string[]): void {

@@ -12,7 +12,10 @@ describe.each(['earlier', 'later'])('when the %s edit reaches the server first',
   /** Both members edit offline, a minute apart, and then sync. */
   async function mergeEdits(earlierOps, laterOps) {
     const { owner: earlier, friend: later, scheduler, reconnectDevice } = await createSharedWorld();
-    for (const [device, ops] of [[earlier, earlierOps], [later, laterOps]]) {
+    for (const [device, ops] of [
+      [earlier, earlierOps],
+      [later, laterOps],
+    ]) {
       device.setOnline(false);
       for (const op of ops) await device.dispatchOp(...op);
       await scheduler.advanceTime(MINUTE_MS);
@@ -34,21 +37,28 @@ describe.each(['earlier', 'later'])('when the %s edit reaches the server first',
   test.each([
     ['later', [addPack('create')], [PICK_VERSION]],
     ['earlier', [PICK_VERSION], [addPack('create')]],
-  ])('the %s choice of a version without Create gives way, with a notice', async (loser, ...ops) => {
-    const result = await mergeEdits(...ops);
-    for (const device of result.devices) {
-      expect(device.readTable('worlds')).toMatchObject([
-        { gameVersion: '1.21.1', enabledPacks: expect.arrayContaining(['create']) },
-      ]);
-    }
-    expect(result[loser].notices).toHaveLength(1);
-  });
+  ])(
+    'the %s choice of a version without Create gives way, with a notice',
+    async (loser, ...ops) => {
+      const result = await mergeEdits(...ops);
+      for (const device of result.devices) {
+        expect(device.readTable('worlds')).toMatchObject([
+          { gameVersion: '1.21.1', enabledPacks: expect.arrayContaining(['create']) },
+        ]);
+      }
+      expect(result[loser].notices).toHaveLength(1);
+    },
+  );
 
   test('a completion is credited to the entry that crosses the target', async () => {
     const { later, devices } = await mergeEdits([COLLECT_40], [COLLECT_40]);
     for (const device of devices) {
-      const completions = device.readTable('activityEvents').filter(({ type }) => type === 'completed');
-      expect(completions.filter(({ undone }) => !undone)).toMatchObject([{ memberId: later.getAccountId() }]);
+      const completions = device
+        .readTable('activityEvents')
+        .filter(({ type }) => type === 'completed');
+      expect(completions.filter(({ undone }) => !undone)).toMatchObject([
+        { memberId: later.getAccountId() },
+      ]);
     }
   });
 
@@ -64,12 +74,15 @@ describe.each(['earlier', 'later'])('when the %s edit reaches the server first',
   test.each([
     ['later', [REMOVE, REQUEST], [COLLECT_40]],
     ['earlier', [COLLECT_40], [REMOVE, REQUEST]],
-  ])('the %s amount counts on a line that was removed and requested again', async (_author, ...ops) => {
-    for (const device of (await mergeEdits(...ops)).devices) {
-      expect(device.readLine()).toMatchObject({ removed: false, have: 40, target: 72 });
-      expect(device.notices).toEqual([]);
-    }
-  });
+  ])(
+    'the %s amount counts on a line that was removed and requested again',
+    async (_author, ...ops) => {
+      for (const device of (await mergeEdits(...ops)).devices) {
+        expect(device.readLine()).toMatchObject({ removed: false, have: 40, target: 72 });
+        expect(device.notices).toEqual([]);
+      }
+    },
+  );
 });
 
 test("a removed member's jobs are released", async () => {

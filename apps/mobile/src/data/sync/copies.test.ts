@@ -62,10 +62,12 @@ test("the removed member's return leaves the other member's world shared", async
 
 test('the fallback copy is deleted when its account is still a member', async () => {
   const { device, worldId } = await createTakenOverDevice();
+  const copy = device.readTable('worlds').find(({ id }) => id !== worldId);
 
   await device.switchAccount('Friend');
 
-  expect(device.readTable('materialLines')).toMatchObject([{ worldId, have: 17 }]);
+  expect(Object.values(device.readWorld(copy.id)).flat()).toEqual([]);
+  expect(device.readWorld(worldId).materialLines).toMatchObject([{ have: 17 }]);
 });
 
 test('a copy shows only to the account that it was made for', async () => {

@@ -34,7 +34,8 @@ test('a full disk is named, and sync resumes once there is space', async () => {
 });
 
 test('a failed download of a joined world is named and can be retried', async () => {
-  const { worldId, code, scheduler, openDevice, failRequests, waitForSync } = await createSharedWorld();
+  const { worldId, code, scheduler, openDevice, failRequests, waitForSync } =
+    await createSharedWorld();
   const device = await openDevice('Neighbour');
   const failures = failRequests('syncWorld', 'INTERNAL');
   await scheduler.runUntilSettled(device.engine.worlds.joinWorld(code));

@@ -113,7 +113,9 @@ function SignedInAccount({ account }: { account: Account }) {
             isDestructive
             icon={UserX}
             title={t('account.delete')}
-            subtitle={deletion.isPending && !deletion.cancelDeletion ? t('account.deleting') : undefined}
+            subtitle={
+              deletion.isPending && !deletion.cancelDeletion ? t('account.deleting') : undefined
+            }
             onPress={() => setOpenSheet('delete')}
           />
         )}

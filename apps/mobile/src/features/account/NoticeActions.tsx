@@ -12,7 +12,8 @@ export function NoticeActions({ actions }: { actions: (NoticeAction | false)[] }
   return (
     <View style={styles.buttons}>
       {actions.map(
-        (action) => action && <Button key={action.label} variant="outline" size="compact" {...action} />,
+        (action) =>
+          action && <Button key={action.label} variant="outline" size="compact" {...action} />,
       )}
     </View>
   );

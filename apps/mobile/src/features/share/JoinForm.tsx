@@ -83,7 +83,11 @@ export function JoinForm({ initialCode = '', initialWorldName, isPrimary = false
             worldId={joinedWorldId}
             expectedName={invitation.code === code ? invitation.worldName : undefined}
           />
-          <Button variant="outline" label={t('join.stopWaiting')} onPress={() => navigation.popToTop()} />
+          <Button
+            variant="outline"
+            label={t('join.stopWaiting')}
+            onPress={() => navigation.popToTop()}
+          />
         </>
       )}
     </>

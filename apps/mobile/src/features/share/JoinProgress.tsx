@@ -1,13 +1,13 @@
 import { useEffect } from 'react';
 import { useQuery } from '../../data/store/hooks/use-query.ts';
 import { useWorld } from '../../data/store/hooks/use-rows.ts';
-import { observeHiddenReason } from '../../data/sync/replica/queries.ts';
 import { useTranslation } from '../../i18n/index.ts';
 import { LoadingState, playHaptic, showToast } from '../../ui/index.ts';
 import { ActionError } from '../account/ActionError.tsx';
 import { useAppNavigation } from '../navigation/index.ts';
 import { SyncFailureNotice } from '../sync-status/SyncFailureNotice.tsx';
 import { useSyncProblem } from '../sync-status/SyncStatusText.tsx';
+import { observeAbsenceReason } from '../worlds/absence-reason.ts';
 
 interface JoinProgressProps {
   worldId: string;
@@ -20,7 +20,7 @@ export function JoinProgress({ worldId, expectedName }: JoinProgressProps) {
   const { t } = useTranslation('sharing');
   const navigation = useAppNavigation();
   const name = useWorld(worldId)?.name;
-  const hiddenReason = useQuery(observeHiddenReason, worldId);
+  const absenceReason = useQuery(observeAbsenceReason, worldId);
   const problem = useSyncProblem(worldId);
 
   useEffect(() => {
@@ -33,7 +33,7 @@ export function JoinProgress({ worldId, expectedName }: JoinProgressProps) {
   }, [name, expectedName, worldId, navigation, t]);
 
   if (name !== undefined) return null;
-  if (hiddenReason === 'missing') return <ActionError message={t('join.worldGone')} />;
+  if (absenceReason === 'unknown') return <ActionError message={t('join.worldGone')} />;
   if (problem === null) return <LoadingState label={t('join.downloading')} />;
   const failure = problem === 'offline' ? 'unreachable' : problem;
   return <SyncFailureNotice title={t('join.downloadFailed')} failure={failure} worldId={worldId} />;

@@ -1,5 +1,11 @@
 import { expect, test } from 'vitest';
-import { extractInvitationDetails, extractInviteCode, formatInviteCode, formatInviteFragment, parseInviteFragment } from './invite-text.ts';
+import {
+  extractInvitationDetails,
+  extractInviteCode,
+  formatInviteCode,
+  formatInviteFragment,
+  parseInviteFragment,
+} from './invite-text.ts';
 
 test.each([
   '7K0MQ2XD',
@@ -20,19 +26,28 @@ test.each([
   expect(extractInviteCode(input)).toBe('7K0MQ2XD');
 });
 
-test.each(['', '7K0MQ2X', '7K0MQ2XD9', 'https://planner.example/join/', 'Join “Base-Camp” in Village'])(
-  'extractInviteCode finds no code in %j',
-  (input) => {
-    expect(extractInviteCode(input)).toBeNull();
+test.each([
+  '',
+  '7K0MQ2X',
+  '7K0MQ2XD9',
+  'https://planner.example/join/',
+  'Join “Base-Camp” in Village',
+])('extractInviteCode finds no code in %j', (input) => {
+  expect(extractInviteCode(input)).toBeNull();
+});
+
+test.each(['Cherry Village', '100% <b>&from=#?/+', 'Añil 🌸'])(
+  'a link carries the name %j',
+  (name) => {
+    const details = { worldName: name, senderName: name };
+    const link = `https://planner.example/join/7K0MQ2XD#${formatInviteFragment(details)}`;
+    expect(extractInvitationDetails(`See ${link} tonight`)).toEqual(details);
   },
 );
 
-test.each(['Cherry Village', '100% <b>&from=#?/+', 'Añil 🌸'])('a link carries the name %j', (name) => {
-  const details = { worldName: name, senderName: name };
-  const link = `https://planner.example/join/7K0MQ2XD#${formatInviteFragment(details)}`;
-  expect(extractInvitationDetails(`See ${link} tonight`)).toEqual(details);
-});
-
-test.each(['', 'from=Sam', `world=${'a'.repeat(41)}`])('the fragment %j names no world', (fragment) => {
-  expect(parseInviteFragment(fragment)).toBeNull();
-});
+test.each(['', 'from=Sam', `world=${'a'.repeat(41)}`])(
+  'the fragment %j names no world',
+  (fragment) => {
+    expect(parseInviteFragment(fragment)).toBeNull();
+  },
+);

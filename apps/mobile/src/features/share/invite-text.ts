@@ -25,7 +25,10 @@ export function getJoinPath(code: string): string {
 
 /** The names travel in the fragment, which no browser sends to a server. */
 export function formatInviteFragment({ worldName, senderName }: InvitationDetails): string {
-  return new URLSearchParams({ world: worldName, ...(senderName && { from: senderName }) }).toString();
+  return new URLSearchParams({
+    world: worldName,
+    ...(senderName && { from: senderName }),
+  }).toString();
 }
 
 function parseName(value: string | null): string | null {

@@ -66,9 +66,14 @@ function DetachNoticeCard({ notice }: { notice: DetachNotice }) {
 /** Says which shared worlds have not arrived, and why each formerly shared one is now local. */
 export function DetachNotices() {
   const notices = useQuery(observeDetachNotices);
-  return (<>
-<DownloadNotice style={styles.notice} />
-{notices?.map((notice) => <DetachNoticeCard key={notice.id} notice={notice} />)}</>);
+  return (
+    <>
+      <DownloadNotice style={styles.notice} />
+      {notices?.map((notice) => (
+        <DetachNoticeCard key={notice.id} notice={notice} />
+      ))}
+    </>
+  );
 }
 
 const styles = StyleSheet.create({ notice: { marginBottom: spacing.md } });

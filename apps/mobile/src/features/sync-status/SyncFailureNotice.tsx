@@ -22,9 +22,17 @@ export function SyncFailureNotice({ title, failure, worldId, style }: SyncFailur
   const { runAction, isPending } = useServerAction();
   const retrySync = () => (worldId ? worlds.syncWorld(worldId) : accounts.downloadAllWorlds());
   return (
-    <Notice tone="danger" icon={TriangleAlert} title={title} message={t(`errors.${failure}`)} style={style}>
+    <Notice
+      tone="danger"
+      icon={TriangleAlert}
+      title={title}
+      message={t(`errors.${failure}`)}
+      style={style}
+    >
       <NoticeActions
-        actions={[{ label: t('common:retry'), isLoading: isPending, onPress: () => runAction(retrySync) }]}
+        actions={[
+          { label: t('common:retry'), isLoading: isPending, onPress: () => runAction(retrySync) },
+        ]}
       />
     </Notice>
   );

@@ -5,6 +5,7 @@ import { useQuery } from '../../data/store/hooks/use-query.ts';
 import { useWorld } from '../../data/store/hooks/use-rows.ts';
 import { useTranslation } from '../../i18n/index.ts';
 import { EmptyState, Header, LoadingState, Screen, ScreenScrollView } from '../../ui/index.ts';
+import { useAdoptCopies } from '../account/use-adopt-copies.ts';
 import { useAppNavigation } from '../navigation/index.ts';
 import { observeAbsenceReason } from './absence-reason.ts';
 
@@ -14,10 +15,22 @@ interface WorldGateProps {
 }
 
 function MissingWorld({ worldId }: { worldId: string }) {
-  const { t } = useTranslation('worlds');
+  const { t } = useTranslation(['worlds', 'sharing']);
   const navigation = useAppNavigation();
   const reason = useQuery(observeAbsenceReason, worldId);
+  const adoptCopies = useAdoptCopies();
   if (!reason) return <LoadingState />;
+  if (reason === 'deletedAccount') {
+    return (
+      <EmptyState
+        icon={MapPinOff}
+        headingLevel={1}
+        title={t('sharing:copies.hiddenTitle')}
+        message={t('sharing:copies.hiddenMessage')}
+        action={{ label: t('sharing:copies.adopt'), onPress: adoptCopies }}
+      />
+    );
+  }
   return (
     <EmptyState
       icon={MapPinOff}

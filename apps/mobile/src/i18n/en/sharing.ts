@@ -25,7 +25,8 @@ export const sharing = {
     downloading: 'Downloading the world…',
     invited: 'You are invited to “{{name}}”',
     invitedBy: '{{sender}} invites you to “{{name}}”',
-    invitedMessage: 'Plan your Minecraft builds together, and see who collected what. Sign in to join.',
+    invitedMessage:
+      'Plan your Minecraft builds together, and see who collected what. Sign in to join.',
     nameDiffers: 'You joined “{{name}}”. The invitation called it “{{expectedName}}”.',
     downloadFailed: 'You have joined, but the world has not arrived',
     worldGone: 'The world was deleted, or you were removed, before it arrived.',
@@ -143,27 +144,13 @@ export const sharing = {
   copies: {
     badge: 'Copy',
     orphaned_one: '{{count, number}} world of a deleted account is hidden while you are signed in',
-    orphaned_other: '{{count, number}} worlds of a deleted account are hidden while you are signed in',
+    orphaned_other:
+      '{{count, number}} worlds of a deleted account are hidden while you are signed in',
+    hiddenTitle: 'This copy is from a deleted account',
+    hiddenMessage:
+      'It opens while nobody is signed in. If that account was yours, move its copies to this one.',
     adopt: 'Move copies to this account',
     adopted: 'The copies are in Worlds',
-  },
-  hidden: {
-    signedOut: {
-      title: 'Sign in to open this world',
-      message: 'It is still on this device, with all your changes. You can sign in from Settings.',
-    },
-    otherAccount: {
-      title: 'This world is in another account',
-      message: 'It is still on this device, and opens when that account signs in.',
-    },
-    deletedAccount: {
-      title: 'This copy is from a deleted account',
-      message: 'It opens while nobody is signed in. If that account was yours, move its copies to this one.',
-    },
-    downloading: {
-      title: 'This world has not arrived yet',
-      message: 'It opens once it has been downloaded. Worlds shows how that is going.',
-    },
   },
   status: {
     synced: 'Synced',
@@ -223,7 +210,8 @@ export const sharing = {
     ownerOnly: 'Only the owner of the world can do that.',
     notMember: 'You are no longer a member of this world.',
     serverFailed: 'The server has a problem right now. Try again in a moment.',
-    requestRefused: 'The server refused the request. If that goes on, update the app or tell whoever runs the server.',
+    requestRefused:
+      'The server refused the request. If that goes on, update the app or tell whoever runs the server.',
     storageFailed: 'This device could not save. Free up some storage and try again.',
     unknown: 'That did not work. Try again.',
   },

@@ -28,7 +28,8 @@ export const sharing: Translation<typeof english> = {
     downloading: 'Descargando el mundo…',
     invited: 'Te invitan a «{{name}}»',
     invitedBy: '{{sender}} te invita a «{{name}}»',
-    invitedMessage: 'Planea tus construcciones de Minecraft en grupo y mira quién recogió cada cosa. Inicia sesión para unirte.',
+    invitedMessage:
+      'Planea tus construcciones de Minecraft en grupo y mira quién recogió cada cosa. Inicia sesión para unirte.',
     nameDiffers: 'Te uniste a «{{name}}». La invitación lo llamaba «{{expectedName}}».',
     downloadFailed: 'Ya te uniste, pero el mundo no ha llegado',
     worldGone: 'Eliminaron el mundo, o te quitaron de él, antes de que llegara.',
@@ -149,27 +150,13 @@ export const sharing: Translation<typeof english> = {
   copies: {
     badge: 'Copia',
     orphaned_one: '{{count, number}} mundo de una cuenta eliminada está oculto durante tu sesión',
-    orphaned_other: '{{count, number}} mundos de una cuenta eliminada están ocultos durante tu sesión',
+    orphaned_other:
+      '{{count, number}} mundos de una cuenta eliminada están ocultos durante tu sesión',
+    hiddenTitle: 'Esta copia es de una cuenta eliminada',
+    hiddenMessage:
+      'Se abre mientras nadie inicie sesión. Si esa cuenta era tuya, pasa sus copias a esta.',
     adopt: 'Pasar las copias a esta cuenta',
     adopted: 'Las copias están en Mundos',
-  },
-  hidden: {
-    signedOut: {
-      title: 'Inicia sesión para abrir este mundo',
-      message: 'Sigue en este dispositivo, con todos tus cambios. Puedes iniciar sesión en Ajustes.',
-    },
-    otherAccount: {
-      title: 'Este mundo es de otra cuenta',
-      message: 'Sigue en este dispositivo, y se abre cuando esa cuenta inicia sesión.',
-    },
-    deletedAccount: {
-      title: 'Esta copia es de una cuenta eliminada',
-      message: 'Se abre mientras nadie inicie sesión. Si esa cuenta era tuya, pasa sus copias a esta.',
-    },
-    downloading: {
-      title: 'Este mundo aún no ha llegado',
-      message: 'Se abrirá cuando se haya descargado. En Mundos puedes ver cómo va.',
-    },
   },
   status: {
     synced: 'Sincronizado',
@@ -231,7 +218,8 @@ export const sharing: Translation<typeof english> = {
     ownerOnly: 'Solo el propietario del mundo puede hacer eso.',
     notMember: 'Ya no eres miembro de este mundo.',
     serverFailed: 'El servidor tiene un problema ahora. Inténtalo de nuevo en un momento.',
-    requestRefused: 'El servidor rechazó la solicitud. Si sigue pasando, actualiza la app o avisa a quien lo administra.',
+    requestRefused:
+      'El servidor rechazó la solicitud. Si sigue pasando, actualiza la app o avisa a quien lo administra.',
     storageFailed: 'Este dispositivo no pudo guardar. Libera espacio e inténtalo de nuevo.',
     unknown: 'No funcionó. Inténtalo de nuevo.',
   },

@@ -11,7 +11,9 @@ import { Header, Screen, ScreenScrollView } from '../../ui/index.ts';
 
 function Invitation({ code, fragment }: { code?: string; fragment?: string }) {
   const { t } = useTranslation('sharing');
-  const [details] = useState(() => (code ? parseInviteFragment(fragment ?? getPageFragment()) : null));
+  const [details] = useState(() =>
+    code ? parseInviteFragment(fragment ?? getPageFragment()) : null,
+  );
   const title =
     details &&
     t(details.senderName ? 'join.invitedBy' : 'join.invited', {
@@ -23,7 +25,11 @@ function Invitation({ code, fragment }: { code?: string; fragment?: string }) {
       signInTitle={title ?? t('join.signInTitle')}
       signInMessage={t(details ? 'join.invitedMessage' : 'join.signInMessage')}
     >
-      <PromptCard icon={Ticket} title={title ?? t('join.promptTitle')} message={t('join.promptMessage')}>
+      <PromptCard
+        icon={Ticket}
+        title={title ?? t('join.promptTitle')}
+        message={t('join.promptMessage')}
+      >
         <JoinForm isPrimary initialCode={code} initialWorldName={details?.worldName} />
       </PromptCard>
     </AccountGate>

@@ -49,7 +49,11 @@ function WorldSharing({ world }: { world: World }) {
           <UploadStatus worldId={world.id} />
         ) : (
           <>
-            <Button label={t('share.start')} isLoading={isPending} onPress={() => runAction(shareAndInvite)} />
+            <Button
+              label={t('share.start')}
+              isLoading={isPending}
+              onPress={() => runAction(shareAndInvite)}
+            />
             <ActionError message={errorMessage} />
           </>
         )}

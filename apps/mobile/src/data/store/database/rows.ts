@@ -47,7 +47,14 @@ export interface OutboxEntry {
 }
 
 export type DetachReason =
-  'membershipEnded' | 'worldDeleted' | 'worldUnknown' | 'accountUnknown' | 'sharingStopped' | 'uploadRefused' | 'uploadCancelled' | 'worldLimit';
+  | 'membershipEnded'
+  | 'worldDeleted'
+  | 'worldUnknown'
+  | 'accountUnknown'
+  | 'sharingStopped'
+  | 'uploadRefused'
+  | 'uploadCancelled'
+  | 'worldLimit';
 
 /** Says why a shared world became a local one, until the player has read it. */
 export interface DetachNotice {

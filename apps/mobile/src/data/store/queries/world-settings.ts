@@ -33,9 +33,7 @@ export function defineWorldSetting<Value>(name: string, defaultValue: Value) {
 
   /** The stored values by world id, for a setting that has no list. */
   const observeAllValues = shareQuery((store) =>
-    store.tables.settings
-      .observeRows({ name })
-      .pipe(map(indexByWorldId)),
+    store.tables.settings.observeRows({ name }).pipe(map(indexByWorldId)),
   );
 
   const fetchAllValues = async (store: Store) =>

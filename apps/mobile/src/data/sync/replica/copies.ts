@@ -24,7 +24,9 @@ async function fetchCopies(store: Store): Promise<StoredCopy[]> {
 
 export async function fetchFallbackCopies(store: Store, accountId: string): Promise<StoredCopy[]> {
   const copies = await fetchCopies(store);
-  return copies.filter(({ origin }) => origin.kind === 'fallback' && origin.accountId === accountId);
+  return copies.filter(
+    ({ origin }) => origin.kind === 'fallback' && origin.accountId === accountId,
+  );
 }
 
 export async function fetchFallbackCopy(store: Store, { worldId, accountId }: AccountWorldKey) {
@@ -61,7 +63,13 @@ export async function writeCopy(
   const origin =
     world.ownerId === null && kind !== 'fallback'
       ? (await copyOrigins.fetchAllValues(store)).get(worldId)
-      : { sharedWorldId: worldId, accountId, createdAt: store.getTime(), kind, isAccountDeleted: false };
+      : {
+          sharedWorldId: worldId,
+          accountId,
+          createdAt: store.getTime(),
+          kind,
+          isAccountDeleted: false,
+        };
   if (origin) copyOrigins.stageValue(transaction, { worldId: copy.id }, origin);
   await stageFallbackPurge(store, transaction, { worldId, accountId });
   return copy.id;

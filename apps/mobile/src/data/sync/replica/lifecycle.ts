@@ -102,13 +102,15 @@ export async function detachWorld(
     let copyId: string | null = null;
     if (replica?.accountId === accountId) {
       reason = await resolveDetachReason(store, replica, cause);
-      const kind = reason === 'sharingStopped' || reason === 'uploadCancelled' ? 'unshared' : 'copy';
+      const kind =
+        reason === 'sharingStopped' || reason === 'uploadCancelled' ? 'unshared' : 'copy';
       copyId = await writeCopy(store, transaction, replica, kind);
       await stageReplicaPurge(transaction, replica);
     }
     copyId ??= await stageFallbackPromotion(store, transaction, key);
     stageHistoryDeletion(transaction, 'outbox', { worldId, accountId });
     if (reason === 'uploadCancelled') cancelledUploads.stageValue(transaction, key, accountId);
-    if (reason && copyId) transaction.putRow('detachNotices', { id: copyId, worldId: copyId, reason });
+    if (reason && copyId)
+      transaction.putRow('detachNotices', { id: copyId, worldId: copyId, reason });
   });
 }

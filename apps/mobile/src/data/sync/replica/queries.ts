@@ -22,21 +22,6 @@ function observeOwnership(store: Store) {
   });
 }
 
-/** For a world that `observeWorlds` leaves out, says why. */
-export function observeHiddenReason(store: Store, worldId: string) {
-  return observeOwnership(store).pipe(
-    map(({ replicas, origins, accountId }) => {
-      const replica = replicas.find(({ id }) => id === worldId);
-      const origin = origins.get(worldId);
-      const holderId = (replica ?? origin)?.accountId;
-      if (holderId === undefined) return 'missing';
-      if (holderId === accountId) return replica?.isDownloading ? 'downloading' : 'missing';
-      if (accountId === null) return 'signedOut';
-      return !replica && origin?.isAccountDeleted ? 'deletedAccount' : 'otherAccount';
-    }),
-  );
-}
-
 export const observeDownloadingWorldIds = shareQuery((store) =>
   observeOwnership(store).pipe(
     map(({ replicas, accountId }) =>

@@ -72,7 +72,9 @@ export async function createLocalWorld() {
     waitForSync,
     /** Returns the mock, whose `mockRestore` ends the failures. */
     failRequests: (methodName, code) =>
-      vi.spyOn(backend.api, methodName).mockRejectedValue(new SyncApiError({ code, message: 'Injected.' })),
+      vi
+        .spyOn(backend.api, methodName)
+        .mockRejectedValue(new SyncApiError({ code, message: 'Injected.' })),
     async reconnectDevice(device) {
       device.link.isDroppingReplies = false;
       device.setOnline(true);
