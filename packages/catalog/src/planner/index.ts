@@ -1,5 +1,6 @@
 export { createPlan, type PlanRequest } from './create-plan.ts';
 export { createGatherEntryOps, getGatherAmounts } from './entries/gather-entry.ts';
+export * from './entries/item-entry.ts';
 export { getLineCraft, listTakeOps } from './entries/line-entry.ts';
 export * from './entries/step-entry.ts';
 export * from './graph/choices.ts';

@@ -6,6 +6,7 @@ import {
   listMemberSelections,
   listUsableRecipes,
   selectMember,
+  WOOD_INGREDIENT_KEY,
   type MemberSelection,
 } from '@village-planner/catalog/planner';
 import {
@@ -19,7 +20,6 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import { useState } from 'react';
 import { joinDetails, useTranslation } from '../../i18n/index.ts';
 import {
-  Button,
   ItemSlot,
   Notice,
   RadioRow,
@@ -27,12 +27,14 @@ import {
   SectionLabel,
   Sheet,
   SheetList,
+  SwitchRow,
 } from '../../ui/index.ts';
+import { MemberSheet } from '../habits/MemberSheet.tsx';
+import { useChoices } from '../habits/use-choices.ts';
+import { WoodRow } from '../habits/WoodRow.tsx';
 import { ResourceSlot } from '../items/ResourceSlot.tsx';
-import { useAppNavigation } from '../navigation/index.ts';
-import { MemberSheet } from './MemberSheet.tsx';
 import { usePlan, usePlanScreen } from './plan-context.ts';
-import { usePlanChoices } from './use-plan-choices.ts';
+import { ViewItemButton } from './ViewItemButton.tsx';
 
 interface RecipeOptionProps {
   recipe: Recipe;
@@ -71,20 +73,25 @@ function RecipeOption({ recipe, resourceId, isDefault, isSelected, onPress }: Re
   );
 }
 
-function MemberRows({
-  resourceId,
-  onOpen,
-}: {
+interface MemberRowsProps {
   resourceId: string;
   onOpen: (selection: MemberSelection) => void;
-}) {
+  onSaved: () => void;
+}
+
+function MemberRows({ resourceId, onOpen, onSaved }: MemberRowsProps) {
   const { t } = useTranslation('plan');
-  const { book, labels } = usePlanScreen();
-  const selections = listMemberSelections(usePlan(), resourceId);
-  if (selections.length === 0) return null;
+  const { world, book, labels } = usePlanScreen();
+  const allSelections = listMemberSelections(usePlan(), resourceId);
+  const isWooden = [resourceId, ...allSelections.map(({ memberId }) => memberId)].some(
+    (itemId) => book.defaults.findWood(itemId) !== undefined,
+  );
+  const selections = allSelections.filter(({ ingredient }) => ingredient.key !== WOOD_INGREDIENT_KEY);
+  if (!isWooden && selections.length === 0) return null;
   return (
     <>
       <SectionLabel>{t('choice.members')}</SectionLabel>
+      {isWooden && <WoodRow worldId={world.id} book={book} onSaved={onSaved} />}
       {selections.map((selection) => (
         <Row
           key={selection.ingredient.key}
@@ -105,13 +112,13 @@ function MemberRows({
 /** Chooses a resource's recipe, another member of its tags, or to gather it. */
 export function ChoiceSheet({ resourceId, onClose }: { resourceId: string; onClose: () => void }) {
   const { t } = useTranslation('plan');
-  const navigation = useAppNavigation();
-  const { worldId, book, labels, preferStonecutter } = usePlanScreen();
+  const { world, book, labels } = usePlanScreen();
   const plan = usePlan();
-  const { saveChoice } = usePlanChoices(onClose);
+  const { saveChoice, saveFarm } = useChoices(world.id);
+  const name = labels.getResourceName(resourceId);
   const [openSelection, setOpenSelection] = useState<MemberSelection | null>(null);
 
-  const { recipe: currentRecipe, defaultRecipe, isCycleBreak } = getSource(plan, resourceId);
+  const { recipe: currentRecipe, defaultRecipe, isCycleBreak, isFarmed } = getSource(plan, resourceId);
   // An item that is only a tool or fuel is never crafted, so a recipe for it would change nothing.
   const hasSource = findProducer(plan.graph, resourceId) !== undefined;
   const otherRecipes = listUsableRecipes(book, resourceId).filter(
@@ -120,27 +127,35 @@ export function ChoiceSheet({ resourceId, onClose }: { resourceId: string; onClo
   const recipes = defaultRecipe ? [defaultRecipe, ...otherRecipes] : otherRecipes;
 
   /** The default is stored as no choice, so that it keeps following the stonecutter switch. */
-  function chooseRecipe(recipe: Recipe | undefined): void {
+  async function chooseRecipe(recipe: Recipe | undefined): Promise<void> {
     const source = recipe?.id ?? GATHER_SOURCE;
-    void saveChoice(createSourceChoice(resourceId, recipe === defaultRecipe ? null : source));
+    const entry = createSourceChoice(resourceId, recipe === defaultRecipe ? null : source);
+    const choice = recipe ? labels.translateName(recipe.process) : t('choice.gather');
+    if (await saveChoice(entry, { subject: name, choice })) onClose();
   }
 
   const header = (
     <>
       {isCycleBreak && <Notice tone="warning" icon={Repeat} message={t('choice.cycle')} />}
       {!hasSource && <Notice message={t('choice.notPlanned')} />}
-      <MemberRows resourceId={resourceId} onOpen={setOpenSelection} />
-      {hasSource && (
-        <>
-          <SectionLabel>{t('choice.source')}</SectionLabel>
+      <MemberRows resourceId={resourceId} onOpen={setOpenSelection} onSaved={onClose} />
+      {hasSource && <SectionLabel>{t('choice.source')}</SectionLabel>}
+      {hasSource && isItemId(resourceId) && (
+        <SwitchRow
+          title={t('habits.farm', { item: name })}
+          leading={<ItemSlot itemId="minecraft:hopper" />}
+          isChecked={isFarmed}
+          onChange={(hasFarm) => void saveFarm(resourceId, name, hasFarm)}
+        />
+      )}
+      {hasSource && !isFarmed && (
           <RadioRow
             title={t('choice.gather')}
             subtitle={defaultRecipe ? undefined : t('choice.default')}
             leading={<ItemSlot itemId="minecraft:iron_pickaxe" />}
             isSelected={currentRecipe === undefined}
-            onPress={() => chooseRecipe(undefined)}
+            onPress={() => void chooseRecipe(undefined)}
           />
-        </>
       )}
     </>
   );
@@ -148,23 +163,15 @@ export function ChoiceSheet({ resourceId, onClose }: { resourceId: string; onClo
   return (
     <Sheet
       variant="tall"
-      title={labels.getResourceName(resourceId)}
+      title={name}
       subtitle={t('choice.scope')}
       leading={<ResourceSlot book={book} resourceId={resourceId} />}
-      footer={
-        isItemId(resourceId) && (
-          <Button
-            variant="outline"
-            label={t('choice.viewItem')}
-            onPress={() => navigation.push('ItemDetail', { itemId: resourceId, worldId })}
-          />
-        )
-      }
+      footer={<ViewItemButton resourceId={resourceId} />}
       onClose={onClose}
     >
       <SheetList<Recipe>
         recycleItems
-        data={hasSource ? recipes : []}
+        data={hasSource && !isFarmed ? recipes : []}
         extraData={currentRecipe}
         keyExtractor={(recipe) => recipe.id}
         estimatedItemSize={64}
@@ -175,13 +182,16 @@ export function ChoiceSheet({ resourceId, onClose }: { resourceId: string; onClo
             resourceId={resourceId}
             isDefault={recipe === defaultRecipe}
             isSelected={recipe === currentRecipe}
-            onPress={() => chooseRecipe(recipe)}
+            onPress={() => void chooseRecipe(recipe)}
           />
         )}
       />
       {openSelection && (
         <MemberSheet
-          selection={openSelection}
+          worldId={world.id}
+          book={book}
+          ingredient={openSelection.ingredient}
+          title={t('purpose.ingredient', { goals: labels.getResourceName(openSelection.productId) })}
           onSaved={onClose}
           onClose={() => setOpenSelection(null)}
         />

@@ -1,7 +1,7 @@
 import { createPlan, createSourceChoice, GATHER_SOURCE } from '@village-planner/catalog/planner';
 import { loadRecipeBook } from '@village-planner/catalog/recipes';
 import { expect, test } from 'vitest';
-import { createListItems } from './list-items.ts';
+import { createCraftItems } from './craft-items.ts';
 import { createRowArranger } from './plan-rows.ts';
 
 const book = await loadRecipeBook({ gameVersion: '26.2' });
@@ -62,7 +62,7 @@ test('a step that a choice adds goes before the step that needs it', () => {
 });
 
 test('each run of steps at one station gets one heading', () => {
-  const items = createListItems(createRowArranger('craft')(planWithSpare()), 2);
+  const items = createCraftItems(createRowArranger('craft')(planWithSpare()));
   expect(items.map((item) => item.type)).toEqual([
     'processHeading',
     'step',
@@ -70,4 +70,17 @@ test('each run of steps at one station gets one heading', () => {
     'processHeading',
     'step',
   ]);
+});
+
+test('smelting is not ready without fuel', () => {
+  expect(createRowArranger('ready')(planWithSpare({ sand: 16 }))).toEqual([]);
+});
+
+test('only the step whose inputs and fuel are spare is ready', () => {
+  const rows = createRowArranger('ready')(planWithSpare({ sand: 16, charcoal: 2 }));
+  expect(listIds(rows, 'step')).toEqual(['glass']);
+});
+
+test('a spare item that a line lacks is a Take row', () => {
+  expect(listIds(createRowArranger('craft')(planWithSpare({ glass: 4 })), 'take')).toEqual(['glass']);
 });

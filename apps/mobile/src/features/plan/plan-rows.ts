@@ -1,96 +1,90 @@
 import {
   findProducer,
+  getItemAmounts,
   getStepKey,
-  listLeftovers,
-  listStations,
+  isStepReady,
   listTakeOps,
   type Material,
   type Plan,
+  type PlanStep,
   type ResourceAmount,
 } from '@village-planner/catalog/planner';
-import type { Recipe } from '@village-planner/catalog/recipes';
+import { getRemaining, isComplete } from '@village-planner/domain';
 
-export type PlanViewKind = 'gather' | 'craft';
-
-const REQUIREMENT_KINDS = ['material', 'fuel', 'tool'] as const;
-export type RequirementKind = (typeof REQUIREMENT_KINDS)[number];
+const MATERIAL_KINDS = ['material', 'fuel', 'tool'] as const;
+export const GATHER_ROW_TYPES = [...MATERIAL_KINDS, 'substance'] as const;
 
 /** In display order. */
-const ROW_TYPES = [
-  ...REQUIREMENT_KINDS,
-  'substance',
-  'station',
-  'step',
-  'take',
-  'leftover',
-] as const;
-export type ResourceRowType = Exclude<(typeof ROW_TYPES)[number], 'step'>;
+const ROW_TYPES = ['item', ...GATHER_ROW_TYPES, 'step', 'take'] as const;
+type ResourceRowType = Exclude<(typeof ROW_TYPES)[number], 'step'>;
 
 interface RowIdentity {
   key: string;
   resourceId: string;
 }
 
+export type StepPlanRow = RowIdentity & { type: 'step' } & Pick<PlanStep, 'recipe' | 'forStationId'>;
+
 /** What a row is about. Its amounts are read from the current plan. */
-export type PlanRow =
-  (RowIdentity & { type: ResourceRowType }) | (RowIdentity & { type: 'step'; recipe: Recipe });
+export type PlanRow = (RowIdentity & { type: ResourceRowType }) | StepPlanRow;
 
-function createRows(type: ResourceRowType, resourceIds: readonly string[]): PlanRow[] {
-  return resourceIds.map((resourceId) => ({ type, key: `${type} ${resourceId}`, resourceId }));
-}
-
-function sortIdsByAmount(entries: readonly ResourceAmount[]): string[] {
+/** The largest amount first. */
+function createRows(type: ResourceRowType, entries: readonly ResourceAmount[]): PlanRow[] {
   return [...entries]
     .sort((left, right) => right.amount - left.amount)
-    .map((entry) => entry.resourceId);
+    .map(({ resourceId }) => ({ type, key: resourceId, resourceId }));
 }
 
-function getRequirementKind({ requiredAmount, toolAmount, fuelAmount }: Material): RequirementKind {
+function getMaterialKind({ requiredAmount, toolAmount, fuelAmount }: Material): ResourceRowType {
   if (requiredAmount === toolAmount) return 'tool';
   return requiredAmount === fuelAmount ? 'fuel' : 'material';
 }
 
-function listGatherRows(plan: Plan): PlanRow[] {
+function listItemRows(plan: Plan): PlanRow[] {
+  const entries = [...plan.linesByItemId.keys()].map((resourceId) => ({
+    resourceId,
+    amount: getRemaining(getItemAmounts(plan, resourceId)),
+  }));
+  return createRows('item', entries);
+}
+
+function listGatherRows({ materials, substances }: Plan): PlanRow[] {
   return [
-    ...REQUIREMENT_KINDS.flatMap((kind) =>
-      createRows(
-        kind,
-        sortIdsByAmount(plan.materials.filter((material) => getRequirementKind(material) === kind)),
-      ),
+    ...MATERIAL_KINDS.flatMap((kind) =>
+      createRows(kind, materials.filter((material) => getMaterialKind(material) === kind)),
     ),
-    ...createRows('substance', sortIdsByAmount(plan.substances)),
-    ...createRows(
-      'station',
-      listStations(plan).map((station) => station.itemId),
-    ),
+    ...createRows('substance', substances),
   ];
 }
 
-function listCraftRows(plan: Plan): PlanRow[] {
+function listCraftRows(plan: Plan, steps = plan.steps): PlanRow[] {
+  const takenItemIds = new Set(listTakeOps(plan).map(({ args }) => args.itemId));
   return [
-    ...createRows('take', [...new Set(listTakeOps(plan).map(({ args }) => args.itemId))]),
-    ...plan.steps.map((step): PlanRow => ({
+    ...steps.map((step): PlanRow => ({
       type: 'step',
       key: getStepKey(step),
       resourceId: step.productId,
       recipe: step.recipe,
+      forStationId: step.forStationId,
     })),
-    ...createRows(
-      'leftover',
-      listLeftovers(plan).map((leftover) => leftover.resourceId),
-    ),
+    ...[...takenItemIds].map((resourceId): PlanRow => ({ type: 'take', key: resourceId, resourceId })),
   ];
 }
 
+function listReadyRows(plan: Plan): PlanRow[] {
+  return listCraftRows(plan, plan.steps.filter((step) => isStepReady(plan, step)));
+}
+
+const ROW_SOURCES = { items: listItemRows, gather: listGatherRows, craft: listCraftRows, ready: listReadyRows };
+export type RowSource = keyof typeof ROW_SOURCES;
+
 /** A row stays when logging finishes it, and goes when a changed goal or choice takes it away. */
-function isRetainedRow({ graph, materials }: Plan, row: PlanRow): boolean {
-  const producer = findProducer(graph, row.resourceId);
+function isRetainedRow(plan: Plan, previousGraph: Plan['graph'] | undefined, row: PlanRow): boolean {
+  if (row.type === 'take') return plan.linesByItemId.get(row.resourceId)?.every(isComplete) ?? false;
+  if (plan.graph === previousGraph) return true;
+  const producer = findProducer(plan.graph, row.resourceId);
   if (row.type === 'step') return producer?.recipe === row.recipe;
-  return (
-    row.type === 'material' &&
-    producer === null &&
-    !materials.some(({ resourceId }) => resourceId === row.resourceId)
-  );
+  return row.type === 'material' && producer === null;
 }
 
 /** A new row goes after the other rows of its type, or a new step after the one that it follows in the plan. */
@@ -116,14 +110,16 @@ function mergeRows(keptRows: readonly PlanRow[], currentRows: readonly PlanRow[]
  * Returns a function from a plan to its rows. A row that it has returned once keeps its position
  * whatever is logged afterwards, and an unchanged result keeps its identity.
  */
-export function createRowArranger(view: PlanViewKind): (plan: Plan) => readonly PlanRow[] {
+export function createRowArranger(source: RowSource): (plan: Plan) => readonly PlanRow[] {
   let rows: readonly PlanRow[] = [];
+  let graph: Plan['graph'] | undefined;
   return (plan) => {
-    const currentRows = view === 'gather' ? listGatherRows(plan) : listCraftRows(plan);
+    const currentRows = ROW_SOURCES[source](plan);
     const newKeys = new Set(currentRows.map((row) => row.key));
-    const keptRows = rows.filter((row) => newKeys.has(row.key) || isRetainedRow(plan, row));
+    const keptRows = rows.filter((row) => newKeys.has(row.key) || isRetainedRow(plan, graph, row));
     for (const row of keptRows) newKeys.delete(row.key);
     if (newKeys.size > 0 || keptRows.length < rows.length) rows = mergeRows(keptRows, currentRows);
+    graph = plan.graph;
     return rows;
   };
 }

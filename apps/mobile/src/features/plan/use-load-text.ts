@@ -1,9 +1,7 @@
-import type { PlanProgress } from '@village-planner/catalog/planner';
+import type { Load } from '@village-planner/catalog/planner';
 import { STACKS_PER_SHULKER_BOX } from '@village-planner/domain';
 import { Platform } from 'react-native';
 import { useFormatters, useTranslation } from '../../i18n/index.ts';
-
-export type Load = Pick<PlanProgress, 'missingAmount' | 'missingStackCount'>;
 
 const FULL_STACK_AMOUNT = 64;
 

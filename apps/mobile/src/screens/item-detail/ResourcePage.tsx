@@ -4,7 +4,7 @@ import type { World } from '@village-planner/domain';
 import { ItemGuideLinks } from '../../features/guides/ItemGuideLinks.tsx';
 import { RecipeBrowser, type RecipeBrowserProps } from '../../features/recipes/RecipeBrowser.tsx';
 import { ItemSources } from '../../features/sources/ItemSources.tsx';
-import { ItemWorldTotals } from '../../features/totals/ItemWorldTotals.tsx';
+import { ItemWorldTotals } from '../../features/plan/ItemWorldTotals.tsx';
 import { useTranslation } from '../../i18n/index.ts';
 import { Button, EmptyState, ScreenScrollView } from '../../ui/index.ts';
 import { ResourceSummary } from './ResourceSummary.tsx';

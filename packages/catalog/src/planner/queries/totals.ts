@@ -3,12 +3,15 @@ import { solvePlan } from '../solve/solve-plan.ts';
 import { listStageTotals, sumStageTotals, type StepTotals } from '../solve/step-totals.ts';
 import type { Plan, ResourceAmount } from '../solve/types.ts';
 
-export interface PlanProgress {
-  /** The share of the raw materials that is no longer missing, from 0 to 1. */
-  readonly gatheredFraction: number;
+export interface Load {
   readonly missingAmount: number;
   /** The inventory slots that the missing items fill. */
   readonly missingStackCount: number;
+}
+
+export interface PlanProgress extends Load {
+  /** The share of the raw materials that is no longer missing, from 0 to 1. */
+  readonly gatheredFraction: number;
   /** The steps that are left to log. */
   readonly stepCount: number;
 }
@@ -38,6 +41,13 @@ export function listLeftovers(plan: Plan): ResourceAmount[] {
   });
 }
 
+export function sumLoad(materials: readonly ResourceAmount[], getStackSize: (itemId: string) => number): Load {
+  return {
+    missingAmount: sumBy(materials, ({ amount }) => amount),
+    missingStackCount: sumBy(materials, ({ resourceId, amount }) => Math.ceil(amount / getStackSize(resourceId))),
+  };
+}
+
 /** Compares what is missing with what the same lines need from nothing. */
 export function getPlanProgress(
   plan: Plan,
@@ -54,10 +64,7 @@ export function getPlanProgress(
   );
   return {
     gatheredFraction: missingAmount === 0 ? 1 : 1 - missingAmount / totalAmount,
-    missingAmount,
-    missingStackCount: sumBy(plan.materials, ({ resourceId, amount }) =>
-      Math.ceil(amount / getStackSize(resourceId)),
-    ),
+    ...sumLoad(plan.materials, getStackSize),
     stepCount: plan.steps.filter((step) => !step.isImplied).length,
   };
 }

@@ -1,0 +1,93 @@
+import { getRemaining } from '@village-planner/domain';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { useFormatters, useTranslation } from '../../i18n/index.ts';
+import { createStyles, Icon, ItemSlot, radii, sizes, spacing, TableRow, Text, Touchable } from '../../ui/index.ts';
+import { InlineAmountField } from '../log/InlineAmountField.tsx';
+import { QuickButtons } from '../log/QuickButtons.tsx';
+import { ShortAmount } from '../log/ShortAmount.tsx';
+import type { AmountRowProps } from './amount-row-props.ts';
+import type { ColumnKey } from './use-amount-columns.ts';
+
+function LogCell({ name, have, target, stackSize, isEditing, onLog, onStopEditing, onOpenMenu }: AmountRowProps) {
+  const styles = useStyles();
+  const { t } = useTranslation('plan');
+  if (isEditing) {
+    return <InlineAmountField itemName={name} stackSize={stackSize} onLog={onLog} onClose={onStopEditing} />;
+  }
+  return (
+    <QuickButtons size="dense" itemName={name} isComplete={have >= target} onLog={(entry) => void onLog(entry)}>
+      <Touchable aria-label={t('moreAbout', { item: name })} onPress={onOpenMenu} style={styles.menuButton}>
+        <Icon icon={Ellipsis} size={18} color="muted" />
+      </Touchable>
+    </QuickButtons>
+  );
+}
+
+export function AmountTableRow(props: AmountRowProps) {
+  const styles = useStyles();
+  const { t } = useTranslation('logging');
+  const { formatNumber } = useFormatters();
+  const { testID, itemId, name, caption, have, target, stackSize, isActive, isLast } = props;
+  const remaining = getRemaining({ have, target });
+  const fraction = `${formatNumber(have)}/${formatNumber(target)}`;
+  return (
+    <TableRow<ColumnKey>
+      testID={testID}
+      isActive={isActive}
+      isLast={isLast}
+      cells={{
+        item: (
+          <>
+            <ItemSlot itemId={itemId} size={26} />
+            <Text variant="label" style={styles.name}>
+              {name}
+            </Text>
+            {props.marks}
+          </>
+        ),
+        need: formatNumber(target),
+        have: (
+          <Touchable aria-label={t('enterAmount', { fraction, item: name })} onPress={props.onOpenAmount} style={styles.haveButton}>
+            <Text variant="cell">{formatNumber(have)}</Text>
+          </Touchable>
+        ),
+        left: (
+          <Text isTabular testID="plan-amount" variant="label" color={remaining > 0 ? 'text' : 'muted'}>
+            {formatNumber(remaining)}
+          </Text>
+        ),
+        stacks: <ShortAmount amount={remaining} stackSize={stackSize} />,
+        who: props.badges,
+        caption: (
+          <Text variant="caption" color="muted" numberOfLines={2} style={styles.caption}>
+            {caption}
+          </Text>
+        ),
+        log: <LogCell {...props} />,
+      }}
+    />
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  // Two lines of each fit in a row.
+  name: { flexShrink: 1, lineHeight: 16 },
+  caption: { flexShrink: 1, fontSize: 12, lineHeight: 14 },
+  haveButton: {
+    flexGrow: 1,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    minHeight: sizes.tableControl,
+    paddingHorizontal: spacing.xs,
+    borderWidth: 1,
+    borderColor: colors.line,
+    borderRadius: radii.sm,
+  },
+  menuButton: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: sizes.tableControl,
+    height: sizes.tableControl,
+    borderRadius: radii.sm,
+  },
+}));
