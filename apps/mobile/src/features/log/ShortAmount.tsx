@@ -4,7 +4,7 @@ import { useFormatters } from '../../i18n/index.ts';
 import { Text } from '../../ui/index.ts';
 
 /** A browser ignores `aria-label` on text that has no role. */
-const LABELED_TEXT_ROLE = Platform.select({ web: 'img' } as const);
+export const LABELED_TEXT_ROLE = Platform.select({ web: 'img' } as const);
 
 interface ShortAmountProps extends Omit<ComponentProps<typeof Text>, 'children'> {
   amount: number;

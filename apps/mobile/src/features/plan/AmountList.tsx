@@ -2,7 +2,15 @@ import type { LegendListRef } from '@legendapp/list/react-native';
 import type { Plan } from '@village-planner/catalog/planner';
 import { getRemaining, type LineAmounts } from '@village-planner/domain';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { getRowPosition, ScreenList, sizes, Table, useHasTables, useRowNavigation, type TableSort } from '../../ui/index.ts';
+import {
+  getRowPosition,
+  ScreenList,
+  sizes,
+  Table,
+  useHasTables,
+  useRowNavigation,
+  type TableSort,
+} from '../../ui/index.ts';
 import { createAmountItems, sortRows, type AmountItem, type RowSection } from './amount-items.ts';
 import type { RowState } from './amount-row-props.ts';
 import { usePlan, usePlanScreen } from './plan-context.ts';
@@ -32,7 +40,10 @@ interface Sorting {
   plan: Plan;
 }
 
-function useSortedItems({ sections, getAmounts, getCaption }: RowValues, sorting: Sorting | null): AmountItem[] {
+function useSortedItems(
+  { sections, getAmounts, getCaption }: RowValues,
+  sorting: Sorting | null,
+): AmountItem[] {
   const { labels } = usePlanScreen();
   if (!sorting) return createAmountItems(sections);
   const { sort, plan } = sorting;
@@ -43,11 +54,23 @@ function useSortedItems({ sections, getAmounts, getCaption }: RowValues, sorting
     if (sort.key === 'need') return amounts.target;
     return sort.key === 'have' ? amounts.have : getRemaining(amounts);
   };
-  return createAmountItems(sections.map((section) => ({ ...section, rows: sortRows(section.rows, sort.direction, getValue) })));
+  return createAmountItems(
+    sections.map((section) => ({
+      ...section,
+      rows: sortRows(section.rows, sort.direction, getValue),
+    })),
+  );
 }
 
 /** Rows that open their controls when touched or, in a wide window, a sortable table. */
-export function AmountList({ label, captionLabel, scrollResetKey, renderRow, renderHeading, ...values }: AmountListProps) {
+export function AmountList({
+  label,
+  captionLabel,
+  scrollResetKey,
+  renderRow,
+  renderHeading,
+  ...values
+}: AmountListProps) {
   const plan = usePlan();
   const hasTables = useHasTables();
   const columns = useAmountColumns(captionLabel);
@@ -58,7 +81,11 @@ export function AmountList({ label, captionLabel, scrollResetKey, renderRow, ren
   const items = useSortedItems(values, hasTables ? sorting : null);
   const { activeRowId, editedRowId, stopEditing } = useRowNavigation(
     items.filter(({ type }) => type === 'row').map(({ key }) => key),
-    (rowKey) => void listRef.current?.scrollIndexIntoView({ index: items.findIndex(({ key }) => key === rowKey), animated: false }),
+    (rowKey) =>
+      void listRef.current?.scrollIndexIntoView({
+        index: items.findIndex(({ key }) => key === rowKey),
+        animated: false,
+      }),
   );
 
   useEffect(() => {
@@ -67,7 +94,9 @@ export function AmountList({ label, captionLabel, scrollResetKey, renderRow, ren
   }, [scrollResetKey, sorting]);
 
   const toggleRow = (rowKey: string) =>
-    setOpenKeys((keys) => (keys.includes(rowKey) ? keys.filter((key) => key !== rowKey) : [...keys, rowKey]));
+    setOpenKeys((keys) =>
+      keys.includes(rowKey) ? keys.filter((key) => key !== rowKey) : [...keys, rowKey],
+    );
   const renderItem = ({ item }: { item: AmountItem }) =>
     item.type === 'heading'
       ? renderHeading?.(item.title, item.rows)
@@ -96,7 +125,12 @@ export function AmountList({ label, captionLabel, scrollResetKey, renderRow, ren
   );
   if (!hasTables) return list;
   return (
-    <Table label={label} columns={columns} sort={sorting?.sort ?? null} onSort={(sort) => setSorting(sort && { sort, plan })}>
+    <Table
+      label={label}
+      columns={columns}
+      sort={sorting?.sort ?? null}
+      onSort={(sort) => setSorting(sort && { sort, plan })}
+    >
       {list}
     </Table>
   );

@@ -4,7 +4,19 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useFormatters, useTranslation } from '../../i18n/index.ts';
-import { createStyles, Icon, IconButton, ItemSlot, ProgressBar, radii, spacing, Text, Touchable, useHasTables, useWindowMetrics } from '../../ui/index.ts';
+import {
+  createStyles,
+  Icon,
+  IconButton,
+  ItemSlot,
+  ProgressBar,
+  radii,
+  spacing,
+  Text,
+  Touchable,
+  useHasTables,
+  useWindowMetrics,
+} from '../../ui/index.ts';
 import { AmountButton } from '../log/AmountButton.tsx';
 import { QuickButtons } from '../log/QuickButtons.tsx';
 import { ShortAmount } from '../log/ShortAmount.tsx';
@@ -40,7 +52,11 @@ function RemainingAmount(props: AmountRowProps) {
       <Text testID="plan-amount" variant="number" maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {formatNumber(remaining)}
       </Text>
-      <ShortAmount amount={remaining} stackSize={props.stackSize} maxFontSizeMultiplier={MAX_FONT_SCALE} />
+      <ShortAmount
+        amount={remaining}
+        stackSize={props.stackSize}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      />
     </View>
   );
 }
@@ -67,7 +83,12 @@ function RowControls(props: AmountRowProps) {
         shulkerBoxAmount={getShulkerBoxAmount(props)}
         onLog={(entry) => void onLog(entry)}
       />
-      <View style={[styles.details, { minHeight }]} onLayout={({ nativeEvent }) => setMinHeight(Math.floor(nativeEvent.layout.height))}>{details}</View>
+      <View
+        style={[styles.details, { minHeight }]}
+        onLayout={({ nativeEvent }) => setMinHeight(Math.floor(nativeEvent.layout.height))}
+      >
+        {details}
+      </View>
     </View>
   );
 }

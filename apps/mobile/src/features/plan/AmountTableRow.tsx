@@ -1,22 +1,57 @@
 import { getRemaining } from '@village-planner/domain';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useFormatters, useTranslation } from '../../i18n/index.ts';
-import { createStyles, Icon, ItemSlot, radii, sizes, spacing, TableRow, Text, Touchable } from '../../ui/index.ts';
+import {
+  createStyles,
+  Icon,
+  ItemSlot,
+  radii,
+  sizes,
+  spacing,
+  TableRow,
+  Text,
+  Touchable,
+} from '../../ui/index.ts';
 import { InlineAmountField } from '../log/InlineAmountField.tsx';
 import { QuickButtons } from '../log/QuickButtons.tsx';
 import { ShortAmount } from '../log/ShortAmount.tsx';
 import type { AmountRowProps } from './amount-row-props.ts';
 import type { ColumnKey } from './use-amount-columns.ts';
 
-function LogCell({ name, have, target, stackSize, isEditing, onLog, onStopEditing, onOpenMenu }: AmountRowProps) {
+function LogCell({
+  name,
+  have,
+  target,
+  stackSize,
+  isEditing,
+  onLog,
+  onStopEditing,
+  onOpenMenu,
+}: AmountRowProps) {
   const styles = useStyles();
   const { t } = useTranslation('plan');
   if (isEditing) {
-    return <InlineAmountField itemName={name} stackSize={stackSize} onLog={onLog} onClose={onStopEditing} />;
+    return (
+      <InlineAmountField
+        itemName={name}
+        stackSize={stackSize}
+        onLog={onLog}
+        onClose={onStopEditing}
+      />
+    );
   }
   return (
-    <QuickButtons size="dense" itemName={name} isComplete={have >= target} onLog={(entry) => void onLog(entry)}>
-      <Touchable aria-label={t('moreAbout', { item: name })} onPress={onOpenMenu} style={styles.menuButton}>
+    <QuickButtons
+      size="dense"
+      itemName={name}
+      isComplete={have >= target}
+      onLog={(entry) => void onLog(entry)}
+    >
+      <Touchable
+        aria-label={t('moreAbout', { item: name })}
+        onPress={onOpenMenu}
+        style={styles.menuButton}
+      >
         <Icon icon={Ellipsis} size={18} color="muted" />
       </Touchable>
     </QuickButtons>
@@ -47,12 +82,21 @@ export function AmountTableRow(props: AmountRowProps) {
         ),
         need: formatNumber(target),
         have: (
-          <Touchable aria-label={t('enterAmount', { fraction, item: name })} onPress={props.onOpenAmount} style={styles.haveButton}>
+          <Touchable
+            aria-label={t('enterAmount', { fraction, item: name })}
+            onPress={props.onOpenAmount}
+            style={styles.haveButton}
+          >
             <Text variant="cell">{formatNumber(have)}</Text>
           </Touchable>
         ),
         left: (
-          <Text isTabular testID="plan-amount" variant="label" color={remaining > 0 ? 'text' : 'muted'}>
+          <Text
+            isTabular
+            testID="plan-amount"
+            variant="label"
+            color={remaining > 0 ? 'text' : 'muted'}
+          >
             {formatNumber(remaining)}
           </Text>
         ),

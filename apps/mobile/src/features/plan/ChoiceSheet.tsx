@@ -86,7 +86,9 @@ function MemberRows({ resourceId, onOpen, onSaved }: MemberRowsProps) {
   const isWooden = [resourceId, ...allSelections.map(({ memberId }) => memberId)].some(
     (itemId) => book.defaults.findWood(itemId) !== undefined,
   );
-  const selections = allSelections.filter(({ ingredient }) => ingredient.key !== WOOD_INGREDIENT_KEY);
+  const selections = allSelections.filter(
+    ({ ingredient }) => ingredient.key !== WOOD_INGREDIENT_KEY,
+  );
   if (!isWooden && selections.length === 0) return null;
   return (
     <>
@@ -118,7 +120,12 @@ export function ChoiceSheet({ resourceId, onClose }: { resourceId: string; onClo
   const name = labels.getResourceName(resourceId);
   const [openSelection, setOpenSelection] = useState<MemberSelection | null>(null);
 
-  const { recipe: currentRecipe, defaultRecipe, isCycleBreak, isFarmed } = getSource(plan, resourceId);
+  const {
+    recipe: currentRecipe,
+    defaultRecipe,
+    isCycleBreak,
+    isFarmed,
+  } = getSource(plan, resourceId);
   // An item that is only a tool or fuel is never crafted, so a recipe for it would change nothing.
   const hasSource = findProducer(plan.graph, resourceId) !== undefined;
   const otherRecipes = listUsableRecipes(book, resourceId).filter(
@@ -149,13 +156,13 @@ export function ChoiceSheet({ resourceId, onClose }: { resourceId: string; onClo
         />
       )}
       {hasSource && !isFarmed && (
-          <RadioRow
-            title={t('choice.gather')}
-            subtitle={defaultRecipe ? undefined : t('choice.default')}
-            leading={<ItemSlot itemId="minecraft:iron_pickaxe" />}
-            isSelected={currentRecipe === undefined}
-            onPress={() => void chooseRecipe(undefined)}
-          />
+        <RadioRow
+          title={t('choice.gather')}
+          subtitle={defaultRecipe ? undefined : t('choice.default')}
+          leading={<ItemSlot itemId="minecraft:iron_pickaxe" />}
+          isSelected={currentRecipe === undefined}
+          onPress={() => void chooseRecipe(undefined)}
+        />
       )}
     </>
   );
@@ -191,7 +198,9 @@ export function ChoiceSheet({ resourceId, onClose }: { resourceId: string; onClo
           worldId={world.id}
           book={book}
           ingredient={openSelection.ingredient}
-          title={t('purpose.ingredient', { goals: labels.getResourceName(openSelection.productId) })}
+          title={t('purpose.ingredient', {
+            goals: labels.getResourceName(openSelection.productId),
+          })}
           onSaved={onClose}
           onClose={() => setOpenSelection(null)}
         />

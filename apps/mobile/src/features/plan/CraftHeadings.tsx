@@ -2,7 +2,17 @@ import { listStations, listTakeOps } from '@village-planner/catalog/planner';
 import type { Process } from '@village-planner/catalog/recipes';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '../../i18n/index.ts';
-import { Badge, Button, Heading, ItemIcon, radii, SectionLabel, sizes, spacing, Touchable } from '../../ui/index.ts';
+import {
+  Badge,
+  Button,
+  Heading,
+  ItemIcon,
+  radii,
+  SectionLabel,
+  sizes,
+  spacing,
+  Touchable,
+} from '../../ui/index.ts';
 import { useSaveChange } from '../undo/use-save-change.ts';
 import { usePlan, usePlanScreen } from './plan-context.ts';
 
@@ -12,7 +22,9 @@ export function StageHeading({ stationId }: { stationId: string | undefined }) {
   const { labels } = usePlanScreen();
   return (
     <SectionLabel>
-      {stationId ? t('sections.firstStation', { station: labels.getResourceName(stationId) }) : t('sections.rest')}
+      {stationId
+        ? t('sections.firstStation', { station: labels.getResourceName(stationId) })
+        : t('sections.rest')}
     </SectionLabel>
   );
 }
@@ -31,7 +43,10 @@ export function ProcessHeading({ process }: { process: Process }) {
       </Heading>
       {missingNames.length > 0 && (
         <Touchable onPress={() => openSheet({ kind: 'stations' })} style={styles.stationButton}>
-          <Badge tone="warning" label={t('stations.needs', { stations: missingNames.join(', ') })} />
+          <Badge
+            tone="warning"
+            label={t('stations.needs', { stations: missingNames.join(', ') })}
+          />
         </Touchable>
       )}
     </View>
@@ -53,7 +68,9 @@ export function TakeHeading() {
         size="compact"
         label={t('take.all')}
         disabled={ops.length === 0}
-        onPress={() => void saveChange({ ops, description: t('take.allDone') }, { changeKind: 'take' })}
+        onPress={() =>
+          void saveChange({ ops, description: t('take.allDone') }, { changeKind: 'take' })
+        }
       />
     </View>
   );
@@ -70,5 +87,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
   },
   title: { flexGrow: 1, maxWidth: '85%' },
-  stationButton: { flexShrink: 1, justifyContent: 'center', minHeight: sizes.touchTarget, borderRadius: radii.sm },
+  stationButton: {
+    flexShrink: 1,
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    borderRadius: radii.sm,
+  },
 });

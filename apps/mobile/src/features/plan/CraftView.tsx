@@ -54,7 +54,13 @@ function StationsChip() {
   return <Chip role="button" label={label} onPress={() => openSheet({ kind: 'stations' })} />;
 }
 
-export function CraftView({ filterText, firstChip }: { filterText: string; firstChip?: ReactNode }) {
+export function CraftView({
+  filterText,
+  firstChip,
+}: {
+  filterText: string;
+  firstChip?: ReactNode;
+}) {
   const { t } = useTranslation('plan');
   const { openSheet } = usePlanScreen();
   const [isReadyOnly, setIsReadyOnly] = useState(false);
@@ -63,10 +69,19 @@ export function CraftView({ filterText, firstChip }: { filterText: string; first
     <>
       <PlanChips>
         {firstChip}
-        <Chip role="checkbox" label={t('readyNow')} isSelected={isReadyOnly} onPress={() => setIsReadyOnly(!isReadyOnly)} />
+        <Chip
+          role="checkbox"
+          label={t('readyNow')}
+          isSelected={isReadyOnly}
+          onPress={() => setIsReadyOnly(!isReadyOnly)}
+        />
         <StationsChip />
         <HabitsChip />
-        <Chip role="button" label={t('sections.leftover')} onPress={() => openSheet({ kind: 'leftovers' })} />
+        <Chip
+          role="button"
+          label={t('sections.leftover')}
+          onPress={() => openSheet({ kind: 'leftovers' })}
+        />
       </PlanChips>
       <StepList key={source} source={source} filterText={filterText} />
     </>

@@ -15,7 +15,13 @@ interface GatherChatSheetProps {
   onClose: () => void;
 }
 
-export function GatherChatSheet({ title, sections, jobFilter, filterText, onClose }: GatherChatSheetProps) {
+export function GatherChatSheet({
+  title,
+  sections,
+  jobFilter,
+  filterText,
+  onClose,
+}: GatherChatSheetProps) {
   const { t } = useTranslation(['plan', 'group']);
   const plan = usePlan();
   const getAvatar = useMemberAvatars(usePlanScreen().world.id);
@@ -29,7 +35,10 @@ export function GatherChatSheet({ title, sections, jobFilter, filterText, onClos
     });
     return heading && itemRows.length > 0 ? [{ heading }, ...itemRows] : itemRows;
   });
-  const filterName = jobFilter === UNCLAIMED_FILTER ? t('group:jobs.unclaimed') : jobFilter && getAvatar(jobFilter).name;
+  const filterName =
+    jobFilter === UNCLAIMED_FILTER
+      ? t('group:jobs.unclaimed')
+      : jobFilter && getAvatar(jobFilter).name;
   const details = joinDetails(t('village.views.gather'), filterName, filterText.trim());
   return <CopyForChatSheet title={title} details={details} rows={chatRows} onClose={onClose} />;
 }

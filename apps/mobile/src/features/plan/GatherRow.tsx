@@ -41,7 +41,13 @@ function HintMarks({ itemId }: { itemId: string }) {
   );
 }
 
-function MaterialRow({ row, name, getSourceText, onLog, ...props }: GatherRowProps & LineAmounts & { name: string }) {
+function MaterialRow({
+  row,
+  name,
+  getSourceText,
+  onLog,
+  ...props
+}: GatherRowProps & LineAmounts & { name: string }) {
   const { world, catalog, openSheet } = usePlanScreen();
   const { resourceId } = row;
   return (
@@ -72,8 +78,17 @@ function SubstanceRow({ row: { resourceId }, position, isActive, isLast }: Gathe
   const amountText = labels.formatAmount(resourceId, amount);
   const openChoices = () => openSheet({ kind: 'choice', resourceId });
   if (hasTables) {
-    const log = <Button variant="plain" size="compact" label={t('choice.source')} onPress={openChoices} />;
-    return <TableRow testID="plan-substance" isActive={isActive} isLast={isLast} cells={{ item: name, stacks: amountText, log }} />;
+    const log = (
+      <Button variant="plain" size="compact" label={t('choice.source')} onPress={openChoices} />
+    );
+    return (
+      <TableRow
+        testID="plan-substance"
+        isActive={isActive}
+        isLast={isLast}
+        cells={{ item: name, stacks: amountText, log }}
+      />
+    );
   }
   return (
     <Row
@@ -81,7 +96,11 @@ function SubstanceRow({ row: { resourceId }, position, isActive, isLast }: Gathe
       position={position}
       title={name}
       leading={<ResourceSlot book={book} resourceId={resourceId} size={38} />}
-      trailing={<Text isTabular variant="headline">{amountText}</Text>}
+      trailing={
+        <Text isTabular variant="headline">
+          {amountText}
+        </Text>
+      }
       onPress={openChoices}
     />
   );

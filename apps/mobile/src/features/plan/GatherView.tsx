@@ -52,7 +52,8 @@ export function GatherView({ title, listId, filterText, firstChip }: GatherViewP
   if (!isLoaded || storedIsByPlace === undefined) return <LoadingState />;
 
   const logEntry: typeof logMaterial = (itemId, itemName, entry) => {
-    if (jobFilter !== null && !loggedItemIds.includes(itemId)) setLoggedItemIds([...loggedItemIds, itemId]);
+    if (jobFilter !== null && !loggedItemIds.includes(itemId))
+      setLoggedItemIds([...loggedItemIds, itemId]);
     return logMaterial(itemId, itemName, entry);
   };
   const changeJobFilter = (nextFilter: JobFilter) => {
@@ -66,10 +67,21 @@ export function GatherView({ title, listId, filterText, firstChip }: GatherViewP
     <>
       <PlanChips>
         {firstChip}
-        <Chip role="checkbox" icon={MapPin} label={t('byPlace')} isSelected={isByPlace} onPress={toggleByPlace} />
+        <Chip
+          role="checkbox"
+          icon={MapPin}
+          label={t('byPlace')}
+          isSelected={isByPlace}
+          onPress={toggleByPlace}
+        />
         <JobFilterChips worldId={worldId} value={jobFilter} onChange={changeJobFilter} />
         <HabitsChip />
-        <Chip role="button" icon={MessageSquare} label={t('group:chat.title')} onPress={() => setIsCopying(true)} />
+        <Chip
+          role="button"
+          icon={MessageSquare}
+          label={t('group:chat.title')}
+          onPress={() => setIsCopying(true)}
+        />
       </PlanChips>
       {rows.length === 0 ? (
         <PlanEmptyState reason={filterText === '' && jobFilter === null ? 'gather' : 'noMatch'} />
@@ -81,7 +93,9 @@ export function GatherView({ title, listId, filterText, firstChip }: GatherViewP
           scrollResetKey={[filterText, jobFilter, isByPlace].join()}
           getAmounts={getGatherAmounts}
           getCaption={(_, itemId) => getSourceText(itemId)}
-          renderRow={(row, state) => <GatherRow {...state} row={row} getSourceText={getSourceText} onLog={logEntry} />}
+          renderRow={(row, state) => (
+            <GatherRow {...state} row={row} getSourceText={getSourceText} onLog={logEntry} />
+          )}
           renderHeading={(heading, sectionRows) =>
             isByPlace && sectionRows[0]?.type !== 'substance' ? (
               <TripHeading title={heading} rows={sectionRows} />
@@ -92,7 +106,13 @@ export function GatherView({ title, listId, filterText, firstChip }: GatherViewP
         />
       )}
       {isCopying && (
-        <GatherChatSheet title={title} sections={sections} jobFilter={jobFilter} filterText={filterText} onClose={() => setIsCopying(false)} />
+        <GatherChatSheet
+          title={title}
+          sections={sections}
+          jobFilter={jobFilter}
+          filterText={filterText}
+          onClose={() => setIsCopying(false)}
+        />
       )}
     </>
   );

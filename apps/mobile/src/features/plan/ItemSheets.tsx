@@ -14,7 +14,12 @@ interface ItemSheetProps {
 export function ItemSheet({ itemId, onClose }: ItemSheetProps) {
   const { world, labels } = usePlanScreen();
   return (
-    <Sheet title={labels.getResourceName(itemId)} leading={<ItemSlot itemId={itemId} />} footer={<ViewItemButton resourceId={itemId} />} onClose={onClose}>
+    <Sheet
+      title={labels.getResourceName(itemId)}
+      leading={<ItemSlot itemId={itemId} />}
+      footer={<ViewItemButton resourceId={itemId} />}
+      onClose={onClose}
+    >
       <ItemWorldTotals worldId={world.id} itemId={itemId} />
     </Sheet>
   );
@@ -25,6 +30,13 @@ export function ItemAmountSheet({ itemId, onClose }: ItemSheetProps) {
   const logEntry = useLogItem(itemId);
   const amounts = getItemAmounts(usePlan(), itemId);
   return (
-    <AmountSheet {...amounts} itemId={itemId} itemName={labels.getResourceName(itemId)} stackSize={catalog.getStackSize(itemId)} onLog={logEntry} onClose={onClose} />
+    <AmountSheet
+      {...amounts}
+      itemId={itemId}
+      itemName={labels.getResourceName(itemId)}
+      stackSize={catalog.getStackSize(itemId)}
+      onLog={logEntry}
+      onClose={onClose}
+    />
   );
 }

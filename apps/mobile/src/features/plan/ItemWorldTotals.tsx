@@ -27,11 +27,20 @@ function getNeed({ materials, steps }: Plan, itemId: string): Need {
 function NeededAmount({ kind, amount }: Need) {
   const { t } = useTranslation('plan');
   const { formatNumber } = useFormatters();
-  if (amount === 0) return <Text variant="label" color="accent">{t('totals.enough')}</Text>;
+  if (amount === 0)
+    return (
+      <Text variant="label" color="accent">
+        {t('totals.enough')}
+      </Text>
+    );
   return (
     <View>
-      <Text variant="number" align="right" maxFontSizeMultiplier={1.4}>{formatNumber(amount)}</Text>
-      <Text variant="caption" color="muted" align="right" maxFontSizeMultiplier={1.4}>{t(`totals.${kind}`)}</Text>
+      <Text variant="number" align="right" maxFontSizeMultiplier={1.4}>
+        {formatNumber(amount)}
+      </Text>
+      <Text variant="caption" color="muted" align="right" maxFontSizeMultiplier={1.4}>
+        {t(`totals.${kind}`)}
+      </Text>
     </View>
   );
 }
@@ -45,10 +54,14 @@ export function ItemWorldTotals({ worldId, itemId }: { worldId: string; itemId: 
   const plan = useVillagePlan(worldId);
   const { listIds, getListName } = useListNames(worldId);
   const lines = useQuery(observeItemLines, worldId, itemId) ?? [];
-  const storedAmount = useQuery(observeStorageItems, worldId)?.find((item) => item.itemId === itemId)?.have ?? 0;
+  const storedAmount =
+    useQuery(observeStorageItems, worldId)?.find((item) => item.itemId === itemId)?.have ?? 0;
 
   // What an archived list was given is part of its building.
-  const heldAmount = lines.reduce((sum, line) => sum + (listIds.includes(line.listId) ? line.have : getSurplus(line)), storedAmount);
+  const heldAmount = lines.reduce(
+    (sum, line) => sum + (listIds.includes(line.listId) ? line.have : getSurplus(line)),
+    storedAmount,
+  );
   const need = plan && getNeed(plan, itemId);
   const shares = plan ? createPurposes(plan).splitByList(itemId, listIds) : [];
   const listRows = listIds.flatMap((listId) => {
@@ -59,18 +72,35 @@ export function ItemWorldTotals({ worldId, itemId }: { worldId: string; itemId: 
       line && formatStatus(line),
       amount > 0 && t('progress.left', { load: formatNumber(amount) }),
     );
-    return subtitle === '' ? [] : { listId, subtitle, view: line ? ('list' as const) : ('gather' as const) };
+    return subtitle === ''
+      ? []
+      : { listId, subtitle, view: line ? ('list' as const) : ('gather' as const) };
   });
   if (heldAmount === 0 && listRows.length === 0 && !need?.amount) return null;
 
   return (
     <RowGroup testID="item-world-totals">
-      <Row title={t('totals.title')} subtitle={t('totals.held', { amount: heldAmount })} trailing={need && <NeededAmount {...need} />} />
+      <Row
+        title={t('totals.title')}
+        subtitle={t('totals.held', { amount: heldAmount })}
+        trailing={need && <NeededAmount {...need} />}
+      />
       {storedAmount > 0 && (
-        <Row hasChevron title={t('totals.storage')} subtitle={formatNumber(storedAmount)} onPress={() => navigation.push('Storage', { worldId })} />
+        <Row
+          hasChevron
+          title={t('totals.storage')}
+          subtitle={formatNumber(storedAmount)}
+          onPress={() => navigation.push('Storage', { worldId })}
+        />
       )}
       {listRows.map(({ listId, subtitle, view }) => (
-        <Row key={listId} hasChevron title={getListName(listId)} subtitle={subtitle} onPress={() => navigation.push('ListDetail', { worldId, listId, view })} />
+        <Row
+          key={listId}
+          hasChevron
+          title={getListName(listId)}
+          subtitle={subtitle}
+          onPress={() => navigation.push('ListDetail', { worldId, listId, view })}
+        />
       ))}
     </RowGroup>
   );

@@ -20,7 +20,12 @@ function ItemBadges({ itemId }: { itemId: string }) {
   const { world } = usePlanScreen();
   const lines = usePlan().linesByItemId.get(itemId) ?? [];
   return lines.map(({ listId }) => (
-    <JobBadges key={listId} worldId={world.id} subject={{ listId, itemId, taskId: null }} size={22} />
+    <JobBadges
+      key={listId}
+      worldId={world.id}
+      subject={{ listId, itemId, taskId: null }}
+      size={22}
+    />
   ));
 }
 
@@ -28,9 +33,16 @@ function ItemDetails({ itemId }: { itemId: string }) {
   const { t } = useTranslation('plan');
   const { formatShares } = useListNames(usePlanScreen().world.id);
   const { linesByItemId, spare } = usePlan();
-  const shares = (linesByItemId.get(itemId) ?? []).map((line) => ({ listId: line.listId, amount: getRemaining(line) }));
+  const shares = (linesByItemId.get(itemId) ?? []).map((line) => ({
+    listId: line.listId,
+    amount: getRemaining(line),
+  }));
   const amount = spare.get(itemId) ?? 0;
-  return <DetailText>{joinDetails(formatShares(shares), amount > 0 && t('spare', { amount }))}</DetailText>;
+  return (
+    <DetailText>
+      {joinDetails(formatShares(shares), amount > 0 && t('spare', { amount }))}
+    </DetailText>
+  );
 }
 
 function ItemAmountRow(props: RowState & LineAmounts & { itemId: string; caption: string }) {
@@ -60,7 +72,14 @@ interface ItemRowProps extends RowState {
 function ItemRow({ getCaption, ...props }: ItemRowProps) {
   const plan = usePlan();
   const { have, target } = getItemAmounts(plan, props.itemId);
-  return <ItemAmountRow {...props} caption={getCaption(plan, props.itemId)} have={have} target={target} />;
+  return (
+    <ItemAmountRow
+      {...props}
+      caption={getCaption(plan, props.itemId)}
+      have={have}
+      target={target}
+    />
+  );
 }
 
 /** The lines of several lists, summed by item. */
@@ -89,7 +108,9 @@ export function ItemsView({ filterText, firstChip }: { filterText: string; first
           scrollResetKey={filterText}
           getAmounts={getItemAmounts}
           getCaption={getCaption}
-          renderRow={(row, state) => <ItemRow {...state} itemId={row.resourceId} getCaption={getCaption} />}
+          renderRow={(row, state) => (
+            <ItemRow {...state} itemId={row.resourceId} getCaption={getCaption} />
+          )}
         />
       )}
     </>

@@ -1,4 +1,9 @@
-import { createPurposes, getGatherAmounts, type Plan, type Suggestion } from '@village-planner/catalog/planner';
+import {
+  createPurposes,
+  getGatherAmounts,
+  type Plan,
+  type Suggestion,
+} from '@village-planner/catalog/planner';
 import { getRemaining } from '@village-planner/domain';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { View } from 'react-native';
@@ -12,7 +17,13 @@ import { useListNames } from './use-list-names.ts';
 import { useMaterialHints } from './use-material-hints.ts';
 
 export function DetailText({ children }: { children: string }) {
-  return children !== '' && <Text variant="caption" color="muted">{children}</Text>;
+  return (
+    children !== '' && (
+      <Text variant="caption" color="muted">
+        {children}
+      </Text>
+    )
+  );
 }
 
 /** "3,376 spare · For Glass and White Concrete". */
@@ -68,7 +79,10 @@ function SuggestionRow({ suggestion, maxAmount }: { suggestion: Suggestion; maxA
       position="only"
       icon={Lightbulb}
       title={setting}
-      subtitle={t('habits.offer', { amount: Math.min(savedAmount, maxAmount), item: labels.getResourceName(itemId) })}
+      subtitle={t('habits.offer', {
+        amount: Math.min(savedAmount, maxAmount),
+        item: labels.getResourceName(itemId),
+      })}
       onPress={() => void saveChange({ ops: [op], description: t('habits.turnedOn', { setting }) })}
       style={styles.suggestion}
     />
@@ -90,13 +104,24 @@ export function MaterialDetails({ itemId }: { itemId: string }) {
         <DetailText>{formatShares(getPurposes().splitByList(itemId, scope.listIds))}</DetailText>
       )}
       {otherPlan && <OtherListsText itemId={itemId} otherPlan={otherPlan} />}
-      <JobShares worldId={world.id} subject={getMaterialSubject(itemId)} neededAmount={remaining} stackSize={catalog.getStackSize(itemId)} />
-      {suggestion && remaining > 0 && <SuggestionRow suggestion={suggestion} maxAmount={remaining} />}
+      <JobShares
+        worldId={world.id}
+        subject={getMaterialSubject(itemId)}
+        neededAmount={remaining}
+        stackSize={catalog.getStackSize(itemId)}
+      />
+      {suggestion && remaining > 0 && (
+        <SuggestionRow suggestion={suggestion} maxAmount={remaining} />
+      )}
     </View>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
   details: { gap: spacing.xxs },
-  suggestion: { marginTop: spacing.xs, paddingHorizontal: spacing.md, backgroundColor: colors.warningTint },
+  suggestion: {
+    marginTop: spacing.xs,
+    paddingHorizontal: spacing.md,
+    backgroundColor: colors.warningTint,
+  },
 }));

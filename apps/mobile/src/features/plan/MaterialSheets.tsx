@@ -45,14 +45,30 @@ export function MaterialSheet({ itemId, onClose }: MaterialSheetProps) {
     >
       <MaterialDetails itemId={itemId} />
       <RowGroup>
-        <JobMenuRows {...target} worldId={world.id} onOpenSheet={() => openSheet({ kind: 'job', itemIds: [itemId] })} onClose={onClose} />
-        <Row hasChevron icon={ArrowLeftRight} title={t('choice.source')} onPress={() => openSheet({ kind: 'choice', resourceId: itemId })} />
+        <JobMenuRows
+          {...target}
+          worldId={world.id}
+          onOpenSheet={() => openSheet({ kind: 'job', itemIds: [itemId] })}
+          onClose={onClose}
+        />
+        <Row
+          hasChevron
+          icon={ArrowLeftRight}
+          title={t('choice.source')}
+          onPress={() => openSheet({ kind: 'choice', resourceId: itemId })}
+        />
       </RowGroup>
     </Sheet>
   );
 }
 
-export function MaterialJobSheet({ itemIds, onClose }: { itemIds: readonly string[]; onClose: () => void }) {
+export function MaterialJobSheet({
+  itemIds,
+  onClose,
+}: {
+  itemIds: readonly string[];
+  onClose: () => void;
+}) {
   const { world } = usePlanScreen();
   const getJobTarget = useJobTargets();
   return <JobSheet worldId={world.id} targets={itemIds.map(getJobTarget)} onClose={onClose} />;

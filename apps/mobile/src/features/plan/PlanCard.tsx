@@ -19,7 +19,10 @@ export function PlanCard({ testID, resourceId, caption, amount, children }: Plan
   return (
     <Card role="group" aria-label={name} testID={testID} style={styles.card}>
       <View style={styles.summary}>
-        <Touchable onPress={() => openSheet({ kind: 'choice', resourceId })} style={styles.resource}>
+        <Touchable
+          onPress={() => openSheet({ kind: 'choice', resourceId })}
+          style={styles.resource}
+        >
           <ResourceSlot book={book} resourceId={resourceId} size={38} />
           <View style={styles.texts}>
             <Text variant="headline">{name}</Text>
@@ -38,6 +41,13 @@ export function PlanCard({ testID, resourceId, caption, amount, children }: Plan
 const styles = StyleSheet.create({
   card: { marginBottom: spacing.sm, gap: spacing.xs, paddingVertical: spacing.sm },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  resource: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10, minHeight: sizes.touchTarget, borderRadius: radii.sm },
+  resource: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    minHeight: sizes.touchTarget,
+    borderRadius: radii.sm,
+  },
   texts: { flex: 1 },
 });

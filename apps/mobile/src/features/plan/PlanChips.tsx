@@ -17,7 +17,16 @@ export function PlanChips({ children }: { children: ReactNode }) {
 export function HabitsChip() {
   const { t } = useTranslation('plan');
   const { openSheet } = usePlanScreen();
-  return <Chip role="button" icon={SlidersHorizontal} label={t('habits.title')} onPress={() => openSheet({ kind: 'habits' })} />;
+  return (
+    <Chip
+      role="button"
+      icon={SlidersHorizontal}
+      label={t('habits.title')}
+      onPress={() => openSheet({ kind: 'habits' })}
+    />
+  );
 }
 
-const styles = StyleSheet.create({ toolbar: { marginTop: -spacing.xs, paddingBottom: spacing.xs } });
+const styles = StyleSheet.create({
+  toolbar: { marginTop: -spacing.xs, paddingBottom: spacing.xs },
+});

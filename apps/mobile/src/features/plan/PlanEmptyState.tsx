@@ -9,5 +9,11 @@ const ICONS = { items: Blocks, gather: Pickaxe, craft: Hammer, ready: Pickaxe, n
 
 export function PlanEmptyState({ reason }: { reason: keyof typeof ICONS }) {
   const { t } = useTranslation('plan');
-  return <EmptyState icon={ICONS[reason]} title={t(`empty.${reason}.title`)} message={t(`empty.${reason}.message`)} />;
+  return (
+    <EmptyState
+      icon={ICONS[reason]}
+      title={t(`empty.${reason}.title`)}
+      message={t(`empty.${reason}.message`)}
+    />
+  );
 }

@@ -1,7 +1,8 @@
 import type { PlanProgress } from '@village-planner/catalog/planner';
 import { joinDetails, useFormatters, useTranslation } from '../../i18n/index.ts';
 import { Text } from '../../ui/index.ts';
-import { LABELED_TEXT_ROLE, useLoadText } from './use-load-text.ts';
+import { LABELED_TEXT_ROLE } from '../log/ShortAmount.tsx';
+import { useLoadText } from './use-load-text.ts';
 
 interface PlanProgressTextProps {
   progress: PlanProgress;

@@ -9,7 +9,12 @@ import { useQuery } from '../../data/store/hooks/use-query.ts';
 import { useWorld } from '../../data/store/hooks/use-rows.ts';
 import { observePlanRequest, type PlanScope } from '../../data/store/queries/plans.ts';
 import { LoadingState } from '../../ui/index.ts';
-import { PlanContext, PlanScreenContext, type CurrentPlan, type PlanSheetState } from './plan-context.ts';
+import {
+  PlanContext,
+  PlanScreenContext,
+  type CurrentPlan,
+  type PlanSheetState,
+} from './plan-context.ts';
 import { PlanSheet } from './PlanSheet.tsx';
 
 interface PlanProviderProps {

@@ -26,7 +26,9 @@ export function PlanSheet({ sheet, onClose }: { sheet: PlanSheetState; onClose: 
     case 'choice':
       return <ChoiceSheet resourceId={sheet.resourceId} onClose={onClose} />;
     case 'runs':
-      return <RunSheet stepKey={sheet.stepKey} initialRunCount={sheet.runCount} onClose={onClose} />;
+      return (
+        <RunSheet stepKey={sheet.stepKey} initialRunCount={sheet.runCount} onClose={onClose} />
+      );
     case 'stations':
       return <StationSheet onClose={onClose} />;
     case 'leftovers':

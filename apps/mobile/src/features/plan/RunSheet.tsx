@@ -1,8 +1,22 @@
-import { findStep, getStepYield, listChanceOutputs, type ChanceOutput, type PlanStep } from '@village-planner/catalog/planner';
+import {
+  findStep,
+  getStepYield,
+  listChanceOutputs,
+  type ChanceOutput,
+  type PlanStep,
+} from '@village-planner/catalog/planner';
 import { parseAmount, parseTarget } from '@village-planner/domain/validation';
 import { useState } from 'react';
 import { useInputErrors, useTranslation } from '../../i18n/index.ts';
-import { Button, Heading, ItemIcon, ItemSlot, Sheet, TextField, useSubmit } from '../../ui/index.ts';
+import {
+  Button,
+  Heading,
+  ItemIcon,
+  ItemSlot,
+  Sheet,
+  TextField,
+  useSubmit,
+} from '../../ui/index.ts';
 import { QUANTITY_INPUT_PROPS } from '../items/quantity-input-props.ts';
 import { usePlan, usePlanScreen } from './plan-context.ts';
 import { useLogRuns } from './use-log-runs.ts';
@@ -28,7 +42,8 @@ function RunForm({ step, initialRunCount, onClose }: RunFormProps & { step: Plan
     const label = role === 'remainder' ? t('runs.remainder', { item }) : item;
     const text = typedTexts[resourceId] ?? String(amount);
     const parsed = parseAmount(text, catalog.getStackSize(resourceId));
-    if (!parsed.ok) return { resourceId, label, text, amount, error: getAmountErrorMessage(parsed.reason) };
+    if (!parsed.ok)
+      return { resourceId, label, text, amount, error: getAmountErrorMessage(parsed.reason) };
     const input = step.inputs.find((candidate) => candidate.resourceId === resourceId);
     const maxAmount = role === 'remainder' && input ? input.amount * runCount : Infinity;
     const error = parsed.value > maxAmount ? t('runs.tooMany', { amount: maxAmount }) : undefined;
@@ -41,7 +56,12 @@ function RunForm({ step, initialRunCount, onClose }: RunFormProps & { step: Plan
     .map(createField);
   const isValid = parsedRuns.ok && fields.every(({ error }) => error === undefined);
   const { submit, hasSubmitted } = useSubmit(
-    () => isValid && saveRuns(runCount, Object.fromEntries(fields.map(({ resourceId, amount }) => [resourceId, amount]))),
+    () =>
+      isValid &&
+      saveRuns(
+        runCount,
+        Object.fromEntries(fields.map(({ resourceId, amount }) => [resourceId, amount])),
+      ),
     onClose,
   );
   const isYieldKnown = !fields.some(({ resourceId }) => resourceId === step.productId);
@@ -59,12 +79,18 @@ function RunForm({ step, initialRunCount, onClose }: RunFormProps & { step: Plan
         inputMode="numeric"
         label={t('runs.label')}
         hint={isYieldKnown ? t('runs.yield', { amount: getStepYield(step, runCount) }) : undefined}
-        error={hasSubmitted && !parsedRuns.ok ? getAmountErrorMessage(parsedRuns.reason) : undefined}
+        error={
+          hasSubmitted && !parsedRuns.ok ? getAmountErrorMessage(parsedRuns.reason) : undefined
+        }
         value={runText}
         onChangeText={setRunText}
         onSubmitEditing={submit}
       />
-      {fields.length > 0 && <Heading level={3} variant="headline">{t('runs.question')}</Heading>}
+      {fields.length > 0 && (
+        <Heading level={3} variant="headline">
+          {t('runs.question')}
+        </Heading>
+      )}
       {fields.map(({ resourceId, label, text, error }) => (
         <TextField
           key={resourceId}

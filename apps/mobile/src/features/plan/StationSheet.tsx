@@ -3,7 +3,16 @@ import ListPlus from 'lucide-react-native/icons/list-plus';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { joinDetails, useTranslation } from '../../i18n/index.ts';
-import { ActionMenu, Button, CheckboxRow, ItemSlot, RowGroup, Sheet, spacing, Text } from '../../ui/index.ts';
+import {
+  ActionMenu,
+  Button,
+  CheckboxRow,
+  ItemSlot,
+  RowGroup,
+  Sheet,
+  spacing,
+  Text,
+} from '../../ui/index.ts';
 import { useChoices } from '../habits/use-choices.ts';
 import { useSaveChange } from '../undo/use-save-change.ts';
 import { usePlan, usePlanScreen } from './plan-context.ts';
@@ -21,14 +30,25 @@ function StationRow({ station, onAdd }: { station: Station; onAdd: () => void })
     <View testID="plan-station">
       <CheckboxRow
         title={name}
-        subtitle={joinDetails(count > 1 && labels.formatAmount(itemId, count), t(`stations.${status}`))}
+        subtitle={joinDetails(
+          count > 1 && labels.formatAmount(itemId, count),
+          t(`stations.${status}`),
+        )}
         leading={<ItemSlot itemId={itemId} />}
         isChecked={status === 'owned'}
         disabled={isHeld}
         onChange={(isOwned) => void saveStation(itemId, name, isOwned)}
       />
       {status === 'missing' && (
-        <Button variant="tinted" size="compact" icon={ListPlus} label={addLabel} aria-label={`${addLabel}, ${name}`} onPress={onAdd} style={styles.addButton} />
+        <Button
+          variant="tinted"
+          size="compact"
+          icon={ListPlus}
+          label={addLabel}
+          aria-label={`${addLabel}, ${name}`}
+          onPress={onAdd}
+          style={styles.addButton}
+        />
       )}
     </View>
   );
@@ -40,13 +60,22 @@ export function StationSheet({ onClose }: { onClose: () => void }) {
   const { scope, labels } = usePlanScreen();
   const saveChange = useSaveChange(scope.worldId);
   const { getListName } = useListNames(scope.worldId);
-  const stations = listStations(usePlan()).filter(({ itemId }) => !BASIC_STATION_IDS.includes(itemId));
+  const stations = listStations(usePlan()).filter(
+    ({ itemId }) => !BASIC_STATION_IDS.includes(itemId),
+  );
   const [pendingStation, setPendingStation] = useState<Station | null>(null);
   const onlyListId = scope.listIds.length === 1 ? scope.listIds[0] : undefined;
 
   function addStation({ itemId, missingCount: amount }: Station, listId: string): void {
-    const description = t('stations.added', { amount, item: labels.getResourceName(itemId), list: getListName(listId) });
-    void saveChange({ ops: [{ kind: 'line.add', args: { listId, itemId, amount } }], description }, { changeKind: 'request' });
+    const description = t('stations.added', {
+      amount,
+      item: labels.getResourceName(itemId),
+      list: getListName(listId),
+    });
+    void saveChange(
+      { ops: [{ kind: 'line.add', args: { listId, itemId, amount } }], description },
+      { changeKind: 'request' },
+    );
   }
 
   return (
@@ -54,13 +83,23 @@ export function StationSheet({ onClose }: { onClose: () => void }) {
       {stations.length === 0 && <Text color="muted">{t('stations.none')}</Text>}
       <RowGroup>
         {stations.map((station) => (
-          <StationRow key={station.itemId} station={station} onAdd={() => (onlyListId ? addStation(station, onlyListId) : setPendingStation(station))} />
+          <StationRow
+            key={station.itemId}
+            station={station}
+            onAdd={() =>
+              onlyListId ? addStation(station, onlyListId) : setPendingStation(station)
+            }
+          />
         ))}
       </RowGroup>
       {pendingStation && (
         <ActionMenu
           title={t('stations.addTo', { item: labels.getResourceName(pendingStation.itemId) })}
-          actions={scope.listIds.map((listId) => ({ label: getListName(listId), icon: ListPlus, onPress: () => addStation(pendingStation, listId) }))}
+          actions={scope.listIds.map((listId) => ({
+            label: getListName(listId),
+            icon: ListPlus,
+            onPress: () => addStation(pendingStation, listId),
+          }))}
           onClose={() => setPendingStation(null)}
         />
       )}

@@ -35,7 +35,12 @@ function StepAmount({ step, readyRunCount }: StepProps) {
   const { t } = useTranslation('plan');
   const { labels, openSheet } = usePlanScreen();
   const amount = labels.formatAmount(step.productId, step.productAmount);
-  if (step.isImplied) return <Text isTabular variant="headline">{amount}</Text>;
+  if (step.isImplied)
+    return (
+      <Text isTabular variant="headline">
+        {amount}
+      </Text>
+    );
   const runCount = readyRunCount || getLoggedRunCount(step);
   return (
     <Button
@@ -70,7 +75,12 @@ function StepControls({ step, readyRunCount }: StepProps) {
           <ReadinessBadge runCount={getLoggedRunCount(step)} readyRunCount={readyRunCount} />
         </View>
         {readyRunCount > 0 && (
-          <Button size="compact" label={label} aria-label={`${label}, ${item}`} onPress={() => logRuns(readyRunCount)} />
+          <Button
+            size="compact"
+            label={label}
+            aria-label={`${label}, ${item}`}
+            onPress={() => logRuns(readyRunCount)}
+          />
         )}
       </View>
       <View style={styles.buttons}>
@@ -94,7 +104,14 @@ export function StepRow({ stepKey, productId }: { stepKey: string; productId: st
   const step = findStep(plan, stepKey);
   if (!step) {
     const badge = <Badge tone="accent" label={t('step.done')} />;
-    return <PlanCard testID="plan-step" resourceId={productId} caption={t('step.runs', { count: 0 })} amount={badge} />;
+    return (
+      <PlanCard
+        testID="plan-step"
+        resourceId={productId}
+        caption={t('step.runs', { count: 0 })}
+        amount={badge}
+      />
+    );
   }
 
   const details = describeStep(plan, step);
@@ -114,7 +131,11 @@ export function StepRow({ stepKey, productId }: { stepKey: string; productId: st
       amount={<StepAmount step={step} readyRunCount={readyRunCount} />}
     >
       <StepResources details={details} />
-      {note !== '' && <Text variant="caption" color="muted">{note}</Text>}
+      {note !== '' && (
+        <Text variant="caption" color="muted">
+          {note}
+        </Text>
+      )}
       {step.isImplied ? (
         <ReadinessBadge runCount={step.runCount} readyRunCount={readyRunCount} />
       ) : (
@@ -128,7 +149,13 @@ const styles = StyleSheet.create({
   // Wide enough for "×9,999", so that logging does not change how the name beside it wraps.
   amount: { minWidth: 80 },
   controls: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, paddingBottom: spacing.xs },
-  readiness: { flexGrow: 1, flexBasis: 240, flexDirection: 'row', alignItems: 'center', minHeight: sizes.touchTarget },
+  readiness: {
+    flexGrow: 1,
+    flexBasis: 240,
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: sizes.touchTarget,
+  },
   buttons: { flexGrow: 1, flexBasis: 260 },
   fill: { flex: 1 },
 });

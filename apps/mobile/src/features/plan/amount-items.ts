@@ -32,7 +32,13 @@ export function sortRows(
 
 export function createAmountItems(sections: readonly RowSection[]): AmountItem[] {
   return sections.flatMap(({ key, title, rows }): AmountItem[] => {
-    const items = rows.map((row, index): AmountItem => ({ type: 'row', key: row.key, row, index, rowCount: rows.length }));
+    const items = rows.map((row, index): AmountItem => ({
+      type: 'row',
+      key: row.key,
+      row,
+      index,
+      rowCount: rows.length,
+    }));
     return title && rows.length > 0 ? [{ type: 'heading', key, title, rows }, ...items] : items;
   });
 }

@@ -22,7 +22,11 @@ function listHeadings(row: PlanRow, previousRow: PlanRow | undefined): CraftItem
     headings.push({ type: 'stageHeading', key: `stage ${row.key}`, stationId: row.forStationId });
   }
   if (!previousStep || getGroupId(row) !== getGroupId(previousStep)) {
-    headings.push({ type: 'processHeading', key: `process ${row.key}`, process: row.recipe.process });
+    headings.push({
+      type: 'processHeading',
+      key: `process ${row.key}`,
+      process: row.recipe.process,
+    });
   }
   return headings;
 }

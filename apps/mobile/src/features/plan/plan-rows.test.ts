@@ -82,5 +82,7 @@ test('only the step whose inputs and fuel are spare is ready', () => {
 });
 
 test('a spare item that a line lacks is a Take row', () => {
-  expect(listIds(createRowArranger('craft')(planWithSpare({ glass: 4 })), 'take')).toEqual(['glass']);
+  expect(listIds(createRowArranger('craft')(planWithSpare({ glass: 4 })), 'take')).toEqual([
+    'glass',
+  ]);
 });

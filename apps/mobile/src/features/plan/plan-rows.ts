@@ -23,7 +23,10 @@ interface RowIdentity {
   resourceId: string;
 }
 
-export type StepPlanRow = RowIdentity & { type: 'step' } & Pick<PlanStep, 'recipe' | 'forStationId'>;
+export type StepPlanRow = RowIdentity & { type: 'step' } & Pick<
+    PlanStep,
+    'recipe' | 'forStationId'
+  >;
 
 /** What a row is about. Its amounts are read from the current plan. */
 export type PlanRow = (RowIdentity & { type: ResourceRowType }) | StepPlanRow;
@@ -51,7 +54,10 @@ function listItemRows(plan: Plan): PlanRow[] {
 function listGatherRows({ materials, substances }: Plan): PlanRow[] {
   return [
     ...MATERIAL_KINDS.flatMap((kind) =>
-      createRows(kind, materials.filter((material) => getMaterialKind(material) === kind)),
+      createRows(
+        kind,
+        materials.filter((material) => getMaterialKind(material) === kind),
+      ),
     ),
     ...createRows('substance', substances),
   ];
@@ -67,20 +73,37 @@ function listCraftRows(plan: Plan, steps = plan.steps): PlanRow[] {
       recipe: step.recipe,
       forStationId: step.forStationId,
     })),
-    ...[...takenItemIds].map((resourceId): PlanRow => ({ type: 'take', key: resourceId, resourceId })),
+    ...[...takenItemIds].map((resourceId): PlanRow => ({
+      type: 'take',
+      key: resourceId,
+      resourceId,
+    })),
   ];
 }
 
 function listReadyRows(plan: Plan): PlanRow[] {
-  return listCraftRows(plan, plan.steps.filter((step) => isStepReady(plan, step)));
+  return listCraftRows(
+    plan,
+    plan.steps.filter((step) => isStepReady(plan, step)),
+  );
 }
 
-const ROW_SOURCES = { items: listItemRows, gather: listGatherRows, craft: listCraftRows, ready: listReadyRows };
+const ROW_SOURCES = {
+  items: listItemRows,
+  gather: listGatherRows,
+  craft: listCraftRows,
+  ready: listReadyRows,
+};
 export type RowSource = keyof typeof ROW_SOURCES;
 
 /** A row stays when logging finishes it, and goes when a changed goal or choice takes it away. */
-function isRetainedRow(plan: Plan, previousGraph: Plan['graph'] | undefined, row: PlanRow): boolean {
-  if (row.type === 'take') return plan.linesByItemId.get(row.resourceId)?.every(isComplete) ?? false;
+function isRetainedRow(
+  plan: Plan,
+  previousGraph: Plan['graph'] | undefined,
+  row: PlanRow,
+): boolean {
+  if (row.type === 'take')
+    return plan.linesByItemId.get(row.resourceId)?.every(isComplete) ?? false;
   if (plan.graph === previousGraph) return true;
   const producer = findProducer(plan.graph, row.resourceId);
   if (row.type === 'step') return producer?.recipe === row.recipe;

@@ -18,8 +18,20 @@ export function useAmountColumns(captionLabel: string): TableColumn<ColumnKey>[]
     { key: 'left', label: t('columns.left'), ...numeric },
     { key: 'stacks', label: t('columns.stacks'), width: 102, isOptional: true },
     { key: 'who', label: t('columns.who'), width: 56 },
-    { key: 'caption', label: captionLabel, width: 100, flex: 1, firstSortDirection: 'ascending', isOptional: true },
-    { key: 'log', label: t('columns.log'), width: QUICK_BUTTONS_WIDTH + sizes.tableControl, isLabelHidden: true },
+    {
+      key: 'caption',
+      label: captionLabel,
+      width: 100,
+      flex: 1,
+      firstSortDirection: 'ascending',
+      isOptional: true,
+    },
+    {
+      key: 'log',
+      label: t('columns.log'),
+      width: QUICK_BUTTONS_WIDTH + sizes.tableControl,
+      isLabelHidden: true,
+    },
   ];
   return columns.filter(({ key }) => isGroup || key !== 'who');
 }

@@ -9,14 +9,19 @@ import { GATHER_ROW_TYPES, type PlanRow } from './plan-rows.ts';
 import { useMaterialSources } from './use-material-sources.ts';
 
 /** The rows that match `jobFilter`, and those of `keptItemIds`. */
-export function useJobRows(rows: readonly PlanRow[], jobFilter: JobFilter, keptItemIds: readonly string[]): readonly PlanRow[] {
+export function useJobRows(
+  rows: readonly PlanRow[],
+  jobFilter: JobFilter,
+  keptItemIds: readonly string[],
+): readonly PlanRow[] {
   const { materials } = usePlan();
   const matchesJob = useJobMatcher(usePlanScreen().world.id, jobFilter);
   if (jobFilter === null) return rows;
   const amountById = new Map(materials.map(({ resourceId, amount }) => [resourceId, amount]));
   return rows.filter(
     ({ resourceId }) =>
-      keptItemIds.includes(resourceId) || matchesJob(getMaterialSubject(resourceId), amountById.get(resourceId) ?? 0),
+      keptItemIds.includes(resourceId) ||
+      matchesJob(getMaterialSubject(resourceId), amountById.get(resourceId) ?? 0),
   );
 }
 
@@ -25,8 +30,16 @@ export function useGatherSections(rows: readonly PlanRow[], isByPlace: boolean):
   const { getPlace, getPlaceName } = useMaterialSources();
   const headings = [
     ...PLACE_IDS.map((key) => ({ key, title: getPlaceName(key) })),
-    ...GATHER_ROW_TYPES.map((key) => ({ key, title: key === 'material' ? undefined : t(`sections.${key}`) })),
+    ...GATHER_ROW_TYPES.map((key) => ({
+      key,
+      title: key === 'material' ? undefined : t(`sections.${key}`),
+    })),
   ];
-  const sectionKeys = rows.map(({ type, resourceId }) => (isByPlace && type !== 'substance' ? getPlace(resourceId) : type));
-  return headings.map((heading) => ({ ...heading, rows: rows.filter((_, index) => sectionKeys[index] === heading.key) }));
+  const sectionKeys = rows.map(({ type, resourceId }) =>
+    isByPlace && type !== 'substance' ? getPlace(resourceId) : type,
+  );
+  return headings.map((heading) => ({
+    ...heading,
+    rows: rows.filter((_, index) => sectionKeys[index] === heading.key),
+  }));
 }

@@ -21,6 +21,10 @@ export function useListNames(worldId: string) {
     getListName,
     /** "Town hall: 130 · Harbour: 74". */
     formatShares: (shares: readonly { listId: string; amount: number }[]) =>
-      joinDetails(...shares.map(({ listId, amount }) => t('listShare', { list: getListName(listId), amount }))),
+      joinDetails(
+        ...shares.map(({ listId, amount }) =>
+          t('listShare', { list: getListName(listId), amount }),
+        ),
+      ),
   };
 }

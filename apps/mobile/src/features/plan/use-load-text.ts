@@ -1,12 +1,8 @@
 import type { Load } from '@village-planner/catalog/planner';
 import { STACKS_PER_SHULKER_BOX } from '@village-planner/domain';
-import { Platform } from 'react-native';
 import { useFormatters, useTranslation } from '../../i18n/index.ts';
 
 const FULL_STACK_AMOUNT = 64;
-
-/** A browser ignores `aria-label` on text that has no role. */
-export const LABELED_TEXT_ROLE = Platform.select({ web: 'img' } as const);
 
 /** Returns a function from a load of mixed items to "9 sb" and "9 shulker boxes", rounded up. */
 export function useLoadText(): (load: Load) => { short: string; spoken: string } {

@@ -18,7 +18,11 @@ export function useLogRuns(step: PlanStep) {
     playHaptic('tap');
     return saveChange(
       async () => {
-        const ops = await loadRunOps(store, scope, { stepKey: getStepKey(step), runCount, outputAmounts });
+        const ops = await loadRunOps(store, scope, {
+          stepKey: getStepKey(step),
+          runCount,
+          outputAmounts,
+        });
         if (ops.length === 0) showToast({ message: t('step.alreadyDone', { item }) });
         return { ops, description: t('step.logged', { amount, item }) };
       },

@@ -10,7 +10,9 @@ import { usePlanScreen } from './plan-context.ts';
 /** Each suggestion costs a plan, so an entry does not renew them. */
 const observeSuggestions = shareQuery((store, scope: PlanScope) =>
   observeDeferredRequest(store, scope).pipe(
-    distinctUntilChanged((left, right) => left.book === right.book && haveSameGraph(left.request, right.request)),
+    distinctUntilChanged(
+      (left, right) => left.book === right.book && haveSameGraph(left.request, right.request),
+    ),
     map(({ book, request }) => listSuggestions(getPlan(book, request), request)),
   ),
 );
@@ -20,7 +22,9 @@ const observeOtherPlan = shareQuery((store, { worldId, listIds }: PlanScope) =>
   observePlannedListIds(store, worldId).pipe(
     map((allIds) => allIds.filter((id) => !listIds.includes(id))),
     switchMap((otherIds) =>
-      otherIds.length > 0 ? observeDeferredPlan(store, { worldId, listIds: otherIds }) : of(undefined),
+      otherIds.length > 0
+        ? observeDeferredPlan(store, { worldId, listIds: otherIds })
+        : of(undefined),
     ),
   ),
 );

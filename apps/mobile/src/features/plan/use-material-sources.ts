@@ -15,7 +15,9 @@ export function useMaterialSources() {
   function getSourceText(itemId: string): string {
     if (farmedItemIds.has(itemId)) return t('fromFarm');
     const availability = catalog.getAvailability(itemId, world);
-    return availability === 'available' ? (getSourceLine(itemId) ?? '') : t(`lists:availability.${availability}`);
+    return availability === 'available'
+      ? (getSourceLine(itemId) ?? '')
+      : t(`lists:availability.${availability}`);
   }
 
   const getPlace = (itemId: string): PlaceId =>

@@ -25,6 +25,9 @@ export function usePlanRows(source: RowSource, filterText: string): readonly Pla
   if (filterText === '') return rows;
   const matchesFilter = createRowFilter(filterText);
   return rows.filter(({ resourceId }) =>
-    matchesFilter(book.getSubstance(resourceId) ?? catalog.findItem(resourceId), getMaterialName(resourceId)),
+    matchesFilter(
+      book.getSubstance(resourceId) ?? catalog.findItem(resourceId),
+      getMaterialName(resourceId),
+    ),
   );
 }

@@ -84,7 +84,14 @@ export const plan = {
     leftover: 'Left over',
   },
   fromFarm: 'From your farm',
-  totals: { title: 'In this world', held: '{{amount, number}} held', toGather: 'to gather', toCraft: 'to craft', storage: 'Storage', enough: 'Enough' },
+  totals: {
+    title: 'In this world',
+    held: '{{amount, number}} held',
+    toGather: 'to gather',
+    toCraft: 'to craft',
+    storage: 'Storage',
+    enough: 'Enough',
+  },
   howToGet: 'How to get {{item}}',
   purpose: {
     goal: 'On the list',
@@ -96,7 +103,12 @@ export const plan = {
   alternatives_other: '{{count, number}} alternatives',
   any: { log: 'Any log', planks: 'Any planks', wool: 'Any wool', cobblestone: 'Any cobblestone' },
   noLeftovers: 'Nothing will be left over.',
-  take: { all: 'Take all', allDone: 'Took what Storage can fill', button: 'Take {{amount, number}}', done: 'Took {{amount, number}} {{item}}' },
+  take: {
+    all: 'Take all',
+    allDone: 'Took what Storage can fill',
+    button: 'Take {{amount, number}}',
+    done: 'Took {{amount, number}} {{item}}',
+  },
   step: {
     runs_one: '{{count, number}} run',
     runs_other: '{{count, number}} runs',
@@ -144,7 +156,10 @@ export const plan = {
       title: 'Nothing to craft',
       message: 'Add items that have a recipe to see their steps in order.',
     },
-    ready: { title: 'Nothing is ready yet', message: 'Log raw materials and fuel in Gather first.' },
+    ready: {
+      title: 'Nothing is ready yet',
+      message: 'Log raw materials and fuel in Gather first.',
+    },
     items: { title: 'No materials yet', message: 'Request items in a list, and they add up here.' },
     noMatch: { title: 'Nothing in the plan matches', message: 'Try another name or filter.' },
   },

@@ -94,7 +94,14 @@ export const plan: Translation<typeof english> = {
     leftover: 'Sobrantes',
   },
   fromFarm: 'De tu granja',
-  totals: { title: 'En este mundo', held: 'Hay {{amount, number}}', toGather: 'por reunir', toCraft: 'por fabricar', storage: 'Almacén', enough: 'Suficiente' },
+  totals: {
+    title: 'En este mundo',
+    held: 'Hay {{amount, number}}',
+    toGather: 'por reunir',
+    toCraft: 'por fabricar',
+    storage: 'Almacén',
+    enough: 'Suficiente',
+  },
   howToGet: 'Cómo conseguir {{item}}',
   purpose: {
     goal: 'En la lista',
@@ -111,7 +118,12 @@ export const plan: Translation<typeof english> = {
     cobblestone: 'Cualquier roca',
   },
   noLeftovers: 'No sobrará nada.',
-  take: { all: 'Tomar todo', allDone: 'Tomaste lo que cubre el almacén', button: 'Tomar {{amount, number}}', done: 'Tomaste {{amount, number}} de {{item}}' },
+  take: {
+    all: 'Tomar todo',
+    allDone: 'Tomaste lo que cubre el almacén',
+    button: 'Tomar {{amount, number}}',
+    done: 'Tomaste {{amount, number}} de {{item}}',
+  },
   step: {
     runs_one: '{{count, number}} vez',
     runs_other: '{{count, number}} veces',
@@ -159,8 +171,14 @@ export const plan: Translation<typeof english> = {
       title: 'No hay nada que fabricar',
       message: 'Añade objetos con receta para ver sus pasos en orden.',
     },
-    ready: { title: 'Aún no se puede hacer nada', message: 'Anota antes las materias primas y el combustible en Reunir.' },
-    items: { title: 'Aún no hay materiales', message: 'Pide objetos en una lista y se sumarán aquí.' },
+    ready: {
+      title: 'Aún no se puede hacer nada',
+      message: 'Anota antes las materias primas y el combustible en Reunir.',
+    },
+    items: {
+      title: 'Aún no hay materiales',
+      message: 'Pide objetos en una lista y se sumarán aquí.',
+    },
     noMatch: { title: 'Nada del plan coincide', message: 'Prueba con otro nombre u otro filtro.' },
   },
 };

@@ -8,7 +8,15 @@ import { useLoadText } from '../../features/plan/use-load-text.ts';
 import { useScopeProgress } from '../../features/plan/use-plan-progress.ts';
 import { useUndoLastChange } from '../../features/undo/use-save-change.ts';
 import { useTranslation } from '../../i18n/index.ts';
-import { Header, IconButton, SearchField, SegmentedControl, Toolbar, useHasTables, useShortcut } from '../../ui/index.ts';
+import {
+  Header,
+  IconButton,
+  SearchField,
+  SegmentedControl,
+  Toolbar,
+  useHasTables,
+  useShortcut,
+} from '../../ui/index.ts';
 
 export const VILLAGE_VIEWS = ['items', 'gather', 'craft'] as const;
 export type VillageView = (typeof VILLAGE_VIEWS)[number];
@@ -27,10 +35,19 @@ function useLoadSummary(scope: PlanScope): string | undefined {
   const formatLoad = useLoadText();
   const progress = useScopeProgress(scope);
   if (!progress) return undefined;
-  return progress.missingAmount > 0 ? t('progress.left', { load: formatLoad(progress).short }) : t('progress.allGathered');
+  return progress.missingAmount > 0
+    ? t('progress.left', { load: formatLoad(progress).short })
+    : t('progress.allGathered');
 }
 
-export function VillageHeader({ scope, listsText, view, filterText, onChangeView, onChangeFilterText }: VillageHeaderProps) {
+export function VillageHeader({
+  scope,
+  listsText,
+  view,
+  filterText,
+  onChangeView,
+  onChangeFilterText,
+}: VillageHeaderProps) {
   const { t } = useTranslation(['plan', 'lists', 'logging']);
   const hasTables = useHasTables();
   const loadSummary = useLoadSummary(scope);
@@ -51,8 +68,14 @@ export function VillageHeader({ scope, listsText, view, filterText, onChangeView
     value: view,
     onChange: onChangeView,
   };
-  const searchProps = { label: t('village.search'), value: filterText, onChangeText: onChangeFilterText };
-  const undoButton = <IconButton icon={Undo2} label={t('logging:undo.last')} onPress={undoLastChange} />;
+  const searchProps = {
+    label: t('village.search'),
+    value: filterText,
+    onChangeText: onChangeFilterText,
+  };
+  const undoButton = (
+    <IconButton icon={Undo2} label={t('logging:undo.last')} onPress={undoLastChange} />
+  );
 
   if (hasTables) {
     const controls = (
@@ -65,7 +88,12 @@ export function VillageHeader({ scope, listsText, view, filterText, onChangeView
   }
   const actions = (
     <>
-      <IconButton icon={isSearchOpen ? X : Search} label={t('village.search')} aria-expanded={isSearchOpen} onPress={toggleSearch} />
+      <IconButton
+        icon={isSearchOpen ? X : Search}
+        label={t('village.search')}
+        aria-expanded={isSearchOpen}
+        onPress={toggleSearch}
+      />
       {undoButton}
     </>
   );

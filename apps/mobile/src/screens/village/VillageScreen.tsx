@@ -1,5 +1,6 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useState } from 'react';
+import { KeepAwake } from '../../features/log/KeepAwake.tsx';
 import type { ScreenProps } from '../../features/navigation/index.ts';
 import { CraftView } from '../../features/plan/CraftView.tsx';
 import { GatherView } from '../../features/plan/GatherView.tsx';
@@ -9,7 +10,16 @@ import { PlanProvider } from '../../features/plan/PlanProvider.tsx';
 import { SyncProblemBar } from '../../features/sync-status/SyncProblemBar.tsx';
 import { WorldGate } from '../../features/worlds/WorldGate.tsx';
 import { useTranslation } from '../../i18n/index.ts';
-import { CheckboxRow, Chip, EmptyState, LoadingState, RowGroup, Screen, Sheet, useHasTables } from '../../ui/index.ts';
+import {
+  CheckboxRow,
+  Chip,
+  EmptyState,
+  LoadingState,
+  RowGroup,
+  Screen,
+  Sheet,
+  useHasTables,
+} from '../../ui/index.ts';
 import { useTickedLists, type TickedLists } from './use-ticked-lists.ts';
 import { VILLAGE_VIEWS, VillageHeader, type VillageView } from './VillageHeader.tsx';
 
@@ -34,10 +44,23 @@ function Village({ worldName, lists, scope, setTicked, view, onChangeView }: Vil
     if (lists.length === 0) return <PlanEmptyState reason="items" />;
     if (tickedCount === 0) {
       return (
-        <EmptyState icon={ListChecks} title={t('village.noLists.title')} message={t('village.noLists.message')} action={{ label: t('village.chooseLists'), onPress: openListSheet }} />
+        <EmptyState
+          icon={ListChecks}
+          title={t('village.noLists.title')}
+          message={t('village.noLists.message')}
+          action={{ label: t('village.chooseLists'), onPress: openListSheet }}
+        />
       );
     }
-    const firstChip = <Chip role="button" icon={ListChecks} label={listsText} isSelected={isPartial} onPress={openListSheet} />;
+    const firstChip = (
+      <Chip
+        role="button"
+        icon={ListChecks}
+        label={listsText}
+        isSelected={isPartial}
+        onPress={openListSheet}
+      />
+    );
     const viewProps = { filterText, firstChip };
     return (
       <PlanProvider key={scope.listIds.join()} scope={scope}>
@@ -50,13 +73,25 @@ function Village({ worldName, lists, scope, setTicked, view, onChangeView }: Vil
 
   return (
     <>
-      <VillageHeader scope={scope} listsText={listsText} view={view} filterText={filterText} onChangeView={onChangeView} onChangeFilterText={setFilterText} />
+      <VillageHeader
+        scope={scope}
+        listsText={listsText}
+        view={view}
+        filterText={filterText}
+        onChangeView={onChangeView}
+        onChangeFilterText={setFilterText}
+      />
       {renderContent()}
       {isChoosing && (
         <Sheet title={t('village.chooseLists')} onClose={() => setIsChoosing(false)}>
           <RowGroup>
             {lists.map(({ id, name }) => (
-              <CheckboxRow key={id} title={name} isChecked={scope.listIds.includes(id)} onChange={(isTicked) => setTicked(id, isTicked)} />
+              <CheckboxRow
+                key={id}
+                title={name}
+                isChecked={scope.listIds.includes(id)}
+                onChange={(isTicked) => setTicked(id, isTicked)}
+              />
             ))}
           </RowGroup>
         </Sheet>
@@ -75,11 +110,17 @@ export function VillageScreen({ route, navigation }: ScreenProps<'Village'>) {
       {(world) => (
         <Screen isFullWidth={hasTables}>
           {tickedLists ? (
-            <Village {...tickedLists} worldName={world.name} view={view} onChangeView={(nextView) => navigation.setParams({ view: nextView })} />
+            <Village
+              {...tickedLists}
+              worldName={world.name}
+              view={view}
+              onChangeView={(nextView) => navigation.setParams({ view: nextView })}
+            />
           ) : (
             <LoadingState />
           )}
           {world.shared && <SyncProblemBar worldId={worldId} />}
+          <KeepAwake />
         </Screen>
       )}
     </WorldGate>

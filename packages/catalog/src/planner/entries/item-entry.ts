@@ -23,8 +23,7 @@ export function getItemAmounts({ linesByItemId }: Plan, itemId: string): LineAmo
   return { have: sumHeld(lines), target: sumBy(lines, (line) => line.target) };
 }
 
-/** What an entry on the sum of an item's lines uses up. See `getLineCraft`. */
-export function getItemCraft(plan: Plan, itemId: string, entry: LogEntry): Craft | undefined {
+function getItemCraft(plan: Plan, itemId: string, entry: LogEntry): Craft | undefined {
   const listId = plan.linesByItemId.get(itemId)?.[0]?.listId;
   if (listId === undefined) return undefined;
   return getLineCraft(plan, { listId, itemId, ...getItemAmounts(plan, itemId) }, entry);
@@ -34,7 +33,8 @@ export function getItemCraft(plan: Plan, itemId: string, entry: LogEntry): Craft
 function distributeRise(amount: number, lines: readonly ItemLine[]): LineChange[] {
   let remainingAmount = amount;
   return lines.map((line) => {
-    const delta = line === lines.at(-1) ? remainingAmount : Math.min(remainingAmount, getRemaining(line));
+    const delta =
+      line === lines.at(-1) ? remainingAmount : Math.min(remainingAmount, getRemaining(line));
     remainingAmount -= delta;
     return { line, delta };
   });
@@ -63,19 +63,26 @@ function createLineEntry({ mode }: LogEntry, { line, delta }: LineChange): LogEn
   }
 }
 
-/** The ops for an entry on the sum of an item's lines. `craft` comes from `getItemCraft`. */
-export function createItemEntryOps(plan: Plan, itemId: string, entry: LogEntry, craft?: Craft): OpInput[] {
+/** The ops for an entry on the sum of an item's lines. A rise uses up spare inputs, as on one line. */
+export function createItemEntryOps(plan: Plan, itemId: string, entry: LogEntry): OpInput[] {
+  const craft = getItemCraft(plan, itemId, entry);
   const lines = plan.linesByItemId.get(itemId) ?? [];
   const amounts = getItemAmounts(plan, itemId);
   const totalDelta = getHaveAfterEntry(amounts, entry) - amounts.have;
-  const allChanges = totalDelta >= 0 ? distributeRise(totalDelta, lines) : distributeFall(-totalDelta, lines);
+  const allChanges =
+    totalDelta >= 0 ? distributeRise(totalDelta, lines) : distributeFall(-totalDelta, lines);
   // Total held counts everything on the lines, so it also replaces a surplus.
-  const changes = allChanges.filter(({ line, delta }) => delta !== 0 || (entry.mode === 'total' && line.have > line.target));
+  const changes = allChanges.filter(
+    ({ line, delta }) => delta !== 0 || (entry.mode === 'total' && line.have > line.target),
+  );
   return changes.map((change, index) => {
     // Mark done takes spare items for the first lines, so the crafted ones go to the last.
     const laterAmount = sumBy(changes.slice(index + 1), ({ delta }) => delta);
     const amount = Math.min((craft?.amount ?? 0) - laterAmount, change.delta);
-    const lineCraft = craft && change.delta > 0 && amount >= 0 ? { amount, changes: laterAmount === 0 ? craft.changes : [] } : undefined;
+    const lineCraft =
+      craft && change.delta > 0 && amount >= 0
+        ? { amount, changes: laterAmount === 0 ? craft.changes : [] }
+        : undefined;
     return createLineLogOp(change.line, createLineEntry(entry, change), lineCraft);
   });
 }

@@ -41,10 +41,15 @@ export function listLeftovers(plan: Plan): ResourceAmount[] {
   });
 }
 
-export function sumLoad(materials: readonly ResourceAmount[], getStackSize: (itemId: string) => number): Load {
+export function sumLoad(
+  materials: readonly ResourceAmount[],
+  getStackSize: (itemId: string) => number,
+): Load {
   return {
     missingAmount: sumBy(materials, ({ amount }) => amount),
-    missingStackCount: sumBy(materials, ({ resourceId, amount }) => Math.ceil(amount / getStackSize(resourceId))),
+    missingStackCount: sumBy(materials, ({ resourceId, amount }) =>
+      Math.ceil(amount / getStackSize(resourceId)),
+    ),
   };
 }
 

@@ -14,7 +14,7 @@ function WakeLock() {
   return null;
 }
 
-/** Keeps the screen on while the list is visible, if the player has asked for that. */
+/** Keeps the screen on while it is visible, if the player has asked for that. */
 export function KeepAwake() {
   const isEnabled = useSettings().keepAwake;
   const isFocused = useIsFocused();
