@@ -6,6 +6,7 @@ import { visitPlanViews } from './plan.ts';
 import { visitSettingsViews } from './settings.ts';
 import { visitSharingViews } from './sharing.ts';
 import { visitWorldHomeViews } from './world-home.ts';
+import { visitStorageViews } from './storage.ts';
 import { visitWorldViews } from './worlds.ts';
 
 /** Together these open every screen and sheet. Add a new one to the scenario of its area. */
@@ -16,6 +17,7 @@ export const VIEW_SCENARIOS = {
   'lines and tasks': visitLineViews,
   'Gather and Craft': visitPlanViews,
   'the catalog and guides': visitCatalogViews,
+  'Storage and hauls': visitStorageViews,
   import: visitImportViews,
   'settings and backup': visitSettingsViews,
   'sharing and the account': visitSharingViews,

@@ -51,3 +51,21 @@ test.each(['64 stone, 2 sb', '64 stone, 12', '64 stone, to', '64 stone, or'])(
 test('refuses a negative amount', () => {
   expect(readEntries('-5 stone')[0].amount).toBe('negative');
 });
+
+test('splits entries without separators around an unknown name', () => {
+  const entries = readEntries('64 cobble 32 drt 5 gr');
+  expect(entries.map(({ name }) => name)).toEqual(['cobble', 'drt', 'gr']);
+});
+
+test('suggests no item that would replace a number in the name', () => {
+  expect(readEntries('sand 64,320 dirt')[0].suggestedIds).toEqual([]);
+});
+
+test.each([
+  ['40 s', { name: 's', amount: 40 }],
+  ['3 stacks + 12 st', { name: 'st', amount: 204 }],
+  ['40 st ', { name: '', amount: 2560 }],
+  ['40st', { name: '', amount: 2560 }],
+])('tells the start of a name from a unit in %j', (text, expected) => {
+  expect(readEntries(text)).toMatchObject([expected]);
+});

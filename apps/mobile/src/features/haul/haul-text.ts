@@ -1,4 +1,4 @@
-import { isCustomItemId, type Language } from '@village-planner/catalog/items';
+import type { Language } from '@village-planner/catalog/items';
 import {
   formatItemLabel,
   readHaul,
@@ -14,9 +14,19 @@ const SEPARATOR = ', ';
 export function formatHaulLabel(itemId: string, language: Language, context: MatchContext): string {
   const { catalog, itemSearch } = context;
   const name = catalog.getName(itemId, language);
-  if (isCustomItemId(itemId) && readHaul(name, language, context)[0]?.itemId === itemId)
-    return name;
-  return formatItemLabel(itemId, { catalog, language }, itemSearch);
+  function isReadBack(text: string, amount: HaulEntry['amount']): boolean {
+    const entries = readHaul(text, language, context);
+    return entries.length === 1 && entries[0]?.itemId === itemId && entries[0].amount === amount;
+  }
+  // A name may contain a separator ("Nuts, bolts") or what reads as an amount ("C418 - cat").
+  const labels = [
+    name,
+    name.replace(/[,;]/g, ''),
+    formatItemLabel(itemId, { catalog, language }, itemSearch),
+  ];
+  return (
+    labels.find((label) => isReadBack(label, 'empty') && isReadBack(`2 ${label}`, 2)) ?? itemId
+  );
 }
 
 /** Adds an entry without an amount. The trailing space is for typing one. */

@@ -10,6 +10,8 @@ import { createStyles, RadioRow, RowGroup, spacing, Text } from '../../ui/index.
 interface FileQuestionsProps {
   questions: readonly FileQuestion[];
   answers: FileAnswers;
+  /** Replaces "Which is the amount needed?" where the amounts are not targets. */
+  amountTitle?: string;
   onChange: (answers: FileAnswers) => void;
 }
 
@@ -18,7 +20,9 @@ interface QuestionText {
   options: { id: string; title: string; subtitle?: string }[];
 }
 
-function useQuestionText(): (question: FileQuestion) => QuestionText {
+function useQuestionText(
+  amountTitle: string | undefined,
+): (question: FileQuestion) => QuestionText {
   const { t } = useTranslation('transfer');
   const formatColumn = ({ heading, index }: ColumnLabel) =>
     heading || t('questions.column', { number: index + 1 });
@@ -34,7 +38,8 @@ function useQuestionText(): (question: FileQuestion) => QuestionText {
           subtitle: t('questions.inThatRow', { cells }),
         };
       });
-      return { title: t(`questions.${question.kind}`), options };
+      const title = question.kind === 'amountColumns' ? amountTitle : undefined;
+      return { title: title ?? t(`questions.${question.kind}`), options };
     }
     const column = 'column' in question ? formatColumn(question.column) : '';
     return {
@@ -45,10 +50,10 @@ function useQuestionText(): (question: FileQuestion) => QuestionText {
 }
 
 /** What only the player can say about a whole file. An answer can be changed until the list is saved. */
-export function FileQuestions({ questions, answers, onChange }: FileQuestionsProps) {
+export function FileQuestions({ questions, answers, amountTitle, onChange }: FileQuestionsProps) {
   const { t } = useTranslation('transfer');
   const styles = useStyles();
-  const getQuestionText = useQuestionText();
+  const getQuestionText = useQuestionText(amountTitle);
 
   return questions.map((question) => {
     const { title, options } = getQuestionText(question);

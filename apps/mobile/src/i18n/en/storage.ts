@@ -47,6 +47,8 @@ export const storage = {
         'Each amount replaces the one in Storage, so pasting twice changes nothing. Other items stay as they are.',
       collected: 'Each amount is added to the one in Storage, so pasting twice counts it twice.',
     },
+    heldColumn: 'This list also says what is needed. Storage takes only what you have.',
+    amountQuestion: 'Which is the amount that you have?',
     submit: { total: 'Replace amounts', collected: 'Add amounts' },
     saved_one: '{{count, number}} item updated in Storage',
     saved_other: '{{count, number}} items updated in Storage',

@@ -50,6 +50,8 @@ export const storage: Translation<typeof english> = {
         'Cada cantidad sustituye a la del Almacén, así que pegar dos veces no cambia nada. Los demás objetos quedan igual.',
       collected: 'Cada cantidad se suma a la del Almacén, así que pegar dos veces cuenta doble.',
     },
+    heldColumn: 'Esta lista también dice lo que hace falta. Al Almacén va solo lo que tienes.',
+    amountQuestion: '¿Cuál es la cantidad que tienes?',
     submit: { total: 'Sustituir cantidades', collected: 'Sumar cantidades' },
     saved_one: '{{count, number}} objeto actualizado en el Almacén',
     saved_other: '{{count, number}} objetos actualizados en el Almacén',

@@ -1,12 +1,12 @@
 import type { World } from '@village-planner/domain';
 import { useEffect, useState } from 'react';
 import { useQuery } from '../../data/store/hooks/use-query.ts';
+import { observeCustomItemIds } from '../../data/store/queries/custom-items.ts';
 import { observeStorageItems } from '../../data/store/queries/storage.ts';
 import { ImportSource } from '../../features/import/ImportSource.tsx';
 import { useImportSteps } from '../../features/import/use-import-steps.tsx';
 import { useMatchContext } from '../../features/import/use-match-context.ts';
 import { useAppNavigation, type ScreenProps } from '../../features/navigation/index.ts';
-import { observeWorldItemIds } from '../../features/storage/world-item-ids.ts';
 import { WorldGate } from '../../features/worlds/WorldGate.tsx';
 import { useTranslation } from '../../i18n/index.ts';
 import { Header, LoadingState, Screen } from '../../ui/index.ts';
@@ -15,7 +15,7 @@ import { StoragePreview } from './StoragePreview.tsx';
 function StorageImportFlow({ world }: { world: World }) {
   const navigation = useAppNavigation();
   const worldContext = useMatchContext(world);
-  const worldItemIds = useQuery(observeWorldItemIds, world.id);
+  const customItemIds = useQuery(observeCustomItemIds, world.id);
   const storageItems = useQuery(observeStorageItems, world.id);
   const [isSaved, setIsSaved] = useState(false);
   const { text, setText, draft, setDraft, rereadDraft, addCorrections, discardDialog } =
@@ -26,8 +26,8 @@ function StorageImportFlow({ world }: { world: World }) {
     if (isSaved) navigation.popTo('Storage', { worldId: world.id });
   }, [isSaved, navigation, world.id]);
 
-  if (!worldContext || !worldItemIds || !storageItems) return <LoadingState />;
-  const matchContext = { ...worldContext, preferredItemIds: new Set(worldItemIds) };
+  if (!worldContext || !customItemIds || !storageItems) return <LoadingState />;
+  const matchContext = { ...worldContext, preferredItemIds: new Set(customItemIds) };
   return (
     <>
       {draft ? (

@@ -10,7 +10,6 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FileQuestions } from '../../features/import/FileQuestions.tsx';
 import type { ImportDraft, RowCorrection } from '../../features/import/import-draft.ts';
-import { planImport } from '../../features/import/plan-import.ts';
 import { createPreviewEntries } from '../../features/import/preview-entries.ts';
 import { PreviewList } from '../../features/import/PreviewList.tsx';
 import { UnresolvedRowsMenu } from '../../features/import/UnresolvedRowsMenu.tsx';
@@ -29,6 +28,7 @@ import {
   spacing,
   useSubmit,
 } from '../../ui/index.ts';
+import { reviewStorageDraft } from './review-storage-draft.ts';
 
 interface StoragePreviewProps {
   worldId: string;
@@ -44,7 +44,7 @@ export function StoragePreview({
   worldId,
   storageItems,
   matchContext,
-  draft,
+  draft: sourceDraft,
   onAnswer,
   onCorrect,
   onSaved,
@@ -54,11 +54,14 @@ export function StoragePreview({
   const [mode, setMode] = useState<StorageMode>('total');
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const { catalog } = matchContext;
-  const { rows, review, hasOpenQuestion } = planImport(draft, [], {}, catalog);
+  const { draft, rows, reviewedRows, lines, usesHeldColumn, hasOpenQuestion } = reviewStorageDraft(
+    sourceDraft,
+    catalog,
+  );
 
   function saveLines(): Promise<boolean> {
     const itemsById = new Map(storageItems.map((item) => [item.itemId, item]));
-    const opsByItem = review.lines
+    const opsByItem = lines
       .map(({ itemId, target, note }) => {
         const item = itemsById.get(itemId) ?? { itemId, have: 0, note: '' };
         return createStorageOps(item, { mode, amount: target, note });
@@ -76,9 +79,9 @@ export function StoragePreview({
   const { submit } = useSubmit(() => {
     if (hasOpenQuestion) {
       showToast({ tone: 'error', message: t('transfer:questions.answerFirst') });
-    } else if (review.rows.some(({ status }) => status === 'unresolved')) {
+    } else if (reviewedRows.some(({ status }) => status === 'unresolved')) {
       setIsMenuOpen(true);
-    } else if (review.lines.length === 0) {
+    } else if (lines.length === 0) {
       showToast({ tone: 'error', message: t('transfer:preview.nothingToImport') });
     } else {
       return saveLines();
@@ -102,7 +105,13 @@ export function StoragePreview({
         tone={mode === 'total' ? 'neutral' : 'warning'}
         message={t(`paste.hints.${mode}`)}
       />
-      <FileQuestions questions={draft.list.questions} answers={draft.answers} onChange={onAnswer} />
+      {usesHeldColumn && <Notice icon={Info} message={t('paste.heldColumn')} />}
+      <FileQuestions
+        amountTitle={t('paste.amountQuestion')}
+        questions={draft.list.questions}
+        answers={draft.answers}
+        onChange={onAnswer}
+      />
     </View>
   );
   return (
@@ -110,7 +119,7 @@ export function StoragePreview({
       <PreviewList
         header={header}
         entries={
-          hasOpenQuestion ? [] : createPreviewEntries(draft, review.rows, undefined, catalog)
+          hasOpenQuestion ? [] : createPreviewEntries(draft, reviewedRows, undefined, catalog)
         }
         matchContext={{ ...matchContext, foreignNames: draft.list.foreignNames }}
         onCorrect={(correction) => onCorrect([correction])}
@@ -118,7 +127,7 @@ export function StoragePreview({
       <FloatingAction icon={Check} label={t(`paste.submit.${mode}`)} onPress={submit} />
       {isMenuOpen && (
         <UnresolvedRowsMenu
-          reviewedRows={review.rows}
+          reviewedRows={reviewedRows}
           onCorrect={onCorrect}
           onClose={() => setIsMenuOpen(false)}
         />

@@ -1,6 +1,8 @@
+import { isCustomItemId } from '@village-planner/catalog/items';
 import { getHaveAfterEntry } from '@village-planner/domain';
 import { parseAmount, parseText } from '@village-planner/domain/validation';
 import { useState } from 'react';
+import { CustomIconSheet } from '../../features/items/IconSheets.tsx';
 import { AmountField } from '../../features/log/AmountField.tsx';
 import {
   STORAGE_MODES,
@@ -12,6 +14,7 @@ import { Button, ItemSlot, SegmentedControl, Sheet, TextField, useSubmit } from 
 import type { StorageRow } from './storage-rows.ts';
 
 interface StorageItemSheetProps {
+  worldId: string;
   row: StorageRow;
   /** Resolves with whether the entry was saved. The sheet stays open if it was not. */
   onSave: (row: StorageRow, entry: StorageEntry) => Promise<boolean>;
@@ -19,13 +22,14 @@ interface StorageItemSheetProps {
 }
 
 /** Takes an amount, a note or both. */
-export function StorageItemSheet({ row, onSave, onClose }: StorageItemSheetProps) {
-  const { t } = useTranslation(['storage', 'logging', 'common']);
+export function StorageItemSheet({ worldId, row, onSave, onClose }: StorageItemSheetProps) {
+  const { t } = useTranslation(['storage', 'logging', 'common', 'worlds']);
   const { getAmountErrorMessage, getTextErrorMessage } = useInputErrors();
   const [mode, setMode] = useState<StorageMode>('collected');
   const [amountText, setAmountText] = useState('');
   // Undefined until edited, so that saving an amount never overwrites a friend's new note.
   const [noteText, setNoteText] = useState<string>();
+  const [isIconSheetOpen, setIsIconSheetOpen] = useState(false);
   const amount = parseAmount(amountText, row.stackSize);
   const note = parseText('note', noteText ?? row.note);
   const isNoteOnly = amountText.trim() === '' && noteText !== undefined;
@@ -82,6 +86,21 @@ export function StorageItemSheet({ row, onSave, onClose }: StorageItemSheetProps
         onChangeText={setNoteText}
         onSubmitEditing={submit}
       />
+      {isCustomItemId(row.itemId) && (
+        <Button
+          variant="plain"
+          size="compact"
+          label={t('worlds:customIcon.title')}
+          onPress={() => setIsIconSheetOpen(true)}
+        />
+      )}
+      {isIconSheetOpen && (
+        <CustomIconSheet
+          worldId={worldId}
+          itemId={row.itemId}
+          onClose={() => setIsIconSheetOpen(false)}
+        />
+      )}
     </Sheet>
   );
 }

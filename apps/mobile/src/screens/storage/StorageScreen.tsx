@@ -136,6 +136,7 @@ function Storage({ world }: { world: World }) {
       )}
       {storage && openItemId !== undefined && (
         <StorageItemSheet
+          worldId={world.id}
           row={storage.createRow(openItemId)}
           onSave={saveEntry}
           onClose={() => setOpenItemId(undefined)}

@@ -1,16 +1,16 @@
-import { createCustomItemId, isCustomItemId } from '@village-planner/catalog/items';
+import { createCustomItemId } from '@village-planner/catalog/items';
 import { createRowFilter } from '@village-planner/catalog/search';
 import type { World } from '@village-planner/domain';
 import { parseText } from '@village-planner/domain/validation';
 import { useItemCatalog } from '../../data/catalog/items.ts';
 import { useItemSearchIndex } from '../../data/catalog/search.ts';
 import { useQuery } from '../../data/store/hooks/use-query.ts';
+import { observeCustomItemIds } from '../../data/store/queries/custom-items.ts';
 import { observeSurplusLines } from '../../data/store/queries/lines.ts';
 import { observeStorageItems } from '../../data/store/queries/storage.ts';
 import { getNeededAmounts } from '../../features/storage/needed-amounts.ts';
 import { observeOpenLines } from '../../features/storage/open-lines.ts';
 import { useVillagePlan } from '../../features/plan/use-plan-progress.ts';
-import { observeWorldItemIds } from '../../features/storage/world-item-ids.ts';
 import { useLanguage } from '../../i18n/index.ts';
 import type { TableSort } from '../../ui/index.ts';
 import {
@@ -45,9 +45,9 @@ export function useStorageRows(world: World, { query, sort, pinnedIds }: Storage
   const itemSearch = useItemSearchIndex();
   const items = useQuery(observeStorageItems, world.id);
   const surplusLines = useQuery(observeSurplusLines, world.id);
-  const worldItemIds = useQuery(observeWorldItemIds, world.id);
+  const customItemIds = useQuery(observeCustomItemIds, world.id);
   const neededAmounts = useNeededAmounts(world);
-  if (!catalog || !itemSearch || !items || !surplusLines || !worldItemIds) return undefined;
+  if (!catalog || !itemSearch || !items || !surplusLines || !customItemIds) return undefined;
 
   const collator = new Intl.Collator(language, { sensitivity: 'base', numeric: true });
   const itemsById = new Map(items.map((item) => [item.itemId, item]));
@@ -66,7 +66,7 @@ export function useStorageRows(world: World, { query, sort, pinnedIds }: Storage
   let newCustomItemId: string | undefined;
   if (query.trim() !== '') {
     const matchesQuery = createRowFilter(query);
-    const customRows = worldItemIds.filter(isCustomItemId).map(createRow);
+    const customRows = customItemIds.map(createRow);
     const matchingRows = [...rows, ...customRows].filter(({ itemId, name, note }) =>
       matchesQuery(catalog.findItem(itemId), `${name} ${note}`),
     );

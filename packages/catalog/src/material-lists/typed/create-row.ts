@@ -23,6 +23,8 @@ export interface ReadContext extends MatchContext {
   readonly answers: FileAnswers;
   /** Litematica counted the list against a placed build, so 0 missing means finished. */
   readonly isPlacement?: boolean;
+  /** The text is still being typed, so an unknown name may be an unfinished one. */
+  readonly isLiveInput?: boolean;
   readonly separatorMeaning: SeparatorMeaning | undefined;
 }
 

@@ -167,7 +167,9 @@ export function readEntries(sourceLine: string, context: ReadContext): Entry[] {
     if (isRecognized(row) || row.name === '') return [fragment];
     if (skipFillerWords(fragment.tokens) === fragment.tokens.length) return [];
     const parts = splitAtAmounts(fragment).map((range) => createFragment(...range));
-    const isSeries = parts.length > 1 && parts.every((part) => isComplete(part.getRow()));
+    if (parts.length < 2) return [fragment];
+    const isPartComplete = (part: Fragment) => isComplete(part.getRow());
+    const isSeries = context.isLiveInput ? parts.some(isPartComplete) : parts.every(isPartComplete);
     return isSeries ? parts : [fragment];
   }
 
