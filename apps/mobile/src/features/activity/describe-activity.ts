@@ -58,6 +58,7 @@ function describeChange(
     case 'done':
       return t('changes.done', { amount: (counts.setTotal ?? 0) + (counts.taskDone ?? 0) });
     case 'import':
+    case 'storage':
     case 'update':
     case 'duplicate':
     case 'ingredients':

@@ -4,7 +4,7 @@ import { useSelfMemberId } from '../../data/store/hooks/use-rows.ts';
 import { useTranslation } from '../../i18n/index.ts';
 import { MemberAvatar, spacing, Text } from '../../ui/index.ts';
 import { useMemberAvatars } from '../members/use-member-avatars.ts';
-import { useSubjectJobs } from './open-jobs.ts';
+import { useSubjectJobs } from './use-subject-jobs.ts';
 
 const MAX_BADGE_COUNT = 2;
 

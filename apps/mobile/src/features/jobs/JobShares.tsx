@@ -3,7 +3,7 @@ import { joinDetails, useTranslation } from '../../i18n/index.ts';
 import { Text } from '../../ui/index.ts';
 import { useMemberNames } from '../members/use-member-names.ts';
 import { getJobShare, getUnclaimedAmount, isWholeJob, type OpenJob } from './job-shares.ts';
-import { useSubjectJobs } from './open-jobs.ts';
+import { useSubjectJobs } from './use-subject-jobs.ts';
 import { useShortAmountText } from './use-short-amount-text.ts';
 
 interface SharesProps {

@@ -1,13 +1,11 @@
-import { getJobProgress, type Job, type JobSubject } from '@village-planner/domain';
+import { getJobProgress, type Job } from '@village-planner/domain';
 import { combineLatest, distinctUntilChanged, filter, map, of, switchMap } from 'rxjs';
 import { hasSameItems } from '../../data/store/database/model-table.ts';
-import { useQuery } from '../../data/store/hooks/use-query.ts';
 import { observeJobs } from '../../data/store/queries/jobs.ts';
 import { observeFetchedValue, shareQuery } from '../../data/store/queries/live-query.ts';
 import type { Store } from '../../data/store/store.ts';
-import { observeIsGroup } from '../members/use-is-group.ts';
+import { observeIsGroup } from '../members/is-group.ts';
 import { groupJobsBySubject, type OpenJob } from './job-shares.ts';
-import { getSubjectKey } from './job-subjects.ts';
 
 const FIRST_PAGE_SIZE = 32;
 const NO_JOBS: OpenJob[] = [];
@@ -62,7 +60,7 @@ const observeJobsBySubject = shareQuery((store, worldId: string) =>
   observeOpenJobs(store, worldId).pipe(map(groupJobsBySubject)),
 );
 
-function observeSubjectJobs(store: Store, worldId: string, subjectKeys: string[]) {
+export function observeSubjectJobs(store: Store, worldId: string, subjectKeys: string[]) {
   return observeJobsBySubject(store, worldId).pipe(
     map((jobsBySubject) => subjectKeys.flatMap((key) => jobsBySubject.get(key) ?? [])),
     map((jobs) => (jobs.length === 0 ? NO_JOBS : jobs)),
@@ -70,7 +68,3 @@ function observeSubjectJobs(store: Store, worldId: string, subjectKeys: string[]
   );
 }
 
-/** The open jobs on `subjects`. A change to any other job causes no render. */
-export function useSubjectJobs(worldId: string, subjects: readonly JobSubject[]): OpenJob[] {
-  return useQuery(observeSubjectJobs, worldId, subjects.map(getSubjectKey)) ?? NO_JOBS;
-}

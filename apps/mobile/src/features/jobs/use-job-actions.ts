@@ -4,7 +4,7 @@ import { useTranslation } from '../../i18n/index.ts';
 import { useMemberNames } from '../members/use-member-names.ts';
 import { useSaveChange } from '../undo/use-save-change.ts';
 import { createAssignOps, createReleaseOps, findReplacedJobs, type Assignment } from './job-ops.ts';
-import { useSubjectJobs } from './open-jobs.ts';
+import { useSubjectJobs } from './use-subject-jobs.ts';
 
 /** The jobs on `subjects`, and the edits to them. `subject` names them in a toast. */
 export function useJobActions(worldId: string, subjects: readonly JobSubject[]) {

@@ -40,7 +40,8 @@ export function describeNews(news: MemberNews, formatters: NewsFormatters) {
   );
   // `brought` stands for the entries.
   const entryCounts = hasBrought && { setTotal: 0, setMissing: 0 };
-  const edits = formatCounts({ ...counts, collected: 0, ...entryCounts });
+  const jobAsked = Math.max((counts.jobAsked ?? 0) - requests.length, 0);
+  const edits = formatCounts({ ...counts, ...entryCounts, collected: 0, jobAsked });
 
   if (requests.length > 0) {
     const subjects = requests.map(

@@ -97,15 +97,13 @@ export const observeSeenOrder = shareQuery((store, worldId: string) =>
   ),
 );
 
-/** Does nothing in a world without members, or in one that has just been deleted. */
+/** Own events set the mark only if friends have none: they can arrive before a friend's earlier ones. */
 export async function markNewsSeen(store: Store, worldId: string): Promise<void> {
-  const members = await fetchQueryValue(observeMembers(store, worldId));
-  const latestOrder = await fetchLatestOrder(
-    store,
-    worldId,
-    members.map(({ userId }) => userId),
-  );
-  if (latestOrder !== null) await seenOrderSetting.saveValue(store, { worldId }, latestOrder);
+  const { selfId, friendIds } = await fetchQueryValue(observeMemberIds(store, worldId));
+  const order =
+    (await fetchLatestOrder(store, worldId, friendIds)) ??
+    (await fetchLatestOrder(store, worldId, [selfId]));
+  if (order !== null) await seenOrderSetting.saveValue(store, { worldId }, order);
 }
 
 export const observeHasNews = shareQuery((store, worldId: string) =>

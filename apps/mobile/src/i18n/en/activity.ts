@@ -1,6 +1,5 @@
 export const activity = {
   title: 'Activity',
-  linkHint: 'Who collected what, and when',
   filters: {
     label: 'Activity to show',
     all: 'All',
@@ -90,6 +89,7 @@ export const activity = {
     haul_other: 'Haul of {{count, number}} items',
     done: '{{amount, number}} lines marked done',
     import: 'Import: {{counts}}',
+    storage: 'List pasted into Storage: {{counts}}',
     update: 'Update from a file: {{counts}}',
     duplicate: 'Duplicate: {{counts}}',
     ingredients: 'Ingredients: {{counts}}',

@@ -3,7 +3,6 @@ import type { Translation } from './translation.ts';
 
 export const activity: Translation<typeof english> = {
   title: 'Actividad',
-  linkHint: 'Quién reunió qué, y cuándo',
   filters: {
     label: 'Actividad que se muestra',
     all: 'Todo',
@@ -93,6 +92,7 @@ export const activity: Translation<typeof english> = {
     haul_other: 'Botín de {{count, number}} objetos',
     done: '{{amount, number}} líneas marcadas «Listo»',
     import: 'Importación: {{counts}}',
+    storage: 'Lista pegada en el Almacén: {{counts}}',
     update: 'Actualización desde un archivo: {{counts}}',
     duplicate: 'Duplicado: {{counts}}',
     ingredients: 'Ingredientes: {{counts}}',

@@ -1,0 +1,43 @@
+import { expect, test, vi } from 'vitest';
+import { fetchQueryValue } from '../../data/store/queries/live-query.ts';
+import { createSharedWorld } from '../../data/sync/test-support/shared-world.ts';
+import { observeOpenJobs } from './open-jobs.ts';
+
+/** The owner has asked the friend for 40 quartz for the village. */
+async function createAskedWorld() {
+  const world = await createSharedWorld();
+  const { owner, friend, worldId, waitForSync } = world;
+  const memberId = friend.getAccountId();
+  await owner.dispatchOp('job.assign', { listId: null, taskId: null, memberId, amount: 40 });
+  await waitForSync();
+  async function expectRemainingAmounts(expected) {
+    await waitForSync();
+    await vi.waitFor(async () => {
+      const jobs = await fetchQueryValue(observeOpenJobs(owner.store, worldId));
+      expect(jobs.map(({ remainingAmount }) => remainingAmount)).toEqual(expected);
+    });
+  }
+  return { ...world, expectRemainingAmounts };
+}
+
+test('a job fills only as its own member logs', async () => {
+  const { owner, friend, expectRemainingAmounts } = await createAskedWorld();
+  await owner.dispatchOp('line.collect', { amount: 7 });
+  await friend.dispatchOp('line.collect', { amount: 16 });
+  await friend.dispatchOp('storage.collect', { amount: 4 });
+  await expectRemainingAmounts([20]);
+});
+
+test('a filled job opens again when its entry is corrected', async () => {
+  const { friend, expectRemainingAmounts } = await createAskedWorld();
+  await friend.dispatchOp('line.collect', { amount: 160 });
+  await expectRemainingAmounts([]);
+  await friend.dispatchOp('line.setHave', { have: 16, mode: 'total' });
+  await expectRemainingAmounts([24]);
+});
+
+test('a job counts entries beyond the first page', async () => {
+  const { friend, expectRemainingAmounts } = await createAskedWorld();
+  await friend.collectOneByOne(39);
+  await expectRemainingAmounts([1]);
+});
