@@ -1,5 +1,11 @@
 import { expect, test } from './support/fixtures.ts';
-import { createListWithItems, getAmount, tapQuickButton } from './support/lists.ts';
+import { getActivityRow } from './support/group.ts';
+import {
+  chooseLineAction,
+  createListWithItems,
+  getAmount,
+  tapQuickButton,
+} from './support/lists.ts';
 import { getButton, goBack } from './support/worlds.ts';
 
 async function openActivity(page) {
@@ -47,4 +53,30 @@ test('scrolling loads rows beyond the first page', async ({ page }) => {
       timeout: 500,
     });
   }).toPass();
+});
+
+test('a removed line is restored from its row, with its progress', async ({ page }) => {
+  await createListWithItems(page, { Rail: 100, Lantern: 24 });
+  await tapQuickButton(page, 'Rail', '+16');
+  await chooseLineAction(page, 'Rail', 'Delete');
+  await openActivity(page);
+  await getButton(page, 'Restore, Rail').click();
+  await expect(getButton(page, 'Restore, Rail')).toBeHidden();
+  await getActivityRow(page, 'Restored Rail').click();
+  await expect(getAmount(page, 'Rail')).toHaveText('16/100');
+});
+
+test('a bulk change is one row that opens', async ({ page }) => {
+  await createListWithItems(page, { Rail: 100, Lantern: 24 });
+  await openActivity(page);
+  await getActivityRow(page, '2 lines requested').click();
+  await expect(page.getByTestId('change-row')).toContainText(['100 Rail', '24 Lantern']);
+});
+
+test('contributions show what the player gathered', async ({ page }) => {
+  await createListWithItems(page, { Sand: 70 });
+  await tapQuickButton(page, 'Sand', '+16');
+  await openActivity(page);
+  await getButton(page, 'Contributions').click();
+  await expect(page.getByRole('group', { name: 'Last 7 days' })).toContainText('You16 gathered');
 });

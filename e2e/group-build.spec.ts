@@ -1,8 +1,9 @@
 import { expect, test } from './support/fixtures.ts';
+import { askForPart, getActivityRow } from './support/group.ts';
 import { importList } from './support/import-list.ts';
 import { chooseLineAction, getLine, tapQuickButton } from './support/lists.ts';
 import { shareWithFriend } from './support/sharing.ts';
-import { createWorld } from './support/worlds.ts';
+import { createWorld, getButton, goBack } from './support/worlds.ts';
 
 test('two friends claim and finish a pasted list', async ({ page, openDevice }) => {
   await createWorld(page);
@@ -19,4 +20,34 @@ test('two friends claim and finish a pasted list', async ({ page, openDevice }) 
   for (const player of [page, friend]) {
     await expect(player.getByText('100% · 2 of 2 lines done')).toBeVisible();
   }
+});
+
+test('a part that was asked for fills from Your jobs', async ({ page, openDevice }) => {
+  await createWorld(page);
+  await importList(page, '640 sand');
+  const { friend, friendName } = await shareWithFriend(page, openDevice);
+  await askForPart(page, 'Sand', friendName, '2 st');
+
+  await goBack(friend);
+  await friend.getByTestId('job-row').click();
+  await tapQuickButton(friend, 'Sand', '+64');
+
+  await expect(getLine(page, 'Sand')).toContainText(`${friendName}: 1 st · 8 st unclaimed`);
+});
+
+test('a friend’s entry is news until it has been seen', async ({ page, openDevice }) => {
+  await createWorld(page);
+  await importList(page, '640 sand');
+  const { friend, ownerName } = await shareWithFriend(page, openDevice);
+  await friend.goto('/');
+  await tapQuickButton(page, 'Sand', '+64');
+
+  await friend.getByText('New activity').click();
+  await expect(friend.getByTestId('news-row')).toContainText(`${ownerName} brought 1 kind of item`);
+  await getButton(friend, 'Activity').click();
+  await expect(getActivityRow(friend, '+64 Sand')).toContainText('New');
+  await goBack(friend);
+  await expect(friend.getByTestId('news-row')).toHaveCount(0);
+  await goBack(friend);
+  await expect(friend.getByTestId('world-card')).not.toContainText('New activity');
 });

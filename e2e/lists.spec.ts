@@ -234,12 +234,3 @@ test('world totals add up every list', async ({ page }) => {
   await page.getByRole('button', { name: 'World totals' }).click();
   await expect(page.getByTestId('item-total')).toContainText('16 held of 100 · 2 lists84needed');
 });
-
-test('contributions show what the player logged', async ({ page }) => {
-  await createListWithItems(page, { Glass: 70 });
-  await tapQuickButton(page, 'Glass', '+16');
-  await goBack(page);
-  await page.getByRole('button', { name: 'World totals' }).click();
-  await page.getByRole('radio', { name: 'Contributions' }).click();
-  await expect(page.getByRole('group', { name: 'Last 7 days' })).toContainText('You16 items');
-});

@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures.ts';
+import { getActivityRow } from './support/group.ts';
 import {
   chooseLineAction,
   chooseListAction,
@@ -47,8 +48,7 @@ test('acceptance 9: a friend sees +16 and its activity row after reconnecting', 
   await expect(getAmount(friend, QUARTZ)).toHaveText('16/72');
   await goBack(friend);
   await friend.getByRole('button', { name: /^Activity/ }).click();
-  await expect(friend.getByTestId('activity-row')).toContainText(`+16 ${QUARTZ}`);
-  await expect(friend.getByTestId('activity-row')).toContainText(ownerName);
+  await expect(getActivityRow(friend, `+16 ${QUARTZ}`)).toContainText(ownerName);
 });
 
 test('taps on two devices add up live', async ({ page, openDevice }) => {

@@ -1,4 +1,5 @@
 import { visitCatalogViews } from './catalog.ts';
+import { visitGroupViews } from './group.ts';
 import { visitImportViews } from './import.ts';
 import { visitLineViews } from './lines.ts';
 import { visitListViews } from './lists.ts';
@@ -20,5 +21,6 @@ export const VIEW_SCENARIOS = {
   'Storage and hauls': visitStorageViews,
   import: visitImportViews,
   'settings and backup': visitSettingsViews,
+  'jobs, news and Activity': visitGroupViews,
   'sharing and the account': visitSharingViews,
 };

@@ -30,8 +30,6 @@ export async function visitWorldViews({ page, checkView, checkSheet }: ScenarioC
   await goBack(page);
   await pressButton(page, 'World totals');
   await checkView('item totals', page.getByTestId('item-total'));
-  await selectOption(page, 'Contributions');
-  await checkView('contributions', page.getByText('346 items'));
   await goBack(page);
   await pressButton(page, 'Catalog');
   await checkView("world's catalog", page.getByTestId('item-row'));

@@ -33,11 +33,17 @@ it.each([
   ['Light up the mine', { type: 'taskDone', taskTitle: 'Light up the mine' }],
   ['Sent 12 Rail to Storage', { type: 'stored', delta: -12 }],
   ['Removed 2,105 Rail', { type: 'lineRemoved', amount: 2105 }],
-  ['Rail: target from 2,022 to 500', { type: 'targetChanged', amount: 500, details: { previousTarget: 2022 } }],
+  [
+    'Rail: target from 2,022 to 500',
+    { type: 'targetChanged', amount: 500, details: { previousTarget: 2022 } },
+  ],
   ['Swapped 8 Rail for Ladder', { type: 'lineReplaced', amount: 8 }],
   ['Restored Harbour', { type: 'restored', itemId: null }],
   ['Asked Builder for 128 Rail', { type: 'jobAsked', amount: 128 }],
-  ['Changed the game: Java 1.21.1, create on', { type: 'gameChanged', details: { gameVersion: '1.21.1', addedPacks: ['create'] } }],
+  [
+    'Changed the game: Java 1.21.1, create on',
+    { type: 'gameChanged', details: { gameVersion: '1.21.1', addedPacks: ['create'] } },
+  ],
 ])('describes the event "%s"', (expected, event) => {
   expect(describeGroup(event)).toBe(expected);
 });

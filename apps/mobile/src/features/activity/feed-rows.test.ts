@@ -4,7 +4,10 @@ import { initializeI18n } from '../../i18n/instance.ts';
 import { createFeedRows, formatGroupTime } from './feed-rows.ts';
 
 const getTime = (day, hour) => new Date(2027, 0, day, hour).getTime();
-const createGroup = (createdAt, order = 0) => ({ event: { createdAt, order }, startedAt: createdAt });
+const createGroup = (createdAt, order = 0) => ({
+  event: { createdAt, order },
+  startedAt: createdAt,
+});
 const isNews = ({ order }) => order > 10;
 
 beforeAll(() => initializeI18n('en'));
@@ -37,5 +40,7 @@ it.each([
   ['January 5 – Yesterday', getTime(5, 20), getTime(8, 9)],
 ])('dates a merged row as "%s"', (expected, startedAt, createdAt) => {
   const group = { event: { createdAt }, startedAt };
-  expect(formatGroupTime(group, getTime(9, 9), getFormatters('en'), { hasDayHeading: true })).toBe(expected);
+  expect(formatGroupTime(group, getTime(9, 9), getFormatters('en'), { hasDayHeading: true })).toBe(
+    expected,
+  );
 });

@@ -31,7 +31,10 @@ it.each([
 });
 
 it('takes over only whole jobs with a whole job', () => {
-  const ops = createAssignOps([SAND], [PARTIAL_JOB, WHOLE_JOB], { memberId: 'third', amount: null });
+  const ops = createAssignOps([SAND], [PARTIAL_JOB, WHOLE_JOB], {
+    memberId: 'third',
+    amount: null,
+  });
   expect(ops.map(({ kind, args }) => [kind, args.memberId])).toEqual([
     ['job.release', 'second'],
     ['job.assign', 'third'],

@@ -67,4 +67,3 @@ export function observeSubjectJobs(store: Store, worldId: string, subjectKeys: s
     distinctUntilChanged(hasSameItems),
   );
 }
-

@@ -9,13 +9,26 @@ const BROUGHT_ITEMS = ['Sand', 'Tuff', 'Clay'].map((itemId) => ({ itemId, amount
 beforeAll(() => initializeI18n('en'));
 
 it.each([
-  [['Builder brought 3 kinds of item', '9 Sand, 9 Tuff and 1 more'], { broughtItems: BROUGHT_ITEMS }],
-  [['Builder changed Barn', '1 target changed, 2 lines removed'], { listIds: ['barn'], counts: { lineRemoved: 2, targetChanged: 1 } }],
+  [
+    ['Builder brought 3 kinds of item', '9 Sand, 9 Tuff and 1 more'],
+    { broughtItems: BROUGHT_ITEMS },
+  ],
+  [
+    ['Builder changed Barn', '1 target changed, 2 lines removed'],
+    { listIds: ['barn'], counts: { lineRemoved: 2, targetChanged: 1 } },
+  ],
   [
     ['Builder asked you for 64 Glass', 'Brought 9 Sand, 9 Tuff and 1 more'],
-    { broughtItems: BROUGHT_ITEMS, counts: { jobAsked: 1 }, requests: [{ itemId: 'Glass', amount: 64 }] },
+    {
+      broughtItems: BROUGHT_ITEMS,
+      counts: { jobAsked: 1 },
+      requests: [{ itemId: 'Glass', amount: 64 }],
+    },
   ],
-  [['Builder made over 1,000 changes', 'Latest: Sand, Tuff'], { broughtItems: BROUGHT_ITEMS, isTruncated: true }],
+  [
+    ['Builder made over 1,000 changes', 'Latest: Sand, Tuff'],
+    { broughtItems: BROUGHT_ITEMS, isTruncated: true },
+  ],
   [['Builder joined'], { counts: { memberJoined: 1 } }],
 ])('describes %j', (expected, news) => {
   const { title, details } = describeNews(

@@ -32,7 +32,8 @@ test('own edits are never news', async () => {
 });
 
 test('an offline edit that arrives after a later visit is news', async () => {
-  const { owner, friend, worldId, scheduler, waitForSync, reconnectDevice } = await createSharedWorld();
+  const { owner, friend, worldId, scheduler, waitForSync, reconnectDevice } =
+    await createSharedWorld();
   friend.setOnline(false);
   await friend.dispatchOp('line.collect', { amount: 16 });
   await scheduler.advanceTime(5 * MINUTE_MS);
@@ -55,10 +56,13 @@ test('every read of the news searches an index of one member or of requests', as
   const { connection, takeReads } = createQueryRecorder();
   const { store, worldId } = await createTestStore(connection);
   const member = { id: 'row', worldId, userId: 'friend', displayName: '', role: 'owner' };
-  await store.write((transaction) => transaction.putRow('members', { ...member, joinedAt: 0, leftAt: null }));
+  await store.write((transaction) =>
+    transaction.putRow('members', { ...member, joinedAt: 0, leftAt: null }),
+  );
   takeReads();
   await expectNews({ store }, worldId, []);
   const plans = takeReads().map(({ plan }) => plan);
   expect(plans).toHaveLength(4);
-  for (const plan of plans) expect(plan).toMatch(/\(worldId=\? AND (memberId|type)=\? AND order[<>]\?\)/);
+  for (const plan of plans)
+    expect(plan).toMatch(/\(worldId=\? AND (memberId|type)=\? AND order[<>]\?\)/);
 });

@@ -17,7 +17,9 @@ function importLines({ store, worldId, listId }, lineCount) {
 
 function subscribeToFeed({ store, worldId }, groupCount) {
   const feeds = [];
-  const subscription = observeActivityFeed(store, { worldId }, groupCount).subscribe((feed) => feeds.push(feed));
+  const subscription = observeActivityFeed(store, { worldId }, groupCount).subscribe((feed) =>
+    feeds.push(feed),
+  );
   onTestFinished(() => subscription.unsubscribe());
   return () => feeds.at(-1)?.groups;
 }
@@ -89,7 +91,9 @@ test('a live feed follows undos back through a large import', async () => {
     const undoOps = ops.map(({ id }) => ({ kind: 'undo', args: { opId: id } }));
     await dispatchOps(world.store, world.worldId, undoOps);
     const events = await world.store.tables.activityEvents.selectRows('order by "order" desc', []);
-    const expected = groupActivityEvents(events).slice(0, 2).map(({ event }) => ({ event }));
+    const expected = groupActivityEvents(events)
+      .slice(0, 2)
+      .map(({ event }) => ({ event }));
     await vi.waitFor(() => expect(getGroups()).toMatchObject(expected));
   }
 });
