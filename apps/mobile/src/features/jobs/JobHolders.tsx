@@ -4,7 +4,7 @@ import { useTranslation } from '../../i18n/index.ts';
 import { Button, Row, RowGroup } from '../../ui/index.ts';
 import { MemberBadge } from '../members/MemberBadge.tsx';
 import { useMemberNames } from '../members/use-member-names.ts';
-import type { OpenJob } from './job-shares.ts';
+import { listJobMemberIds, type OpenJob } from './job-shares.ts';
 
 interface JobHoldersProps {
   worldId: string;
@@ -21,7 +21,7 @@ export function JobHolders({ worldId, jobs, describeJobs, onRelease }: JobHolder
   if (jobs.length === 0) return null;
   return (
     <RowGroup>
-      {[...new Set(jobs.map(({ memberId }) => memberId))].map((memberId) => {
+      {listJobMemberIds(jobs).map((memberId) => {
         const memberJobs = jobs.filter((job) => job.memberId === memberId);
         const label = t(isSelf(memberId, selfMemberId) ? 'jobs.handBack' : 'jobs.release');
         return (

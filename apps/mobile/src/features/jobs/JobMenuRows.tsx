@@ -6,7 +6,7 @@ import { useSelfMemberId } from '../../data/store/hooks/use-rows.ts';
 import { useTranslation } from '../../i18n/index.ts';
 import { Row } from '../../ui/index.ts';
 import { useIsGroup } from '../members/use-is-group.ts';
-import { isWholeJob } from './job-shares.ts';
+import { isWholeJob, subtractPartialJobs } from './job-shares.ts';
 import type { JobTarget } from './job-subjects.ts';
 import { useJobActions } from './use-job-actions.ts';
 
@@ -45,7 +45,7 @@ export function JobMenuRows({
           }}
         />
       )}
-      {ownJobs.length === 0 && neededAmount > 0 && (
+      {!ownJobs.some(isWholeJob) && subtractPartialJobs(jobs, neededAmount) > 0 && (
         <Row
           icon={Hand}
           title={t(jobs.every(isWholeJob) ? 'jobs.claim' : 'jobs.claimRest')}

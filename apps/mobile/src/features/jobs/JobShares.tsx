@@ -2,7 +2,13 @@ import type { JobSubject } from '@village-planner/domain';
 import { joinDetails, useTranslation } from '../../i18n/index.ts';
 import { Text } from '../../ui/index.ts';
 import { useMemberNames } from '../members/use-member-names.ts';
-import { getJobShare, getUnclaimedAmount, isWholeJob, type OpenJob } from './job-shares.ts';
+import {
+  getMemberShare,
+  getUnclaimedAmount,
+  isWholeJob,
+  listJobMemberIds,
+  type OpenJob,
+} from './job-shares.ts';
 import { useSubjectJobs } from './use-subject-jobs.ts';
 import { useShortAmountText } from './use-short-amount-text.ts';
 
@@ -20,10 +26,10 @@ function SharesText({ worldId, jobs, neededAmount, stackSize }: SharesProps & { 
   return (
     <Text variant="caption" color="muted">
       {joinDetails(
-        ...jobs.map((job) =>
+        ...listJobMemberIds(jobs).map((memberId) =>
           t('jobs.memberShare', {
-            name: getMemberName(job.memberId),
-            amount: formatAmount(getJobShare(job, jobs, neededAmount), stackSize),
+            name: getMemberName(memberId),
+            amount: formatAmount(getMemberShare(memberId, jobs, neededAmount), stackSize),
           }),
         ),
         unclaimedAmount > 0 &&

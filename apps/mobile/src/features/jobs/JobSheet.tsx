@@ -16,7 +16,7 @@ import {
 import { AmountField } from '../log/AmountField.tsx';
 import { useMemberIds } from '../members/use-current-members.ts';
 import { useMemberNames } from '../members/use-member-names.ts';
-import { getJobShare, getUnclaimedAmount, isWholeJob, type OpenJob } from './job-shares.ts';
+import { getMemberShare, getUnclaimedAmount, isWholeJob, type OpenJob } from './job-shares.ts';
 import type { JobTarget } from './job-subjects.ts';
 import { JobHolders } from './JobHolders.tsx';
 import { useJobActions } from './use-job-actions.ts';
@@ -77,7 +77,7 @@ export function JobSheet({ worldId, targets, onSaved, onClose }: JobSheetProps) 
   function describeJobs(memberJobs: OpenJob[]): string | undefined {
     if (!target) return t('jobs.jobCount', { count: memberJobs.length });
     if (itemId === null || !memberJobs[0]) return undefined;
-    return formatAmount(getJobShare(memberJobs[0], jobs, neededAmount), stackSize);
+    return formatAmount(getMemberShare(memberJobs[0].memberId, jobs, neededAmount), stackSize);
   }
 
   const unclaimedText = formatAmount(getUnclaimedAmount(jobs, neededAmount), stackSize);

@@ -1,5 +1,5 @@
 import type { Job, JobSubject, OpInput } from '@village-planner/domain';
-import { isWholeJob } from './job-shares.ts';
+import { isWholeJob, type OpenJob } from './job-shares.ts';
 
 export interface Assignment {
   memberId: string;
@@ -13,10 +13,10 @@ export function findReplacedJobs(subjectJobs: readonly Job[], assignment: Assign
   return subjectJobs.filter((job) => isWholeJob(job) && job.memberId !== assignment.memberId);
 }
 
-export function createReleaseOps(jobs: readonly Job[]): OpInput[] {
-  return jobs.map(({ listId, itemId, taskId, memberId }) => ({
+export function createReleaseOps(jobs: readonly OpenJob[]): OpInput[] {
+  return jobs.map(({ listId, sourceListId, itemId, taskId, memberId }) => ({
     kind: 'job.release',
-    args: { listId, itemId, taskId, memberId },
+    args: { listId: sourceListId ?? listId, itemId, taskId, memberId },
   }));
 }
 

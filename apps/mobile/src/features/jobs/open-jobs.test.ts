@@ -1,6 +1,7 @@
 import { expect, test, vi } from 'vitest';
 import { fetchQueryValue } from '../../data/store/queries/live-query.ts';
 import { createSharedWorld } from '../../data/sync/test-support/shared-world.ts';
+import { observeMaterialJobs } from './material-jobs.ts';
 import { observeOpenJobs } from './open-jobs.ts';
 
 /** The owner has asked the friend for 40 quartz for the village. */
@@ -40,4 +41,14 @@ test('a job counts entries beyond the first page', async () => {
   const { friend, expectRemainingAmounts } = await createAskedWorld();
   await friend.collectOneByOne(39);
   await expectRemainingAmounts([1]);
+});
+
+test('a job on a line is a part of the raw material only in a plan of its list', async () => {
+  const { owner, worldId, listId } = await createSharedWorld();
+  const memberId = owner.getAccountId();
+  await owner.dispatchOp('job.assign', { taskId: null, memberId, amount: null });
+  const fetchJobs = (listIds) =>
+    fetchQueryValue(observeMaterialJobs(owner.store, worldId, listIds));
+  expect(await fetchJobs([listId])).toMatchObject([{ listId: null, remainingAmount: 72 }]);
+  expect(await fetchJobs([])).toEqual([]);
 });

@@ -5,7 +5,7 @@ import { observeJobs } from '../../data/store/queries/jobs.ts';
 import { observeFetchedValue, shareQuery } from '../../data/store/queries/live-query.ts';
 import type { Store } from '../../data/store/store.ts';
 import { observeIsGroup } from '../members/is-group.ts';
-import { groupJobsBySubject, type OpenJob } from './job-shares.ts';
+import type { OpenJob } from './job-shares.ts';
 
 const FIRST_PAGE_SIZE = 32;
 const NO_JOBS: OpenJob[] = [];
@@ -55,15 +55,3 @@ export const observeOpenJobs = shareQuery((store, worldId: string) =>
     distinctUntilChanged(hasSameItems),
   ),
 );
-
-const observeJobsBySubject = shareQuery((store, worldId: string) =>
-  observeOpenJobs(store, worldId).pipe(map(groupJobsBySubject)),
-);
-
-export function observeSubjectJobs(store: Store, worldId: string, subjectKeys: string[]) {
-  return observeJobsBySubject(store, worldId).pipe(
-    map((jobsBySubject) => subjectKeys.flatMap((key) => jobsBySubject.get(key) ?? [])),
-    map((jobs) => (jobs.length === 0 ? NO_JOBS : jobs)),
-    distinctUntilChanged(hasSameItems),
-  );
-}

@@ -1,15 +1,14 @@
 import { getRemaining, type List } from '@village-planner/domain';
-import { combineLatest, distinctUntilChanged, map, of, switchMap } from 'rxjs';
 import { useItemCatalog } from '../../data/catalog/items.ts';
-import { hasSameItems } from '../../data/store/database/model-table.ts';
 import { useQuery } from '../../data/store/hooks/use-query.ts';
 import { indexById } from '../../data/store/prediction.ts';
 import { observeLists } from '../../data/store/queries/lists.ts';
-import { shareQuery } from '../../data/store/queries/live-query.ts';
+import { observePlannedListIds } from '../../data/store/queries/plans.ts';
 import { useLanguage } from '../../i18n/index.ts';
 import { useVillagePlan } from '../plan/use-plan-progress.ts';
 import { getJobShare, groupJobsBySubject, type OpenJob } from './job-shares.ts';
 import { getSubjectKey } from './job-subjects.ts';
+import { observeJobLines, observeMaterialJobs } from './material-jobs.ts';
 import { observeOpenJobs } from './open-jobs.ts';
 
 export interface MemberJob {
@@ -26,38 +25,22 @@ export interface MemberJob {
   stackSize: number;
 }
 
-/** The lines and tasks on which the member has a job, by id. */
-const observeJobLines = shareQuery((store, worldId: string, memberId: string) =>
-  observeOpenJobs(store, worldId).pipe(
-    map((jobs) =>
-      jobs.flatMap((job) =>
-        job.memberId === memberId && job.listId !== null ? job.subjectId : [],
-      ),
-    ),
-    distinctUntilChanged(hasSameItems),
-    switchMap((id) =>
-      id.length === 0
-        ? of([[], []] as const)
-        : combineLatest([
-            store.tables.materialLines.observeRows({ id }),
-            store.tables.taskLines.observeRows({ id }),
-          ]),
-    ),
-    map(([lines, tasks]) => ({ lines: indexById(lines), tasks: indexById(tasks) })),
-  ),
-);
-
 /** The member's jobs that have something left to do, newest first. Undefined while loading. */
 export function useMemberJobs(worldId: string, memberId: string): MemberJob[] | undefined {
   const language = useLanguage();
   const catalog = useItemCatalog();
   const jobs = useQuery(observeOpenJobs, worldId);
-  const jobLines = useQuery(observeJobLines, worldId, memberId);
+  const jobLines = useQuery(observeJobLines, worldId);
+  const plannedListIds = useQuery(observePlannedListIds, worldId) ?? [];
+  const materialJobs = useQuery(observeMaterialJobs, worldId, plannedListIds) ?? [];
   const lists = useQuery(observeLists, worldId);
   const plan = useVillagePlan(worldId);
   if (!catalog || !jobs || !jobLines || !lists) return undefined;
 
-  const jobsBySubject = groupJobsBySubject(jobs);
+  const jobsBySubject = groupJobsBySubject([
+    ...jobs.filter(({ listId }) => listId !== null),
+    ...materialJobs,
+  ]);
   const listsById = indexById(lists);
 
   /** Until the plan is ready, only a partial job on a raw material has an amount. */

@@ -26,6 +26,7 @@ import {
 } from './LineAmounts.tsx';
 import { LineFrame } from './LineFrame.tsx';
 import { LineNote } from './LineNote.tsx';
+import { LineJobShares } from './LineJobShares.tsx';
 import { useListContext } from './list-context.ts';
 
 /** In text-scaled points. A narrower window has no room for the status beside the buttons. */
@@ -101,6 +102,7 @@ function MaterialLayout({
           />
         )}
       </View>
+      {world.shared && <LineJobShares itemId={itemId} />}
       {(availability !== 'available' || note !== '') && (
         <View style={styles.annotations}>
           <AvailabilityBadge availability={availability} />

@@ -9,6 +9,7 @@ import { useQuery } from '../../data/store/hooks/use-query.ts';
 import { useWorld } from '../../data/store/hooks/use-rows.ts';
 import { observePlanRequest, type PlanScope } from '../../data/store/queries/plans.ts';
 import { LoadingState } from '../../ui/index.ts';
+import { PlannedListsContext } from '../jobs/scoped-jobs.ts';
 import {
   PlanContext,
   PlanScreenContext,
@@ -45,8 +46,10 @@ export function PlanProvider({ scope, children }: PlanProviderProps) {
   return (
     <PlanScreenContext value={{ world, scope, book, catalog, labels, openSheet: setSheet }}>
       <CurrentPlanProvider book={book} scope={scope}>
-        {children}
-        {sheet && <PlanSheet sheet={sheet} onClose={() => setSheet(null)} />}
+        <PlannedListsContext value={scope.listIds}>
+          {children}
+          {sheet && <PlanSheet sheet={sheet} onClose={() => setSheet(null)} />}
+        </PlannedListsContext>
       </CurrentPlanProvider>
     </PlanScreenContext>
   );

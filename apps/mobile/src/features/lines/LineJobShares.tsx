@@ -1,0 +1,17 @@
+import { getRemaining } from '@village-planner/domain';
+import { use } from 'react';
+import { JobShares } from '../jobs/JobShares.tsx';
+import { LineAmountsContext } from './LineAmounts.tsx';
+import { useListContext } from './list-context.ts';
+
+export function LineJobShares({ itemId }: { itemId: string }) {
+  const { world, listId, catalog } = useListContext();
+  return (
+    <JobShares
+      worldId={world.id}
+      subject={{ listId, itemId, taskId: null }}
+      neededAmount={getRemaining(use(LineAmountsContext))}
+      stackSize={catalog.getStackSize(itemId)}
+    />
+  );
+}
