@@ -29,6 +29,7 @@ function AmountControls({ memberJob, itemId }: { memberJob: MemberJob; itemId: s
           icon={Keyboard}
           label={`${t('jobs.enterAmount')}, ${name}`}
           onPress={() => setIsEntering(true)}
+          style={styles.amountButton}
         />
       </QuickButtons>
       {isEntering && (
@@ -112,5 +113,6 @@ export function JobControls({ memberJob, isOwnJob, onReleased }: JobControlsProp
 
 const styles = StyleSheet.create({
   controls: { paddingHorizontal: spacing.sm },
+  amountButton: { marginRight: -spacing.sm },
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
 });

@@ -7,14 +7,21 @@ import { useQuery, useStore } from '../../data/store/hooks/use-query.ts';
 import { useSelfMemberId } from '../../data/store/hooks/use-rows.ts';
 import type { Store } from '../../data/store/store.ts';
 import type { FeedNews } from '../activity/feed-rows.ts';
+import { useAppNavigation } from '../navigation/index.ts';
 import { reportWriteFailure } from '../save/use-dispatch.ts';
 import { markNewsSeen, observeNews, observeSeenOrder } from './news-queries.ts';
 
 /** Where the news of each world's present visit starts. It outlasts the stored mark's advance. */
-const visitStartOrders = new BehaviorSubject<Record<string, number | null | undefined>>({});
+const visitStartOrders = new BehaviorSubject<Record<string, number | null>>({});
 
-function setVisitStart(worldId: string, order: number | null | undefined): void {
+function setVisitStart(worldId: string, order: number | null): void {
   visitStartOrders.next({ ...visitStartOrders.value, [worldId]: order });
+}
+
+/** Marks the news as seen. With a `startOrder`, it stays on show for the rest of the visit. */
+function leaveNews(store: Store, worldId: string, startOrder: number | null): void {
+  setVisitStart(worldId, startOrder);
+  markNewsSeen(store, worldId).catch(reportWriteFailure);
 }
 
 function observeNewsStart(store: Store, worldId: string) {
@@ -34,32 +41,24 @@ function useNews(worldId: string) {
  */
 export function useVisitNews(worldId: string) {
   const store = useStore();
-  const { news } = useNews(worldId);
+  const navigation = useAppNavigation();
+  const { startOrder, news } = useNews(worldId);
 
-  useFocusEffect(
-    useCallback(() => {
-      let startOrder: number | null = null;
-      const subscription = observeNewsStart(store, worldId).subscribe(
-        (order) => (startOrder = order),
-      );
-      return () => {
-        subscription.unsubscribe();
-        setVisitStart(worldId, startOrder);
-        markNewsSeen(store, worldId).catch(reportWriteFailure);
-      };
-    }, [store, worldId]),
-  );
-
+  // Navigation events, since the section also unmounts when the screen changes its layout.
   useEffect(() => {
-    const endVisit = () => setVisitStart(worldId, undefined);
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'background') endVisit();
+    const appSubscription = AppState.addEventListener('change', (state) => {
+      if (state === 'background') setVisitStart(worldId, null);
     });
-    return () => {
-      subscription.remove();
-      endVisit();
-    };
-  }, [worldId]);
+    const removeListeners = [
+      navigation.addListener('blur', () => leaveNews(store, worldId, startOrder)),
+      navigation.addListener('beforeRemove', () => {
+        removeListeners.forEach((removeListener) => removeListener());
+        leaveNews(store, worldId, null);
+      }),
+      () => appSubscription.remove(),
+    ];
+    return () => removeListeners.forEach((removeListener) => removeListener());
+  }, [navigation, store, worldId, startOrder]);
 
   return news;
 }
@@ -70,15 +69,7 @@ export function useFeedNews(worldId: string): FeedNews | undefined {
   const selfMemberId = useSelfMemberId(worldId);
   const { startOrder, news } = useNews(worldId);
 
-  useFocusEffect(
-    useCallback(
-      () => () => {
-        setVisitStart(worldId, undefined);
-        markNewsSeen(store, worldId).catch(reportWriteFailure);
-      },
-      [store, worldId],
-    ),
-  );
+  useFocusEffect(useCallback(() => () => leaveNews(store, worldId, null), [store, worldId]));
 
   if (startOrder === null || news.length === 0) return undefined;
   return {

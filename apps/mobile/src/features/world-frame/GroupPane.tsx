@@ -2,6 +2,8 @@ import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '../../i18n/index.ts';
 import { createStyles, spacing } from '../../ui/index.ts';
+import { LiveActivity } from '../activity/LiveActivity.tsx';
+import { YourJobs } from '../jobs/YourJobs.tsx';
 
 /** The player's jobs and the world's latest activity, beside a screen in a wide window. */
 export function GroupPane({ worldId }: { worldId: string }) {
@@ -16,7 +18,10 @@ export function GroupPane({ worldId }: { worldId: string }) {
       keyboardShouldPersistTaps="handled"
       style={[styles.pane, { marginTop: insets.top }]}
       contentContainerStyle={styles.content}
-    ></ScrollView>
+    >
+      <YourJobs worldId={worldId} maxCount={5} />
+      <LiveActivity worldId={worldId} />
+    </ScrollView>
   );
 }
 

@@ -4,8 +4,10 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EvictionNotice } from '../../features/eviction/EvictionNotice.tsx';
 import { HaulSheet } from '../../features/haul/HaulSheet.tsx';
+import { YourJobs } from '../../features/jobs/YourJobs.tsx';
 import { ListSections } from '../../features/lists/ListSections.tsx';
 import { useAppNavigation, type ScreenProps } from '../../features/navigation/index.ts';
+import { SinceYouWereHere } from '../../features/news/SinceYouWereHere.tsx';
 import { QuickRequestSheet } from '../../features/request/QuickRequestSheet.tsx';
 import { Skyline } from '../../features/worlds/skyline/Skyline.tsx';
 import { WorldGate } from '../../features/worlds/WorldGate.tsx';
@@ -38,6 +40,8 @@ function WorldHome({ world }: { world: World }) {
         <WorldLinks worldId={worldId} onQuickRequest={isEmpty ? undefined : openRequest} />
         <EvictionNotice world={world} />
       </View>
+      <SinceYouWereHere worldId={worldId} />
+      {!isWide && <YourJobs worldId={worldId} />}
     </View>
   );
   const importButton = (

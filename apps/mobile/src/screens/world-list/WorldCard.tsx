@@ -5,6 +5,7 @@ import { useQuery } from '../../data/store/hooks/use-query.ts';
 import { observeWorldPercent } from '../../data/store/queries/lists.ts';
 import { EvictionBadge } from '../../features/eviction/EvictionNotice.tsx';
 import { useAppNavigation } from '../../features/navigation/index.ts';
+import { NewsMark } from '../../features/news/NewsMark.tsx';
 import { describeWorld } from '../../features/worlds/describe-world.ts';
 import { Skyline } from '../../features/worlds/skyline/Skyline.tsx';
 import { useFormatters, useLanguage, useTranslation } from '../../i18n/index.ts';
@@ -49,6 +50,7 @@ export function WorldCard({ world }: { world: World }) {
         <ProgressBar fraction={percent / 100} />
       </View>
       <View style={styles.badges}>
+        <NewsMark worldId={world.id} />
         {world.shared && <Badge icon={Users} label={t('shared')} style={styles.sharedBadge} />}
         <EvictionBadge world={world} />
       </View>
