@@ -5,6 +5,7 @@ import { useStore } from '../../data/store/hooks/use-query.ts';
 import { useAppNavigation } from '../../features/navigation/index.ts';
 import { createSampleVillage } from '../../features/sample/sample-village.ts';
 import { reportWriteFailure } from '../../features/save/use-dispatch.ts';
+import { DetachNotices } from '../../features/sync-status/DetachNotices.tsx';
 import { Skyline } from '../../features/worlds/skyline/Skyline.tsx';
 import { useTranslation } from '../../i18n/index.ts';
 import { Button, EmptyState, radii, ScreenScrollView } from '../../ui/index.ts';
@@ -24,6 +25,7 @@ export function FirstWorldPrompt({ onCreate }: { onCreate: () => void }) {
 
   return (
     <ScreenScrollView>
+      <DetachNotices />
       <EmptyState
         illustration={
           <View style={styles.illustration}>
