@@ -6,6 +6,7 @@ import { observeWorldPercent } from '../../data/store/queries/lists.ts';
 import { EvictionBadge } from '../../features/eviction/EvictionNotice.tsx';
 import { useAppNavigation } from '../../features/navigation/index.ts';
 import { NewsMark } from '../../features/news/NewsMark.tsx';
+import { CopyBadge } from '../../features/sync-status/CopyBadge.tsx';
 import { describeWorld } from '../../features/worlds/describe-world.ts';
 import { Skyline } from '../../features/worlds/skyline/Skyline.tsx';
 import { useFormatters, useLanguage, useTranslation } from '../../i18n/index.ts';
@@ -52,6 +53,7 @@ export function WorldCard({ world }: { world: World }) {
       <View style={styles.badges}>
         <NewsMark worldId={world.id} />
         {world.shared && <Badge icon={Users} label={t('shared')} style={styles.sharedBadge} />}
+        <CopyBadge worldId={world.id} style={styles.sharedBadge} />
         <EvictionBadge world={world} />
       </View>
     </PressableCard>
