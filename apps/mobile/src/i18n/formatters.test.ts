@@ -58,7 +58,7 @@ describe('formatDay', () => {
   });
 });
 
-test.each([
+it.each([
   [4921, '2 sb 22 st 57'],
   [3456, '2 sb'],
   [63, null],
