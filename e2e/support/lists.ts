@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
-import { createList, createWorld, getButton } from './worlds.ts';
+import { openStorage, pasteIntoStorage } from './storage.ts';
+import { createList, createWorld, getButton, goBack } from './worlds.ts';
 
 /** A material line or a task, by its name. */
 export function getLine(page: Page, name: string) {
@@ -54,6 +55,13 @@ export async function createListWithItems(page: Page, quantities: Record<string,
   await createWorld(page);
   await createList(page);
   await requestItems(page, quantities);
+}
+
+/** From World Home, enters `text` as what Storage holds, and returns there. */
+export async function fillStorage(page: Page, text: string) {
+  await openStorage(page);
+  await pasteIntoStorage(page, text);
+  await goBack(page);
 }
 
 /** Taps "+1", "+16", "+64" or "Mark done". */

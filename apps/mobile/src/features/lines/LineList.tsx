@@ -14,6 +14,7 @@ import {
   type LineSelection,
   type LineSheetKind,
 } from './list-context.ts';
+import { ListChatSheet, type ChatRequest } from './ListChatSheet.tsx';
 import { SelectionBar } from './SelectionBar.tsx';
 import { useLineActions } from './use-line-actions.ts';
 import { useListEntries } from './use-list-entries.ts';
@@ -32,6 +33,8 @@ interface LineListProps {
   filters: LineFilters;
   searchText: string;
   selection: LineSelection;
+  /** Set while Copy for chat is open. */
+  chat?: ChatRequest;
   onSort: (sort: LineSort | null) => void;
   onClearFilters: () => void;
   onSelect: Dispatch<SetStateAction<LineSelection>>;
@@ -45,6 +48,7 @@ export function LineList({
   filters,
   searchText,
   selection,
+  chat,
   onSort,
   onClearFilters,
   onSelect,
@@ -94,6 +98,14 @@ export function LineList({
         />
       )}
       {sheet && <LineSheet key={sheet.kind} {...sheet} onClose={() => setSheet(null)} />}
+      {chat && (
+        <ListChatSheet
+          {...chat}
+          entries={entries}
+          jobFilter={filters.jobFilter}
+          searchText={searchText}
+        />
+      )}
     </ListContext>
   );
 }

@@ -1,5 +1,6 @@
 import type { List, World } from '@village-planner/domain';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useItemCatalog } from '../../data/catalog/items.ts';
 import { ActivityAnnouncer } from '../../features/activity/ActivityAnnouncer.tsx';
 import { LineList } from '../../features/lines/LineList.tsx';
@@ -7,8 +8,9 @@ import type { LineSelection } from '../../features/lines/list-context.ts';
 import { KeepAwake } from '../../features/log/KeepAwake.tsx';
 import { useAppNavigation } from '../../features/navigation/index.ts';
 import { PlanView } from '../../features/plan/PlanView.tsx';
+import { TakeBar } from '../../features/storage/TakeBar.tsx';
 import { SyncProblemBar } from '../../features/sync-status/SyncProblemBar.tsx';
-import { LoadingState, useHasTables } from '../../ui/index.ts';
+import { LoadingState, spacing, useHasTables } from '../../ui/index.ts';
 import { EmptyList } from './EmptyList.tsx';
 import { ListControls } from './ListControls.tsx';
 import { ListMenu } from './ListMenu.tsx';
@@ -37,6 +39,7 @@ export function ListDetail({ world, list, view, onChangeView }: ListDetailProps)
   const closeSheet = () => setSheet(null);
   const openImport = () =>
     navigation.navigate('ImportList', { worldId: world.id, listId: list.id });
+  const chat = sheet === 'chat' ? { title: list.name, onClose: closeSheet } : undefined;
 
   function clearFilters() {
     setSearchText('');
@@ -61,6 +64,7 @@ export function ListDetail({ world, list, view, onChangeView }: ListDetailProps)
         filters={filters}
         searchText={searchText}
         selection={selection}
+        chat={chat}
         onSort={(sort) => updateFilters({ sort })}
         onClearFilters={clearFilters}
         onSelect={setSelection}
@@ -80,6 +84,9 @@ export function ListDetail({ world, list, view, onChangeView }: ListDetailProps)
         onChangeSearchText={setSearchText}
         onOpenSheet={setSheet}
       />
+      {hasPlan && shownView === 'list' && (
+        <TakeBar worldId={world.id} listId={list.id} style={styles.takeBar} />
+      )}
       {renderContent()}
       {sheet === 'menu' && (
         <ListMenu
@@ -100,3 +107,7 @@ export function ListDetail({ world, list, view, onChangeView }: ListDetailProps)
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  takeBar: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+});

@@ -2,6 +2,7 @@ import type { List } from '@village-planner/domain';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Copy from 'lucide-react-native/icons/copy';
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import MessageSquare from 'lucide-react-native/icons/message-square';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Replace from 'lucide-react-native/icons/replace';
 import Scaling from 'lucide-react-native/icons/scaling';
@@ -59,6 +60,13 @@ export function ListMenu({
               onClose();
               onSelectLines();
             }}
+          />
+        )}
+        {hasLines && view === 'list' && (
+          <Row
+            icon={MessageSquare}
+            title={t('group:chat.title')}
+            onPress={() => onOpenSheet('chat')}
           />
         )}
         {acceptsMaterials && (
