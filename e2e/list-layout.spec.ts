@@ -46,6 +46,7 @@ test.describe('a long list', () => {
   });
 
   test('has controls of 44 points on a phone', async ({ page }) => {
+    await getLine(page, 'Spruce Planks').waitFor();
     const sides = await getLine(page, 'Spruce Planks')
       .getByRole('button')
       .evaluateAll((buttons: HTMLElement[]) =>
