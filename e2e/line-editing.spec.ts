@@ -3,7 +3,8 @@ import { importList } from './support/import-list.ts';
 import {
   chooseLineAction,
   chooseListAction,
-  fillStorage, getAmount,
+  fillStorage,
+  getAmount,
   readLineNames,
   tapQuickButton,
 } from './support/lists.ts';

@@ -1,7 +1,15 @@
 import { expectAccessible } from './support/accessibility.ts';
 import { expect, test } from './support/fixtures.ts';
 import { importList } from './support/import-list.ts';
-import { enterAmount, fillStorage, getAmount, getLine, pickItem, readLineNames, requestItems } from './support/lists.ts';
+import {
+  enterAmount,
+  fillStorage,
+  getAmount,
+  getLine,
+  pickItem,
+  readLineNames,
+  requestItems,
+} from './support/lists.ts';
 import { createWorld, getButton } from './support/worlds.ts';
 
 const WOODS = ['spruce', 'oak', 'birch', 'dark oak', 'cherry', 'jungle', 'acacia'];

@@ -21,14 +21,13 @@ import { useHeadingTexts } from './use-heading-texts.ts';
 import { useListRef } from './use-list-ref.ts';
 
 const COLUMNS: Omit<TableColumn<LineColumnKey>, 'label'>[] = [
-  { key: 'item', width: 170, flex: 3, firstSortDirection: 'ascending' },
+  { key: 'item', width: 176, flex: 4, firstSortDirection: 'ascending' },
   { key: 'need', width: 62, align: 'right', firstSortDirection: 'descending' },
   { key: 'have', width: 74, align: 'right', firstSortDirection: 'descending' },
   { key: 'left', width: 62, align: 'right', firstSortDirection: 'descending' },
-  { key: 'stacks', width: 106, firstSortDirection: 'descending' },
-  { key: 'progress', width: 56, flex: 1, firstSortDirection: 'descending' },
+  { key: 'stacks', width: 112, flex: 1, firstSortDirection: 'descending' },
   { key: 'who', width: 56, firstSortDirection: 'ascending', isOptional: true },
-  { key: 'note', width: 64, flex: 2, firstSortDirection: 'ascending', isOptional: true },
+  { key: 'note', width: 72, flex: 2, firstSortDirection: 'ascending', isOptional: true },
   { key: 'log', width: DENSE_BUTTONS_WIDTH + 12, isLabelHidden: true },
 ];
 

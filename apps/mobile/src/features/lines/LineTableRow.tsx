@@ -1,4 +1,10 @@
-import { getRemaining, getSurplus, isComplete, type MaterialLine } from '@village-planner/domain';
+import {
+  getRemaining,
+  getSurplus,
+  isComplete,
+  splitAmount,
+  type MaterialLine,
+} from '@village-planner/domain';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check-big';
@@ -95,17 +101,23 @@ function HaveCell({ line, name }: { line: MaterialLine; name: string }) {
   );
 }
 
-function StacksCell({ line }: { line: MaterialLine }) {
+function StacksText({ line }: { line: MaterialLine }) {
   const { t } = useTranslation('logging');
-  const { catalog } = useListContext();
-  if (!isComplete(line)) {
+  const stackSize = useListContext().catalog.getStackSize(line.itemId);
+  const remaining = getRemaining(line);
+  if (remaining === 0) {
     return (
-      <ShortAmount amount={getRemaining(line)} stackSize={catalog.getStackSize(line.itemId)} />
+      <Text variant="caption" color="accent">
+        {getSurplus(line) > 0 ? t('extra', { count: getSurplus(line) }) : t('complete')}
+      </Text>
     );
   }
+  if (splitAmount(remaining, stackSize).items < remaining) {
+    return <ShortAmount amount={remaining} stackSize={stackSize} />;
+  }
   return (
-    <Text variant="caption" color="accent">
-      {getSurplus(line) > 0 ? t('extra', { count: getSurplus(line) }) : t('complete')}
+    <Text variant="caption" color="muted">
+      {remaining}
     </Text>
   );
 }
@@ -138,8 +150,12 @@ export function LineTableRow({ lineId, isEditing, onStopEditing, ...rowProps }: 
         need: <Text variant="cell">{formatNumber(line.target)}</Text>,
         have: <HaveCell line={line} name={name} />,
         left: <Text variant="cell">{formatNumber(getRemaining(line))}</Text>,
-        stacks: <StacksCell line={line} />,
-        progress: <ProgressBar fraction={line.have / line.target} />,
+        stacks: (
+          <View style={styles.fill}>
+            <StacksText line={line} />
+            <ProgressBar fraction={line.have / line.target} />
+          </View>
+        ),
         who: <JobBadges worldId={world.id} subject={getLineSubject(line)} />,
         note: line.note !== '' && (
           <Text

@@ -7,7 +7,6 @@ import { shareQuery } from './live-query.ts';
 export interface DeviceSettings {
   language: 'system' | 'en' | 'es';
   keepAwake: boolean;
-  compactRows: boolean;
   /** The signed-in user. Shared worlds of any other account are hidden. */
   accountId: string | null;
 }
@@ -15,7 +14,6 @@ export interface DeviceSettings {
 export const DEFAULT_SETTINGS: DeviceSettings = {
   language: 'system',
   keepAwake: false,
-  compactRows: false,
   accountId: null,
 };
 
