@@ -45,7 +45,9 @@ export function Button({
     <Touchable
       aria-busy={isLoading}
       {...props}
-      aria-label={props['aria-label'] ?? label}
+      // An explicit label would have to contain the visible key hint.
+      aria-label={props['aria-label'] ?? (keyHint ? undefined : label)}
+      aria-keyshortcuts={keyHint}
       onPress={isLoading ? undefined : onPress}
       style={[styles.button, styles[size], styles[variant], style]}
     >
