@@ -3,7 +3,7 @@ import { visitGroupViews } from './group.ts';
 import { visitImportViews } from './import.ts';
 import { visitLineViews } from './lines.ts';
 import { visitListViews } from './lists.ts';
-import { visitPlanViews } from './plan.ts';
+import { visitPlanViews, visitVillageViews } from './plan.ts';
 import { visitSettingsViews } from './settings.ts';
 import { visitSharingViews } from './sharing.ts';
 import { visitWorldHomeViews } from './world-home.ts';
@@ -17,6 +17,7 @@ export const VIEW_SCENARIOS = {
   lists: visitListViews,
   'lines and tasks': visitLineViews,
   'Gather and Craft': visitPlanViews,
+  'the whole village': visitVillageViews,
   'the catalog and guides': visitCatalogViews,
   'Storage and hauls': visitStorageViews,
   import: visitImportViews,
