@@ -28,9 +28,6 @@ export async function visitWorldViews({ page, checkView, checkSheet }: ScenarioC
   await pressButton(page, /^Activity/);
   await checkView('Activity', page.getByTestId('activity-row'));
   await goBack(page);
-  await pressButton(page, 'World totals');
-  await checkView('item totals', page.getByTestId('item-total'));
-  await goBack(page);
   await pressButton(page, 'Catalog');
   await checkView("world's catalog", page.getByTestId('item-row'));
   await goBack(page);

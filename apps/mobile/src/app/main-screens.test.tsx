@@ -54,9 +54,10 @@ describe('a list, with no server address', () => {
     expect(await findText(/\+64 Piston/)).toBeOnTheScreen();
   });
 
-  it('shows the item in World totals', async () => {
+  it('shows the item in the whole village', async () => {
     await pressControl('button', 'Back');
-    await pressText('World totals');
+    await pressText('Gather');
+    await pressControl('radio', 'Items');
     expect(await findText('Piston')).toBeOnTheScreen();
   });
 });

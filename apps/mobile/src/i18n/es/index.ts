@@ -13,7 +13,6 @@ import { sharing } from './sharing.ts';
 import { sources } from './sources.ts';
 import { storage } from './storage.ts';
 import { store } from './store.ts';
-import { totals } from './totals.ts';
 import { transfer } from './transfer.ts';
 import { worlds } from './worlds.ts';
 
@@ -33,7 +32,6 @@ export const es = {
   sources,
   storage,
   store,
-  totals,
   transfer,
   worlds,
 };
