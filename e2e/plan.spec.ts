@@ -34,9 +34,7 @@ test.describe('with 1,184 stone bricks', () => {
     await openView(page, 'Gather');
   });
 
-  test('Gather shows the raw material in stacks, its purpose and its fuel', async ({
-    page,
-  }) => {
+  test('Gather shows the raw material in stacks, its purpose and its fuel', async ({ page }) => {
     await expect(getRowAmount(page, COBBLESTONE)).toHaveText('1,184');
     await expect(getRow(page, COBBLESTONE)).toContainText('18 st 32');
     await openRow(page, COBBLESTONE);
@@ -67,7 +65,9 @@ test.describe('with 1,184 stone bricks', () => {
     await expect(getRowAmount(page, COBBLESTONE)).toHaveText('684');
   });
 
-  test('each of 20 simultaneous taps sees the Storage that the one before left', async ({ page }) => {
+  test('each of 20 simultaneous taps sees the Storage that the one before left', async ({
+    page,
+  }) => {
     await logOnRow(page, COBBLESTONE, '+64');
     await openView(page, 'List');
     await getButton(page, `+1, ${BRICKS}`).evaluate((button: HTMLElement) => {

@@ -12,7 +12,9 @@ function readVisibleRows(rows: Locator) {
     elements
       .map((element) => ({ element, box: element.getBoundingClientRect() }))
       .filter(({ element, box }) =>
-        [box.top + 2, box.bottom - 2].every((y) => element.contains(document.elementFromPoint(box.left + box.width / 2, y))),
+        [box.top + 2, box.bottom - 2].every((y) =>
+          element.contains(document.elementFromPoint(box.left + box.width / 2, y)),
+        ),
       )
       .sort((left, right) => left.box.top - right.box.top)
       .map(({ element }) => element.textContent),
@@ -40,7 +42,9 @@ test.describe('with two lists that need sand', () => {
     await expect(getRow(page, 'Sand')).toContainText('Harbour: 86 · Greenhouse: 3,000');
   });
 
-  test('an unticked list leaves the plan, and the row says that it needs the item', async ({ page }) => {
+  test('an unticked list leaves the plan, and the row says that it needs the item', async ({
+    page,
+  }) => {
     await getButton(page, '2 lists').click();
     await page.getByRole('checkbox', { name: 'Greenhouse' }).click();
     await getButton(page, 'Close').click();
@@ -63,14 +67,18 @@ test.describe('with two lists that need sand', () => {
     await getButton(page, 'More about Sand').click();
     await getButton(page, 'Recipes and uses').click();
 
-    await expect(page.getByTestId('item-world-totals')).toContainText('1,728 held1,422to gatherStorage1,648');
+    await expect(page.getByTestId('item-world-totals')).toContainText(
+      '1,728 held1,422to gatherStorage1,648',
+    );
   });
 
   test("a friend's trip is no longer unclaimed", async ({ page, openDevice }) => {
     const { friend } = await shareWithFriend(page, openDevice);
     await getButton(friend, 'Claim trip, The Nether').click();
     await friend.getByRole('button', { name: /^I’ll get/ }).click();
-    await getRow(page, 'Netherrack').getByRole('img', { name: /is on it/ }).waitFor();
+    await getRow(page, 'Netherrack')
+      .getByRole('img', { name: /is on it/ })
+      .waitFor();
 
     await page.getByRole('checkbox', { name: 'Unclaimed' }).click();
 
@@ -114,7 +122,8 @@ test.describe('in a wide window', () => {
     await openView(page, 'Gather');
     await getButton(page, 'Left').click();
     const rows = page.getByTestId('plan-material');
-    const findRowIndex = async () => (await readVisibleRows(rows)).findIndex((text) => text.startsWith('Tuff'));
+    const findRowIndex = async () =>
+      (await readVisibleRows(rows)).findIndex((text) => text.startsWith('Tuff'));
     await expect.poll(findRowIndex).not.toBe(-1);
     const expectedIndex = await findRowIndex();
 

@@ -17,7 +17,10 @@ export function getRowAmount(page: Page, itemName: string, type: RowType = 'mate
 
 /** Shows the controls of a closed row of Gather or Items. */
 export async function openRow(page: Page, itemName: string) {
-  await page.getByRole('group', { name: itemName, exact: true }).getByRole('button', { expanded: false }).click();
+  await page
+    .getByRole('group', { name: itemName, exact: true })
+    .getByRole('button', { expanded: false })
+    .click();
 }
 
 /** Opens a closed row and taps one of its quick buttons. */

@@ -9,14 +9,22 @@ import { loadPlan } from './load-plan.ts';
 const COBBLESTONE = 'minecraft:cobblestone';
 
 test('of two offline Takes of the same 64, the earlier gets all, though it arrives later', async () => {
-  const { owner, friend, worldId, listId, scheduler, waitForSync, reconnectDevice } = await createSharedWorld();
+  const { owner, friend, worldId, listId, scheduler, waitForSync, reconnectDevice } =
+    await createSharedWorld();
   const otherListId = owner.store.createId();
-  await owner.dispatchOp('list.create', { listId: otherListId, kind: 'materials', name: 'Harbour' });
+  await owner.dispatchOp('list.create', {
+    listId: otherListId,
+    kind: 'materials',
+    name: 'Harbour',
+  });
   await owner.dispatchOp('line.add', { listId: otherListId, amount: 72 });
   await owner.dispatchOp('storage.collect', { amount: 64 });
   await waitForSync();
 
-  for (const [device, takingListId] of [[owner, listId], [friend, otherListId]]) {
+  for (const [device, takingListId] of [
+    [owner, listId],
+    [friend, otherListId],
+  ]) {
     device.setOnline(false);
     const plan = await loadPlan(device.store, { worldId, listIds: [takingListId] });
     await device.dispatchOps(worldId, listTakeOps(plan));
@@ -30,7 +38,8 @@ test('of two offline Takes of the same 64, the earlier gets all, though it arriv
 });
 
 test('two offline members who each smelt the 128 extra of 228/100 leave 100/100', async () => {
-  const { owner, friend, worldId, listId, waitForSync, reconnectDevice } = await createSharedWorld();
+  const { owner, friend, worldId, listId, waitForSync, reconnectDevice } =
+    await createSharedWorld();
   const scope = { worldId, listIds: [listId] };
   await owner.dispatchOp('line.add', { itemId: 'minecraft:stone', amount: 256 });
   await owner.dispatchOp('line.add', { itemId: COBBLESTONE, amount: 100 });

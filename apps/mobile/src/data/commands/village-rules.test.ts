@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { dispatchOps } from '../store/dispatch.ts';
 import { createTestStore } from '../store/test-support/test-store.ts';
 import { createEntryOps, loadGatherOps, loadRunOps } from './entry-ops.ts';
+import { listPackVersions } from './game-settings.ts';
 import { loadPlan } from './load-plan.ts';
 
 const getId = (name) => (name.includes(':') ? name : `minecraft:${name}`);
@@ -11,7 +12,7 @@ const DONE = { mode: 'done' };
 /** Each element of `targetsByList` becomes a list, and maps item names to targets. */
 async function createVillage(targetsByList, storedAmounts = {}) {
   const { store, worldId, dispatch } = await createTestStore();
-  await dispatch('world.update', { addedPacks: ['create'], packVersions: { create: ['1.21.1'] } });
+  await dispatch('world.update', { addedPacks: ['create'], packVersions: listPackVersions() });
   const listIds = targetsByList.map(() => store.createId());
   for (const [index, listId] of listIds.entries()) {
     await dispatch('list.create', { listId, kind: 'materials', name: `List ${index}` });
@@ -25,14 +26,22 @@ async function createVillage(targetsByList, storedAmounts = {}) {
 
   const scope = { worldId, listIds };
   const fetchPlan = () => loadPlan(store, scope);
-  const saveOps = (createOps) => dispatchOps(store, worldId, async () => createOps(await fetchPlan()));
-  const fetchStep = async (name) => (await fetchPlan()).steps.find(({ productId }) => productId === getId(name));
+  const saveOps = (createOps) =>
+    dispatchOps(store, worldId, async () => createOps(await fetchPlan()));
+  const fetchStep = async (name) =>
+    (await fetchPlan()).steps.find(({ productId }) => productId === getId(name));
   return {
     fetchPlan,
     fetchStep,
     takeAll: () => saveOps(listTakeOps),
     logLine: (name, entry) =>
-      saveOps(() => createEntryOps(store, { worldId, listId: listIds[0], kind: 'line', itemId: getId(name) }, entry)),
+      saveOps(() =>
+        createEntryOps(
+          store,
+          { worldId, listId: listIds[0], kind: 'line', itemId: getId(name) },
+          entry,
+        ),
+      ),
     logMaterial: (name, entry) => saveOps(() => loadGatherOps(store, scope, getId(name), entry)),
     logItem: (name, entry) => saveOps((plan) => createItemEntryOps(plan, getId(name), entry)),
     async logAllRuns(name, outputAmounts) {
@@ -41,11 +50,15 @@ async function createVillage(targetsByList, storedAmounts = {}) {
       await saveOps(() => loadRunOps(store, scope, entry));
     },
     fetchFractions: async (name) =>
-      (await fetchPlan()).linesByItemId.get(getId(name)).map(({ have, target }) => `${have}/${target}`),
+      (await fetchPlan()).linesByItemId
+        .get(getId(name))
+        .map(({ have, target }) => `${have}/${target}`),
     fetchMissingAmount: async (name) =>
       (await fetchPlan()).materials.find(({ resourceId }) => resourceId === getId(name))?.amount,
     fetchMissingIds: async () =>
-      (await fetchPlan()).materials.filter(({ amount }) => amount > 0).map(({ resourceId }) => resourceId),
+      (await fetchPlan()).materials
+        .filter(({ amount }) => amount > 0)
+        .map(({ resourceId }) => resourceId),
   };
 }
 
@@ -98,7 +111,10 @@ describe('Storage', () => {
   });
 
   test('counts raw iron and ingots together', async () => {
-    const village = await createVillage([{ anvil: 1, hopper: 5 }], { raw_iron: 30, iron_ingot: 26 });
+    const village = await createVillage([{ anvil: 1, hopper: 5 }], {
+      raw_iron: 30,
+      iron_ingot: 26,
+    });
     expect(await village.fetchMissingAmount('raw_iron')).toBe(0);
   });
 
@@ -121,7 +137,9 @@ describe('Storage', () => {
 
 describe('Craft', () => {
   test('makes the press before the iron sheets', async () => {
-    const village = await createVillage([{ 'create:mechanical_mixer': 1, 'create:mechanical_press': 1 }]);
+    const village = await createVillage([
+      { 'create:mechanical_mixer': 1, 'create:mechanical_press': 1 },
+    ]);
     const expectedIds = ['create:mechanical_press', 'create:iron_sheet'];
     const productIds = (await village.fetchPlan()).steps.map(({ productId }) => productId);
     expect(productIds.filter((id) => expectedIds.includes(id))).toEqual(expectedIds);
@@ -131,13 +149,16 @@ describe('Craft', () => {
     const village = await createVillage([{ lantern: 6, torch: 30 }]);
     for (const itemId of await village.fetchMissingIds()) await village.logMaterial(itemId, DONE);
     await village.logLine('lantern', DONE);
-    for (const { productId } of (await village.fetchPlan()).steps) await village.logAllRuns(productId);
+    for (const { productId } of (await village.fetchPlan()).steps)
+      await village.logAllRuns(productId);
     await village.takeAll();
     expect(await village.fetchFractions('torch')).toEqual(['30/30']);
   });
 
   test('asks for the inputs again after runs that yield nothing', async () => {
-    const village = await createVillage([{ 'create:precision_mechanism': 1 }], { 'create:golden_sheet': 2 });
+    const village = await createVillage([{ 'create:precision_mechanism': 1 }], {
+      'create:golden_sheet': 2,
+    });
     await village.logAllRuns('create:precision_mechanism', { 'create:precision_mechanism': 0 });
     expect((await village.fetchStep('create:golden_sheet')).runCount).toBe(2);
   });
