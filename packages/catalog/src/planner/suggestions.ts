@@ -61,25 +61,22 @@ function listCandidates({ graph, steps }: Plan, request: PlanRequest) {
   return candidates;
 }
 
-/**
- * The "How we play" settings that would shorten `plan`, the plan of `request`, by four stacks or
- * more, the best first. It makes up to five plans, so call it once for a view, not for each entry.
- */
-export function listSuggestions(plan: Plan, request: PlanRequest): Suggestion[] {
-  return listCandidates(plan, request)
-    .flatMap(({ habit, op, request: nextRequest }) => {
-      const { materials } = createPlan(plan.graph.settings.book, nextRequest);
-      const nextAmounts = new Map(materials.map(({ resourceId, amount }) => [resourceId, amount]));
-      return plan.materials
-        .map(({ resourceId: itemId, amount }) => ({
-          habit,
-          op,
-          itemId,
-          savedAmount: amount - (nextAmounts.get(itemId) ?? 0),
-        }))
-        .sort((left, right) => right.savedAmount - left.savedAmount)
-        .slice(0, 1);
-    })
+/** The row of `plan` that is shortened most in `nextPlan`. */
+function findLargestSaving(plan: Plan, nextPlan: Plan) {
+  const nextAmounts = new Map(nextPlan.materials.map(({ resourceId, amount }) => [resourceId, amount]));
+  return plan.materials
+    .map(({ resourceId: itemId, amount }) => ({ itemId, savedAmount: amount - (nextAmounts.get(itemId) ?? 0) }))
     .filter(({ savedAmount }) => savedAmount >= MIN_SAVED_AMOUNT)
-    .sort((left, right) => right.savedAmount - left.savedAmount);
+    .sort((left, right) => right.savedAmount - left.savedAmount)[0];
+}
+
+/**
+ * One function for each "How we play" setting that may shorten `plan`, the plan of `request`. Each
+ * makes a plan, so run them apart. A saving of less than four stacks gives undefined.
+ */
+export function createSuggestionTasks(plan: Plan, request: PlanRequest): (() => Suggestion | undefined)[] {
+  return listCandidates(plan, request).map(({ habit, op, request: nextRequest }) => () => {
+    const saving = findLargestSaving(plan, createPlan(plan.graph.settings.book, nextRequest));
+    return saving && { habit, op, ...saving };
+  });
 }

@@ -22,12 +22,10 @@ const ESTIMATED_ROW_HEIGHT = 56;
 interface RowValues {
   sections: readonly RowSection[];
   getAmounts: (plan: Plan, itemId: string) => LineAmounts;
-  getCaption: (plan: Plan, itemId: string) => string;
 }
 
 interface AmountListProps extends RowValues {
   label: string;
-  captionLabel: string;
   /** The list returns to its top when this changes. */
   scrollResetKey: string;
   renderRow: (row: PlanRow, state: RowState) => ReactNode;
@@ -41,7 +39,7 @@ interface Sorting {
 }
 
 function useSortedItems(
-  { sections, getAmounts, getCaption }: RowValues,
+  { sections, getAmounts }: RowValues,
   sorting: Sorting | null,
 ): AmountItem[] {
   const { labels } = usePlanScreen();
@@ -49,7 +47,6 @@ function useSortedItems(
   const { sort, plan } = sorting;
   const getValue = (itemId: string) => {
     if (sort.key === 'item') return labels.getResourceName(itemId);
-    if (sort.key === 'caption') return getCaption(plan, itemId);
     const amounts = getAmounts(plan, itemId);
     if (sort.key === 'need') return amounts.target;
     return sort.key === 'have' ? amounts.have : getRemaining(amounts);
@@ -65,7 +62,6 @@ function useSortedItems(
 /** Rows that open their controls when touched or, in a wide window, a sortable table. */
 export function AmountList({
   label,
-  captionLabel,
   scrollResetKey,
   renderRow,
   renderHeading,
@@ -73,7 +69,7 @@ export function AmountList({
 }: AmountListProps) {
   const plan = usePlan();
   const hasTables = useHasTables();
-  const columns = useAmountColumns(captionLabel);
+  const columns = useAmountColumns();
   const listRef = useRef<LegendListRef>(null);
   const [sorting, setSorting] = useState<Sorting | null>(null);
   // Opening a row closes no other, since that would move the touched row.

@@ -1,4 +1,4 @@
-import { getRemaining, STACKS_PER_SHULKER_BOX } from '@village-planner/domain';
+import { getRemaining, STACKS_PER_SHULKER_BOX, type LineAmounts } from '@village-planner/domain';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState } from 'react';
@@ -23,40 +23,63 @@ import { ShortAmount } from '../log/ShortAmount.tsx';
 import type { AmountRowProps } from './amount-row-props.ts';
 import { AmountTableRow } from './AmountTableRow.tsx';
 
-/** Wide enough for "26 st 63" and "9 sb 26 st 63", so that logging does not change how the name wraps. */
-const AMOUNT_WIDTHS = { stacks: 58, shulkerBoxes: 86 };
+/** Amounts reserve the width of their longest value, so that logging does not change how text wraps. */
+const DIGIT_WIDTH = 12;
+const STACK_TEXT_WIDTHS = { stacks: 56, shulkerBoxes: 86 };
 const MAX_FONT_SCALE = 1.3;
-/** Below this width, in text-scaled points, the amount goes under the name. */
-const MIN_SINGLE_LINE_WIDTH = 300;
+/** Below this width, in text-scaled points, each amount goes under the text that it stood beside. */
+const MIN_TWO_COLUMN_WIDTH = 280;
 
 function getShulkerBoxAmount({ target, stackSize }: AmountRowProps): number | undefined {
   const amount = stackSize * STACKS_PER_SHULKER_BOX;
   return target >= amount ? amount : undefined;
 }
 
-function RemainingAmount(props: AmountRowProps) {
+function RemainingAmount({ have, target }: LineAmounts) {
   const styles = useStyles();
   const { t } = useTranslation('logging');
   const { formatNumber } = useFormatters();
-  const remaining = getRemaining(props);
-  const minWidth = AMOUNT_WIDTHS[getShulkerBoxAmount(props) ? 'shulkerBoxes' : 'stacks'];
-  if (remaining === 0) {
+  const minWidth = formatNumber(target).length * DIGIT_WIDTH;
+  if (have >= target) {
     return (
-      <View accessible role="img" aria-label={t('complete')} style={[styles.amount, { minWidth }]}>
-        <Icon icon={CircleCheck} color="accent" />
+      <View accessible role="img" aria-label={t('complete')} style={[styles.completeMark, { minWidth }]}>
+        <Icon icon={CircleCheck} size={21} color="accent" />
       </View>
     );
   }
   return (
-    <View style={[styles.amount, { minWidth }]}>
-      <Text testID="plan-amount" variant="number" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-        {formatNumber(remaining)}
-      </Text>
-      <ShortAmount
-        amount={remaining}
-        stackSize={props.stackSize}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-      />
+    <Text testID="plan-amount" variant="number" align="right" maxFontSizeMultiplier={MAX_FONT_SCALE} style={[styles.amount, { minWidth }]}>
+      {formatNumber(target - have)}
+    </Text>
+  );
+}
+
+function RowTexts(props: AmountRowProps) {
+  const styles = useStyles();
+  const { width, fontScale } = useWindowMetrics();
+  const { name, caption, marks, badges, have, target, stackSize } = props;
+  const hasColumns = width / fontScale >= MIN_TWO_COLUMN_WIDTH;
+  const minWidth = STACK_TEXT_WIDTHS[getShulkerBoxAmount(props) ? 'shulkerBoxes' : 'stacks'];
+  return (
+    <View style={styles.fill}>
+      <View style={hasColumns && styles.columns}>
+        <View style={[styles.inline, hasColumns && styles.fill]}>
+          <Text variant="headline" style={styles.name}>{name}</Text>
+          {marks}
+        </View>
+        <View style={[styles.inline, styles.trailing]}>
+          {badges}
+          <RemainingAmount have={have} target={target} />
+        </View>
+      </View>
+      <View style={hasColumns && styles.columns}>
+        <Text variant="caption" color="muted" style={hasColumns && styles.fill}>{caption}</Text>
+        {target >= stackSize && (
+          <View style={{ minWidth }}>
+            <ShortAmount amount={getRemaining(props)} stackSize={stackSize} align="right" maxFontSizeMultiplier={MAX_FONT_SCALE} />
+          </View>
+        )}
+      </View>
     </View>
   );
 }
@@ -95,34 +118,12 @@ function RowControls(props: AmountRowProps) {
 
 function ExpandableRow(props: AmountRowProps) {
   const styles = useStyles();
-  const { width, fontScale } = useWindowMetrics();
-  const { testID, itemId, name, caption, marks, badges, position, isOpen, onToggle } = props;
-  const isStacked = width / fontScale < MIN_SINGLE_LINE_WIDTH;
-  const amount = (
-    <View style={[styles.line, styles.trailing]}>
-      {badges}
-      <RemainingAmount {...props} />
-    </View>
-  );
+  const { testID, itemId, name, position, isOpen, onToggle } = props;
   return (
     <View role="group" aria-label={name} testID={testID} style={[styles.frame, styles[position]]}>
       <Touchable aria-expanded={isOpen} onPress={() => onToggle(itemId)} style={styles.summary}>
         <ItemSlot itemId={itemId} size={38} />
-        <View style={styles.fill}>
-          <View style={styles.title}>
-            <Text variant="headline" style={styles.name}>
-              {name}
-            </Text>
-            {marks}
-          </View>
-          {caption !== '' && (
-            <Text variant="caption" color="muted">
-              {caption}
-            </Text>
-          )}
-          {isStacked && amount}
-        </View>
-        {!isStacked && amount}
+        <RowTexts {...props} />
       </Touchable>
       {isOpen && <RowControls key={itemId} {...props} />}
     </View>
@@ -149,10 +150,12 @@ const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: spacing.md,
     borderRadius: radii.lg,
   },
-  title: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  columns: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.xs },
+  inline: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   name: { flexShrink: 1 },
-  trailing: { justifyContent: 'flex-end', gap: spacing.xxs },
-  amount: { alignItems: 'flex-end' },
+  trailing: { justifyContent: 'flex-end' },
+  amount: { lineHeight: 21 },
+  completeMark: { alignItems: 'flex-end' },
   controls: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
   details: { marginTop: spacing.xs },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },

@@ -1,5 +1,6 @@
 import { getRemaining } from '@village-planner/domain';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { View } from 'react-native';
 import { useFormatters, useTranslation } from '../../i18n/index.ts';
 import {
   createStyles,
@@ -74,9 +75,10 @@ export function AmountTableRow(props: AmountRowProps) {
         item: (
           <>
             <ItemSlot itemId={itemId} size={26} />
-            <Text variant="label" style={styles.name}>
-              {name}
-            </Text>
+            <View style={styles.texts}>
+<Text variant="label" style={styles.name}>{name}</Text>
+{caption !== '' && <Text variant="caption" color="muted" style={styles.caption}>{caption}</Text>}
+</View>
             {props.marks}
           </>
         ),
@@ -102,11 +104,6 @@ export function AmountTableRow(props: AmountRowProps) {
         ),
         stacks: <ShortAmount amount={remaining} stackSize={stackSize} />,
         who: props.badges,
-        caption: (
-          <Text variant="caption" color="muted" numberOfLines={2} style={styles.caption}>
-            {caption}
-          </Text>
-        ),
         log: <LogCell {...props} />,
       }}
     />
@@ -114,9 +111,10 @@ export function AmountTableRow(props: AmountRowProps) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  // Two lines of each fit in a row.
-  name: { flexShrink: 1, lineHeight: 16 },
-  caption: { flexShrink: 1, fontSize: 12, lineHeight: 14 },
+  texts: { flex: 1, paddingVertical: 1 },
+  // Both lines fit in a row's minimum height.
+  name: { fontSize: 13, lineHeight: 16 },
+  caption: { fontSize: 11, lineHeight: 14 },
   haveButton: {
     flexGrow: 1,
     alignItems: 'flex-end',

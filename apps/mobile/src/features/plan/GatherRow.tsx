@@ -59,7 +59,7 @@ function MaterialRow({
       caption={getSourceText(resourceId)}
       stackSize={catalog.getStackSize(resourceId)}
       marks={<HintMarks itemId={resourceId} />}
-      badges={<JobBadges worldId={world.id} subject={getMaterialSubject(resourceId)} size={22} />}
+      badges={<JobBadges worldId={world.id} subject={getMaterialSubject(resourceId)} size={21} />}
       details={<MaterialDetails itemId={resourceId} />}
       onLog={(entry) => onLog(resourceId, name, entry)}
       onOpenAmount={() => openSheet({ kind: 'materialAmount', resourceId })}

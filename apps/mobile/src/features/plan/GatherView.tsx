@@ -88,11 +88,9 @@ export function GatherView({ title, listId, filterText, firstChip }: GatherViewP
       ) : (
         <AmountList
           label={t('village.views.gather')}
-          captionLabel={t('columns.source')}
           sections={sections}
           scrollResetKey={[filterText, jobFilter, isByPlace].join()}
           getAmounts={getGatherAmounts}
-          getCaption={(_, itemId) => getSourceText(itemId)}
           renderRow={(row, state) => (
             <GatherRow {...state} row={row} getSourceText={getSourceText} onLog={logEntry} />
           )}

@@ -24,7 +24,7 @@ function ItemBadges({ itemId }: { itemId: string }) {
       key={listId}
       worldId={world.id}
       subject={{ listId, itemId, taskId: null }}
-      size={22}
+      size={21}
     />
   ));
 }
@@ -103,11 +103,9 @@ export function ItemsView({ filterText, firstChip }: { filterText: string; first
       ) : (
         <AmountList
           label={t('village.views.items')}
-          captionLabel={t('columns.lists')}
           sections={[{ key: 'items', rows }]}
           scrollResetKey={filterText}
           getAmounts={getItemAmounts}
-          getCaption={getCaption}
           renderRow={(row, state) => (
             <ItemRow {...state} itemId={row.resourceId} getCaption={getCaption} />
           )}

@@ -1,17 +1,18 @@
 import { BASIC_STATION_IDS, listStations, type Station } from '@village-planner/catalog/planner';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { joinDetails, useTranslation } from '../../i18n/index.ts';
 import {
   ActionMenu,
-  Button,
-  CheckboxRow,
+  Checkbox,
   ItemSlot,
+  Row,
   RowGroup,
   Sheet,
-  spacing,
+  sizes,
   Text,
+  Touchable,
 } from '../../ui/index.ts';
 import { useChoices } from '../habits/use-choices.ts';
 import { useSaveChange } from '../undo/use-save-change.ts';
@@ -26,31 +27,21 @@ function StationRow({ station, onAdd }: { station: Station; onAdd: () => void })
   const name = labels.getResourceName(itemId);
   const isHeld = status === 'owned' && !choices.ownedStationIds.has(itemId);
   const addLabel = t('stations.add', { amount: missingCount });
+  const addButton = (
+    <Touchable aria-label={`${addLabel}, ${name}`} onPress={onAdd} style={styles.addButton}>
+      <Text variant="label" color="accent">{addLabel}</Text>
+    </Touchable>
+  );
   return (
-    <View testID="plan-station">
-      <CheckboxRow
-        title={name}
-        subtitle={joinDetails(
-          count > 1 && labels.formatAmount(itemId, count),
-          t(`stations.${status}`),
-        )}
-        leading={<ItemSlot itemId={itemId} />}
-        isChecked={status === 'owned'}
-        disabled={isHeld}
-        onChange={(isOwned) => void saveStation(itemId, name, isOwned)}
-      />
-      {status === 'missing' && (
-        <Button
-          variant="tinted"
-          size="compact"
-          icon={ListPlus}
-          label={addLabel}
-          aria-label={`${addLabel}, ${name}`}
-          onPress={onAdd}
-          style={styles.addButton}
-        />
-      )}
-    </View>
+    <Row
+      testID="plan-station"
+      title={name}
+      subtitle={status === 'missing' ? addButton : joinDetails(count > 1 && labels.formatAmount(itemId, count), t(`stations.${status}`))}
+      leading={<ItemSlot itemId={itemId} />}
+      action={
+        <Checkbox label={t('stations.have', { item: name })} isChecked={status === 'owned'} disabled={isHeld} onChange={(isOwned) => void saveStation(itemId, name, isOwned)} />
+      }
+    />
   );
 }
 
@@ -107,4 +98,7 @@ export function StationSheet({ onClose }: { onClose: () => void }) {
   );
 }
 
-const styles = StyleSheet.create({ addButton: { marginBottom: spacing.sm } });
+const styles = StyleSheet.create({ 
+  // As high as the caption that replaces it, so that a tick moves no row.
+  addButton: { alignSelf: 'flex-start', justifyContent: 'center', minHeight: sizes.touchTarget, marginVertical: -13, paddingVertical: 12 },
+ });

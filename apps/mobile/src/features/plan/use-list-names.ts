@@ -22,7 +22,7 @@ export function useListNames(worldId: string) {
     /** "Town hall: 130 · Harbour: 74". */
     formatShares: (shares: readonly { listId: string; amount: number }[]) =>
       joinDetails(
-        ...shares.map(({ listId, amount }) =>
+        ...shares.filter(({ amount }) => amount > 0).map(({ listId, amount }) =>
           t('listShare', { list: getListName(listId), amount }),
         ),
       ),

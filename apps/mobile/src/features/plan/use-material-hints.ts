@@ -1,5 +1,5 @@
-import { listSuggestions } from '@village-planner/catalog/planner';
-import { distinctUntilChanged, map, of, switchMap } from 'rxjs';
+import { createSuggestionTasks } from '@village-planner/catalog/planner';
+import { asyncScheduler, distinctUntilChanged, filter, map, of, scheduled, switchMap, toArray } from 'rxjs';
 import { getPlan, haveSameGraph } from '../../data/commands/load-plan.ts';
 import { useQuery } from '../../data/store/hooks/use-query.ts';
 import { shareQuery } from '../../data/store/queries/live-query.ts';
@@ -7,13 +7,20 @@ import { observePlannedListIds, type PlanScope } from '../../data/store/queries/
 import { observeDeferredPlan, observeDeferredRequest } from './deferred-plan.ts';
 import { usePlanScreen } from './plan-context.ts';
 
-/** Each suggestion costs a plan, so an entry does not renew them. */
+/** The best first. Each costs a plan, so input is handled in between and does not renew them. */
 const observeSuggestions = shareQuery((store, scope: PlanScope) =>
   observeDeferredRequest(store, scope).pipe(
     distinctUntilChanged(
       (left, right) => left.book === right.book && haveSameGraph(left.request, right.request),
     ),
-    map(({ book, request }) => listSuggestions(getPlan(book, request), request)),
+    switchMap(({ book, request }) =>
+      scheduled(createSuggestionTasks(getPlan(book, request), request), asyncScheduler).pipe(
+        map((runTask) => runTask()),
+        filter((suggestion) => suggestion !== undefined),
+        toArray(),
+      ),
+    ),
+    map((suggestions) => suggestions.sort((left, right) => right.savedAmount - left.savedAmount)),
   ),
 );
 

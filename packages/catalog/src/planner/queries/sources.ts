@@ -56,7 +56,8 @@ function listConsumers({ steps }: Plan, resourceId: string) {
 /** Set when a row should read "Any log": no line, recipe or choice asks for this very member. */
 export function findAnyKind(plan: Plan, itemId: string): AnyKind | undefined {
   const anyKind = ANY_KINDS.find((candidate) => candidate.itemId === itemId);
-  if (!anyKind) return undefined;
+  // A complete line counts too, so that logging does not rename the row.
+  if (!anyKind || plan.linesByItemId.has(itemId)) return undefined;
   const { book, choices } = plan.graph.settings;
   const isOther = (memberId: string) =>
     (book.defaults.findWood(memberId) ?? memberId) === anyKind.otherId;
@@ -71,7 +72,7 @@ export function findAnyKind(plan: Plan, itemId: string): AnyKind | undefined {
           book.defaults.findWood(step.productId) !== undefined &&
           isReplaceable(step.productId)),
     );
-  return isReplaceable(itemId) ? anyKind.kind : undefined;
+  return listConsumers(plan, itemId).length > 0 && isReplaceable(itemId) ? anyKind.kind : undefined;
 }
 
 /**
