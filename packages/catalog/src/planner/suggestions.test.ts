@@ -4,7 +4,9 @@ import { baseBook, createPlanRequest } from './test-support/plans.ts';
 
 function suggestHabits(goals, options?) {
   const request = createPlanRequest(goals, options);
-  return createSuggestionTasks(createPlan(baseBook, request), request).flatMap((runTask) => runTask() ?? []).sort((left, right) => right.savedAmount - left.savedAmount);
+  return createSuggestionTasks(createPlan(baseBook, request), request)
+    .flatMap((runTask) => runTask() ?? [])
+    .sort((left, right) => right.savedAmount - left.savedAmount);
 }
 
 test('each habit is offered on the row that it shortens most', () => {

@@ -63,9 +63,14 @@ function listCandidates({ graph, steps }: Plan, request: PlanRequest) {
 
 /** The row of `plan` that is shortened most in `nextPlan`. */
 function findLargestSaving(plan: Plan, nextPlan: Plan) {
-  const nextAmounts = new Map(nextPlan.materials.map(({ resourceId, amount }) => [resourceId, amount]));
+  const nextAmounts = new Map(
+    nextPlan.materials.map(({ resourceId, amount }) => [resourceId, amount]),
+  );
   return plan.materials
-    .map(({ resourceId: itemId, amount }) => ({ itemId, savedAmount: amount - (nextAmounts.get(itemId) ?? 0) }))
+    .map(({ resourceId: itemId, amount }) => ({
+      itemId,
+      savedAmount: amount - (nextAmounts.get(itemId) ?? 0),
+    }))
     .filter(({ savedAmount }) => savedAmount >= MIN_SAVED_AMOUNT)
     .sort((left, right) => right.savedAmount - left.savedAmount)[0];
 }
@@ -74,7 +79,10 @@ function findLargestSaving(plan: Plan, nextPlan: Plan) {
  * One function for each "How we play" setting that may shorten `plan`, the plan of `request`. Each
  * makes a plan, so run them apart. A saving of less than four stacks gives undefined.
  */
-export function createSuggestionTasks(plan: Plan, request: PlanRequest): (() => Suggestion | undefined)[] {
+export function createSuggestionTasks(
+  plan: Plan,
+  request: PlanRequest,
+): (() => Suggestion | undefined)[] {
   return listCandidates(plan, request).map(({ habit, op, request: nextRequest }) => () => {
     const saving = findLargestSaving(plan, createPlan(plan.graph.settings.book, nextRequest));
     return saving && { habit, op, ...saving };

@@ -42,13 +42,24 @@ function RemainingAmount({ have, target }: LineAmounts) {
   const minWidth = formatNumber(target).length * DIGIT_WIDTH;
   if (have >= target) {
     return (
-      <View accessible role="img" aria-label={t('complete')} style={[styles.completeMark, { minWidth }]}>
+      <View
+        accessible
+        role="img"
+        aria-label={t('complete')}
+        style={[styles.completeMark, { minWidth }]}
+      >
         <Icon icon={CircleCheck} size={21} color="accent" />
       </View>
     );
   }
   return (
-    <Text testID="plan-amount" variant="number" align="right" maxFontSizeMultiplier={MAX_FONT_SCALE} style={[styles.amount, { minWidth }]}>
+    <Text
+      testID="plan-amount"
+      variant="number"
+      align="right"
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[styles.amount, { minWidth }]}
+    >
       {formatNumber(target - have)}
     </Text>
   );
@@ -64,7 +75,9 @@ function RowTexts(props: AmountRowProps) {
     <View style={styles.fill}>
       <View style={hasColumns && styles.columns}>
         <View style={[styles.inline, hasColumns && styles.fill]}>
-          <Text variant="headline" style={styles.name}>{name}</Text>
+          <Text variant="headline" style={styles.name}>
+            {name}
+          </Text>
           {marks}
         </View>
         <View style={[styles.inline, styles.trailing]}>
@@ -73,10 +86,17 @@ function RowTexts(props: AmountRowProps) {
         </View>
       </View>
       <View style={hasColumns && styles.columns}>
-        <Text variant="caption" color="muted" style={hasColumns && styles.fill}>{caption}</Text>
+        <Text variant="caption" color="muted" style={hasColumns && styles.fill}>
+          {caption}
+        </Text>
         {target >= stackSize && (
           <View style={{ minWidth }}>
-            <ShortAmount amount={getRemaining(props)} stackSize={stackSize} align="right" maxFontSizeMultiplier={MAX_FONT_SCALE} />
+            <ShortAmount
+              amount={getRemaining(props)}
+              stackSize={stackSize}
+              align="right"
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+            />
           </View>
         )}
       </View>

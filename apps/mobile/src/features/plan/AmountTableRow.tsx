@@ -76,9 +76,15 @@ export function AmountTableRow(props: AmountRowProps) {
           <>
             <ItemSlot itemId={itemId} size={26} />
             <View style={styles.texts}>
-<Text variant="label" style={styles.name}>{name}</Text>
-{caption !== '' && <Text variant="caption" color="muted" style={styles.caption}>{caption}</Text>}
-</View>
+              <Text variant="label" style={styles.name}>
+                {name}
+              </Text>
+              {caption !== '' && (
+                <Text variant="caption" color="muted" style={styles.caption}>
+                  {caption}
+                </Text>
+              )}
+            </View>
             {props.marks}
           </>
         ),

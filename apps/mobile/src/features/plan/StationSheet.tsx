@@ -29,17 +29,28 @@ function StationRow({ station, onAdd }: { station: Station; onAdd: () => void })
   const addLabel = t('stations.add', { amount: missingCount });
   const addButton = (
     <Touchable aria-label={`${addLabel}, ${name}`} onPress={onAdd} style={styles.addButton}>
-      <Text variant="label" color="accent">{addLabel}</Text>
+      <Text variant="label" color="accent">
+        {addLabel}
+      </Text>
     </Touchable>
   );
   return (
     <Row
       testID="plan-station"
       title={name}
-      subtitle={status === 'missing' ? addButton : joinDetails(count > 1 && labels.formatAmount(itemId, count), t(`stations.${status}`))}
+      subtitle={
+        status === 'missing'
+          ? addButton
+          : joinDetails(count > 1 && labels.formatAmount(itemId, count), t(`stations.${status}`))
+      }
       leading={<ItemSlot itemId={itemId} />}
       action={
-        <Checkbox label={t('stations.have', { item: name })} isChecked={status === 'owned'} disabled={isHeld} onChange={(isOwned) => void saveStation(itemId, name, isOwned)} />
+        <Checkbox
+          label={t('stations.have', { item: name })}
+          isChecked={status === 'owned'}
+          disabled={isHeld}
+          onChange={(isOwned) => void saveStation(itemId, name, isOwned)}
+        />
       }
     />
   );
@@ -98,7 +109,13 @@ export function StationSheet({ onClose }: { onClose: () => void }) {
   );
 }
 
-const styles = StyleSheet.create({ 
+const styles = StyleSheet.create({
   // As high as the caption that replaces it, so that a tick moves no row.
-  addButton: { alignSelf: 'flex-start', justifyContent: 'center', minHeight: sizes.touchTarget, marginVertical: -13, paddingVertical: 12 },
- });
+  addButton: {
+    alignSelf: 'flex-start',
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    marginVertical: -13,
+    paddingVertical: 12,
+  },
+});

@@ -22,9 +22,9 @@ export function useListNames(worldId: string) {
     /** "Town hall: 130 · Harbour: 74". */
     formatShares: (shares: readonly { listId: string; amount: number }[]) =>
       joinDetails(
-        ...shares.filter(({ amount }) => amount > 0).map(({ listId, amount }) =>
-          t('listShare', { list: getListName(listId), amount }),
-        ),
+        ...shares
+          .filter(({ amount }) => amount > 0)
+          .map(({ listId, amount }) => t('listShare', { list: getListName(listId), amount })),
       ),
   };
 }

@@ -1,5 +1,14 @@
 import { createSuggestionTasks } from '@village-planner/catalog/planner';
-import { asyncScheduler, distinctUntilChanged, filter, map, of, scheduled, switchMap, toArray } from 'rxjs';
+import {
+  asyncScheduler,
+  distinctUntilChanged,
+  filter,
+  map,
+  of,
+  scheduled,
+  switchMap,
+  toArray,
+} from 'rxjs';
 import { getPlan, haveSameGraph } from '../../data/commands/load-plan.ts';
 import { useQuery } from '../../data/store/hooks/use-query.ts';
 import { shareQuery } from '../../data/store/queries/live-query.ts';

@@ -81,3 +81,9 @@ test('raw materials count as gathered whether they are spare or already crafted'
     stepCount: 1,
   });
 });
+
+test('the row of a complete line keeps its name', () => {
+  const itemId = 'minecraft:white_wool';
+  const plan = createPlan(baseBook, { lines: [{ listId: 'hall', itemId, have: 8, target: 8 }] });
+  expect(findAnyKind(plan, itemId)).toBeUndefined();
+});
