@@ -10,7 +10,7 @@ import { writeUploadChunks } from './upload-chunks.ts';
 /** The account that cancelled a first share, which the server may have completed nonetheless. */
 export const cancelledUploads = defineWorldSetting<string | null>('cancelledUpload', null);
 
-function createReplica(worldId: string, accountId: string): Replica {
+export function createReplica(worldId: string, accountId: string): Replica {
   return {
     id: worldId,
     accountId,
