@@ -71,7 +71,8 @@ export function getUpdates(
     }
     case 'restore': {
       const amount = Math.min(counter.discardedHave, change.have);
-      const line = counter.removed ? addTarget(counter, change.target) : counter;
+      // A removed line keeps its target, with the requests that have reached it late.
+      const line = { ...counter, target: counter.target || change.target, removed: false };
       return [[listId, { ...addHave(line, amount), discardedHave: line.discardedHave - amount }]];
     }
     case 'move': {

@@ -1,4 +1,4 @@
-import type { CounterEntry } from '../rows/history-schemas.ts';
+import type { CounterEntry, FieldEdit } from '../rows/history-schemas.ts';
 import { addEffect, getCounter, type Counters } from './counters.ts';
 import { getEntryResults, hasSameResults } from './entry-results.ts';
 
@@ -13,9 +13,15 @@ export function comparePositions(left: Position, right: Position): number {
   return left.at - right.at || left.seq - right.seq;
 }
 
-/** The entry's index among those of its op. */
-export function getEntryIndex({ id, opId }: CounterEntry): number {
+type HistoryRow = CounterEntry | FieldEdit;
+
+/** The row's index among those of its op. */
+export function getEntryIndex({ id, opId }: HistoryRow): number {
   return Number(id.slice(opId.length + 1));
+}
+
+export function compareHistoryRows(left: HistoryRow, right: HistoryRow): number {
+  return comparePositions(left, right) || getEntryIndex(left) - getEntryIndex(right);
 }
 
 /**
@@ -35,9 +41,7 @@ export class ItemHistory {
   constructor(counters: Counters, entries: readonly CounterEntry[], countStep: () => void) {
     this.counters = counters;
     this.countStep = countStep;
-    this.earlierEntries = [...entries].sort(
-      (left, right) => comparePositions(left, right) || getEntryIndex(left) - getEntryIndex(right),
-    );
+    this.earlierEntries = [...entries].sort(compareHistoryRows);
   }
 
   /** Returns the counters after every entry up to `position`. They are valid until the next call. */

@@ -30,6 +30,8 @@ export const OP_NOTICES = [
   'SPARE_SHORT',
   /** No game version fits both the op and the world's packs, so part of the op had no effect. */
   'GAME_CONFLICT',
+  /** The undo had no effect, because other ops depend on the op that it names. */
+  'UNDO_CONFLICT',
 ] as const;
 export type OpNotice = (typeof OP_NOTICES)[number];
 

@@ -1,4 +1,4 @@
-import { comparePositions } from '../counters/item-history.ts';
+import { compareHistoryRows } from '../counters/item-history.ts';
 import type { FieldEdit, FieldValues } from '../rows/history-schemas.ts';
 import type { RowByTable } from '../rows/tables.ts';
 import { createHistoryFields, requireRow, type OpContext } from './context.ts';
@@ -49,20 +49,22 @@ export function editFields<Table extends EditableTable>(
   return row;
 }
 
-function listEditsOfField(rows: WorkingSet, rowId: string, field: string): FieldEdit[] {
-  return rows.findRows('fieldEdits', 'rowId', rowId).filter((edit) => field in edit.newValues);
-}
-
-/** The latest edit of the field that is not undone. It needs all of the row's edits loaded. */
-export function findLatestEdit(
-  rows: WorkingSet,
-  rowId: string,
-  field: string,
-): FieldEdit | undefined {
-  return listEditsOfField(rows, rowId, field)
-    .filter((edit) => !edit.undone)
-    .sort(comparePositions)
-    .at(-1);
+/**
+ * The field's value from before the recorded history, and the edits in effect since, oldest first.
+ * It needs all of the row's edits loaded. `initialValue` is undefined if the field has no edit.
+ */
+export function getFieldHistory(rows: WorkingSet, rowId: string, field: string) {
+  const allEdits = rows
+    .findRows('fieldEdits', 'rowId', rowId)
+    .filter((edit) => field in edit.newValues)
+    .sort(compareHistoryRows);
+  const [firstArrival] = [...allEdits].sort((left, right) => left.seq - right.seq);
+  const initialTime = firstArrival?.previousTimes[field] ?? 0;
+  return {
+    initialValue: firstArrival?.previousValues[field],
+    initialTime,
+    edits: allEdits.filter((edit) => !edit.undone && edit.at >= initialTime),
+  };
 }
 
 /** Gives each field of `edit` the value that it would have without the edit. */
@@ -72,16 +74,11 @@ export function undoFieldEdit(rows: WorkingSet, edit: FieldEdit): void {
   let row = storedRow;
   for (const field of Object.keys(edit.newValues)) {
     if (row.fieldTimes[field] !== edit.at) continue;
-    // The first edit to arrive holds the value from before the recorded history.
-    const firstEdit = listEditsOfField(rows, row.id, field).reduce((first, other) =>
-      other.seq < first.seq ? other : first,
-    );
-    const initialTime = firstEdit.previousTimes[field] ?? 0;
-    const latestEdit = findLatestEdit(rows, row.id, field);
-    row =
-      latestEdit && latestEdit.at >= initialTime
-        ? setField(row, field, latestEdit.newValues[field], latestEdit.at)
-        : setField(row, field, firstEdit.previousValues[field], initialTime);
+    const { initialValue, initialTime, edits } = getFieldHistory(rows, row.id, field);
+    const latestEdit = edits.at(-1);
+    row = latestEdit
+      ? setField(row, field, latestEdit.newValues[field], latestEdit.at)
+      : setField(row, field, initialValue, initialTime);
   }
   if (row !== storedRow) saveRow(rows, edit.rowTable, row);
 }

@@ -124,3 +124,52 @@ test('a member who removes amounts that they had not seen is told', async () => 
   const { outcome } = await world.apply('line.remove', { seenHave: 0 }, { at: 10 });
   expect(outcome.notice).toBe('UNSEEN_AMOUNTS');
 });
+
+test('a late replacement is refused although the line was replaced and has returned', async () => {
+  const world = await createTestWorldWithLine(72);
+  await world.apply('line.replace', { newItemId: STONE });
+  await world.apply('line.add', { amount: 5 });
+  await world.apply('line.replace', { newItemId: STONE }, { ...BY_B, at: 500 });
+  expect(world.getLine(STONE).target).toBe(72);
+});
+
+test("a friend's late request keeps the note that a replacement carried", async () => {
+  const world = await createTestWorldWithLine(10);
+  await world.apply('line.update', { note: 'Top chest' });
+  await world.apply('line.replace', { newItemId: STONE });
+  await world.apply('line.add', { itemId: STONE, amount: 5 }, { ...BY_B, at: 500 });
+  expect(world.getLine(STONE).note).toBe('Top chest');
+});
+
+const LONGEST_NOTE = 'x'.repeat(LIMITS.noteLength);
+
+test.each([
+  ['joins their notes', 'Roof', 'Roof · Top chest'],
+  ['keeps the own note if both do not fit', LONGEST_NOTE, LONGEST_NOTE],
+])('merging two lines %s', async (_description, note, expectedNote) => {
+  const world = await createTestWorldWithLine(10);
+  const newListId = await world.addList(5);
+  await world.apply('line.update', { note: 'Top chest' });
+  await world.apply('line.update', { listId: newListId, note });
+  await world.apply('line.move', { newListId });
+  expect(world.getLine(QUARTZ, newListId).note).toBe(expectedNote);
+});
+
+test.each([
+  ['line.take', { amount: 64 }],
+  ['line.add', { amount: 20 }],
+  ['line.setTarget', { target: 100 }],
+])('the author of a %s that reaches a removed line late is told', async (kind, args) => {
+  const world = await createTestWorldWithLine(72);
+  await world.apply('storage.collect', { amount: 64 }, { at: 5 });
+  await world.apply('line.remove', { seenHave: 0 });
+  const { outcome } = await world.apply(kind, args, { ...BY_B, at: 500 });
+  expect(outcome.notice).toBe('LINE_REMOVED');
+});
+
+test('a late amount that follows a moved line carries no notice', async () => {
+  const world = await createTestWorldWithLine(10);
+  await world.apply('line.move', { newListId: await world.addList(5) });
+  const { outcome } = await world.apply('line.collect', { amount: 3 }, { ...BY_B, at: 500 });
+  expect(outcome).toEqual({ status: 'applied' });
+});

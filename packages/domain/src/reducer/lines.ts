@@ -1,4 +1,4 @@
-import { END_POSITION } from '../counters/item-history.ts';
+import { LIMITS } from '../limits.ts';
 import { OpRefusedError } from '../ops/outcome.ts';
 import type { OpArgs } from '../ops/schemas.ts';
 import { getLineId } from '../rows/ids.ts';
@@ -8,6 +8,7 @@ import { getCounterAt, insertEntry, requireLine, type LineKey } from './entries.
 import { recordEvent } from './events.ts';
 import { editFields } from './field-edits.ts';
 import { copyJobs, releaseJobsOfSubject } from './jobs.ts';
+import { isLineEndedAfter } from './later-entries.ts';
 import { allocateLineOrder } from './lists.ts';
 
 /** Returns the line of a list that is not deleted, with its amounts at the op's position. */
@@ -19,21 +20,21 @@ export function requireLineAt(context: OpContext, key: LineKey): MaterialLine {
 }
 
 /**
- * Returns the line that a request reaches. Unless that is live, it starts afresh: at the end of the
- * list, with no note or jobs, or else with the given `fields`.
+ * Returns the line that a request reaches. Unless that is live, it starts afresh, with no note or
+ * jobs, at `newOrder` or else at the end of the list.
  */
 function prepareLine(
   context: OpContext,
   { listId, itemId }: LineKey,
-  fields: { note?: string; order?: number } = {},
+  newOrder?: number,
 ): MaterialLine {
   const { rows, at, actorId } = context;
   if (requireList(context, listId).kind === 'tasks') throw new OpRefusedError('INVALID');
   const id = getLineId(listId, itemId);
   if (getCounterAt(rows, { listId, itemId }, context).removed) {
-    const { note = '', order = allocateLineOrder(context, listId) } = fields;
+    const order = newOrder ?? allocateLineOrder(context, listId);
     if (rows.getRow('materialLines', id)) {
-      editFields(context, 'materialLines', id, { note, order });
+      editFields(context, 'materialLines', id, { note: '', order });
       releaseJobsOfSubject(context, id);
     } else {
       rows.putRow('materialLines', {
@@ -46,7 +47,7 @@ function prepareLine(
         discardedHave: 0,
         removed: true,
         order,
-        note,
+        note: '',
         updatedAt: at,
         updatedBy: actorId,
         fieldTimes: {},
@@ -99,21 +100,28 @@ export function removeLine(context: OpContext, args: OpArgs<'line.remove'>): voi
 
 /** Two members who replace or move the same line offline must not add its target twice. */
 function requireLiveLine(context: OpContext, key: LineKey): MaterialLine {
-  const isRemovedAtEnd = getCounterAt(context.rows, key, END_POSITION).removed;
   const line = requireLineAt(context, key);
-  if (line.removed || isRemovedAtEnd) throw new OpRefusedError('GONE');
+  if (line.removed || isLineEndedAfter(context.rows, key, context))
+    throw new OpRefusedError('GONE');
   return line;
+}
+
+/** Puts `note` after the line's own note. If both do not fit, the line keeps its own. */
+export function addNote(context: OpContext, line: MaterialLine, note: string): void {
+  if (line.note.includes(note)) return;
+  const joinedNote = line.note === '' ? note : `${line.note} · ${note}`;
+  if (line.note !== '' && joinedNote.length > LIMITS.noteLength) return;
+  // The value already includes every later edit.
+  const at = Math.max(context.at, line.fieldTimes.note ?? 0);
+  editFields({ ...context, at }, 'materialLines', line.id, { note: joinedNote });
 }
 
 /** Returns the line `key`, which has taken over the note and the jobs of `oldLine`. */
 function prepareSuccessor(context: OpContext, oldLine: MaterialLine, key: LineKey): MaterialLine {
-  const { note } = oldLine;
   const order = key.listId === oldLine.listId ? oldLine.order : undefined;
-  const newLine = prepareLine(context, key, { note, order });
+  const newLine = prepareLine(context, key, order);
   if (newLine.id === oldLine.id) throw new OpRefusedError('INVALID');
-  if (!newLine.removed && newLine.note === '' && note !== '') {
-    editFields(context, 'materialLines', newLine.id, { note });
-  }
+  addNote(context, newLine, oldLine.note);
   copyJobs(context, oldLine, newLine);
   return newLine;
 }

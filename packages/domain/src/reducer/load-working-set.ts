@@ -3,9 +3,10 @@ import { getCompletionEventId, getListFinishedEventId, getStorageId } from '../r
 import { mapTables, TABLE_NAMES, type RowByTable, type RowSet } from '../rows/tables.ts';
 import { getReadSet, type ReadSet } from './read-set.ts';
 import type { LookupFieldByTable, RowIds, RowSource } from './row-source.ts';
+import { getInitialDoneEventId } from './tasks.ts';
 import { WorkingSet } from './working-set.ts';
 
-/** `since` is the earliest time at which the items' histories are read. */
+/** The items' entries with an `at` greater than `since` are read. */
 type TimedReadSet = ReadSet & { since: number };
 
 export async function loadMissingRows(
@@ -102,9 +103,14 @@ async function loadNamedRows(
   });
 
   const tasks = rowIds.taskLines.flatMap((id) => rows.getRow('taskLines', id) ?? []);
+  const taskIds = tasks.map((task) => task.id);
+  await loadRowsByField(source, rows, ['fieldEdits', 'rowId'], taskIds);
   await loadMissingRows(source, rows, {
     lists: tasks.map((task) => task.listId),
-    activityEvents: tasks.flatMap((task) => task.doneEventId ?? []),
+    activityEvents: [
+      ...tasks.flatMap((task) => task.doneEventId ?? []),
+      ...taskIds.flatMap((taskId) => getInitialDoneEventId(rows, taskId) ?? []),
+    ],
   });
   return readTimes;
 }
@@ -120,17 +126,18 @@ export function listUndoneOpIds(ops: readonly Op[]): string[] {
   return ops.flatMap((op) => (op.kind === 'undo' ? op.args.opId : []));
 }
 
-/** Loads what the reducer reads for `ops`. History is read only for a late op or an undo. */
+/** Loads what the reducer reads for `ops`. Only a late op, an undo or a restore reads history. */
 export async function loadWorkingSet(
   source: RowSource,
   worldId: string,
   ops: readonly Op[],
 ): Promise<WorkingSet> {
   const rows = new WorkingSet(worldId);
-  const readTimes = await loadNamedRows(source, rows, ops, listUndoneOpIds(ops));
-  const ranges = Array.from(readTimes, ([itemId, since]) => ({ itemId, since })).filter(
-    ({ itemId, since }) => since < getLastEntryTime(rows, itemId),
-  );
+  const restoredOpIds = ops.flatMap((op) => (op.kind === 'restore' ? op.args.eventId : []));
+  const storedOpIds = [...listUndoneOpIds(ops), ...restoredOpIds];
+  const ranges = [...(await loadNamedRows(source, rows, ops, storedOpIds))]
+    .filter(([itemId, readTime]) => readTime < getLastEntryTime(rows, itemId))
+    .map(([itemId, readTime]) => ({ itemId, since: readTime + 1 }));
   if (ranges.length > 0) rows.loadRows('counterEntries', await source.fetchEntriesInRanges(ranges));
   return rows;
 }

@@ -1,5 +1,11 @@
 import type { Craft, OpInput } from '../ops/schemas.ts';
-import { getJobSubjectId, getLineId, getMemberRowId, getPlanChoiceId } from '../rows/ids.ts';
+import {
+  getJobSubjectId,
+  getLineId,
+  getMemberRowId,
+  getPlanChoiceId,
+  getStorageId,
+} from '../rows/ids.ts';
 import type { RowIds } from './row-source.ts';
 
 /** What an op's arguments name. */
@@ -54,10 +60,14 @@ export function getReadSet(worldId: string, { kind, args }: OpInput): ReadSet {
     case 'line.take':
     case 'line.storeSurplus':
     case 'line.remove':
-    case 'line.update':
     case 'storage.setHave':
-    case 'storage.update':
       return { itemIds: [args.itemId] };
+    case 'line.update':
+      return {
+        rowIds: { lists: [args.listId], materialLines: [getLineId(args.listId, args.itemId)] },
+      };
+    case 'storage.update':
+      return { rowIds: { storageItems: [getStorageId(worldId, args.itemId)] } };
     case 'task.create':
     case 'task.update':
       return { rowIds: { lists: [args.listId], taskLines: [args.taskId] } };

@@ -89,3 +89,32 @@ test('a deleted list returns with the amounts that reached it meanwhile', async 
     16,
   ]);
 });
+
+test("a late restore does not add to a friend's later request", async () => {
+  const { world, eventId } = await createWorldWithRemoval();
+  await world.apply('line.add', { amount: 72 }, { ...BY_B, at: 3000 });
+  await world.apply('restore', { eventId }, { at: 2000 });
+  expect(world.getLine()).toMatchObject(RESTORED_LINE);
+});
+
+test("a late undo of a removal does not add to a friend's later request", async () => {
+  const { world, eventId } = await createWorldWithRemoval();
+  await world.apply('line.add', { amount: 72 }, { ...BY_B, at: 3000 });
+  await world.apply('undo', { opId: eventId }, { at: 2000 });
+  expect(world.getLine()).toMatchObject(RESTORED_LINE);
+});
+
+test('a restore keeps a request that the remover had not seen', async () => {
+  const { world, eventId } = await createWorldWithRemoval();
+  await world.apply('line.add', { amount: 20 }, { ...BY_B, at: 500 });
+  await world.apply('restore', { eventId });
+  expect(world.getLine().target).toBe(92);
+});
+
+test('restoring the first of two removals returns the first target', async () => {
+  const { world, eventId } = await createWorldWithRemoval();
+  await world.apply('line.add', { amount: 5 });
+  await world.apply('line.remove', {});
+  await world.apply('restore', { eventId });
+  expect(world.getLine()).toMatchObject(RESTORED_LINE);
+});

@@ -6,7 +6,8 @@ import { requireList, requireRow, type OpContext } from './context.ts';
 import { insertEntry } from './entries.ts';
 import { recordEvent, setEventFlag } from './events.ts';
 import { editFields } from './field-edits.ts';
-import { requireLineAt } from './lines.ts';
+import { findLineStartAfter } from './later-entries.ts';
+import { addNote, requireLineAt } from './lines.ts';
 import { editList } from './lists.ts';
 import { requireLineLimit } from './row-counts.ts';
 
@@ -15,12 +16,26 @@ function requireLineOfEvent(context: OpContext, { listId, itemId }: ActivityEven
   return requireLineAt(context, { listId, itemId });
 }
 
+/** Whether the line is known to have stayed removed since `removal`. */
+function isLatestRemoval({ rows }: OpContext, removal: ActivityEvent): boolean {
+  const [entry] = rows.findRows('counterEntries', 'opId', removal.id);
+  return entry !== undefined && !findLineStartAfter(rows, entry, entry);
+}
+
 /** Gives a removed line's progress and note back. A line that is live again keeps its target. */
-export function restoreLine(context: OpContext, removal: ActivityEvent): void {
+export function restoreLine(opContext: OpContext, removal: ActivityEvent): void {
+  const seenLine = requireLineOfEvent(opContext, removal);
+  // A late restore follows a later request, which would otherwise add to the restored target.
+  const laterStart = seenLine.removed && findLineStartAfter(opContext.rows, seenLine, opContext);
+  const context = laterStart ? { ...opContext, at: laterStart.at } : opContext;
+
   const line = requireLineOfEvent(context, removal);
-  const { note = '', seenHave: have = 0 } = removal.details;
-  insertEntry(context, line, { action: 'restore', target: removal.amount, have });
-  if (line.note === '' && note !== '') editFields(context, 'materialLines', line.id, { note });
+  const { amount: target, details } = removal;
+  const { note = '', seenHave: have = 0 } = details;
+  const needsTarget = line.removed && line.target !== target && !isLatestRemoval(context, removal);
+  insertEntry(context, line, { action: 'restore', target, have });
+  if (needsTarget) insertEntry(context, line, { action: 'setTarget', target });
+  addNote(context, line, note);
 }
 
 function restoreTarget(context: OpContext, event: ActivityEvent, target: number): void {
@@ -36,7 +51,7 @@ function restoreTask(context: OpContext, taskId: string | null): void {
   requireLineLimit(context.rows, task.listId);
 }
 
-/** It reads only the event, so it also works where a first share or a backup dropped the history. */
+/** It needs only the event, so it also works where a first share or a backup dropped the history. */
 export function restoreEvent(context: OpContext, { eventId }: OpArgs<'restore'>): void {
   const { rows } = context;
   const event = requireRow(rows, 'activityEvents', eventId);

@@ -14,7 +14,7 @@ import type { RowSource } from './row-source.ts';
 import type { WorkingSet } from './working-set.ts';
 
 /** Replays each item's history to its end, and stores the entries whose results have changed. */
-function settleHistories(rows: WorkingSet): void {
+export function settleHistories(rows: WorkingSet): void {
   for (const [itemId, history] of rows.histories) {
     for (const entry of history.listEntries()) {
       const storedEntry = requireRow(rows, 'counterEntries', entry.id);

@@ -1,12 +1,15 @@
 import { OpRefusedError } from '../ops/outcome.ts';
 import type { OpArgs } from '../ops/schemas.ts';
+import type { ActivityEvent } from '../rows/event-schema.ts';
+import type { FieldEdit } from '../rows/history-schemas.ts';
 import { getCompletionEventId } from '../rows/ids.ts';
 import type { TaskLine } from '../rows/schemas.ts';
 import { requireList, requireRow, type OpContext } from './context.ts';
 import { recordEvent, setEventFlag } from './events.ts';
-import { editFields, findLatestEdit } from './field-edits.ts';
+import { editFields, getFieldHistory } from './field-edits.ts';
 import { allocateLineOrder } from './lists.ts';
 import { requireLineLimit } from './row-counts.ts';
+import type { WorkingSet } from './working-set.ts';
 
 function describeTask({ listId, id, title }: TaskLine) {
   return { listId, taskId: id, taskTitle: title };
@@ -38,17 +41,49 @@ export function createTask(
   updateTask(context, { listId, taskId, removed: false });
 }
 
-/** Credits the task to the op of `context`. */
-function recordCompletion(context: OpContext, task: TaskLine): void {
-  const doneEventId = getCompletionEventId(context.opId);
-  recordEvent(context, { id: doneEventId, type: 'taskDone', ...describeTask(task) });
-  const completion = { doneBy: context.actorId, doneAt: context.at, doneEventId };
-  context.rows.putRow('taskLines', { ...task, ...completion });
+/** The task's `doneEventId` from before its recorded history. */
+export function getInitialDoneEventId(rows: WorkingSet, taskId: string): string | undefined {
+  const { initialValue } = getFieldHistory(rows, taskId, 'doneEventId');
+  return typeof initialValue === 'string' ? initialValue : undefined;
 }
 
-function clearCompletion({ rows }: OpContext, task: TaskLine): void {
-  setEventFlag(rows, task.doneEventId, 'undone', true);
-  rows.putRow('taskLines', { ...task, doneBy: null, doneAt: null });
+/** The tick that made a done task done. Undefined if it was done before its recorded history. */
+function findCompletingEdit({ rows }: OpContext, taskId: string): FieldEdit | undefined {
+  const { initialValue, edits } = getFieldHistory(rows, taskId, 'done');
+  const untickIndex = edits.map((edit) => edit.newValues.done).lastIndexOf(false);
+  return untickIndex === -1 && initialValue ? undefined : edits[untickIndex + 1];
+}
+
+/** Returns the `taskDone` event of a done task, which it creates or shows again. */
+function showCompletionEvent(context: OpContext, task: TaskLine): ActivityEvent | undefined {
+  const { rows } = context;
+  const edit = findCompletingEdit(context, task.id);
+  if (!edit) return setEventFlag(rows, getInitialDoneEventId(rows, task.id), 'undone', false);
+
+  const { opId, memberId: actorId, at, seq } = edit;
+  const id = getCompletionEventId(opId);
+  if (id !== task.doneEventId) {
+    const change = opId === context.opId ? context.change : undefined;
+    const tickContext = { ...context, opId, actorId, at, seq, change };
+    recordEvent(tickContext, { id, type: 'taskDone', ...describeTask(task) });
+  }
+  return setEventFlag(rows, id, 'undone', false);
+}
+
+/** Credits the member who did the task, after an edit of `done` was made or undone. */
+export function updateCompletion(context: OpContext, { id, doneEventId }: TaskLine): void {
+  const { rows } = context;
+  const task = { ...requireRow(rows, 'taskLines', id), doneEventId };
+  setEventFlag(rows, doneEventId, 'undone', true);
+  if (!task.done) return rows.putRow('taskLines', { ...task, doneBy: null, doneAt: null });
+
+  const event = showCompletionEvent(context, task);
+  const credit = event && {
+    doneBy: event.memberId,
+    doneAt: event.createdAt,
+    doneEventId: event.id,
+  };
+  rows.putRow('taskLines', { ...task, ...credit });
 }
 
 export function updateTask(context: OpContext, args: OpArgs<'task.update'>): void {
@@ -57,32 +92,14 @@ export function updateTask(context: OpContext, args: OpArgs<'task.update'>): voi
   const before = requireRow(context.rows, 'taskLines', taskId);
   if (before.listId !== listId) throw new OpRefusedError('GONE');
 
-  const task = editFields(context, 'taskLines', taskId, { title, note, order, done, removed });
+  // Written unchanged, so that the edit records it: see `getInitialDoneEventId`.
+  const doneEventId = done === undefined ? undefined : before.doneEventId;
+  const changes = { title, note, order, done, doneEventId, removed };
+  const task = editFields(context, 'taskLines', taskId, changes);
   if (task.removed !== before.removed) {
     if (!task.removed) requireLineLimit(context.rows, listId);
     const type = task.removed ? 'taskRemoved' : 'taskAdded';
     recordEvent(context, { type, ...describeTask(task) });
   }
-  if (task.done && !before.done) recordCompletion(context, task);
-  else if (!task.done && before.done) clearCompletion(context, task);
-}
-
-/** Corrects who is credited with the task, after an edit of the op `undoneOpId` was undone. */
-export function reviseCompletion(context: OpContext, taskId: string, undoneOpId: string): void {
-  const { rows } = context;
-  const task = requireRow(rows, 'taskLines', taskId);
-  const isCredited = task.doneBy !== null && task.doneEventId !== getCompletionEventId(undoneOpId);
-  if (task.done && isCredited) return;
-  clearCompletion(context, task);
-  if (!task.done) return;
-
-  const edit = findLatestEdit(rows, taskId, 'done');
-  if (edit?.newValues.done) {
-    const { opId, memberId: actorId, at, seq } = edit;
-    recordCompletion({ ...context, opId, actorId, at, seq, change: undefined }, task);
-    return;
-  }
-  // The task was done before its recorded history began.
-  const event = setEventFlag(rows, task.doneEventId, 'undone', false);
-  if (event) rows.putRow('taskLines', { ...task, doneBy: event.memberId, doneAt: event.createdAt });
+  if (done !== undefined) updateCompletion(context, before);
 }

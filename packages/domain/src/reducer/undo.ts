@@ -1,6 +1,4 @@
-import { findOwnEffect } from '../counters/entry-results.ts';
-import { comparePositions } from '../counters/item-history.ts';
-import { OpRefusedError } from '../ops/outcome.ts';
+import { OpRefusedError, type OpNotice } from '../ops/outcome.ts';
 import type { OpArgs } from '../ops/schemas.ts';
 import type { ActivityEvent } from '../rows/event-schema.ts';
 import type { CounterEntry, FieldEdit } from '../rows/history-schemas.ts';
@@ -8,23 +6,21 @@ import { requireRow, type OpContext } from './context.ts';
 import { undoEntry } from './entries.ts';
 import { setEventFlag } from './events.ts';
 import { undoFieldEdit } from './field-edits.ts';
+import { findLineStartAfter } from './later-entries.ts';
 import { restoreLine } from './restore.ts';
 import { requireLineLimit } from './row-counts.ts';
-import { reviseCompletion } from './tasks.ts';
+import { updateCompletion } from './tasks.ts';
+import { hasUndoConflict } from './undo-conflicts.ts';
 
 function isRequestedAgain({ rows }: OpContext, removal: CounterEntry): boolean {
-  const isLaterRequest = (entry: CounterEntry) =>
-    entry.listId === removal.listId &&
-    comparePositions(entry, removal) > 0 &&
-    ['add', 'put', 'move'].includes(entry.change.action) &&
-    findOwnEffect(entry)?.togglesRemoved;
-  return rows.getHistory(removal.itemId).listEntries().some(isLaterRequest);
+  const start = findLineStartAfter(rows, removal, removal);
+  return start !== undefined && start.change.action !== 'restore';
 }
 
 function undoEntryOfOp(context: OpContext, entry: CounterEntry, event?: ActivityEvent): void {
   // Without the removal, a later request for the same item would add to the old target.
-  if (event && entry.change.action === 'remove' && isRequestedAgain(context, entry)) {
-    if (!event.restored && !event.undone) restoreLine(context, event);
+  if (event?.type === 'lineRemoved' && isRequestedAgain(context, entry)) {
+    if (!event.restored) restoreLine(context, event);
   } else {
     undoEntry(context, entry);
   }
@@ -32,33 +28,31 @@ function undoEntryOfOp(context: OpContext, entry: CounterEntry, event?: Activity
 
 function undoEditOfOp(context: OpContext, edit: FieldEdit): void {
   const { rows } = context;
+  const task = edit.rowTable === 'taskLines' && requireRow(rows, 'taskLines', edit.rowId);
   undoFieldEdit(rows, edit);
-  if (edit.rowTable !== 'taskLines') return;
-  if ('done' in edit.newValues) reviseCompletion(context, edit.rowId, edit.opId);
-  if (edit.newValues.removed) {
-    requireLineLimit(rows, requireRow(rows, 'taskLines', edit.rowId).listId);
-  }
+  if (!task) return;
+  if ('done' in edit.newValues) updateCompletion(context, task);
+  if (edit.newValues.removed) requireLineLimit(rows, task.listId);
 }
 
-export function undoOp(context: OpContext, { opId }: OpArgs<'undo'>): void {
+export function undoOp(context: OpContext, { opId }: OpArgs<'undo'>): OpNotice | undefined {
   const { rows, actorId } = context;
   const entries = rows.findRows('counterEntries', 'opId', opId);
   const edits = rows.findRows('fieldEdits', 'opId', opId);
-  const authorId = (entries[0] ?? edits[0])?.memberId;
-  if (authorId === undefined) throw new OpRefusedError('GONE');
-  if (authorId !== actorId) throw new OpRefusedError('FORBIDDEN');
+  const historyRow = entries[0] ?? edits[0];
+  if (!historyRow) throw new OpRefusedError('GONE');
+  if (historyRow.memberId !== actorId) throw new OpRefusedError('FORBIDDEN');
 
   const event = rows.getRow('activityEvents', opId);
-  // Another member has added lines to the new list, and these must stay.
-  if (event?.type === 'listCreated' && requireRow(rows, 'lists', event.listId).lineCount > 0)
-    return;
+  if (historyRow.undone || event?.undone) return undefined;
+  if (hasUndoConflict(rows, entries, event)) return 'UNDO_CONFLICT';
 
   // A removal is undone last, so that undoing a replacement fits in a full list.
   const isRemoval = ({ change }: CounterEntry) => change.action === 'remove';
   entries.sort((left, right) => Number(isRemoval(left)) - Number(isRemoval(right)));
-  for (const entry of entries) if (!entry.undone) undoEntryOfOp(context, entry, event);
-  for (const edit of edits) if (!edit.undone) undoEditOfOp(context, edit);
-  if (!event || event.undone) return;
-  setEventFlag(rows, event.id, 'undone', true);
-  setEventFlag(rows, event.details.restoredEventId, 'restored', false);
+  for (const entry of entries) undoEntryOfOp(context, entry, event);
+  for (const edit of edits) undoEditOfOp(context, edit);
+  setEventFlag(rows, event?.id, 'undone', true);
+  setEventFlag(rows, event?.details.restoredEventId, 'restored', false);
+  return undefined;
 }

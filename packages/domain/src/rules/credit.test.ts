@@ -50,3 +50,21 @@ test('a job fills with what its own member logs after it was assigned', async ()
   await world.apply('line.collect', { amount: 30 }, BY_B);
   expect(getJobProgress(world.listOpenJobs()[0], world.listRows('activityEvents'))).toBe(12);
 });
+
+test("a correction on a restored line comes off the typo's author", async () => {
+  const world = await createTestWorldWithLine(1000, 20);
+  await world.apply('line.collect', { amount: 640 }, BY_B);
+  const { opId: eventId } = await world.apply('line.remove', {});
+  await world.apply('restore', { eventId });
+  await world.apply('line.setHave', { have: 20, mode: 'total' });
+  expect(getGathered(world)).toEqual([20, 0]);
+});
+
+test("a correction on a moved line comes off the typo's author", async () => {
+  const world = await createTestWorldWithLine(1000, 20);
+  const listId = await world.addList(5);
+  await world.apply('line.collect', { amount: 640 }, BY_B);
+  await world.apply('line.move', { newListId: listId });
+  await world.apply('line.setHave', { listId, have: 20, mode: 'total' });
+  expect(getGathered(world)).toEqual([20, 0]);
+});

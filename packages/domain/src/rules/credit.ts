@@ -4,6 +4,8 @@ import { compareActivityEvents } from './activity.ts';
 
 export type CreditEvent = Pick<
   ActivityEvent,
+  | 'type'
+  | 'details'
   | 'listId'
   | 'itemId'
   | 'isStock'
@@ -34,7 +36,7 @@ function subtractFromRises(rises: CreditEvent[], amount: number): void {
 /**
  * Returns the events that count, with the credit that is left of each: a Total held or Missing that
  * lowers a line comes off that line's latest entries, whoever made them. For each of its events,
- * `events` must hold the later ones of the same line.
+ * `events` must hold the later ones of the same item.
  */
 export function getCredits(events: readonly CreditEvent[]): CreditEvent[] {
   const credits = events
@@ -43,11 +45,21 @@ export function getCredits(events: readonly CreditEvent[]): CreditEvent[] {
     .sort(compareActivityEvents)
     .reverse();
   const risesByLine = new Map<string, CreditEvent[]>();
-  for (const credit of credits) {
-    if (credit.isStock) continue;
-    const lineKey = `${credit.listId} ${credit.itemId}`;
+  const getRises = (listId: string | null, itemId: string | null) => {
+    const lineKey = `${listId} ${itemId}`;
     const rises = risesByLine.get(lineKey) ?? [];
     risesByLine.set(lineKey, rises);
+    return rises;
+  };
+  for (const credit of credits) {
+    // The items of a restored or moved line still belong to the entries that brought them.
+    if (credit.isStock || credit.type === 'restored') continue;
+    const rises = getRises(credit.listId, credit.itemId);
+    const { sourceListId } = credit.details;
+    if (sourceListId && credit.delta > 0) {
+      for (const rise of getRises(sourceListId, credit.itemId).splice(0)) rises.push(rise);
+      continue;
+    }
     const isRecount = credit.mode === 'total' || credit.mode === 'missing';
     if (credit.delta > 0) rises.push(credit);
     else if (isRecount) subtractFromRises(rises, -credit.delta);

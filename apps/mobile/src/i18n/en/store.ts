@@ -33,6 +33,7 @@ export const store = {
       'A friend used those spare items first, so {{count, number}} lines got fewer.',
     GAME_CONFLICT:
       'Your change of mods or game version did not fit a friend’s. Check the world’s settings.',
+    UNDO_CONFLICT: 'A friend has changed that since, so not all of it could be undone.',
     gameVersionChanged: '“{{name}}” is now on game version {{gameVersion}}.',
     loggedLineRemoved:
       'A friend removed a line of “{{name}}” before seeing your amount. You can restore it in Activity.',

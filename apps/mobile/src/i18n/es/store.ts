@@ -36,6 +36,7 @@ export const store: Translation<typeof english> = {
       'Un amigo usó antes esos sobrantes, así que {{count, number}} líneas recibieron menos.',
     GAME_CONFLICT:
       'Tu cambio de mods o de versión no encajaba con el de un amigo. Revisa los ajustes del mundo.',
+    UNDO_CONFLICT: 'Un amigo lo cambió después, así que no se pudo deshacer todo.',
     gameVersionChanged: '«{{name}}» usa ahora la versión {{gameVersion}} del juego.',
     loggedLineRemoved:
       'Un amigo quitó una línea de «{{name}}» antes de ver tu cantidad. Puedes restaurarla en Actividad.',
