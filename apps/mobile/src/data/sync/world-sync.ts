@@ -1,5 +1,6 @@
 import {
   takeOpBatch,
+  WIRE_LIMITS,
   type SnapshotChunk,
   type SyncRequest,
   type SyncResponse,
@@ -17,8 +18,6 @@ import { pruneAcknowledgedOps, queryOutbox } from './replica/outbox.ts';
 import { FullPull, resetReplica } from './replica/recovery.ts';
 import { SyncApiError } from './sync-api.ts';
 
-/** Below the server's limit, because a tap waits while a response is being stored. */
-const OPS_PER_EXCHANGE = 250;
 const PRUNE_INTERVAL_MS = 24 * 60 * 60 * 1000;
 
 /** Returns null for a failure that is worth a retry. */
@@ -99,7 +98,7 @@ export class WorldSync {
   private async exchangeOrRecover(replica: Replica): Promise<boolean> {
     const entries = replica.isDownloading
       ? []
-      : await this.queryPendingEntries(replica, OPS_PER_EXCHANGE);
+      : await this.queryPendingEntries(replica, WIRE_LIMITS.opsPerExchange);
     try {
       const response = await this.exchangeOrPull(replica, entries);
       if (response.hasMore || (await this.queryPendingEntries(replica, 1)).length > 0) return true;
