@@ -1,6 +1,7 @@
 import type { Player } from './player.ts';
 import { ignoreExpectedFailure, type Scenario } from './scenario.ts';
 import { DAY_MS, MINUTE_MS, YEAR_MS } from './scheduler.ts';
+import { SERVER_VERSIONS } from './server-faults.ts';
 
 export const CLOCK_ERRORS_MS = [0, 0, 3_000, -3_000, 10 * MINUTE_MS, -DAY_MS, YEAR_MS, -YEAR_MS];
 
@@ -11,8 +12,8 @@ function startRequest(player: Player, request: Promise<unknown>): void {
   request.catch((error: unknown) => player.device.reportedFailures.push(error));
 }
 
-export function findOwner({ players, ownerships }: Scenario): Player | undefined {
-  return players.find(({ device }) => device.getAccountId() === ownerships.at(-1)?.ownerId);
+export function findOwner({ players, memberships }: Scenario): Player | undefined {
+  return players.find(({ device }) => device.getAccountId() === memberships.at(-1)?.ownerId);
 }
 
 async function joinByInvite(scenario: Scenario, { device }: Player): Promise<void> {
@@ -21,14 +22,14 @@ async function joinByInvite(scenario: Scenario, { device }: Player): Promise<voi
 }
 
 function createBackup(scenario: Scenario): void {
-  const { sandbox, worldId, ownerships } = scenario;
+  const { sandbox, worldId, memberships } = scenario;
   const backup = sandbox.backend.createBackup();
   scenario.restoreBackup = () => {
     for (const { opId, outcome } of sandbox.backend.getOpLog(worldId)) {
       scenario.discardedStatuses.set(opId, outcome.status);
     }
     sandbox.backend.restoreBackup(backup);
-    scenario.ownerships = ownerships;
+    scenario.memberships = memberships;
     sandbox.countEvent('restore');
   };
 }
@@ -64,6 +65,10 @@ const ACTIONS = {
   leaveWorld: ({ worldId }, player) =>
     startRequest(player, player.device.engine.worlds.leaveWorld(worldId)),
   joinWorld: (scenario, player) => startRequest(player, joinByInvite(scenario, player)),
+  changeServerVersion({ sandbox }) {
+    const isSame = sandbox.serverVersion === 'same';
+    sandbox.serverVersion = isSame ? sandbox.random.pickItem(SERVER_VERSIONS) : 'same';
+  },
   createBackup,
   restoreBackup: (scenario) => scenario.restoreBackup?.(),
 } satisfies Record<string, Action>;
@@ -80,6 +85,7 @@ const ACTION_WEIGHTS: Record<keyof typeof ACTIONS, number> = {
   removeMember: 1,
   leaveWorld: 1,
   joinWorld: 4,
+  changeServerVersion: 8,
   createBackup: 5,
   restoreBackup: 5,
 };

@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { getOpListId, mapTables, type RowSet } from '@village-planner/domain';
+import type { WorldModel } from './model/world-model.ts';
 import { MAX_LATENCY_MS } from './network-link.ts';
 import type { Player } from './player.ts';
 import { isExpectedFailure, type Scenario } from './scenario.ts';
+import { checkServerAgainstModel } from './server-checks.ts';
 
 function sortRowsById(rows: RowSet): RowSet {
   return mapTables((table) =>
@@ -26,14 +28,16 @@ function checkResentOps({ sandbox, worldId, dispatchedOps, discardedStatuses }: 
   }
 }
 
-function checkOpsArrived(scenario: Scenario, player: Player): void {
+function checkOpsArrived(scenario: Scenario, player: Player, model: WorldModel): void {
   const { sandbox, worldId } = scenario;
   const serverTimes = new Map(sandbox.backend.getOpLog(worldId).map(({ opId, at }) => [opId, at]));
   const unsentEntries = player.device
     .readTable('outbox')
     .filter(({ status }) => status !== 'acknowledged');
-  for (const { op, status } of unsentEntries) {
+  for (const { op, status, accountId: actorId } of unsentEntries) {
     assert.equal(status, 'blocked', `Op ${op.id} is still pending.`);
+    const outcome = model.applyOp({ ...op, actorId }, { ownerId: actorId, memberIds: [actorId] });
+    assert.equal(outcome, 'GONE', `Op ${op.id} need not be blocked.`);
     sandbox.countEvent('blockedOp');
   }
 
@@ -53,9 +57,7 @@ function checkOpsArrived(scenario: Scenario, player: Player): void {
 /** Checks a run after the faults have ended and every device has had time to sync. */
 export function checkFinalState(scenario: Scenario): void {
   const { sandbox, worldId } = scenario;
-  for (const { outcome } of sandbox.backend.getOpLog(worldId)) {
-    sandbox.countEvent(`outcome ${outcome.status === 'refused' ? outcome.reason : outcome.status}`);
-  }
+  const model = checkServerAgainstModel(scenario);
   checkResentOps(scenario);
   const serverRows = sortRowsById(sandbox.backend.getRows(worldId));
   const isWorldDeleted = serverRows.worlds.some(({ deleted }) => deleted);
@@ -70,7 +72,7 @@ export function checkFinalState(scenario: Scenario): void {
     );
     if (isMember && !isWorldDeleted) {
       assert.deepEqual(device.readWorld(worldId), serverRows);
-      checkOpsArrived(scenario, player);
+      checkOpsArrived(scenario, player, model);
       sandbox.countEvent('comparedDevice');
     } else {
       assert.deepEqual(Object.values(device.readWorld(worldId)).flat(), []);

@@ -6,7 +6,10 @@ import { decodeRow } from '@village-planner/mobile/src/data/store/database/colum
 import { HISTORY_LAYOUTS } from '@village-planner/mobile/src/data/store/database/history-layouts.ts';
 import { MODEL_CLASSES } from '@village-planner/mobile/src/data/store/database/models.ts';
 import type { SqlConnection } from '@village-planner/mobile/src/data/store/database/sql-connection.ts';
-import { dispatchOps } from '@village-planner/mobile/src/data/store/dispatch.ts';
+import {
+  dispatchOps,
+  type DispatchOptions,
+} from '@village-planner/mobile/src/data/store/dispatch.ts';
 import type {
   StoredRow,
   StoredTable,
@@ -117,8 +120,12 @@ export class Device {
     this.events.emit('connectivity', isOnline);
   }
 
-  dispatchOps(worldId: string, inputs: readonly OpInput[]): Promise<Op[]> {
-    return dispatchOps(this.store, worldId, inputs);
+  dispatchOps(
+    worldId: string,
+    inputs: readonly OpInput[],
+    options?: DispatchOptions,
+  ): Promise<Op[]> {
+    return dispatchOps(this.store, worldId, inputs, options);
   }
 
   /** Reads SQLite directly, so that WatermelonDB's records cannot hide what a restart would show. */

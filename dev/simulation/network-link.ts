@@ -1,5 +1,6 @@
 import { SyncApiError, type SyncApi } from '@village-planner/mobile/src/data/sync/sync-api.ts';
 import type { Sandbox } from './sandbox.ts';
+import { createFaultyApi } from './server-faults.ts';
 
 export const MAX_LATENCY_MS = 10_000;
 const USUAL_LATENCY_MS = 200;
@@ -27,9 +28,9 @@ export class NetworkLink {
     const methods = (Object.keys(api) as (keyof SyncApi)[]).map((name) => [
       name,
       (...args: unknown[]) =>
-        this.transmitRequest(() => (api[name] as ApiMethod)(...args)).finally(() =>
-          signal.aborted ? new Promise(() => undefined) : undefined,
-        ),
+        this.transmitRequest(() =>
+          (createFaultyApi(this.sandbox)[name] as ApiMethod)(...args),
+        ).finally(() => (signal.aborted ? new Promise(() => undefined) : undefined)),
     ]);
     return { ...(Object.fromEntries(methods) as SyncApi), openLiveConnection: this.openSocket };
   }

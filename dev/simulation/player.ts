@@ -21,6 +21,8 @@ export class Player {
   expectedTally: number | null = 0;
   /** The ops that the device has queued since it last received the world. */
   queuedOps: Op[] = [];
+  /** The ops of each random edit that can be undone. */
+  undoStack: Op[][] = [];
   readonly violations: string[] = [];
   private readonly sandbox: Sandbox;
   private readonly worldId: string;
@@ -71,5 +73,6 @@ export class Player {
     }
     this.expectedTally = null;
     this.queuedOps = [];
+    this.undoStack = [];
   }
 }

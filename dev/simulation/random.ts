@@ -36,6 +36,16 @@ export class Random {
     return item;
   }
 
+  pickOptionalItem<Item>(items: readonly Item[]): Item | undefined {
+    return items.length > 0 ? this.pickItem(items) : undefined;
+  }
+
+  /** Returns about half of the fields. */
+  pickFields<Fields extends object>(fields: Fields): Partial<Fields> {
+    const entries = Object.entries(fields).filter(() => this.getBoolean());
+    return Object.fromEntries(entries) as Partial<Fields>;
+  }
+
   pickWeightedKey<Key extends string>(weights: Record<Key, number>): Key {
     const keys = Object.keys(weights) as Key[];
     return this.pickItem(keys.flatMap((key) => Array<Key>(weights[key]).fill(key)));

@@ -1,14 +1,16 @@
 import type { OpInput } from '@village-planner/domain';
 import { CLOCK_ERRORS_MS, findOwner, runRandomAction } from './actions.ts';
 import { checkFinalState } from './checks.ts';
+import { MergeRun } from './merge-run.ts';
+import { CREATE_WORLD_OP } from './random-edits.ts';
 import type { EventCounts } from './sandbox.ts';
 import { ignoreExpectedFailure, Scenario } from './scenario.ts';
 import { MINUTE_MS } from './scheduler.ts';
 
 const ACTION_COUNT = 50;
 const MAX_ATTEMPT_COUNT = 100;
-/** More than two exchanges and one page can carry. */
-const BURST_TAP_COUNT = 520;
+/** Leaves more ops after one exchange than a device replays, and fills more than one page. */
+const BURST_TAP_COUNT = 760;
 
 /** Repeats `sendRequest` as a player would, until it gets through the faults. */
 async function retryRequest<Result>(
@@ -28,16 +30,7 @@ async function retryRequest<Result>(
 async function createLocalWorld(scenario: Scenario): Promise<void> {
   const { founder, players, tallyListId: listId } = scenario;
   await scenario.dispatchOps(founder, [
-    {
-      kind: 'world.create',
-      args: {
-        name: 'Survival',
-        icon: 'minecraft:grass_block',
-        theme: 'plains',
-        enabledPacks: ['minecraft'],
-        gameVersion: '1.21.1',
-      },
-    },
+    CREATE_WORLD_OP,
     { kind: 'list.create', args: { listId, kind: 'materials', name: 'Tallies' } },
     ...players.map(({ tallyItemId: itemId }): OpInput => ({
       kind: 'line.add',
@@ -46,6 +39,7 @@ async function createLocalWorld(scenario: Scenario): Promise<void> {
   ]);
   for (let index = 0; index < 8; index++) await scenario.makeRandomEdit(founder);
   scenario.localOps = founder.queuedOps.splice(0);
+  founder.undoStack = [];
 }
 
 async function shareWhileEditing(scenario: Scenario): Promise<void> {
@@ -65,15 +59,15 @@ async function shareWhileEditing(scenario: Scenario): Promise<void> {
   await retryRequest(scenario, shareWorld);
 }
 
-/** The model must know who owned the world when each op arrived. Only leaving changes that. */
-function trackOwnership(scenario: Scenario): void {
-  const { backend } = scenario.sandbox;
-  const leaveWorld = backend.api.leaveWorld.bind(backend.api);
-  backend.api.leaveWorld = async (accessToken, worldId) => {
-    await leaveWorld(accessToken, worldId);
-    scenario.recordOwner(backend.getOpLog(worldId).length);
-  };
-  scenario.recordOwner(0);
+/** The model must know the owner and the members at the arrival of each op. */
+function trackMembership(scenario: Scenario): void {
+  const { api } = scenario.sandbox.backend;
+  const originalApi = { ...api };
+  const recordMembership = () => scenario.recordMembership();
+  api.leaveWorld = (...args) => originalApi.leaveWorld(...args).finally(recordMembership);
+  api.removeMember = (...args) => originalApi.removeMember(...args).finally(recordMembership);
+  api.redeemInvite = (...args) => originalApi.redeemInvite(...args).finally(recordMembership);
+  recordMembership();
 }
 
 /** One device of each account redeems the invite. Its other devices must find the world unaided. */
@@ -112,6 +106,7 @@ async function runRandomActions(scenario: Scenario): Promise<void> {
 /** Ends the faults, and waits for a whole poll interval in which nothing changes on the server. */
 async function waitUntilQuiescent({ sandbox, players, worldId }: Scenario): Promise<void> {
   sandbox.faultRate = 0;
+  sandbox.serverVersion = 'same';
   for (const { device } of players) {
     device.setOnline(true);
     device.events.emit('foreground', true);
@@ -136,6 +131,7 @@ async function waitUntilQuiescent({ sandbox, players, worldId }: Scenario): Prom
 export async function runSeed(seed: number): Promise<EventCounts> {
   const scenario = new Scenario(seed);
   try {
+    await new MergeRun(seed).runEdits();
     for (const { device, accountName } of scenario.players) {
       device.clockErrorMs = scenario.sandbox.random.pickItem(CLOCK_ERRORS_MS);
       await device.launchApp();
@@ -143,7 +139,7 @@ export async function runSeed(seed: number): Promise<EventCounts> {
     }
     await createLocalWorld(scenario);
     await shareWhileEditing(scenario);
-    trackOwnership(scenario);
+    trackMembership(scenario);
     await joinWorld(scenario);
     await runRandomActions(scenario);
     await waitUntilQuiescent(scenario);

@@ -1,6 +1,7 @@
 import { createMemoryBackend } from '../server/memory-backend.ts';
 import { Random } from './random.ts';
 import { Scheduler } from './scheduler.ts';
+import type { ServerVersion } from './server-faults.ts';
 
 /** How often each named event happened. */
 export type EventCounts = Record<string, number>;
@@ -13,6 +14,7 @@ export class Sandbox {
   readonly eventCounts: EventCounts = {};
   /** The probability of each kind of network fault. With 0 there is no storage fault either. */
   faultRate = 0;
+  serverVersion: ServerVersion = 'same';
 
   constructor(seed: number) {
     this.random = new Random(seed);

@@ -1,5 +1,5 @@
 import {
-  getOpListId,
+  LOCAL_MEMBER_ID,
   OpRefusedError,
   type Op,
   type OpInput,
@@ -7,8 +7,9 @@ import {
 } from '@village-planner/domain';
 import { SyncApiError } from '@village-planner/mobile/src/data/sync/sync-api.ts';
 import { SimulatedStorageError } from './device.ts';
+import type { Membership } from './model/context.ts';
 import { Player } from './player.ts';
-import { createRandomOp } from './random-ops.ts';
+import { createRandomEdit } from './random-edits.ts';
 import { Sandbox } from './sandbox.ts';
 
 const MIN_DEVICE_COUNT = 2;
@@ -39,8 +40,8 @@ export class Scenario {
   readonly dispatchedOps = new Map<string, { op: Op; trueTime: number }>();
   /** Players whose clock error the server could not have measured before each of their ops. */
   readonly unsteadyPlayers = new Set<Player>();
-  /** Each owner, and how many ops the server had when they became the owner. */
-  ownerships: { ownerId: string | null | undefined; opCount: number }[] = [];
+  /** The members after each change, and how many ops the server had by then. */
+  memberships: (Membership & { opCount: number })[] = [];
   /** Each op's latest status in the histories that restores have discarded. */
   readonly discardedStatuses = new Map<string, OpOutcome['status']>();
   restoreBackup: (() => void) | undefined;
@@ -64,27 +65,36 @@ export class Scenario {
     }
   }
 
-  /** Resolves with false if the device refused the ops or failed to store them. */
-  async dispatchOps(player: Player, inputs: readonly OpInput[]): Promise<boolean> {
-    const ops = await player.device.dispatchOps(this.worldId, inputs).catch(ignoreExpectedFailure);
+  /** Resolves with no ops if the device refused them or failed to store them. */
+  async dispatchOps(
+    player: Player,
+    inputs: readonly OpInput[],
+    changeKind?: Lowercase<string>,
+  ): Promise<Op[]> {
+    const ops = await player.device
+      .dispatchOps(this.worldId, inputs, { changeKind })
+      .catch(ignoreExpectedFailure);
     for (const op of ops ?? []) {
       this.sandbox.countEvent(`op ${op.kind}`);
       this.dispatchedOps.set(op.id, { op, trueTime: this.sandbox.scheduler.getTime() });
       player.queuedOps.push(op);
     }
-    return ops !== undefined;
+    return ops ?? [];
   }
 
   async makeRandomEdit(player: Player): Promise<void> {
     if (!player.canSeeWorld()) return;
-    const op = createRandomOp({
+    const { device, undoStack } = player;
+    const replica = device.readTable('replicas').find(({ id }) => id === this.worldId);
+    const { kind, inputs } = createRandomEdit({
       random: this.sandbox.random,
-      device: player.device,
-      worldId: this.worldId,
+      rows: device.readWorld(this.worldId),
+      selfId: replica?.accountId ?? LOCAL_MEMBER_ID,
       reservedListId: this.tallyListId,
-      previousOps: player.queuedOps.filter((op) => getOpListId(op) !== this.tallyListId),
+      undoStack,
     });
-    if (op) await this.dispatchOps(player, [op]);
+    const ops = await this.dispatchOps(player, inputs, kind);
+    if (ops.length > 0 && kind !== 'undo') undoStack.push(ops);
   }
 
   async tapTally(player: Player, tapCount: number): Promise<void> {
@@ -93,11 +103,17 @@ export class Scenario {
     const args = { listId: this.tallyListId, itemId: player.tallyItemId, amount: 16 };
     const taps = Array<OpInput>(tapCount).fill({ kind: 'line.collect', args });
     player.expectedTally = previousTally + tapCount * args.amount;
-    if (!(await this.dispatchOps(player, taps))) player.expectedTally = previousTally;
+    if ((await this.dispatchOps(player, taps)).length === 0) player.expectedTally = previousTally;
   }
 
-  recordOwner(opCount: number): void {
-    const [world] = this.sandbox.backend.getRows(this.worldId).worlds;
-    this.ownerships = [...this.ownerships, { ownerId: world?.ownerId, opCount }];
+  recordMembership(): void {
+    const { backend } = this.sandbox;
+    const { worlds, members } = backend.getRows(this.worldId);
+    const membership = {
+      ownerId: worlds[0]?.ownerId,
+      memberIds: members.filter(({ leftAt }) => leftAt === null).map(({ userId }) => userId),
+      opCount: this.memberships.length === 0 ? 0 : backend.getOpLog(this.worldId).length,
+    };
+    this.memberships = [...this.memberships, membership];
   }
 }
