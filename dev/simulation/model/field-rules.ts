@@ -80,8 +80,10 @@ export const FIELD_RULES = {
   'task.create'(context, { listId, taskId, title }) {
     requireInList(context, listId);
     const fields = { title, note: '', done: false, removed: true };
-    context.journal.createEntity(`task ${listId} ${taskId}`, fields);
-    updateTask(context, { listId, taskId, removed: false });
+    const key = `task ${listId} ${taskId}`;
+    context.journal.createEntity(key, fields);
+    context.journal.writeFields(context, key, { removed: false });
+    context.record.hasDependents = () => context.journal.getFields(key).done === true;
   },
   'task.update': updateTask,
   'storage.update'(context, { itemId, note }) {

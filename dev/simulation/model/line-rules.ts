@@ -1,4 +1,11 @@
-import { getLineKey, refuseUnless, requireInList, type Context, type Rules } from './context.ts';
+import {
+  getLineKey,
+  isListDeleted,
+  refuseUnless,
+  requireInList,
+  type Context,
+  type Rules,
+} from './context.ts';
 import type { Counter } from './item-counters.ts';
 import { copyJobs, releaseJobs } from './job-rules.ts';
 import type { LineKey } from './journal.ts';
@@ -108,6 +115,7 @@ export const LINE_RULES = {
   'line.move'(context, args) {
     const newLine = { listId: args.newListId, itemId: args.itemId };
     prepareSuccessor(context, args, newLine);
+    context.record.hasDependents = () => isListDeleted(context, args.listId);
     context.journal.addStep(context, newLine, {
       role: 'request',
       endedListId: args.listId,

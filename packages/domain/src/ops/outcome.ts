@@ -20,7 +20,7 @@ export type RefusalReason = (typeof REFUSAL_REASONS)[number];
 
 /** What the author of an applied op must be told, because it met another member's change. */
 export const OP_NOTICES = [
-  /** The amount is kept on a removed line, and returns if the line is restored or requested. */
+  /** The change is kept on a removed line, and returns if the line is restored. */
   'LINE_REMOVED',
   /** The amount is kept in a deleted list, and returns if the list is restored. */
   'LIST_DELETED',

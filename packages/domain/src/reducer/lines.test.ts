@@ -159,6 +159,7 @@ test.each([
   ['line.take', { amount: 64 }],
   ['line.add', { amount: 20 }],
   ['line.setTarget', { target: 100 }],
+  ['line.update', { note: 'Top chest' }],
 ])('the author of a %s that reaches a removed line late is told', async (kind, args) => {
   const world = await createTestWorldWithLine(72);
   await world.apply('storage.collect', { amount: 64 }, { at: 5 });

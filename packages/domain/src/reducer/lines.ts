@@ -1,5 +1,5 @@
 import { LIMITS } from '../limits.ts';
-import { OpRefusedError } from '../ops/outcome.ts';
+import { OpRefusedError, type OpNotice } from '../ops/outcome.ts';
 import type { OpArgs } from '../ops/schemas.ts';
 import { getLineId } from '../rows/ids.ts';
 import type { MaterialLine } from '../rows/schemas.ts';
@@ -147,7 +147,9 @@ export function moveLine(context: OpContext, args: OpArgs<'line.move'>): void {
   recordEvent(context, { type: 'lineMoved', listId, itemId, amount: oldLine.target, details });
 }
 
-export function updateLine(context: OpContext, args: OpArgs<'line.update'>): void {
-  requireList(context, args.listId);
-  editFields(context, 'materialLines', getLineId(args.listId, args.itemId), { note: args.note });
+export function updateLine(context: OpContext, args: OpArgs<'line.update'>): OpNotice | undefined {
+  const { listId, itemId, note } = args;
+  requireList(context, listId);
+  const line = editFields(context, 'materialLines', getLineId(listId, itemId), { note });
+  return line.removed ? 'LINE_REMOVED' : undefined;
 }

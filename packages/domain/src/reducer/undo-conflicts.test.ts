@@ -8,6 +8,7 @@ import {
 } from '../test-support/test-world.ts';
 
 const TASK_ID = uuidv4();
+const NEW_TASK_ID = uuidv4();
 const EMPTY_LIST_ID = uuidv4();
 const NEW_LIST_ID = uuidv4();
 const REMOVE_TASK = ['task.update', { taskId: TASK_ID, removed: true }];
@@ -30,6 +31,12 @@ test.each([
   ],
   ['a replacement of a line that a friend removed', REPLACE_LINE, ['line.remove', {}]],
   ['a move of a line that a friend removed', MOVE_LINE, ['line.remove', {}]],
+  ['a move out of a list that a friend deleted', MOVE_LINE, ['list.delete', {}]],
+  [
+    'a new task that is done',
+    ['task.create', { taskId: NEW_TASK_ID, title: 'Light the mine' }],
+    ['task.update', { taskId: NEW_TASK_ID, done: true }],
+  ],
   ["a line's removal that a friend repeated", ['line.remove', {}], ['line.remove', {}]],
   ["a task's removal that a friend repeated", REMOVE_TASK, REMOVE_TASK],
   [

@@ -29,7 +29,10 @@ function hasEntryConflict(rows: WorkingSet, entry: CounterEntry): boolean {
   const { itemId, change } = entry;
   const isEnded = (listId: string | null) => isLineEndedAfter(rows, { listId, itemId }, entry);
   if (change.action === 'remove') return isEnded(entry.listId);
-  if (change.action === 'move' && isEnded(change.sourceListId)) return true;
+  if (change.action === 'move') {
+    const { sourceListId } = change;
+    if (isEnded(sourceListId) || requireRow(rows, 'lists', sourceListId).deleted) return true;
+  }
   return isRequest(entry) && (isEnded(entry.listId) || holdsLaterAmounts(rows, entry));
 }
 
@@ -38,6 +41,7 @@ function hasEventConflict(rows: WorkingSet, { id, type, listId, taskId }: Activi
     settleHistories(rows);
     return requireRow(rows, 'lists', listId).lineCount > 0;
   }
+  if (type === 'taskAdded') return requireRow(rows, 'taskLines', taskId).done;
   if (type === 'taskRemoved' && taskId !== null) {
     const { edits } = getFieldHistory(rows, taskId, 'removed');
     return edits.filter((edit) => edit.opId !== id).at(-1)?.newValues.removed === true;
