@@ -92,6 +92,17 @@ test('after rejoining, one of the two worlds is marked as a copy', async () => {
   expect(await fetchCopyKinds(friend)).toEqual(['copy']);
 });
 
+test('rejoining withdraws the notice that the membership has ended', async () => {
+  const { friend, worldId, code, scheduler, waitForSync } = await createSharedWorld();
+  await scheduler.runUntilSettled(friend.engine.worlds.leaveWorld(worldId));
+  expect(friend.readTable('detachNotices')).toHaveLength(1);
+
+  await scheduler.runUntilSettled(friend.engine.worlds.joinWorld(code));
+  await waitForSync();
+
+  expect(friend.readTable('detachNotices')).toEqual([]);
+});
+
 async function createWorldWithOneMember() {
   const world = await createSharedWorld();
   await world.scheduler.runUntilSettled(world.friend.engine.worlds.leaveWorld(world.worldId));

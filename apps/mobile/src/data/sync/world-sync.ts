@@ -12,7 +12,7 @@ import { hasErrorCode } from './errors.ts';
 import { getOpNotices } from './notices.ts';
 import { watchPulledRows } from './pull-notices.ts';
 import { applySyncResponse, type Exchange } from './replica/apply-response.ts';
-import { fetchFallbackCopy, stageFallbackPurge } from './replica/copies.ts';
+import { clearDetachState, fetchFallbackCopy } from './replica/copies.ts';
 import { attachServerWorld, detachWorld, markUploadComplete } from './replica/lifecycle.ts';
 import { pruneAcknowledgedOps, queryOutbox } from './replica/outbox.ts';
 import { FullPull, resetReplica } from './replica/recovery.ts';
@@ -161,8 +161,7 @@ export class WorldSync {
     if (serverTime < this.nextPruneTime) return;
     this.nextPruneTime = serverTime + PRUNE_INTERVAL_MS;
     const { store } = this.environment;
-    const key = { worldId: replica.id, accountId: replica.accountId };
-    await store.write((transaction) => stageFallbackPurge(store, transaction, key));
+    await clearDetachState(store, { worldId: replica.id, accountId: replica.accountId });
     await pruneAcknowledgedOps(store, replica, serverTime);
   }
 

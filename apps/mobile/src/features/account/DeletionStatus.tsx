@@ -32,7 +32,7 @@ export function DeletionStatus({ deletion }: { deletion: ReturnType<typeof useAc
     >
       <NoticeActions
         actions={[
-          { label: t('common:retry'), onPress: () => startDeletion() },
+          { label: t('common:retry'), onPress: deletion.retryDeletion },
           isBeforeRequest && { label: t('common:cancel'), onPress: deletion.clearError },
           isBeforeRequest && { label: t('deletion.force'), onPress: () => setIsConfirming(true) },
         ]}

@@ -10,6 +10,8 @@ export function useAccountDeletion() {
   const { accounts } = useSyncEngine();
   const { runAction, isPending, error, errorMessage, clearError } = useServerAction();
   const [download, setDownload] = useState<{ cancel: () => void }>();
+  const [wasDownloadSkipped, setWasDownloadSkipped] = useState(false);
+  const failedStep = error instanceof AccountDeletionError ? error.step : undefined;
 
   /** `deleteAccount` waits for downloads too, but cannot be cancelled. Resolves false if cancelled. */
   function waitForDownloads(): Promise<boolean> {
@@ -17,13 +19,15 @@ export function useAccountDeletion() {
       setDownload({ cancel: () => resolve(false) });
       accounts.downloadAllWorlds().then(
         () => resolve(true),
-        (cause: unknown) => reject(new AccountDeletionError('download', cause)),
+        // A retry that fails here cannot say that an earlier request had no effect.
+        (cause: unknown) => reject(new AccountDeletionError(failedStep ?? 'download', cause)),
       );
     }).finally(() => setDownload(undefined));
   }
 
   const startDeletion = ({ skipDownload = false } = {}) =>
     runAction(async () => {
+      setWasDownloadSkipped(skipDownload);
       if (!skipDownload && !(await waitForDownloads())) return;
       await accounts.deleteAccount({ skipDownload });
       showToast({ message: t('account.deleted') });
@@ -31,10 +35,11 @@ export function useAccountDeletion() {
 
   return {
     startDeletion,
+    retryDeletion: () => startDeletion({ skipDownload: wasDownloadSkipped }),
     isPending,
     /** Defined until the request is about to be sent. */
     cancelDeletion: download?.cancel,
-    failedStep: error instanceof AccountDeletionError ? error.step : undefined,
+    failedStep,
     errorMessage,
     clearError,
   };

@@ -34,7 +34,7 @@ export async function fetchFallbackCopy(store: Store, { worldId, accountId }: Ac
   return copies.find(({ origin }) => origin.sharedWorldId === worldId);
 }
 
-export async function stageFallbackPurge(
+async function stageFallbackPurge(
   store: Store,
   transaction: Transaction,
   key: AccountWorldKey,
@@ -85,6 +85,20 @@ export async function stageFallbackPromotion(
   if (!copy) return null;
   copyOrigins.stageValue(transaction, copy, { ...copy.origin, kind: 'copy' });
   return copy.worldId;
+}
+
+/** An account that syncs a world again needs no fallback copy of it, nor a notice that it had left. */
+export function clearDetachState(store: Store, key: AccountWorldKey): Promise<void> {
+  return store.write(async (transaction) => {
+    const replica = await store.tables.replicas.fetchRow(key.worldId);
+    if (replica?.accountId !== key.accountId) return;
+    await stageFallbackPurge(store, transaction, key);
+    for (const { worldId, origin } of await fetchCopies(store)) {
+      if (origin.sharedWorldId === key.worldId && origin.accountId === key.accountId) {
+        transaction.deleteRow('detachNotices', worldId);
+      }
+    }
+  });
 }
 
 export function markAccountDeleted(store: Store, accountId: string): Promise<void> {
