@@ -22,7 +22,7 @@ export async function visitGroupViews({
   await checkView('news and jobs', getButton(friend, 'Hand back'));
   await pressButton(friend, 'Enter an amount');
   await checkSheet(friend, 'Stone Bricks');
-  await pressButton(friend, 'All 1');
+  await pressButton(friend, 'All jobs');
   await checkView("a member's page", friend.getByText('0 gathered'));
   await pressButton(friend, 'Copy for chat');
   await getButton(friend, 'Copy').waitFor();

@@ -1,6 +1,7 @@
+import { StyleSheet, View } from 'react-native';
 import type { FeedGroup } from '../../data/store/queries/activity.ts';
 import { joinDetails, useFormatters, useTranslation } from '../../i18n/index.ts';
-import { Row, Text, type RowPosition } from '../../ui/index.ts';
+import { Row, spacing, Text, useWindowMetrics, type RowPosition } from '../../ui/index.ts';
 import { MemberBadge } from '../members/MemberBadge.tsx';
 import { useAppNavigation } from '../navigation/index.ts';
 import { EventIcon } from './EventIcon.tsx';
@@ -8,11 +9,14 @@ import { formatGroupTime } from './feed-rows.ts';
 import { isRestorable, RestoreButton } from './RestoreButton.tsx';
 import { useActivityText } from './use-activity-text.ts';
 
+/** In text-scaled points. In a narrower window, Restore stands under the text. */
+const MIN_SHARED_LINE_WIDTH = 360;
+
 interface ActivityRowProps {
   group: FeedGroup;
   now: number;
   isNew?: boolean;
-  /** For a narrow section without day headings: no icon, and a relative time. */
+  /** For a narrow section without day headings: no icon or list, and a relative time. */
   isCompact?: boolean;
   position?: RowPosition;
   onOpenChange: (group: FeedGroup) => void;
@@ -33,11 +37,17 @@ export function ActivityRow({
   const { event } = group;
   const { worldId, memberId } = event;
   const isBulk = group.bulkCounts !== null;
-  const canRestore = !isBulk && isRestorable(event, list);
+  const restoreButton = !isBulk && isRestorable(event, list) && (
+    <RestoreButton event={event} subject={subject} />
+  );
+  const { width, fontScale } = useWindowMetrics();
+  const isButtonStacked =
+    !!restoreButton && (isCompact || width / fontScale < MIN_SHARED_LINE_WIDTH);
 
   function getPressHandler() {
     if (isBulk) return () => onOpenChange(group);
-    if (list?.deleted !== false) return undefined;
+    // A control must not contain another.
+    if (isButtonStacked || list?.deleted !== false) return undefined;
     return () => navigation.navigate('ListDetail', { worldId, listId: list.id });
   }
 
@@ -48,26 +58,33 @@ export function ActivityRow({
       leading={<MemberBadge worldId={worldId} memberId={memberId} size={isCompact ? 26 : 30} />}
       title={action}
       subtitle={
-        <Text variant="caption" color="muted">
-          {isNew && (
-            <Text variant="label" color="accent">
-              {t('isNew')}
-              {' · '}
-            </Text>
-          )}
-          {joinDetails(
-            memberName,
-            location,
-            !isBulk && event.type === 'taskDone' && t('taskDone'),
-            !isBulk && event.restored && t('wasRestored'),
-            formatGroupTime(group, now, formatters, { hasDayHeading: !isCompact }),
-          )}
-        </Text>
+        <>
+          <Text variant="caption" color="muted">
+            {isNew && (
+              <Text variant="label" color="accent">
+                {t('isNew')}
+                {' · '}
+              </Text>
+            )}
+            {joinDetails(
+              memberName,
+              !isCompact && location,
+              !isBulk && event.type === 'taskDone' && t('taskDone'),
+              !isBulk && event.restored && t('wasRestored'),
+              formatGroupTime(group, now, formatters, { hasDayHeading: !isCompact }),
+            )}
+          </Text>
+          {isButtonStacked && <View style={styles.stackedButton}>{restoreButton}</View>}
+        </>
       }
       hasChevron={isBulk}
-      trailing={!isBulk && !isCompact && !canRestore && <EventIcon event={event} />}
-      action={canRestore && <RestoreButton event={event} subject={subject} />}
+      trailing={!isBulk && !isCompact && !restoreButton && <EventIcon event={event} />}
+      action={!isButtonStacked && restoreButton}
       onPress={getPressHandler()}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  stackedButton: { alignItems: 'flex-start', marginLeft: -spacing.sm, marginVertical: -spacing.sm },
+});

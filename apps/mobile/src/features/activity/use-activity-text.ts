@@ -2,11 +2,11 @@ import { findPack, getDisplayName } from '@village-planner/catalog/items';
 import { of } from 'rxjs';
 import { useItemName } from '../../data/catalog/items.ts';
 import { useQuery } from '../../data/store/hooks/use-query.ts';
+import { useSelfMemberId } from '../../data/store/hooks/use-rows.ts';
 import type { FeedGroup } from '../../data/store/queries/activity.ts';
 import { observeList } from '../../data/store/queries/lists.ts';
 import type { Store } from '../../data/store/store.ts';
 import { useLanguage, useTranslation } from '../../i18n/index.ts';
-import { useMemberAvatars } from '../members/use-member-avatars.ts';
 import { useMemberNames } from '../members/use-member-names.ts';
 import { describeActivity, getSubjectName, type EventNames } from './describe-activity.ts';
 
@@ -19,8 +19,8 @@ export function useActivityText(group: FeedGroup) {
   const language = useLanguage();
   const { event, listIds } = group;
   const { worldId, memberId, itemId, details } = event;
-  const getAvatar = useMemberAvatars(worldId);
-  const memberName = useMemberNames(worldId)(memberId);
+  const selfMemberId = useSelfMemberId(worldId);
+  const getMemberName = useMemberNames(worldId);
   const list = useQuery(observeOptionalList, listIds[0] ?? null);
   const sourceList = useQuery(observeOptionalList, details.sourceListId ?? null);
   const names: EventNames = {
@@ -28,7 +28,10 @@ export function useActivityText(group: FeedGroup) {
     newItemName: useItemName(details.newItemId ?? ''),
     listName: list?.name ?? '',
     sourceListName: sourceList?.name ?? '',
-    assigneeName: getAvatar(details.assigneeId ?? memberId).name,
+    assigneeName:
+      details.assigneeId === selfMemberId
+        ? t('assigneeSelf')
+        : getMemberName(details.assigneeId ?? ''),
     getPackName(packId) {
       const pack = findPack(packId);
       return pack ? getDisplayName(pack, language) : packId;
@@ -43,6 +46,6 @@ export function useActivityText(group: FeedGroup) {
     /** The lists or Storage, unless `action` names the list. */
     location: [!isAboutList && listsText, event.isStock && t('storage')].filter(Boolean).join(', '),
     list,
-    memberName,
+    memberName: getMemberName(memberId),
   };
 }

@@ -2,7 +2,7 @@ import { writeChatParts, type ChatView } from '@village-planner/catalog/material
 import { setStringAsync } from 'expo-clipboard';
 import Check from 'lucide-react-native/icons/check';
 import Copy from 'lucide-react-native/icons/copy';
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 import { View } from 'react-native';
 import { useItemCatalog } from '../../data/catalog/items.ts';
 import { useItemSearchIndex } from '../../data/catalog/search.ts';
@@ -21,6 +21,9 @@ import {
   spacing,
   Text,
 } from '../../ui/index.ts';
+
+/** More rows take a tall sheet, in which the Copy button stays in view. */
+const MAX_FITTED_ROW_COUNT = 8;
 
 /** Written once, so that a friend's entry cannot move a row into a part that is already copied. */
 function useChatParts(view: ChatView): string[] | undefined {
@@ -42,6 +45,8 @@ export function CopyForChatSheet({ onClose, ...view }: ChatView & { onClose: () 
   const [partIndex, setPartIndex] = useState(0);
   const [copiedIndexes, setCopiedIndexes] = useState<number[]>([]);
   const [hasFailed, setHasFailed] = useState(false);
+  const [isTall] = useState(view.rows.length > MAX_FITTED_ROW_COUNT);
+  const Body = isTall ? SheetScrollView : Fragment;
   const part = parts?.[partIndex];
   const partCount = parts?.length ?? 0;
   const lastCopiedIndex = copiedIndexes.at(-1);
@@ -61,7 +66,7 @@ export function CopyForChatSheet({ onClose, ...view }: ChatView & { onClose: () 
 
   return (
     <Sheet
-      variant="tall"
+      variant={isTall ? 'tall' : 'fit'}
       title={t('chat.title')}
       subtitle={joinDetails(view.title, view.details)}
       footer={
@@ -83,7 +88,7 @@ export function CopyForChatSheet({ onClose, ...view }: ChatView & { onClose: () 
       {parts?.length === 0 && <Notice message={t('chat.empty')} />}
       {hasFailed && <Notice tone="danger" message={t('chat.failed')} />}
       {part !== undefined && (
-        <SheetScrollView>
+        <Body>
           {partCount > 1 && (
             <>
               <Text aria-live="polite" variant="caption" color="muted">
@@ -109,7 +114,7 @@ export function CopyForChatSheet({ onClose, ...view }: ChatView & { onClose: () 
               {part}
             </Text>
           </View>
-        </SheetScrollView>
+        </Body>
       )}
     </Sheet>
   );

@@ -1,4 +1,5 @@
 import type { JobSubject } from '@village-planner/domain';
+import type { StyleProp, TextStyle } from 'react-native';
 import { joinDetails, useTranslation } from '../../i18n/index.ts';
 import { Text } from '../../ui/index.ts';
 import { useMemberNames } from '../members/use-member-names.ts';
@@ -16,15 +17,22 @@ interface SharesProps {
   worldId: string;
   neededAmount: number;
   stackSize: number;
+  style?: StyleProp<TextStyle>;
 }
 
-function SharesText({ worldId, jobs, neededAmount, stackSize }: SharesProps & { jobs: OpenJob[] }) {
+function SharesText({
+  worldId,
+  jobs,
+  neededAmount,
+  stackSize,
+  style,
+}: SharesProps & { jobs: OpenJob[] }) {
   const { t } = useTranslation('group');
   const formatAmount = useShortAmountText();
   const getMemberName = useMemberNames(worldId);
   const unclaimedAmount = getUnclaimedAmount(jobs, neededAmount);
   return (
-    <Text variant="caption" color="muted">
+    <Text variant="caption" color="muted" style={style}>
       {joinDetails(
         ...listJobMemberIds(jobs).map((memberId) =>
           t('jobs.memberShare', {

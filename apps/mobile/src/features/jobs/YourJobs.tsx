@@ -25,7 +25,7 @@ function JobsSection({ worldId, maxCount = 3 }: YourJobsProps) {
           trailing={
             memberJobs.length > 0 && (
               <SectionLink
-                label={t('jobs.showAll', { amount: memberJobs.length })}
+                label={t('jobs.showAll', { count: memberJobs.length })}
                 onPress={() => navigation.navigate('Member', { worldId, memberId })}
               />
             )

@@ -1,30 +1,47 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { useSelfMemberId } from '../../data/store/hooks/use-rows.ts';
 import { useTranslation } from '../../i18n/index.ts';
-import { MemberAvatar, Text } from '../../ui/index.ts';
+import { radii, sizes, Text, Touchable } from '../../ui/index.ts';
+import { useAppNavigation } from '../navigation/index.ts';
+import { MemberBadge } from './MemberBadge.tsx';
 import { useCurrentMembers } from './use-current-members.ts';
-import { useMemberAvatars } from './use-member-avatars.ts';
 
 const MAX_AVATAR_COUNT = 3;
 
-/** The avatars of a shared world's members. Renders nothing for a local world. */
+/** The avatars of a shared world's members, which open their pages. Nothing for a local world. */
 export function MemberStrip({ worldId }: { worldId: string }) {
-  const { t } = useTranslation('sharing');
+  const { t } = useTranslation('group');
+  const navigation = useAppNavigation();
+  const memberId = useSelfMemberId(worldId);
   const members = useCurrentMembers(worldId);
-  const getAvatar = useMemberAvatars(worldId);
   if (members.length === 0) return null;
   const hiddenCount = members.length - MAX_AVATAR_COUNT;
   return (
-    <View role="group" aria-label={t('members.title')} style={styles.strip}>
+    <Touchable
+      aria-label={`${t('member.members')}: ${members.map(({ displayName }) => displayName).join(', ')}`}
+      onPress={() => navigation.navigate('Member', { worldId, memberId })}
+      style={styles.strip}
+    >
       {members.slice(0, MAX_AVATAR_COUNT).map(({ userId }) => (
-        <MemberAvatar key={userId} {...getAvatar(userId)} />
+        <MemberBadge key={userId} worldId={worldId} memberId={userId} />
       ))}
       {hiddenCount > 0 && (
-        <Text variant="label" color="muted">
+        <Text aria-hidden variant="label" color="muted">
           +{hiddenCount}
         </Text>
       )}
-    </View>
+    </Touchable>
   );
 }
 
-const styles = StyleSheet.create({ strip: { flexDirection: 'row', alignItems: 'center', gap: 6 } });
+const styles = StyleSheet.create({
+  strip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    borderRadius: radii.md,
+  },
+});

@@ -14,7 +14,7 @@ interface NewsMarkProps {
 function NewsBadge({ worldId, style }: NewsMarkProps) {
   const { t } = useTranslation('group');
   const hasNews = useQuery(observeHasNews, worldId);
-  return hasNews && <Badge tone="accent" icon={Bell} label={t('news.mark')} style={style} />;
+  return hasNews && <Badge tone="warning" icon={Bell} label={t('news.mark')} style={style} />;
 }
 
 /** Marks a world's card while friends have changed something that the player has not seen. */

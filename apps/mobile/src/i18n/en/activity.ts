@@ -32,6 +32,7 @@ export const activity = {
   restored: 'Restored {{subject}}',
   restoredTarget: '{{itemName}}: target back to {{amount, number}}',
   jobAsked: 'Asked {{assigneeName}} for {{subject}}',
+  assigneeSelf: 'you',
   jobAskedPart: 'Asked {{assigneeName}} for {{amount, number}} {{subject}}',
   gameChanged: 'Changed the game: {{changes}}',
   packAdded: '{{packName}} on',

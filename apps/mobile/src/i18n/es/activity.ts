@@ -35,6 +35,7 @@ export const activity: Translation<typeof english> = {
   restored: 'Se restauró {{subject}}',
   restoredTarget: '{{itemName}}: la meta vuelve a {{amount, number}}',
   jobAsked: 'Encargo para {{assigneeName}}: {{subject}}',
+  assigneeSelf: 'ti',
   jobAskedPart: 'Encargo para {{assigneeName}}: {{amount, number}} {{subject}}',
   gameChanged: 'Cambio en el juego: {{changes}}',
   packAdded: 'con {{packName}}',

@@ -1,4 +1,5 @@
 import Activity from 'lucide-react-native/icons/activity';
+import ChartBar from 'lucide-react-native/icons/chart-bar';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useState } from 'react';
 import { ActivityFilterChips } from '../../features/activity/ActivityFilterChips.tsx';
@@ -7,7 +8,14 @@ import type { ScreenProps } from '../../features/navigation/index.ts';
 import { useFeedNews } from '../../features/news/use-news.ts';
 import { WorldGate } from '../../features/worlds/WorldGate.tsx';
 import { useTranslation } from '../../i18n/index.ts';
-import { Button, EmptyState, Header, Screen, SegmentedControl, Toolbar } from '../../ui/index.ts';
+import {
+  EmptyState,
+  Header,
+  IconButton,
+  Screen,
+  SegmentedControl,
+  Toolbar,
+} from '../../ui/index.ts';
 
 const VIEWS = ['all', 'completed'] as const;
 
@@ -28,9 +36,8 @@ export function ActivityScreen({ route, navigation }: ScreenProps<'Activity'>) {
             title={t('title')}
             subtitle={world.name}
             actions={
-              <Button
-                variant="plain"
-                size="compact"
+              <IconButton
+                icon={ChartBar}
                 label={t('group:contributions.title')}
                 onPress={() => navigation.navigate('Contributions', { worldId })}
               />
