@@ -28,6 +28,13 @@ test('an empty world leads with Import and Quick Request', async ({ page }) => {
   await expect(getButton(page, 'Log a haul')).toBeHidden();
 });
 
+test('an open world follows the system into dark mode', async ({ page }) => {
+  await createWorld(page);
+  await page.emulateMedia({ colorScheme: 'dark' });
+
+  await expect(page.getByRole('main')).toHaveCSS('background-color', 'rgb(18, 20, 18)');
+});
+
 test("a list's card says what is left to gather", async ({ page }) => {
   await createListWithItems(page, { Sand: 256 });
   await tapQuickButton(page, 'Sand', '+64');

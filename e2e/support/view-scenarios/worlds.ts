@@ -1,12 +1,6 @@
 import { tapQuickButton } from '../lists.ts';
 import { chooseTheme, getButton, goBack, openTab } from '../worlds.ts';
-import {
-  createBuild,
-  LIST_NAME,
-  pressButton,
-  selectOption,
-  type ScenarioContext,
-} from './steps.ts';
+import { createBuild, LIST_NAME, pressButton, type ScenarioContext } from './steps.ts';
 
 export async function visitWorldViews({ page, checkView, checkSheet }: ScenarioContext) {
   await page.goto('/');

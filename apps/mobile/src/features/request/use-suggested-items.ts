@@ -1,10 +1,10 @@
 import type { World } from '@village-planner/domain';
+import { defer } from 'rxjs';
 import { useItemCatalog } from '../../data/catalog/items.ts';
 import { useQuery } from '../../data/store/hooks/use-query.ts';
 import { observeFavorites } from '../../data/store/queries/favorites.ts';
 import type { Store } from '../../data/store/store.ts';
 import { useTranslation } from '../../i18n/index.ts';
-import { defer } from 'rxjs';
 
 const SCANNED_EVENT_COUNT = 200;
 const MAX_RECENT_ITEM_COUNT = 12;

@@ -118,7 +118,6 @@ export const lists = {
   request: {
     title: 'Quick Request',
     search: 'Search items',
-    suggestions: 'Add more',
     quantity: 'Quantity of {{item}}',
     remove: 'Remove {{item}}',
     custom: 'Add “{{name}}” as a custom item',

@@ -142,7 +142,7 @@ export const worlds = {
   },
   keys: {
     title: 'Keys',
-    example: 'In a table: / tuff Enter 3st+12 Enter logs 204 tuff.',
+    example: 'In a table: /, “tuff”, Enter, “3st+12”, Enter logs 204.',
     search: 'Find an item',
     move: 'Move between rows',
     edit: 'Type an amount for the row, then log it',

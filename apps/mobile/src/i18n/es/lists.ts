@@ -124,7 +124,6 @@ export const lists: Translation<typeof english> = {
   request: {
     title: 'Pedido rápido',
     search: 'Buscar objetos',
-    suggestions: 'Añade más',
     quantity: 'Cantidad de {{item}}',
     remove: 'Quitar {{item}}',
     custom: 'Añadir «{{name}}» como objeto personalizado',

@@ -146,7 +146,7 @@ export const worlds: Translation<typeof english> = {
   },
   keys: {
     title: 'Teclas',
-    example: 'En una tabla: / toba Enter 3st+12 Enter anota 204 de toba.',
+    example: 'En una tabla: /, «toba», Enter, «3st+12», Enter anota 204.',
     search: 'Buscar un objeto',
     move: 'Moverse entre filas',
     edit: 'Escribir una cantidad para la fila y anotarla',

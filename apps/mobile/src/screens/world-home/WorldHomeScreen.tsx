@@ -41,6 +41,7 @@ function WorldHome({ world }: { world: World }) {
         <EvictionNotice world={world} />
       </View>
       <SinceYouWereHere worldId={worldId} />
+      {/* A wide window has the jobs in its pane. */}
       {!isWide && <YourJobs worldId={worldId} />}
     </View>
   );
