@@ -10,7 +10,7 @@ import {
   requestItems,
   tapQuickButton,
 } from './support/lists.ts';
-import { createList, createWorld, getButton, goBack } from './support/worlds.ts';
+import { createList, createWorld, getButton } from './support/worlds.ts';
 
 async function saveText(page, label, text) {
   await page.getByRole('textbox', { name: label }).fill(text);

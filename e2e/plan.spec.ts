@@ -153,7 +153,7 @@ test('no row moves when logging finishes the one above it', async ({ page }) => 
 test('what a marked line leaves over for another line is a Take row', async ({ page }) => {
   await createListWithItems(page, { 'Oak Planks': 2, Stick: 4 });
   await openView(page, 'Gather');
-  await logOnRow(page, 'Any log', 'Mark done');
+  await logOnRow(page, 'Oak Log', 'Mark done');
   await openView(page, 'List');
   await tapQuickButton(page, 'Stick', 'Mark done');
   await openView(page, 'Craft');
