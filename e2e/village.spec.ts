@@ -107,6 +107,15 @@ test.describe('in a wide window', () => {
     await expect.poll(() => countVisibleRows(page, 'item-total')).toBeGreaterThanOrEqual(20);
   });
 
+  test('Gather shows at least 20 rows', async ({ page }) => {
+    await goBack(page);
+    await importList(page, '9 granite\n9 diorite\n9 netherrack\n9 cactus');
+    await goBack(page);
+    await getButton(page, 'Gather').click();
+
+    await expect.poll(() => countVisibleRows(page, 'plan-material')).toBeGreaterThanOrEqual(20);
+  });
+
   test('the keyboard logs an amount in Gather', async ({ page }) => {
     await openView(page, 'Gather');
     await page.getByRole('table', { name: 'Gather' }).waitFor();

@@ -80,7 +80,7 @@ export function AmountTableRow(props: AmountRowProps) {
                 {name}
               </Text>
               {caption !== '' && (
-                <Text variant="caption" color="muted" style={styles.caption}>
+                <Text variant="caption" color="muted" numberOfLines={1} style={styles.caption}>
                   {caption}
                 </Text>
               )}

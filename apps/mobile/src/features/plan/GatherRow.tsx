@@ -2,8 +2,8 @@ import { getGatherAmounts } from '@village-planner/catalog/planner';
 import type { LineAmounts, LogEntry } from '@village-planner/domain';
 import Layers from 'lucide-react-native/icons/layers';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import { View } from 'react-native';
-import { useTranslation } from '../../i18n/index.ts';
+import { StyleSheet, View } from 'react-native';
+import { joinDetails, useTranslation } from '../../i18n/index.ts';
 import { Button, Icon, Row, TableRow, Text, useHasTables } from '../../ui/index.ts';
 import { ResourceSlot } from '../items/ResourceSlot.tsx';
 import { getMaterialSubject } from '../jobs/job-subjects.ts';
@@ -78,16 +78,19 @@ function SubstanceRow({ row: { resourceId }, position, isActive, isLast }: Gathe
   const amountText = labels.formatAmount(resourceId, amount);
   const openChoices = () => openSheet({ kind: 'choice', resourceId });
   if (hasTables) {
+    const item = (
+      <>
+        <ResourceSlot book={book} resourceId={resourceId} size={26} />
+        <Text variant="label" style={styles.name}>
+          {joinDetails(name, amountText)}
+        </Text>
+      </>
+    );
     const log = (
       <Button variant="plain" size="compact" label={t('choice.source')} onPress={openChoices} />
     );
     return (
-      <TableRow
-        testID="plan-substance"
-        isActive={isActive}
-        isLast={isLast}
-        cells={{ item: name, stacks: amountText, log }}
-      />
+      <TableRow testID="plan-substance" isActive={isActive} isLast={isLast} cells={{ item, log }} />
     );
   }
   return (
@@ -113,3 +116,5 @@ export function GatherRow(props: GatherRowProps) {
   if (type === 'substance') return <SubstanceRow {...props} />;
   return <MaterialRow {...props} name={getName(resourceId)} have={have} target={target} />;
 }
+
+const styles = StyleSheet.create({ name: { flexShrink: 1 } });

@@ -13,6 +13,8 @@ export const plan = {
     left: '{{load}} to gather',
     gathered: '{{percent}} gathered',
     allGathered: 'Everything is gathered',
+    items_one: '{{count, number}} item',
+    items_other: '{{count, number}} items',
     steps_one: '{{count, number}} craft left',
     steps_other: '{{count, number}} crafts left',
   },

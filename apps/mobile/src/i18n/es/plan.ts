@@ -19,6 +19,8 @@ export const plan: Translation<typeof english> = {
     left: '{{load}} por reunir',
     gathered: '{{percent}} reunido',
     allGathered: 'Todo está reunido',
+    items_one: '{{count, number}} objeto',
+    items_other: '{{count, number}} objetos',
     steps_one: 'Queda {{count, number}} paso',
     steps_other: 'Quedan {{count, number}} pasos',
   },

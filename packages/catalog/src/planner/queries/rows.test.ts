@@ -6,6 +6,7 @@ import {
   findAnyKind,
   getPlanProgress,
   listMemberSelections,
+  sumLoad,
   WOOD_INGREDIENT_KEY,
 } from '../index.ts';
 import { baseBook, createLines, expandId, planAmounts, shortenId } from '../test-support/plans.ts';
@@ -78,6 +79,7 @@ test('raw materials count as gathered whether they are spare or already crafted'
     gatheredFraction: 0.5,
     missingAmount: 150,
     missingStackCount: 3,
+    missingSlotCount: 3,
     stepCount: 1,
   });
 });
@@ -86,4 +88,13 @@ test('the row of a complete line keeps its name', () => {
   const itemId = 'minecraft:white_wool';
   const plan = createPlan(baseBook, { lines: [{ listId: 'hall', itemId, have: 8, target: 8 }] });
   expect(findAnyKind(plan, itemId)).toBeUndefined();
+});
+
+test('a few of each of three items are one stack, but fill three slots', () => {
+  const materials = ['sand', 'coal', 'tuff'].map((resourceId) => ({ resourceId, amount: 10 }));
+  expect(sumLoad(materials, () => 64)).toEqual({
+    missingAmount: 30,
+    missingStackCount: 1,
+    missingSlotCount: 3,
+  });
 });

@@ -5,8 +5,10 @@ import type { Plan, ResourceAmount } from '../solve/types.ts';
 
 export interface Load {
   readonly missingAmount: number;
-  /** The inventory slots that the missing items fill. */
+  /** `missingAmount` in full stacks, rounded up once. */
   readonly missingStackCount: number;
+  /** The inventory slots that the missing items fill. */
+  readonly missingSlotCount: number;
 }
 
 export interface PlanProgress extends Load {
@@ -47,7 +49,10 @@ export function sumLoad(
 ): Load {
   return {
     missingAmount: sumBy(materials, ({ amount }) => amount),
-    missingStackCount: sumBy(materials, ({ resourceId, amount }) =>
+    missingStackCount: Math.ceil(
+      sumBy(materials, ({ resourceId, amount }) => amount / getStackSize(resourceId)),
+    ),
+    missingSlotCount: sumBy(materials, ({ resourceId, amount }) =>
       Math.ceil(amount / getStackSize(resourceId)),
     ),
   };
