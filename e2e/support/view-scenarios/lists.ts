@@ -18,11 +18,14 @@ export async function visitListViews({ page, checkView, checkSheet }: ScenarioCo
   }
   await pressButton(page, 'List options');
   await checkSheet(page, 'List options');
-  await pressButton(page, 'Filter and sort');
+  // A table always shows its filters, and sorts by its header.
+  if (await page.getByRole('table').isHidden()) {
+    await pressButton(page, 'Filter and sort');
+    await pressButton(page, 'List order');
+    await checkSheet(page, 'Sort by');
+  }
   await page.getByRole('checkbox', { name: 'By family' }).click();
   await checkView('filters and groups', page.getByText('Other · 5 lines'));
-  await pressButton(page, 'List order');
-  await checkSheet(page, 'Sort by');
   await chooseListAction(page, 'Select lines');
   await getButton(page, 'All').click();
   await checkView('selected lines', page.getByText('5 selected'));

@@ -31,6 +31,8 @@ import { useListContext } from './list-context.ts';
 
 /** In text-scaled points. A narrower window has no room for the status beside the buttons. */
 const MIN_SHARED_LINE_WIDTH = 350;
+/** With less room for the item, the amount wraps below it. */
+const MIN_ITEM_WIDTH = 130;
 
 interface MaterialRowProps {
   lineId: string;
@@ -71,7 +73,7 @@ function MaterialLayout({
           aria-label={t('line.options', { name })}
           onPress={() => openLineSheet('menu', lineId)}
           onLongPress={() => openLineSheet('target', lineId)}
-          style={styles.item}
+          style={[styles.item, { minWidth: MIN_ITEM_WIDTH * Math.min(fontScale, 2) }]}
         >
           <ItemSlot itemId={itemId} size={33} />
           <View style={styles.texts}>
@@ -130,7 +132,7 @@ export function MaterialRow(props: MaterialRowProps) {
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingTop: spacing.xxs },
+  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm, paddingTop: spacing.xxs },
   item: {
     flex: 1,
     flexDirection: 'row',
@@ -142,7 +144,7 @@ const styles = StyleSheet.create({
   texts: { flex: 1, gap: spacing.xxs },
   title: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, minHeight: 22 },
   // Two lines and the bar fit in one touch target's height.
-  name: { flex: 1, lineHeight: 17 },
+  name: { flex: 1, minWidth: 0, lineHeight: 17 },
   controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingBottom: 6 },
   stackedControls: { gap: spacing.xs, paddingTop: spacing.xxs, paddingBottom: spacing.sm },
   statusArea: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingLeft: spacing.xxs },

@@ -9,7 +9,7 @@ import { NO_FILTERS, type LineFilters } from '../../features/filter/line-filters
 import { ListNote } from '../../features/lists/ListNote.tsx';
 import { useTranslation } from '../../i18n/index.ts';
 import { IconButton, SearchField, Toolbar, useHasTables, useShortcut } from '../../ui/index.ts';
-import { AddButtons } from './AddButtons.tsx';
+import { AddButtons, RequestIconButton } from './AddButtons.tsx';
 import { ListHeader } from './ListHeader.tsx';
 import { ViewSwitch, type ListView } from './ViewSwitch.tsx';
 
@@ -53,9 +53,6 @@ export function ListControls({
     <IconButton icon={Ellipsis} label={t('menu.title')} onPress={() => onOpenSheet('menu')} />
   );
   const viewSwitch = onChangeView && <ViewSwitch view={view} onChange={onChangeView} />;
-  const addButtons = (
-    <AddButtons kind={list.kind} isCompact={!hasTables} onOpenSheet={onOpenSheet} />
-  );
   const chips = (
     <FilterChips
       worldId={list.worldId}
@@ -85,7 +82,7 @@ export function ListControls({
           {showsLines && (
             <View style={styles.line}>
               <View style={styles.fill}>{chips}</View>
-              {addButtons}
+              <AddButtons kind={list.kind} onOpenSheet={onOpenSheet} />
             </View>
           )}
         </Toolbar>
@@ -113,11 +110,14 @@ export function ListControls({
       <ListHeader list={list} actions={actions} />
       <Toolbar>
         <ListNote list={list} />
-        {hasLines && (
+        {viewSwitch && (
           <View style={styles.line}>
             {viewSwitch}
-            {addButtons}
+{list.kind === 'materials' && <RequestIconButton onPress={() => onOpenSheet('request')} />}
           </View>
+        )}
+        {showsLines && list.kind !== 'materials' && (
+          <View style={styles.line}><AddButtons kind={list.kind} buttonStyle={styles.fill} onOpenSheet={onOpenSheet} /></View>
         )}
         {isSearchOpen && <SearchField {...searchProps} autoFocus />}
         {showsLines && hasChips && chips}
