@@ -5,6 +5,7 @@ import {
   OpRefusedError,
   type Op,
   type OpInput,
+  type OpNotice,
 } from '@village-planner/domain';
 import { isValidOp } from '@village-planner/domain/validation';
 import { correctFutureTimes } from './future-times.ts';
@@ -21,6 +22,8 @@ export interface DispatchOptions {
   changeKind?: Lowercase<string>;
   /** The first op's id and the device's time, for an edit that was made before its dispatch. */
   origin?: { opId: string; time: number };
+  /** Called inside the write, for each notice that the ops get on this device. */
+  onNotice?: (notice: OpNotice) => void;
 }
 
 function isRemoval(input: OpInput): input is OpInput<'line.remove' | 'line.replace'> {
@@ -89,6 +92,7 @@ export function dispatchOps(
     const { outcomes, changedRows } = await applyOps(source, worldId, sequencedOps);
     for (const outcome of outcomes) {
       if (outcome.status === 'refused') throw new OpRefusedError(outcome.reason);
+      if (outcome.notice) options.onNotice?.(outcome.notice);
     }
 
     if (replica) {

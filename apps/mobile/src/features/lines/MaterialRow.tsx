@@ -132,7 +132,13 @@ export function MaterialRow(props: MaterialRowProps) {
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm, paddingTop: spacing.xxs },
+  summary: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    paddingTop: spacing.xxs,
+  },
   item: {
     flex: 1,
     flexDirection: 'row',

@@ -125,6 +125,13 @@ test('a change that undoes and repeats an entry replaces it in the history', asy
   expect(await fetchLastChange()).toBeNull();
 });
 
+test('undoing a request reports a conflict once its line holds an amount', async () => {
+  const { dispatch, saveOp, undoLast } = await createFixture();
+  await saveOp('line.add', { itemId: OAK, amount: 5 });
+  await dispatch('line.collect', { itemId: OAK, amount: 1 });
+  expect(await undoLast()).toMatchObject({ hasConflict: true });
+});
+
 test('each world has its own history', async () => {
   const { store, saveOp } = await createFixture();
   await saveOp('line.collect', { amount: 16 });

@@ -4,8 +4,9 @@ import {
   OpRefusedError,
   type Op,
   type OpInput,
+  type OpNotice,
 } from '@village-planner/domain';
-import { BehaviorSubject, combineLatest, switchMap } from 'rxjs';
+import { BehaviorSubject, combineLatest, from, startWith, switchMap } from 'rxjs';
 import { dispatchOps, type DispatchOptions } from '../../data/store/dispatch.ts';
 import { fetchQueryValue } from '../../data/store/queries/live-query.ts';
 import { observeSelfMemberId } from '../../data/store/queries/worlds.ts';
@@ -25,6 +26,9 @@ export interface SavedChange extends Change {
   worldId: string;
   memberId: string;
 }
+
+/** Null when nothing could be undone. `hasConflict`: later edits kept part of the change in effect. */
+export type UndoResult = { description: string; hasConflict: boolean } | null;
 
 interface UndoHistory {
   /** The changes saved since the app started, oldest first. */
@@ -81,7 +85,13 @@ async function fetchLastChange(store: Store, worldId: string): Promise<SavedChan
 /** The world's latest change that can be undone, or null. */
 export function observeLastChange(store: Store, worldId: string) {
   return combineLatest([getHistory(store).changes, observeSelfMemberId(store, worldId)]).pipe(
-    switchMap(() => fetchLastChange(store, worldId)),
+    switchMap(([changes, memberId]) => {
+      // Emitted before the check, so that a menu has all its rows in its first render.
+      const candidate = changes.findLast(
+        (change) => change.worldId === worldId && change.memberId === memberId,
+      );
+      return from(fetchLastChange(store, worldId)).pipe(startWith(candidate ?? null));
+    }),
   );
 }
 
@@ -110,11 +120,15 @@ export function dispatchChange<Input extends Change>(
   return trackWrite(store, write);
 }
 
-async function dispatchUndo(store: Store, change: SavedChange): Promise<SavedChange | null> {
+async function dispatchUndo(store: Store, change: SavedChange): Promise<UndoResult> {
+  const notices: OpNotice[] = [];
   try {
-    const ops = await dispatchOps(store, change.worldId, () => fetchUndoOps(store, change));
+    const ops = await dispatchOps(store, change.worldId, () => fetchUndoOps(store, change), {
+      onNotice: (notice) => notices.push(notice),
+    });
     forgetChange(store, change);
-    return ops.length > 0 ? change : null;
+    if (ops.length === 0) return null;
+    return { description: change.description, hasConflict: notices.includes('UNDO_CONFLICT') };
   } catch (error) {
     // A refused undo would block every older change. A failed write can be tried again.
     if (error instanceof OpRefusedError) forgetChange(store, change);
@@ -122,13 +136,12 @@ async function dispatchUndo(store: Store, change: SavedChange): Promise<SavedCha
   }
 }
 
-/** Resolves with `change`, or with null if it can no longer be undone. */
-export function undoChange(store: Store, change: SavedChange): Promise<SavedChange | null> {
+export function undoChange(store: Store, change: SavedChange): Promise<UndoResult> {
   return trackWrite(store, dispatchUndo(store, change));
 }
 
-/** Waits for queued saves first. Resolves with the undone change, or with null if there is none. */
-export function undoLastChange(store: Store, worldId: string): Promise<SavedChange | null> {
+/** Waits for queued saves first. */
+export function undoLastChange(store: Store, worldId: string): Promise<UndoResult> {
   const write = getHistory(store).pendingWrites.then(async () => {
     const change = await fetchLastChange(store, worldId);
     return change && dispatchUndo(store, change);

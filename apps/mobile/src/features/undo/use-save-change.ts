@@ -10,6 +10,7 @@ import {
   undoLastChange,
   type Change,
   type SavedChange,
+  type UndoResult,
 } from './undo-history.ts';
 
 interface ChangeWithAction extends Change {
@@ -22,11 +23,14 @@ interface SaveOptions extends Pick<DispatchOptions, 'changeKind'> {
   isQuiet?: boolean;
 }
 
-function reportUndo(change: SavedChange | null): void {
-  const message = change
-    ? i18n.t('undo.done', { ns: 'logging', change: change.description })
-    : i18n.t('undo.nothing', { ns: 'logging' });
-  showToast({ message });
+function describeUndo(result: UndoResult): string {
+  if (!result) return i18n.t('undo.nothing', { ns: 'logging' });
+  if (result.hasConflict) return i18n.t('notices.UNDO_CONFLICT', { ns: 'store' });
+  return i18n.t('undo.done', { ns: 'logging', change: result.description });
+}
+
+function reportUndo(result: UndoResult): void {
+  showToast({ message: describeUndo(result) });
 }
 
 /**

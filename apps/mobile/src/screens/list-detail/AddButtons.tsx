@@ -15,8 +15,12 @@ export function AddButtons({ kind, buttonStyle, onOpenSheet }: AddButtonsProps) 
   const props = { icon: Plus, variant: 'tinted', size: 'compact', style: buttonStyle } as const;
   return (
     <>
-      {kind !== 'materials' && <Button {...props} label={t('task.add')} onPress={() => onOpenSheet('addTask')} />}
-      {kind !== 'tasks' && <Button {...props} label={t('request.title')} onPress={() => onOpenSheet('request')} />}
+      {kind !== 'materials' && (
+        <Button {...props} label={t('task.add')} onPress={() => onOpenSheet('addTask')} />
+      )}
+      {kind !== 'tasks' && (
+        <Button {...props} label={t('request.title')} onPress={() => onOpenSheet('request')} />
+      )}
     </>
   );
 }
@@ -25,7 +29,15 @@ export function AddButtons({ kind, buttonStyle, onOpenSheet }: AddButtonsProps) 
 export function RequestIconButton({ onPress }: { onPress: () => void }) {
   const styles = useStyles();
   const { t } = useTranslation('lists');
-  return <IconButton icon={Plus} color="onAccent" label={t('request.title')} onPress={onPress} style={styles.iconButton} />;
+  return (
+    <IconButton
+      icon={Plus}
+      color="onAccent"
+      label={t('request.title')}
+      onPress={onPress}
+      style={styles.iconButton}
+    />
+  );
 }
 
 const useStyles = createStyles(({ colors }) => ({

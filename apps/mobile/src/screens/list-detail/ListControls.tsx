@@ -8,7 +8,14 @@ import { FilterChips } from '../../features/filter/FilterChips.tsx';
 import { NO_FILTERS, type LineFilters } from '../../features/filter/line-filters.ts';
 import { ListNote } from '../../features/lists/ListNote.tsx';
 import { useTranslation } from '../../i18n/index.ts';
-import { IconButton, SearchField, Toolbar, useHasTables, useShortcut } from '../../ui/index.ts';
+import {
+  hideToast,
+  IconButton,
+  SearchField,
+  Toolbar,
+  useHasTables,
+  useShortcut,
+} from '../../ui/index.ts';
 import { AddButtons, RequestIconButton } from './AddButtons.tsx';
 import { ListHeader } from './ListHeader.tsx';
 import { ViewSwitch, type ListView } from './ViewSwitch.tsx';
@@ -49,9 +56,13 @@ export function ListControls({
   }
   useShortcut('/', hasTables || isSearchOpen ? undefined : toggleSearch);
 
-  const menuButton = (
-    <IconButton icon={Ellipsis} label={t('menu.title')} onPress={() => onOpenSheet('menu')} />
-  );
+  function openMenu() {
+    // The menu can reach the header, and has an Undo of its own.
+    hideToast();
+    onOpenSheet('menu');
+  }
+
+  const menuButton = <IconButton icon={Ellipsis} label={t('menu.title')} onPress={openMenu} />;
   const viewSwitch = onChangeView && <ViewSwitch view={view} onChange={onChangeView} />;
   const chips = (
     <FilterChips
@@ -113,11 +124,15 @@ export function ListControls({
         {viewSwitch && (
           <View style={styles.line}>
             {viewSwitch}
-{list.kind === 'materials' && <RequestIconButton onPress={() => onOpenSheet('request')} />}
+            {list.kind === 'materials' && (
+              <RequestIconButton onPress={() => onOpenSheet('request')} />
+            )}
           </View>
         )}
         {showsLines && list.kind !== 'materials' && (
-          <View style={styles.line}><AddButtons kind={list.kind} buttonStyle={styles.fill} onOpenSheet={onOpenSheet} /></View>
+          <View style={styles.line}>
+            <AddButtons kind={list.kind} buttonStyle={styles.fill} onOpenSheet={onOpenSheet} />
+          </View>
         )}
         {isSearchOpen && <SearchField {...searchProps} autoFocus />}
         {showsLines && hasChips && chips}
