@@ -6,8 +6,8 @@ import { visitListViews } from './lists.ts';
 import { visitPlanViews, visitVillageViews } from './plan.ts';
 import { visitSettingsViews } from './settings.ts';
 import { visitSharingViews } from './sharing.ts';
-import { visitWorldHomeViews } from './world-home.ts';
 import { visitStorageViews } from './storage.ts';
+import { visitWorldHomeViews } from './world-home.ts';
 import { visitWorldViews } from './worlds.ts';
 
 /** Together these open every screen and sheet. Add a new one to the scenario of its area. */

@@ -1,5 +1,5 @@
 import { previewText } from '../import-list.ts';
-import { getStorageRow, openStorage, typeHaul } from '../storage.ts';
+import { getHaulField, getStorageRow, openStorage } from '../storage.ts';
 import { getButton, goBack } from '../worlds.ts';
 import { createBuild, pressButton, type ScenarioContext } from './steps.ts';
 
@@ -17,7 +17,9 @@ export async function visitStorageViews({ page, checkView, checkSheet }: Scenari
   await checkSheet(page, 'Cobblestone');
   await goBack(page);
 
-  await typeHaul(page, '5 cobblestne, 9 sb precision mechanism (spare)');
+  await pressButton(page, 'Log a haul');
+  await checkView('an empty haul', page.getByText('Still needed'));
+  await getHaulField(page).fill('5 cobblestne, 9 sb precision mechanism (spare)');
   await page.getByTestId('haul-item').getByRole('button').click();
   await checkView('Log a haul', getButton(page, '+1 sb, Precision Mechanism'));
   await pressButton(page, 'All items');

@@ -18,6 +18,7 @@ import {
 import { useSaveChange } from '../undo/use-save-change.ts';
 import { HaulItemCard } from './HaulItemCard.tsx';
 import { HaulPickerSheet } from './HaulPickerSheet.tsx';
+import { NeededItems } from './NeededItems.tsx';
 import { SuggestionChips } from './SuggestionChips.tsx';
 import { UnknownEntryCard } from './UnknownEntryCard.tsx';
 import { useHaulContext } from './use-haul-context.ts';
@@ -121,7 +122,7 @@ function WorldHaulSheet({ world, onClose }: { world: World; onClose: () => void 
     );
   }
 
-  const neededIds = context?.neededIds.filter((itemId) => !isInHaul(itemId)) ?? [];
+  const neededIds = [...(context?.missingAmounts.keys() ?? [])].filter((id) => !isInHaul(id));
   const knownRows = rows.filter(({ itemId }) => itemId !== null);
   // Open questions first, then the latest item: those are the rows that the keyboard leaves visible.
   const orderedRows = [
@@ -169,8 +170,12 @@ function WorldHaulSheet({ world, onClose }: { world: World; onClose: () => void 
         />
       </View>
       <SheetScrollView>
-        <View>{orderedRows.map(renderRow)}</View>
-        {count === 0 && <Text color="muted">{t('haul.help')}</Text>}
+        {context && rows.length === 0 ? (
+          <NeededItems context={context} onPick={addItem} />
+        ) : (
+          <View>{orderedRows.map(renderRow)}</View>
+        )}
+
         {!IS_TOUCH_DEVICE && (
           <Text variant="caption" color="muted">
             {t('haul.keyboardHelp')}

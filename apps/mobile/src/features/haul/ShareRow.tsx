@@ -4,8 +4,8 @@ import { sizes, spacing, Text, TextField, useWindowMetrics } from '../../ui/inde
 import { QUANTITY_INPUT_PROPS } from '../items/quantity-input-props.ts';
 import type { SplitShare } from './haul-split.ts';
 
-const CHARACTER_WIDTH = 10;
-const MIN_CHARACTER_COUNT = 5;
+const CHARACTER_WIDTH = 11.5;
+const MIN_CHARACTER_COUNT = 4;
 const MAX_CHARACTER_COUNT = 10;
 const MAX_FONT_SCALE = 1.3;
 

@@ -2,10 +2,7 @@ import { describeStep, type Plan } from '@village-planner/catalog/planner';
 import { getRemaining, type ItemLine } from '@village-planner/domain';
 
 /** What finishing `lines` uses of each item: on the lines themselves and, with a `plan`, to craft them. */
-export function getNeededAmounts(
-  lines: readonly ItemLine[],
-  plan: Plan | undefined,
-): Map<string, number> {
+export function getNeededAmounts(lines: readonly ItemLine[], plan?: Plan): Map<string, number> {
   const amounts = new Map<string, number>();
   const addAmount = (itemId: string, amount: number) =>
     amounts.set(itemId, (amounts.get(itemId) ?? 0) + amount);

@@ -58,7 +58,7 @@ export const storage = {
     title: 'Log a haul',
     field: 'What you brought',
     placeholder: '3 stacks + 12 cobble, 2 sb sand',
-    help: 'Type what you brought, or pick items above. It fills the lists in their order, and the rest goes to Storage.',
+    help: 'Type or pick what you brought. It fills the lists in their order, and the rest goes to Storage.',
     keyboardHelp: 'Enter takes the first suggestion, or saves. Shift+Enter starts a new line.',
     suggestions: 'Suggestions',
     browse: 'All items',

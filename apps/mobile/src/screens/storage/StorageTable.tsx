@@ -24,12 +24,12 @@ import type { ColumnKey, StorageRow } from './storage-rows.ts';
 import { useListRef } from './use-list-ref.ts';
 
 const COLUMNS: Omit<TableColumn<ColumnKey>, 'label'>[] = [
-  { key: 'name', width: 150, flex: 2, firstSortDirection: 'ascending' },
-  { key: 'have', width: 92, align: 'right', firstSortDirection: 'descending' },
+  { key: 'name', width: 150, flex: 4, firstSortDirection: 'ascending' },
+  { key: 'have', width: 88, align: 'right', firstSortDirection: 'descending' },
   { key: 'stacks', width: 112, isOptional: true, firstSortDirection: 'descending' },
-  { key: 'needed', width: 96, align: 'right', firstSortDirection: 'descending' },
-  { key: 'surplus', width: 120, align: 'right', firstSortDirection: 'descending' },
-  { key: 'note', width: 186, flex: 1, firstSortDirection: 'descending' },
+  { key: 'needed', width: 92, align: 'right', firstSortDirection: 'descending' },
+  { key: 'surplus', width: 84, align: 'right', firstSortDirection: 'descending' },
+  { key: 'note', width: 170, flex: 1, firstSortDirection: 'descending' },
   { key: 'log', width: sizes.tableControl + spacing.md, isLabelHidden: true },
 ];
 
