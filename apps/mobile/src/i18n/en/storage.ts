@@ -61,6 +61,7 @@ export const storage = {
     help: 'Type or pick what you brought. It fills the lists in their order, and the rest goes to Storage.',
     keyboardHelp: 'Enter takes the first suggestion, or saves. Shift+Enter starts a new line.',
     suggestions: 'Suggestions',
+    needed: 'Still needed',
     browse: 'All items',
     pickerTitle: 'Pick an item',
     search: 'Search items',

@@ -64,6 +64,7 @@ export const storage: Translation<typeof english> = {
     help: 'Escribe o elige lo que has traído. Las listas se llenan por orden y el resto va al Almacén.',
     keyboardHelp: 'Intro acepta la primera sugerencia o guarda. Mayús+Intro empieza otra línea.',
     suggestions: 'Sugerencias',
+    needed: 'Aún hace falta',
     browse: 'Todos',
     pickerTitle: 'Elige un objeto',
     search: 'Buscar objetos',
