@@ -101,11 +101,11 @@ export class ModelTable<Row extends { id: string }> extends SqlTable<Row> {
       filter(({ description }) => description === query.description),
       mergeMap(({ error }) => throwError(() => error)),
     );
-    return merge(failure, sortBy ? observeSortedRecords(query, sortBy) : query.observe()).pipe(
+    return merge(failure, query.observe()).pipe(
       switchMap((records) =>
         this.changes.pipe(
           startWith(null),
-          map(() => records.map(({ row }) => row)),
+          map(() => (sortBy ? sortRecords(records, sortBy) : records).map(({ row }) => row)),
         ),
       ),
       distinctUntilChanged(hasSameItems),
@@ -164,11 +164,13 @@ export class ModelTable<Row extends { id: string }> extends SqlTable<Row> {
   }
 }
 
-function observeSortedRecords<Row>(
-  query: Query<RowModel<Row>>,
-  field: NumberField<Row> & string,
-): Observable<RowModel<Row>[]> {
+/** Sorts in place. Most changes keep the order, and checking it is cheaper than a sort. */
+function sortRecords<Row>(records: RowModel<Row>[], field: NumberField<Row>): RowModel<Row>[] {
   const compareRecords = (left: RowModel<Row>, right: RowModel<Row>) =>
     Number(left.row[field]) - Number(right.row[field]) || (left.id < right.id ? -1 : 1);
-  return query.observeWithColumns([field]).pipe(map((records) => records.sort(compareRecords)));
+  const isSorted = records.every((record, index) => {
+    const nextRecord = records[index + 1];
+    return !nextRecord || compareRecords(record, nextRecord) < 0;
+  });
+  return isSorted ? records : records.sort(compareRecords);
 }
