@@ -14,7 +14,7 @@ export const storage = {
     have: 'Have',
     stacks: 'In stacks',
     needed: 'Lists need',
-    surplus: 'Extra on lines',
+    surplus: 'Extra',
     note: 'Note',
     log: 'Add',
   },

@@ -27,8 +27,8 @@ const COLUMNS: Omit<TableColumn<ColumnKey>, 'label'>[] = [
   { key: 'name', width: 150, flex: 4, firstSortDirection: 'ascending' },
   { key: 'have', width: 88, align: 'right', firstSortDirection: 'descending' },
   { key: 'stacks', width: 112, isOptional: true, firstSortDirection: 'descending' },
-  { key: 'needed', width: 92, align: 'right', firstSortDirection: 'descending' },
-  { key: 'surplus', width: 84, align: 'right', firstSortDirection: 'descending' },
+  { key: 'needed', width: 104, align: 'right', firstSortDirection: 'descending' },
+  { key: 'surplus', width: 88, align: 'right', firstSortDirection: 'descending' },
   { key: 'note', width: 170, flex: 1, firstSortDirection: 'descending' },
   { key: 'log', width: sizes.tableControl + spacing.md, isLabelHidden: true },
 ];
