@@ -17,7 +17,6 @@ import {
   RowGroup,
   SectionLabel,
   Sheet,
-  showToast,
   spacing,
   Text,
   TextField,
