@@ -118,7 +118,7 @@ test('ops beyond the first request are also shifted back from a year ahead', asy
   const { owner, friend, scheduler, waitForSync, reconnectDevice } = await createSharedWorld();
   owner.setOnline(false);
   owner.clockErrorMs = YEAR_MS;
-  await owner.collectOneByOne(300);
+  await owner.collectOneByOne(600);
   await scheduler.advanceTime(5 * MINUTE_MS);
   await friend.dispatchOp('line.setHave', { have: 50, mode: 'total' });
   await waitForSync();

@@ -17,9 +17,9 @@ export const store = {
   },
   notices: {
     LINE_REMOVED_one:
-      'A friend removed a line that you logged to. Restore it in Activity to keep your amount.',
+      'A friend removed a line that you changed. Restore it in Activity to keep your change.',
     LINE_REMOVED_other:
-      '{{count, number}} of your entries went to lines that a friend removed. Restore them in Activity.',
+      '{{count, number}} of your changes went to lines that a friend removed. Restore them in Activity.',
     LIST_DELETED_one:
       'A friend deleted a list that you logged to. Restore it in Activity to keep your amount.',
     LIST_DELETED_other:
