@@ -34,7 +34,7 @@ export class MemoryRows implements RowSource {
     field: LookupFieldByTable[Table],
     values: string[],
   ): Promise<RowByTable[Table][]> {
-    const isMatch = (row: object) => values.includes(Reflect.get(row, field) as string);
+    const isMatch = (row: object) => values.includes(String(Reflect.get(row, field)));
     return Promise.resolve(this.listRows(table).filter(isMatch));
   }
 

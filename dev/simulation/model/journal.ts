@@ -23,7 +23,7 @@ export interface StepRule {
   apply: (counter: Counter, item: ItemCounters) => void;
 }
 
-export type Step = Stamp & LineKey & StepRule;
+type Step = Stamp & LineKey & StepRule;
 
 export interface StepResult {
   step: Step;
