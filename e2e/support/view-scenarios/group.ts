@@ -18,12 +18,13 @@ export async function visitGroupViews({
   await checkSheet(page, 'Stone Bricks');
 
   await goBack(friend);
-  await friend.getByTestId('job-row').click();
-  await checkView('news and jobs', getButton(friend, 'Hand back'));
+  await checkView('news and jobs', friend.getByTestId('job-row'));
+  await pressButton(friend, 'All jobs');
+  await friend.getByText('0 gathered').first().waitFor();
+  await friend.getByRole('main').getByTestId('job-row').click();
+  await checkView("a member's page", getButton(friend, 'Hand back'));
   await pressButton(friend, 'Enter an amount');
   await checkSheet(friend, 'Stone Bricks');
-  await pressButton(friend, 'All jobs');
-  await checkView("a member's page", friend.getByText('0 gathered'));
   await pressButton(friend, 'Copy for chat');
   await getButton(friend, 'Copy').waitFor();
   await checkSheet(friend, 'Copy for chat');

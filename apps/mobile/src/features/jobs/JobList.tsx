@@ -4,19 +4,24 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelfMemberId } from '../../data/store/hooks/use-rows.ts';
 import { joinDetails, useFormatters, useTranslation } from '../../i18n/index.ts';
-import { Icon, ItemSlot, Row, RowGroup, Text } from '../../ui/index.ts';
+import { Icon, ItemSlot, Row, RowGroup, Text, useWindowMetrics } from '../../ui/index.ts';
 import { ShortAmount } from '../log/ShortAmount.tsx';
 import { useMemberNames } from '../members/use-member-names.ts';
 import { JobControls } from './JobControls.tsx';
 import type { MemberJob } from './use-member-jobs.ts';
 
+/** In text-scaled points. */
+const MIN_FULL_ROW_WIDTH = 360;
+
 interface JobRowProps {
   memberJob: MemberJob;
   isExpanded: boolean;
+  /** Leaves the name more room: the amount in stacks stands under it. */
+  isNarrow: boolean;
   onToggle: () => void;
 }
 
-function JobRow({ memberJob, isExpanded, onToggle }: JobRowProps) {
+function JobRow({ memberJob, isExpanded, isNarrow, onToggle }: JobRowProps) {
   const { t } = useTranslation('group');
   const { formatNumber } = useFormatters();
   const { job, name, note, list, shareAmount, stackSize } = memberJob;
@@ -30,21 +35,32 @@ function JobRow({ memberJob, isExpanded, onToggle }: JobRowProps) {
       <Row
         aria-expanded={isExpanded}
         leading={
-          <ItemSlot itemId={job.itemId} size={38}>
+          <ItemSlot itemId={job.itemId} size={isNarrow ? 28 : 38}>
             <Icon icon={ListChecks} size={20} />
           </ItemSlot>
         }
         title={name}
-        subtitle={joinDetails(
-          job.assignedBy !== job.memberId && askedByText,
-          list?.name ?? t('jobs.village'),
-          isExpanded && note,
-        )}
+        subtitle={
+          <>
+            <Text variant="caption" color="muted">
+              {joinDetails(
+                job.assignedBy !== job.memberId && askedByText,
+                list?.name ?? t('jobs.village'),
+                isExpanded && note,
+              )}
+            </Text>
+            {isNarrow && <ShortAmount amount={shareAmount} stackSize={stackSize} />}
+          </>
+        }
         trailing={
           job.itemId !== null && (
             <View style={styles.amounts}>
-              <Text variant="number">{formatNumber(shareAmount)}</Text>
-              <ShortAmount amount={shareAmount} stackSize={stackSize} align="right" />
+              <Text isTabular variant={isNarrow ? 'headline' : 'number'}>
+                {formatNumber(shareAmount)}
+              </Text>
+              {!isNarrow && (
+                <ShortAmount amount={shareAmount} stackSize={stackSize} align="right" />
+              )}
             </View>
           )
         }
@@ -66,10 +82,13 @@ interface JobListProps {
   /** Shown above the card while it has a row. */
   header?: ReactNode;
   emptyState?: ReactNode;
+  isInPane?: boolean;
 }
 
 /** A card of jobs. A row expands to its controls. */
-export function JobList({ memberJobs, header, emptyState }: JobListProps) {
+export function JobList({ memberJobs, header, emptyState, isInPane = false }: JobListProps) {
+  const { width, fontScale } = useWindowMetrics();
+  const isNarrow = isInPane || width / fontScale < MIN_FULL_ROW_WIDTH;
   const [expansion, setExpansion] = useState<{ jobId: string; rows: readonly MemberJob[] }>();
   const jobsById = new Map(memberJobs.map((memberJob) => [memberJob.job.id, memberJob]));
   // While a row is expanded, finished jobs stay and new ones come last, so that no button moves.
@@ -90,6 +109,7 @@ export function JobList({ memberJobs, header, emptyState }: JobListProps) {
               key={jobId}
               memberJob={row}
               isExpanded={isExpanded}
+              isNarrow={isNarrow}
               onToggle={() => setExpansion(isExpanded ? undefined : { jobId, rows })}
             />
           );

@@ -7,19 +7,23 @@ import { useAppNavigation } from '../navigation/index.ts';
 import { JobList } from './JobList.tsx';
 import { useMemberJobs } from './use-member-jobs.ts';
 
+const ROW_COUNT = 3;
+const PANE_ROW_COUNT = 5;
+
 interface YourJobsProps {
   worldId: string;
-  maxCount?: number;
+  isInPane?: boolean;
 }
 
-function JobsSection({ worldId, maxCount = 3 }: YourJobsProps) {
+function JobsSection({ worldId, isInPane }: YourJobsProps) {
   const { t } = useTranslation('group');
   const navigation = useAppNavigation();
   const memberId = useSelfMemberId(worldId);
   const memberJobs = useMemberJobs(worldId, memberId) ?? [];
   return (
     <JobList
-      memberJobs={memberJobs.slice(0, maxCount)}
+      isInPane={isInPane}
+      memberJobs={memberJobs.slice(0, isInPane ? PANE_ROW_COUNT : ROW_COUNT)}
       header={
         <SectionLabel
           trailing={

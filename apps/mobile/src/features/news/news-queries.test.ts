@@ -3,7 +3,13 @@ import { fetchQueryValue } from '../../data/store/queries/live-query.ts';
 import { createQueryRecorder } from '../../data/store/test-support/query-recorder.ts';
 import { createTestStore, QUARTZ } from '../../data/store/test-support/test-store.ts';
 import { createSharedWorld, MINUTE_MS } from '../../data/sync/test-support/shared-world.ts';
-import { markNewsSeen, observeHasNews, observeNews, observeSeenOrder } from './news-queries.ts';
+import {
+  initializeSeenOrder,
+  markNewsSeen,
+  observeHasNews,
+  observeNews,
+  observeSeenOrder,
+} from './news-queries.ts';
 
 function expectNews({ store }, worldId, expected) {
   return vi.waitFor(async () => {
@@ -29,6 +35,15 @@ test('own edits are never news', async () => {
   await owner.dispatchOp('line.collect', { amount: 16 });
   await waitForSync();
   await expectNews(owner, worldId, []);
+});
+
+test('an own edit on a first visit does not hide the news', async () => {
+  const { owner, worldId, waitForSync } = await createSharedWorld();
+  const firstOrder = await fetchQueryValue(observeSeenOrder(owner.store, worldId));
+  await initializeSeenOrder(owner.store, worldId, firstOrder);
+  await owner.dispatchOp('line.collect', { amount: 16 });
+  await waitForSync();
+  await expectNews(owner, worldId, [{ counts: { memberJoined: 1 } }]);
 });
 
 test('an offline edit that arrives after a later visit is news', async () => {

@@ -1,4 +1,4 @@
-import type { ActivityEvent } from '@village-planner/domain';
+import { LOCAL_MEMBER_ID, type ActivityEvent } from '@village-planner/domain';
 import { combineLatest, distinctUntilChanged, filter, map, of, switchMap } from 'rxjs';
 import type { EventCounts } from '../../data/store/queries/activity-events.ts';
 import {
@@ -97,9 +97,19 @@ export const observeSeenOrder = shareQuery((store, worldId: string) =>
   ),
 );
 
+/** Stores the first mark of a world, so that the player's later edits do not move it past the news. */
+export function initializeSeenOrder(store: Store, worldId: string, order: number): Promise<void> {
+  return store.write(async (transaction) => {
+    const seenOrder = await fetchQueryValue(seenOrderSetting.observeValue(store, { worldId }));
+    if (seenOrder === null) seenOrderSetting.stageValue(transaction, { worldId }, order);
+  });
+}
+
 /** Own events set the mark only if friends have none: they can arrive before a friend's earlier ones. */
 export async function markNewsSeen(store: Store, worldId: string): Promise<void> {
   const { selfId, friendIds } = await fetchQueryValue(observeMemberIds(store, worldId));
+  // A first share gives a local world's events new orders.
+  if (selfId === LOCAL_MEMBER_ID) return;
   const order =
     (await fetchLatestOrder(store, worldId, friendIds)) ??
     (await fetchLatestOrder(store, worldId, [selfId]));

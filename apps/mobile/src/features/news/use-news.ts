@@ -7,9 +7,15 @@ import { useQuery, useStore } from '../../data/store/hooks/use-query.ts';
 import { useSelfMemberId } from '../../data/store/hooks/use-rows.ts';
 import type { Store } from '../../data/store/store.ts';
 import type { FeedNews } from '../activity/feed-rows.ts';
+import { useIsGroup } from '../members/use-is-group.ts';
 import { useAppNavigation } from '../navigation/index.ts';
 import { reportWriteFailure } from '../save/use-dispatch.ts';
-import { markNewsSeen, observeNews, observeSeenOrder } from './news-queries.ts';
+import {
+  initializeSeenOrder,
+  markNewsSeen,
+  observeNews,
+  observeSeenOrder,
+} from './news-queries.ts';
 
 /** Where the news of each world's present visit starts. It outlasts the stored mark's advance. */
 const visitStartOrders = new BehaviorSubject<Record<string, number | null>>({});
@@ -31,7 +37,13 @@ function observeNewsStart(store: Store, worldId: string) {
 }
 
 function useNews(worldId: string) {
+  const store = useStore();
+  const isGroup = useIsGroup(worldId);
   const startOrder = useQuery(observeNewsStart, worldId) ?? null;
+  useEffect(() => {
+    if (!isGroup || startOrder === null) return;
+    initializeSeenOrder(store, worldId, startOrder).catch(reportWriteFailure);
+  }, [store, worldId, isGroup, startOrder]);
   return { startOrder, news: useQuery(observeNews, worldId, startOrder) ?? [] };
 }
 

@@ -19,7 +19,7 @@ export function GroupPane({ worldId }: { worldId: string }) {
       style={[styles.pane, { marginTop: insets.top }]}
       contentContainerStyle={styles.content}
     >
-      <YourJobs worldId={worldId} maxCount={5} />
+      <YourJobs isInPane worldId={worldId} />
       <LiveActivity worldId={worldId} />
     </ScrollView>
   );
