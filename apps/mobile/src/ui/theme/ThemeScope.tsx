@@ -1,7 +1,7 @@
-import { createContext, use, useSyncExternalStore, type ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import {
-  Appearance as SystemAppearance,
   StyleSheet,
+  useColorScheme,
   type ImageStyle,
   type TextStyle,
   type ViewStyle,
@@ -9,17 +9,6 @@ import {
 import { getTheme, type Appearance, type Theme } from './palettes.ts';
 
 export const ThemeContext = createContext(getTheme(undefined, 'light'));
-
-// react-native-web's useColorScheme resubscribes on each render, so a nested scope that renders
-// while the change event is being dispatched misses it.
-function subscribeToAppearance(listener: () => void): () => void {
-  const subscription = SystemAppearance.addChangeListener(listener);
-  return () => subscription.remove();
-}
-
-function getSystemAppearance(): Appearance {
-  return SystemAppearance.getColorScheme() === 'dark' ? 'dark' : 'light';
-}
 
 interface ThemeScopeProps {
   /** A world's `theme`. Omitted: Plains. */
@@ -31,7 +20,7 @@ interface ThemeScopeProps {
 
 /** Gives its subtree a biome's accent. */
 export function ThemeScope({ themeId, appearance, children }: ThemeScopeProps) {
-  const systemAppearance = useSyncExternalStore(subscribeToAppearance, getSystemAppearance);
+  const systemAppearance = useColorScheme() === 'dark' ? 'dark' : 'light';
   return (
     <ThemeContext value={getTheme(themeId, appearance ?? systemAppearance)}>
       {children}
