@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures.ts';
-import { setOffline, shareWithFriend, shareWorld } from './support/sharing.ts';
+import { shareWithFriend, shareWorld } from './support/sharing.ts';
 import {
   chooseCardAction,
   chooseRelease,
@@ -29,19 +29,20 @@ async function openWorldEditor(page) {
   await page.getByRole('button', { name: 'Edit world' }).click();
 }
 
-/** The friend ticks Create offline while the owner saves `editWorld`. Returns both pages. */
+/** The friend ticks Create, unable to sync, while the owner saves `editWorld`. Returns both pages. */
 async function editConcurrently(page, openDevice, editWorld) {
   await createWorld(page, 'Server', { gameVersion: '1.21.1' });
   const { friend } = await shareWithFriend(page, openDevice);
   await openWorldEditor(friend);
-  await setOffline(friend, true);
+  await friend.route('**/sync', (route) => route.abort());
   await friend.getByRole('checkbox', { name: 'Create' }).click();
   await getButton(friend, 'Save').click();
   await openWorldEditor(page);
   await editWorld();
   await getButton(page, 'Save').click();
   await page.getByText('Synced').waitFor();
-  await setOffline(friend, false);
+  await friend.unrouteAll();
+  await friend.reload();
   return [page, friend];
 }
 

@@ -64,5 +64,5 @@ const useStyles = createStyles(({ colors }) => ({
   summaryBesideMenu: { paddingRight: spacing.xl + spacing.xs },
   texts: { flex: 1 },
   titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, minWidth: 0 },
 }));

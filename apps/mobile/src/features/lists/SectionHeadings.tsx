@@ -38,13 +38,15 @@ export function KindHeading({ kind, listCount, action, onCreateList }: KindHeadi
           </Text>
         )}
       </View>
-      {action}
-      <IconButton
-        icon={Plus}
-        color="accent"
-        label={t(`kinds.${kind}.add`)}
-        onPress={onCreateList}
-      />
+      <View style={styles.actions}>
+        {action}
+        <IconButton
+          icon={Plus}
+          color="accent"
+          label={t(`kinds.${kind}.add`)}
+          onPress={onCreateList}
+        />
+      </View>
     </View>
   );
 }
@@ -76,13 +78,17 @@ export function ArchiveHeading({ listCount, isOpen, onPress }: ArchiveHeadingPro
 const styles = StyleSheet.create({
   heading: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'flex-end',
     minHeight: sizes.touchTarget,
     paddingLeft: spacing.xs,
   },
+  actions: { flexDirection: 'row', alignItems: 'center' },
   archiveHeading: { paddingRight: spacing.md, borderRadius: radii.md },
   texts: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
