@@ -42,7 +42,6 @@ export {
 } from './theme/WindowScope.tsx';
 export { useColumnCount } from './layout/use-column-count.ts';
 export { GridRow, splitIntoRows } from './layout/GridRow.tsx';
-export { KeyHint } from './keyboard/KeyHint.tsx';
 export { useShortcut } from './keyboard/use-shortcut.ts';
 export type { TableColumn, TableSort } from './table/columns.ts';
 export { Table } from './table/Table.tsx';

@@ -17,9 +17,9 @@ export const store = {
   },
   notices: {
     LINE_REMOVED_one:
-      'A friend removed a line that you changed. Restore it in Activity to keep your change.',
+      'A friend removed a line that you changed. Your amounts return if you restore it in Activity or request it again.',
     LINE_REMOVED_other:
-      '{{count, number}} of your changes went to lines that a friend removed. Restore them in Activity.',
+      '{{count, number}} of your changes went to lines that a friend removed. Restore them in Activity, or request them again.',
     LIST_DELETED_one:
       'A friend deleted a list that you logged to. Restore it in Activity to keep your amount.',
     LIST_DELETED_other:

@@ -20,9 +20,9 @@ export const store: Translation<typeof english> = {
   },
   notices: {
     LINE_REMOVED_one:
-      'Un amigo quitó una línea que cambiaste. Restáurala en Actividad para conservar tu cambio.',
+      'Un amigo quitó una línea que cambiaste. Tus cantidades vuelven si la restauras en Actividad o la pides de nuevo.',
     LINE_REMOVED_other:
-      '{{count, number}} cambios tuyos fueron a líneas que un amigo quitó. Restáuralas en Actividad.',
+      '{{count, number}} cambios tuyos fueron a líneas que un amigo quitó. Restáuralas en Actividad o pídelas de nuevo.',
     LIST_DELETED_one:
       'Un amigo eliminó una lista en la que anotaste. Restáurala en Actividad para conservar tu cantidad.',
     LIST_DELETED_other:
