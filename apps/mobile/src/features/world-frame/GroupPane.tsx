@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '../../i18n/index.ts';
 import { createStyles, spacing } from '../../ui/index.ts';
 import { LiveActivity } from '../activity/LiveActivity.tsx';
-import { YourJobs } from '../jobs/YourJobs.tsx';
+import { YourJobs } from '../member-jobs/YourJobs.tsx';
 
 /** The player's jobs and the world's latest activity, beside a screen in a wide window. */
 export function GroupPane({ worldId }: { worldId: string }) {

@@ -1,7 +1,7 @@
 import type { ScreenProps } from '../../features/navigation/index.ts';
 import { LiveActivity } from '../../features/activity/LiveActivity.tsx';
 import { MemberContributions } from '../../features/contributions/MemberContributions.tsx';
-import { MemberJobs } from '../../features/jobs/MemberJobs.tsx';
+import { MemberJobs } from '../../features/member-jobs/MemberJobs.tsx';
 import { useMemberIds } from '../../features/members/use-current-members.ts';
 import { useMemberAvatars } from '../../features/members/use-member-avatars.ts';
 import { useMemberNames } from '../../features/members/use-member-names.ts';

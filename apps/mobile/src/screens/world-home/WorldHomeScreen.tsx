@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EvictionNotice } from '../../features/eviction/EvictionNotice.tsx';
 import { HaulSheet } from '../../features/haul/HaulSheet.tsx';
-import { YourJobs } from '../../features/jobs/YourJobs.tsx';
+import { YourJobs } from '../../features/member-jobs/YourJobs.tsx';
 import { ListSections } from '../../features/lists/ListSections.tsx';
 import { useAppNavigation, type ScreenProps } from '../../features/navigation/index.ts';
 import { SinceYouWereHere } from '../../features/news/SinceYouWereHere.tsx';

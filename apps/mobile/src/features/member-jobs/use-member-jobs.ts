@@ -6,10 +6,10 @@ import { observeLists } from '../../data/store/queries/lists.ts';
 import { observePlannedListIds } from '../../data/store/queries/plans.ts';
 import { useLanguage } from '../../i18n/index.ts';
 import { useVillagePlan } from '../plan/use-plan-progress.ts';
-import { getJobShare, groupJobsBySubject, type OpenJob } from './job-shares.ts';
-import { getSubjectKey } from './job-subjects.ts';
-import { observeJobLines, observeMaterialJobs } from './material-jobs.ts';
-import { observeOpenJobs } from './open-jobs.ts';
+import { getJobShare, groupJobsBySubject, type OpenJob } from '../jobs/job-shares.ts';
+import { getSubjectKey } from '../jobs/job-subjects.ts';
+import { observeJobLines, observeMaterialJobs } from '../jobs/material-jobs.ts';
+import { observeOpenJobs } from '../jobs/open-jobs.ts';
 
 export interface MemberJob {
   job: OpenJob;

@@ -7,7 +7,7 @@ import { Button, IconButton, spacing } from '../../ui/index.ts';
 import { QuickButtons } from '../log/QuickButtons.tsx';
 import { useAppNavigation } from '../navigation/index.ts';
 import { useSaveChange } from '../undo/use-save-change.ts';
-import { createReleaseOps } from './job-ops.ts';
+import { createReleaseOps } from '../jobs/job-ops.ts';
 import { JobAmountSheet } from './JobAmountSheet.tsx';
 import { useLogJob } from './use-log-job.ts';
 import type { MemberJob } from './use-member-jobs.ts';
