@@ -67,7 +67,7 @@ test.describe('with items in Storage', () => {
     await getButton(page, 'Keep inputs').click();
     await expect(page.getByTestId('toast')).toContainText('inputs kept');
     await tapQuickButton(page, 'Stone Bricks', '+16');
-    await expect(page.getByTestId('toast')).toContainText('used 16 Stone');
+    await expect(page.getByTestId('toast')).toContainText('Used 16 Stone');
     await expect(getAmount(page, 'Stone Bricks')).toHaveText('32/64');
   });
 });

@@ -39,8 +39,12 @@ export function useEntryChange(worldId: string) {
       });
     return {
       ops,
-      description: joinDetails(description, t('inputs.used', { inputs })),
-      action: { label: t('inputs.keep'), onPress: keepInputs },
+      description,
+      action: {
+        message: t('inputs.used', { inputs }),
+        label: t('inputs.keep'),
+        onPress: keepInputs,
+      },
     };
   };
 }

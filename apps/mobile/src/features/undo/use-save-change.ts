@@ -14,8 +14,8 @@ import {
 } from './undo-history.ts';
 
 interface ChangeWithAction extends Change {
-  /** A toast action beside Undo. `onPress` receives the saved ops. */
-  action?: { label: string; onPress: (ops: readonly Op[]) => void };
+  /** A second row of the toast. `onPress` receives the saved ops. */
+  action?: { message?: string; label: string; onPress: (ops: readonly Op[]) => void };
 }
 
 interface SaveOptions extends Pick<DispatchOptions, 'changeKind'> {
@@ -45,7 +45,10 @@ export function useSaveChange(worldId: string) {
     const { description, action, ops } = change;
     showToast({
       message: description,
-      secondaryAction: action && { label: action.label, onPress: () => action.onPress(ops) },
+      detail: action && {
+        message: action.message,
+        action: { label: action.label, onPress: () => action.onPress(ops) },
+      },
       action: {
         label: i18n.t('undo', { ns: 'common' }),
         onPress: () => void undoChange(store, change).then(reportUndo, reportWriteFailure),

@@ -105,6 +105,8 @@ export const lists = {
   },
   menu: {
     title: 'List options',
+    linesSection: 'Lines',
+    listSection: 'This list',
     keepAwake: 'Keep screen awake',
     import: 'Import a list',
     update: 'Update from text or file',

@@ -30,7 +30,7 @@ export const logging = {
     taken: '{{amount, number}} {{item}} taken from Storage',
   },
   inputs: {
-    used: 'used {{inputs}}',
+    used: 'Used {{inputs}}',
     more: '{{inputs}} and {{amount, number}} more',
     keep: 'Keep inputs',
     kept: 'inputs kept',

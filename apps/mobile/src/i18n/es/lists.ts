@@ -111,6 +111,8 @@ export const lists: Translation<typeof english> = {
   },
   menu: {
     title: 'Opciones de la lista',
+    linesSection: 'Líneas',
+    listSection: 'Esta lista',
     keepAwake: 'Mantener la pantalla encendida',
     import: 'Importar una lista',
     update: 'Actualizar desde texto o archivo',

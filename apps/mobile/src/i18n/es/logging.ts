@@ -33,7 +33,7 @@ export const logging: Translation<typeof english> = {
     taken: '{{item}}: {{amount, number}} del almacén',
   },
   inputs: {
-    used: 'gastó {{inputs}}',
+    used: 'Gastó {{inputs}}',
     more: '{{inputs}} y {{amount, number}} más',
     keep: 'No gastar',
     kept: 'sin gastar nada',

@@ -15,7 +15,7 @@ import { ListMenuRows } from '../../features/lists/ListMenuRows.tsx';
 import { reportWriteFailure } from '../../features/save/use-dispatch.ts';
 import { UndoRow } from '../../features/undo/UndoRow.tsx';
 import { useTranslation } from '../../i18n/index.ts';
-import { Row, RowGroup, Sheet, SwitchRow } from '../../ui/index.ts';
+import { Heading, Row, RowGroup, Sheet, SwitchRow } from '../../ui/index.ts';
 import type { ListSheetKind } from './ListSheet.tsx';
 import type { ListView } from './ViewSwitch.tsx';
 
@@ -51,6 +51,11 @@ export function ListMenu({
   return (
     <Sheet title={t('menu.title')} subtitle={list.name} onClose={onClose}>
       <UndoRow worldId={list.worldId} onPress={onClose} />
+      {(hasLines || acceptsMaterials) && (
+        <Heading level={3} variant="label" color="muted">
+          {t('menu.linesSection')}
+        </Heading>
+      )}
       <RowGroup>
         {hasLines && view === 'list' && (
           <Row
@@ -86,6 +91,11 @@ export function ListMenu({
               onPress={() => onOpenSheet(kind)}
             />
           ))}
+      </RowGroup>
+      <Heading level={3} variant="label" color="muted">
+        {t('menu.listSection')}
+      </Heading>
+      <RowGroup>
         <Row icon={Copy} title={t('menu.duplicate')} onPress={() => onOpenSheet('duplicate')} />
         <Row icon={Pencil} title={t('menu.rename')} onPress={() => onOpenSheet('rename')} />
         <ListMenuRows list={list} onClose={onClose} />

@@ -10,8 +10,8 @@ export interface ToastOptions {
   message: string;
   tone?: 'info' | 'error';
   action?: ToastAction;
-  /** Only beside an `action`. */
-  secondaryAction?: ToastAction;
+  /** A second row, below the message. */
+  detail?: { message?: string; action: ToastAction };
 }
 
 export interface ToastContent extends ToastOptions {

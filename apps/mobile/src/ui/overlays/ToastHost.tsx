@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { joinDetails } from '../../i18n/index.ts';
 import { useObservableValue } from '../../platform/observable-value.ts';
 import { announceMessage } from '../feedback/announce';
 import {
@@ -18,7 +19,6 @@ import { Touchable } from '../primitives/Touchable.tsx';
 import { getTheme } from '../theme/palettes.ts';
 import { createStyles } from '../theme/ThemeScope.tsx';
 import { radii, sizes, spacing } from '../theme/tokens.ts';
-import { useWindowMetrics } from '../theme/WindowScope.tsx';
 
 const AVERAGE_CHARACTER_WIDTH = 7;
 const MAX_ANCHORED_LINE_COUNT = 2;
@@ -28,19 +28,8 @@ const MAX_FONT_SCALE = 1.3;
 const ANIMATION = { type: 'timing', duration: 120 } as const;
 
 /** A message too long for `frame` spreads over the header, and lets touches through. */
-function getAnchoredStyle(content: ToastContent, frame: ToastFrame | null, windowWidth: number) {
-  const { message, action, secondaryAction } = content;
+function getAnchoredStyle({ message, action }: ToastContent, frame: ToastFrame | null) {
   if (!frame) return undefined;
-  if (secondaryAction) {
-    // Two actions can fill the frame, so they lead, and the message lies over the header's buttons.
-    const width = Math.min(windowWidth - frame.left - spacing.sm, sizes.sheetMaxWidth);
-    return {
-      alignSelf: 'flex-start',
-      flexDirection: 'row-reverse',
-      left: frame.left,
-      width,
-    } as const;
-  }
   const actionWidth = action ? action.label.length * AVERAGE_CHARACTER_WIDTH + spacing.xl : 0;
   const lineWidth = frame.width - actionWidth - spacing.md;
   const isFitting = message.length * AVERAGE_CHARACTER_WIDTH <= lineWidth * MAX_ANCHORED_LINE_COUNT;
@@ -79,28 +68,14 @@ function ToastButton({ action, isError }: { action: ToastAction; isError: boolea
   );
 }
 
-function ToastCard({ content }: { content: ToastContent }) {
+function ToastRow({ id, message, tone, action }: ToastContent) {
   const styles = useStyles();
-  const anchoredStyle = getAnchoredStyle(content, useToastFrame(), useWindowMetrics().width);
-  const { message, tone, action, secondaryAction } = content;
-
-  // VoiceOver has no live regions.
-  useEffect(() => {
-    if (Platform.OS === 'ios') announceMessage(content.message);
-  }, [content]);
-
   return (
-    <View testID="toast" style={[styles.card, tone === 'error' && styles.errorCard, anchoredStyle]}>
-      <View
-        style={[
-          styles.messageArea,
-          !action && styles.messageAreaWithoutAction,
-          secondaryAction && anchoredStyle && styles.trailingMessageArea,
-        ]}
-      >
+    <View style={styles.row}>
+      <View style={[styles.messageArea, !action && styles.messageAreaWithoutAction]}>
         {/* A live region announces a repeated message only if its node is new. */}
         <Text
-          key={content.id}
+          key={id}
           variant="caption"
           color="background"
           maxFontSizeMultiplier={MAX_FONT_SCALE}
@@ -109,8 +84,30 @@ function ToastCard({ content }: { content: ToastContent }) {
           {message}
         </Text>
       </View>
-      {secondaryAction && <ToastButton action={secondaryAction} isError={tone === 'error'} />}
       {action && <ToastButton action={action} isError={tone === 'error'} />}
+    </View>
+  );
+}
+
+function ToastCard({ content }: { content: ToastContent }) {
+  const styles = useStyles();
+  const anchoredStyle = getAnchoredStyle(content, useToastFrame());
+  const { id, tone, detail } = content;
+
+  // VoiceOver has no live regions.
+  useEffect(() => {
+    if (Platform.OS === 'ios')
+      announceMessage(joinDetails(content.message, content.detail?.message));
+  }, [content]);
+
+  return (
+    <View testID="toast" style={[styles.card, tone === 'error' && styles.errorCard, anchoredStyle]}>
+      <ToastRow {...content} />
+      {detail && (
+        <View style={styles.detail}>
+          <ToastRow id={id} tone={tone} message={detail.message ?? ''} action={detail.action} />
+        </View>
+      )}
     </View>
   );
 }
@@ -139,13 +136,23 @@ export function ToastHost() {
 
 const useStyles = createStyles(({ colors, biomeId, appearance }) => ({
   region: { width: '100%', minHeight: sizes.touchTarget, pointerEvents: 'box-none' },
-  card: {
+  row: {
     flexDirection: 'row',
     alignItems: 'center',
+    minHeight: TOAST_HEIGHT,
+    pointerEvents: 'box-none',
+  },
+  detail: {
+    marginTop: spacing.xs,
+    paddingVertical: spacing.xs,
+    borderTopWidth: 1,
+    borderColor: colors.muted,
+    pointerEvents: 'box-none',
+  },
+  card: {
     alignSelf: 'center',
     width: '94%',
     maxWidth: sizes.sheetMaxWidth,
-    minHeight: TOAST_HEIGHT,
     borderRadius: radii.md,
     backgroundColor: colors.text,
     pointerEvents: 'box-none',
@@ -158,7 +165,6 @@ const useStyles = createStyles(({ colors, biomeId, appearance }) => ({
     pointerEvents: 'none',
   },
   messageAreaWithoutAction: { paddingRight: spacing.md },
-  trailingMessageArea: { paddingLeft: 0, paddingRight: spacing.sm },
   message: { fontWeight: '600', lineHeight: 16 },
   action: {
     alignSelf: 'flex-start',
