@@ -5,7 +5,7 @@ export * from './ops/outcome.ts';
 export type { Craft, Op, OpArgs, OpChange, OpEnvelope, OpInput, OpKind } from './ops/schemas.ts';
 export { createUndoOps } from './ops/undo-ops.ts';
 export { applyOps, type BatchResult, type SequencedOp } from './reducer/apply-ops.ts';
-export { fetchAppliedOpIds, fetchRowsOfOps } from './reducer/load-working-set.ts';
+export { fetchAppliedOpIds } from './reducer/load-working-set.ts';
 export { getOpListId } from './reducer/read-set.ts';
 export type * from './reducer/row-source.ts';
 export type { ActivityEvent } from './rows/event-schema.ts';

@@ -1,8 +1,6 @@
 import {
   createRowSet,
-  fetchRowsOfOps,
   TABLE_NAMES,
-  type Op,
   type RowByTable,
   type RowSet,
   type TableName,
@@ -19,16 +17,6 @@ const RECENT_EVENT_COUNT = 100;
 
 function addRow<Table extends TableName>(rows: RowSet, table: Table, row: RowByTable[Table]): void {
   rows[table].push(row);
-}
-
-function mergeRowSets(rowSets: Partial<RowSet>[]): RowSet {
-  const mergedRows = createRowSet();
-  for (const table of TABLE_NAMES) {
-    const rows = rowSets.flatMap<RowByTable[TableName]>((rowSet) => rowSet[table] ?? []);
-    const rowsById = new Map(rows.map((row) => [row.id, row]));
-    for (const row of rowsById.values()) addRow(mergedRows, table, row);
-  }
-  return mergedRows;
 }
 
 /** `changes` are the rows after `cursor`: either all of them, or more than one page holds. */
@@ -49,18 +37,10 @@ export function createChangePage(
   return { rows, cursor: encodeCursor(head, tableVersions), hasMore: true };
 }
 
-/**
- * Adds to a page that is not the last the rows that cannot wait: those of the answered `ops`, whose
- * predictions the device drops with this response, and the newest events on a first pull.
- */
-export async function addPriorityRows(
-  repository: WorldRepository,
-  pageRows: RowSet,
-  { ops, isFirstPull }: { ops: Op[]; isFirstPull: boolean },
-): Promise<RowSet> {
-  const opRows = ops.length > 0 ? await fetchRowsOfOps(repository, repository.worldId, ops) : {};
-  const activityEvents = isFirstPull
-    ? await repository.listActivity(NEWEST_ACTIVITY_POSITION, RECENT_EVENT_COUNT)
-    : [];
-  return mergeRowSets([pageRows, opRows, { activityEvents }]);
+/** Adds the newest events to the first page of a world that takes several. */
+export async function addRecentEvents(repository: WorldRepository, rows: RowSet): Promise<RowSet> {
+  const recentEvents = await repository.listActivity(NEWEST_ACTIVITY_POSITION, RECENT_EVENT_COUNT);
+  const pageEventIds = new Set(rows.activityEvents.map(({ id }) => id));
+  const addedEvents = recentEvents.filter(({ id }) => !pageEventIds.has(id));
+  return { ...rows, activityEvents: [...rows.activityEvents, ...addedEvents] };
 }

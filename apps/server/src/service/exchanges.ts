@@ -1,10 +1,9 @@
 import type { OpEnvelope } from '@village-planner/domain';
-import { isValidOp } from '@village-planner/domain/validation';
 import { WIRE_LIMITS, type OpResult, type SyncResponse } from '@village-planner/domain/wire';
 import { createNonMemberError } from './access.ts';
 import { createForbiddenError, type ApiError } from './api-error.ts';
 import { commitOps, type Exchange } from './commit-ops.ts';
-import { addPriorityRows, createChangePage, type ChangePage } from './change-pages.ts';
+import { addRecentEvents, createChangePage, type ChangePage } from './change-pages.ts';
 import { createNotification } from './commits.ts';
 import type { ServiceContext, WorldNotification } from './context.ts';
 import { createCursorMismatchError, decodeCursor, encodeCursor, type Cursor } from './cursor.ts';
@@ -83,12 +82,8 @@ async function processExchanges(
     const opResults = listLeadingResults(exchange.ops, resultsByOpId);
     if (opResults.length === 0 && exchange.ops.length > 0) continue;
     const page = await readPage(exchange.cursor, cursor);
-    const rows = page.hasMore
-      ? await addPriorityRows(repository, page.rows, {
-          ops: exchange.ops.slice(0, opResults.length).filter(isValidOp),
-          isFirstPull: exchange.cursor === null,
-        })
-      : page.rows;
+    const needsRecentEvents = page.hasMore && exchange.cursor === null;
+    const rows = needsRecentEvents ? await addRecentEvents(repository, page.rows) : page.rows;
     results.set(exchange, {
       ...page,
       rows,

@@ -7,7 +7,7 @@ import {
   MEMBER_A,
   MEMBER_B,
 } from '../test-support/test-world.ts';
-import { fetchAppliedOpIds, fetchRowsOfOps } from './load-working-set.ts';
+import { fetchAppliedOpIds } from './load-working-set.ts';
 
 test('each field keeps the value with the greatest timestamp', async () => {
   const world = await createTestWorld();
@@ -82,15 +82,4 @@ test('an op that changed nothing still counts as applied', async () => {
   const world = await createTestWorldWithLine(10);
   const { opId } = await world.apply('line.collect', { amount: 0 });
   expect(await fetchAppliedOpIds(world.source, [opId, uuidv4()])).toEqual(new Set([opId]));
-});
-
-test('fetchRowsOfOps returns every row that an entry changed', async () => {
-  const world = await createTestWorldWithLine(10);
-  await world.apply('storage.collect', { amount: 4 });
-  const op = world.createOp('line.setHave', { have: 10, mode: 'done' });
-  const { changedRows } = await world.applyBatch([op]);
-  const fetchedRows = await fetchRowsOfOps(world.source, world.worldId, [op]);
-  expect(Object.values(fetchedRows).flat()).toEqual(
-    expect.arrayContaining(Object.values(changedRows).flat()),
-  );
 });

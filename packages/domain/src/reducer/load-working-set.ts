@@ -1,6 +1,6 @@
 import type { Op } from '../ops/schemas.ts';
-import { getCompletionEventId, getListFinishedEventId, getStorageId } from '../rows/ids.ts';
-import { mapTables, TABLE_NAMES, type RowByTable, type RowSet } from '../rows/tables.ts';
+import { getStorageId } from '../rows/ids.ts';
+import { mapTables, TABLE_NAMES, type RowByTable } from '../rows/tables.ts';
 import { getReadSet, type ReadSet } from './read-set.ts';
 import type { LookupFieldByTable, RowIds, RowSource } from './row-source.ts';
 import { getInitialDoneEventId } from './tasks.ts';
@@ -152,26 +152,6 @@ export async function loadCompetingEdits(
     .flatMap((opId) => rows.findRows('fieldEdits', 'opId', opId))
     .map((edit) => edit.rowId);
   await loadRowsByField(source, rows, ['fieldEdits', 'rowId'], rowIds);
-}
-
-/** Returns the present version of the rows that the stored `ops` name or have created. */
-export async function fetchRowsOfOps(
-  source: RowSource,
-  worldId: string,
-  ops: readonly Op[],
-): Promise<RowSet> {
-  const rows = new WorkingSet(worldId);
-  const opIds = [...ops.map((op) => op.id), ...listUndoneOpIds(ops)];
-  await loadNamedRows(source, rows, ops, opIds);
-  const listIds = rows.getLoadedRows().lists.map((list) => list.id);
-  await loadMissingRows(source, rows, {
-    activityEvents: [
-      ...opIds,
-      ...opIds.map(getCompletionEventId),
-      ...listIds.map(getListFinishedEventId),
-    ],
-  });
-  return rows.getLoadedRows();
 }
 
 /** Returns those of `opIds` whose effects the stored rows already include. */

@@ -102,10 +102,6 @@ export class WorkingSet {
     }
   }
 
-  getLoadedRows(): RowSet {
-    return convertToRowSet(this.loadedRows);
-  }
-
   /** The final version of every row that was created or changed. */
   getChangedRows(): RowSet {
     return convertToRowSet(this.changedRows);
