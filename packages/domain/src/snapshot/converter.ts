@@ -133,7 +133,8 @@ export class SnapshotConverter {
     for (const table of ['storageItems', 'planChoices', 'jobs'] as const) {
       const { field, limit, reason } = BOUNDED_TABLES[table];
       world[field] += rows[table].length;
-      if (world[field] > limit) throw new SnapshotError(reason);
+      // Version 1 had none of these limits, and its worlds must still be copied and restored.
+      if (world.shared && world[field] > limit) throw new SnapshotError(reason);
     }
     this.world = world;
     return world;
@@ -170,6 +171,12 @@ export function createShareConverter(options: {
     mapRowId: (id) => id,
     mapMemberId: (id) => (id === LOCAL_MEMBER_ID ? options.ownerId : id),
   });
+}
+
+/** Accepts the snapshots that `createCopyConverter` accepts, without deriving new ids. */
+export function createCopyChecker(worldId: string): SnapshotConverter {
+  const keepId = (id: string) => id;
+  return new SnapshotConverter({ worldId, ownerId: null, now: 1, mapRowId: keepId, mapMemberId: keepId });
 }
 
 function parseIdSuffix(id: string): number {

@@ -13,7 +13,7 @@ export const FORMAT_VERSION = 2;
 export const HEADER_END = ',"chunks":[';
 export const FOOTER = ']}';
 
-/** The limit for a file that must be parsed whole: version 1, or one with other line breaks. */
+/** The limit for a file that must be parsed whole, because an editor has reformatted it. */
 export const MAX_UNSTREAMED_MEGABYTES = 200;
 
 export type BackupRefusal = 'tooLarge' | 'notBackup' | 'newerVersion' | 'damaged';
@@ -25,5 +25,15 @@ export class BackupRefusedError extends Error {
     super(`Backup refused with reason ${reason}.`);
     this.name = 'BackupRefusedError';
     this.reason = reason;
+  }
+}
+
+export type JsonReviver = (key: string, value: unknown) => unknown;
+
+export function parseJson(text: string, refusal: BackupRefusal, reviveValue?: JsonReviver): unknown {
+  try {
+    return JSON.parse(text, reviveValue);
+  } catch {
+    throw new BackupRefusedError(refusal);
   }
 }

@@ -1,3 +1,5 @@
+import { getPlanChoiceId, LIMITS } from '@village-planner/domain';
+import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { describe, expect, test, vi } from 'vitest';
 import { openStore } from '../open-store.ts';
@@ -72,6 +74,33 @@ describe('a version 1 file', () => {
     ]);
     expect(await tables.members.fetchRows()).toMatchObject([{ displayName: 'Builder B' }]);
   });
+
+  test('with a long history is restored whole, and never read at once', async () => {
+    const taskTitle = '🧱 "activityEvents":[{}]},{\\';
+    const text = editVersion1((worlds) => {
+      for (const { snapshot } of worlds) {
+        const event = { ...snapshot.activityEvents[0], taskTitle };
+        snapshot.activityEvents = Array.from({ length: 1_250 }, () => ({ ...event, id: randomUUID() }));
+      }
+    });
+    const readText = vi.spyOn(File.prototype, 'text').mockClear();
+    const tables = await restoreText(text);
+    expect(await tables.activityEvents.fetchCount({ taskTitle })).toBe(2_500);
+    expect(readText).not.toHaveBeenCalled();
+  });
+
+  test('with more plan choices than a world can now gain is restored whole', async () => {
+    const choiceCount = LIMITS.choicesPerWorld + 1;
+    const text = editVersion1(([{ snapshot }]) => {
+      const [choice] = snapshot.planChoices;
+      snapshot.planChoices = Array.from({ length: choiceCount }, (_, index) => {
+        const subject = `test:item_${index}`;
+        return { ...choice, subject, id: getPlanChoiceId(choice.worldId, subject) };
+      });
+    });
+    const tables = await restoreText(text);
+    expect(await tables.worlds.fetchRows({ name: 'Survival' })).toMatchObject([{ choiceCount }]);
+  });
 });
 
 describe('a saved file', () => {
@@ -106,7 +135,7 @@ describe('a saved file', () => {
       args: { itemId: `custom:${'🧱'.repeat(80)}`, amount: 1 },
     };
     await dispatchOps(store, worldId, Array(2_500).fill(op));
-    const readText = vi.spyOn(File.prototype, 'text');
+    const readText = vi.spyOn(File.prototype, 'text').mockClear();
     const tables = await restoreText(await createBackupText(store));
     expect(await tables.activityEvents.fetchCount({ itemId: op.args.itemId })).toBe(2_500);
     expect(readText).not.toHaveBeenCalled();
@@ -149,6 +178,11 @@ test.each([
   ['other JSON', '{"items": []}', 'notBackup'],
   ['a newer version', VERSION_1_TEXT.replace('"version": 1', '"version": 3'), 'newerVersion'],
   ['a truncated file', VERSION_1_TEXT.slice(0, 500), 'damaged'],
+  [
+    'a file that ends inside its events',
+    editVersion1(() => undefined).split('"isStock"')[0],
+    'damaged',
+  ],
   ['a negative amount', VERSION_1_TEXT.replace('"have": 74', '"have": -1'), 'damaged'],
   [
     'a line under the wrong id',

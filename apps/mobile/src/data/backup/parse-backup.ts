@@ -13,9 +13,11 @@ import {
   FORMAT_VERSION,
   HEADER_END,
   MAX_UNSTREAMED_MEGABYTES,
-  type BackupRefusal,
+  parseJson,
+  type JsonReviver,
 } from './backup-format.ts';
-import { createLineReader } from './line-reader.ts';
+import { createBlockReader, createLineReader } from './text-readers.ts';
+import { extractVersion1Events, VERSION_1_PREFIX } from './version-1-events.ts';
 import { convertVersion1Worlds } from './version-1.ts';
 
 /** Above the longest chunk that the app can write. */
@@ -47,16 +49,8 @@ export type BackupContent = typeof headerSchema.infer & {
   visitChunks: (visitChunk: ChunkVisitor) => Promise<void>;
 };
 
-function parseJson(text: string, refusal: BackupRefusal): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    throw new BackupRefusedError(refusal);
-  }
-}
-
-function parseEnvelope(text: string) {
-  const content = parseJson(text, text.includes(FORMAT_NAME) ? 'damaged' : 'notBackup');
+function parseEnvelope(text: string, reviveValue?: JsonReviver) {
+  const content = parseJson(text, text.includes(FORMAT_NAME) ? 'damaged' : 'notBackup', reviveValue);
   if (!envelopeSchema.allows(content)) throw new BackupRefusedError('notBackup');
   if (content.version > FORMAT_VERSION) throw new BackupRefusedError('newerVersion');
   if (!headerSchema.allows(content)) throw new BackupRefusedError('damaged');
@@ -77,9 +71,9 @@ async function visitChunkLines(file: PickedFile, visitChunk: ChunkVisitor): Prom
   }
 }
 
-async function parseWholeFile(file: PickedFile): Promise<BackupContent> {
-  if (file.size > MAX_UNSTREAMED_MEGABYTES * 1024 * 1024) throw new BackupRefusedError('tooLarge');
-  const { version, createdAt, favorites, worlds, chunks } = parseEnvelope(await file.text());
+function createContent(envelope: ReturnType<typeof parseEnvelope>): BackupContent {
+  const { version, createdAt, favorites, worlds, chunks } = envelope;
+
   function listChunks(): Iterable<unknown> {
     if (version === 1) return convertVersion1Worlds(worlds);
     if (!Array.isArray(chunks)) throw new BackupRefusedError('damaged');
@@ -91,8 +85,22 @@ async function parseWholeFile(file: PickedFile): Promise<BackupContent> {
   return { createdAt, favorites, visitChunks };
 }
 
+async function parseVersion1File(file: PickedFile): Promise<BackupContent> {
+  const { stateText, eventLists } = await extractVersion1Events(file);
+  const insertEvents: JsonReviver = (key, value) =>
+    key === 'activityEvents' && typeof value === 'number' ? eventLists[value] : value;
+  return createContent(parseEnvelope(stateText, insertEvents));
+}
+
+async function parseWholeFile(file: PickedFile): Promise<BackupContent> {
+  if (file.size > MAX_UNSTREAMED_MEGABYTES * 1024 * 1024) throw new BackupRefusedError('tooLarge');
+  return createContent(parseEnvelope(await file.text()));
+}
+
 /** Checks the shape of a backup of any version. Throws `BackupRefusedError`. */
 export async function parseBackup(file: PickedFile): Promise<BackupContent> {
+  const firstBlock = await createBlockReader(file)();
+  if (firstBlock?.startsWith(VERSION_1_PREFIX)) return parseVersion1File(file);
   const firstLine = await createLineReader(file, MAX_LINE_LENGTH)();
   if (!firstLine?.endsWith(HEADER_END)) return parseWholeFile(file);
   const { createdAt, favorites } = parseEnvelope(firstLine + FOOTER);

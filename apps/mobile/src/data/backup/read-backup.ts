@@ -1,5 +1,5 @@
 import {
-  createShareConverter,
+  createCopyChecker,
   LOCAL_MEMBER_ID,
   SnapshotError,
   type SnapshotConverter,
@@ -23,8 +23,7 @@ class WorldChecker {
   constructor(world: World, selfMemberId: string) {
     this.world = world;
     this.selfMemberId = selfMemberId;
-    // It checks what the converter for a copy checks, without deriving new ids.
-    this.converter = createShareConverter({ worldId: world.id, ownerId: selfMemberId, now: 1 });
+    this.converter = createCopyChecker(world.id);
   }
 
   checkChunk({ selfMemberId, ...chunk }: BackupChunk): void {
