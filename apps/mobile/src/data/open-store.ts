@@ -4,8 +4,9 @@ import { executeTransaction, type SqlConnection } from './store/database/sql-con
 import { createStore, type Store, type StoreEnvironment } from './store/store.ts';
 
 // The web build has no shared memory, so its write-ahead log needs the exclusive locking mode.
+// The app never closes the database, so without a limit the log would keep the size of a migration.
 const CONNECTION_PRAGMAS = `pragma locking_mode = exclusive; pragma journal_mode = wal;
-  pragma synchronous = full; pragma temp_store = memory; pragma cache_size = -16000;`;
+  pragma journal_size_limit = 8388608; pragma synchronous = full; pragma temp_store = memory; pragma cache_size = -16000;`;
 
 /** Creates or upgrades the database. On any failure it rejects, and leaves the file as it was. */
 export async function openStore(

@@ -9,7 +9,7 @@ import {
 import { updateListTotals } from './database/list-totals.ts';
 import type { ListTotalsRow, Setting } from './database/rows.ts';
 import type { Transaction } from './database/transaction.ts';
-import { stageWorldPurge } from './purge.ts';
+import { stageHistoryDeletion, stageWorldPurge } from './purge.ts';
 import type { Store } from './store.ts';
 
 /** The setting that marks the rows of a copy whose world row has not been stored yet. */
@@ -61,12 +61,17 @@ export class LocalCopyWriter {
   }
 }
 
-/** Deletes what a crash or a failure left of a copy, or of a deleted local world. */
+/** Deletes what a crash or a failure left of a copy, a first share or a deleted local world. */
 export function purgeAbandonedWorlds(store: Store): Promise<void> {
   return store.write(async (transaction) => {
     const markers = await store.tables.settings.fetchRows({ name: MARKER_NAME });
     for (const { worldId } of markers) if (worldId) await stageWorldPurge(transaction, worldId);
     const worlds = await store.tables.worlds.fetchRows({ deleted: true, shared: false });
     for (const { id } of worlds) await stageWorldPurge(transaction, id);
+    const uploads = await store.selectRows<{ worldId: string }>(
+      'select worldId from uploadChunks except select id from replicas where uploadId is not null',
+      [],
+    );
+    for (const { worldId } of uploads) stageHistoryDeletion(transaction, 'uploadChunks', { worldId });
   });
 }
