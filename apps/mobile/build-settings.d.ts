@@ -8,6 +8,7 @@ declare namespace NodeJS {
     EMBRACE_API_TOKEN?: string;
     EXPO_PUBLIC_EMBRACE_ANDROID_APP_ID?: string;
     EXPO_PUBLIC_EMBRACE_IOS_APP_ID?: string;
+    EXPO_PUBLIC_PRIVACY_URL?: string;
     EXPO_PUBLIC_SERVER_URL?: string;
     EXPO_PUBLIC_WEB_APP_URL?: string;
   }

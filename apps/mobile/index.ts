@@ -21,6 +21,7 @@ registerRootComponent(
   createApp({
     openSqlConnection: openExpoSqlConnection,
     monitor: startMonitor(embraceAppId),
+    privacyUrl: process.env.EXPO_PUBLIC_PRIVACY_URL,
     sharing: serverUrl
       ? {
           serverUrl,

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
-import { Dimensions, Platform, Share, StyleSheet } from 'react-native';
+import { Dimensions, Linking, Platform, Share, StyleSheet } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createObservableValue } from '../platform/observable-value.ts';
@@ -95,6 +95,16 @@ test('a cancelled file picker is not an error', async () => {
 
   expect(getDocumentAsync).toHaveBeenCalled();
   expect(screen.container.queryAll(({ props }) => props.role === 'alert')).toHaveLength(0);
+});
+
+test('a build without a server links its own privacy policy', async () => {
+  const privacyUrl = 'https://planner.invalid/privacy';
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  await launchApp({ privacyUrl });
+  await pressControl('tab', 'Settings');
+  await pressText('Privacy policy');
+
+  expect(openUrl).toHaveBeenCalledWith(privacyUrl);
 });
 
 describe('the question about crash reports', () => {

@@ -21,6 +21,8 @@ export interface Services {
   monitor: Monitor;
   /** Null in a build that has no server. */
   sharing: SharingServices | null;
+  /** The privacy policy of a build that has no server to serve one. */
+  privacyUrl?: string;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

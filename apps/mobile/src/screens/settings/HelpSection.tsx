@@ -14,14 +14,15 @@ function PageRows() {
 
 export function HelpSection() {
   const { t } = useTranslation('settings');
-  const { sharing, monitor } = useServices();
-  if (!sharing && !monitor.consent) return null;
+  const { sharing, monitor, privacyUrl } = useServices();
+  if (!sharing && !monitor.consent && !privacyUrl) return null;
   return (
     <>
       <SectionLabel>{t('legal.title')}</SectionLabel>
       <RowGroup>
         {monitor.consent && <MonitoringSwitch consent={monitor.consent} />}
         {sharing && <PageRows />}
+        {!sharing && privacyUrl ? <LinkRow title={t('legal.privacy')} url={privacyUrl} /> : null}
       </RowGroup>
     </>
   );
