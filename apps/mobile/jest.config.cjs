@@ -52,4 +52,6 @@ module.exports = {
   projects: ['ios', 'android'].map(createProject),
   // The first test of a file also transpiles the app.
   testTimeout: 300_000,
+  // After the last test, nested shared queries end one level a second.
+  openHandlesTimeout: 10_000,
 };
