@@ -3,7 +3,8 @@ import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vit
 import { createThrowawayDatabase, startDevBackend } from '../../../../dev/server/index.ts';
 import { createHttpSyncApi } from '../../../mobile/src/data/sync/http-sync-api.ts';
 import { migrateDatabase } from './migrate.ts';
-import fixture from './test-support/format-1.json' with { type: 'json' };
+import fixture1 from './test-support/format-1.json' with { type: 'json' };
+import fixture2 from './test-support/format-2.json' with { type: 'json' };
 
 test('concurrent migrations of an empty database all succeed', async () => {
   const database = await createThrowawayDatabase();
@@ -14,7 +15,26 @@ test('concurrent migrations of an empty database all succeed', async () => {
   await expect(Promise.all(migrations)).resolves.toHaveLength(6);
 });
 
-describe('a database in the first format', () => {
+function convertVersion1Rows(rows) {
+    const { stocks, materialLines, taskLines, counterEntries, ...unchangedRows } = rows;
+    const removeClaim = ({ claimedBy, ...line }) => line;
+    return {
+      ...unchangedRows,
+      materialLines: materialLines.map(removeClaim),
+      taskLines: taskLines.map(removeClaim),
+      storageItems: stocks.map(({ itemId, have }) => ({ itemId, have })),
+      jobs: [...materialLines, ...taskLines].map(({ id, claimedBy }) => ({
+        subjectId: id,
+        memberId: claimedBy,
+      })),
+      counterEntries: counterEntries.map(({ id, at }) => ({ id, at })),
+    };
+}
+
+describe.each([
+  { version: 1, fixture: fixture1, expectedRows: convertVersion1Rows(fixture1.rows) },
+  { version: 2, fixture: fixture2, expectedRows: fixture2.rows },
+])('a database of format version $version', ({ version, fixture, expectedRows }) => {
   let database;
   let backend;
   let api;
@@ -23,7 +43,7 @@ describe('a database in the first format', () => {
   beforeAll(async () => {
     database = await createThrowawayDatabase();
     await database.runQuery(
-      readFileSync(new URL('test-support/format-1.sql', import.meta.url), 'utf8'),
+      readFileSync(new URL(`test-support/format-${version}.sql`, import.meta.url), 'utf8'),
     );
     backend = await startDevBackend({ databaseUrl: database.url, getTime: () => fixture.time });
     api = createHttpSyncApi(backend.url);
@@ -38,19 +58,7 @@ describe('a database in the first format', () => {
   test('returns every row of its world', async () => {
     const { rows } = await api.syncWorld(accessToken, fixture.worldId, { cursor: null, ops: [] });
 
-    const { stocks, materialLines, taskLines, counterEntries, ...unchangedRows } = fixture.rows;
-    const removeClaim = ({ claimedBy, ...line }) => line;
-    expect(rows).toMatchObject({
-      ...unchangedRows,
-      materialLines: materialLines.map(removeClaim),
-      taskLines: taskLines.map(removeClaim),
-      storageItems: stocks.map(({ itemId, have }) => ({ itemId, have })),
-      jobs: [...materialLines, ...taskLines].map(({ id, claimedBy }) => ({
-        subjectId: id,
-        memberId: claimedBy,
-      })),
-      counterEntries: counterEntries.map(({ id, at }) => ({ id, at })),
-    });
+    expect(rows).toMatchObject(expectedRows);
   });
 
   test('accepts its last cursor and does not apply its last op again', async () => {
@@ -59,9 +67,12 @@ describe('a database in the first format', () => {
     const response = await api.syncWorld(accessToken, fixture.worldId, request);
 
     expect(response).toMatchObject({
-      rows: { materialLines: [{ have: 150 }], counterEntries: [] },
+      rows: { counterEntries: [] },
       results: [{ outcome: { status: 'applied' } }],
     });
+    expect(await database.runQuery('select have from "materialLines"')).toEqual(
+      fixture.rows.materialLines.map(({ have }) => ({ have })),
+    );
   });
 
   test('keeps its invite', async () => {

@@ -12,9 +12,13 @@ import { readBackup } from './read-backup.ts';
 import { restoreBackup } from './restore-backup.ts';
 import { writeBackup } from './write-backup.ts';
 
-// Players keep files like this one, so it must never be edited to make a test pass.
+// Players keep files like these, so they must never be edited to make a test pass.
 const VERSION_1_TEXT = readFileSync(
   `${import.meta.dirname}/test-support/backup-version-1.json`,
+  'utf8',
+);
+const VERSION_2_TEXT = readFileSync(
+  `${import.meta.dirname}/test-support/backup-version-2.json`,
   'utf8',
 );
 const UNKNOWN_ID = '00000000-0000-4000-8000-0000000000ff';
@@ -100,6 +104,28 @@ describe('a version 1 file', () => {
     });
     const tables = await restoreText(text);
     expect(await tables.worlds.fetchRows({ name: 'Survival' })).toMatchObject([{ choiceCount }]);
+  });
+});
+
+describe('a version 2 file', () => {
+  test('restores a local world, a shared one and one in its first share', async () => {
+    const worlds = await (await restoreText(VERSION_2_TEXT)).worlds.fetchRows({ shared: false });
+    expect(worlds.map(({ name }) => name).sort()).toEqual(['Aldea ñandú', 'Survival', 'Uploading']);
+  });
+
+  test.each([
+    ['members', [{ displayName: 'Owner' }]],
+    ['lists', [{ name: 'Town hall', note: 'By the river', coordinates: '120 64 -35' }]],
+    ['materialLines', [{ target: 72, have: 36 }]],
+    ['taskLines', [{ title: 'Light the mine', done: true }]],
+    ['storageItems', [{ itemId: 'minecraft:oak_log', have: 5 }]],
+    ['jobs', [{ memberId: 'local', amount: 32, released: false }]],
+    ['planChoices', [{ choice: 'minecraft:spruce_planks' }]],
+    ['activityEvents', { length: 10 }],
+  ])('restores its %s', async (table, expectedRows) => {
+    const tables = await restoreText(VERSION_2_TEXT);
+    const [{ id: worldId }] = await tables.worlds.fetchRows({ name: 'Survival' });
+    expect(await tables[table].fetchRows({ worldId })).toMatchObject(expectedRows);
   });
 });
 

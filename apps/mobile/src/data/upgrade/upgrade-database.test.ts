@@ -31,7 +31,7 @@ async function openWorld(fixtureName, worldName) {
 const readSchema = (connection) =>
   connection.selectRows('select name, sql from sqlite_schema order by name', []);
 
-describe.each(['version-1', 'version-1-accounts'])('the fixture %s', (name) => {
+describe.each(['version-1', 'version-1-accounts', 'version-2'])('the fixture %s', (name) => {
   test('gets the tables and indexes of a new database', async () => {
     const connections = [createNodeSqlConnection(), await loadFixture(name)];
     for (const connection of connections) await openStore(connection);
@@ -43,6 +43,13 @@ describe.each(['version-1', 'version-1-accounts'])('the fixture %s', (name) => {
     expect(rowSchemas[table].array().assert(rows)).toEqual(rows);
   });
 
+  test('holds only valid ops', async () => {
+    const entries = await (await openStore(await loadFixture(name))).tables.outbox.fetchRows();
+    expect(entries.filter(({ op }) => !isValidOp(op))).toEqual([]);
+  });
+});
+
+describe.each(['version-1', 'version-1-accounts'])('the upgraded fixture %s', (name) => {
   test.each([
     'worlds',
     'members',
@@ -75,11 +82,6 @@ describe.each(['version-1', 'version-1-accounts'])('the fixture %s', (name) => {
     );
   });
 
-  test('holds only valid ops', async () => {
-    const entries = await (await openStore(await loadFixture(name))).tables.outbox.fetchRows();
-    expect(entries.filter(({ op }) => !isValidOp(op))).toEqual([]);
-  });
-
   test('is unchanged after an upgrade that fails at its end', async () => {
     const connection = await loadFixture(name);
     const schemaBefore = await readSchema(connection);
@@ -90,6 +92,22 @@ describe.each(['version-1', 'version-1-accounts'])('the fixture %s', (name) => {
     await expect(openStore(connection)).rejects.toThrow('missing_table');
     expect(await readSchema(connection)).toEqual(schemaBefore);
     expect(await connection.selectRows('pragma user_version', [])).toEqual([{ user_version: 1 }]);
+  });
+});
+
+describe('a version 2 database', () => {
+  test('has rows in every table', async () => {
+    const { tables } = await openStore(await loadFixture('version-2'));
+    for (const [name, table] of Object.entries(tables)) {
+      expect(await table.fetchRows(), name).not.toEqual([]);
+    }
+  });
+
+  test('can undo a synced entry from behind a queued one', async () => {
+    const { store, world, fetchRows } = await openWorld('version-2', 'Survival');
+    const [{ opId }] = await fetchRows('counterEntries', { rise: 16 });
+    await dispatchOps(store, world.id, [{ kind: 'undo', args: { opId } }]);
+    expect(await fetchRows('materialLines')).toMatchObject([{ target: 72, have: 20 }]);
   });
 });
 
