@@ -60,7 +60,7 @@ describeContract('cursors', (backend) => {
     expect(device.getLine().have).toBe(516);
   });
 
-  test("an answered op adds no rows to a full page", async () => {
+  test('an answered op adds no rows to a full page', async () => {
     const { device } = await createDeviceOfLargeWorld(backend);
     await device.syncOnce();
 

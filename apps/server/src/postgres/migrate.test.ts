@@ -16,19 +16,19 @@ test('concurrent migrations of an empty database all succeed', async () => {
 });
 
 function convertVersion1Rows(rows) {
-    const { stocks, materialLines, taskLines, counterEntries, ...unchangedRows } = rows;
-    const removeClaim = ({ claimedBy, ...line }) => line;
-    return {
-      ...unchangedRows,
-      materialLines: materialLines.map(removeClaim),
-      taskLines: taskLines.map(removeClaim),
-      storageItems: stocks.map(({ itemId, have }) => ({ itemId, have })),
-      jobs: [...materialLines, ...taskLines].map(({ id, claimedBy }) => ({
-        subjectId: id,
-        memberId: claimedBy,
-      })),
-      counterEntries: counterEntries.map(({ id, at }) => ({ id, at })),
-    };
+  const { stocks, materialLines, taskLines, counterEntries, ...unchangedRows } = rows;
+  const removeClaim = ({ claimedBy, ...line }) => line;
+  return {
+    ...unchangedRows,
+    materialLines: materialLines.map(removeClaim),
+    taskLines: taskLines.map(removeClaim),
+    storageItems: stocks.map(({ itemId, have }) => ({ itemId, have })),
+    jobs: [...materialLines, ...taskLines].map(({ id, claimedBy }) => ({
+      subjectId: id,
+      memberId: claimedBy,
+    })),
+    counterEntries: counterEntries.map(({ id, at }) => ({ id, at })),
+  };
 }
 
 describe.each([

@@ -176,7 +176,13 @@ export function createShareConverter(options: {
 /** Accepts the snapshots that `createCopyConverter` accepts, without deriving new ids. */
 export function createCopyChecker(worldId: string): SnapshotConverter {
   const keepId = (id: string) => id;
-  return new SnapshotConverter({ worldId, ownerId: null, now: 1, mapRowId: keepId, mapMemberId: keepId });
+  return new SnapshotConverter({
+    worldId,
+    ownerId: null,
+    now: 1,
+    mapRowId: keepId,
+    mapMemberId: keepId,
+  });
 }
 
 function parseIdSuffix(id: string): number {

@@ -30,7 +30,11 @@ export class BackupRefusedError extends Error {
 
 export type JsonReviver = (key: string, value: unknown) => unknown;
 
-export function parseJson(text: string, refusal: BackupRefusal, reviveValue?: JsonReviver): unknown {
+export function parseJson(
+  text: string,
+  refusal: BackupRefusal,
+  reviveValue?: JsonReviver,
+): unknown {
   try {
     return JSON.parse(text, reviveValue);
   } catch {

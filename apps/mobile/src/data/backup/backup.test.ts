@@ -84,7 +84,10 @@ describe('a version 1 file', () => {
     const text = editVersion1((worlds) => {
       for (const { snapshot } of worlds) {
         const event = { ...snapshot.activityEvents[0], taskTitle };
-        snapshot.activityEvents = Array.from({ length: 1_250 }, () => ({ ...event, id: randomUUID() }));
+        snapshot.activityEvents = Array.from({ length: 1_250 }, () => ({
+          ...event,
+          id: randomUUID(),
+        }));
       }
     });
     const readText = vi.spyOn(File.prototype, 'text').mockClear();

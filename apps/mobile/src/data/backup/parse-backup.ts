@@ -50,7 +50,11 @@ export type BackupContent = typeof headerSchema.infer & {
 };
 
 function parseEnvelope(text: string, reviveValue?: JsonReviver) {
-  const content = parseJson(text, text.includes(FORMAT_NAME) ? 'damaged' : 'notBackup', reviveValue);
+  const content = parseJson(
+    text,
+    text.includes(FORMAT_NAME) ? 'damaged' : 'notBackup',
+    reviveValue,
+  );
   if (!envelopeSchema.allows(content)) throw new BackupRefusedError('notBackup');
   if (content.version > FORMAT_VERSION) throw new BackupRefusedError('newerVersion');
   if (!headerSchema.allows(content)) throw new BackupRefusedError('damaged');

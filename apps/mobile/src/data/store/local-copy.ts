@@ -72,6 +72,7 @@ export function purgeAbandonedWorlds(store: Store): Promise<void> {
       'select worldId from uploadChunks except select id from replicas where uploadId is not null',
       [],
     );
-    for (const { worldId } of uploads) stageHistoryDeletion(transaction, 'uploadChunks', { worldId });
+    for (const { worldId } of uploads)
+      stageHistoryDeletion(transaction, 'uploadChunks', { worldId });
   });
 }

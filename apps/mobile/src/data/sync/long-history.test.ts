@@ -42,3 +42,16 @@ test('a first share that was interrupted is sent whole by the next attempt', asy
   expect(events).toHaveLength(EVENT_COUNT);
   expect(owner.readTable('uploadChunks')).toEqual([]);
 }, 60_000);
+
+test('an amount never dips when its op is answered before the last page', async () => {
+  const { owner, friend, scheduler, reconnectDevice } = await createSharedWorld();
+  owner.setOnline(false);
+  await friend.collectOneByOne(600);
+  await scheduler.advanceTime(MINUTE_MS);
+  const shownAmounts = owner.recordShownAmounts();
+  await owner.dispatchOp('line.collect', { amount: 16 });
+
+  await reconnectDevice(owner);
+
+  expect(shownAmounts).toEqual([16, 616]);
+});
