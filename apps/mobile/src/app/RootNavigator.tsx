@@ -21,7 +21,6 @@ import {
   useIsWide,
   useTheme,
 } from '../ui/index.ts';
-import { CrashGuard } from './CrashGuard.tsx';
 import { createLazyScreen } from './create-lazy-screen.tsx';
 import { linking } from './linking.ts';
 import { RouteScope } from './RouteScope.tsx';

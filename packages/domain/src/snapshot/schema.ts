@@ -1,4 +1,3 @@
-import { type } from 'arktype';
 import { rowSchemas } from '../rows/schemas.ts';
 
 /** Checks shape only. `SnapshotConverter` checks references and limits. */

@@ -12,7 +12,6 @@ import { useTranslation } from '../../i18n/index.ts';
 import {
   Button,
   SearchField,
-  SectionLabel,
   Sheet,
   useSubmit,
   type TextFieldHandle,
