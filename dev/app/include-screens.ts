@@ -11,6 +11,8 @@ if (__DEV__) {
     true,
     /(Screen\.tsx|-screens\.ts|start-app-engine\.ts)$/,
   );
+  // No service worker runs in development, and items must also load offline.
+  require.context('../../packages/catalog/data/items', false, /-items\.ts$/);
 }
 
 export {};

@@ -9,13 +9,7 @@ import { useRef, useState } from 'react';
 import { useItemCatalog } from '../../data/catalog/items.ts';
 import { useList } from '../../data/store/hooks/use-rows.ts';
 import { useTranslation } from '../../i18n/index.ts';
-import {
-  Button,
-  SearchField,
-  Sheet,
-  useSubmit,
-  type TextFieldHandle,
-} from '../../ui/index.ts';
+import { Button, SearchField, Sheet, useSubmit, type TextFieldHandle } from '../../ui/index.ts';
 import { IconPickerSheet } from '../items/IconSheets.tsx';
 import { ItemChoiceList } from '../items/ItemChoiceList.tsx';
 import { useItemChoices } from '../items/use-item-choices.ts';
