@@ -68,16 +68,18 @@ export function encodePack(
       ]),
       recipe.process.hasRemainders ? 1 : 0,
       {
-        grid: grid && { width: grid.width, cells: [...grid.cells] },
-        sequence: sequence && {
-          loopCount: sequence.loopCount,
-          steps: sequence.steps.map(({ process, input }) => ({
-            process: processes.getIndex(process),
-            input,
-          })),
-        },
-        requirements: requirements.length > 0 ? requirements.map(names.getIndex) : undefined,
-        durationTicks,
+        ...(grid && { grid: { width: grid.width, cells: [...grid.cells] } }),
+        ...(sequence && {
+          sequence: {
+            loopCount: sequence.loopCount,
+            steps: sequence.steps.map(({ process, input }) => ({
+              process: processes.getIndex(process),
+              ...(input && { input }),
+            })),
+          },
+        }),
+        ...(requirements.length > 0 && { requirements: requirements.map(names.getIndex) }),
+        ...(durationTicks !== undefined && { durationTicks }),
       },
     ];
   }
