@@ -58,7 +58,7 @@ export function createCandidateFinder(book: RecipeBook, rules: MergedRules) {
   }
 
   const listSuitableRecipes = memoize((resourceId: string) => {
-    if (isEnergyId(resourceId) || matchesAny(rules.gathered, resourceId)) return [];
+    if (matchesAny(rules.gathered, resourceId)) return [];
     const recipes = book
       .getRecipesByOutput(resourceId)
       .filter((recipe) => isSuitableRecipe(recipe, resourceId));

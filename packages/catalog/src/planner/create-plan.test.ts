@@ -59,7 +59,17 @@ describe('amounts', () => {
       sugar_cane: 2,
       redstone: 2,
       gunpowder: 2,
+      blaze_rod: 1,
     });
+  });
+
+  test.each([
+    [15, 1],
+    [18, 2],
+  ])('all potions share the blaze powder of 20 batches: 15 and %i take %i', (count, expected) => {
+    const goals = { 'potion/swiftness': 15, 'potion/poison': count };
+    const { plan } = planAmounts(baseBook, goals);
+    expect(plan.mainStage.balances.get('minecraft:blaze_powder').demandAmount).toBe(expected);
   });
 
   test('solving a graph again leaves an earlier plan as it was', () => {

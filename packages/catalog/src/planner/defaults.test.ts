@@ -34,6 +34,7 @@ describe.each(GAME_VERSIONS)('in %s with every pack', async (gameVersion) => {
     'leather',
     'quartz',
     'terracotta',
+    'dragon_breath',
     'netherite_upgrade_smithing_template',
   ])('%s is gathered', (itemId) => {
     expect(listMaterialIds(book, itemId)).toEqual([itemId]);
@@ -48,6 +49,14 @@ describe.each(GAME_VERSIONS)('in %s with every pack', async (gameVersion) => {
     ['sugar', ['sugar_cane']],
     ['bone_meal', ['bone']],
     ['netherite_ingot', ['ancient_debris', 'raw_gold']],
+    [
+      'potion/slowness',
+      ['blaze_rod', 'brown_mushroom', 'nether_wart', 'sand', 'spider_eye', 'sugar_cane'],
+    ],
+    [
+      'potion/harming',
+      ['blaze_rod', 'brown_mushroom', 'nether_wart', 'sand', 'spider_eye', 'sugar_cane'],
+    ],
     ['red_bed', ['oak_log', 'poppy', 'white_wool']],
   ])('%s is made from %j', (itemId, expectedIds) => {
     expect(listMaterialIds(book, itemId)).toEqual(expectedIds);

@@ -10,6 +10,7 @@ const matchItem = (path: string) => new RegExp(`^minecraft:${path}$`);
 
 export const plannerRules: PlannerRules = {
   gathered: [
+    /^energy\/(?!minecraft:brewing_fuel$)/,
     /^fluid\/minecraft:(lava|water)$/,
     ...[
       'amethyst_block',
@@ -18,6 +19,7 @@ export const plannerRules: PlannerRules = {
       'cobbled_deepslate',
       'cobblestone',
       'diorite',
+      'dragon_breath',
       'dripstone_block',
       'granite',
       'leaf_litter',
@@ -59,6 +61,8 @@ export const plannerRules: PlannerRules = {
     [/^minecraft:red_dye$/, /:poppy$/],
     [/^minecraft:yellow_dye$/, /:dandelion$/],
     [/^minecraft:mossy_(cobblestone|stone_bricks)$/, /:moss_block$/],
+    [/^minecraft:potion\/(long_)?slowness$/, /\/(long_)?swiftness$/],
+    [/^minecraft:potion\/(strong_)?harming$/, /\/(strong_)?poison$/],
     [/^minecraft:splash_potion\//, /:gunpowder$/],
     [/^minecraft:lingering_potion\//, /:dragon_breath$/],
     [/^minecraft:sugar$/, /:sugar_cane$/],

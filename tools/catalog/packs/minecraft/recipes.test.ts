@@ -7,13 +7,13 @@ testFormats(formats, {
       'minecraft:brewing',
       '26.4',
       'minecraft:brewing/potion_awkward_phantom_membrane',
-      '3 potion/awkward + 1 phantom_membrane -> 3 potion/slow_falling',
+      '3 potion/awkward + 1 phantom_membrane + 1 energy/brewing_fuel -> 3 potion/slow_falling',
     ],
     [
       'minecraft:brewing',
       '1.20.1',
       'minecraft:brewing/potion_awkward_phantom_membrane',
-      '3 potion/awkward + 1 phantom_membrane -> 3 potion/slow_falling',
+      '3 potion/awkward + 1 phantom_membrane + 1 energy/brewing_fuel -> 3 potion/slow_falling',
     ],
 
     ['minecraft:crafting_shaped', '1.20.1', 'minecraft:bread', '3 wheat -> 1 bread'],

@@ -10,7 +10,13 @@ import {
 } from '../../recipes/parsing/layouts.ts';
 import { readInput, readOutput, readSelector } from '../../recipes/parsing/stacks.ts';
 import { isBeforeVersion } from '../../recipes/recipe-files.ts';
-import { listCodedBrewingRecipes, listTippedArrowRecipes, readBrewing } from './recipes/brewing.ts';
+import {
+  BREWING_FUEL,
+  BREWING_FUEL_RECIPE,
+  listCodedBrewingRecipes,
+  listTippedArrowRecipes,
+  readBrewing,
+} from './recipes/brewing.ts';
 import { DYE_COLORS, excludeItem, listDyeingRecipes } from './recipes/dyeing.ts';
 import {
   describeRocketEffects,
@@ -102,6 +108,7 @@ export const formats: PackFormats = {
     ...WORLD_RECIPES,
     ...listCodedBrewingRecipes(context),
     ...listTippedArrowRecipes(context),
+    BREWING_FUEL_RECIPE,
     POTION_BREWING,
   ],
   containerByItemId: {
@@ -111,6 +118,9 @@ export const formats: PackFormats = {
     'minecraft:honey_bottle': 'minecraft:glass_bottle',
     'minecraft:dragon_breath': 'minecraft:glass_bottle',
   },
-  // Mod loaders register milk as a fluid in the base game's namespace.
-  substanceNames: { 'fluid/minecraft:milk': { nameEn: 'Milk', nameEs: 'Leche' } },
+  substanceNames: {
+    // Mod loaders register milk as a fluid in the base game's namespace.
+    'fluid/minecraft:milk': { nameEn: 'Milk', nameEs: 'Leche' },
+    [BREWING_FUEL]: { nameEn: 'Brewing Fuel', nameEs: 'Combustible de destilación' },
+  },
 };

@@ -15,6 +15,17 @@ import { BREWING, CRAFTING } from './processes.ts';
 const BREWING_DIRECTORY = 'data/minecraft/recipe/brewing/';
 const BOTTLES_PER_RUN = 3;
 const ARROWS_PER_RUN = 8;
+const RUNS_PER_BLAZE_POWDER = 20;
+
+/** A substance, so that a plan sums the runs of all its potions before it rounds up to a powder. */
+export const BREWING_FUEL = 'energy/minecraft:brewing_fuel';
+
+export const BREWING_FUEL_RECIPE: RecipeDraft = {
+  idSuffix: 'brewing_fuel',
+  process: BREWING,
+  inputs: [createInput('minecraft:blaze_powder')],
+  outputs: [createOutput(BREWING_FUEL, RUNS_PER_BLAZE_POWDER)],
+};
 
 /** One reagent converts all three bottles in the stand. */
 export function createBrewingRecipe(
@@ -24,7 +35,7 @@ export function createBrewingRecipe(
 ): RecipeDraft {
   return {
     process: BREWING,
-    inputs: [createInput(inputId, BOTTLES_PER_RUN), reagent],
+    inputs: [createInput(inputId, BOTTLES_PER_RUN), reagent, createInput(BREWING_FUEL)],
     outputs: [createOutput(outputId, BOTTLES_PER_RUN)],
     requirements: [
       createLabel(
