@@ -85,6 +85,7 @@ test.each([
   ['minecraft:chain', 'Cadena de hierro'],
   ['custom:Lamp: blue', 'Lamp: blue'],
   ['chipped:oak_lamp', 'chipped:oak_lamp'],
+  ['goety:thatched_windswept_planks', 'Thatched Windswept Planks'],
 ])('getName names %s', (itemId, expected) => {
   expect(catalog.getName(itemId, 'es')).toBe(expected);
 });

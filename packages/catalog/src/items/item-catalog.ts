@@ -1,7 +1,7 @@
 import { BASE_PACK_ID } from '@village-planner/domain';
 import { getItemPath, isCustomItemId, resolveItemId } from './item-ids.ts';
 import { getDisplayName } from './item-names.ts';
-import { getCatalogVersion } from './packs.ts';
+import { findPackOfItem, getCatalogVersion } from './packs.ts';
 import type { CatalogItem, CatalogScope, ItemCatalog } from './types.ts';
 
 export const DEFAULT_STACK_SIZE = 64;
@@ -19,6 +19,15 @@ export function isItemInScope(item: CatalogItem, scope: CatalogScope): boolean {
   return (scope.enabledPacks?.includes(item.packId) ?? true) && isInGameVersion(item, scope);
 }
 
+/** A mod may drop an item that a world still lists. The words of its id then stand for its name. */
+function formatUnknownId(itemId: string): string {
+  const packId = findPackOfItem(itemId)?.id;
+  if (packId === undefined || packId === BASE_PACK_ID) return itemId;
+  return getItemPath(itemId)
+    .replaceAll('_', ' ')
+    .replace(/\b[a-z]/g, (letter) => letter.toUpperCase());
+}
+
 export function createItemCatalog(items: readonly CatalogItem[]): ItemCatalog {
   const itemsById = new Map(items.map((item) => [item.id, item]));
   const findItem = (itemId: string) => itemsById.get(resolveItemId(itemId));
@@ -30,7 +39,7 @@ export function createItemCatalog(items: readonly CatalogItem[]): ItemCatalog {
     getName(itemId, language) {
       const item = findItem(itemId);
       if (item) return getDisplayName(item, language);
-      return isCustomItemId(itemId) ? getItemPath(itemId) : itemId;
+      return isCustomItemId(itemId) ? getItemPath(itemId) : formatUnknownId(itemId);
     },
     getStackSize: (itemId) => findItem(itemId)?.stackSize ?? DEFAULT_STACK_SIZE,
     getAvailability(itemId, scope) {

@@ -1,4 +1,6 @@
 import { removeChatFormatting } from './chat-text.ts';
+import { removeIrrelevantText } from './copied-text.ts';
+import { reviewFormerNames } from './names/former-names.ts';
 import { isMatched, isRecognized } from './names/match-name.ts';
 import { IMPORT_LIMITS } from './rows/limits.ts';
 import type { ListRefusal, ParsedList, ParsedRow } from './rows/types.ts';
@@ -56,7 +58,12 @@ function readSection({ headings, lines: allLines }: Section, context: ReadContex
     headings === undefined &&
     typeof lines[0] === 'string' &&
     !TOTALS_LABEL_PATTERN.test(typed.title?.split(':')[0] ?? '');
-  return { title: hasTitle ? typed.title : undefined, rows, questions: table.questions };
+  const isGameExport = headings?.includes('Available') === true;
+  return {
+    title: hasTitle ? typed.title : undefined,
+    rows: isGameExport ? rows : reviewFormerNames(rows),
+    questions: table.questions,
+  };
 }
 
 /** A line above a table's header is a caption, unless it reads as an entry. */
@@ -71,7 +78,7 @@ export function parseList(input: string, context: ReadContext): ParsedList | Lis
 
   const text = removeChatFormatting(input).replace(CODE_FENCE_PATTERN, '');
   if (isJson(text.trim())) return readJsonList(text.trim(), context);
-  const lines = text
+  const lines = removeIrrelevantText(text)
     .replace(VERTICAL_BORDER_PATTERN, '|')
     .split(LINE_BREAK_PATTERN)
     .filter((line) => !CONTENTLESS_LINE_PATTERN.test(line));

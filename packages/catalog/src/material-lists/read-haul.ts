@@ -65,7 +65,10 @@ export function readHaul(
     const nameStart = name === '' ? end : start + Math.max(row.text.lastIndexOf(name), 0);
     // Neither "stone 10/64" nor "2 double chests" is one plain amount.
     const isAmbiguous =
-      row.isAmbiguous || row.inventory !== ZERO_QUANTITY || row.companionId !== undefined;
+      row.isAmbiguous ||
+      row.inventory !== ZERO_QUANTITY ||
+      row.companionId !== undefined ||
+      (row.itemsPerBlock ?? 1) > 1;
     const suggestedIds = itemId === null ? listSuggestedIds(row) : [];
     const amount = countTarget(
       { quantity, isAmbiguous },

@@ -84,7 +84,9 @@ export function* buildNameIndex(items: readonly CatalogItem[]): Generator<void, 
     // A storage block is not the plain item, even where Spanish calls it just "Cuarzo".
     const wordCount =
       name.wordCount === 1 && item.nameEn.startsWith('Block of ') ? 2 : name.wordCount;
-    name.baseCost = itemCost + KIND_COSTS[kind] + wordCount * COSTS.nameWord;
+    // A keyword that ends the name is the item's type: a Glass Cable is a cable, a Cable Facade is not.
+    const kindCost = kind === 'keyword' && item.nameEn.endsWith(text) ? 0 : KIND_COSTS[kind];
+    name.baseCost = itemCost + kindCost + wordCount * COSTS.nameWord;
   }
 
   function addItem(item: CatalogItem, itemIndex: number): void {

@@ -33,13 +33,16 @@ const ENGLISH_WORDS = {
   knives: 'knife',
   leaf: 'leaves',
   legs: 'leggings',
+  lt: 'light',
   pants: 'leggings',
   pick: 'pickaxe',
   pickax: 'pickaxe',
   plow: 'plough',
+  powdered: 'powder',
   spade: 'shovel',
   staircase: 'stairs',
   trousers: 'leggings pants',
+  w: 'with',
   wood: 'wooden',
 };
 

@@ -17,16 +17,17 @@ export const readUnit = createPhraseReader<Quantity>([
   ['ud, uds, unidad, unidades, objeto, objetos, bloque, bloques, pieza, piezas', ONE_ITEM],
   ['k', { ...ZERO_QUANTITY, items: 1000 }],
   [
-    's, st, sts, stk, stks, stack, stacks, stak, staks, pila, pilas',
+    's, st, sts, stk, stks, stack, stacks, stak, staks, estack, estacks, pack de, packs de, pila, pilas',
     { ...ZERO_QUANTITY, stacks: 1 },
   ],
   [
     `sb, sbs, shulker, shulkers, box, boxes, shulker box, shulker boxes, shulkerbox, shulkerboxes,
-    caja, cajas, caja shulker, cajas shulker, caja de shulker, cajas de shulker, cajas de shulkers`,
+    caja, cajas, caja shulker, cajas shulker, caja de shulker, cajas de shulker, cajas de shulkers,
+    chest of, chests of, chest full, chests full, barrel of, barrels of, cofre lleno, cofres llenos`,
     { ...ZERO_QUANTITY, shulkerBoxes: 1 },
   ],
   [
-    'dc, dcs, double chest, double chests, cofre doble, cofres dobles',
+    'dc, dcs, dub, dubs, double chest, double chests, cofre doble, cofres dobles',
     { ...ZERO_QUANTITY, shulkerBoxes: 2 },
   ],
 ]);

@@ -15,6 +15,7 @@ export const searchRules: SearchRules = {
   aliasPatterns: [[/^Inscriber (.+ Press)$/, '$1']],
   keywords: {
     'Battery, Batería': /energy_cell$/,
+    Cable: /^fluix_\w+_cable$/,
     'Chunk Loader, Cargador de chunks': /^spatial_anchor$/,
     'Disk, Disco': /^(item|fluid)_storage_cell_/,
     CPU: /^(\d+k_crafting_storage|crafting_(unit|accelerator|monitor))$/,

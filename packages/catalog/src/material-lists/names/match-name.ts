@@ -6,10 +6,15 @@ import {
   isCustomItemId,
   isItemInScope,
 } from '../../items/index.ts';
-import { splitContentWords, type EqualName } from '../../search/index.ts';
+import {
+  listJoinedTerms,
+  listSplitTerms,
+  splitContentWords,
+  type EqualName,
+} from '../../search/index.ts';
 import { IMPORT_LIMITS } from '../rows/limits.ts';
 import type { ItemMatch, MatchContext } from '../rows/types.ts';
-import { createWordSet, normalizeName } from '../rows/words.ts';
+import { createWordSet, isCatalogWord, normalizeName } from '../rows/words.ts';
 import { countItemsPerBlock, matchPlacedBlock } from './placed-blocks.ts';
 
 export const NO_MATCH: ItemMatch = { itemId: null, candidateIds: [] };
@@ -23,8 +28,12 @@ const CLAUSE_PUNCTUATION_PATTERN = /[,;:([{–—+<>✓✔✅]|\s-\s|\.\s/;
 const BLOCK_ID_PATTERN =
   /(dirt|leaves|planks|log|wood|[^d]stone|sandstone|sand|soil|gravel|glass|wool|concrete|concrete_powder|terracotta|bricks|tiles|[:_]ice|obsidian|netherrack|deepslate|andesite|diorite|granite|calcite|tuff|basalt|mud|podzol|mycelium|nylium|prismarine|sponge|_ore|pumpkin|cactus|tnt|scaffolding|sculk|shroomlight|froglight|observer|barrier)$/;
 
-/** The game's former "Grass" is the plant, but a player's "grass" is usually the block. */
-const GRASS_IDS = ['minecraft:grass_block', 'minecraft:short_grass'];
+/** The item that a player usually means, then the one with that name: "panes" is Spanish bread. */
+const AMBIGUOUS_NAMES: readonly (readonly [RegExp, readonly string[]])[] = [
+  [/^(grass|hierba|pasto)$/, ['minecraft:grass_block', 'minecraft:short_grass']],
+  [/^cuerdas?$/, ['minecraft:string', 'minecraft:lead']],
+  [/^panes$/i, ['minecraft:glass_pane', 'minecraft:bread']],
+];
 
 export function isMatched({ itemId, itemsPerBlock }: ItemMatch): boolean {
   return itemId !== null || itemsPerBlock === 0;
@@ -122,13 +131,27 @@ export function createNameMatcher(context: MatchContext): (name: string) => Item
     return { itemId: null, candidateIds: listMatchedIds(match) };
   }
 
+  /** "Trap door" is a trapdoor, and "glowberries" are glow berries. "Sand & stone" is two items. */
+  function matchRespacedName(name: string, words: readonly string[]): ItemMatch | undefined {
+    if (/[^\p{L} -]/u.test(name)) return undefined;
+    const isKnownWord = (word: string) => isCatalogWord(word, itemSearch);
+    return [
+      ...listJoinedTerms(words, isKnownWord),
+      ...listSplitTerms(words, itemSearch.isKnownWord),
+    ]
+      .filter((respacedWords) => respacedWords.every(isKnownWord))
+      .map((respacedWords) => matchEqualName(respacedWords.join(' ')))
+      .find(Boolean);
+  }
+
   function matchName(name: string): ItemMatch | undefined {
     if (isCustomItemId(name))
       return createMatch([name].filter((itemId) => itemIdSchema.allows(itemId)));
     // U+FFFD stands for a letter that was not UTF-8, and no word may match without that letter.
     if (name.length > IMPORT_LIMITS.rowLength || name.includes('\ufffd')) return undefined;
     if (isWrittenId(name)) return matchId(name, context);
-    if (name === 'grass') return createMatch(GRASS_IDS);
+    const ambiguousIds = AMBIGUOUS_NAMES.find(([pattern]) => pattern.test(name))?.[1];
+    if (ambiguousIds) return createMatch(ambiguousIds);
     const foreignItem = createMatch(foreignNames?.get(normalizeName(name)) ?? []);
     if (foreignItem) return foreignItem;
     const equalNames = findEqualNames(name);
@@ -142,7 +165,8 @@ export function createNameMatcher(context: MatchContext): (name: string) => Item
     if (customItem || CLAUSE_PUNCTUATION_PATTERN.test(name))
       return customItem ?? createMatch(equalIds);
     const placedBlock = matchPlacedBlock(words.join('_'), catalog);
-    if (!placedBlock) return createMatch(equalIds) ?? matchBlocksOf(words);
+    if (!placedBlock)
+      return createMatch(equalIds) ?? matchBlocksOf(words) ?? matchRespacedName(name, words);
     // "Beetroots" is both a plural and the crop's block, whose item is its seeds.
     return equalNames.some(({ isAlias }) => !isAlias)
       ? createMatch([...equalIds, ...listMatchedIds(placedBlock)])

@@ -38,6 +38,7 @@ export function matchPlacedBlock(blockId: string, catalog: ItemCatalog): ItemMat
   const [itemId, companionId] = itemIds;
   if (itemId === undefined) return { itemId: null, candidateIds: [], itemsPerBlock: 0 };
   if (rule.isSuggestion) return { itemId: null, candidateIds: itemIds };
+  if (companionId === itemId) return { itemId, candidateIds: [], itemsPerBlock: 2 };
   return { itemId, candidateIds: [], companionId };
 }
 

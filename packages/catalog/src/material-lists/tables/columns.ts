@@ -1,7 +1,7 @@
 import { readUnit, tokenize } from '@village-planner/domain/quantities';
 import { isRecognized, isWrittenId } from '../names/match-name.ts';
 import { IMPORT_LIMITS } from '../rows/limits.ts';
-import { readAmountCell } from '../typed/amount-cell.ts';
+import { BLANK_PATTERN, readAmountCell } from '../typed/amount-cell.ts';
 import { readPhrase, type ReadContext } from '../typed/create-row.ts';
 import { AMOUNT_ROLES, classifyHeading, NAME_ROLES, type Heading } from './headings.ts';
 
@@ -41,7 +41,7 @@ function isUnitCell(cell: string): boolean {
 }
 
 function sampleCells(cells: readonly string[]): string[] {
-  return cells.filter((cell) => cell !== '').slice(0, SAMPLE_SIZE);
+  return cells.filter((cell) => !BLANK_PATTERN.test(cell)).slice(0, SAMPLE_SIZE);
 }
 
 function classifyContent(

@@ -26,7 +26,7 @@ export interface AmountCell {
 const DIGITS_PATTERN = /^\d{1,9}$/;
 /** "(3 x 64 + 5)". A plain number in brackets is an accountant's negative. */
 const BRACKETED_PATTERN = /^\((?=.*[a-z×])([^()]+)\)$/i;
-const BLANK_PATTERN = /^[\s–—-]*$/;
+export const BLANK_PATTERN = /^[\s–—-]*$/;
 const CONTAINER_PATTERN = /box|shulker|chest|caja|cofre/i;
 
 /** Puts `unit` after the first term, so that "3 + 12" under Stacks is 3 stacks and 12 items. */

@@ -4,6 +4,7 @@ import {
   getTokenText,
   isAttached,
   listQuantityMatches,
+  readNumber,
   readUnit,
   type Match,
   type Quantity,
@@ -30,7 +31,8 @@ const readPrefix = createPhraseReader([
     `x, ×, *, +, ~, ≈, about, around, roughly, approximately, approx, approx ., ca ., circa, some,
     like, maybe, at least, up to, min, minimum, another, unos, unas, aprox, aprox .,
     aproximadamente, como, como unos, como unas, cerca de, alrededor de, mas o menos, al menos,
-    por lo menos, minimo, hasta, otros, otras`,
+    por lo menos, minimo, hasta, otros, otras, over, just over, just under, more than, almost, nearly,
+    casi, mas de, poco mas de`,
     true,
   ],
 ]);
@@ -48,6 +50,17 @@ const PAIRED_NOUNS = createWordSet(
 
 function hasUnits({ shulkerBoxes, stacks }: Quantity): boolean {
   return shulkerBoxes + stacks > 0;
+}
+
+/** "Stone 320 300" is more likely two columns than 320,300. */
+export function mayBeTwoNumbers(tokens: readonly Token[], start: number): boolean {
+  const number = readNumber(tokens, start);
+  return (
+    number !== undefined &&
+    number.end > start + 1 &&
+    number.value >= 10_000 &&
+    number.value % 500 !== 0
+  );
 }
 
 function createProgress(held: Amount['quantity'], target: Amount['quantity']): Amount {

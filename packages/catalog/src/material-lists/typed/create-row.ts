@@ -130,16 +130,25 @@ export function applyRemark(row: ParsedRow, text: string, context: ReadContext):
   }
 }
 
-/** Free text is the row's note, unless it completes the name. */
-export function applyNote(row: ParsedRow, text: string, context: ReadContext): ParsedRow {
-  if (row.itemId !== null && context.matchName(text).itemId === row.itemId) return row;
+/** Undefined unless `text` and the row's name together name another item. */
+export function qualifyRow(
+  row: ParsedRow,
+  text: string,
+  context: ReadContext,
+): ParsedRow | undefined {
   const qualifiedId = matchQualifiedName(row.name, text, context)?.itemId;
-  if (!qualifiedId || qualifiedId === row.itemId) return appendNote(row, text);
+  if (!qualifiedId || qualifiedId === row.itemId) return undefined;
   const name = `${row.name} (${text})`;
   // "Stone (smooth)" may be either item, as may "cobblestone (walls)".
   return row.itemId === null
     ? { ...row, name, itemId: qualifiedId, candidateIds: [] }
     : { ...row, name, itemId: null, candidateIds: [qualifiedId, ...listMatchedIds(row)] };
+}
+
+/** Free text is the row's note, unless it completes the name. */
+export function applyNote(row: ParsedRow, text: string, context: ReadContext): ParsedRow {
+  if (row.itemId !== null && context.matchName(text).itemId === row.itemId) return row;
+  return qualifyRow(row, text, context) ?? appendNote(row, text);
 }
 
 function convertAmount({ quantity, isAmbiguous = false, held = ZERO_QUANTITY }: Amount) {

@@ -11,7 +11,7 @@ import { IMPORT_LIMITS } from '../rows/limits.ts';
 import { isQuantity } from '../rows/quantities.ts';
 import type { ParsedRow } from '../rows/types.ts';
 import { createWordSet } from '../rows/words.ts';
-import { listAmounts, NO_AMOUNT, type Amount } from './amounts.ts';
+import { listAmounts, mayBeTwoNumbers, NO_AMOUNT, type Amount } from './amounts.ts';
 import { MULTIPLICATION_SIGNS } from './counts.ts';
 import {
   appendNote,
@@ -45,13 +45,13 @@ const MAX_AMOUNT_POSITIONS = 4;
 const FILLER_WORDS = createWordSet(`
   i we you ll will would ' ’ d also still just only then and plus finally need needs needed want bring
   get grab gather collect buy me us please pls can could someone it this build farm takes requires
-  required uses materials the hi hey hello ok thanks thx etc ! ? ¡ ¿ . :
+  gonna re are missing short required uses materials the hi hey hello ok thanks thx etc ! ? ¡ ¿ . :
   y e tambien ademas aun todavia solo necesito necesitas necesitamos necesita necesitan necesitaras
   necesitaremos necesitar vas vamos voy se nos hace hacen falta faltan trae traed traer traeme
   traigan quiero materiales hola gracias porfa`);
 const NEED_WORDS = createWordSet(`
-  need needs requires takes bring : necesito necesitas necesitamos necesita necesitan necesitaras
-  necesitar falta faltan`);
+  need needs requires takes bring get grab missing : necesito necesitas necesitamos necesita necesitan necesitaras
+  necesitar falta faltan traer trae traed`);
 const NAME_SEPARATORS = createWordSet(': = - – — → < > , . … _');
 const PREPOSITIONS = createWordSet('of de');
 /** Parts of an amount that are in no item's name. */
@@ -125,17 +125,6 @@ function listAmountFirstReadings(
       priority: mayStartName ? PRIORITIES.unlikely : PRIORITIES.amountFirst,
     };
   });
-}
-
-/** "Stone 320 300" is more likely two columns than 320,300. */
-function mayBeTwoNumbers(tokens: readonly Token[], start: number): boolean {
-  const number = readNumber(tokens, start);
-  return (
-    number !== undefined &&
-    number.end > start + 1 &&
-    number.value >= 10_000 &&
-    number.value % 500 !== 0
-  );
 }
 
 /** `phrase [":"] amount { remark }` */
@@ -234,6 +223,12 @@ export function isComplete(row: ParsedRow): boolean {
   return isMatched(row) && hasAmount(row) && !row.isAmbiguous;
 }
 
+/** In "Stone 2 stacks minus 10", the 10 is not the amount, whichever item the player then picks. */
+function hasNumberAfterItem({ name }: ParsedRow, { matchName }: ReadContext): boolean {
+  const numberIndex = name.search(/( minus| menos)? \d/i);
+  return numberIndex > 0 && isRecognized(matchName(name.slice(0, numberIndex)));
+}
+
 function rankRow(row: ParsedRow, priority: number): number {
   if (!isRecognized(row)) return priority;
   const completeness = isComplete(row) ? 4 : 2 * Number(hasAmount(row)) + Number(isMatched(row));
@@ -255,5 +250,8 @@ export function readEntry(text: string, context: ReadContext): ParsedRow {
       best = { row, rank };
     }
   }
-  return best?.row ?? createUnreadRow(text, context);
+  const row = best?.row ?? createUnreadRow(text, context);
+  return !isRecognized(row) && hasNumberAfterItem(row, context)
+    ? { ...row, isAmbiguous: true }
+    : row;
 }

@@ -5,9 +5,10 @@ import { isTwoBlockItem } from '../names/placed-blocks.ts';
 import { IMPORT_LIMITS } from '../rows/limits.ts';
 import { isQuantity } from '../rows/quantities.ts';
 import type { ParsedRow } from '../rows/types.ts';
+import { normalizeName } from '../rows/words.ts';
 import { readAmountCell } from './amount-cell.ts';
 import { MULTIPLICATION_SIGNS } from './counts.ts';
-import { createRow, markDone, type ReadContext } from './create-row.ts';
+import { createRow, markDone, qualifyRow, type ReadContext } from './create-row.ts';
 import { removeMarkers, type MarkedLine } from './line-markers.ts';
 import { readEntries } from './read-entries.ts';
 import { hasAmount } from './read-entry.ts';
@@ -26,6 +27,12 @@ const NUMERIC_ID_PATTERN = / #\d{1,4}(:\d{1,2})?$/;
 
 const NUMBERED_HEADING_PATTERN =
   /^(layer|floor|level|step|part|capa|piso|planta|nivel|paso|parte) \d+$/i;
+
+const HELD_HEADING_PATTERN =
+  /^((what|i|we|already|ya) )*(have|got|done|collected|gathered|tengo|tenemos|hecho|conseguido)$/i;
+
+/** Cobblestone under "Walls" is no cobblestone wall, and oak under "Wood" is rarely Oak Wood. */
+const GENERAL_HEADING_PATTERN = /^(walls?|wood|muros?|pared(es)?|madera)$/i;
 
 /** The text export writes "custom:Name: 5", and the name may hold anything. */
 function readCustomLine(content: string, context: ReadContext): ParsedRow {
@@ -91,6 +98,12 @@ function isHeading(line: MarkedLine, rows: readonly ParsedRow[], hasColonRows: b
   return hasHeadingMarker && (line.isTitle || !rows.some(hasAmount));
 }
 
+/** What a heading may add to the names under it, as "Spruce:" does to "64 logs". */
+function getQualifier(heading: string): string | undefined {
+  const qualifier = normalizeName(heading);
+  return GENERAL_HEADING_PATTERN.test(qualifier) ? undefined : qualifier;
+}
+
 /** Reads lines that belong to no table. */
 export function readTypedLines(sourceLines: readonly string[], context: ReadContext): TypedLines {
   const lines = joinAmountLines(sourceLines);
@@ -106,6 +119,7 @@ export function readTypedLines(sourceLines: readonly string[], context: ReadCont
   const rowsByLine: ParsedRow[][] = [];
   let title: string | undefined;
   let isSectionAmbiguous = false;
+  let qualifier: string | undefined;
   let rowCount = 0;
   for (const [index, line] of markedLines.entries()) {
     let rows = readLine(lines[index] ?? '', line.content, context);
@@ -117,8 +131,16 @@ export function readTypedLines(sourceLines: readonly string[], context: ReadCont
     if ((index === 0 && (line.isTitle || isPlainTitle)) || isHeading(line, rows, hasColonRows)) {
       const heading = line.content.slice(0, IMPORT_LIMITS.rowLength);
       if (index === 0) title = line.isTitle ? heading : heading.replace(/^\[|[\s:=\]-]+$/g, '');
-      isSectionAmbiguous = !(index === 0 && line.isTitle) && mayChangeAmounts(heading);
+      const sectionHeading = index === 0 && line.isTitle ? '' : heading;
+      isSectionAmbiguous = mayChangeAmounts(sectionHeading);
+      qualifier = getQualifier(sectionHeading);
       rows = [];
+    } else if (rows[0] && !rows.some(hasAmount)) {
+      // A name without an amount may be an unmarked heading.
+      qualifier = getQualifier(rows[0].text);
+      isSectionAmbiguous ||= HELD_HEADING_PATTERN.test(rows[0].text);
+    } else {
+      rows = rows.map((row) => (qualifier ? (qualifyRow(row, qualifier, context) ?? row) : row));
     }
     if (isSectionAmbiguous) rows = rows.map((row) => ({ ...row, isAmbiguous: true }));
     if (line.isTicked && countsTicks) rows = rows.map(markDone);

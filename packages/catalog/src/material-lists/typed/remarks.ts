@@ -9,7 +9,7 @@ import {
 } from '@village-planner/domain/quantities';
 import { isWrittenId } from '../names/match-name.ts';
 import { createWordSet } from '../rows/words.ts';
-import { listAmounts, type Amount } from './amounts.ts';
+import { listAmounts, mayBeTwoNumbers, type Amount } from './amounts.ts';
 import { readCount } from './counts.ts';
 
 /** What a remark beside a name or an amount says. */
@@ -24,7 +24,7 @@ export const CLOSING_BRACKETS = createWordSet(') ] }');
 const DIVIDERS = createWordSet(': = # | – — → ←');
 const REMARK_WORDS = createWordSet(`
   for to or in at on by from if any preferably ideally optional each per total needed required
-  please pls approx minimum done
+  please pls approx minimum done left remaining missing restantes
   para o en por si cualquier preferiblemente opcional cada necesarios necesarias porfa aprox minimo
   mas hecho listo ✓ ✔ ✅`);
 const IRRELEVANT_WORDS = createWordSet(`
@@ -41,6 +41,8 @@ const AMOUNT_CHANGING_WORDS = createWordSet(`
 const NUMBERED_WORDS = createWordSet(`
   for the at in floor layer level row room chest step phase part stage tier section version v y z
   para los las en piso planta capa nivel fila sala cofre paso fase parte etapa`);
+/** The number before one of these is a setting or a size: "4 ticks". */
+const MEASURE_WORDS = createWordSet('tick ticks tall high wide long deep');
 const ARTICLES = createWordSet('a an one un una uno once');
 
 /** An id of the game before 1.13, which needs its data value: "minecraft:wool:14" or "35:14". */
@@ -58,7 +60,8 @@ const readHeldWord = createPhraseReader([
 ]);
 const readNegation = createPhraseReader([
   [
-    "not needed, not need, no need, no longer, don ', don ’, no hace, no hacen, no necesito, no necesitamos",
+    `not needed, not need, no need, no longer, do not, don ', don ’,
+    no hace, no hacen, no necesito, no necesitamos, no traer`,
     true,
   ],
 ]);
@@ -141,7 +144,9 @@ function readAmountSeries(tokens: readonly Token[], separatorMeaning?: Separator
   for (let index = 0; ;) {
     const match = listAmounts(tokens, index, separatorMeaning).at(-1);
     if (!match) return undefined;
-    amounts.push(match.value);
+    amounts.push(
+      mayBeTwoNumbers(tokens, index) ? { ...match.value, isAmbiguous: true } : match.value,
+    );
     if (match.end === tokens.length) return amounts;
     if (!',;='.includes(getTokenText(tokens, match.end))) return undefined;
     index = match.end + 1;
@@ -162,8 +167,10 @@ function hasUnexplainedNumber(tokens: readonly Token[]): boolean {
     const isOrdinal =
       isAttached(tokens, end) && /^(st|nd|rd|th|o|a)$/.test(getTokenText(tokens, end));
     const isArticle = ARTICLES.has(getTokenText(tokens, index)) && !readUnit(tokens, end);
-    if (!isOrdinal && !isArticle && !NUMBERED_WORDS.has(getTokenText(tokens, index - 1)))
-      return true;
+    const isExplained =
+      NUMBERED_WORDS.has(getTokenText(tokens, index - 1)) ||
+      MEASURE_WORDS.has(getTokenText(tokens, end));
+    if (!isOrdinal && !isArticle && !isExplained) return true;
     index = end - 1;
   }
   return false;
