@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { findPackOfItem } from '@village-planner/catalog/items';
+import { use, type ReactNode } from 'react';
 import { ItemPacksContext } from '../data/catalog/item-packs.ts';
 import { useQuery } from '../data/store/hooks/use-query.ts';
 import { observeItemPackIds } from '../data/store/queries/item-packs.ts';
@@ -7,22 +8,32 @@ import { addScreenContext } from '../ui/index.ts';
 
 addScreenContext(ItemPacksContext);
 
-/** These screens of a world also show items of the packs that it lacks. */
-const WHOLE_CATALOG_ROUTE_NAMES: readonly RouteName[] = ['ImportList', 'ItemDetail'];
-
-function ItemPacksProvider({ worldId, children }: { worldId: string; children: ReactNode }) {
-  const packIds = useQuery(observeItemPackIds, worldId);
-  return <ItemPacksContext value={packIds}>{children}</ItemPacksContext>;
-}
-
 interface WorldItemScopeProps {
   route: { name: RouteName; params?: object };
   children: ReactNode;
 }
 
-/** Makes a world's screens load only the items of its own packs. */
-export function WorldItemScope({ route, children }: WorldItemScopeProps) {
-  const worldId = getRouteWorldId(route);
-  if (worldId === undefined || WHOLE_CATALOG_ROUTE_NAMES.includes(route.name)) return children;
-  return <ItemPacksProvider worldId={worldId}>{children}</ItemPacksProvider>;
+/** Whether the route is the page of an item whose pack is not among `packIds`. */
+function showsOtherPack({ params }: WorldItemScopeProps['route'], packIds: readonly string[]) {
+  const itemId = params && 'itemId' in params ? params.itemId : undefined;
+  const pack = typeof itemId === 'string' ? findPackOfItem(itemId) : undefined;
+  return pack !== undefined && !packIds.includes(pack.id);
+}
+
+function ItemPacksProvider({
+  worldId,
+  route,
+  children,
+}: WorldItemScopeProps & { worldId: string }) {
+  const allPackIds = use(ItemPacksContext);
+  const packIds = useQuery(observeItemPackIds, worldId);
+  const shownPackIds = packIds && showsOtherPack(route, packIds) ? allPackIds : packIds;
+  return <ItemPacksContext value={shownPackIds}>{children}</ItemPacksContext>;
+}
+
+/** Makes a world's screens load only the items of its own packs. An import can name any pack's. */
+export function WorldItemScope(props: WorldItemScopeProps) {
+  const worldId = getRouteWorldId(props.route);
+  if (worldId === undefined || props.route.name === 'ImportList') return props.children;
+  return <ItemPacksProvider {...props} worldId={worldId} />;
 }

@@ -36,7 +36,7 @@ function ItemDetail(params: StackParamList['ItemDetail']) {
         title={labels.getResourceName(resourceId)}
         actions={item && <FavoriteButton itemId={item.id} />}
       />
-      {items && book && sourceBook ? (
+      {items && book ? (
         <ResourcePage
           book={book}
           items={items}

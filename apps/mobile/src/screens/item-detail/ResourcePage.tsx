@@ -6,12 +6,12 @@ import { RecipeBrowser, type RecipeBrowserProps } from '../../features/recipes/R
 import { ItemSources } from '../../features/sources/ItemSources.tsx';
 import { ItemWorldTotals } from '../../features/plan/ItemWorldTotals.tsx';
 import { useTranslation } from '../../i18n/index.ts';
-import { Button, EmptyState, ScreenScrollView } from '../../ui/index.ts';
+import { Button, EmptyState, LoadingState, ScreenScrollView } from '../../ui/index.ts';
 import { ResourceSummary } from './ResourceSummary.tsx';
 import { VersionSwitch } from './VersionSwitch.tsx';
 
 interface ResourcePageProps extends Omit<RecipeBrowserProps, 'worldId' | 'header' | 'footer'> {
-  sourceBook: SourceBook;
+  sourceBook: SourceBook | undefined;
   world: World | undefined;
 }
 
@@ -47,9 +47,12 @@ export function ResourcePage({ sourceBook, world, ...browserProps }: ResourcePag
       </ScreenScrollView>
     );
   }
-  const sources = <ItemSources itemId={resourceId} items={items} sourceBook={sourceBook} />;
+  const sources = sourceBook && (
+    <ItemSources itemId={resourceId} items={items} sourceBook={sourceBook} />
+  );
   // The usual way to get the item comes first.
   const isGathered = !book.defaults.findRecipe(resourceId);
+  if (isGathered && !sources) return <LoadingState />;
   return (
     <RecipeBrowser
       {...browserProps}
