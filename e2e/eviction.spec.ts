@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { DESKTOP_VIEWPORT } from './support/chromium.ts';
 import { downloadFile } from './support/files.ts';
 import { expect, test } from './support/fixtures.ts';
 import { createListWithItems, getAmount } from './support/lists.ts';
@@ -35,6 +36,12 @@ test.describe('when the browser refuses persistent storage', () => {
   test('an empty world is not at risk', async ({ page }) => {
     await createWorld(page);
     await expect(await openWorldCard(page)).not.toContainText('At risk');
+  });
+
+  test("a list's table ends with the notice", async ({ page }) => {
+    await page.setViewportSize(DESKTOP_VIEWPORT);
+    await createListWithItems(page, { Glass: 100 });
+    await expect(page.getByRole('table')).toContainText(NOTICE);
   });
 
   test('a backup covers a world for two weeks', async ({ page }) => {

@@ -1,3 +1,4 @@
+import { DESKTOP_VIEWPORT } from './support/chromium.ts';
 import { expect, test } from './support/fixtures.ts';
 import { askForPart, getActivityRow } from './support/group.ts';
 import { importList } from './support/import-list.ts';
@@ -33,6 +34,16 @@ test('a part that was asked for fills from Your jobs', async ({ page, openDevice
   await tapQuickButton(friend, 'Sand', '+64');
 
   await expect(getLine(page, 'Sand')).toContainText(`${friendName}: 1 st · 8 st unclaimed`);
+});
+
+test('a table row says what is unclaimed', async ({ page, openDevice }) => {
+  await page.setViewportSize(DESKTOP_VIEWPORT);
+  await createWorld(page);
+  await importList(page, '640 sand');
+  const { friendName } = await shareWithFriend(page, openDevice);
+  await askForPart(page, 'Sand', friendName, '2 st');
+
+  await expect(getLine(page, 'Sand')).toContainText('8 st unclaimed');
 });
 
 test('a friend’s entry is news until it has been seen', async ({ page, openDevice }) => {

@@ -48,7 +48,7 @@ test('a player creates a world, requests an item and logs it', async ({ page }) 
   await activateControl(getAmount(page, 'Lantern'), 'Shift+Tab');
   await typeInFocusedField(page, 'Amount', '4\n');
 
-  await expect(getAmount(page, 'Lantern')).toHaveText('20');
+  await expect(getAmount(page, 'Lantern')).toHaveText('20/100');
 });
 
 test('a player finds an item and adds its ingredients', async ({ page }) => {
@@ -125,7 +125,7 @@ test('a nested sheet returns the focus to its parent', async ({ page }) => {
 test('Tab continues with the next row after Mark done', async ({ page }) => {
   await createListWithItems(page, { Glass: 100, Stone: 5 });
   await activateControl(getButton(page, 'Mark done, Glass'));
-  await expect(getAmount(page, 'Glass')).toHaveText('100');
+  await expect(getAmount(page, 'Glass')).toHaveText('100/100');
   await page.keyboard.press('Tab');
 
   await expect(getButton(page, 'Options for Stone')).toBeFocused();

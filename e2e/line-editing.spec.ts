@@ -43,6 +43,25 @@ test.describe('two selected lines', () => {
   });
 });
 
+test('Move says that a finished task stayed', async ({ page }) => {
+  await createWorld(page);
+  await createList(page, 'Harbour', 'Tasks');
+  await goBack(page);
+  await createList(page, 'Groundwork', 'Tasks');
+  for (const title of ['Dig', 'Pave']) {
+    await getButton(page, 'Add task').click();
+    await page.getByRole('textbox', { name: 'Task' }).fill(title);
+    await getButton(page, 'Save').click();
+  }
+  await page.getByRole('checkbox', { name: 'Dig' }).click();
+  await chooseListAction(page, 'Select lines');
+  await getButton(page, 'All').click();
+  await getButton(page, 'Move').click();
+  await getButton(page, 'Harbour').click();
+
+  await expect(page.getByTestId('toast')).toContainText('1 finished task stayed');
+});
+
 test.describe('with items in Storage', () => {
   test.beforeEach(async ({ page }) => {
     await createWorld(page);

@@ -103,22 +103,31 @@ test.describe('a long list', () => {
     test('logs and undoes from the keyboard', async ({ page }) => {
       await getLine(page, 'Spruce Planks').waitFor();
       await page.keyboard.type('/tuff\n3st+12\n');
-      await expect(getAmount(page, 'Tuff')).toHaveText('204');
+      await expect(getAmount(page, 'Tuff')).toHaveText('204/1,240');
       await expect(getButton(page, '+1, Tuff')).toBeVisible();
       await page.keyboard.press('Control+z');
-      await expect(getAmount(page, 'Tuff')).toHaveText('0');
+      await expect(getAmount(page, 'Tuff')).toHaveText('0/1,240');
     });
 
     test('moves between rows with the arrows', async ({ page }) => {
       await getLine(page, 'Spruce Planks').waitFor();
       for (const key of ['ArrowDown', 'ArrowDown', 'Enter', '5', 'Enter'])
         await page.keyboard.press(key);
-      await expect(getAmount(page, 'Spruce Log')).toHaveText('5');
+      await expect(getAmount(page, 'Spruce Log')).toHaveText('5/4,021');
     });
 
     test('opens the three modes from an amount', async ({ page }) => {
       await enterAmount(page, 'Spruce Planks', 'Missing', '21');
-      await expect(getAmount(page, 'Spruce Planks')).toHaveText('4,900');
+      await expect(getAmount(page, 'Spruce Planks')).toHaveText('4,900/4,921');
+    });
+
+    test('shows Mark done in words', async ({ page }) => {
+      await expect(getButton(page, 'Mark done, Spruce Planks')).toHaveText('Mark done');
+    });
+
+    test('calls a line with a surplus complete', async ({ page }) => {
+      await enterAmount(page, 'Spruce Planks', 'Collected', '4923');
+      await expect(getLine(page, 'Spruce Planks')).toContainText(/4,921\/4,921.*2 extra.*Complete/);
     });
 
     test('remembers its sorted column', async ({ page }) => {

@@ -36,6 +36,17 @@ test.describe('a toast', () => {
     expect(right).toBeLessThanOrEqual((await getBounds(getButton(page, 'List options'))).left);
   });
 
+  test('stays above the title of a sheet that fills the window', async ({ page }) => {
+    await page.setViewportSize({ width: 375, height: 420 });
+    await createListWithItems(page, { Glass: 100 });
+    await tapQuickButton(page, 'Glass', '+16');
+    await getButton(page, 'Options for Glass').click();
+
+    const title = page.getByRole('dialog').getByRole('heading');
+    await title.hover();
+    expect(await getVerticalGap(page.getByTestId('toast'), title)).toBeGreaterThanOrEqual(0);
+  });
+
   test('does not follow the player to another tab', async ({ page }) => {
     await createListWithItems(page, { Glass: 100 });
     await tapQuickButton(page, 'Glass', '+16');

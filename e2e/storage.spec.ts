@@ -1,6 +1,7 @@
 import { expect, test } from './support/fixtures.ts';
 import { importList } from './support/import-list.ts';
-import { getAmount, getLine } from './support/lists.ts';
+import { fillStorage, getAmount, getLine, requestItems } from './support/lists.ts';
+import { shareWithFriend } from './support/sharing.ts';
 import { getStorageRow, openStorage, pasteIntoStorage } from './support/storage.ts';
 import { createWorld, getButton, goBack } from './support/worlds.ts';
 
@@ -56,6 +57,28 @@ test('one Undo returns everything that Take moved', async ({ page }) => {
   await expect(getAmount(page, 'Tuff')).toHaveText('10/10');
   await getButton(page, 'Undo').click();
   await expect(page.getByText('Storage can fill 2 lines')).toBeVisible();
+});
+
+test.describe('a new line that Storage can fill', () => {
+  test.beforeEach(async ({ page }) => {
+    await createWorld(page);
+    await fillStorage(page, '10 tuff');
+    await importList(page, '80 sand');
+    await getLine(page, 'Sand').waitFor();
+  });
+
+  test('is offered to the player who requested it', async ({ page }) => {
+    await requestItems(page, { Tuff: 10 });
+    await expect(page.getByText('Storage can fill 1 line')).toBeVisible();
+  });
+
+  test("moves no row on a friend's screen", async ({ page, openDevice }) => {
+    const { friend } = await shareWithFriend(page, openDevice);
+    await requestItems(page, { Tuff: 10 });
+    await getButton(friend, '+1, Tuff').click();
+    await expect(getAmount(friend, 'Tuff')).toHaveText('1/10');
+    await expect(friend.getByTestId('take-bar')).toBeHidden();
+  });
 });
 
 test.describe('in a wide window', () => {

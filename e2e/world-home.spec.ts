@@ -62,6 +62,17 @@ test('an archived list is brought back', async ({ page }) => {
 test.describe('in the sample village', () => {
   test.beforeEach(({ page }) => openSampleVillage(page));
 
+  test("Log a haul never covers a card's menu button", async ({ page }) => {
+    await page.setViewportSize({ width: 375, height: 560 });
+    const { y: haulTop } = await getButton(page, 'Log a haul').boundingBox();
+    const menuBottom = await getButton(page, 'Options for Harbor').evaluate((button) => {
+      button.scrollIntoView({ block: 'end' });
+      return button.getBoundingClientRect().bottom;
+    });
+
+    expect(menuBottom).toBeLessThanOrEqual(haulTop);
+  });
+
   test('a request cannot go to an archived list', async ({ page }) => {
     await getButton(page, 'Quick Request').click();
     await page.getByTestId('item-choice').first().click();

@@ -8,7 +8,7 @@ import { setSlowCatalogLoadListener } from '../data/catalog/load-timing.ts';
 import { ServicesContext, type Services } from '../data/services.ts';
 import { SharingProvider } from '../features/account/SharingProvider.tsx';
 import { getSystemLanguage, initializeI18n } from '../i18n/index.ts';
-import { ThemeScope, WindowScope } from '../ui/index.ts';
+import { SystemAppearanceScope, ThemeScope, WindowScope } from '../ui/index.ts';
 import { CrashGuard } from './CrashGuard.tsx';
 import { RootNavigator } from './RootNavigator.tsx';
 import { beginStartup } from './startup.ts';
@@ -18,7 +18,9 @@ import { UpdateBar } from './UpdateBar.tsx';
 function DisplayScope({ children }: { children: ReactNode }) {
   return (
     <WindowScope>
-      <ThemeScope>{children}</ThemeScope>
+      <SystemAppearanceScope>
+        <ThemeScope>{children}</ThemeScope>
+      </SystemAppearanceScope>
     </WindowScope>
   );
 }

@@ -1,4 +1,4 @@
-export { Button, FloatingAction, IconButton } from './controls/Button.tsx';
+export { Button, IconButton } from './controls/Button.tsx';
 export { Chip, ChipRow } from './controls/Chip.tsx';
 export { LabeledChips } from './controls/LabeledChips.tsx';
 export { SegmentedControl } from './controls/SegmentedControl.tsx';
@@ -17,6 +17,8 @@ export { ItemIcon } from './pictures/ItemIcon.tsx';
 export { ItemSlot, type ItemSlotProps } from './pictures/ItemSlot.tsx';
 export { Card, PressableCard, SectionLabel } from './layout/Card.tsx';
 export { Header } from './layout/Header.tsx';
+export { MainAction } from './layout/MainAction.tsx';
+export { useListRef } from './layout/use-list-ref.ts';
 export { getRowPosition, Row, RowGroup, type RowPosition } from './controls/Row.tsx';
 export { Screen, ScreenList, ScreenScrollView, Toolbar } from './layout/Screen.tsx';
 export { getMemberColor, MemberAvatar } from './pictures/MemberAvatar.tsx';
@@ -31,7 +33,7 @@ export { shieldPoint } from './primitives/tap-guard.ts';
 export { ToastHost } from './overlays/ToastHost.tsx';
 export { Heading, SYSTEM_FONT_FAMILY, Text } from './primitives/Text.tsx';
 export { BIOME_IDS, resolveBiomeId, type BiomeId } from './theme/palettes.ts';
-export { createStyles, ThemeScope, useTheme } from './theme/ThemeScope.tsx';
+export { createStyles, SystemAppearanceScope, ThemeScope, useTheme } from './theme/ThemeScope.tsx';
 export { radii, sizes, spacing } from './theme/tokens.ts';
 export {
   InsetWindowScope,
@@ -44,6 +46,6 @@ export { useColumnCount } from './layout/use-column-count.ts';
 export { GridRow, splitIntoRows } from './layout/GridRow.tsx';
 export { useShortcut } from './keyboard/use-shortcut.ts';
 export type { TableColumn, TableSort } from './table/columns.ts';
-export { Table } from './table/Table.tsx';
+export { Table, useTableWidth } from './table/Table.tsx';
 export { TableRow, TableSection } from './table/TableRow.tsx';
 export { useRowNavigation, type RowNavigation } from './table/use-row-navigation.ts';

@@ -20,7 +20,7 @@ import { useStore } from '../../data/store/hooks/use-query.ts';
 import { useInputErrors, useTranslation } from '../../i18n/index.ts';
 import {
   createStyles,
-  FloatingAction,
+  MainAction,
   Notice,
   showToast,
   spacing,
@@ -190,7 +190,7 @@ export function ImportPreview({
         }}
         onCorrect={(correction) => onCorrect([correction])}
       />
-      <FloatingAction
+      <MainAction
         icon={Check}
         label={existingList ? t(isUpdate ? 'preview.update' : 'preview.add') : t('preview.create')}
         onPress={submit}

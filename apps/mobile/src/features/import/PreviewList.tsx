@@ -48,7 +48,6 @@ export function PreviewList({ header, entries, matchContext, onCorrect }: Previe
   return (
     <>
       <ScreenList
-        hasFloatingAction
         data={entries}
         extraData={matchContext}
         keyExtractor={(entry) => entry.key}

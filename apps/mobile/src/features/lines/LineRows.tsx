@@ -1,6 +1,6 @@
 import { use } from 'react';
 import { StyleSheet } from 'react-native';
-import { getRowPosition, Heading, ScreenList, spacing } from '../../ui/index.ts';
+import { getRowPosition, Heading, ScreenList, spacing, useListRef } from '../../ui/index.ts';
 import { EvictionNotice } from '../eviction/EvictionNotice.tsx';
 import type { ListEntry } from '../filter/list-entries.ts';
 import { SelectionContext, useListContext } from './list-context.ts';
@@ -8,7 +8,6 @@ import { MaterialRow } from './MaterialRow.tsx';
 import { SelectableRow } from './SelectableRow.tsx';
 import { TaskRow } from './TaskRow.tsx';
 import { useHeadingTexts } from './use-heading-texts.ts';
-import { useListRef } from './use-list-ref.ts';
 
 const ROW_HEIGHTS = { material: 97, other: 54 };
 

@@ -1,35 +1,67 @@
 import { use } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '../../i18n/index.ts';
 import {
   ScreenList,
   sizes,
+  spacing,
   Table,
   TableSection,
+  useListRef,
   useRowNavigation,
+  useTableWidth,
   type TableColumn,
 } from '../../ui/index.ts';
+import { EvictionNotice } from '../eviction/EvictionNotice.tsx';
+import { useIsAtRisk } from '../eviction/use-is-at-risk.ts';
 import type { LineSort } from '../filter/line-filters.ts';
 import type { ListEntry } from '../filter/list-entries.ts';
-import { DENSE_BUTTONS_WIDTH } from '../log/QuickButtons.tsx';
+import { DENSE_BUTTONS_WIDTH, DONE_LABEL_EXTRA_WIDTH } from '../log/QuickButtons.tsx';
 import { useIsGroup } from '../members/use-is-group.ts';
 import { LineTableRow, type LineColumnKey } from './LineTableRow.tsx';
 import { SelectionContext, useListContext } from './list-context.ts';
 import { SelectableRow } from './SelectableRow.tsx';
 import { TaskRow } from './TaskRow.tsx';
 import { useHeadingTexts } from './use-heading-texts.ts';
-import { useListRef } from './use-list-ref.ts';
 
 const COLUMNS: Omit<TableColumn<LineColumnKey>, 'label'>[] = [
   { key: 'item', width: 176, flex: 4, firstSortDirection: 'ascending' },
-  { key: 'need', width: 62, align: 'right', firstSortDirection: 'descending' },
-  { key: 'have', width: 74, align: 'right', firstSortDirection: 'descending' },
-  { key: 'left', width: 62, align: 'right', firstSortDirection: 'descending' },
+  { key: 'have', width: 66, align: 'right', firstSortDirection: 'descending' },
+  { key: 'need', width: 68, firstSortDirection: 'descending', isSpanned: true },
+  { key: 'left', width: 66, align: 'right', firstSortDirection: 'descending' },
   { key: 'stacks', width: 112, flex: 1, firstSortDirection: 'descending' },
   { key: 'who', width: 56, firstSortDirection: 'ascending', isOptional: true },
   { key: 'note', width: 72, flex: 2, firstSortDirection: 'ascending', isOptional: true },
   { key: 'log', width: DENSE_BUTTONS_WIDTH + 12, isLabelHidden: true },
 ];
+
+/** Mark done is in words if that displaces no column. */
+function useColumns() {
+  const { t } = useTranslation('lists');
+  const isGroup = useIsGroup(useListContext().world.id);
+  const shownColumns = COLUMNS.filter(({ key }) => isGroup || key !== 'who');
+  const freeWidth = useTableWidth() - shownColumns.reduce((sum, { width }) => sum + width, 0);
+  const hasDoneLabel = freeWidth >= DONE_LABEL_EXTRA_WIDTH;
+  const columns = shownColumns.map((column) => ({
+    ...column,
+    label: t(`columns.${column.key}`),
+    width: column.width + (hasDoneLabel && column.key === 'log' ? DONE_LABEL_EXTRA_WIDTH : 0),
+  }));
+  return { columns, hasDoneLabel };
+}
+
+/** A table may contain only rows. */
+function EvictionRow() {
+  const { world } = useListContext();
+  if (!useIsAtRisk(world)) return null;
+  return (
+    <View role="row" style={styles.footer}>
+      <View role="cell">
+        <EvictionNotice world={world} />
+      </View>
+    </View>
+  );
+}
 
 interface LineTableProps {
   /** A new value remounts the rows, but not the header, which may have the focus. */
@@ -45,11 +77,7 @@ export function LineTable({ listKey, entries, searchText, sort, onSort }: LineTa
   const { t } = useTranslation('lists');
   const isSelecting = use(SelectionContext) !== null;
   const { getHeadingText } = useHeadingTexts();
-  const isGroup = useIsGroup(useListContext().world.id);
-  const columns = COLUMNS.filter(({ key }) => isGroup || key !== 'who').map((column) => ({
-    ...column,
-    label: t(`columns.${column.key}`),
-  }));
+  const { columns, hasDoneLabel } = useColumns();
   const listRef = useListRef(searchText);
   const rowNavigation = useRowNavigation(
     entries.filter(({ type }) => type === 'material').map(({ id }) => id),
@@ -80,6 +108,7 @@ export function LineTable({ listKey, entries, searchText, sort, onSort }: LineTa
         isActive={entry.id === rowNavigation.activeRowId}
         isEditing={entry.id === rowNavigation.editedRowId}
         isLast={entry === entries.at(-1)}
+        hasDoneLabel={hasDoneLabel}
         onStopEditing={rowNavigation.stopEditing}
       />
     );
@@ -103,7 +132,10 @@ export function LineTable({ listKey, entries, searchText, sort, onSort }: LineTa
         getItemType={({ type }) => type}
         estimatedItemSize={sizes.tableRow}
         renderItem={renderEntry}
+        ListFooterComponent={<EvictionRow />}
       />
     </Table>
   );
 }
+
+const styles = StyleSheet.create({ footer: { paddingTop: spacing.md } });

@@ -9,18 +9,16 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check-big';
 import { use } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useQuery } from '../../data/store/hooks/use-query.ts';
 import { observeMaterialLine } from '../../data/store/queries/lines.ts';
 import { useFormatters, useLanguage, useTranslation } from '../../i18n/index.ts';
 import {
-  createStyles,
   Icon,
   ItemSlot,
   ProgressBar,
   radii,
   sizes,
-  spacing,
   TableRow,
   Text,
   Touchable,
@@ -29,17 +27,17 @@ import type { LineSortKey } from '../filter/line-filters.ts';
 import { AvailabilityBadge } from '../items/AvailabilityBadge.tsx';
 import { JobBadges } from '../jobs/JobBadges.tsx';
 import { getLineSubject } from '../jobs/job-subjects.ts';
+import { JobShares } from '../jobs/JobShares.tsx';
+import { AmountButton } from '../log/AmountButton.tsx';
 import { InlineAmountField } from '../log/InlineAmountField.tsx';
 import { QuickButtons } from '../log/QuickButtons.tsx';
 import { ShortAmount } from '../log/ShortAmount.tsx';
-import { useAmountTexts } from '../log/use-amount-texts.ts';
 import { SelectionContext, useListContext } from './list-context.ts';
 
 export type LineColumnKey = LineSortKey | 'log';
 
 /** Opens the line's menu or, during a selection, selects the line. */
 function ItemCell({ lineId, itemId, name }: { lineId: string; itemId: string; name: string }) {
-  const styles = useStyles();
   const { t } = useTranslation('lists');
   const { world, catalog, openLineSheet, toggleSelection } = useListContext();
   const isSelected = use(SelectionContext)?.has(lineId);
@@ -81,23 +79,16 @@ function ItemCell({ lineId, itemId, name }: { lineId: string; itemId: string; na
   );
 }
 
-function HaveCell({ line, name }: { line: MaterialLine; name: string }) {
-  const styles = useStyles();
+function RemainingText({ line }: { line: MaterialLine }) {
   const { t } = useTranslation('logging');
   const { formatNumber } = useFormatters();
-  const { formatFraction } = useAmountTexts();
-  const { openLineSheet } = useListContext();
-  return (
-    <Touchable
-      testID="line-amount"
-      aria-label={t('enterAmount', { fraction: formatFraction(line), item: name })}
-      onPress={() => openLineSheet('amount', line.id)}
-      style={styles.haveButton}
-    >
-      <Text isTabular variant="label">
-        {formatNumber(Math.min(line.have, line.target))}
-      </Text>
-    </Touchable>
+  const surplus = getSurplus(line);
+  return surplus > 0 ? (
+    <Text variant="caption" color="accent" align="right" style={[styles.fill, styles.wrappedText]}>
+      {t('extra', { count: surplus })}
+    </Text>
+  ) : (
+    <Text variant="cell">{formatNumber(getRemaining(line))}</Text>
   );
 }
 
@@ -108,7 +99,7 @@ function StacksText({ line }: { line: MaterialLine }) {
   if (remaining === 0) {
     return (
       <Text variant="caption" color="accent">
-        {getSurplus(line) > 0 ? t('extra', { count: getSurplus(line) }) : t('complete')}
+        {t('complete')}
       </Text>
     );
   }
@@ -128,35 +119,55 @@ interface LineTableRowProps {
   /** Shows the amount field in place of the quick buttons. */
   isEditing: boolean;
   isLast: boolean;
+  hasDoneLabel: boolean;
   onStopEditing: () => void;
 }
 
-export function LineTableRow({ lineId, isEditing, onStopEditing, ...rowProps }: LineTableRowProps) {
-  const styles = useStyles();
+export function LineTableRow({
+  lineId,
+  isEditing,
+  hasDoneLabel,
+  onStopEditing,
+  ...rowProps
+}: LineTableRowProps) {
   const language = useLanguage();
-  const { formatNumber } = useFormatters();
-  const { world, catalog, actions } = useListContext();
+  const { world, catalog, actions, openLineSheet } = useListContext();
   const line = useQuery(observeMaterialLine, lineId);
   if (!line) return null;
   const { itemId } = line;
   const name = catalog.getName(itemId, language);
+  const stackSize = catalog.getStackSize(itemId);
+  const jobProps = { worldId: world.id, subject: getLineSubject(line) };
   return (
     <TableRow<LineColumnKey>
       {...rowProps}
       testID="material-line"
       cells={{
-        item: <ItemCell lineId={lineId} itemId={itemId} name={name} />,
-        // A string cell would be truncated, which a number must never be.
-        need: <Text variant="cell">{formatNumber(line.target)}</Text>,
-        have: <HaveCell line={line} name={name} />,
-        left: <Text variant="cell">{formatNumber(getRemaining(line))}</Text>,
+        item: (
+          <View style={styles.fill}>
+            <ItemCell lineId={lineId} itemId={itemId} name={name} />
+            {world.shared && (
+              <JobShares {...jobProps} neededAmount={getRemaining(line)} stackSize={stackSize} />
+            )}
+          </View>
+        ),
+        have: (
+          <AmountButton
+            isDense
+            have={line.have}
+            target={line.target}
+            itemName={name}
+            onPress={() => openLineSheet('amount', lineId)}
+          />
+        ),
+        left: <RemainingText line={line} />,
         stacks: (
           <View style={styles.fill}>
             <StacksText line={line} />
             <ProgressBar fraction={line.have / line.target} />
           </View>
         ),
-        who: <JobBadges worldId={world.id} subject={getLineSubject(line)} />,
+        who: <JobBadges {...jobProps} />,
         note: line.note !== '' && (
           <Text
             variant="caption"
@@ -170,13 +181,14 @@ export function LineTableRow({ lineId, isEditing, onStopEditing, ...rowProps }: 
         log: isEditing ? (
           <InlineAmountField
             itemName={name}
-            stackSize={catalog.getStackSize(itemId)}
+            stackSize={stackSize}
             onLog={(entry) => actions.logAmount(itemId, name, entry)}
             onClose={onStopEditing}
           />
         ) : (
           <QuickButtons
             size="dense"
+            hasDoneLabel={hasDoneLabel}
             itemName={name}
             isComplete={isComplete(line)}
             onLog={(entry) => void actions.logAmount(itemId, name, entry)}
@@ -187,9 +199,8 @@ export function LineTableRow({ lineId, isEditing, onStopEditing, ...rowProps }: 
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   item: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
@@ -199,15 +210,4 @@ const useStyles = createStyles(({ colors }) => ({
   fill: { flex: 1 },
   // Two lines fit in a row's height.
   wrappedText: { lineHeight: 16 },
-  haveButton: {
-    flexGrow: 1,
-    alignItems: 'flex-end',
-    justifyContent: 'center',
-    minHeight: sizes.tableControl,
-    paddingHorizontal: spacing.xs,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    borderRadius: radii.sm,
-    backgroundColor: colors.card,
-  },
-}));
+});

@@ -3,7 +3,7 @@ import { createTransferOps, type SelectedLines } from '../../data/commands/selec
 import { useQuery, useStore } from '../../data/store/hooks/use-query.ts';
 import { observeJobs } from '../../data/store/queries/jobs.ts';
 import { observeLists } from '../../data/store/queries/lists.ts';
-import { useTranslation } from '../../i18n/index.ts';
+import { joinDetails, useTranslation } from '../../i18n/index.ts';
 import { Notice, Row, RowGroup, Sheet } from '../../ui/index.ts';
 import { useSaveChange } from '../undo/use-save-change.ts';
 import { useListContext } from './list-context.ts';
@@ -23,6 +23,8 @@ export function MoveLinesSheet({ selected, onMoved, onClose }: MoveLinesSheetPro
   const { materials } = selected;
   // Ticking the copy of a finished task would credit the player who moved it.
   const tasks = selected.tasks.filter(({ done }) => !done);
+  const movedCount = materials.length + tasks.length;
+  const doneTaskCount = selected.tasks.length - tasks.length;
   const acceptsLines = ({ kind }: List) =>
     kind === 'project' || (kind === 'tasks' ? materials.length === 0 : tasks.length === 0);
   const lists = useQuery(observeLists, world.id)?.filter(
@@ -31,23 +33,25 @@ export function MoveLinesSheet({ selected, onMoved, onClose }: MoveLinesSheetPro
 
   async function moveLines({ id, name }: List) {
     const ops = createTransferOps({ materials, tasks }, id, jobs, store.createId);
-    const description = t('selection.moved', {
-      count: materials.length + tasks.length,
-      list: name,
-    });
+    const description = joinDetails(
+      t('selection.moved', { count: movedCount, list: name }),
+      doneTaskCount > 0 && t('selection.doneTasksStayed', { count: doneTaskCount }),
+    );
     onClose();
     if (await saveChange({ ops, description }, { changeKind: 'move' })) onMoved();
   }
 
   return (
     <Sheet title={t('selection.moveTitle')} subtitle={t('selection.moveHint')} onClose={onClose}>
-      {lists?.length === 0 && <Notice message={t('selection.noOtherList')} />}
-      {tasks.length < selected.tasks.length && <Notice message={t('selection.doneTasksStay')} />}
-      <RowGroup>
-        {lists?.map((list) => (
-          <Row key={list.id} hasChevron title={list.name} onPress={() => void moveLines(list)} />
-        ))}
-      </RowGroup>
+      {movedCount > 0 && lists?.length === 0 && <Notice message={t('selection.noOtherList')} />}
+      {doneTaskCount > 0 && <Notice message={t('selection.doneTasksStay')} />}
+      {movedCount > 0 && (
+        <RowGroup>
+          {lists?.map((list) => (
+            <Row key={list.id} hasChevron title={list.name} onPress={() => void moveLines(list)} />
+          ))}
+        </RowGroup>
+      )}
     </Sheet>
   );
 }

@@ -77,7 +77,6 @@ export function ListSections({
   return (
     <>
       <ScreenList
-        hasFloatingAction={!isInPane}
         data={summaries ? createSectionRows(summaries, columnCount, isArchiveOpen) : []}
         keyExtractor={({ key }) => key}
         getItemType={({ type }) => type}

@@ -3,7 +3,16 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../../i18n/index.ts';
-import { createStyles, Icon, radii, sizes, spacing, Text, Touchable } from '../../ui/index.ts';
+import {
+  createStyles,
+  Icon,
+  radii,
+  sizes,
+  spacing,
+  Text,
+  Touchable,
+  useWindowMetrics,
+} from '../../ui/index.ts';
 import { CompletionMark } from './CompletionMark.tsx';
 
 const QUICK_AMOUNTS = [1, 16, 64].map((amount) => ({ amount, label: `+${amount}` }));
@@ -11,6 +20,9 @@ const MAX_FONT_SCALE = 1.5;
 const DENSE_BUTTON_WIDTH = Math.max(38, sizes.tableControl);
 /** The width of the four `dense` buttons. */
 export const DENSE_BUTTONS_WIDTH = 4 * DENSE_BUTTON_WIDTH + 3 * spacing.xs;
+const LABELED_DONE_WIDTH = 80;
+/** What `hasDoneLabel` adds to `DENSE_BUTTONS_WIDTH`. */
+export const DONE_LABEL_EXTRA_WIDTH = LABELED_DONE_WIDTH - DENSE_BUTTON_WIDTH;
 
 interface QuickButtonsProps {
   itemName: string;
@@ -18,6 +30,8 @@ interface QuickButtonsProps {
   isComplete: boolean;
   /** `compact` shares a line with text, `stretched` fills a line, and `dense` fits a table's row. */
   size?: 'compact' | 'stretched' | 'dense';
+  /** Shows Mark done as words instead of an icon. */
+  hasDoneLabel?: boolean;
   /** Adds a "+1 sb" button that logs this amount. */
   shulkerBoxAmount?: number;
   onLog: (entry: LogEntry) => void;
@@ -29,12 +43,15 @@ export function QuickButtons({
   itemName,
   isComplete,
   size = 'compact',
+  hasDoneLabel = false,
   shulkerBoxAmount,
   onLog,
   children,
 }: QuickButtonsProps) {
   const styles = useStyles();
   const { t } = useTranslation('logging');
+  const { fontScale } = useWindowMetrics();
+  const labeledStyle = hasDoneLabel && { width: LABELED_DONE_WIDTH * Math.max(fontScale, 1) };
   const amounts = shulkerBoxAmount
     ? [...QUICK_AMOUNTS, { amount: shulkerBoxAmount, label: '+1 sb' }]
     : QUICK_AMOUNTS;
@@ -57,7 +74,7 @@ export function QuickButtons({
           </Text>
         </Touchable>
       ))}
-      <View style={[styles.completionArea, styles[size]]}>
+      <View style={[styles.completionArea, styles[size], labeledStyle]}>
         <CompletionMark itemName={itemName} isComplete={isComplete} />
         {!isComplete && (
           <Touchable
@@ -65,7 +82,13 @@ export function QuickButtons({
             onPress={() => onLog({ mode: 'done' })}
             style={[styles.button, styles[size], styles.doneButton]}
           >
-            <Icon icon={Check} size={size === 'dense' ? 16 : 20} />
+            {hasDoneLabel ? (
+              <Text variant="caption" align="center" style={styles.doneLabel}>
+                {t('markDone')}
+              </Text>
+            ) : (
+              <Icon icon={Check} size={size === 'dense' ? 16 : 20} />
+            )}
           </Touchable>
         )}
       </View>
@@ -87,5 +110,11 @@ const useStyles = createStyles(({ colors }) => ({
   dense: { minWidth: DENSE_BUTTON_WIDTH, minHeight: sizes.tableControl, borderRadius: radii.sm },
   amountButton: { backgroundColor: colors.accentTint },
   completionArea: { justifyContent: 'center' },
-  doneButton: { borderWidth: 1, borderColor: colors.line, backgroundColor: colors.card },
+  doneLabel: { fontWeight: '600', lineHeight: 14 },
+  doneButton: {
+    paddingHorizontal: 0,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
 }));

@@ -3,7 +3,6 @@ import { useEffect, useState } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { take } from 'rxjs';
 import { useQuery, useStore } from '../../data/store/hooks/use-query.ts';
-import { useList } from '../../data/store/hooks/use-rows.ts';
 import { fetchQueryValue } from '../../data/store/queries/live-query.ts';
 import { joinDetails, useTranslation } from '../../i18n/index.ts';
 import { Button, createStyles, radii, sizes, spacing, Text } from '../../ui/index.ts';
@@ -58,23 +57,28 @@ function OfferBar({ worldId, listId, style }: TakeBarProps & { listId: string | 
   );
 }
 
+interface ListTakeBarProps extends TakeBarProps {
+  listId: string;
+  /** Whether a sheet that edits the whole list, such as Quick Request, is open. */
+  isListSheetOpen: boolean;
+}
+
 /**
- * For the top of a list. So that no entry moves the rows below it, it appears only when the screen
- * gains focus or the number of lines changes, and then stays until the screen loses focus.
+ * For the top of a list. So that no entry and no friend's edit moves the rows below it, it appears
+ * only when the screen gains focus or a list sheet closes, and stays until the screen loses focus.
  */
-export function TakeBar({ worldId, listId, style }: TakeBarProps & { listId: string }) {
+export function TakeBar({ worldId, listId, isListSheetOpen, style }: ListTakeBarProps) {
   const store = useStore();
   const isFocused = useIsFocused();
-  const lineCount = useList(listId)?.lineCount;
   const [isVisible, setIsVisible] = useState(false);
 
   useEffect(() => {
-    if (!isFocused) return undefined;
+    if (!isFocused || isListSheetOpen) return undefined;
     const subscription = observeTakeOffer(store, worldId, listId)
       .pipe(take(1))
       .subscribe(({ ops }) => ops.length > 0 && setIsVisible(true));
     return () => subscription.unsubscribe();
-  }, [store, worldId, listId, isFocused, lineCount]);
+  }, [store, worldId, listId, isFocused, isListSheetOpen]);
 
   if (isVisible && !isFocused) setIsVisible(false);
   return isVisible ? <OfferBar worldId={worldId} listId={listId} style={style} /> : null;

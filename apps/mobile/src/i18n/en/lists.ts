@@ -61,6 +61,8 @@ export const lists = {
     moveHint: 'Progress, notes and jobs move too.',
     noOtherList: 'No other list can take these lines. Create one first.',
     doneTasksStay: 'Finished tasks stay in this list.',
+    doneTasksStayed_one: '{{count, number}} finished task stayed',
+    doneTasksStayed_other: '{{count, number}} finished tasks stayed',
     moved_one: '{{count, number}} line moved to {{list}}',
     moved_other: '{{count, number}} lines moved to {{list}}',
     markedDone_one: '{{count, number}} line marked done',

@@ -67,6 +67,8 @@ export const lists: Translation<typeof english> = {
     moveHint: 'También se mueven el progreso, las notas y los encargos.',
     noOtherList: 'Ninguna otra lista admite estas líneas. Crea una antes.',
     doneTasksStay: 'Las tareas hechas se quedan en esta lista.',
+    doneTasksStayed_one: '{{count, number}} tarea hecha se quedó',
+    doneTasksStayed_other: '{{count, number}} tareas hechas se quedaron',
     moved_one: '{{count, number}} línea movida a {{list}}',
     moved_other: '{{count, number}} líneas movidas a {{list}}',
     markedDone_one: '{{count, number}} línea completada',

@@ -85,7 +85,12 @@ export function ListDetail({ world, list, view, onChangeView }: ListDetailProps)
         onOpenSheet={setSheet}
       />
       {hasPlan && shownView === 'list' && (
-        <TakeBar worldId={world.id} listId={list.id} style={styles.takeBar} />
+        <TakeBar
+          worldId={world.id}
+          listId={list.id}
+          isListSheetOpen={sheet !== null}
+          style={styles.takeBar}
+        />
       )}
       {renderContent()}
       {sheet === 'menu' && (

@@ -21,7 +21,7 @@ import {
 import { useSaveChange } from '../../features/undo/use-save-change.ts';
 import { useTranslation } from '../../i18n/index.ts';
 import {
-  FloatingAction,
+  MainAction,
   Notice,
   SegmentedControl,
   showToast,
@@ -124,7 +124,7 @@ export function StoragePreview({
         matchContext={{ ...matchContext, foreignNames: draft.list.foreignNames }}
         onCorrect={(correction) => onCorrect([correction])}
       />
-      <FloatingAction icon={Check} label={t(`paste.submit.${mode}`)} onPress={submit} />
+      <MainAction icon={Check} label={t(`paste.submit.${mode}`)} onPress={submit} />
       {isMenuOpen && (
         <UnresolvedRowsMenu
           reviewedRows={reviewedRows}

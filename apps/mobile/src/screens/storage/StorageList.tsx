@@ -11,9 +11,9 @@ import {
   spacing,
   Text,
   type RowPosition,
+  useListRef,
 } from '../../ui/index.ts';
 import type { StorageRow } from './storage-rows.ts';
-import { useListRef } from './use-list-ref.ts';
 
 const ESTIMATED_ROW_HEIGHT = 68;
 const MAX_AMOUNT_FONT_SCALE = 1.3;

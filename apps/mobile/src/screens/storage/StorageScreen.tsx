@@ -4,9 +4,11 @@ import Plus from 'lucide-react-native/icons/plus';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useQuery } from '../../data/store/hooks/use-query.ts';
 import { useAppNavigation, type ScreenProps } from '../../features/navigation/index.ts';
 import { createStorageOps, type StorageEntry } from '../../features/storage/storage-ops.ts';
 import { WorldTakeBar } from '../../features/storage/TakeBar.tsx';
+import { observeLastChange } from '../../features/undo/undo-history.ts';
 import { useSaveChange, useUndoLastChange } from '../../features/undo/use-save-change.ts';
 import { WorldGate } from '../../features/worlds/WorldGate.tsx';
 import { useTranslation } from '../../i18n/index.ts';
@@ -33,12 +35,25 @@ import { useStorageRows, type StorageView } from './use-storage-rows.ts';
 
 const DEFAULT_VIEW: StorageView = { query: '', sort: null, pinnedIds: [] };
 
+function UndoButton({ worldId }: { worldId: string }) {
+  const { t } = useTranslation('logging');
+  const lastChange = useQuery(observeLastChange, worldId);
+  const undoLastChange = useUndoLastChange(worldId);
+  return (
+    <IconButton
+      icon={Undo2}
+      label={t('undo.last')}
+      disabled={!lastChange}
+      onPress={undoLastChange}
+    />
+  );
+}
+
 function Storage({ world }: { world: World }) {
-  const { t } = useTranslation(['storage', 'logging']);
+  const { t } = useTranslation('storage');
   const navigation = useAppNavigation();
   const hasTables = useHasTables();
   const saveChange = useSaveChange(world.id);
-  const undoLastChange = useUndoLastChange(world.id);
   const searchRef = useRef<TextFieldHandle>(null);
   const [view, setView] = useState(DEFAULT_VIEW);
   const [openItemId, setOpenItemId] = useState<string>();
@@ -112,7 +127,7 @@ function Storage({ world }: { world: World }) {
         controls={hasTables && searchField}
         actions={
           <>
-            <IconButton icon={Undo2} label={t('logging:undo.last')} onPress={undoLastChange} />
+            <UndoButton worldId={world.id} />
             {storage && !isEmpty && (
               <IconButton icon={ClipboardPaste} label={t('paste.title')} onPress={openImport} />
             )}

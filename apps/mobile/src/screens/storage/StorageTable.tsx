@@ -19,9 +19,9 @@ import {
   type RowNavigation,
   type TableColumn,
   type TableSort,
+  useListRef,
 } from '../../ui/index.ts';
 import type { ColumnKey, StorageRow } from './storage-rows.ts';
-import { useListRef } from './use-list-ref.ts';
 
 const COLUMNS: Omit<TableColumn<ColumnKey>, 'label'>[] = [
   { key: 'name', width: 150, flex: 4, firstSortDirection: 'ascending' },

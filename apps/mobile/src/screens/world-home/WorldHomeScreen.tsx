@@ -12,7 +12,7 @@ import { QuickRequestSheet } from '../../features/request/QuickRequestSheet.tsx'
 import { Skyline } from '../../features/worlds/skyline/Skyline.tsx';
 import { WorldGate } from '../../features/worlds/WorldGate.tsx';
 import { useTranslation } from '../../i18n/index.ts';
-import { Button, FloatingAction, Screen, spacing, useIsWide } from '../../ui/index.ts';
+import { Button, MainAction, Screen, spacing, useIsWide } from '../../ui/index.ts';
 import { EmptyWorldPrompt } from './EmptyWorldPrompt.tsx';
 import { SkyHeader } from './SkyHeader.tsx';
 import { WorldLinks } from './WorldLinks.tsx';
@@ -60,7 +60,7 @@ function WorldHome({ world }: { world: World }) {
       <SkyHeader world={world} />
       <ListSections worldId={worldId} header={header} materialsAction={!isEmpty && importButton} />
       {!isEmpty && (
-        <FloatingAction
+        <MainAction
           icon={Backpack}
           label={t('storage:haul.title')}
           onPress={() => setSheet('haul')}

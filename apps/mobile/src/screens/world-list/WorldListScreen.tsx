@@ -9,10 +9,10 @@ import { WorldEditorSheet } from '../../features/world-editor/WorldEditorSheet.t
 import { useTranslation } from '../../i18n/index.ts';
 import {
   Button,
-  FloatingAction,
   GridRow,
   Header,
   LoadingState,
+  MainAction,
   Screen,
   ScreenList,
   splitIntoRows,
@@ -54,7 +54,6 @@ export function WorldListScreen() {
       {worlds && worlds.length > 0 && (
         <>
           <ScreenList
-            hasFloatingAction
             data={splitIntoRows(worlds, columnCount)}
             keyExtractor={(row) => row.map(({ id }) => id).join()}
             extraData={columnCount}
@@ -70,7 +69,7 @@ export function WorldListScreen() {
               </GridRow>
             )}
           />
-          <FloatingAction icon={Plus} label={t('newWorld')} onPress={openEditor} />
+          <MainAction icon={Plus} label={t('newWorld')} onPress={openEditor} />
         </>
       )}
       {isCreating && (

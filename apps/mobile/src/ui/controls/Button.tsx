@@ -82,18 +82,6 @@ export function IconButton({ icon, label, color, fill, style, ...props }: IconBu
   );
 }
 
-interface FloatingActionProps {
-  icon: IconComponent;
-  label: string;
-  onPress: () => void;
-}
-
-/** A screen's main action. Render it as the last child of `Screen`. */
-export function FloatingAction(props: FloatingActionProps) {
-  const styles = useStyles();
-  return <Button {...props} style={styles.floatingAction} />;
-}
-
 const useStyles = createStyles(({ colors }) => ({
   button: {
     flexDirection: 'row',
@@ -119,13 +107,5 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.md,
-  },
-  floatingAction: {
-    position: 'absolute',
-    right: spacing.lg,
-    bottom: spacing.lg,
-    maxWidth: '90%',
-    borderRadius: radii.lg,
-    boxShadow: '0 4px 14px rgba(0, 0, 0, 0.24)',
   },
 }));

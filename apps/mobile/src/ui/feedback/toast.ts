@@ -32,8 +32,6 @@ const DURATION_MS = { info: 5000, error: 9000 };
 export const isToastVisible = createObservableValue(false);
 /** The space under the focused header's title: the one part of a screen that holds no control. */
 export const headerToastFrame = createObservableValue<ToastFrame | null>(null);
-/** A tall sheet hides the header, so toasts then lie above the sheet's own title. */
-export const tallSheetCount = createObservableValue(0);
 
 let nextToastId = 0;
 

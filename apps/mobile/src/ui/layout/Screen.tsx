@@ -24,7 +24,7 @@ interface ScreenProps {
   children: ReactNode;
 }
 
-/** The root of every screen: a `Header`, then content, then an optional `FloatingAction`. */
+/** The root of every screen: a `Header`, then content, then an optional `MainAction`. */
 export function Screen({ isFullWidth = false, children }: ScreenProps) {
   const styles = useStyles();
   return (
@@ -45,34 +45,20 @@ export const KEYBOARD_SCROLL_PROPS = Platform.select({
   native: { keyboardShouldPersistTaps: 'handled', keyboardDismissMode: 'on-drag' } as const,
 });
 
-interface FloatingActionClearanceProps {
-  hasFloatingAction?: boolean;
-}
+// LegendList's web build applies this as plain CSS, which has no `paddingHorizontal`.
+const CONTENT_PADDING = {
+  paddingLeft: spacing.lg,
+  paddingRight: spacing.lg,
+  paddingBottom: spacing.xl,
+};
 
-function getContentPadding(hasFloatingAction: boolean) {
-  // LegendList's web build applies this as plain CSS, which has no `paddingHorizontal`.
-  return {
-    paddingLeft: spacing.lg,
-    paddingRight: spacing.lg,
-    paddingBottom: hasFloatingAction ? sizes.floatingActionClearance : spacing.xl,
-  };
-}
-
-export function ScreenScrollView({
-  hasFloatingAction = false,
-  contentContainerStyle,
-  ...props
-}: ScrollViewProps & FloatingActionClearanceProps) {
+export function ScreenScrollView({ contentContainerStyle, ...props }: ScrollViewProps) {
   const styles = useStyles();
   return (
     <ScrollView
       {...KEYBOARD_SCROLL_PROPS}
       {...props}
-      contentContainerStyle={[
-        styles.scrollContent,
-        getContentPadding(hasFloatingAction),
-        contentContainerStyle,
-      ]}
+      contentContainerStyle={[styles.scrollContent, CONTENT_PADDING, contentContainerStyle]}
     />
   );
 }
@@ -83,10 +69,7 @@ const DRAW_DISTANCE = 450;
 export type VirtualizedListProps<Item> = LegendListProps<Item> & { ref?: Ref<LegendListRef> };
 
 /** A `LegendList` with the screen's gutters. */
-export function ScreenList<Item>({
-  hasFloatingAction = false,
-  ...props
-}: VirtualizedListProps<Item> & FloatingActionClearanceProps) {
+export function ScreenList<Item>(props: VirtualizedListProps<Item>) {
   const styles = useStyles();
   const language = useLanguage();
   return (
@@ -99,7 +82,7 @@ export function ScreenList<Item>({
         drawDistance={DRAW_DISTANCE}
         style={styles.list}
         {...props}
-        contentContainerStyle={[getContentPadding(hasFloatingAction), props.contentContainerStyle]}
+        contentContainerStyle={[CONTENT_PADDING, props.contentContainerStyle]}
       />
     </FreezeWhileHidden>
   );

@@ -6,7 +6,6 @@ import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '../../i18n/index.ts';
 import { IconButton } from '../controls/Button.tsx';
-import { tallSheetCount } from '../feedback/toast.ts';
 import { IsInsideSheetContext } from '../primitives/sheet-context.ts';
 import { acceptPress } from '../primitives/tap-guard.ts';
 import { Heading, Text } from '../primitives/Text.tsx';
@@ -96,12 +95,6 @@ export function SheetFrame({
     }, OPENING_TIMEOUT_MS);
     return () => clearTimeout(timer);
   }, []);
-
-  useEffect(() => {
-    if (!isTall) return undefined;
-    tallSheetCount.setValue(tallSheetCount.getValue() + 1);
-    return () => tallSheetCount.setValue(tallSheetCount.getValue() - 1);
-  }, [isTall]);
 
   function closeSheet() {
     Keyboard.dismiss();

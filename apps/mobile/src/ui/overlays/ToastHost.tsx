@@ -8,12 +8,12 @@ import { announceMessage } from '../feedback/announce';
 import {
   headerToastFrame,
   hideToast,
-  tallSheetCount,
   TOAST_HEIGHT,
   type ToastAction,
   type ToastContent,
   type ToastFrame,
 } from '../feedback/toast.ts';
+import { openSheetIds } from '../primitives/sheet-context.ts';
 import { Text } from '../primitives/Text.tsx';
 import { Touchable } from '../primitives/Touchable.tsx';
 import { getTheme } from '../theme/palettes.ts';
@@ -39,9 +39,10 @@ function getAnchoredStyle({ message, action }: ToastContent, frame: ToastFrame |
   return { alignSelf: 'flex-start', left, width: frame.left + frame.width - left } as const;
 }
 
+/** Any sheet can grow over the header, so while one is open a toast lies above its highest position. */
 function useToastFrame(): ToastFrame | null {
   const frame = useObservableValue(headerToastFrame);
-  return useObservableValue(tallSheetCount) > 0 ? null : frame;
+  return useObservableValue(openSheetIds).length > 0 ? null : frame;
 }
 
 function ToastButton({ action, isError }: { action: ToastAction; isError: boolean }) {

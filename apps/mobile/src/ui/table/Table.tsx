@@ -12,6 +12,7 @@ import {
   ColumnsContext,
   fitColumns,
   getNextSort,
+  mergeSpannedColumns,
   type SizedColumn,
   type TableColumn,
   type TableSort,
@@ -19,6 +20,12 @@ import {
 
 /** The screen's gutters and a row's padding. */
 const HORIZONTAL_INSET = 2 * (spacing.lg + spacing.xs);
+
+/** The width that a table's columns share, in the unit of `TableColumn.width`. */
+export function useTableWidth(): number {
+  const { width, fontScale } = useWindowMetrics();
+  return (width - HORIZONTAL_INSET) / Math.max(fontScale, 1);
+}
 
 function sizeColumn(column: TableColumn, fontScale: number): SizedColumn {
   const style = {
@@ -88,15 +95,15 @@ export function Table<Key extends string>({
   children,
 }: TableProps<Key>) {
   const styles = useStyles();
-  const { width, fontScale } = useWindowMetrics();
-  const scale = Math.max(fontScale, 1);
-  const sizedColumns = fitColumns(columns, (width - HORIZONTAL_INSET) / scale).map((column) =>
-    sizeColumn(column, scale),
-  );
+  const availableWidth = useTableWidth();
+  const scale = Math.max(useWindowMetrics().fontScale, 1);
+  const fittedColumns = fitColumns(columns, availableWidth);
+  const headerColumns = fittedColumns.map((column) => sizeColumn(column, scale));
+  const cellColumns = mergeSpannedColumns(fittedColumns).map((column) => sizeColumn(column, scale));
   return (
     <View role="table" aria-label={label} style={styles.table}>
       <View role="row" style={styles.header}>
-        {sizedColumns.map((column) => (
+        {headerColumns.map((column) => (
           <HeaderCell
             key={column.key}
             column={column}
@@ -105,7 +112,7 @@ export function Table<Key extends string>({
           />
         ))}
       </View>
-      <ColumnsContext value={sizedColumns}>{children}</ColumnsContext>
+      <ColumnsContext value={cellColumns}>{children}</ColumnsContext>
     </View>
   );
 }

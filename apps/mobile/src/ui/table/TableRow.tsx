@@ -27,10 +27,10 @@ export function TableRow<Key extends string>({
       aria-current={isActive || undefined}
       style={[styles.row, isActive && styles.activeRow, isLast && styles.lastRow]}
     >
-      {use(ColumnsContext).map(({ key, style }) => {
+      {use(ColumnsContext).map(({ key, style, columnSpan }) => {
         const content = cells[key as Key];
         return (
-          <View key={key} role="cell" style={style}>
+          <View key={key} role="cell" aria-colspan={columnSpan} style={style}>
             {typeof content === 'string' ? (
               <Text variant="cell" numberOfLines={1} style={styles.text}>
                 {content}
@@ -48,9 +48,10 @@ export function TableRow<Key extends string>({
 /** A full-width row that names the rows below it. */
 export function TableSection({ title, trailing }: { title: string; trailing?: ReactNode }) {
   const styles = useStyles();
+  const columnCount = use(ColumnsContext).reduce((sum, { columnSpan = 1 }) => sum + columnSpan, 0);
   return (
     <View role="row" style={styles.row}>
-      <View role="rowheader" aria-colspan={use(ColumnsContext).length} style={styles.section}>
+      <View role="rowheader" aria-colspan={columnCount} style={styles.section}>
         <Text variant="label" color="muted" style={styles.sectionTitle}>
           {title}
         </Text>

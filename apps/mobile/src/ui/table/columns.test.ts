@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { fitColumns, getNextSort } from './columns.ts';
+import { fitColumns, getNextSort, mergeSpannedColumns } from './columns.ts';
 
 const COLUMNS = [
   { key: 'item', label: 'Item', width: 200 },
@@ -14,6 +14,12 @@ test.each([
   [100, ['item', 'left']],
 ])('a table %i points wide keeps the columns %j', (width, expectedKeys) => {
   expect(fitColumns(COLUMNS, width).map(({ key }) => key)).toEqual(expectedKeys);
+});
+
+test("a spanned column widens the previous column's cell", () => {
+  const columns = [COLUMNS[0], { ...COLUMNS[3], isSpanned: true }];
+
+  expect(mergeSpannedColumns(columns)).toEqual([{ ...COLUMNS[0], width: 260, columnSpan: 2 }]);
 });
 
 test('presses on a header sort, reverse and then restore the default order', () => {

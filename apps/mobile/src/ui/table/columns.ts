@@ -15,6 +15,8 @@ export interface TableColumn<Key extends string = string> {
   isLabelHidden?: boolean;
   /** Omitted from a table that is too narrow for all its columns, the last such column first. */
   isOptional?: boolean;
+  /** Has a header of its own, but in each row the previous column's cell spans it. */
+  isSpanned?: boolean;
 }
 
 export interface TableSort<Key extends string = string> {
@@ -22,7 +24,11 @@ export interface TableSort<Key extends string = string> {
   direction: 'ascending' | 'descending';
 }
 
-export interface SizedColumn extends TableColumn {
+interface CellColumn extends TableColumn {
+  columnSpan?: number;
+}
+
+export interface SizedColumn extends CellColumn {
   style: ViewStyle;
 }
 
@@ -40,6 +46,17 @@ export function fitColumns(
     columns.filter((column) => column !== lastOptionalColumn),
     availableWidth,
   );
+}
+
+/** One column for each cell of a row. */
+export function mergeSpannedColumns(columns: readonly TableColumn[]): CellColumn[] {
+  return columns.flatMap((column, index) => {
+    if (column.isSpanned) return [];
+    const next = columns[index + 1];
+    return next?.isSpanned
+      ? { ...column, width: column.width + next.width, columnSpan: 2 }
+      : column;
+  });
 }
 
 /** A header's presses cycle through its first direction, the opposite one and no sorting. */

@@ -1,7 +1,7 @@
-import { createContext, use, type ReactNode } from 'react';
+import { createContext, use, useSyncExternalStore, type ReactNode } from 'react';
 import {
+  Appearance as SystemAppearance,
   StyleSheet,
-  useColorScheme,
   type ImageStyle,
   type TextStyle,
   type ViewStyle,
@@ -9,6 +9,26 @@ import {
 import { getTheme, type Appearance, type Theme } from './palettes.ts';
 
 export const ThemeContext = createContext(getTheme(undefined, 'light'));
+
+const SystemAppearanceContext = createContext<Appearance>('light');
+
+function subscribeToAppearance(onChange: () => void): () => void {
+  const subscription = SystemAppearance.addChangeListener(onChange);
+  return () => subscription.remove();
+}
+
+function getSystemAppearance(): Appearance {
+  return SystemAppearance.getColorScheme() === 'dark' ? 'dark' : 'light';
+}
+
+/**
+ * The app's only reader of the system's appearance. Chromium drops a media query's change event if
+ * the query is read first, which `useColorScheme` does in every render.
+ */
+export function SystemAppearanceScope({ children }: { children: ReactNode }) {
+  const appearance = useSyncExternalStore(subscribeToAppearance, getSystemAppearance);
+  return <SystemAppearanceContext value={appearance}>{children}</SystemAppearanceContext>;
+}
 
 interface ThemeScopeProps {
   /** A world's `theme`. Omitted: Plains. */
@@ -20,7 +40,7 @@ interface ThemeScopeProps {
 
 /** Gives its subtree a biome's accent. */
 export function ThemeScope({ themeId, appearance, children }: ThemeScopeProps) {
-  const systemAppearance = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const systemAppearance = use(SystemAppearanceContext);
   return (
     <ThemeContext value={getTheme(themeId, appearance ?? systemAppearance)}>
       {children}

@@ -16,8 +16,6 @@ export const sizes = {
   railWidth: 77,
   contentMaxWidth: 840,
   sheetMaxWidth: 560,
-  /** Bottom padding that lets the last row scroll clear of a floating action. */
-  floatingActionClearance: 96,
 } as const;
 
 export const typography = {
