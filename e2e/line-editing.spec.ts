@@ -43,6 +43,16 @@ test.describe('two selected lines', () => {
   });
 });
 
+test('Duplicate asks before it discards a typed name', async ({ page }) => {
+  await createWorld(page);
+  await createList(page);
+  await chooseListAction(page, 'Duplicate');
+  await page.getByRole('textbox', { name: 'List name' }).fill('Second hall');
+  await page.keyboard.press('Escape');
+
+  await expect(getButton(page, 'Keep editing')).toBeVisible();
+});
+
 test('Move says that a finished task stayed', async ({ page }) => {
   await createWorld(page);
   await createList(page, 'Harbour', 'Tasks');

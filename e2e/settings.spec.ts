@@ -23,6 +23,26 @@ test('the language survives a restart', async ({ page }) => {
   await expect(page.locator('html')).toHaveAttribute('lang', 'es');
 });
 
+// A read between a switch to dark mode and the next frame cancels Chromium's change event.
+test('a language switch does not read the color scheme query', async ({ page }) => {
+  await switchToSpanish(page);
+  const queries = await page.evaluateHandle(() => {
+    const readQueries = [];
+    const { get } = Object.getOwnPropertyDescriptor(MediaQueryList.prototype, 'matches');
+    Object.defineProperty(MediaQueryList.prototype, 'matches', {
+      get() {
+        readQueries.push(this.media);
+        return get.call(this);
+      },
+    });
+    return readQueries;
+  });
+  await page.getByRole('radio', { name: 'English' }).click();
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText('Settings');
+
+  expect(await queries.jsonValue()).not.toContain('(prefers-color-scheme: dark)');
+});
+
 test.describe('on a device set to Mexican Spanish', () => {
   test.use({ locale: 'es-MX' });
 

@@ -30,6 +30,12 @@ test('pasting a list twice counts it once', async ({ page }) => {
   await expect(getStorageRow(page, 'Sand')).toContainText('3,456');
 });
 
+test('Undo is disabled while there is nothing to undo', async ({ page }) => {
+  await createWorld(page);
+  await openStorage(page);
+  await expect(getButton(page, 'Undo last change')).toBeDisabled();
+});
+
 test('a custom item is found by its note', async ({ page }) => {
   await createWorld(page);
   await openStorage(page);

@@ -37,3 +37,18 @@ test('the back button closes only the upper of two sheets', async () => {
   await pressBackButton();
   expect(await findControl('button', 'Create list')).toBeOnTheScreen();
 });
+
+test('the back button ends a selection and stays on its list', async () => {
+  await pressControl('button', 'New list');
+  await pressControl('radio', 'Tasks');
+  await enterText('Name', 'Groundwork');
+  await pressControl('button', 'Create list');
+  await pressControl('button', 'Add task');
+  await enterText('Task', 'Dig');
+  await pressControl('button', 'Save');
+  await pressControl('button', 'Options for Dig');
+  await pressControl('button', 'Select lines');
+  await findText('1 selected');
+  await pressBackButton();
+  expect(await findControl('button', 'Options for Dig')).toBeOnTheScreen();
+});

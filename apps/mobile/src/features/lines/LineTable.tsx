@@ -27,11 +27,11 @@ import { useHeadingTexts } from './use-heading-texts.ts';
 const COLUMNS: Omit<TableColumn<LineColumnKey>, 'label'>[] = [
   { key: 'item', width: 176, flex: 4, firstSortDirection: 'ascending' },
   { key: 'have', width: 66, align: 'right', firstSortDirection: 'descending' },
-  { key: 'need', width: 68, firstSortDirection: 'descending', isSpanned: true },
+  { key: 'need', width: 66, firstSortDirection: 'descending', isSpanned: true },
   { key: 'left', width: 66, align: 'right', firstSortDirection: 'descending' },
   { key: 'stacks', width: 112, flex: 1, firstSortDirection: 'descending' },
   { key: 'who', width: 56, firstSortDirection: 'ascending', isOptional: true },
-  { key: 'note', width: 72, flex: 2, firstSortDirection: 'ascending', isOptional: true },
+  { key: 'note', width: 80, flex: 2, firstSortDirection: 'ascending', isOptional: true },
   { key: 'log', width: DENSE_BUTTONS_WIDTH + 12, isLabelHidden: true },
 ];
 

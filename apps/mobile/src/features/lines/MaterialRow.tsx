@@ -31,8 +31,6 @@ import { useListContext } from './list-context.ts';
 
 /** In text-scaled points. A narrower window has no room for the status beside the buttons. */
 const MIN_SHARED_LINE_WIDTH = 350;
-/** In text-scaled points. From this width Mark done is in words; a shared world also needs room for badges. */
-const MIN_DONE_LABEL_WIDTHS = { solo: 390, shared: 428 };
 /** With less room for the item, the amount wraps below it. */
 const MIN_ITEM_WIDTH = 130;
 
@@ -61,7 +59,6 @@ function MaterialLayout({
   const name = catalog.getName(itemId, language);
   const availability = catalog.getAvailability(itemId, world);
   const isStacked = width / fontScale < MIN_SHARED_LINE_WIDTH;
-  const hasDoneLabel = width / fontScale >= MIN_DONE_LABEL_WIDTHS[world.shared ? 'shared' : 'solo'];
   const status = <LineStatus stackSize={catalog.getStackSize(itemId)} />;
 
   return (
@@ -103,7 +100,7 @@ function MaterialLayout({
             itemName={name}
             isComplete={isLineComplete}
             size={isStacked ? 'stretched' : 'compact'}
-            hasDoneLabel={hasDoneLabel}
+            hasDoneLabel
             onLog={(entry) => void actions.logAmount(itemId, name, entry)}
           />
         )}

@@ -18,6 +18,7 @@ import {
   spacing,
   Text,
   Touchable,
+  useCancelKey,
   type IconComponent,
 } from '../../ui/index.ts';
 import { getLineRemaining } from '../filter/arrange-lines.ts';
@@ -71,6 +72,7 @@ export function SelectionBar({ selectedIds, onSelectAll, onClose }: SelectionBar
   const selected = { materials, tasks };
   const lineCount = materials.length + tasks.length;
   const openLines = [...tasks, ...materials].filter((line) => getLineRemaining(line) > 0);
+  useCancelKey(onClose);
 
   async function markLinesDone() {
     const description = t('selection.markedDone', { count: openLines.length });

@@ -58,7 +58,7 @@ export function AmountButton({
       <Text
         isTabular
         color="muted"
-        align={isStacked ? 'right' : 'center'}
+        align={isStacked && !isDense ? 'right' : 'center'}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={[numberStyle, styles.pill, pillStyle, isStacked && styles.stackedPill]}
       >

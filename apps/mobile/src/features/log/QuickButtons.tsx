@@ -20,9 +20,10 @@ const MAX_FONT_SCALE = 1.5;
 const DENSE_BUTTON_WIDTH = Math.max(38, sizes.tableControl);
 /** The width of the four `dense` buttons. */
 export const DENSE_BUTTONS_WIDTH = 4 * DENSE_BUTTON_WIDTH + 3 * spacing.xs;
-const LABELED_DONE_WIDTH = 80;
+/** The words take two lines, except in a table's row. */
+const LABELED_DONE_WIDTHS = { compact: 46, stretched: 46, dense: 80 };
 /** What `hasDoneLabel` adds to `DENSE_BUTTONS_WIDTH`. */
-export const DONE_LABEL_EXTRA_WIDTH = LABELED_DONE_WIDTH - DENSE_BUTTON_WIDTH;
+export const DONE_LABEL_EXTRA_WIDTH = LABELED_DONE_WIDTHS.dense - DENSE_BUTTON_WIDTH;
 
 interface QuickButtonsProps {
   itemName: string;
@@ -50,8 +51,8 @@ export function QuickButtons({
 }: QuickButtonsProps) {
   const styles = useStyles();
   const { t } = useTranslation('logging');
-  const { fontScale } = useWindowMetrics();
-  const labeledStyle = hasDoneLabel && { width: LABELED_DONE_WIDTH * Math.max(fontScale, 1) };
+  const fontScale = Math.min(Math.max(useWindowMetrics().fontScale, 1), MAX_FONT_SCALE);
+  const labeledStyle = hasDoneLabel && { width: LABELED_DONE_WIDTHS[size] * fontScale };
   const amounts = shulkerBoxAmount
     ? [...QUICK_AMOUNTS, { amount: shulkerBoxAmount, label: '+1 sb' }]
     : QUICK_AMOUNTS;
@@ -83,7 +84,12 @@ export function QuickButtons({
             style={[styles.button, styles[size], styles.doneButton]}
           >
             {hasDoneLabel ? (
-              <Text variant="caption" align="center" style={styles.doneLabel}>
+              <Text
+                variant="caption"
+                align="center"
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+                style={styles.doneLabel}
+              >
                 {t('markDone')}
               </Text>
             ) : (
@@ -110,7 +116,7 @@ const useStyles = createStyles(({ colors }) => ({
   dense: { minWidth: DENSE_BUTTON_WIDTH, minHeight: sizes.tableControl, borderRadius: radii.sm },
   amountButton: { backgroundColor: colors.accentTint },
   completionArea: { justifyContent: 'center' },
-  doneLabel: { fontWeight: '600', lineHeight: 14 },
+  doneLabel: { fontSize: 12, fontWeight: '600', lineHeight: 14 },
   doneButton: {
     paddingHorizontal: 0,
     borderWidth: 1,

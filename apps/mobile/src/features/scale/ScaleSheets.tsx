@@ -60,9 +60,10 @@ export function DuplicateListSheet({ list, onClose }: ScaleSheetProps) {
   const tasks = useLiveTasks(list.id);
   const { lines, factor, fieldProps } = useFactorField(list.id, 'multiply', '1');
   const [listId] = useState(store.createId);
-  const [name, setName] = useState(() =>
+  const [initialName] = useState(() =>
     createCopyName(list.name, (baseName) => t('scale.copyName', { name: baseName })),
   );
+  const [name, setName] = useState(initialName);
   const parsedName = parseText('name', name);
   const { submit } = useSubmit(
     () => {
@@ -78,6 +79,7 @@ export function DuplicateListSheet({ list, onClose }: ScaleSheetProps) {
     <Sheet
       title={t('menu.duplicate')}
       subtitle={t('scale.duplicateHint')}
+      hasUnsavedChanges={name !== initialName}
       footer={<Button label={t('menu.duplicate')} onPress={submit} />}
       onClose={onClose}
     >

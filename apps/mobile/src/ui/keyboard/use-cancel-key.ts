@@ -1,0 +1,11 @@
+import { useIsFocused } from '@react-navigation/native';
+import { Platform } from 'react-native';
+import { useDismissKey } from '../overlays/modality';
+import { useShortcut } from './use-shortcut.ts';
+
+/** Ends a screen's mode on Android's back button or Escape. A sheet that opens later closes first. */
+export function useCancelKey(onCancel: () => void): void {
+  const isFocused = useIsFocused();
+  useDismissKey(Platform.OS === 'android' && isFocused, onCancel);
+  useShortcut('Escape', onCancel);
+}
