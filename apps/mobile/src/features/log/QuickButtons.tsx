@@ -3,20 +3,12 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../../i18n/index.ts';
-import {
-  createStyles,
-  Icon,
-  radii,
-  sizes,
-  spacing,
-  Text,
-  Touchable,
-  useWindowMetrics,
-} from '../../ui/index.ts';
+import { createStyles, Icon, radii, sizes, spacing, Text, Touchable } from '../../ui/index.ts';
 import { CompletionMark } from './CompletionMark.tsx';
 
 const QUICK_AMOUNTS = [1, 16, 64].map((amount) => ({ amount, label: `+${amount}` }));
 const MAX_FONT_SCALE = 1.5;
+const MAX_DONE_LABEL_FONT_SCALE = 1.2;
 const DENSE_BUTTON_WIDTH = Math.max(38, sizes.tableControl);
 /** The width of the four `dense` buttons. */
 export const DENSE_BUTTONS_WIDTH = 4 * DENSE_BUTTON_WIDTH + 3 * spacing.xs;
@@ -51,8 +43,7 @@ export function QuickButtons({
 }: QuickButtonsProps) {
   const styles = useStyles();
   const { t } = useTranslation('logging');
-  const fontScale = Math.min(Math.max(useWindowMetrics().fontScale, 1), MAX_FONT_SCALE);
-  const labeledStyle = hasDoneLabel && { width: LABELED_DONE_WIDTHS[size] * fontScale };
+  const labeledStyle = hasDoneLabel && { width: LABELED_DONE_WIDTHS[size] };
   const amounts = shulkerBoxAmount
     ? [...QUICK_AMOUNTS, { amount: shulkerBoxAmount, label: '+1 sb' }]
     : QUICK_AMOUNTS;
@@ -87,7 +78,7 @@ export function QuickButtons({
               <Text
                 variant="caption"
                 align="center"
-                maxFontSizeMultiplier={MAX_FONT_SCALE}
+                maxFontSizeMultiplier={MAX_DONE_LABEL_FONT_SCALE}
                 style={styles.doneLabel}
               >
                 {t('markDone')}
