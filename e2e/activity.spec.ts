@@ -66,6 +66,18 @@ test('a removed line is restored from its row, with its progress', async ({ page
   await expect(getAmount(page, 'Rail')).toHaveText('16/100');
 });
 
+test('Restore all brings back the lines that were deleted together', async ({ page }) => {
+  await createListWithItems(page, { Rail: 100, Lantern: 24 });
+  await chooseLineAction(page, 'Rail', 'Select lines');
+  await page.getByRole('checkbox', { name: 'Lantern' }).click();
+  await getButton(page, 'Delete').click();
+  await openActivity(page);
+  await getActivityRow(page, '2 lines removed').click();
+  await getButton(page, 'Restore all 2').click();
+  await getActivityRow(page, '2 restored').click();
+  await expect(page.getByTestId('change-row')).toContainText(['Restored Rail', 'Restored Lantern']);
+});
+
 test('a bulk change is one row that opens', async ({ page }) => {
   await createListWithItems(page, { Rail: 100, Lantern: 24 });
   await openActivity(page);

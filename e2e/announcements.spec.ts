@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures.ts';
 import { createListWithItems, tapQuickButton } from './support/lists.ts';
 import { shareWithFriend } from './support/sharing.ts';
+import { getButton, goBack } from './support/worlds.ts';
 
 /** Records the text of each node added to a live region, which is what a screen reader speaks. */
 function recordAnnouncements(page: Page) {
@@ -33,6 +34,19 @@ test('each of two equal entries is announced', async ({ page }) => {
 test("a friend's entry in the open list is announced", async ({ page, openDevice }) => {
   await createListWithItems(page, { Glass: 100 });
   const { friend, friendName } = await shareWithFriend(page, openDevice);
+  const announcements = await recordAnnouncements(page);
+
+  await tapQuickButton(friend, 'Glass', '+16');
+
+  await expect.poll(() => announcements.jsonValue()).toEqual([`${friendName} · +16 Glass`]);
+});
+
+test("a friend's entry is announced in the whole village", async ({ page, openDevice }) => {
+  await createListWithItems(page, { Glass: 100 });
+  const { friend, friendName } = await shareWithFriend(page, openDevice);
+  await goBack(page);
+  await getButton(page, 'Gather').click();
+  await page.getByTestId('plan-material').waitFor();
   const announcements = await recordAnnouncements(page);
 
   await tapQuickButton(friend, 'Glass', '+16');

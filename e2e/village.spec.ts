@@ -1,7 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import { expect, test } from './support/fixtures.ts';
 import { importList } from './support/import-list.ts';
-import { tapQuickButton } from './support/lists.ts';
+import { chooseLineAction, createListWithItems, tapQuickButton } from './support/lists.ts';
 import { getRow, getRowAmount, logOnRow, openRow, openView } from './support/plan.ts';
 import { shareWithFriend } from './support/sharing.ts';
 import { createWorld, getButton, goBack, openSampleVillage } from './support/worlds.ts';
@@ -87,6 +87,58 @@ test.describe('with two lists that need sand', () => {
   });
 });
 
+test('Items shows who has claimed a line', async ({ page, openDevice }) => {
+  await createListWithItems(page, { Glass: 100 });
+  const { friend } = await shareWithFriend(page, openDevice);
+  await page.goto(page.url().replace(/\/lists\/.*/, '/totals'));
+
+  await chooseLineAction(friend, 'Glass', 'I’ll get this');
+
+  await expect(page.getByTestId('item-total').getByRole('img', { name: /is on it/ })).toBeVisible();
+});
+
+test.describe('with a list of chests', () => {
+  test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
+
+  test.beforeEach(async ({ page }) => {
+    await createWorld(page);
+    await importList(page, '8 chest');
+    await openView(page, 'Gather');
+  });
+
+  test('"Any log" takes the wood that the player brought', async ({ page }) => {
+    await openRow(page, 'Any log');
+    await getButton(page, 'I brought another kind').click();
+    await page.getByRole('radio', { name: 'Birch Log' }).click();
+    await page.getByRole('dialog').getByRole('textbox').fill('6');
+    await getButton(page, 'Save').click();
+
+    await expect(page.getByText('+6 Birch Log').first()).toBeVisible();
+    await expect(getRowAmount(page, 'Any log')).toHaveText('10');
+  });
+
+  test('Copy for chat copies the row by its name on screen', async ({ page }) => {
+    await getButton(page, 'Copy for chat').click();
+    await getButton(page, 'Copy').click();
+
+    await expect
+      .poll(() => page.evaluate(() => navigator.clipboard.readText()))
+      .toContain('- Any log: 16');
+  });
+
+  test('finishing a step does not move the next one', async ({ page }) => {
+    await openView(page, 'Craft');
+    await getButton(page, 'Mark done, Chest').hover();
+    const expectedBox = await getRow(page, 'Chest', 'step').boundingBox();
+
+    await tapQuickButton(page, 'Oak Planks', 'Mark done');
+
+    await expect(getRow(page, 'Oak Planks', 'step')).toContainText('Done');
+    await getButton(page, 'Log 8, Chest').hover();
+    expect((await getRow(page, 'Chest', 'step').boundingBox()).y).toBeCloseTo(expectedBox.y, 0);
+  });
+});
+
 test('a phone shows at least eight materials', async ({ page }) => {
   await page.setViewportSize({ width: 390, height: 844 });
   await openSampleVillage(page);
@@ -114,6 +166,17 @@ test.describe('in a wide window', () => {
     await getButton(page, 'Gather').click();
 
     await expect.poll(() => countVisibleRows(page, 'plan-material')).toBeGreaterThanOrEqual(20);
+  });
+
+  test("Items shows a line's note", async ({ page }) => {
+    const row = page.getByTestId('item-total').filter({ hasText: /^White Wool/ });
+    await expect(row.getByRole('cell', { name: /sails/i })).toBeVisible();
+  });
+
+  test('a large amount is logged by the shulker box', async ({ page }) => {
+    await tapQuickButton(page, 'White Concrete', '+1 sb');
+    const row = page.getByTestId('item-total').filter({ hasText: /^White Concrete/ });
+    await expect(row.getByTestId('plan-amount')).toHaveText('300');
   });
 
   test('the keyboard logs an amount in Gather', async ({ page }) => {

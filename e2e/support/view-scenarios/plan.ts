@@ -37,6 +37,14 @@ export async function visitVillageViews({ page, checkView, checkSheet }: Scenari
   await showControls(page, 'Stone Bricks');
   await pressButton(page, 'More about Stone Bricks');
   await checkSheet(page, 'Stone Bricks');
+
+  await createBuild(page, 'Desert', '6 chest');
+  await selectOption(page, 'Gather');
+  await page.getByTestId('plan-material').waitFor();
+  await showControls(page, 'Any log');
+  await pressButton(page, 'More about Any log');
+  await getButton(page, 'I brought another kind').last().click();
+  await checkView('kinds of log', page.getByRole('radio', { name: 'Birch Log' }));
 }
 
 export async function visitPlanViews({ page, checkView, checkSheet }: ScenarioContext) {

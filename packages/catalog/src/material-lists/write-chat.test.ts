@@ -23,6 +23,11 @@ test('every part fits 2,000 characters', () => {
   expect(Math.max(...lengths)).toBeLessThanOrEqual(2_000);
 });
 
+test("a row's label replaces its item's name", () => {
+  const [part] = writeParts([{ itemId: 'minecraft:oak_log', amount: 12, label: 'Any log' }]);
+  expect(part).toContain('\n- Any log: 12\n');
+});
+
 test('texts of long graphemes fit 2,000 characters', () => {
   const text = '👨‍👩‍👧‍👦'.repeat(120);
   const [part] = writeParts([{ heading: text }, { task: text, note: text }], text);

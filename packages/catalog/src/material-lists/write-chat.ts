@@ -1,9 +1,14 @@
 import { ANNOTATION_MARKER, CODE_FENCE, escapeChatText } from './chat-text.ts';
 import { formatItemRow, type ItemRowOptions } from './write-list.ts';
 
-/** `amount` is what is still needed. */
+/** `amount` is what is still needed. `label` replaces the item's name. */
 export type ChatRow =
-  | { readonly itemId: string; readonly amount: number; readonly note?: string }
+  | {
+      readonly itemId: string;
+      readonly amount: number;
+      readonly label?: string;
+      readonly note?: string;
+    }
   | { readonly task: string; readonly note?: string }
   | { readonly heading: string };
 
@@ -37,7 +42,7 @@ function formatEntries(rows: readonly ChatRow[], options: ItemRowOptions): strin
       const line =
         'task' in row
           ? `${ANNOTATION_MARKER}[ ] ${row.task}`
-          : formatItemRow(row.itemId, row.amount, options);
+          : formatItemRow(row.itemId, row.amount, options, row.label);
       const noteLines = row.note ? [`  ${ANNOTATION_MARKER}${row.note}`] : [];
       entries.push([...headingLines, line, ...noteLines].map(formatLine).join('\n'));
       headingLines = [];

@@ -61,9 +61,13 @@ export function formatItemLabel(
   return isAmbiguous ? `${name} [${item.id}]` : name;
 }
 
-export function formatItemRow(itemId: string, amount: number, options: ItemRowOptions): string {
+export function formatItemRow(
+  itemId: string,
+  amount: number,
+  options: ItemRowOptions,
+  label = formatItemLabel(itemId, options, options.itemSearch),
+): string {
   const stacks = options.formatStacks(amount, options.catalog.getStackSize(itemId));
-  const label = formatItemLabel(itemId, options, options.itemSearch);
   return `- ${label}: ${amount}${stacks === null ? '' : ` (${stacks})`}`;
 }
 

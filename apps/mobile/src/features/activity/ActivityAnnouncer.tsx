@@ -3,7 +3,7 @@ import { compareActivityEvents, type ActivityEvent } from '@village-planner/doma
 import { useEffect, useState } from 'react';
 import { useQuery } from '../../data/store/hooks/use-query.ts';
 import { useSelfMemberId } from '../../data/store/hooks/use-rows.ts';
-import { observeLatestEvent } from '../../data/store/queries/activity-events.ts';
+import { observeLatestEvent, type EventFilter } from '../../data/store/queries/activity-events.ts';
 import { createEventGroup } from '../../data/store/queries/activity.ts';
 import { joinDetails } from '../../i18n/index.ts';
 import { announceMessage } from '../../ui/index.ts';
@@ -18,8 +18,8 @@ function EventAnnouncement({ event, memberName }: { event: ActivityEvent; member
 }
 
 /** Returns the newest event since the first load. An undo, which reveals an older one, is ignored. */
-function useNewEvent(listId: string): ActivityEvent | undefined {
-  const latestEvent = useQuery(observeLatestEvent, listId);
+function useNewEvent(filter: EventFilter): ActivityEvent | undefined {
+  const latestEvent = useQuery(observeLatestEvent, filter);
   const [newest, setNewest] = useState<{ event: ActivityEvent | undefined; isNew: boolean }>();
 
   if (!newest) {
@@ -35,21 +35,22 @@ function useNewEvent(listId: string): ActivityEvent | undefined {
 
 interface ActivityAnnouncerProps {
   worldId: string;
-  listId: string;
+  /** Omitted for the whole world. */
+  listId?: string;
 }
 
 function FriendEventListener({ worldId, listId }: ActivityAnnouncerProps) {
   const selfMemberId = useSelfMemberId(worldId);
   // Subscribed before any event arrives, so that the name has loaded by then.
   const getMemberName = useMemberNames(worldId);
-  const event = useNewEvent(listId);
+  const event = useNewEvent({ worldId, listId });
   if (!event || event.memberId === selfMemberId) return null;
   return (
     <EventAnnouncement key={event.id} event={event} memberName={getMemberName(event.memberId)} />
   );
 }
 
-/** Tells a screen reader what friends log to the list while its screen is focused. */
+/** Tells a screen reader what friends log while the screen is focused. */
 export function ActivityAnnouncer(props: ActivityAnnouncerProps) {
   return useIsFocused() && <FriendEventListener {...props} />;
 }

@@ -50,7 +50,11 @@ it.each([
 
 it.each([
   ['Haul of 8 items', 'haul', { collected: 8 }],
-  ['Import: 1 list made, 5,000 lines requested', 'import', { requested: 5000, listCreated: 1 }],
+  ['1 line marked done', 'done', { setTotal: 1, taken: 1 }],
+  ['Imported 1 line, 2 targets changed', 'import', { requested: 1, targetChanged: 2 }],
+  ['2 targets changed', 'import', { targetChanged: 2 }],
+  ['Duplicated a list of 3 lines', 'duplicate', { requested: 3, listCreated: 1 }],
+  ['Imported 5,000 lines', 'import', { requested: 5000, listCreated: 1 }],
   ['2 lines removed', 'unknown-kind', { lineRemoved: 2 }],
 ])('describes the change "%s"', (expected, changeKind, bulkCounts) => {
   expect(describeGroup({ changeKind }, { bulkCounts })).toBe(expected);

@@ -47,6 +47,18 @@ export function describeCounts(counts: EventCounts, t: TFunction<'activity'>): s
   }).join(', ');
 }
 
+/** Such as "Imported 5 lines". The row names the list, so its creation is left out. */
+function describeNewLines(
+  changeKind: 'import' | 'duplicate',
+  counts: EventCounts,
+  t: TFunction<'activity'>,
+): string {
+  if (!counts.requested) return describeCounts(counts, t);
+  const linesText = t(`changes.${changeKind}`, { count: counts.requested });
+  const otherText = describeCounts({ ...counts, listCreated: 0, requested: 0 }, t);
+  return otherText === '' ? linesText : `${linesText}, ${otherText}`;
+}
+
 function describeChange(
   changeKind: string | null,
   counts: EventCounts,
@@ -56,11 +68,12 @@ function describeChange(
     case 'haul':
       return t('changes.haul', { count: counts.collected ?? 0 });
     case 'done':
-      return t('changes.done', { amount: (counts.setTotal ?? 0) + (counts.taskDone ?? 0) });
+      return t('changes.done', { count: (counts.setTotal ?? 0) + (counts.taskDone ?? 0) });
     case 'import':
+    case 'duplicate':
+      return describeNewLines(changeKind, counts, t);
     case 'storage':
     case 'update':
-    case 'duplicate':
     case 'ingredients':
       return t(`changes.${changeKind}`, { counts: describeCounts(counts, t) });
     default:

@@ -32,6 +32,12 @@ interface QuickButtonsProps {
   children?: ReactNode;
 }
 
+/** In a dense row, "+1 sb" replaces "+1" and "+16", so that "+64" stays in its column. */
+function listLargeAmounts(shulkerBoxAmount: number, isDense: boolean) {
+  const shulkerBox = { amount: shulkerBoxAmount, label: '+1 sb' };
+  return isDense ? [shulkerBox, ...QUICK_AMOUNTS.slice(-1)] : [...QUICK_AMOUNTS, shulkerBox];
+}
+
 export function QuickButtons({
   itemName,
   isComplete,
@@ -45,7 +51,7 @@ export function QuickButtons({
   const { t } = useTranslation('logging');
   const labeledStyle = hasDoneLabel && { width: LABELED_DONE_WIDTHS[size] };
   const amounts = shulkerBoxAmount
-    ? [...QUICK_AMOUNTS, { amount: shulkerBoxAmount, label: '+1 sb' }]
+    ? listLargeAmounts(shulkerBoxAmount, size === 'dense')
     : QUICK_AMOUNTS;
   return (
     <View style={styles.row}>

@@ -8,7 +8,7 @@ import { QuickButtons } from '../log/QuickButtons.tsx';
 import { useAppNavigation } from '../navigation/index.ts';
 import { useSaveChange } from '../undo/use-save-change.ts';
 import { createReleaseOps } from '../jobs/job-ops.ts';
-import { JobAmountSheet } from './JobAmountSheet.tsx';
+import { CollectSheet } from '../plan/CollectSheet.tsx';
 import { useLogJob } from './use-log-job.ts';
 import type { MemberJob } from './use-member-jobs.ts';
 
@@ -16,7 +16,7 @@ function AmountControls({ memberJob, itemId }: { memberJob: MemberJob; itemId: s
   const { t } = useTranslation('group');
   const logEntry = useLogJob(memberJob, itemId);
   const [isEntering, setIsEntering] = useState(false);
-  const { name, shareAmount } = memberJob;
+  const { name, shareAmount, stackSize } = memberJob;
   return (
     <>
       <QuickButtons
@@ -33,8 +33,11 @@ function AmountControls({ memberJob, itemId }: { memberJob: MemberJob; itemId: s
         />
       </QuickButtons>
       {isEntering && (
-        <JobAmountSheet
-          memberJob={memberJob}
+        <CollectSheet
+          title={name}
+          subtitle={t('jobs.toBring', { amount: shareAmount })}
+          itemId={itemId}
+          stackSize={stackSize}
           onCollect={(amount) => logEntry({ mode: 'collected', amount })}
           onClose={() => setIsEntering(false)}
         />

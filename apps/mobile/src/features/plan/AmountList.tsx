@@ -1,6 +1,6 @@
 import type { LegendListRef } from '@legendapp/list/react-native';
 import type { Plan } from '@village-planner/catalog/planner';
-import { getRemaining, type LineAmounts } from '@village-planner/domain';
+import type { LineAmounts } from '@village-planner/domain';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import {
   getRowPosition,
@@ -9,54 +9,23 @@ import {
   Table,
   useHasTables,
   useRowNavigation,
-  type TableSort,
 } from '../../ui/index.ts';
-import { createAmountItems, sortRows, type AmountItem, type RowSection } from './amount-items.ts';
+import { createAmountItems, type AmountItem, type RowSection } from './amount-items.ts';
 import type { RowState } from './amount-row-props.ts';
-import { usePlan, usePlanScreen } from './plan-context.ts';
 import type { PlanRow } from './plan-rows.ts';
-import { useAmountColumns, type ColumnKey } from './use-amount-columns.ts';
+import { useAmountColumns } from './use-amount-columns.ts';
+import { useRowSorting } from './use-row-sorting.ts';
 
 const ESTIMATED_ROW_HEIGHT = 56;
 
-interface RowValues {
+interface AmountListProps {
   sections: readonly RowSection[];
   getAmounts: (plan: Plan, itemId: string) => LineAmounts;
-}
-
-interface AmountListProps extends RowValues {
   label: string;
   /** The list returns to its top when this changes. */
   scrollResetKey: string;
   renderRow: (row: PlanRow, state: RowState) => ReactNode;
   renderHeading?: (title: string, rows: readonly PlanRow[]) => ReactNode;
-}
-
-/** `plan` is the one that was on screen when the header was pressed, so that logging moves no row. */
-interface Sorting {
-  sort: TableSort<ColumnKey>;
-  plan: Plan;
-}
-
-function useSortedItems(
-  { sections, getAmounts }: RowValues,
-  sorting: Sorting | null,
-): AmountItem[] {
-  const { labels } = usePlanScreen();
-  if (!sorting) return createAmountItems(sections);
-  const { sort, plan } = sorting;
-  const getValue = (itemId: string) => {
-    if (sort.key === 'item') return labels.getResourceName(itemId);
-    const amounts = getAmounts(plan, itemId);
-    if (sort.key === 'need') return amounts.target;
-    return sort.key === 'have' ? amounts.have : getRemaining(amounts);
-  };
-  return createAmountItems(
-    sections.map((section) => ({
-      ...section,
-      rows: sortRows(section.rows, sort.direction, getValue),
-    })),
-  );
 }
 
 /** Rows that open their controls when touched or, in a wide window, a sortable table. */
@@ -65,16 +34,16 @@ export function AmountList({
   scrollResetKey,
   renderRow,
   renderHeading,
-  ...values
+  sections,
+  getAmounts,
 }: AmountListProps) {
-  const plan = usePlan();
   const hasTables = useHasTables();
   const columns = useAmountColumns();
   const listRef = useRef<LegendListRef>(null);
-  const [sorting, setSorting] = useState<Sorting | null>(null);
+  const { sort, setSort, sortSection } = useRowSorting(getAmounts);
   // Opening a row closes no other, since that would move the touched row.
   const [openKeys, setOpenKeys] = useState<readonly string[]>([]);
-  const items = useSortedItems(values, hasTables ? sorting : null);
+  const items = createAmountItems(hasTables ? sections.map(sortSection) : sections);
   const { activeRowId, editedRowId, stopEditing } = useRowNavigation(
     items.filter(({ type }) => type === 'row').map(({ key }) => key),
     (rowKey) =>
@@ -87,7 +56,7 @@ export function AmountList({
   useEffect(() => {
     const list = listRef.current;
     if (list?.getState().scroll) void list.scrollToOffset({ offset: 0, animated: false });
-  }, [scrollResetKey, sorting]);
+  }, [scrollResetKey, sort]);
 
   const toggleRow = (rowKey: string) =>
     setOpenKeys((keys) =>
@@ -121,12 +90,7 @@ export function AmountList({
   );
   if (!hasTables) return list;
   return (
-    <Table
-      label={label}
-      columns={columns}
-      sort={sorting?.sort ?? null}
-      onSort={(sort) => setSorting(sort && { sort, plan })}
-    >
+    <Table label={label} columns={columns} sort={sort} onSort={setSort}>
       {list}
     </Table>
   );

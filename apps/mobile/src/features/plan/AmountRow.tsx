@@ -1,4 +1,4 @@
-import { getRemaining, STACKS_PER_SHULKER_BOX, type LineAmounts } from '@village-planner/domain';
+import { getRemaining, type LineAmounts } from '@village-planner/domain';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState } from 'react';
@@ -20,20 +20,16 @@ import {
 import { AmountButton } from '../log/AmountButton.tsx';
 import { QuickButtons } from '../log/QuickButtons.tsx';
 import { ShortAmount } from '../log/ShortAmount.tsx';
-import type { AmountRowProps } from './amount-row-props.ts';
+import { getShulkerBoxAmount, type AmountRowProps } from './amount-row-props.ts';
 import { AmountTableRow } from './AmountTableRow.tsx';
+import { ItemBadges } from './ItemBadges.tsx';
 
 /** Amounts reserve the width of their longest value, so that logging does not change how text wraps. */
 const DIGIT_WIDTH = 12;
 const STACK_TEXT_WIDTHS = { stacks: 56, shulkerBoxes: 86 };
 const MAX_FONT_SCALE = 1.3;
-/** Below this width, in text-scaled points, each amount goes under the text that it stood beside. */
-const MIN_TWO_COLUMN_WIDTH = 280;
-
-function getShulkerBoxAmount({ target, stackSize }: AmountRowProps): number | undefined {
-  const amount = stackSize * STACKS_PER_SHULKER_BOX;
-  return target >= amount ? amount : undefined;
-}
+/** Below this width, in text-scaled points, the amounts get a line of their own. */
+const MIN_TWO_COLUMN_WIDTH = 330;
 
 function RemainingAmount({ have, target }: LineAmounts) {
   const styles = useStyles();
@@ -68,37 +64,59 @@ function RemainingAmount({ have, target }: LineAmounts) {
 function RowTexts(props: AmountRowProps) {
   const styles = useStyles();
   const { width, fontScale } = useWindowMetrics();
-  const { name, caption, marks, badges, have, target, stackSize } = props;
+  const { itemId, name, caption, marks, have, target, stackSize } = props;
   const hasColumns = width / fontScale >= MIN_TWO_COLUMN_WIDTH;
   const minWidth = STACK_TEXT_WIDTHS[getShulkerBoxAmount(props) ? 'shulkerBoxes' : 'stacks'];
-  return (
-    <View style={styles.fill}>
-      <View style={hasColumns && styles.columns}>
-        <View style={[styles.inline, hasColumns && styles.fill]}>
-          <Text variant="headline" style={styles.name}>
-            {name}
-          </Text>
-          {marks}
-        </View>
-        <View style={[styles.inline, styles.trailing]}>
-          {badges}
-          <RemainingAmount have={have} target={target} />
+  const title = (
+    <View style={[styles.inline, hasColumns && styles.fill]}>
+      <Text variant="headline" style={styles.name}>
+        {name}
+      </Text>
+      {marks}
+    </View>
+  );
+  const subtitle = (
+    <Text variant="caption" color="muted" style={hasColumns && styles.fill}>
+      {caption}
+    </Text>
+  );
+  const amount = (
+    <View style={[styles.inline, styles.trailing]}>
+      <ItemBadges itemId={itemId} />
+      <RemainingAmount have={have} target={target} />
+    </View>
+  );
+  const stacks = target >= stackSize && (
+    <View style={{ minWidth }}>
+      <ShortAmount
+        amount={getRemaining(props)}
+        stackSize={stackSize}
+        align={hasColumns ? 'right' : undefined}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      />
+    </View>
+  );
+  if (!hasColumns) {
+    return (
+      <View style={styles.fill}>
+        {title}
+        {subtitle}
+        <View style={styles.amounts}>
+          {stacks}
+          {amount}
         </View>
       </View>
-      <View style={hasColumns && styles.columns}>
-        <Text variant="caption" color="muted" style={hasColumns && styles.fill}>
-          {caption}
-        </Text>
-        {target >= stackSize && (
-          <View style={{ minWidth }}>
-            <ShortAmount
-              amount={getRemaining(props)}
-              stackSize={stackSize}
-              align="right"
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
-            />
-          </View>
-        )}
+    );
+  }
+  return (
+    <View style={styles.fill}>
+      <View style={styles.columns}>
+        {title}
+        {amount}
+      </View>
+      <View style={styles.columns}>
+        {subtitle}
+        {stacks}
       </View>
     </View>
   );
@@ -173,7 +191,8 @@ const useStyles = createStyles(({ colors }) => ({
   columns: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.xs },
   inline: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   name: { flexShrink: 1 },
-  trailing: { justifyContent: 'flex-end' },
+  amounts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  trailing: { marginLeft: 'auto' },
   amount: { lineHeight: 21 },
   completeMark: { alignItems: 'flex-end' },
   controls: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingBottom: spacing.md },

@@ -1,7 +1,7 @@
 import { getRemaining } from '@village-planner/domain';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { View } from 'react-native';
-import { useFormatters, useTranslation } from '../../i18n/index.ts';
+import { joinDetails, useFormatters, useTranslation } from '../../i18n/index.ts';
 import {
   createStyles,
   Icon,
@@ -13,22 +13,38 @@ import {
   Text,
   Touchable,
 } from '../../ui/index.ts';
+import { getUnclaimedAmount } from '../jobs/job-shares.ts';
+import { getMaterialSubject } from '../jobs/job-subjects.ts';
+import { useSubjectJobs } from '../jobs/use-subject-jobs.ts';
 import { InlineAmountField } from '../log/InlineAmountField.tsx';
 import { QuickButtons } from '../log/QuickButtons.tsx';
 import { ShortAmount } from '../log/ShortAmount.tsx';
-import type { AmountRowProps } from './amount-row-props.ts';
+import { getShulkerBoxAmount, type AmountRowProps } from './amount-row-props.ts';
+import { ItemBadges } from './ItemBadges.tsx';
+import { usePlanScreen } from './plan-context.ts';
 import type { ColumnKey } from './use-amount-columns.ts';
+import { useItemNotes } from './use-item-notes.ts';
 
-function LogCell({
-  name,
-  have,
-  target,
-  stackSize,
-  isEditing,
-  onLog,
-  onStopEditing,
-  onOpenMenu,
-}: AmountRowProps) {
+/** The item's notes, after what its jobs leave unclaimed. */
+function NoteCell({ itemId, remaining }: { itemId: string; remaining: number }) {
+  const styles = useStyles();
+  const { t } = useTranslation('group');
+  const { formatNumber } = useFormatters();
+  const getNote = useItemNotes();
+  const jobs = useSubjectJobs(usePlanScreen().world.id, [getMaterialSubject(itemId)]);
+  const unclaimedAmount = jobs.length > 0 ? getUnclaimedAmount(jobs, remaining) : 0;
+  return (
+    <Text variant="caption" color="muted" numberOfLines={2} style={[styles.note, styles.caption]}>
+      {joinDetails(
+        unclaimedAmount > 0 && t('jobs.unclaimedAmount', { amount: formatNumber(unclaimedAmount) }),
+        getNote(itemId),
+      )}
+    </Text>
+  );
+}
+
+function LogCell(props: AmountRowProps) {
+  const { name, have, target, stackSize, isEditing, onLog, onStopEditing, onOpenMenu } = props;
   const styles = useStyles();
   const { t } = useTranslation('plan');
   if (isEditing) {
@@ -46,6 +62,7 @@ function LogCell({
       size="dense"
       itemName={name}
       isComplete={have >= target}
+      shulkerBoxAmount={getShulkerBoxAmount(props)}
       onLog={(entry) => void onLog(entry)}
     >
       <Touchable
@@ -109,7 +126,8 @@ export function AmountTableRow(props: AmountRowProps) {
           </Text>
         ),
         stacks: <ShortAmount amount={remaining} stackSize={stackSize} />,
-        who: props.badges,
+        who: <ItemBadges itemId={itemId} />,
+        note: <NoteCell itemId={itemId} remaining={remaining} />,
         log: <LogCell {...props} />,
       }}
     />
@@ -121,6 +139,8 @@ const useStyles = createStyles(({ colors }) => ({
   // Both lines fit in a row's minimum height.
   name: { fontSize: 13, lineHeight: 16 },
   caption: { fontSize: 11, lineHeight: 14 },
+  // Reaches into the padding between the cells, so that "unclaimed" fits the narrowest column.
+  note: { flex: 1, marginRight: -10 },
   haveButton: {
     flexGrow: 1,
     alignItems: 'flex-end',

@@ -31,7 +31,7 @@ export function GatherChatSheet({
     const itemRows = rows.flatMap(({ resourceId: itemId }) => {
       const amount = amountById.get(itemId) ?? 0;
       const anyKind = findAnyKind(plan, itemId);
-      return amount > 0 ? { itemId, amount, note: anyKind && t(`any.${anyKind}`) } : [];
+      return amount > 0 ? { itemId, amount, label: anyKind && t(`any.${anyKind}`) } : [];
     });
     return heading && itemRows.length > 0 ? [{ heading }, ...itemRows] : itemRows;
   });

@@ -6,8 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import { joinDetails, useTranslation } from '../../i18n/index.ts';
 import { Button, Icon, Row, TableRow, Text, useHasTables } from '../../ui/index.ts';
 import { ResourceSlot } from '../items/ResourceSlot.tsx';
-import { getMaterialSubject } from '../jobs/job-subjects.ts';
-import { JobBadges } from '../jobs/JobBadges.tsx';
 import type { RowState } from './amount-row-props.ts';
 import { AmountRow } from './AmountRow.tsx';
 import { MaterialDetails } from './MaterialDetails.tsx';
@@ -48,7 +46,7 @@ function MaterialRow({
   onLog,
   ...props
 }: GatherRowProps & LineAmounts & { name: string }) {
-  const { world, catalog, openSheet } = usePlanScreen();
+  const { catalog, labels, openSheet } = usePlanScreen();
   const { resourceId } = row;
   return (
     <AmountRow
@@ -59,9 +57,8 @@ function MaterialRow({
       caption={getSourceText(resourceId)}
       stackSize={catalog.getStackSize(resourceId)}
       marks={<HintMarks itemId={resourceId} />}
-      badges={<JobBadges worldId={world.id} subject={getMaterialSubject(resourceId)} size={21} />}
       details={<MaterialDetails itemId={resourceId} />}
-      onLog={(entry) => onLog(resourceId, name, entry)}
+      onLog={(entry) => onLog(resourceId, labels.getResourceName(resourceId), entry)}
       onOpenAmount={() => openSheet({ kind: 'materialAmount', resourceId })}
       onOpenMenu={() => openSheet({ kind: 'material', resourceId })}
     />
@@ -110,11 +107,13 @@ function SubstanceRow({ row: { resourceId }, position, isActive, isLast }: Gathe
 }
 
 export function GatherRow(props: GatherRowProps) {
-  const { resourceId, type } = props.row;
+  const { t } = useTranslation('plan');
+  const { resourceId, type, anyKind } = props.row;
   const { have, target } = getGatherAmounts(usePlan(), resourceId);
   const getName = useMaterialNames();
   if (type === 'substance') return <SubstanceRow {...props} />;
-  return <MaterialRow {...props} name={getName(resourceId)} have={have} target={target} />;
+  const name = anyKind && target === 0 ? t(`any.${anyKind}`) : getName(resourceId);
+  return <MaterialRow {...props} name={name} have={have} target={target} />;
 }
 
 const styles = StyleSheet.create({ name: { flexShrink: 1 } });

@@ -2,7 +2,6 @@ import { getItemAmounts, type Plan } from '@village-planner/catalog/planner';
 import { getRemaining, type LineAmounts } from '@village-planner/domain';
 import type { ReactNode } from 'react';
 import { joinDetails, useTranslation } from '../../i18n/index.ts';
-import { JobBadges } from '../jobs/JobBadges.tsx';
 import type { RowState } from './amount-row-props.ts';
 import { AmountList } from './AmountList.tsx';
 import { AmountRow } from './AmountRow.tsx';
@@ -10,28 +9,17 @@ import { DetailText } from './MaterialDetails.tsx';
 import { usePlan, usePlanScreen } from './plan-context.ts';
 import { PlanChips } from './PlanChips.tsx';
 import { PlanEmptyState } from './PlanEmptyState.tsx';
+import { useItemNotes } from './use-item-notes.ts';
 import { useListNames } from './use-list-names.ts';
 import { useLogItem } from './use-log-item.ts';
 import { usePlanRows } from './use-plan-rows.ts';
 
 const MAX_NAMED_LIST_COUNT = 2;
 
-function ItemBadges({ itemId }: { itemId: string }) {
-  const { world } = usePlanScreen();
-  const lines = usePlan().linesByItemId.get(itemId) ?? [];
-  return lines.map(({ listId }) => (
-    <JobBadges
-      key={listId}
-      worldId={world.id}
-      subject={{ listId, itemId, taskId: null }}
-      size={21}
-    />
-  ));
-}
-
 function ItemDetails({ itemId }: { itemId: string }) {
   const { t } = useTranslation('plan');
   const { formatShares } = useListNames(usePlanScreen().world.id);
+  const getNote = useItemNotes();
   const { linesByItemId, spare } = usePlan();
   const shares = (linesByItemId.get(itemId) ?? []).map((line) => ({
     listId: line.listId,
@@ -40,13 +28,13 @@ function ItemDetails({ itemId }: { itemId: string }) {
   const amount = spare.get(itemId) ?? 0;
   return (
     <DetailText>
-      {joinDetails(formatShares(shares), amount > 0 && t('spare', { amount }))}
+      {joinDetails(formatShares(shares), amount > 0 && t('spare', { amount }), getNote(itemId))}
     </DetailText>
   );
 }
 
 function ItemAmountRow(props: RowState & LineAmounts & { itemId: string; caption: string }) {
-  const { world, catalog, labels, openSheet } = usePlanScreen();
+  const { catalog, labels, openSheet } = usePlanScreen();
   const { itemId } = props;
   const logEntry = useLogItem(itemId);
   return (
@@ -55,7 +43,6 @@ function ItemAmountRow(props: RowState & LineAmounts & { itemId: string; caption
       testID="item-total"
       name={labels.getResourceName(itemId)}
       stackSize={catalog.getStackSize(itemId)}
-      badges={world.shared && <ItemBadges itemId={itemId} />}
       details={<ItemDetails itemId={itemId} />}
       onLog={logEntry}
       onOpenAmount={() => openSheet({ kind: 'itemAmount', resourceId: itemId })}

@@ -1,5 +1,6 @@
 import {
   createPurposes,
+  findAnyKind,
   getGatherAmounts,
   type Plan,
   type Suggestion,
@@ -8,11 +9,12 @@ import { getRemaining } from '@village-planner/domain';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { View } from 'react-native';
 import { joinDetails, useTranslation } from '../../i18n/index.ts';
-import { createStyles, Row, spacing, Text } from '../../ui/index.ts';
+import { Button, createStyles, Row, spacing, Text } from '../../ui/index.ts';
 import { getMaterialSubject } from '../jobs/job-subjects.ts';
 import { JobShares } from '../jobs/JobShares.tsx';
 import { useSaveChange } from '../undo/use-save-change.ts';
 import { useCurrentPlan, usePlanScreen } from './plan-context.ts';
+import { useItemNotes } from './use-item-notes.ts';
 import { useListNames } from './use-list-names.ts';
 import { useMaterialHints } from './use-material-hints.ts';
 
@@ -92,7 +94,9 @@ function SuggestionRow({ suggestion, maxAmount }: { suggestion: Suggestion; maxA
 /** What a raw material is for, which lists need it, who brings it, and how to need less. */
 export function MaterialDetails({ itemId }: { itemId: string }) {
   const styles = useStyles();
-  const { world, scope, catalog } = usePlanScreen();
+  const { t } = useTranslation('plan');
+  const { world, scope, catalog, openSheet } = usePlanScreen();
+  const getNote = useItemNotes();
   const { plan, getPurposes } = useCurrentPlan();
   const { formatShares } = useListNames(world.id);
   const { suggestion, otherPlan } = useMaterialHints(itemId);
@@ -104,12 +108,21 @@ export function MaterialDetails({ itemId }: { itemId: string }) {
         <DetailText>{formatShares(getPurposes().splitByList(itemId, scope.listIds))}</DetailText>
       )}
       {otherPlan && <OtherListsText itemId={itemId} otherPlan={otherPlan} />}
+      <DetailText>{getNote(itemId)}</DetailText>
       <JobShares
         worldId={world.id}
         subject={getMaterialSubject(itemId)}
         neededAmount={remaining}
         stackSize={catalog.getStackSize(itemId)}
       />
+      {findAnyKind(plan, itemId) && (
+        <Button
+          variant="plain"
+          size="compact"
+          label={t('substitute.open')}
+          onPress={() => openSheet({ kind: 'substitute', resourceId: itemId })}
+        />
+      )}
       {suggestion && remaining > 0 && (
         <SuggestionRow suggestion={suggestion} maxAmount={remaining} />
       )}

@@ -75,17 +75,18 @@ export function MaterialJobSheet({
 }
 
 export function MaterialAmountSheet({ itemId, onClose }: MaterialSheetProps) {
-  const { scope, catalog } = usePlanScreen();
+  const { scope, catalog, labels } = usePlanScreen();
   const logMaterial = useLogMaterial(scope);
-  const getName = useMaterialNames();
+  // Not "Any log": the amounts are those of this item alone.
+  const itemName = labels.getResourceName(itemId);
   const amounts = getGatherAmounts(usePlan(), itemId);
   return (
     <AmountSheet
       {...amounts}
       itemId={itemId}
-      itemName={getName(itemId)}
+      itemName={itemName}
       stackSize={catalog.getStackSize(itemId)}
-      onLog={(entry) => logMaterial(itemId, getName(itemId), entry)}
+      onLog={(entry) => logMaterial(itemId, itemName, entry)}
       onClose={onClose}
     />
   );

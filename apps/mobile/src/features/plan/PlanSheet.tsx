@@ -8,6 +8,7 @@ import { MaterialAmountSheet, MaterialJobSheet, MaterialSheet } from './Material
 import { usePlanScreen, type PlanSheetState } from './plan-context.ts';
 import { RunSheet } from './RunSheet.tsx';
 import { StationSheet } from './StationSheet.tsx';
+import { SubstituteSheet } from './SubstituteSheet.tsx';
 
 export function PlanSheet({ sheet, onClose }: { sheet: PlanSheetState; onClose: () => void }) {
   const { t } = useTranslation('plan');
@@ -17,6 +18,8 @@ export function PlanSheet({ sheet, onClose }: { sheet: PlanSheetState; onClose: 
       return <MaterialSheet itemId={sheet.resourceId} onClose={onClose} />;
     case 'materialAmount':
       return <MaterialAmountSheet itemId={sheet.resourceId} onClose={onClose} />;
+    case 'substitute':
+      return <SubstituteSheet itemId={sheet.resourceId} onClose={onClose} />;
     case 'job':
       return <MaterialJobSheet itemIds={sheet.itemIds} onClose={onClose} />;
     case 'item':

@@ -106,6 +106,8 @@ export function StepRow({ stepKey, productId }: { stepKey: string; productId: st
     const badge = <Badge tone="accent" label={t('step.done')} />;
     return (
       <PlanCard
+        key={stepKey}
+        isFinished
         testID="plan-step"
         resourceId={productId}
         caption={t('step.runs', { count: 0 })}
@@ -125,6 +127,7 @@ export function StepRow({ stepKey, productId }: { stepKey: string; productId: st
 
   return (
     <PlanCard
+      key={stepKey}
       testID="plan-step"
       resourceId={step.productId}
       caption={t(details.hasChanceYield ? 'step.aboutRuns' : 'step.runs', { count: step.runCount })}

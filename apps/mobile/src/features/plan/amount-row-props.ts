@@ -1,4 +1,4 @@
-import type { LineAmounts, LogEntry } from '@village-planner/domain';
+import { STACKS_PER_SHULKER_BOX, type LineAmounts, type LogEntry } from '@village-planner/domain';
 import type { ReactNode } from 'react';
 import type { RowPosition } from '../../ui/index.ts';
 
@@ -24,11 +24,16 @@ export interface AmountRowProps extends RowState, LineAmounts {
   stackSize: number;
   /** Small icons beside the name. */
   marks?: ReactNode;
-  badges: ReactNode;
   /** Shown below an open row's controls. */
   details: ReactNode;
   /** Resolves with whether the entry was saved. */
   onLog: (entry: LogEntry) => Promise<boolean>;
   onOpenAmount: () => void;
   onOpenMenu: () => void;
+}
+
+/** What a shulker box holds, if the row needs at least one. */
+export function getShulkerBoxAmount({ target, stackSize }: AmountRowProps): number | undefined {
+  const amount = stackSize * STACKS_PER_SHULKER_BOX;
+  return target >= amount ? amount : undefined;
 }

@@ -8,7 +8,10 @@ import type { PlanScope } from '../../data/store/queries/plans.ts';
 import { createScreenContext } from '../../ui/index.ts';
 
 export type PlanSheetState =
-  | { kind: 'material' | 'materialAmount' | 'item' | 'itemAmount' | 'choice'; resourceId: string }
+  | {
+      kind: 'material' | 'materialAmount' | 'substitute' | 'item' | 'itemAmount' | 'choice';
+      resourceId: string;
+    }
   | { kind: 'job'; itemIds: readonly string[] }
   | { kind: 'runs'; stepKey: string; runCount: number }
   | { kind: 'stations' | 'leftovers' | 'habits' };

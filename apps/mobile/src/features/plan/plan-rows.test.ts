@@ -42,6 +42,15 @@ test('a material stays when a spare intermediate makes it unnecessary', () => {
   ]);
 });
 
+test('a row of any log keeps its kind when another wood covers it', () => {
+  const planChest = (spare) =>
+    createPlan(book, { lines: [{ itemId: 'minecraft:chest', target: 1, have: 0 }], spare });
+  const arrangeRows = createRowArranger('gather');
+  arrangeRows(planChest(new Map()));
+  const [row] = arrangeRows(planChest(new Map([['minecraft:birch_log', 2]])));
+  expect(row.anyKind).toBe('log');
+});
+
 test('a material that a choice takes away loses its row', () => {
   const arrangeRows = createRowArranger('gather');
   arrangeRows(planWithSpare({ cobblestone: 5 }));

@@ -1,9 +1,11 @@
 import {
+  findAnyKind,
   findProducer,
   getItemAmounts,
   getStepKey,
   isStepReady,
   listTakeOps,
+  type AnyKind,
   type Material,
   type Plan,
   type PlanStep,
@@ -21,6 +23,8 @@ type ResourceRowType = Exclude<(typeof ROW_TYPES)[number], 'step'>;
 interface RowIdentity {
   key: string;
   resourceId: string;
+  /** As it was when the row appeared. It names a row whose item the plan no longer uses. */
+  anyKind?: AnyKind;
 }
 
 export type StepPlanRow = RowIdentity & { type: 'step' } & Pick<
@@ -51,13 +55,14 @@ function listItemRows(plan: Plan): PlanRow[] {
   return createRows('item', entries);
 }
 
-function listGatherRows({ materials, substances }: Plan): PlanRow[] {
+function listGatherRows(plan: Plan): PlanRow[] {
+  const { materials, substances } = plan;
   return [
     ...MATERIAL_KINDS.flatMap((kind) =>
       createRows(
         kind,
         materials.filter((material) => getMaterialKind(material) === kind),
-      ),
+      ).map((row) => ({ ...row, anyKind: findAnyKind(plan, row.resourceId) })),
     ),
     ...createRows('substance', substances),
   ];

@@ -25,6 +25,7 @@ export const plan = {
     left: 'Left',
     stacks: 'In stacks',
     who: 'Who',
+    note: 'Note',
     log: 'Log',
   },
   options: 'View options',
@@ -101,6 +102,7 @@ export const plan = {
   alternatives_one: '{{count, number}} alternative',
   alternatives_other: '{{count, number}} alternatives',
   any: { log: 'Any log', planks: 'Any planks', wool: 'Any wool', cobblestone: 'Any cobblestone' },
+  substitute: { open: 'I brought another kind', label: 'Which kind' },
   noLeftovers: 'Nothing will be left over.',
   take: {
     all: 'Take all',

@@ -31,6 +31,7 @@ export const plan: Translation<typeof english> = {
     left: 'Faltan',
     stacks: 'En stacks',
     who: 'Quién',
+    note: 'Nota',
     log: 'Anotar',
   },
   options: 'Opciones de la vista',
@@ -116,6 +117,7 @@ export const plan: Translation<typeof english> = {
     wool: 'Cualquier lana',
     cobblestone: 'Cualquier roca',
   },
+  substitute: { open: 'Traje otro tipo', label: 'De qué tipo' },
   noLeftovers: 'No sobrará nada.',
   take: {
     all: 'Tomar todo',

@@ -1,5 +1,6 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useState } from 'react';
+import { ActivityAnnouncer } from '../../features/activity/ActivityAnnouncer.tsx';
 import { KeepAwake } from '../../features/log/KeepAwake.tsx';
 import type { ScreenProps } from '../../features/navigation/index.ts';
 import { CraftView } from '../../features/plan/CraftView.tsx';
@@ -120,6 +121,7 @@ export function VillageScreen({ route, navigation }: ScreenProps<'Village'>) {
             <LoadingState />
           )}
           {world.shared && <SyncProblemBar worldId={worldId} />}
+          {world.shared && <ActivityAnnouncer worldId={worldId} />}
           <KeepAwake />
         </Screen>
       )}

@@ -101,12 +101,13 @@ export const observeChangeEvents = shareQuery((store, changeId: string, listId: 
   ),
 );
 
-/** The list's newest event that is not undone, or null. Each change rereads one row. */
-export const observeLatestEvent = shareQuery((store, listId: string) =>
+/** The newest event that matches `filter`, or null. Each change rereads one row. */
+export const observeLatestEvent = shareQuery((store, filter: EventFilter) =>
   observeFetchedValue(store.tables.activityEvents, async () => {
+    const { condition, parameters } = encodeFilter(filter);
     const [event] = await store.tables.activityEvents.selectRows(
-      'where listId = ? and not undone order by createdAt desc, "order" desc limit 1',
-      [listId],
+      `where ${condition} order by createdAt desc, "order" desc limit 1`,
+      parameters,
     );
     return event ?? null;
   }),

@@ -1,30 +1,39 @@
 import { parseTarget } from '@village-planner/domain/validation';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useInputErrors, useTranslation } from '../../i18n/index.ts';
 import { Button, ItemSlot, Sheet, useSubmit } from '../../ui/index.ts';
 import { AmountField } from '../log/AmountField.tsx';
-import type { MemberJob } from './use-member-jobs.ts';
 
-interface JobAmountSheetProps {
-  memberJob: MemberJob;
+interface CollectSheetProps {
+  title: string;
+  subtitle: string;
+  itemId: string;
+  stackSize: number;
   /** Resolves with whether the amount was saved. */
   onCollect: (amount: number) => Promise<boolean>;
   onClose: () => void;
+  /** Shown below the amount. */
+  children?: ReactNode;
 }
 
-/** Takes only a collected amount: a total would count what other members hold. */
-export function JobAmountSheet({ memberJob, onCollect, onClose }: JobAmountSheetProps) {
+/** Takes only a collected amount, for where a total would be ambiguous. */
+export function CollectSheet({
+  itemId,
+  stackSize,
+  onCollect,
+  onClose,
+  children,
+  ...titles
+}: CollectSheetProps) {
   const { t } = useTranslation(['group', 'common']);
   const { getAmountErrorMessage } = useInputErrors();
-  const { job, name, shareAmount, stackSize } = memberJob;
   const [text, setText] = useState('');
   const parsed = parseTarget(text, stackSize);
   const { submit, hasSubmitted } = useSubmit(() => parsed.ok && onCollect(parsed.value), onClose);
   return (
     <Sheet
-      title={name}
-      subtitle={t('jobs.toBring', { amount: shareAmount })}
-      leading={<ItemSlot itemId={job.itemId} />}
+      {...titles}
+      leading={<ItemSlot itemId={itemId} />}
       footer={<Button label={t('common:save')} onPress={submit} />}
       onClose={onClose}
     >
@@ -36,6 +45,7 @@ export function JobAmountSheet({ memberJob, onCollect, onClose }: JobAmountSheet
         onChangeText={setText}
         onSubmit={submit}
       />
+      {children}
     </Sheet>
   );
 }
