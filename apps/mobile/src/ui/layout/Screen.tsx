@@ -1,5 +1,5 @@
 import { LegendList, type LegendListProps, type LegendListRef } from '@legendapp/list/react-native';
-import type { ComponentType, ReactNode, Ref } from 'react';
+import { useMemo, type ComponentType, type ReactNode, type Ref } from 'react';
 import {
   KeyboardAvoidingView,
   Platform,
@@ -72,16 +72,17 @@ export type VirtualizedListProps<Item> = LegendListProps<Item> & { ref?: Ref<Leg
 export function ScreenList<Item>(props: VirtualizedListProps<Item>) {
   const styles = useStyles();
   const language = useLanguage();
+  // LegendList keeps a rendered row until its item changes, whatever its language.
+  const extraData = useMemo((): unknown[] => [language, props.extraData], [language, props.extraData]);
   return (
     <FreezeWhileHidden>
       <LegendList
-        // LegendList keeps a rendered row until its item changes, whatever its language.
-        key={language}
         {...KEYBOARD_SCROLL_PROPS}
         recycleItems={false}
         drawDistance={DRAW_DISTANCE}
         style={styles.list}
         {...props}
+        extraData={extraData}
         contentContainerStyle={[CONTENT_PADDING, props.contentContainerStyle]}
       />
     </FreezeWhileHidden>
