@@ -50,6 +50,15 @@ test("an archived list's surplus is in Storage", async ({ page }) => {
   await expect(page.getByRole('main')).toContainText(/Sand\D*6/);
 });
 
+test('an archived list has no plan', async ({ page }) => {
+  await archiveFinishedList(page);
+  await getButton(page, 'Archived (1)').click();
+  await getCard(page, 'Town hall').click();
+  await page.getByTestId('material-line').waitFor();
+
+  await expect(page.getByRole('radio', { name: 'Gather' })).toBeHidden();
+});
+
 test('an archived list is brought back', async ({ page }) => {
   await archiveFinishedList(page);
   await getButton(page, 'Archived (1)').click();

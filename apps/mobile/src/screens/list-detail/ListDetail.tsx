@@ -34,7 +34,7 @@ export function ListDetail({ world, list, view, onChangeView }: ListDetailProps)
   const [searchText, setSearchText] = useState('');
   const [selection, setSelection] = useState<LineSelection>(null);
 
-  const hasPlan = list.kind !== 'tasks' && list.lineCount > 0;
+  const hasPlan = list.kind !== 'tasks' && list.lineCount > 0 && !list.archived;
   const shownView = hasPlan ? view : 'list';
   const closeSheet = () => setSheet(null);
   const openImport = () =>
