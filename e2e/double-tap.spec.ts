@@ -69,6 +69,7 @@ test('a double tap on a star removes one favorite', async ({ page }) => {
 test('a double tap on Mark done logs once', async ({ page }) => {
   await createListWithItems(page, { Glass: 100 });
   await doubleTap(getButton(page, 'Mark done, Glass'), 60);
+  await expect(page.getByTestId('toast')).toContainText('marked done: +100');
   await getButton(page, 'Undo').click();
 
   await expect(getAmount(page, 'Glass')).toHaveText('0/100');

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import type { Services } from '../../data/services.ts';
 import { createNodeSqlConnection } from '../../data/store/test-support/node-sql-connection.ts';
@@ -8,7 +9,12 @@ const ROW_LAYOUT = { ...VIEWPORT_LAYOUT, height: 100 };
 /** A lazily loaded screen is transpiled when it first opens. */
 const FIND_TIMEOUT_MS = 120_000;
 
+const DEFERRED_WORK_MS = 2_000;
+
 const measuredViews = new WeakSet();
+
+// A shared query outlives its screen, and Jest fails a file that imports a module after its end.
+afterAll(() => sleep(DEFERRED_WORK_MS));
 
 /** Jest has no layout pass, and a list or pager stays hidden until it knows its sizes. */
 async function measureScrollViews() {
