@@ -73,7 +73,10 @@ export function ScreenList<Item>(props: VirtualizedListProps<Item>) {
   const styles = useStyles();
   const language = useLanguage();
   // LegendList keeps a rendered row until its item changes, whatever its language.
-  const extraData = useMemo((): unknown[] => [language, props.extraData], [language, props.extraData]);
+  const extraData = useMemo(
+    (): unknown[] => [language, props.extraData],
+    [language, props.extraData],
+  );
   return (
     <FreezeWhileHidden>
       <LegendList

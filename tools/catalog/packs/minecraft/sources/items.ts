@@ -9,7 +9,6 @@ export const items: Label[] = [
     dimension: OVERWORLD,
     place: 'farms',
     tool: 'shears',
-    note: { en: 'Shear it', es: 'Esquílala' },
   },
   {
     ids: '*_wool !white_wool',
