@@ -96,7 +96,7 @@ export function dispatchOps(
     }
 
     if (replica) {
-      await stageConfirmedRows(transaction, worldId, changedRows);
+      await stageConfirmedRows(transaction, worldId, changedRows, new Set(ops.map(({ id }) => id)));
       for (const [index, op] of ops.entries()) {
         transaction.putRow('outbox', createOutboxEntry(replica, op, getPosition(index)));
       }

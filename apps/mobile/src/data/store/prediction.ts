@@ -18,16 +18,23 @@ export function indexById<Row extends { id: string }>(rows: readonly Row[]): Map
   return new Map(rows.map((row) => [row.id, row]));
 }
 
-/** Returns the stored version of each of `changedRows`, as a row of `confirmedRows`. */
+/**
+ * Returns the stored version of each of `changedRows`, as a row of `confirmedRows`. The history rows
+ * and events of `newOpIds` have none, and are not looked up.
+ */
 export async function fetchStoredVersions(
   { tables }: Transaction,
   worldId: string,
   changedRows: RowSet,
+  newOpIds: ReadonlySet<string> = new Set(),
 ): Promise<ConfirmedRow[]> {
   const versions: ConfirmedRow[] = [];
   for (const table of TABLE_NAMES) {
     const rowIds = changedRows[table].map(({ id }) => id);
-    const storedRows = indexById(await getTable(tables, table).fetchRowsById(rowIds));
+    const olderRowIds = changedRows[table]
+      .filter((row) => !newOpIds.has('opId' in row ? row.opId : row.id))
+      .map(({ id }) => id);
+    const storedRows = indexById(await getTable(tables, table).fetchRowsById(olderRowIds));
     for (const rowId of rowIds) {
       const row = storedRows.get(rowId) ?? null;
       versions.push({ id: getConfirmedRowId(table, rowId), worldId, table, rowId, row });
@@ -41,8 +48,9 @@ export async function stageConfirmedRows(
   transaction: Transaction,
   worldId: string,
   changedRows: RowSet,
+  newOpIds: ReadonlySet<string>,
 ): Promise<void> {
-  const versions = await fetchStoredVersions(transaction, worldId, changedRows);
+  const versions = await fetchStoredVersions(transaction, worldId, changedRows, newOpIds);
   const savedRows = indexById(
     await transaction.tables.confirmedRows.fetchRowsById(versions.map(({ id }) => id)),
   );
