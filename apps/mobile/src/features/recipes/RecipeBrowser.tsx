@@ -29,6 +29,8 @@ import { useEntryFilters } from './use-entry-filters.tsx';
 import type { ResourceLinks } from './use-resource-links.ts';
 
 const ESTIMATED_ENTRY_HEIGHTS = { variants: 61, recipes: 400, uses: 61 };
+/** A card is costly to mount, and nobody flings through cards. */
+const CARD_DRAW_DISTANCE = 50;
 
 export interface RecipeBrowserProps {
   book: RecipeBook;
@@ -135,6 +137,7 @@ export function RecipeBrowser({
     <>
       <ScreenList
         showImmediately
+        {...(tab === 'recipes' && { drawDistance: CARD_DRAW_DISTANCE })}
         data={entries}
         extraData={renderEntry}
         keyExtractor={getEntryKey}
