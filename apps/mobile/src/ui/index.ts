@@ -44,7 +44,7 @@ export {
 } from './theme/WindowScope.tsx';
 export { useColumnCount } from './layout/use-column-count.ts';
 export { GridRow, splitIntoRows } from './layout/GridRow.tsx';
-export { useCancelKey } from './keyboard/use-cancel-key.ts';
+export { useCancelKey } from './overlays/use-cancel-key.ts';
 export { useShortcut } from './keyboard/use-shortcut.ts';
 export type { TableColumn, TableSort } from './table/columns.ts';
 export { Table, useTableWidth } from './table/Table.tsx';

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { Platform } from 'react-native';
-import { useDismissKey } from '../overlays/modality';
-import { useShortcut } from './use-shortcut.ts';
+import { useShortcut } from '../keyboard/use-shortcut.ts';
+import { useDismissKey } from './modality';
 
 /** Ends a screen's mode on Android's back button or Escape. A sheet that opens later closes first. */
 export function useCancelKey(onCancel: () => void): void {
