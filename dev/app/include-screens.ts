@@ -9,7 +9,7 @@ if (__DEV__) {
   require.context(
     '../../apps/mobile/src',
     true,
-    /(Screen\.tsx|-screens\.ts|start-app-engine\.ts)$/,
+    /(Screen\.tsx|-(screens|parts)\.ts|start-app-engine\.ts)$/,
   );
   // No service worker runs in development, and items must also load offline.
   require.context('../../packages/catalog/data/items', false, /-items\.ts$/);
