@@ -98,6 +98,10 @@ export const LINE_RULES = {
     requireInList(context, args.listId, getLineKey(args));
     const { target, have, removed } = journal.getCounter(args, at);
     const { listId, itemId, seenHave = have } = args;
+    const isMovedLater = journal
+      .replayItem(itemId)
+      .results.some(({ step }) => step.at > at && step.role === 'request' && step.endedListId === listId);
+    refuseUnless(!isMovedLater, 'GONE');
     removeLine(context, args, seenHave);
     if (removed) return;
     const note = journal.getFields(getLineKey(args)).note as string;

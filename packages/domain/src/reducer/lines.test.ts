@@ -174,3 +174,12 @@ test('a late amount that follows a moved line carries no notice', async () => {
   const { outcome } = await world.apply('line.collect', { amount: 3 }, { ...BY_B, at: 500 });
   expect(outcome).toEqual({ status: 'applied' });
 });
+
+test("an earlier offline removal does not cancel a friend's move", async () => {
+  const world = await createTestWorldWithLine(10, 4);
+  const newListId = await world.addList(5);
+  await world.apply('line.move', { newListId });
+  const { outcome } = await world.apply('line.remove', { seenHave: 4 }, { ...BY_B, at: 500 });
+  expect(outcome.reason).toBe('GONE');
+  expect(world.getLine(QUARTZ, newListId)).toMatchObject({ target: 15, have: 4 });
+});
