@@ -100,7 +100,9 @@ export const LINE_RULES = {
     const { listId, itemId, seenHave = have } = args;
     const isMovedLater = journal
       .replayItem(itemId)
-      .results.some(({ step }) => step.at > at && step.role === 'request' && step.endedListId === listId);
+      .results.some(
+        ({ step }) => step.at > at && step.role === 'request' && step.endedListId === listId,
+      );
     refuseUnless(!isMovedLater, 'GONE');
     removeLine(context, args, seenHave);
     if (removed) return;

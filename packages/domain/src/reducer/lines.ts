@@ -92,7 +92,10 @@ export function setLineTarget(context: OpContext, args: OpArgs<'line.setTarget'>
 
 function isMovedLater({ rows, at }: OpContext, { listId, itemId }: LineKey): boolean {
   const isLaterMove = (entry: CounterEntry) =>
-    entry.at > at && !entry.undone && entry.change.action === 'move' && entry.change.sourceListId === listId;
+    entry.at > at &&
+    !entry.undone &&
+    entry.change.action === 'move' &&
+    entry.change.sourceListId === listId;
   return rows.findRows('counterEntries', 'itemId', itemId).some(isLaterMove);
 }
 

@@ -67,13 +67,12 @@ export function getCredits(events: readonly CreditEvent[]): CreditEvent[] {
   return credits;
 }
 
-/** What the job's member has brought for it. `events` are the item's, from `assignedAt` on. */
+/** What the job's member has brought for it. `events` are those of the items that fill it. */
 export function getJobProgress(job: Job, events: readonly CreditEvent[]): number {
   return getCredits(events)
     .filter(
       (credit) =>
         credit.memberId === job.memberId &&
-        credit.itemId === job.itemId &&
         credit.createdAt >= job.assignedAt &&
         (job.listId === null || credit.listId === job.listId),
     )

@@ -1,3 +1,4 @@
+import { filter } from 'rxjs';
 import { expect, test, vi } from 'vitest';
 import { fetchQueryValue } from '../../data/store/queries/live-query.ts';
 import { createSharedWorld } from '../../data/sync/test-support/shared-world.ts';
@@ -35,6 +36,18 @@ test('a filled job opens again when its entry is corrected', async () => {
   await expectRemainingAmounts([]);
   await friend.dispatchOp('line.setHave', { have: 16, mode: 'total' });
   await expectRemainingAmounts([24]);
+});
+
+test('a job on Any log fills with another wood', async () => {
+  const { owner, worldId } = await createSharedWorld();
+  const subject = { listId: null, itemId: 'minecraft:oak_log', taskId: null };
+  await owner.dispatchOp('line.add', { itemId: 'minecraft:chest', amount: 64 });
+  await owner.dispatchOp('job.assign', { ...subject, memberId: owner.getAccountId(), amount: 40 });
+  await owner.dispatchOp('storage.collect', { itemId: 'minecraft:birch_log', amount: 16 });
+  const changedJobs = observeOpenJobs(owner.store, worldId).pipe(
+    filter(([job]) => job.remainingAmount !== 40),
+  );
+  expect(await fetchQueryValue(changedJobs)).toMatchObject([{ remainingAmount: 24 }]);
 });
 
 test('a job counts entries beyond the first page', async () => {

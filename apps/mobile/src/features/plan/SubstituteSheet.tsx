@@ -5,7 +5,7 @@ import { useFormatters, useTranslation } from '../../i18n/index.ts';
 import { Chip, LabeledChips } from '../../ui/index.ts';
 import { CollectSheet } from './CollectSheet.tsx';
 import { usePlan, usePlanScreen } from './plan-context.ts';
-import { listSubstituteIds } from './substitute-ids.ts';
+import { listSubstituteIds } from '../../data/commands/substitute-ids.ts';
 import { useLogMaterial } from './use-log-material.ts';
 import { useMaterialNames } from './use-plan-rows.ts';
 

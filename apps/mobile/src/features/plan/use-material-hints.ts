@@ -13,7 +13,7 @@ import { getPlan, haveSameGraph } from '../../data/commands/load-plan.ts';
 import { useQuery } from '../../data/store/hooks/use-query.ts';
 import { shareQuery } from '../../data/store/queries/live-query.ts';
 import { observePlannedListIds, type PlanScope } from '../../data/store/queries/plans.ts';
-import { observeDeferredPlan, observeDeferredRequest } from './deferred-plan.ts';
+import { observeDeferredPlan, observeDeferredRequest } from '../../data/commands/deferred-plan.ts';
 import { usePlanScreen } from './plan-context.ts';
 
 /** The best first. Each costs a plan, so input is handled in between and does not renew them. */

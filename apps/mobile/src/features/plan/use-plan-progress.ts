@@ -4,7 +4,7 @@ import { useItemCatalog } from '../../data/catalog/items.ts';
 import { useQuery } from '../../data/store/hooks/use-query.ts';
 import { observePlannedListIds, type PlanScope } from '../../data/store/queries/plans.ts';
 import type { Store } from '../../data/store/store.ts';
-import { observeDeferredPlan } from './deferred-plan.ts';
+import { observeDeferredPlan } from '../../data/commands/deferred-plan.ts';
 
 /** A null `listId` plans every unarchived list. */
 function observeUnarchivedPlan(store: Store, worldId: string, listId: string | null) {

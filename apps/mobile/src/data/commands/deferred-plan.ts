@@ -1,10 +1,10 @@
 import { loadRecipeBook } from '@village-planner/catalog/recipes';
 import { catchError, combineLatest, debounceTime, EMPTY, from, map, switchMap, timer } from 'rxjs';
-import { createPlanner } from '../../data/commands/load-plan.ts';
-import { shareQuery } from '../../data/store/queries/live-query.ts';
-import { observePlanRequest, type PlanScope } from '../../data/store/queries/plans.ts';
-import { observeWorld } from '../../data/store/queries/worlds.ts';
-import type { Store } from '../../data/store/store.ts';
+import { createPlanner } from './load-plan.ts';
+import { shareQuery } from '../store/queries/live-query.ts';
+import { observePlanRequest, type PlanScope } from '../store/queries/plans.ts';
+import { observeWorld } from '../store/queries/worlds.ts';
+import type { Store } from '../store/store.ts';
 
 /** Lets a new screen or an entry paint first. */
 const DELAY_MS = 150;
