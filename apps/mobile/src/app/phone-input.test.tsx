@@ -77,12 +77,14 @@ test("a tablet's screen ends above its taskbar", async () => {
   const phoneWindow = Dimensions.get('window');
   Dimensions.set({ window: { ...phoneWindow, width: 1280 } });
   const getInsets = () => ({ top: 0, right: 0, bottom: 57, left: 0 });
-  await jest.mocked(useSafeAreaInsets).withImplementation(getInsets, () => launchApp());
-
-  const [insetView] = screen.container.queryAll(
-    ({ props }) => StyleSheet.flatten(props.style)?.paddingBottom === 57,
-  );
-  expect(within(insetView).getByRole('button', { name: 'New world' })).toBeOnTheScreen();
+  await jest.mocked(useSafeAreaInsets).withImplementation(getInsets, async () => {
+    await launchApp();
+    const [insetView] = screen.container.queryAll(
+      ({ props }) => StyleSheet.flatten(props.style)?.paddingBottom === 57,
+    );
+    expect(within(insetView).getByRole('button', { name: 'New world' })).toBeOnTheScreen();
+    await screen.unmount();
+  });
   await act(() => Dimensions.set({ window: phoneWindow }));
 });
 
