@@ -4,6 +4,14 @@ import type { CounterEntry } from '../rows/history-schemas.ts';
 import type { CounterKey } from './entries.ts';
 import type { WorkingSet } from './working-set.ts';
 
+function isActiveAfter(entry: CounterEntry, position: Position): boolean {
+  return !entry.undone && comparePositions(entry, position) > 0;
+}
+
+function isMoveFrom({ change }: CounterEntry, { listId }: CounterKey): boolean {
+  return change.action === 'move' && change.sourceListId === listId;
+}
+
 /** The item's entries after `position` that are not undone, oldest first. */
 export function listLaterEntries(
   rows: WorkingSet,
@@ -11,16 +19,22 @@ export function listLaterEntries(
   position: Position,
 ): CounterEntry[] {
   const entries = rows.getHistory(itemId).listEntries();
-  return entries.filter((entry) => !entry.undone && comparePositions(entry, position) > 0);
+  return entries.filter((entry) => isActiveAfter(entry, position));
 }
 
 /** Whether an entry after `position` removes, replaces or moves the line, even to no effect. */
 export function isLineEndedAfter(rows: WorkingSet, key: CounterKey, position: Position): boolean {
-  return listLaterEntries(rows, key.itemId, position).some(({ listId, change }) =>
-    change.action === 'move'
-      ? change.sourceListId === key.listId
-      : change.action === 'remove' && listId === key.listId,
+  return listLaterEntries(rows, key.itemId, position).some(
+    (entry) =>
+      isMoveFrom(entry, key) || (entry.change.action === 'remove' && entry.listId === key.listId),
   );
+}
+
+/** It reads no entry's results, so it replays nothing. */
+export function isLineMovedAfter(rows: WorkingSet, key: CounterKey, position: Position): boolean {
+  return rows
+    .findRows('counterEntries', 'itemId', key.itemId)
+    .some((entry) => isActiveAfter(entry, position) && isMoveFrom(entry, key));
 }
 
 /** Whether the entry made its line live. */

@@ -1,7 +1,6 @@
 import { LIMITS } from '../limits.ts';
 import { OpRefusedError, type OpNotice } from '../ops/outcome.ts';
 import type { OpArgs } from '../ops/schemas.ts';
-import type { CounterEntry } from '../rows/history-schemas.ts';
 import { getLineId } from '../rows/ids.ts';
 import type { MaterialLine } from '../rows/schemas.ts';
 import { requireList, type OpContext } from './context.ts';
@@ -9,7 +8,7 @@ import { getCounterAt, insertEntry, requireLine, type LineKey } from './entries.
 import { recordEvent } from './events.ts';
 import { editFields } from './field-edits.ts';
 import { copyJobs, releaseJobsOfSubject } from './jobs.ts';
-import { isLineEndedAfter } from './later-entries.ts';
+import { isLineEndedAfter, isLineMovedAfter } from './later-entries.ts';
 import { allocateLineOrder } from './lists.ts';
 
 /** Returns the line of a list that is not deleted, with its amounts at the op's position. */
@@ -90,18 +89,9 @@ export function setLineTarget(context: OpContext, args: OpArgs<'line.setTarget'>
   recordTargetChange(context, line, args.target);
 }
 
-function isMovedLater({ rows, at }: OpContext, { listId, itemId }: LineKey): boolean {
-  const isLaterMove = (entry: CounterEntry) =>
-    entry.at > at &&
-    !entry.undone &&
-    entry.change.action === 'move' &&
-    entry.change.sourceListId === listId;
-  return rows.findRows('counterEntries', 'itemId', itemId).some(isLaterMove);
-}
-
 export function removeLine(context: OpContext, args: OpArgs<'line.remove'>): void {
   // The removal would cancel the move, and hide what was logged to the new line.
-  if (isMovedLater(context, args)) throw new OpRefusedError('GONE');
+  if (isLineMovedAfter(context.rows, args, context)) throw new OpRefusedError('GONE');
   const { listId, itemId, target, have, note, removed } = requireLineAt(context, args);
   const { seenHave = have } = args;
   insertEntry(context, args, { action: 'remove', seenHave });
