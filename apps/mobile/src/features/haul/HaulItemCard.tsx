@@ -15,6 +15,7 @@ import {
   useWindowMetrics,
 } from '../../ui/index.ts';
 import { useQuantityErrorMessage } from '../import/use-quantity-error.ts';
+import { listLargeAmounts } from '../log/quick-amounts.ts';
 import type { SplitShare } from './haul-split.ts';
 import { ShareRow } from './ShareRow.tsx';
 import type { HaulContext } from './use-haul-context.ts';
@@ -34,10 +35,7 @@ interface AddButtonsProps {
 
 function AddButtons({ itemName, stackSize, onAdd, onRemove }: AddButtonsProps) {
   const { t } = useTranslation('storage');
-  const increments = [
-    ...[1, 16, 64].map((amount) => ({ amount, label: `+${amount}` })),
-    { amount: stackSize * STACKS_PER_SHULKER_BOX, label: '+1 sb' },
-  ];
+  const increments = listLargeAmounts(stackSize * STACKS_PER_SHULKER_BOX);
   return (
     <View style={styles.buttons}>
       {increments.map(({ amount, label }) => (

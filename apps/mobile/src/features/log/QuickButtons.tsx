@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { useTranslation } from '../../i18n/index.ts';
 import { createStyles, Icon, radii, sizes, spacing, Text, Touchable } from '../../ui/index.ts';
 import { CompletionMark } from './CompletionMark.tsx';
+import { listLargeAmounts, QUICK_AMOUNTS } from './quick-amounts.ts';
 
-const QUICK_AMOUNTS = [1, 16, 64].map((amount) => ({ amount, label: `+${amount}` }));
 const MAX_FONT_SCALE = 1.5;
 const MAX_DONE_LABEL_FONT_SCALE = 1.2;
 const DENSE_BUTTON_WIDTH = Math.max(38, sizes.tableControl);
@@ -30,12 +30,6 @@ interface QuickButtonsProps {
   onLog: (entry: LogEntry) => void;
   /** A trailing control. */
   children?: ReactNode;
-}
-
-/** In a dense row, "+1 sb" replaces "+1" and "+16", so that "+64" stays in its column. */
-function listLargeAmounts(shulkerBoxAmount: number, isDense: boolean) {
-  const shulkerBox = { amount: shulkerBoxAmount, label: '+1 sb' };
-  return isDense ? [shulkerBox, ...QUICK_AMOUNTS.slice(-1)] : [...QUICK_AMOUNTS, shulkerBox];
 }
 
 export function QuickButtons({
