@@ -2,7 +2,11 @@ import { loadRecipeBook } from '@village-planner/catalog/recipes';
 import { catchError, combineLatest, debounceTime, EMPTY, from, map, switchMap, timer } from 'rxjs';
 import { createPlanner } from './load-plan.ts';
 import { shareQuery } from '../store/queries/live-query.ts';
-import { observePlanRequest, type PlanScope } from '../store/queries/plans.ts';
+import {
+  observePlannedListIds,
+  observePlanRequest,
+  type PlanScope,
+} from '../store/queries/plans.ts';
 import { observeWorld } from '../store/queries/worlds.ts';
 import type { Store } from '../store/store.ts';
 
@@ -34,3 +38,11 @@ export const observeDeferredPlan = shareQuery((store, scope: PlanScope) => {
     map(({ book, request }) => getPlan(book, request)),
   );
 });
+
+/** A null `listId` plans every unarchived list. */
+export function observeUnarchivedPlan(store: Store, worldId: string, listId: string | null) {
+  return observePlannedListIds(store, worldId).pipe(
+    map((listIds) => listIds.filter((id) => listId === null || id === listId)),
+    switchMap((listIds) => observeDeferredPlan(store, { worldId, listIds })),
+  );
+}

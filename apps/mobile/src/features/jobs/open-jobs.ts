@@ -9,12 +9,11 @@ import {
   switchMap,
   type Observable,
 } from 'rxjs';
-import { observeDeferredPlan } from '../../data/commands/deferred-plan.ts';
+import { observeUnarchivedPlan } from '../../data/commands/deferred-plan.ts';
 import { listSubstituteIds } from '../../data/commands/substitute-ids.ts';
 import { hasSameItems } from '../../data/store/database/model-table.ts';
 import { observeJobs } from '../../data/store/queries/jobs.ts';
 import { observeFetchedValue, shareQuery } from '../../data/store/queries/live-query.ts';
-import { observePlannedListIds } from '../../data/store/queries/plans.ts';
 import type { Store } from '../../data/store/store.ts';
 import { observeIsGroup } from '../members/is-group.ts';
 import type { OpenJob } from './job-shares.ts';
@@ -29,8 +28,7 @@ function observeFillingItemIds(
 ): Observable<readonly string[]> {
   if (itemId === null) return of([]);
   if (listId !== null) return of([itemId]);
-  return observePlannedListIds(store, worldId).pipe(
-    switchMap((listIds) => observeDeferredPlan(store, { worldId, listIds })),
+  return observeUnarchivedPlan(store, worldId, null).pipe(
     map((plan) => listSubstituteIds(plan, itemId)),
     startWith([itemId]),
     distinctUntilChanged(hasSameItems),

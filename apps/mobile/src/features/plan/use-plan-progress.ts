@@ -1,18 +1,8 @@
 import { getPlanProgress, type Plan, type PlanProgress } from '@village-planner/catalog/planner';
-import { map, switchMap } from 'rxjs';
 import { useItemCatalog } from '../../data/catalog/items.ts';
 import { useQuery } from '../../data/store/hooks/use-query.ts';
-import { observePlannedListIds, type PlanScope } from '../../data/store/queries/plans.ts';
-import type { Store } from '../../data/store/store.ts';
-import { observeDeferredPlan } from '../../data/commands/deferred-plan.ts';
-
-/** A null `listId` plans every unarchived list. */
-function observeUnarchivedPlan(store: Store, worldId: string, listId: string | null) {
-  return observePlannedListIds(store, worldId).pipe(
-    map((listIds) => listIds.filter((id) => listId === null || id === listId)),
-    switchMap((listIds) => observeDeferredPlan(store, { worldId, listIds })),
-  );
-}
+import type { PlanScope } from '../../data/store/queries/plans.ts';
+import { observeDeferredPlan, observeUnarchivedPlan } from '../../data/commands/deferred-plan.ts';
 
 function useProgress(plan: Plan | undefined): PlanProgress | undefined {
   const catalog = useItemCatalog();
