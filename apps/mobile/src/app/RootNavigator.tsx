@@ -13,7 +13,7 @@ import { DetachRedirect } from '../features/sync-status/DetachRedirect.tsx';
 import { runInBackground } from '../platform/run-in-background.ts';
 import { WorldListScreen } from '../screens/world-list/WorldListScreen.tsx';
 import {
-  hideToast,
+  dismissTabToasts,
   preloadSheetLibraries,
   SheetHost,
   TapShield,
@@ -123,7 +123,7 @@ export function RootNavigator() {
             tabBarPosition: isWide ? 'left' : 'bottom',
             sceneStyle,
           }}
-          screenListeners={{ blur: hideToast }}
+          screenListeners={{ blur: dismissTabToasts }}
           tabBar={({ state, navigation }) => (
             <FocusedWorldThemeScope>
               <TabBar selectedIndex={state.index} navigation={navigation} />

@@ -25,7 +25,7 @@ export { getMemberColor, MemberAvatar } from './pictures/MemberAvatar.tsx';
 export { ActionMenu } from './overlays/ActionMenu.tsx';
 export { ConfirmDialog, Sheet, SheetList, SheetScrollView } from './overlays/Sheet.tsx';
 export { preloadSheetLibraries } from './overlays/SheetFrame.tsx';
-export { hideToast, showToast } from './feedback/toast.ts';
+export { bindToastToTab, dismissTabToasts, hideToast, showToast } from './feedback/toast.ts';
 export { addScreenContext, createScreenContext } from './overlays/screen-context.tsx';
 export { SheetHost } from './overlays/SheetPortal.tsx';
 export { TapShield } from './overlays/TapShield.tsx';

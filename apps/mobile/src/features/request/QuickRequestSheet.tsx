@@ -7,7 +7,6 @@ import type { World } from '@village-planner/domain';
 import { parseTarget } from '@village-planner/domain/validation';
 import { useRef, useState } from 'react';
 import { useItemCatalog } from '../../data/catalog/items.ts';
-import { useList } from '../../data/store/hooks/use-rows.ts';
 import { useTranslation } from '../../i18n/index.ts';
 import { Button, SearchField, Sheet, useSubmit, type TextFieldHandle } from '../../ui/index.ts';
 import { IconPickerSheet } from '../items/IconSheets.tsx';
@@ -41,7 +40,6 @@ interface QuickRequestSheetProps {
 export function QuickRequestSheet({ world, listId, onClose }: QuickRequestSheetProps) {
   const { t } = useTranslation('lists');
   const saveChange = useSaveChange(world.id);
-  const listName = useList(listId ?? '')?.name ?? '';
   const searchRef = useRef<TextFieldHandle>(null);
   const [query, setQuery] = useState('');
   const [draft, setDraft] = useState<DraftItem[]>([]);
@@ -56,7 +54,7 @@ export function QuickRequestSheet({ world, listId, onClose }: QuickRequestSheetP
   const { submit, hasSubmitted } = useSubmit(() => {
     setQuery('');
     if (items && listId) {
-      const description = t('picker.added', { count: items.length, list: listName });
+      const description = t('request.added', { count: items.length });
       return saveChange(
         { ops: createAddOps(listId, items), description },
         { changeKind: 'request' },

@@ -3,7 +3,7 @@ import type { Invite } from '@village-planner/domain/wire';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useEffect, useState } from 'react';
 import { useTranslation } from '../../i18n/index.ts';
-import { Button, Card, ConfirmDialog, LoadingState, showToast, Text } from '../../ui/index.ts';
+import { bindToastToTab, Button, Card, ConfirmDialog, LoadingState, Text } from '../../ui/index.ts';
 import { ActionError } from '../account/ActionError.tsx';
 import { useIsOnline, useSyncEngine, useSyncState } from '../account/sharing-context.ts';
 import { useServerAction } from '../account/use-server-action.ts';
@@ -43,6 +43,7 @@ export function InviteSection({ world }: { world: World }) {
   }
 
   async function revokeInvite(code: string) {
+    const showToast = bindToastToTab();
     await worlds.revokeInvite(world.id, code);
     setInvites((previous) =>
       Array.isArray(previous) ? previous.filter((invite) => invite.code !== code) : previous,

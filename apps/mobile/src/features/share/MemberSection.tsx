@@ -6,13 +6,13 @@ import { StyleSheet, View } from 'react-native';
 import { useSelfMemberId } from '../../data/store/hooks/use-rows.ts';
 import { joinDetails, useTranslation } from '../../i18n/index.ts';
 import {
+  bindToastToTab,
   ConfirmDialog,
   IconButton,
   MemberAvatar,
   Row,
   RowGroup,
   SectionLabel,
-  showToast,
   spacing,
   Text,
 } from '../../ui/index.ts';
@@ -73,6 +73,7 @@ export function MemberSection({ world }: { world: World }) {
   const selfId = useSelfMemberId(world.id);
 
   async function removeMember({ userId, displayName }: Member) {
+    const showToast = bindToastToTab();
     await worlds.removeMember(world.id, userId);
     showToast({ message: t('members.removed', { name: displayName }) });
   }

@@ -2,7 +2,7 @@ import type { Op } from '@village-planner/domain';
 import type { DispatchOptions } from '../../data/store/dispatch.ts';
 import { useStore } from '../../data/store/hooks/use-query.ts';
 import { i18n } from '../../i18n/index.ts';
-import { hideToast, showToast } from '../../ui/index.ts';
+import { bindToastToTab, hideToast } from '../../ui/index.ts';
 import { reportWriteFailure } from '../save/use-dispatch.ts';
 import {
   dispatchChange,
@@ -29,8 +29,9 @@ function describeUndo(result: UndoResult): string {
   return i18n.t('undo.done', { ns: 'logging', change: result.description });
 }
 
-function reportUndo(result: UndoResult): void {
-  showToast({ message: describeUndo(result) });
+function reportUndo(undo: Promise<UndoResult>): void {
+  const showToast = bindToastToTab();
+  undo.then((result) => showToast({ message: describeUndo(result) }), reportWriteFailure);
 }
 
 /**
@@ -41,9 +42,9 @@ function reportUndo(result: UndoResult): void {
 export function useSaveChange(worldId: string) {
   const store = useStore();
 
-  function showChange(change: SavedChange & Pick<ChangeWithAction, 'action'>): void {
+  function createToast(change: SavedChange & Pick<ChangeWithAction, 'action'>) {
     const { description, action, ops } = change;
-    showToast({
+    return {
       message: description,
       detail: action && {
         message: action.message,
@@ -51,9 +52,9 @@ export function useSaveChange(worldId: string) {
       },
       action: {
         label: i18n.t('undo', { ns: 'common' }),
-        onPress: () => void undoChange(store, change).then(reportUndo, reportWriteFailure),
+        onPress: () => reportUndo(undoChange(store, change)),
       },
-    });
+    };
   }
 
   return (
@@ -61,11 +62,12 @@ export function useSaveChange(worldId: string) {
     { changeKind, isQuiet }: SaveOptions = {},
   ): Promise<boolean> => {
     const createChange = typeof source === 'function' ? source : () => source;
+    const showToast = bindToastToTab();
     return dispatchChange(store, worldId, createChange, { changeKind }).then(
       (change) => {
         // An older toast's Undo would no longer take back the last change.
         if (change && isQuiet) hideToast();
-        else if (change) showChange(change);
+        else if (change) showToast(createToast(change));
         return true;
       },
       (error: unknown) => {
@@ -79,5 +81,5 @@ export function useSaveChange(worldId: string) {
 /** Returns a function that takes back the world's last change, and says what that was. */
 export function useUndoLastChange(worldId: string): () => void {
   const store = useStore();
-  return () => void undoLastChange(store, worldId).then(reportUndo, reportWriteFailure);
+  return () => reportUndo(undoLastChange(store, worldId));
 }

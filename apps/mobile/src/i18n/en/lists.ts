@@ -130,6 +130,8 @@ export const lists = {
     chooseItems: 'Choose items',
     submit_one: 'Add {{count, number}} item',
     submit_other: 'Add {{count, number}} items',
+    added_one: '{{count, number}} item added',
+    added_other: '{{count, number}} items added',
   },
   picker: {
     title: 'Add to a list',

@@ -136,6 +136,8 @@ export const lists: Translation<typeof english> = {
     chooseItems: 'Elige objetos',
     submit_one: 'Añadir {{count, number}} objeto',
     submit_other: 'Añadir {{count, number}} objetos',
+    added_one: '{{count, number}} objeto añadido',
+    added_other: '{{count, number}} objetos añadidos',
   },
   picker: {
     title: 'Añadir a una lista',

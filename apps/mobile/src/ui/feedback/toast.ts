@@ -34,6 +34,7 @@ export const isToastVisible = createObservableValue(false);
 export const headerToastFrame = createObservableValue<ToastFrame | null>(null);
 
 let nextToastId = 0;
+let tabChangeCount = 0;
 
 /** Replaces the current toast. Screen readers announce `message`. */
 export function showToast(options: ToastOptions): void {
@@ -48,4 +49,18 @@ export function showToast(options: ToastOptions): void {
 
 export function hideToast(): void {
   Toast.hide();
+}
+
+/** Hides the toast, and cancels those of the actions that are still running. */
+export function dismissTabToasts(): void {
+  tabChangeCount += 1;
+  hideToast();
+}
+
+/** `showToast` for an action that begins now. It shows nothing once the player has left the tab. */
+export function bindToastToTab(): typeof showToast {
+  const initialCount = tabChangeCount;
+  return (options) => {
+    if (tabChangeCount === initialCount) showToast(options);
+  };
 }
