@@ -1,7 +1,7 @@
 import { getLineKey, refuseUnless, requireInList, type Context, type Rules } from './context.ts';
 import type { Journal, LineKey, StepResult } from './journal.ts';
 
-const MAX_NOTE_LENGTH = 120;
+const MAX_NOTE_LENGTH = 370;
 
 interface Removal extends LineKey {
   opId: string;

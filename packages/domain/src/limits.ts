@@ -9,6 +9,8 @@ export const LIMITS = {
   customItemNameLength: 80,
   taskTitleLength: 120,
   noteLength: 120,
+  /** A line's note after lines have merged. Three notes of full length fit. */
+  joinedNoteLength: 370,
   coordinatesLength: 60,
   listsPerWorld: 500,
   /** Material lines and tasks together. */

@@ -7,6 +7,7 @@ import {
   deltaSchema,
   enabledPacksSchema,
   itemIdSchema,
+  joinedNoteSchema,
   memberIdSchema,
   nameSchema,
   noteSchema,
@@ -100,7 +101,7 @@ export const opArgsSchemas = {
   'line.replace': type({ ...removalFields, newItemId: itemIdSchema }),
   /** Merges the line, with its progress, note and jobs, into `newListId`. */
   'line.move': type({ ...lineKeyFields, newListId: uuidSchema }),
-  'line.update': type({ ...lineKeyFields, note: noteSchema }),
+  'line.update': type({ ...lineKeyFields, note: joinedNoteSchema }),
   'task.create': type({ listId: uuidSchema, taskId: uuidSchema, title: taskTitleSchema }),
   'task.update': type({
     listId: uuidSchema,

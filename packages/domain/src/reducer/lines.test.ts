@@ -142,10 +142,12 @@ test("a friend's late request keeps the note that a replacement carried", async 
 });
 
 const LONGEST_NOTE = 'x'.repeat(LIMITS.noteLength);
+const LONGEST_JOINED_NOTE = 'x'.repeat(LIMITS.joinedNoteLength);
 
 test.each([
   ['joins their notes', 'Roof', 'Roof · Top chest'],
-  ['keeps the own note if both do not fit', LONGEST_NOTE, LONGEST_NOTE],
+  ['joins a note of full length', LONGEST_NOTE, `${LONGEST_NOTE} · Top chest`],
+  ['keeps the own note if both do not fit', LONGEST_JOINED_NOTE, LONGEST_JOINED_NOTE],
 ])('merging two lines %s', async (_description, note, expectedNote) => {
   const world = await createTestWorldWithLine(10);
   const newListId = await world.addList(5);

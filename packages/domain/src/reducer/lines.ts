@@ -112,7 +112,7 @@ function requireLiveLine(context: OpContext, key: LineKey): MaterialLine {
 export function addNote(context: OpContext, line: MaterialLine, note: string): void {
   if (line.note.includes(note)) return;
   const joinedNote = line.note === '' ? note : `${line.note} · ${note}`;
-  if (line.note !== '' && joinedNote.length > LIMITS.noteLength) return;
+  if (line.note !== '' && joinedNote.length > LIMITS.joinedNoteLength) return;
   // The value already includes every later edit.
   const at = Math.max(context.at, line.fieldTimes.note ?? 0);
   editFields({ ...context, at }, 'materialLines', line.id, { note: joinedNote });

@@ -5,8 +5,8 @@ import {
   countSchema,
   deltaSchema,
   itemIdSchema,
+  joinedNoteSchema,
   memberIdSchema,
-  noteSchema,
   slugSchema,
   taskTitleSchema,
   timestampSchema,
@@ -51,7 +51,7 @@ const eventDetailsSchema = type({
   /** `targetChanged`. */
   'previousTarget?': amountSchema,
   /** `lineRemoved` and `lineReplaced`. */
-  'note?': noteSchema,
+  'note?': joinedNoteSchema,
   'seenHave?': totalSchema,
   /** `lineReplaced`. */
   'newItemId?': itemIdSchema,

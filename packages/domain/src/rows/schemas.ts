@@ -6,6 +6,7 @@ import {
   enabledPacksSchema,
   fieldTimesSchema,
   itemIdSchema,
+  joinedNoteSchema,
   memberIdSchema,
   nameSchema,
   noteSchema,
@@ -75,7 +76,7 @@ const lineFields = {
   ...worldRowFields,
   listId: uuidSchema,
   order: orderSchema,
-  note: noteSchema,
+  note: joinedNoteSchema,
   removed: 'boolean',
   fieldTimes: fieldTimesSchema,
 } as const;

@@ -51,6 +51,7 @@ export const nameSchema = createTextSchema(1, LIMITS.nameLength);
 export const customItemNameSchema = createTextSchema(1, LIMITS.customItemNameLength);
 export const taskTitleSchema = createTextSchema(1, LIMITS.taskTitleLength);
 export const noteSchema = createTextSchema(0, LIMITS.noteLength);
+export const joinedNoteSchema = createTextSchema(0, LIMITS.joinedNoteLength);
 export const coordinatesSchema = createTextSchema(0, LIMITS.coordinatesLength);
 
 export const uuidSchema = type.string.matching(UUID_PATTERN).describe('a lowercase UUID');

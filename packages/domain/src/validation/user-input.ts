@@ -3,6 +3,7 @@ import {
   amountSchema,
   coordinatesSchema,
   customItemNameSchema,
+  joinedNoteSchema,
   nameSchema,
   normalizeText,
   noteSchema,
@@ -53,6 +54,7 @@ const TEXT_SCHEMAS = {
   customItemName: customItemNameSchema,
   taskTitle: taskTitleSchema,
   note: noteSchema,
+  joinedNote: joinedNoteSchema,
   coordinates: coordinatesSchema,
 };
 

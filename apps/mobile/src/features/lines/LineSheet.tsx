@@ -1,3 +1,4 @@
+import { parseText } from '@village-planner/domain/validation';
 import { useEffect } from 'react';
 import { useLanguage, useTranslation } from '../../i18n/index.ts';
 import { getLineName, isTask } from '../filter/arrange-lines.ts';
@@ -40,7 +41,7 @@ export function LineSheet({ kind, lineId, onClose }: LineSheetProps) {
     return (
       <TextSheet
         title={name}
-        field="note"
+        field={parseText('note', line.note).ok ? 'note' : 'joinedNote'}
         label={t('line.note')}
         hint={t('line.noteHint')}
         initialText={line.note}

@@ -5,7 +5,7 @@ import { Button, Sheet, TextField, useSubmit } from '../../ui/index.ts';
 
 interface TextSheetProps {
   title: string;
-  field: 'taskTitle' | 'note';
+  field: 'taskTitle' | 'note' | 'joinedNote';
   label: string;
   hint?: string;
   initialText?: string;
