@@ -1,14 +1,6 @@
+import { mayHaveAnyKind } from '@village-planner/catalog/planner';
 import { getJobProgress, type Job } from '@village-planner/domain';
-import {
-  combineLatest,
-  distinctUntilChanged,
-  filter,
-  map,
-  of,
-  startWith,
-  switchMap,
-  type Observable,
-} from 'rxjs';
+import { combineLatest, distinctUntilChanged, filter, map, of, startWith, switchMap } from 'rxjs';
 import { observeUnarchivedPlan } from '../../data/commands/deferred-plan.ts';
 import { listSubstituteIds } from '../../data/commands/substitute-ids.ts';
 import { hasSameItems } from '../../data/store/database/model-table.ts';
@@ -21,22 +13,8 @@ import type { OpenJob } from './job-shares.ts';
 const FIRST_PAGE_SIZE = 32;
 const NO_JOBS: OpenJob[] = [];
 
-/** A job on "Any log" is filled by every kind that the village's plan accepts. */
-function observeFillingItemIds(
-  store: Store,
-  { worldId, listId, itemId }: Job,
-): Observable<readonly string[]> {
-  if (itemId === null) return of([]);
-  if (listId !== null) return of([itemId]);
-  return observeUnarchivedPlan(store, worldId, null).pipe(
-    map((plan) => listSubstituteIds(plan, itemId)),
-    startWith([itemId]),
-    distinctUntilChanged(hasSameItems),
-  );
-}
-
 /** Reads the items' events from `assignedAt` on, and stops soon after they have filled the job. */
-async function fetchRemainingAmount(
+async function fetchUnfilledAmount(
   store: Store,
   job: Job,
   amount: number,
@@ -56,23 +34,32 @@ async function fetchRemainingAmount(
   }
 }
 
-function observeRemainingAmount(
-  store: Store,
-  job: Job,
-  amount: number,
-  itemIds: readonly string[],
-) {
+function observeUnfilledAmount(store: Store, job: Job, amount: number, itemIds: readonly string[]) {
   const changes = store.tables.activityEvents.changes.pipe(
     filter((events) =>
       [...events.values()].some((event) => !event || itemIds.includes(event.itemId ?? '')),
     ),
   );
-  return observeFetchedValue({ changes }, () => fetchRemainingAmount(store, job, amount, itemIds));
+  return observeFetchedValue({ changes }, () => fetchUnfilledAmount(store, job, amount, itemIds));
+}
+
+/** A job on "Any log" is filled by every kind that the village's plan accepts. */
+function observeRemainingAmount(store: Store, job: Job, amount: number) {
+  const { worldId, listId, itemId } = job;
+  if (itemId === null) return of(amount);
+  if (listId !== null || !mayHaveAnyKind(itemId))
+    return observeUnfilledAmount(store, job, amount, [itemId]);
+  return observeUnarchivedPlan(store, worldId, null).pipe(
+    map((plan) => listSubstituteIds(plan, itemId)),
+    distinctUntilChanged(hasSameItems),
+    switchMap((itemIds) => observeUnfilledAmount(store, job, amount, itemIds)),
+    // Hides the job until the plan is ready, without delaying the other jobs.
+    startWith(0),
+  );
 }
 
 const observePartialJob = shareQuery((store, job: Job, amount: number) =>
-  observeFillingItemIds(store, job).pipe(
-    switchMap((itemIds) => observeRemainingAmount(store, job, amount, itemIds)),
+  observeRemainingAmount(store, job, amount).pipe(
     distinctUntilChanged(),
     map((remainingAmount): OpenJob => ({ ...job, remainingAmount })),
   ),

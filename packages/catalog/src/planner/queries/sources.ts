@@ -53,6 +53,11 @@ function listConsumers({ steps }: Plan, resourceId: string) {
     );
 }
 
+/** False when `findAnyKind` finds no kind for the item in any plan. */
+export function mayHaveAnyKind(itemId: string): boolean {
+  return ANY_KINDS.some((anyKind) => anyKind.itemId === itemId);
+}
+
 /** Set when a row should read "Any log": no line, recipe or choice asks for this very member. */
 export function findAnyKind(plan: Plan, itemId: string): AnyKind | undefined {
   const anyKind = ANY_KINDS.find((candidate) => candidate.itemId === itemId);
