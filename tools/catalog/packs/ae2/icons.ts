@@ -72,5 +72,8 @@ export const iconRules: IconRules = {
     { itemIdPattern: /\dk/, role: 'accent', colors: CAPACITY_COLORS },
     { itemIdPattern: /_(press|processor)$/, role: 'accent', colors: PROCESSOR_COLORS },
   ],
-  colors: [[/:tiny_tnt$/, ['#c93a28', '#e2e2e2', '#c93a28']]],
+  colors: [
+    [/:tiny_tnt$/, ['#c93a28', '#e2e2e2', '#c93a28']],
+    [/:(facade|memory_card)$/, ['#cfd0da', '#4d4d67', '#915dcd']],
+  ],
 };

@@ -66,5 +66,8 @@ export const iconRules: IconRules = {
     [/:(gaia_pylon|gaia_head|life_essence)$/, ['#ee8fc8', '#8fe0c0', '#ee8fc8']],
     [/:corporea_(index|spark.*)$/, ['#9a86dd', '#4a3a80', '#c47cf0']],
     [/:mana_tablet$/, ['#cfc8b4', '#8f8872', '#35c3f2']],
+    [/:brewery$/, ['#cfc8b4', '#8f8872', '#35c3f2']],
+    [/:hourglass$/, ['#e3b341', '#a5dcf0', '#dccf9c']],
+    [/:teru_teru_bozu$/, ['#f1f1ee', '#c9c9c2', '#d9534a']],
   ],
 };

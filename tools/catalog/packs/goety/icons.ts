@@ -95,5 +95,18 @@ export const iconRules: IconRules = {
     ],
     [/:ice_golem_spawn_egg$/, ['#a9d3ee', '#2c4f8f', '#2c4f8f']],
     [/:.*(wraith|haunt|necromancer|wight).*_spawn_egg$/, ['#2f3550', '#6fd6e6', '#6fd6e6']],
+    [/:stone_sarcophagus$/, ['#808080', '#5a5a5a', '#5a5a5a']],
+    [/:nameless_staff$/, ['#4a3a2c', '#d9ad45', '#6fe08a']],
+    [/:(black_beast|obsidian_monolith)_spawn_egg$/, ['#1f1a26', '#e0412b', '#e0412b']],
+    [/:(irk|tormentor).*_spawn_egg$/, ['#7a90a4', '#e8edf1', '#e8edf1']],
+    [
+      /:.*(enchanter|envioker|minister|preacher|sorcerer|vizier).*_spawn_egg$/,
+      ['#959b9b', '#5c2f7a', '#5c2f7a'],
+    ],
+    [
+      /:.*(excavator|geomancer|ministrosity|prisoner|ravaged).*_spawn_egg$/,
+      ['#959b9b', '#7a5a36', '#7a5a36'],
+    ],
+    [/:.*(quillager|neollager|crusher|guard|piker|signaler)(_servant)?_spawn_egg$/, ['#959b9b', '#8a2f2f', '#8a2f2f']],
   ],
 };

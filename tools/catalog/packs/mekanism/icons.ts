@@ -135,5 +135,6 @@ export const iconRules: IconRules = {
   colors: [
     [/:lead_ore$/, ['#767676', '#86aeb0', '#86aeb0']],
     [/:(meka_tool|atomic_disassembler)$/, ['#b4b9bd', '#44474c', '#4fe0b0']],
+    [/:upgrade$/, ['#b4b9bd', '#44474c', '#4fe0b0']],
   ],
 };

@@ -87,5 +87,14 @@ export const iconRules: IconRules = {
   colors: [
     [/:(mundane_wand|modular_(wand|staff)|treefolk_spawn_egg)$/, ['#80592f', '#d9ad45', '#a565e0']],
     [/:sacred_shield$/, ['#f1ecc9', '#d9ad45', '#8fd8f0']],
+    [/:primalite_shield$/, ['#1dc4b6', '#14766e', '#7bf4d9']],
+    [/:hexium_shield$/, ['#791e29', '#170c35', '#c9534e']],
+    [/:hallowsteel_shield$/, ['#f5efb8', '#b8ad72', '#ffffff']],
+    [/:(research|scribe)_table$/, ['#402e17', '#e6dcb4', '#e6dcb4']],
+    [/:runecarving_table$/, ['#402e17', '#9a9a9a', '#3c5fc4']],
+    [/:wand_inscription_table$/, ['#402e17', '#a565e0', '#d9ad45']],
+    [/:(arcanometer|spellcrafting_altar)$/, ['#d9ad45', '#d6d6d6', '#a565e0']],
+    [/:pixie_house$/, ['#80592f', '#4f8a3a', '#f5c932']],
+    [/:skyglass_pane$/, ['#ffffff', '#bfbfbf', '#bfbfbf']],
   ],
 };

@@ -83,5 +83,13 @@ export const iconRules: IconRules = {
     [/:marrow_(head|spawn_egg)$/, ['#ddd3b8', '#5a4a52', '#9c3a3a']],
     [/:splinterspawn_(head|spawn_egg)$/, ['#b99a4a', '#5b4f3c', '#e8cf6a']],
     [/:.+_structure_placer$/, ['#5f7fc9', '#ffffff', '#5f7fc9']],
+    [/:eraser_(head|spawn_egg)$/, ['#3a2a4a', '#d65ab4', '#d65ab4']],
+    [/:preservation_turret_(head|spawn_egg)$/, ['#e6e0d2', '#8f8872', '#62b6d9']],
+    [/:lizard_spawn_egg$/, ['#8a6a4c', '#4fb39a', '#4fb39a']],
+    [/:illusioner_head$/, ['#959b9b', '#1f5a94', '#1f5a94']],
+    [/:monstrosity_head$/, ['#2b2435', '#ddd3b8', '#c264e8']],
+    [/:pastiche$/, ['#d9a95c', '#8a4a2c', '#c9534e']],
+    [/:stuffed_petals$/, ['#7fc98a', '#e6c9a0', '#c9534e']],
+    [/:vittorias_roast$/, ['#8a4a2c', '#d9a95c', '#e6dcb4']],
   ],
 };
