@@ -59,7 +59,7 @@ export function HowWePlay({ world }: { world: World }) {
         leading={<ItemSlot itemId="minecraft:blast_furnace" />}
         onPress={() => setSheet('stations')}
       />
-      {book && <WoodRow worldId={world.id} book={book} />}
+      <WoodRow worldId={world.id} book={book} />
       {book && sheet === 'farms' && <FarmSheet world={world} book={book} onClose={closeSheet} />}
       {book && sheet === 'stations' && (
         <OwnedStationSheet world={world} book={book} onClose={closeSheet} />

@@ -9,7 +9,8 @@ import { useChoices } from './use-choices.ts';
 
 interface WoodRowProps {
   worldId: string;
-  book: RecipeBook;
+  /** Undefined while it loads. The row already shows, so that nothing moves under a finger. */
+  book: RecipeBook | undefined;
   onSaved?: () => void;
 }
 
@@ -19,9 +20,8 @@ export function WoodRow({ worldId, book, onSaved }: WoodRowProps) {
   const labels = useResourceLabels(book);
   const [isOpen, setIsOpen] = useState(false);
   const storedId = useChoices(worldId).choices.memberByIngredientKey.get(WOOD_INGREDIENT_KEY);
-  const planks = book.defaults.findRecipe('minecraft:crafting_table')?.inputs[0]?.ingredient;
-  if (!planks) return null;
-  const chosenId = planks.members.find((memberId) => memberId === storedId);
+  const planks = book?.defaults.findRecipe('minecraft:crafting_table')?.inputs[0]?.ingredient;
+  const chosenId = planks ? planks.members.find((memberId) => memberId === storedId) : storedId;
   const closeSheet = () => setIsOpen(false);
   return (
     <>
@@ -35,7 +35,7 @@ export function WoodRow({ worldId, book, onSaved }: WoodRowProps) {
         leading={<ItemSlot itemId={chosenId ?? 'minecraft:oak_log'} />}
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && (
+      {isOpen && book && planks && (
         <MemberSheet
           worldId={worldId}
           book={book}
