@@ -1,5 +1,6 @@
 import { expect, test } from './support/fixtures.ts';
 import { getAmount, tapQuickButton } from './support/lists.ts';
+import { expectNoBrokenWords, setSystemLanguage } from './support/text-layout.ts';
 import { getButton, openSampleVillage, openTab } from './support/worlds.ts';
 
 test.use({ viewport: { width: 1440, height: 900 } });
@@ -22,6 +23,14 @@ test('a narrowed window has no panes', async ({ page }) => {
 
   await expect(page.getByRole('complementary')).toBeHidden();
   await expect(page.getByRole('navigation', { name: 'Lists of' })).toBeHidden();
+});
+
+test("the village's Spanish words fit between both panes", async ({ page }) => {
+  await page.getByRole('navigation').getByText('Whole village').click();
+  await setSystemLanguage(page, 'es');
+  await page.getByRole('radio', { name: 'Objetos' }).waitFor();
+
+  await expectNoBrokenWords(page);
 });
 
 test('H opens an empty haul', async ({ page }) => {

@@ -79,15 +79,14 @@ export function ListControls({
   };
 
   if (hasTables) {
-    const controls = hasLines && (
-      <>
-        {viewSwitch}
-        <SearchField {...searchProps} style={styles.search} />
-      </>
-    );
     return (
       <>
-        <ListHeader list={list} controls={controls} actions={menuButton} />
+        <ListHeader
+          list={list}
+          viewSwitch={viewSwitch}
+          searchField={hasLines && <SearchField {...searchProps} />}
+          actions={menuButton}
+        />
         <Toolbar>
           <ListNote list={list} />
           {showsLines && (
@@ -123,7 +122,7 @@ export function ListControls({
         <ListNote list={list} />
         {viewSwitch && (
           <View style={styles.line}>
-            {viewSwitch}
+            <View style={styles.fill}>{viewSwitch}</View>
             {list.kind === 'materials' && (
               <RequestIconButton onPress={() => onOpenSheet('request')} />
             )}
@@ -144,5 +143,4 @@ export function ListControls({
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   fill: { flex: 1 },
-  search: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
 });

@@ -8,7 +8,8 @@ import { Header } from '../../ui/index.ts';
 interface ListHeaderProps {
   list: List;
   actions: ReactNode;
-  controls?: ReactNode;
+  viewSwitch?: ReactNode;
+  searchField?: ReactNode;
 }
 
 export function ListHeader({ list, ...headerProps }: ListHeaderProps) {

@@ -1,4 +1,3 @@
-import { StyleSheet } from 'react-native';
 import { useTranslation } from '../../i18n/index.ts';
 import { SegmentedControl } from '../../ui/index.ts';
 
@@ -19,9 +18,6 @@ export function ViewSwitch({
       options={LIST_VIEWS.map((value) => ({ value, label: t(`views.${value}`) }))}
       value={view}
       onChange={onChange}
-      style={styles.control}
     />
   );
 }
-
-const styles = StyleSheet.create({ control: { flexGrow: 1, flexShrink: 1, flexBasis: 230 } });

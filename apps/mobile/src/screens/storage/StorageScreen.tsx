@@ -115,7 +115,6 @@ function Storage({ world }: { world: World }) {
       value={view.query}
       // Also ends the sorting, so that the best match is the first row.
       onChangeText={(query) => setView({ ...DEFAULT_VIEW, query })}
-      style={hasTables && styles.fill}
     />
   );
   const customRow = storage?.newCustomItemId && storage.createRow(storage.newCustomItemId);
@@ -124,7 +123,7 @@ function Storage({ world }: { world: World }) {
       <Header
         title={t('title')}
         subtitle={storage?.itemCount ? t('itemCount', { count: storage.itemCount }) : world.name}
-        controls={hasTables && searchField}
+        searchField={hasTables && searchField}
         actions={
           <>
             <UndoButton worldId={world.id} />
@@ -166,6 +165,5 @@ export function StorageScreen({ route: { params } }: ScreenProps<'Storage'>) {
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   footer: { marginVertical: spacing.sm, marginHorizontal: spacing.lg },
 });

@@ -68,7 +68,7 @@ function StorageTableRow({ row, isLast, navigation, onOpen, onSave }: StorageTab
         name: (
           <>
             <ItemSlot itemId={itemId} size={26} />
-            <Text variant="label" numberOfLines={1} style={styles.name}>
+            <Text variant="label" style={styles.name}>
               {name}
             </Text>
           </>
@@ -141,7 +141,8 @@ export function StorageTable({ rows, resetKey, sort, onSort, onOpen, onSave }: S
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  name: { flexShrink: 1 },
+  // Two lines fit in a row's height.
+  name: { flexShrink: 1, lineHeight: 16 },
   control: {
     justifyContent: 'center',
     minWidth: sizes.tableControl,

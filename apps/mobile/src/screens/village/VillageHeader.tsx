@@ -2,7 +2,6 @@ import Search from 'lucide-react-native/icons/search';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import type { PlanScope } from '../../data/store/queries/plans.ts';
 import { useLoadText } from '../../features/plan/use-load-text.ts';
 import { useScopeProgress } from '../../features/plan/use-plan-progress.ts';
@@ -78,13 +77,14 @@ export function VillageHeader({
   );
 
   if (hasTables) {
-    const controls = (
-      <>
-        <SegmentedControl {...switchProps} style={styles.fill} />
-        <SearchField {...searchProps} style={styles.fill} />
-      </>
+    return (
+      <Header
+        {...titles}
+        viewSwitch={<SegmentedControl {...switchProps} />}
+        searchField={<SearchField {...searchProps} />}
+        actions={undoButton}
+      />
     );
-    return <Header {...titles} controls={controls} actions={undoButton} />;
   }
   const actions = (
     <>
@@ -107,5 +107,3 @@ export function VillageHeader({
     </>
   );
 }
-
-const styles = StyleSheet.create({ fill: { flex: 1 } });

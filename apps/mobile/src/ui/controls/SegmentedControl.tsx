@@ -1,4 +1,4 @@
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import { Text } from '../primitives/Text.tsx';
 import { Touchable } from '../primitives/Touchable.tsx';
 import { createStyles } from '../theme/ThemeScope.tsx';
@@ -10,7 +10,6 @@ interface SegmentedControlProps<Value extends string> {
   options: readonly { value: Value; label: string }[];
   value: Value;
   onChange: (value: Value) => void;
-  style?: StyleProp<ViewStyle>;
 }
 
 export function SegmentedControl<Value extends string>({
@@ -18,11 +17,10 @@ export function SegmentedControl<Value extends string>({
   options,
   value,
   onChange,
-  style,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+    <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (

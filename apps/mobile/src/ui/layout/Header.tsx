@@ -11,11 +11,19 @@ import { HeaderTitle, type HeaderTitleProps } from './HeaderTitle.tsx';
 interface HeaderProps extends HeaderTitleProps {
   /** `IconButton`s or a plain compact `Button`. */
   actions?: ReactNode;
-  /** Above a table: the view switch and search field, which share the width beside the title. */
-  controls?: ReactNode;
+  /** Above a table, these two share the width beside the title. */
+  viewSwitch?: ReactNode;
+  searchField?: ReactNode;
 }
 
-export function Header({ title, subtitle, variant = 'stack', actions, controls }: HeaderProps) {
+export function Header({
+  title,
+  subtitle,
+  variant = 'stack',
+  actions,
+  viewSwitch,
+  searchField,
+}: HeaderProps) {
   const { t } = useTranslation('common');
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
@@ -32,7 +40,12 @@ export function Header({ title, subtitle, variant = 'stack', actions, controls }
         <IconButton icon={ChevronLeft} label={t('back')} onPress={() => navigation.goBack()} />
       )}
       <HeaderTitle title={title} subtitle={subtitle} variant={variant} />
-      {controls && <View style={styles.controls}>{controls}</View>}
+      {searchField && (
+        <View style={styles.controls}>
+          {viewSwitch && <View style={styles.viewSwitch}>{viewSwitch}</View>}
+          <View style={styles.searchField}>{searchField}</View>
+        </View>
+      )}
       {actions && <View style={styles.actions}>{actions}</View>}
     </View>
   );
@@ -53,5 +66,7 @@ const styles = StyleSheet.create({
     width: '55%',
     maxWidth: 560,
   },
+  viewSwitch: { flexGrow: 1, flexBasis: 230 },
+  searchField: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
   actions: { flexDirection: 'row', alignItems: 'center', maxWidth: '48%' },
 });
