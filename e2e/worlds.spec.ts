@@ -169,6 +169,14 @@ test('the tab bar takes the accent of the open world', async ({ page }) => {
   await expect(tabLabel).toHaveCSS('color', 'rgb(43, 117, 46)');
 });
 
+// A row that came later would move Delete world under the player's finger.
+test('World settings has its Wood row before the recipes have loaded', async ({ page }) => {
+  await page.route('**/*-recipes-*.js', () => undefined);
+  await createWorld(page);
+  await getButton(page, 'World settings').click();
+  await expect(page.getByRole('button', { name: /^Wood/ })).toBeVisible();
+});
+
 test('a world is deleted after confirmation', async ({ page }) => {
   await createWorld(page);
   await getButton(page, 'World settings').click();
