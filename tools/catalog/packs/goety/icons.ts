@@ -107,6 +107,9 @@ export const iconRules: IconRules = {
       /:.*(excavator|geomancer|ministrosity|prisoner|ravaged).*_spawn_egg$/,
       ['#959b9b', '#7a5a36', '#7a5a36'],
     ],
-    [/:.*(quillager|neollager|crusher|guard|piker|signaler)(_servant)?_spawn_egg$/, ['#959b9b', '#8a2f2f', '#8a2f2f']],
+    [
+      /:.*(quillager|neollager|crusher|guard|piker|signaler)(_servant)?_spawn_egg$/,
+      ['#959b9b', '#8a2f2f', '#8a2f2f'],
+    ],
   ],
 };
