@@ -172,13 +172,16 @@ export function TextField({ isLabelHidden = false, hint, error, style, ...props 
   );
 }
 
-interface SearchFieldProps extends Omit<InputBoxProps, 'leading' | 'trailing' | 'isInvalid'> {
+interface SearchFieldProps extends Omit<
+  InputBoxProps,
+  'leading' | 'trailing' | 'isInvalid' | 'style'
+> {
   value: string;
   onChangeText: (text: string) => void;
 }
 
 /** `label` is also the placeholder. Outside a sheet, the `/` key focuses the field. */
-export function SearchField({ style, ...props }: SearchFieldProps) {
+export function SearchField(props: SearchFieldProps) {
   const styles = useStyles();
   const { t } = useTranslation('common');
   const shortcutKey = use(IsInsideSheetContext) ? undefined : '/';
@@ -197,7 +200,7 @@ export function SearchField({ style, ...props }: SearchFieldProps) {
       autoCorrect={false}
       enterKeyHint="search"
       {...props}
-      style={[styles.searchBox, style]}
+      style={styles.searchBox}
       leading={<Icon icon={Search} size={20} color="muted" />}
       trailing={
         props.value === '' ? (
